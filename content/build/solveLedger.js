@@ -1,0 +1,46 @@
+// The record of blind solves: one file for each topic under content/solves/, keyed by question id.
+// An entry is "<fingerprint> <first verdict> <latest verdict>"; a verdict is agreed or disputed.
+import { existsSync, readFileSync, writeFileSync } from 'node:fs';
+import path from 'node:path';
+import { groupBy } from '@ascentile/rules/collections';
+import { CONTENT_DIRECTORY, hashText } from './sources.js';
+
+const getLedgerPath = (name) => path.join(CONTENT_DIRECTORY, 'solves', `${name}.json`);
+
+export function readLedger(name) {
+  const ledgerPath = getLedgerPath(name);
+  const entries = existsSync(ledgerPath) ? JSON.parse(readFileSync(ledgerPath, 'utf8')) : {};
+  return new Map(
+    Object.entries(entries).map(([id, entry]) => {
+      const [fingerprint, firstVerdict, verdict] = entry.split(' ');
+      return [id, { fingerprint, firstVerdict, verdict }];
+    }),
+  );
+}
+
+export function writeLedger(name, ledger) {
+  const entries = [...ledger]
+    .map(([id, entry]) => [id, `${entry.fingerprint} ${entry.firstVerdict} ${entry.verdict}`])
+    .sort();
+  writeFileSync(getLedgerPath(name), `${JSON.stringify(Object.fromEntries(entries), null, 2)}\n`);
+}
+
+/** Changes whenever the solver's view or the key changes, so an edited item is solved again. */
+function getFingerprint({ stem, choices, correctIndex }, passage) {
+  return hashText(JSON.stringify([passage?.text, stem, choices, correctIndex])).toString(36);
+}
+
+/** Returns what must be solved blind: every Verbal item and one variant of each family. */
+export function listSolveItems({ questions, passages }) {
+  return [...groupBy(questions, ({ familyId }) => familyId)].map(([familyId, variants]) => {
+    const question = variants[hashText(`solve ${familyId}`) % variants.length];
+    const passage = passages.find(({ id }) => id === question.passageId);
+    return { question, passage, fingerprint: getFingerprint(question, passage) };
+  });
+}
+
+/** Returns 'agreed', 'disputed' or 'unsolved'. */
+export function getSolveStatus(ledger, { question, fingerprint }) {
+  const entry = ledger.get(question.id);
+  return entry?.fingerprint === fingerprint ? entry.verdict : 'unsolved';
+}

@@ -1,0 +1,37 @@
+# Topics in course order. `classicOnly` marks those that today's exam has dropped.
+- { id: ps-fractions, type: PS, name: 'Fractions and decimals' }
+- { id: ps-number-properties, type: PS, name: 'Number properties' }
+- { id: ps-exponents, type: PS, name: 'Exponents and roots' }
+- { id: ps-percents, type: PS, name: 'Percents and interest' }
+- { id: ps-ratios, type: PS, name: 'Ratios and mixtures' }
+- { id: ps-equations, type: PS, name: 'Equations and word problems' }
+- { id: ps-inequalities, type: PS, name: 'Inequalities and absolute value' }
+- { id: ps-functions, type: PS, name: 'Functions, graphs and sequences' }
+- { id: ps-rates, type: PS, name: 'Rates and work' }
+- { id: ps-statistics, type: PS, name: 'Statistics and sets' }
+- { id: ps-counting, type: PS, name: 'Counting and probability' }
+- { id: ps-geometry, type: PS, name: 'Geometry', classicOnly: true }
+- { id: ds-number-properties, type: DS, name: 'Sufficiency: number properties' }
+- { id: ds-equations, type: DS, name: 'Sufficiency: equations and exponents' }
+- { id: ds-inequalities, type: DS, name: 'Sufficiency: inequalities' }
+- { id: ds-percents, type: DS, name: 'Sufficiency: percents, ratios and rates' }
+- { id: ds-statistics, type: DS, name: 'Sufficiency: statistics, sets and probability' }
+- { id: ds-geometry, type: DS, name: 'Sufficiency: geometry', classicOnly: true }
+- { id: rc-main-idea, type: RC, name: 'Main idea, structure and tone' }
+- { id: rc-detail, type: RC, name: 'Stated detail' }
+- { id: rc-inference, type: RC, name: 'Inference from a passage' }
+- { id: rc-function, type: RC, name: 'Function and application' }
+- { id: cr-assumption, type: CR, name: 'Find the assumption' }
+- { id: cr-strengthen, type: CR, name: 'Strengthen an argument' }
+- { id: cr-weaken, type: CR, name: 'Weaken an argument' }
+- { id: cr-evaluate, type: CR, name: 'Evaluate and find the flaw' }
+- { id: cr-inference, type: CR, name: 'Draw a conclusion' }
+- { id: cr-discrepancy, type: CR, name: 'Explain a discrepancy' }
+- { id: cr-boldface, type: CR, name: 'Boldface and method' }
+- { id: cr-plans, type: CR, name: 'Judge a plan' }
+- { id: sc-agreement, type: SC, name: 'Agreement and pronouns', classicOnly: true }
+- { id: sc-verbs, type: SC, name: 'Verbs', classicOnly: true }
+- { id: sc-modifiers, type: SC, name: 'Modifiers', classicOnly: true }
+- { id: sc-parallelism, type: SC, name: 'Parallelism', classicOnly: true }
+- { id: sc-comparisons, type: SC, name: 'Comparisons', classicOnly: true }
+- { id: sc-idiom, type: SC, name: 'Idiom, structure and meaning', classicOnly: true }

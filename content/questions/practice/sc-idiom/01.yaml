@@ -1,0 +1,287 @@
+- id: prohibits-from
+  difficulty: -1.2
+  stem: >-
+    A new city ordinance prohibits the owners of short-term rental apartments <u>to accept guests for more than ninety nights a year without obtaining</u> a hotel license.
+  key:
+    text: from accepting guests for more than ninety nights a year without obtaining
+    reason: >-
+      uses "prohibits ... from" with an "-ing" form.
+  distractors:
+    - original: true
+      reason: >-
+        follows "prohibits" with an infinitive, the pattern that belongs to "forbids."
+    - text: to accept guests for more than ninety nights a year unless they obtain
+      reason: >-
+        rewrites the ending but keeps "prohibits ... to accept."
+    - text: from accepting guests for more than ninety nights a year without they obtain
+      reason: >-
+        has the right idiom but follows the preposition "without" with a clause.
+    - text: against the acceptance of guests for more than ninety nights a year without obtaining
+      reason: >-
+        uses "against," which can follow the noun "prohibition" but not the verb and its object.
+  solution: >-
+    Two verbs of the same meaning take different patterns: one forbids someone to do a thing but prohibits someone from doing it. Find the governing verb before the underline and skip its long object.
+
+- id: fragment-lighthouse
+  difficulty: -0.6
+  stem: >-
+    The lighthouse at Cape Orlen, <u>which was automated in 1974 and which now houses a small museum that attracts</u> some twenty thousand visitors every summer.
+  key:
+    text: which was automated in 1974, now houses a small museum that attracts
+    reason: >-
+      closes the "which" clause and makes "houses" the main verb.
+  distractors:
+    - original: true
+      reason: >-
+        puts every verb inside a "which" or "that" clause, so "lighthouse" has no verb of its own.
+    - text: automated in 1974 and now housing a small museum that attracts
+      reason: >-
+        replaces the clauses with participles and still has no main verb.
+    - text: which was automated in 1974 and now houses a small museum, attracting
+      reason: >-
+        ends with "attracting," which cannot serve as a main verb.
+    - text: which was automated in 1974, and it now houses a small museum that attracts
+      reason: >-
+        starts a second clause with "and it" before the first subject has received a verb.
+  solution: >-
+    Strip away each clause that begins with "which" or "that" and see whether a sentence is left. The subject "lighthouse" needs one verb that stands outside all the modifiers.
+
+- id: cork-first-harvest
+  difficulty: 0.2
+  stem: >-
+    Cork oaks are first stripped of their bark at about twenty-five years of <u>age, however the cork from that harvest is too irregular to be made</u> into bottle stoppers.
+  key:
+    text: age, but the cork from that harvest is too irregular to be made
+    reason: >-
+      joins two independent clauses with a comma and a true conjunction.
+  distractors:
+    - original: true
+      reason: >-
+        joins two sentences with a comma and "however," which is an adverb and cannot link them.
+    - text: age, however, the cork from that harvest is too irregular for making
+      reason: >-
+        adds a second comma, but the result is still a comma splice.
+    - text: age; however, the cork from that harvest being too irregular to be made
+      reason: >-
+        has the right punctuation but no finite verb after the semicolon.
+    - text: age; although the cork from that harvest is too irregular to make
+      reason: >-
+        follows the semicolon with a subordinate clause that cannot stand alone.
+  solution: >-
+    Two complete clauses can be joined by a comma plus "but" or by a semicolon plus "however." A comma plus "however" is too weak, and a semicolon needs a complete sentence on each side.
+
+- id: credited-with
+  difficulty: 0.5
+  stem: >-
+    A pharmacist with no formal training in botany, Edda Voll <u>is credited with having identified more than sixty of the mosses now known to grow</u> on the northern islands.
+  key:
+    original: true
+    reason: >-
+      uses the standard patterns "credited with" and "known to grow."
+  distractors:
+    - text: is credited to have identified more than sixty of the mosses now known to grow
+      reason: >-
+        follows "credited" with an infinitive instead of "with."
+    - text: is credited to identifying more than sixty of the mosses now known as growing
+      reason: >-
+        uses "credited to," which assigns an achievement to a person, not a person to an achievement.
+    - text: is credited with identifying more than sixty of the mosses now known that they grow
+      reason: >-
+        starts well but ends with "known that they grow," which cannot modify a noun.
+    - text: is given credit to have identified more than sixty of the mosses that are now known as growing
+      reason: >-
+        uses an infinitive after "credit" and "known as" where "known to" is needed.
+  solution: >-
+    A person is credited with an achievement; an achievement is credited to a person. The subject here is the person. Both "identifying" and "having identified" are acceptable, so check the second idiom too.
+
+- id: redundant-rise
+  difficulty: 0.0
+  stem: >-
+    After a poor harvest in the highlands, the wholesale price of green coffee <u>rose by an increase of more than 30 percent, and it</u> forced several small roasters to suspend their subscriptions.
+  key:
+    text: rose by more than 30 percent, an increase that
+    reason: >-
+      states the rise once and then names it as the cause of the suspensions.
+  distractors:
+    - original: true
+      reason: >-
+        says the same thing twice: a price does not rise by an increase.
+    - text: increased upward by more than 30 percent and
+      reason: >-
+        adds "upward" to a verb that already means going up.
+    - text: rose by an increase of over 30 percent, which
+      reason: >-
+        shortens "more than" but keeps the doubling of "rose" and "increase."
+    - text: rose higher by more than 30 percent or above, and it
+      reason: >-
+        doubles "rose" with "higher" and "more than" with "or above."
+  solution: >-
+    Watch for two words that do one job. "Rose," "increase," "higher," and "upward" each carry the whole idea, so one clause needs only one of them. Using "an increase" after the comma is different: it supplies a noun for the next clause to describe.
+
+- id: whether-not-if
+  difficulty: 0.3
+  stem: >-
+    The trustees have not yet settled the question of <u>if the college should sell its farmland or to lease it</u> to a company that builds solar arrays.
+  key:
+    text: whether the college should sell its farmland or lease it
+    reason: >-
+      uses "whether" for a choice and lets "should" govern both "sell" and "lease."
+  distractors:
+    - original: true
+      reason: >-
+        uses "if" after a preposition and pairs "sell" with "to lease."
+    - text: if the college should sell its farmland or lease it
+      reason: >-
+        balances the verbs, but an "if" clause cannot be the object of "of."
+    - text: whether the college should sell its farmland or to lease it
+      reason: >-
+        chooses "whether" but produces "should to lease."
+    - text: whether or not the college's farmland should be sold or leasing it
+      reason: >-
+        adds a needless "or not" to two stated options and pairs "be sold" with "leasing."
+  solution: >-
+    Use "whether" to introduce alternatives, and always after a preposition; keep "if" for conditions. Then make sure that the two alternatives joined by "or" have the same form.
+
+- id: so-that-result
+  difficulty: 1.0
+  stem: >-
+    The ink used in the ship's log has faded <u>so badly, and the pages have been so stained by seawater, that scholars can read</u> only about a third of the entries.
+  key:
+    original: true
+    reason: >-
+      completes both "so" phrases with one "that" clause of result.
+  distractors:
+    - text: so badly, and the pages have been so stained by seawater, scholars can read
+      reason: >-
+        omits "that," leaving the result spliced on with a comma.
+    - text: so badly, and the pages have been so stained by seawater, as to read
+      reason: >-
+        makes the ink and the pages the ones doing the reading.
+    - text: badly enough, and the pages have been so stained by seawater, so scholars can read
+      reason: >-
+        opens with "enough" and "so" and completes neither.
+    - text: so badly, and the pages have been stained by seawater to such a degree, for scholars to read
+      reason: >-
+        closes "so" and "such" with "for ... to," the ending that belongs to "enough" or "too."
+  solution: >-
+    "So" plus an adjective or adverb promises a "that" clause stating the result. Two "so" phrases may share one such clause. "So ... as to" works only when the subject of the sentence also performs the second action.
+
+- id: reason-is-because
+  difficulty: -0.7
+  stem: >-
+    The reason the town's water tastes faintly of iron <u>is because it is drawn from wells that pass</u> through a thick layer of red sandstone.
+  key:
+    text: is that it is drawn from wells that pass
+    reason: >-
+      completes "the reason is" with a "that" clause and matches "pass" to "wells."
+  distractors:
+    - original: true
+      reason: >-
+        pairs "the reason" with "because," stating the idea of cause twice.
+    - text: is because of being drawn from wells passing
+      reason: >-
+        keeps the doubling of "reason" and "because" and leaves "being drawn" without a subject.
+    - text: is due to it is drawn from wells that pass
+      reason: >-
+        repeats the idea of cause and follows the preposition "to" with a full clause.
+    - text: is that it is drawn from wells that passes
+      reason: >-
+        has the right frame but gives the plural "wells" a singular verb.
+  solution: >-
+    "Because" means "for the reason that," so "the reason is because" says "the reason is for the reason that." Write either "The reason is that ..." or "The water tastes of iron because ...."
+
+- id: estimated-to-be
+  difficulty: 0.8
+  stem: >-
+    From the thickness of the mineral crust that covers them, the handprints in the Arvel cave <u>have been estimated at being at least twenty thousand years old, making them</u> the earliest known art in the region.
+  key:
+    text: have been estimated to be at least twenty thousand years old, an age that makes them
+    reason: >-
+      uses "estimated to be" before an adjective phrase and names the age as what sets the record.
+  distractors:
+    - original: true
+      reason: >-
+        uses "estimated at," which takes a figure, before the verb form "being."
+    - text: have been estimated as being at least twenty thousand years old, which make them
+      reason: >-
+        uses "estimated as being" and gives "which" a plural verb with no sensible antecedent.
+    - text: has been estimated to be at least twenty thousand years old, making them
+      reason: >-
+        has the right idiom but matches the verb to "cave" instead of "handprints."
+    - text: have been estimated to be at least twenty thousand years ago, making them
+      reason: >-
+        says that the handprints are "years ago," a phrase that dates events and cannot describe objects.
+  solution: >-
+    A quantity is "estimated at" a figure, but a thing is "estimated to be" so many years old. After settling the idiom, check the remaining choices for agreement and sense.
+
+- id: delayed-atlas
+  difficulty: 1.4
+  stem: >-
+    <u>The decision of the publisher to delay the atlas was not because of any error in the maps but because</u> two of the countries shown in it had changed their names.
+  key:
+    text: The publisher decided to delay the atlas not because the maps contained any error but because
+    reason: >-
+      attaches two matching "because" clauses to a verb that they can explain.
+  distractors:
+    - original: true
+      reason: >-
+        says that a decision "was because," and sets "because of" plus a noun against "because" plus a clause.
+    - text: The publisher decided to delay the atlas not because of any error in the maps but because of
+      reason: >-
+        puts the preposition "because of" before the full clause that follows the underline.
+    - text: The decision of the publisher to delay the atlas was not due to any error in the maps but
+      reason: >-
+        sets "due to any error" against a bare clause, with no word to mark it as the cause.
+    - text: The publisher did not decide to delay the atlas because of any error in the maps, but rather that
+      reason: >-
+        sets "because of" against a "that" clause, as though the publisher had decided that the names had changed.
+  solution: >-
+    "Because" explains an action, so it works best with a verb such as "decided." The words after the underline form a clause, which means the second half must be "because," and the first half should match it.
+
+- id: distinguish-between
+  difficulty: 1.1
+  stem: >-
+    Even experienced buyers find it difficult to distinguish <u>between pearls grown in fresh water from those grown in the sea without the aid of</u> laboratory instruments.
+  key:
+    text: pearls grown in fresh water from those grown in the sea without the aid of
+    reason: >-
+      uses "distinguish X from Y" and "the aid of."
+  distractors:
+    - original: true
+      reason: >-
+        blends two idioms into "between X from Y."
+    - text: between pearls grown in fresh water and those grown in the sea without the aid from
+      reason: >-
+        gets "between X and Y" right but writes "the aid from" for the fixed phrase "the aid of."
+    - text: between pearls grown in fresh water or in the sea without the aid of
+      reason: >-
+        pairs "between" with "or" and names only one group of pearls.
+    - text: pearls grown in fresh water from that grown in the sea unaided by
+      reason: >-
+        uses the singular "that" for the plural "pearls."
+  solution: >-
+    Two patterns are correct: "distinguish X from Y" and "distinguish between X and Y." Because either will do, that split eliminates only the blends. The survivors must be separated by their smaller words.
+
+- id: quarry-mineral
+  difficulty: 1.9
+  stem: >-
+    <u>The discovery of the mineral, long assumed to form only in meteorites, was found in a limestone quarry, prompting</u> geologists to reconsider how much pressure is needed to produce it.
+  key:
+    text: Long assumed to form only in meteorites, the mineral was found in a limestone quarry, a discovery that prompted
+    reason: >-
+      says that the mineral was found and that the discovery prompted the rethinking.
+  distractors:
+    - original: true
+      reason: >-
+        says that the discovery was found; it was the mineral that was found.
+    - text: Long assumed to form only in meteorites, the discovery of the mineral in a limestone quarry prompted
+      reason: >-
+        has a sensible main clause but says that the discovery was assumed to form in meteorites.
+    - text: The discovery of the mineral, long assumed to form only in meteorites in a limestone quarry, prompted
+      reason: >-
+        moves the quarry inside the old assumption, as though the meteorites had been thought to lie there.
+    - text: The mineral, long assumed to form only in meteorites, whose discovery in a limestone quarry has been prompting the
+      reason: >-
+        leaves "the mineral" with no main verb and puts "whose" beside "meteorites."
+  solution: >-
+    A sentence can be grammatical and still be nonsense. Reduce each choice to its subject and verb and ask whether that subject can do that thing. Minerals form and are found; discoveries prompt.

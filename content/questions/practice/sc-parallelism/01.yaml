@@ -1,0 +1,287 @@
+- id: harbor-master-duties
+  difficulty: -1.5
+  stem: >-
+    The harbor master is responsible for assigning berths to visiting yachts, collecting mooring fees, and <u>to make sure that the channel markers are repainted</u> before the start of each season.
+  key:
+    text: making sure that the channel markers are repainted
+    reason: >-
+      completes the list with a third "-ing" form governed by "responsible for."
+  distractors:
+    - original: true
+      reason: >-
+        switches to an infinitive, producing "responsible for to make sure."
+    - text: to make sure of repainting the channel markers
+      reason: >-
+        keeps the infinitive; the later "repainting" is not the word that joins the list.
+    - text: she makes sure that the channel markers are repainted
+      reason: >-
+        ends a list of "-ing" phrases with a full clause, leaving the first two items unjoined.
+    - text: that the channel markers are sure to be repainted
+      reason: >-
+        offers a "that" clause, which cannot follow "responsible for."
+  solution: >-
+    Find the word that launches the list, here "for," and read each item directly after it: for assigning, for collecting, for making sure. The first two items are not underlined, so the third must match them.
+
+- id: not-only-cheaper
+  difficulty: 0.1
+  stem: >-
+    The new kiln <u>not only fires bricks at a lower temperature but also in half the time</u>, so the brickworks expects to recover its cost within three years.
+  key:
+    text: fires bricks not only at a lower temperature but also in half the time
+    reason: >-
+      puts the shared verb first and balances two prepositional phrases.
+  distractors:
+    - original: true
+      reason: >-
+        follows "not only" with a verb but "but also" with a prepositional phrase.
+    - text: not only fires bricks at a lower temperature but also half the time is needed
+      reason: >-
+        sets a verb phrase against a full clause with a new subject.
+    - text: fires not only bricks at a lower temperature but also takes half the time
+      reason: >-
+        sets the noun "bricks" against the verb "takes."
+    - text: not only fires bricks at a lower temperature and in half the time
+      reason: >-
+        opens with "not only" and never supplies the second half.
+  solution: >-
+    Whatever follows "not only" must have the same form as whatever follows "but also." Words that apply to both halves, here "fires bricks," belong before the pair begins.
+
+- id: two-that-clauses
+  difficulty: 0.6
+  stem: >-
+    The survey of commuters revealed both that most drivers overestimate the cost of a rail pass <u>and that those who try the train for a month seldom return</u> to their cars.
+  key:
+    original: true
+    reason: >-
+      matches "both that" with "and that," each introducing a full clause.
+  distractors:
+    - text: and those who try the train for a month seldom return
+      reason: >-
+        drops the second "that," which is required once "both" precedes the first.
+    - text: as well as that those trying the train for a month seldom return
+      reason: >-
+        pairs "both" with "as well as" instead of with "and."
+    - text: and those trying the train for a month seldom returning
+      reason: >-
+        sets a noun phrase with no verb against a "that" clause.
+    - text: but also that those who try the train for a month will seldom return
+      reason: >-
+        pairs "both" with "but also," the second half of a different construction.
+  solution: >-
+    Look to the left of the underline for a marker. "Both that ..." commits the sentence to "and that ...," and no other connector or form will complete it.
+
+- id: false-list-beavers
+  difficulty: 1.5
+  stem: >-
+    Beavers fell trees and pile the branches across streams, <u>create ponds that shelter their lodges from predators and raising</u> the water table in the surrounding meadows.
+  key:
+    text: creating ponds that shelter their lodges from predators and raise
+    reason: >-
+      presents the ponds as a result of the damming and gives them two matching verbs, "shelter" and "raise."
+  distractors:
+    - original: true
+      reason: >-
+        adds "create" with no conjunction after a pair already closed by "and," and leaves "raising" with no partner.
+    - text: create ponds that shelter their lodges from predators and raise
+      reason: >-
+        looks uniform, but "create" is attached to the earlier verbs by only a comma.
+    - text: creating ponds that shelter their lodges from predators and raises
+      reason: >-
+        uses the singular "raises," which agrees with neither "ponds" nor "beavers."
+    - text: and create ponds that shelter their lodges from predators and raising
+      reason: >-
+        joins "create" properly but links "raising" by "and" to a finite verb.
+  solution: >-
+    Not every verb in a sentence belongs to one list. The beavers do two things, fell and pile; the ponds are the result, which a comma plus "creating" expresses. Inside that phrase, a second pair tells what the ponds do.
+
+- id: either-by-raising
+  difficulty: -0.6
+  stem: >-
+    The library can close the gap in its budget either by shortening its weekend hours <u>or it can charge a fee to borrowers who live</u> outside the county.
+  key:
+    text: or by charging a fee to borrowers who live
+    reason: >-
+      answers "either by shortening" with "or by charging."
+  distractors:
+    - original: true
+      reason: >-
+        sets a full clause against the phrase "by shortening."
+    - text: or it can charge a fee to borrowers living
+      reason: >-
+        trims the modifier but still follows "or" with a clause.
+    - text: or charge a fee to those borrowers living
+      reason: >-
+        sets a bare verb against a prepositional phrase; that would work only if "either" came before "close."
+    - text: and by charging a fee to borrowers from
+      reason: >-
+        has matching phrases but pairs "either" with "and."
+  solution: >-
+    "Either" and "or" must be followed by the same kind of wording. Since the fixed part of the sentence reads "either by shortening," the underlined part has to begin with "or by" and an "-ing" form.
+
+- id: nested-list-clinic
+  difficulty: 1.8
+  stem: >-
+    The mobile clinic, which is staffed by two nurses and equipped with its own laboratory, visits nine villages a week, <u>screens adults for diabetes and high blood pressure, vaccinating children, and refers</u> serious cases to the district hospital.
+  key:
+    text: screening adults for diabetes and high blood pressure, vaccinating children, and referring
+    reason: >-
+      lists in three matching participles what the clinic does on its visits.
+  distractors:
+    - original: true
+      reason: >-
+        drops the participle "vaccinating" among finite verbs, as though children were vaccinated by screening adults.
+    - text: screens adults for diabetes, high blood pressure, vaccinates children, and refers
+      reason: >-
+        removes the "and" inside the second item, so that "high blood pressure" becomes a member of a list of verbs.
+    - text: screening adults for diabetes and high blood pressure, vaccinating children, and refers
+      reason: >-
+        leaves two participles with no "and" between them and ends their list with a finite verb.
+    - text: screens adults for diabetes and for high blood pressure, vaccinates children, and referring
+      reason: >-
+        runs three finite verbs together and then closes the list with a participle.
+  solution: >-
+    Either four main verbs or one main verb with three participles could work, so do not decide on the first word alone. Test each version to the end, and check that the inner pair of diseases keeps its own "and."
+
+- id: rather-than-replace
+  difficulty: 0.3
+  stem: >-
+    The transit agency has found it cheaper to rebuild the motors of its oldest streetcars <u>than replacing them with new ones, which must be ordered from abroad and take</u> two years to arrive.
+  key:
+    text: than to replace them with new ones, which must be ordered from abroad and take
+    reason: >-
+      balances "to rebuild" with "to replace" and gives "which" two verbs.
+  distractors:
+    - original: true
+      reason: >-
+        compares the infinitive "to rebuild" with the gerund "replacing."
+    - text: than replacing them with new ones, ordered from abroad and taking
+      reason: >-
+        changes the closing modifier but keeps "replacing" against "to rebuild."
+    - text: than to replace them with new ones, which must be ordered from abroad and taking
+      reason: >-
+        fixes the comparison but joins "taking" to the verb "must be ordered."
+    - text: than their replacement with new ones, which must be ordered from abroad and which take
+      reason: >-
+        compares an infinitive with the noun "replacement."
+  solution: >-
+    The two sides of "than" should take the same form: cheaper to rebuild than to replace. Then check the smaller pair at the end, where "must be ordered" needs another finite verb as its partner.
+
+- id: interest-in-and-talent
+  difficulty: 1.2
+  stem: >-
+    From an early age, Marit Oyen showed <u>both an interest and a talent for repairing clocks, a trade that her father had practiced and then</u> abandoned for farming.
+  key:
+    text: both an interest in and a talent for repairing clocks, a trade that her father had practiced and then
+    reason: >-
+      gives each noun the preposition it needs and balances the two after "both."
+  distractors:
+    - original: true
+      reason: >-
+        makes "for" serve both nouns, producing "an interest for repairing."
+    - text: both an interest and a talent for repairing clocks, a trade practiced by her father and then
+      reason: >-
+        rewrites the ending but still leaves "interest" without "in."
+    - text: an interest both in and a talent for repairing clocks, a trade that her father had practiced and had then
+      reason: >-
+        misplaces "both," setting the preposition "in" against the noun phrase "a talent for."
+    - text: both an interest in and a talent for repairing clocks, a trade that her father had practiced and then was
+      reason: >-
+        fixes the prepositions but ends by saying that her father was abandoned for farming.
+  solution: >-
+    When two words share an object, read each with the object separately. One has an interest in repairing but a talent for repairing. Because the prepositions differ, neither can be left out.
+
+- id: adjectives-of-report
+  difficulty: -1.0
+  stem: >-
+    Reviewers praised the new field guide as accurate, well organized, and <u>small enough to fit in a coat pocket</u>, though several wished that its maps were larger.
+  key:
+    original: true
+    reason: >-
+      ends a list of adjectives with another adjective, "small."
+  distractors:
+    - text: it is small enough to fit in a coat pocket
+      reason: >-
+        ends the list with a clause, producing "praised the guide as it is small."
+    - text: it could fit in a coat pocket
+      reason: >-
+        is brief, but it too puts a clause where a third adjective is needed.
+    - text: for being small enough to fit in a coat pocket
+      reason: >-
+        starts a new "praised for" construction before the list after "as" has been completed.
+    - text: fits in a coat pocket because of its size
+      reason: >-
+        puts a finite verb in a list of adjectives, producing "praised as fits."
+  solution: >-
+    The list hangs from "praised the guide as." Each item must be able to follow those words: as accurate, as well organized, as small enough to fit. Items may differ in length provided that they do the same job.
+
+- id: where-and-where
+  difficulty: 0.8
+  stem: >-
+    The company is looking for a site where land is cheap, where the power supply is reliable, and <u>with a technical college nearby that can train and supply</u> machinists.
+  key:
+    text: where a nearby technical college can train and supply
+    reason: >-
+      supplies a third "where" clause with its own subject and verb.
+  distractors:
+    - original: true
+      reason: >-
+        ends a series of "where" clauses with a prepositional phrase.
+    - text: with a nearby technical college to train and supply
+      reason: >-
+        is tighter but still sets a "with" phrase against two clauses.
+    - text: where a technical college nearby that can train and supply
+      reason: >-
+        repeats "where," but its only verbs are inside the "that" clause, so "college" has none.
+    - text: having a technical college nearby for training and supplying
+      reason: >-
+        sets a participial phrase against two "where" clauses.
+  solution: >-
+    Once a word such as "where" has been repeated before the second item, it must be repeated before the third. Repeating it is not enough, though: what follows must be a complete clause like the others.
+
+- id: less-a-than-a
+  difficulty: 1.0
+  stem: >-
+    Critics of the merger see it <u>not so much as a way of lowering costs but to eliminate</u> the one competitor that has consistently refused to raise its prices.
+  key:
+    text: not so much as a way of lowering costs as a means of eliminating
+    reason: >-
+      completes "not so much" with "as" and sets one noun phrase against another.
+  distractors:
+    - original: true
+      reason: >-
+        completes "not so much" with "but" and sets an infinitive against a noun phrase.
+    - text: not so much as a way of lowering costs than of eliminating
+      reason: >-
+        uses "than," which needs a comparative such as "less" or "more."
+    - text: not as a way of lowering costs but to eliminate
+      reason: >-
+        uses the valid pair "not ... but," yet follows it with "as a way" on one side and "to eliminate" on the other.
+    - text: less as a way of lowering costs but as a way of eliminating
+      reason: >-
+        has matching halves but completes "less" with "but" instead of "than."
+  solution: >-
+    Three frames could express this contrast: "not so much X as Y," "not X but Y," and "less X than Y." A correct choice must keep to one frame and also put X and Y in the same form.
+
+- id: was-founded-and-grew
+  difficulty: 0.4
+  stem: >-
+    The Lindmoor Choral Society <u>was founded by railway clerks in 1887, grown to three hundred voices by 1910, and performed</u> for the last time in the winter of 1939.
+  key:
+    text: was founded by railway clerks in 1887, had grown to three hundred voices by 1910, and performed
+    reason: >-
+      gives the subject three complete verbs, each in the voice and tense that its meaning needs.
+  distractors:
+    - original: true
+      reason: >-
+        leaves "grown" to borrow "was," which makes the society something that was grown and was performed.
+    - text: founded by railway clerks in 1887, grown to three hundred voices by 1910, and performed
+      reason: >-
+        joins two bare participles to what must be the main verb.
+    - text: was founded by railway clerks in 1887, grew to three hundred voices by 1910, and performing
+      reason: >-
+        ends a list of finite verbs with a participle.
+    - text: was founded by railway clerks in 1887, it had grown to three hundred voices by 1910, and performed
+      reason: >-
+        inserts a subject before the second verb only, creating a comma splice.
+  solution: >-
+    Parallel verbs must all be complete verbs, but they need not share a tense or voice. The society was founded (passive), had grown by 1910 (past perfect), and performed (simple past).

@@ -9,10 +9,10 @@ export default {
   getAnswer: ({ tens, units }) => 10 * tens + units,
   describeCase: ({ tens, units }) => `digits ${formatNumber(tens)} and ${formatNumber(units)}`,
   statements: {
-    reversal: {
-      text: 'The number is 4 more than 10 times the cube of 2.',
-      holds: ({ tens, units }) => 10 * tens + units === 84,
-      reason: 'The number is 10 × 8 + 4 = 84.',
+    sevens: {
+      text: 'The number is a multiple of 7, and its tens digit is 8.',
+      holds: ({ tens, units }) => tens === 8 && (10 * tens + units) % 7 === 0,
+      reason: 'The multiples of 7 run 77, 84, 91, so only 84 fits.',
     },
     multiple: {
       text: 'The number is a multiple of both 12 and 14.',
@@ -38,14 +38,14 @@ export default {
   },
   variants: [
     { pair: ['multiple', 'digitSum'], key: 'A', difficulty: -0.4 },
-    { pair: ['digitProduct', 'reversal'], key: 'B', difficulty: -1.5 },
+    { pair: ['digitProduct', 'sevens'], key: 'B', difficulty: -1.5 },
     {
       pair: ['double', 'digitSum'],
       key: 'C',
       difficulty: -1,
       together: 'With t = 2u, the sum is 3u = 12, so the number is 84.',
     },
-    { pair: ['reversal', 'multiple'], key: 'D' },
+    { pair: ['sevens', 'multiple'], key: 'D' },
     {
       pair: ['digitSum', 'digitProduct'],
       key: 'E',

@@ -20,7 +20,7 @@ export default {
       distractors: [
         [answer + 1, 'includes the flash at 9:00 itself.'],
         [
-          seconds / (a * b * c),
+          Math.floor(seconds / (a * b * c)),
           'uses the product of the periods instead of their least common multiple.',
         ],
         [seconds / lcm(a, b), 'counts the times that the first two beacons coincide.'],

@@ -7,7 +7,7 @@ export default {
     { a: 4, b: 1, c: 2 },
     { a: 3, b: 3, c: 1 },
     { a: 5, b: 2, c: 1 },
-    { a: 4, b: 2, c: 2 },
+    { a: 3, b: 2, c: 2 },
   ],
   build({ a, b, c }) {
     const oddCount = (b + 1) * (c + 1);

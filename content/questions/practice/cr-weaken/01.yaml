@@ -18,7 +18,7 @@
       reason: concerns how much the newcomers buy, not why they came.
   solution: The owner reasons that because customers increased after the awning went up, the awning caused the increase. Look for something else that changed at about the same time and could have had the same effect.
 
-- id: interceptor-drones
+- id: alumni-newsletter-survey
   difficulty: 0.3
   stem: |
     To estimate how many of its 9,000 former students are working in the field for which it trained them, the Calder Institute of Design placed a questionnaire in its alumni newsletter. Of the 2,100 graduates who replied, 84 percent reported holding a job in design. Since the number of replies is larger than the samples used in most national opinion polls, the institute concludes that a large majority of its graduates work in design.
@@ -38,7 +38,7 @@
       reason: notes the omission of a question that the conclusion does not need.
   solution: A large sample is worth little if it is drawn from the wrong group. The conclusion covers all 9,000 graduates, so ask whether those who replied were especially likely to be designers.
 
-- id: cave-hearths
+- id: peninsula-campsites
   difficulty: 1.3
   stem: |
     Nearly all of the two hundred known campsites left by the first inhabitants of the Tervan Peninsula, 14,000 years ago, lie in its interior highlands, and the food remains at these sites come chiefly from deer and wild goats. Surveys along the peninsula's shoreline, though just as intensive as those inland, have turned up almost no sites of that age. Evidently the first inhabitants made little use of the resources of the coast.
@@ -98,7 +98,7 @@
       reason: 'adds nothing: if twenty-four offices left the bottom tenth, twenty-four others had to enter it.'
   solution: Ask what would have happened without coaching. The offices were chosen for an extremely bad year. If yearly ranks are largely a matter of chance, about nine in ten of any thirty offices will land outside the bottom tenth next time, so twenty-four is no achievement.
 
-- id: paper-cups-heat
+- id: winter-tomatoes
   difficulty: 0.1
   stem: |
     The Brackwater city council wants to reduce the fuel burned in supplying the city with tomatoes. At present, most tomatoes sold there in winter are trucked 900 miles from farms in the south. A council member points out that tomatoes from the growers just outside Brackwater travel less than twenty miles, and concludes that less fuel would be consumed if the city's stores bought their winter tomatoes from those growers instead.
@@ -218,7 +218,7 @@
       reason: identifies a social drawback, not one of the ailments in question.
   solution: Ask how someone comes to be in each group. Ten-year veterans of the night shift are the people who could tolerate it. If those who fell ill transferred to days, the night group looks healthier and the day group sicker, hiding a real effect.
 
-- id: streaming-piracy-loss
+- id: sheet-music-downloads
   difficulty: -0.1
   stem: |
     A trade association for publishers of sheet music estimates that two million copies of its members' scores were downloaded from unauthorized websites last year. The average retail price of those scores is $9, and selling an additional digital copy costs a publisher almost nothing. The association concludes that unauthorized downloading deprived its members of about $18 million in income last year.

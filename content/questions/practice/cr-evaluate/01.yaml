@@ -58,7 +58,7 @@
       reason: bears on the damage that beetles do, not on their numbers.
   solution: The catch reflects both how many beetles there are and how attractive the traps are compared with their surroundings. Find the question whose answer could show that the traps drew a smaller share of the beetles this year.
 
-- id: founders-dropouts
+- id: betting-on-one-product
   difficulty: 1
   stem: |
     Business columnist: I examined the histories of the fifty most valuable companies founded in the past twenty years. In forty-one cases, the founders at some point staked the company's entire cash reserve on a single untested product. Cautious advisers tell entrepreneurs to keep something back, but the record shows that a young company improves its prospects by betting everything on one product.
@@ -198,7 +198,7 @@
       reason: would answer a claim about quality, but the parent's claim is about spending.
   solution: The evidence is a falling share, and the conclusion is a falling amount. The parent holds enrollment and prices constant but forgets the one number that links share to amount, the size of the budget.
 
-- id: fish-ladder-predators
+- id: ducks-in-rice-fields
   difficulty: 0.4
   stem: |
     Farmers in the Oule delta lose about a tenth of their rice to snails. In a trial, ducks were released into twenty flooded rice fields for the whole growing season, and by harvest those fields held 90 percent fewer snails than neighboring fields did. The ducks needed no purchased feed. An agricultural adviser concludes that farmers who keep ducks in their fields will harvest more rice than they otherwise would.
@@ -218,7 +218,7 @@
       reason: goes beyond the conclusion, which is limited to rice.
   solution: The trial measured snails, but the conclusion is about rice. Fewer snails mean more rice only if the remedy does no comparable damage of its own.
 
-- id: two-surgeons-average
+- id: on-time-route-mix
   difficulty: 1.7
   stem: |
     Airline executive: On mountain routes, a higher percentage of our flights arrive on time than do those of our rival, Skerry Air. The same is true on coastal routes, where fog makes delays far more common for both airlines. Neither airline flies routes of any other kind. So the newspaper's report that Skerry has the higher on-time percentage overall must be based on faulty data.

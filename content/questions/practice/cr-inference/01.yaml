@@ -1,18 +1,18 @@
 - id: seed-vault-drying
   difficulty: -1.2
   stem: |
-    Seed banks preserve plant species by drying their seeds and then freezing them. The drying is essential, since water left in a seed forms ice crystals that kill it. Most seeds tolerate this treatment and remain able to sprout for decades. The seeds of the marula oak, a tree of wet mountain forests, are different: they die if they lose more than a small fraction of their water, long before they are dry enough to freeze safely.
+    Seed banks preserve plant species by drying their seeds and then freezing them. The drying is essential, since water left in a seed forms ice crystals that kill it. Most seeds tolerate this treatment and remain able to sprout for decades. The seeds of the cloud oak, a tree of wet mountain forests, are different: they die if they lose more than a small fraction of their water, long before they are dry enough to freeze safely.
 
     The statements above, if true, best support which of the following conclusions?
   key:
-    text: The method described will not preserve marula oak seeds.
+    text: The method described will not preserve cloud oak seeds.
     reason: follows, since the seeds die if they are dried and die if they are frozen undried.
   distractors:
-    - text: The marula oak is in greater danger of extinction than most trees.
+    - text: The cloud oak is in greater danger of extinction than most trees.
       reason: requires facts about the wild population, and none are given.
     - text: Seeds from wet forests generally sprout sooner than other seeds do.
       reason: concerns speed of sprouting, which the passage never discusses.
-    - text: Marula oak seeds could survive freezing if they were not dried first.
+    - text: Cloud oak seeds could survive freezing if they were not dried first.
       reason: contradicts the statement that water left in a frozen seed kills it.
     - text: Seed banks hold few species that are native to mountain regions.
       reason: generalizes from one tree to mountain plants as a whole.
@@ -218,7 +218,7 @@
       reason: contradicts the statement that the style originated in Amarat.
   solution: The clay came from beside Kesh, and clay did not travel, so the jars were made nearby. Their decoration came from Amarat. The style must therefore have reached local potters, though we are not told how.
 
-- id: committee-overlap
+- id: old-quarter-restaurants
   difficulty: 1.6
   stem: |
     Most of the restaurants in the Old Quarter of Lessing are more than twenty years old, and most of the restaurants in the Old Quarter have outdoor seating. The city requires every restaurant with outdoor seating to hold a sidewalk permit, and all of them do. Every restaurant that holds such a permit is inspected twice a year, whereas most restaurants in the city as a whole are inspected just once a year.

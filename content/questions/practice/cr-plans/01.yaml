@@ -18,7 +18,7 @@
       reason: leaves untouched the many who say that they need somewhere quiet.
   solution: The plan assumes that closing time is what keeps students away. If another obstacle would remain after the hours were extended, longer hours would accomplish little.
 
-- id: snake-bounty-weight
+- id: lionfish-on-menus
   difficulty: 0.9
   stem: |
     Lionfish, which are not native to the reefs of Santa Irena, are devouring the young of native fish. To reduce the lionfish population, the island's government plans to promote lionfish as a restaurant dish, so that local spearfishers will have a steady financial incentive to catch them. Chefs are enthusiastic, and trials show that diners will pay enough to make lionfish the most profitable catch available to the spearfishers.
@@ -38,7 +38,7 @@
       reason: names another threat to native fish, but the stated goal is fewer lionfish.
   solution: The passage establishes that people will want to catch lionfish. The remaining link is that catching them will shrink the population. Look for a reason why heavy fishing might leave the numbers much as they are.
 
-- id: warehouse-error-bonus
+- id: spill-free-bonus
   difficulty: 1.3
   stem: |
     Managers at Tessaly Chemical learn of most minor spills at its plant only when the work crews involved report them, and they rely on these reports to find and repair faulty equipment before it causes a serious accident. In order to make serious accidents less likely, the company plans to pay a quarterly bonus to each crew that has had no spills of any size recorded during the quarter.
@@ -58,7 +58,7 @@
       reason: concerns what follows an accident, not how to prevent one.
   solution: Ask what behavior the bonus really pays for. It pays for an empty record, and the crews control the record. If reports dry up, faulty equipment goes unrepaired and serious accidents may become more likely.
 
-- id: hotel-linen-tags
+- id: hotel-towel-losses
   difficulty: -0.5
   stem: |
     The Marlowe Hotel replaces about 4,000 towels a year that disappear from its inventory. Believing that guests take them, the manager plans to cut the losses by placing a card in each room stating that towels missing at checkout will be added to the guest's bill. Housekeepers will count the towels in each room as soon as its occupants have left.
@@ -98,7 +98,7 @@
       reason: suggests a further expense for the floating array.
   solution: The comparison is between floating panels and panels on land, not between panels and none. Support must show a financial benefit that belongs to the floating array alone.
 
-- id: vaccine-cold-deposit
+- id: village-milk-chillers
   difficulty: 0.5
   stem: |
     Dairy farmers in the Kolm highlands lose much of their evening milk, which spoils overnight before the collection truck arrives in the morning. A development agency plans to raise the farmers' incomes by giving each village a solar-powered chiller, which the agency will maintain at its own expense. With the chillers, the farmers will have about 40 percent more milk fit for sale each day.
@@ -118,7 +118,7 @@
       reason: is not needed, since more milk revenue raises income whatever else they earn.
   solution: The chillers deliver more milk, but the goal is more income, which is quantity times price. Deny the assumption about price and the plan fails even though every chiller works.
 
-- id: toll-bridge-offpeak
+- id: port-morning-fee
   difficulty: 1.7
   stem: |
     Trucks arriving at the port of Garvey between 8 a.m. and noon wait for hours at its gates, though the gates are nearly idle at night. To shorten the morning lines, the port will charge a $60 fee for each morning entry and none at night. The fee exceeds the profit that a trucking firm makes on a typical trip, so port officials expect many firms to move their trips to the night.
@@ -198,7 +198,7 @@
       reason: changes the number of trees, not the share that survive.
   solution: We already know that water is what the saplings lack. The open question is whether people will do what a tag asks, and the best evidence is that they have done so before.
 
-- id: rhino-horn-stockpile
+- id: tortoise-farms
   difficulty: 2.2
   stem: |
     Collectors' demand for the rare Sorrel tortoise is met entirely by poachers, who are driving it toward extinction in the wild. At present any sale of the species is illegal, so any dealer found with one can be convicted. To reduce poaching, the government plans to license farms to breed the tortoises and sell them through dealers. Officials reason that collectors, who would prefer to buy legally, will abandon the black market.

@@ -21,7 +21,7 @@
 - id: dialect-loanwords
   difficulty: 1.2
   stem: |
-    The Ansari and Belu peoples live on opposite sides of a high mountain range and have no tradition of ever having met. Their languages differ in grammar and in most vocabulary, yet both use nearly the same words for salt, copper, and the numbers above ten. Resemblances so close cannot be coincidental. A linguist concludes that the ancestors of the two peoples must once have traded directly with each other.
+    The Oreni and Belu peoples live on opposite sides of a high mountain range and have no tradition of ever having met. Their languages differ in grammar and in most vocabulary, yet both use nearly the same words for salt, copper, and the numbers above ten. Resemblances so close cannot be coincidental. A linguist concludes that the ancestors of the two peoples must once have traded directly with each other.
 
     Which of the following, if true, most seriously weakens the linguist's argument?
   key:
@@ -98,7 +98,7 @@
       reason: shows that members could spend more still, not that the club failed to raise their spending.
   solution: The director treats the gap between members and other customers as sales created by the club. But heavy shoppers have the most reason to join. The right comparison is with what the same people spent before.
 
-- id: whale-sightings-apps
+- id: whale-sightings
   difficulty: -1
   stem: |
     Twenty years ago, about forty sightings of humpback whales in Kestrel Sound were reported to the regional wildlife office each summer. Last summer the office received more than four hundred such reports, nearly all of them confirmed by photographs. A local newspaper concludes that the number of humpback whales that spend the summer in the sound has increased greatly over the past twenty years.
@@ -118,7 +118,7 @@
       reason: would not inflate the number of reports that the public sends in.
   solution: Sightings depend on the number of whales and on the number of people looking. A tenfold rise in reports need not mean more whales if far more people are now on the water.
 
-- id: prison-course-completers
+- id: training-lottery-completers
   difficulty: 1.6
   stem: |
     Applicants to a job-training program in Westmark outnumbered the available places, so places were assigned by lottery. Two years later, 70 percent of those who had completed the program were employed, compared with 50 percent of the applicants who had lost the lottery. Because a lottery ensures that winners and losers are alike in ability and motivation, the program's director concludes that the training itself accounts for the difference.

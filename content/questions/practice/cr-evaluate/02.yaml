@@ -72,8 +72,8 @@
       reason: contradicts the manager's statement that none of them wants that.
     - text: fails to specify which of the playhouse's costs have risen the most
       reason: asks for a detail that the reasoning does not need.
-    - text: treats a loss incurred in a single unusual year as though it were a profit
-      reason: describes a confusion that appears nowhere in the argument.
+    - text: infers that costs will keep rising from the fact that they have risen so far
+      reason: describes a forecast that the manager does not make; the present losses are enough.
     - text: relies on the opinions of people who have no experience in managing theaters
       reason: misdescribes the argument, which appeals to nobody's opinion as evidence.
   solution: The manager presents two options, raising prices or closing, as if there were no others. The passage itself mentions costs, donations and rentals, any of which might close the gap.
@@ -138,7 +138,7 @@
       reason: offers a benchmark that is irrelevant to Veridian's own total.
   solution: Total time is the length of a call multiplied by the number of calls. The evidence gives just the first. If quick suggested answers leave problems unsolved, the same customers may be calling more often.
 
-- id: natural-equivocation
+- id: public-interest-programs
   difficulty: 0.8
   stem: |
     Lobbyist: The broadcasting law requires that stations holding public licenses serve the public interest. Critics say that Channel 9 violated this requirement when it replaced its coverage of local government with programs about the private lives of celebrities. But the new programs draw three times the audience that the old ones did. Since the public's interest in them could hardly be clearer, Channel 9 is plainly complying with the law.
@@ -158,23 +158,23 @@
       reason: would not matter, since the lobbyist does not claim that the audience is the largest possible.
   solution: Compare the phrase in the rule with the phrase in the evidence. Serving the public interest is doing the public good. Large audiences show only that the public finds something interesting.
 
-- id: wolf-elk-willow
+- id: deer-and-willows
   difficulty: 1.8
   stem: |
-    Willows along the streams of Tamarack Park, long kept short by browsing elk, have grown much taller since lynx-sized wild dogs were returned to the park. The dogs kill too few elk to have affected the size of the herd. An ecologist hypothesizes that they have nonetheless caused the willows' recovery, by making elk afraid to linger in places where steep banks would hinder an escape.
+    Willows along the streams of Tamarack Park, long kept short by browsing deer, have grown much taller since wild dogs were returned to the park. The dogs kill too few deer to have affected the size of the herd. An ecologist hypothesizes that they have nonetheless caused the willows' recovery, by making deer afraid to linger in places where steep banks would hinder an escape.
 
     Which of the following comparisons would be most useful in evaluating the ecologist's hypothesis?
   key:
     text: Willow growth beside steep banks and willow growth on open ground in the park
     reason: 'tests the mechanism: fear predicts recovery mainly where escape is hard, while a cause such as wetter weather predicts it everywhere.'
   distractors:
-    - text: The number of elk in the park before the dogs' return and the number there today
+    - text: The number of deer in the park before the dogs' return and the number there today
       reason: checks herd size, on which the hypothesis about fear does not rely.
     - text: The height of the park's willows today and their height just before the dogs' return
       reason: would merely confirm the recovery that needs explaining.
-    - text: The number of elk that the dogs kill and the number of smaller animals that they kill
-      reason: describes the dogs' diet rather than the behavior of the elk.
-    - text: The nutritional value of willow and that of the other plants on which the park's elk feed
+    - text: The number of deer that the dogs kill and the number of smaller animals that they kill
+      reason: describes the dogs' diet rather than the behavior of the deer.
+    - text: The nutritional value of willow and that of the other plants on which the park's deer feed
       reason: concerns a fact that did not change when the dogs arrived.
   solution: 'A useful test is one whose result would differ depending on whether the hypothesis is true. This hypothesis makes a distinctive prediction about location: the willows should have recovered in the dangerous places and much less in the safe ones.'
 
@@ -206,7 +206,7 @@
     In assessing the minister's claim, it would be most useful to know which of the following?
   key:
     text: How the tariff has affected employment at Marovian firms that use aluminum
-    reason: addresses the other side of the ledger, where dearer metal may have cost more than 3,000 jobs.
+    reason: addresses the other side of the ledger, where costlier metal may have cost more than 3,000 jobs.
   distractors:
     - text: How the wages paid at the reopened smelters compare with other manufacturing wages
       reason: concerns the quality of the jobs rather than their number.

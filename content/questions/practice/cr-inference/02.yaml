@@ -61,7 +61,7 @@
 - id: export-currency-margin
   difficulty: 0.7
   stem: |
-    Halvik Furniture makes all of its products in Norrland and pays all of its costs in Norrland's currency, the krone. It sells half of its output at home and half in Estmark, where its prices are fixed by long-term contracts in Estmark's currency, the mark. This year Halvik's costs, its prices in each country, and the quantities it sold were the same as last year. A mark, however, bought 15 percent fewer kroner than it did last year.
+    Halvik Furniture makes all of its products in Sundria and pays all of its costs in Sundria's currency, the krone. It sells half of its output at home and half in Estmark, where its prices are fixed by long-term contracts in Estmark's currency, the mark. This year Halvik's costs, its prices in each country, and the quantities it sold were the same as last year. A mark, however, bought 15 percent fewer kroner than it did last year.
 
     The statements above best support which of the following conclusions about Halvik this year?
   key:
@@ -118,7 +118,7 @@
       reason: introduces pool size, which the passage never mentions.
   solution: Compare the two numbers. The young need at least sixteen days in water, and no pool lasted more than ten. Conclude that much and no more.
 
-- id: hospital-readmission-rank
+- id: surgeon-survival-figures
   difficulty: 1
   stem: |
     Which of the following most logically completes the argument?
@@ -178,7 +178,7 @@
       reason: introduces development costs, which the passage does not discuss.
   solution: A patent's benefit is the right to sue those found using the process. Where use cannot be detected, that right is nearly empty, although the description must still be published.
 
-- id: island-birth-median-age
+- id: movers-raise-both-averages
   difficulty: 2.1
   stem: |
     Last year a number of people moved from the province of Ostrel to the province of Varn. No one else entered or left either province's workforce, and no individual's income changed, including the incomes of those who moved, all of whom were workers. Yet as a result of the moves, the average income of workers rose in Ostrel, and the average income of workers rose in Varn as well.
@@ -218,10 +218,12 @@
       reason: requires information about costs.
   solution: The number of seats sold and both prices stayed the same. The one change is that some full-price seats became discounted seats, so revenue had to fall.
 
-- id: two-economists-agree
+- id: parking-requirement-dialogue
   difficulty: 1.2
   stem: |
-    Rania: The city should stop requiring builders to provide a parking space with each new apartment. The requirement adds greatly to the cost of construction, and without it many more apartments would be built. // Joel: More would be built, certainly, but their tenants would own cars all the same and would park them on streets that are already full. The requirement should stay until the city has a transit system good enough to make cars unnecessary.
+    Rania: The city should stop requiring builders to provide a parking space with each new apartment. The requirement adds greatly to the cost of construction, and without it many more apartments would be built.
+
+    Joel: More would be built, certainly, but their tenants would own cars all the same and would park them on streets that are already full. The requirement should stay until the city has a transit system good enough to make cars unnecessary.
 
     The dialogue most strongly supports the claim that Rania and Joel agree that
   key:

@@ -61,7 +61,7 @@
 - id: airline-overhead-fee
   difficulty: 0.6
   stem: |
-    Departures on Corvair Airlines are often delayed while passengers search for space for their carry-on bags. Many passengers carry bags aboard to avoid the airline's $30 fee for checked luggage. To reduce late departures, Corvair plans to abolish that fee. It expects the number of carry-on bags to fall by half and has determined that boarding would then take eight minutes less.
+    Departures on Tessair Airlines are often delayed while passengers search for space for their carry-on bags. Many passengers carry bags aboard to avoid the airline's $30 fee for checked luggage. To reduce late departures, Tessair plans to abolish that fee. It expects the number of carry-on bags to fall by half and has determined that boarding would then take eight minutes less.
 
     Which of the following would be most important to determine in assessing whether the plan will achieve its goal?
   key:
@@ -71,7 +71,7 @@
     - text: Whether higher fares could make up for the loss of revenue from the fee
       reason: concerns paying for the plan, while the goal is punctuality.
     - text: Whether competing airlines charge more than $30 for a checked bag
-      reason: has no bearing on how quickly Corvair's planes depart.
+      reason: has no bearing on how quickly Tessair's planes depart.
     - text: Whether some passengers would carry bags aboard even if checking were free
       reason: is already answered, since half of the carry-on bags are expected to remain.
     - text: Whether passengers are more annoyed by late departures than by luggage fees
@@ -138,7 +138,7 @@
       reason: describes competition that the sales forecast has already faced.
   solution: 'The research closes one route to harm: present customers will not trade down. It leaves another open, since they may stop buying Aurelle altogether. Total profit includes what happens to the old line.'
 
-- id: flood-warning-completion
+- id: road-salt-brine
   difficulty: 0.3
   stem: |
     Which of the following most logically completes the passage?
@@ -178,7 +178,7 @@
       reason: suggests that some of the money is unnecessary, not that the hires will be alike.
   solution: "Keep the exact goal in view: more varied engineers, not simply more of them. A referral plan draws on the present staff's circle, and that circle may be as narrow as the staff."
 
-- id: orchard-frost-options
+- id: monday-password-calls
   difficulty: -0.4
   stem: |
     A software firm's help desk is overwhelmed each Monday morning, when callers wait an average of forty minutes; during the rest of the week its staff is often idle. Records show that most Monday calls come from users whose passwords have expired, since the system cancels all passwords that are ninety days old in a single operation each Sunday night. The firm wants to shorten Monday waits without adding staff hours or letting passwords remain valid longer.
@@ -198,7 +198,7 @@
       reason: may improve security but does nothing about the Monday peak.
   solution: The help desk has enough capacity over the week; the trouble is that one batch operation bunches the calls. The best plan removes the bunching while respecting both restrictions.
 
-- id: congestion-bypass-induced
+- id: high-yield-cacao
   difficulty: 1.2
   stem: |
     To protect the remaining forest in the Ambara region, where farmers clear new land every year, a conservation group plans to distribute a variety of cacao that yields twice as much per acre as the kind now grown. The group reasons that once farmers can produce the same crop on half as much land, they will have no need to cut down more trees.

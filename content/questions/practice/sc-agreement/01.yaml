@@ -97,26 +97,26 @@
 - id: only-one-of-mills
   difficulty: 1.4
   stem: >-
-    The Harwick mill is the only one of the eleven textile factories that <u>was built along the river before 1900 that still draws its</u> power from a waterwheel.
+    The Harwick mill is the only one of the eleven textile factories that <u>stands side by side along the river that still draws its</u> power from a waterwheel.
   key:
-    text: were built along the river before 1900 that still draws its
+    text: stand side by side along the river that still draws its
     reason: >-
-      uses a plural verb for the eleven factories built and a singular verb and pronoun for the one still using water power.
+      uses a plural verb for the eleven factories and a singular verb and pronoun for the one still using water power.
   distractors:
     - original: true
       reason: >-
-        uses "was built," although this clause identifies all eleven factories.
-    - text: was built along the river before 1900 and that still draws its
+        uses "stands," although this clause describes all eleven factories; one mill cannot stand side by side.
+    - text: stands side by side along the river and still draws its
       reason: >-
-        makes both clauses singular, so that "the eleven textile factories" is followed by a verb that cannot agree with it and is never identified.
-    - text: were built along the river before 1900 that still draw their
+        makes both verbs describe the one mill, which cannot stand side by side on its own.
+    - text: stand side by side along the river that still draw their
       reason: >-
         makes both clauses describe the eleven, leaving nothing to say in what way Harwick is "the only one."
-    - text: was built along the river before 1900 still to draw their
+    - text: stands side by side along the river still to draw their
       reason: >-
         has the numbers backward: singular for the eleven factories and plural for the one mill.
   solution: >-
-    There are two "that" clauses, and they describe different things. The first defines the group (eleven factories that were built). The second singles out a member (the only one that still draws). Find each clause's noun before choosing its verb.
+    There are two "that" clauses, and they describe different things. The first defines the group (eleven factories that stand side by side). The second singles out a member (the only one that still draws). Find each clause's noun before choosing its verb.
 
 - id: insurer-and-hospitals
   difficulty: 0.6

@@ -145,7 +145,7 @@
 - id: once-thought-extinct
   difficulty: -0.7
   stem: >-
-    Once thought to be extinct, <u>the coelacanth was identified in 1938 among the fish caught by a trawler</u> working off the east coast of South Africa.
+    Once thought to be extinct, <u>the coelacanth was discovered in 1938 among the fish caught by a trawler</u> working off the east coast of South Africa.
   key:
     original: true
     reason: >-
@@ -154,9 +154,9 @@
     - text: a trawler caught a coelacanth among other fish in 1938 while
       reason: >-
         says that the trawler was once thought to be extinct.
-    - text: the identification of the coelacanth came in 1938 among the fish caught by a trawler
+    - text: the discovery of the coelacanth came in 1938 in the catch of a trawler
       reason: >-
-        makes "identification" the thing thought to be extinct.
+        makes "discovery" the thing thought to be extinct.
     - text: in 1938 a trawler caught, among other fish, a coelacanth that was
       reason: >-
         describes the trawler as extinct and has the fish working off the coast.
@@ -239,17 +239,17 @@
     An opening "to" phrase of purpose needs a doer, just as an "-ing" phrase does. Ask who or what is to qualify, and make sure that the same noun also works with "retain."
 
 - id: vital-modifier-between
-  difficulty: 2.1
+  difficulty: 1.7
   stem: >-
-    In 1911 the company patented <u>a method of drying timber with steam, which remained in use for sixty years and which made</u> its inventor, a former sawmill hand, a wealthy man.
+    In 1911 the company patented <u>a method of drying timber with steam, which remained in use for sixty years and making</u> its inventor, a former sawmill hand, a wealthy man.
   key:
-    text: a method of drying timber with steam, a process that remained in use for sixty years and made
+    text: a method of drying timber with steam, a process that remained in use for sixty years and that made
     reason: >-
       restates the method as "a process," so that both verbs plainly describe it.
   distractors:
     - original: true
       reason: >-
-        puts both "which" clauses after "steam," as though steam had lasted sixty years and had an inventor.
+        joins the participle "making" to the finite verb "remained" and leaves "which" next to "steam."
     - text: a method of drying timber with steam that remained in use for sixty years, which made
       reason: >-
         suggests that the same steam was used for sixty years and leaves "which" with no noun to refer to.

@@ -82,9 +82,9 @@
     - original: true
       reason: >-
         adds "create" with no conjunction after a pair already closed by "and," and leaves "raising" with no partner.
-    - text: create ponds that shelter their lodges from predators and raise
+    - text: they create ponds that shelter their lodges from predators and raise
       reason: >-
-        looks uniform, but "create" is attached to the earlier verbs by only a comma.
+        matches the last two verbs, but "they create" starts a new sentence after only a comma.
     - text: creating ponds that shelter their lodges from predators and raises
       reason: >-
         uses the singular "raises," which agrees with neither "ponds" nor "beavers."
@@ -243,7 +243,7 @@
   stem: >-
     Critics of the merger see it <u>not so much as a way of lowering costs but to eliminate</u> the one competitor that has consistently refused to raise its prices.
   key:
-    text: not so much as a way of lowering costs as a means of eliminating
+    text: as not so much a way of lowering costs as a means of eliminating
     reason: >-
       completes "not so much" with "as" and sets one noun phrase against another.
   distractors:

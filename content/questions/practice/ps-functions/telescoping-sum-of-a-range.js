@@ -19,7 +19,6 @@ export default {
         [1 / first - 1 / last, `ends with 1/${last}, which drops the last term.`],
         [last / (last + 1), 'starts the sum at n = 1.'],
         [1 / first + 1 / (last + 1), 'adds the two surviving fractions instead of subtracting.'],
-        [1 / (first + 1) - 1 / (last + 1), `drops the term for n = ${first}.`],
         [1 / first, 'cancels the final fraction too, although it has no partner.'],
       ],
     };

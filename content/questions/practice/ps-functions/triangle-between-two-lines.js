@@ -15,7 +15,7 @@ export default {
     { left: -4, right: 5, height: 6 },
     { left: -1, right: 7, height: 6 },
     { left: -3, right: 9, height: 8 },
-    { left: -6, right: 6, height: 8 },
+    { left: -4, right: 6, height: 8 },
   ],
   build({ left, right, height }) {
     const apexX = left + height;

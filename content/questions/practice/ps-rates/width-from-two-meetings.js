@@ -1,38 +1,44 @@
-import { findRoot, formatNumber } from '@ascentile/content/authoring';
+import { findRoot } from '@ascentile/content/authoring';
 
 export default {
   difficulty: 2.3,
   variants: [
-    { first: 700, second: 300 },
-    { first: 500, second: 200 },
-    { first: 800, second: 500 },
-    { first: 600, second: 400 },
-    { first: 900, second: 400 },
+    { slow: 2, fast: 3, gap: 120 },
+    { slow: 3, fast: 4, gap: 60 },
+    { slow: 4, fast: 5, gap: 80 },
+    { slow: 3, fast: 5, gap: 240 },
+    { slow: 5, fast: 7, gap: 100 },
   ],
-  build({ first, second }) {
+  build({ slow, fast, gap }) {
+    const parts = slow + fast;
+    const secondMeeting = 2 * parts - 3 * slow;
+    const gapParts = secondMeeting - slow;
+    const partLength = gap / gapParts;
     return {
-      stem: `Two ferries leave opposite shores of a lake at the same moment and cross along the same line, each at its own constant speed. They first pass each other ${first} meters from the west shore. Each turns back immediately on reaching the far shore, and on the way back they pass ${second} meters from the east shore. How many meters wide is the lake?`,
-      answer: 3 * first - second,
-      solution: `At the first meeting the ferries have together covered one width; at the second, three widths. So each has gone three times as far as at the first meeting. The ferry from the west has gone 3 × ${first} = ${formatNumber(3 * first)} meters, which is one width plus ${second}. The width is ${formatNumber(3 * first - second)}.`,
+      stem: `Two robots start at the same moment from opposite ends of a warehouse aisle and travel back and forth along it at constant speeds in the ratio ${slow} to ${fast}, reversing instantly at the ends. The points at which they pass each other for the first and second times are ${gap} feet apart. How many feet long is the aisle?`,
+      answer: parts * partLength,
+      solution: `Call the aisle ${parts} parts. At the first meeting the slower robot is ${slow} parts from its start. By the second, the two have covered three lengths in all, so it has gone ${3 * slow} parts: to the far end and back to ${secondMeeting} parts from its start. So ${gapParts} parts are ${gap} feet, and the aisle is ${parts * partLength} feet.`,
       distractors: [
-        [first + second, 'adds the two distances, as though both meetings were at one spot.'],
         [
-          2 * first - second,
-          'has the ferries cover two widths in all by the second meeting instead of three.',
+          2 * parts * partLength,
+          `matches the ${gap} feet to the difference between the ratio's terms.`,
         ],
-        [3 * first, 'is the whole distance traveled by the ferry from the west.'],
-        [2 * first, 'assumes equal speeds, so that the first meeting is midway.'],
+        [slow * partLength, "is the slower robot's distance at the first meeting."],
         [
-          3 * first + second,
-          `adds the ${second} meters of the return trip instead of removing them.`,
+          secondMeeting * partLength,
+          "is the distance from the slower robot's start to the second meeting.",
         ],
+        [fast * partLength, "is the faster robot's distance at the first meeting."],
+        [3 * slow * partLength, "is the slower robot's total distance at the second meeting."],
       ],
     };
   },
-  verify: ({ first, second }) =>
-    findRoot(
-      (width) => first / (width - first) - (width + second) / (2 * width - second),
-      first + 1,
-      10000,
-    ),
+  verify({ slow, fast, gap }) {
+    const getPosition = (traveled) => 1 - Math.abs(1 - (traveled % 2));
+    const getSeparation = (time) => getPosition(slow * time) - getPosition(1 + fast * time);
+    const [first, second] = [0, 1].map((leg) =>
+      getPosition(slow * findRoot(getSeparation, leg / fast, (leg + 1) / fast)),
+    );
+    return gap / (second - first);
+  },
 };

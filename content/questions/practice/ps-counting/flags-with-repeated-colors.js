@@ -6,7 +6,7 @@ export default {
     { red: 3, yellow: 2, blue: 1 },
     { red: 3, yellow: 2, blue: 2 },
     { red: 4, yellow: 2, blue: 1 },
-    { red: 2, yellow: 2, blue: 2 },
+    { red: 4, yellow: 2, blue: 2 },
     { red: 4, yellow: 3, blue: 1 },
   ],
   build({ red, yellow, blue }) {
@@ -29,7 +29,6 @@ export default {
           all / (factorial(red) + factorial(yellow)),
           `divides by ${red}! + ${yellow}! instead of by the product of all the factorials.`,
         ],
-        [all - repeats, 'subtracts the repeats instead of dividing by them.'],
       ],
     };
   },

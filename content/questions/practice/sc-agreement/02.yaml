@@ -145,22 +145,22 @@
 - id: it-two-meanings
   difficulty: 1.5
   stem: >-
-    Although the vaccine loses its potency if the refrigerator that holds it warms above eight degrees, <u>it is often opened so frequently in rural clinics that it spoils</u> before it can be used.
+    Although the vaccine loses its potency if the refrigerator that holds it warms above eight degrees, <u>it is opened so frequently in rural clinics that it spoils</u> before it can be used.
   key:
-    text: refrigerators in rural clinics are often opened so frequently that the vaccine spoils
+    text: refrigerators in rural clinics are opened so frequently that the vaccine spoils
     reason: >-
       names both things, leaving the final "it" to refer plainly to the vaccine.
   distractors:
     - original: true
       reason: >-
         uses "it" for the refrigerator and then, a few words later, for the vaccine.
-    - text: they are often opened so frequently in rural clinics that it spoils
+    - text: they are opened so frequently in rural clinics that it spoils
       reason: >-
         uses "they," although only one refrigerator has been mentioned.
-    - text: in rural clinics they often open it so frequently that it spoils
+    - text: in rural clinics they open it so frequently that it spoils
       reason: >-
         adds a "they" that refers to no one and still uses "it" for two different things.
-    - text: refrigerators in rural clinics are often opened so frequently that they spoil
+    - text: refrigerators in rural clinics are opened so frequently that they spoil
       reason: >-
         has a clear pronoun with the wrong meaning: the refrigerators spoil.
   solution: >-

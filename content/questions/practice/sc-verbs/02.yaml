@@ -208,9 +208,9 @@
     - text: had staged his early comedies have all been closed or
       reason: >-
         measures the closings up to today rather than up to his return.
-    - text: staged his early comedies had all closed or were being or had
+    - text: were staging his early comedies had all been closed or
       reason: >-
-        ends with "were being or had converted," in which the theaters do the converting and the helpers cannot share a verb.
+        says that the theaters were still staging his plays at a time when they had already been closed.
   solution: >-
     The reference point is the return in 1951. Everything before it may take the past perfect, even an event that came after another past event in the sentence, his departure. Nothing in the sentence reaches the present, so any form with "have" is out.
 

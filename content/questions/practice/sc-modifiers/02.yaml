@@ -37,9 +37,9 @@
     - text: where each may sell seats on the other's flights and gives
       reason: >-
         keeps "where" and sets "gives" awkwardly against "may sell."
-    - text: that each may sell seats on the other's flights, which gives to
+    - text: by which each may sell seats on the other's flights, and giving
       reason: >-
-        leaves the singular "which gives" beside the plural "flights," with no noun to refer to.
+        has an acceptable connector, but "and" joins "giving" to nothing of the same form.
     - text: under which each may sell seats on the other's flights, given
       reason: >-
         uses the passive "given," which cannot express the result for travelers.
@@ -97,26 +97,26 @@
 - id: squinting-often
   difficulty: 1.0
   stem: >-
-    The clinic's director has announced that <u>patients who miss appointments repeatedly will be charged a fee, beginning in May, of twenty dollars</u> for each visit that they fail to cancel.
+    The clinic's director has announced that <u>patients who miss appointments repeatedly will be charged a fee, hoping</u> to shorten a waiting list that now stretches to eleven weeks.
   key:
-    text: beginning in May, patients who repeatedly miss appointments will be charged a fee of twenty dollars
+    text: patients who repeatedly miss appointments will be charged a fee, a measure intended
     reason: >-
-      puts "repeatedly" where it can modify only "miss" and keeps "fee" beside its amount.
+      puts "repeatedly" where it can modify only "miss" and names the policy before giving its purpose.
   distractors:
     - original: true
       reason: >-
-        leaves "repeatedly" between "miss appointments" and "will be charged," where it could modify either, and splits "fee" from "of twenty dollars."
-    - text: patients will be charged a fee of twenty dollars, beginning in May, who repeatedly miss appointments
+        leaves "repeatedly" where it could modify either verb and lets "hoping" attach to the patients.
+    - text: patients will be charged a fee who repeatedly miss appointments, intending
       reason: >-
-        cuts the "who" clause off from "patients" and sets it after "May."
-    - text: patients who miss appointments repeatedly beginning in May will be charged twenty dollars' fee
+        cuts the "who" clause off from "patients" and gives them the director's intention.
+    - text: patients who miss appointments will repeatedly be charged a fee, which hopes
       reason: >-
-        lets both "repeatedly" and "beginning in May" attach to the appointments, and garbles the amount.
-    - text: repeatedly missing appointments, a fee of twenty dollars will be charged to patients in May
+        moves the adverb to the wrong verb and has the fee doing the hoping.
+    - text: repeatedly missing appointments, a fee will be charged to patients in an effort
       reason: >-
         says that the fee misses appointments.
   solution: >-
-    An adverb placed between two verbs can look both ways. Do patients miss appointments repeatedly, or will they be charged repeatedly? Moving the adverb inside the "who" clause settles the matter. Each of the other modifiers should also touch what it describes.
+    An adverb placed between two verbs can look both ways. Do patients miss appointments repeatedly, or will they be charged repeatedly? Moving the adverb inside the "who" clause settles the matter. The closing purpose belongs to the policy, not to the patients.
 
 - id: who-for-companies
   difficulty: -0.6
@@ -147,7 +147,7 @@
   stem: >-
     <u>Based on the growth rings in its roof beams, researchers have concluded that the barn was built</u> in 1487, some eighty years earlier than the farmhouse beside it.
   key:
-    text: On the basis of the growth rings in the barn's roof beams, researchers have concluded that it was built
+    text: On the basis of the growth rings in the roof beams, researchers have concluded that the barn was built
     reason: >-
       uses "on the basis of" to say how the researchers reached their conclusion.
   distractors:

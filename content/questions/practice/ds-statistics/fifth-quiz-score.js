@@ -1,51 +1,54 @@
 import { formatNumber, listCases, range } from '@ascentile/content/authoring';
 
 export default {
-  difficulty: -1.2,
-  stem: 'Leocadia took 5 quizzes, each scored from 0 to 100. What was her score on the fifth quiz?',
+  difficulty: -0.9,
+  stem: "Leocadia's average (arithmetic mean) score on 5 quizzes was 82. What was her score on the fifth quiz?",
   approach:
-    'Turn averages into totals. The fifth score is the total of all five minus the total of the first four.',
-  listCases: () => listCases({ earlier: range(50, 100, 0.5), fifth: range(40, 100) }),
+    'Turn averages into totals. The five scores add to 410, so you need the total of the first four.',
+  listCases: () =>
+    listCases({ early: range(60, 100), middle: range(60, 100) })
+      .map(({ early, middle }) => ({ early, middle, fifth: 410 - 2 * early - 2 * middle }))
+      .filter(({ fifth }) => fifth <= 100),
   getAnswer: ({ fifth }) => fifth,
-  describeCase: ({ earlier, fifth }) =>
-    `four scores averaging ${formatNumber(earlier)} followed by ${formatNumber(fifth)}`,
+  describeCase: ({ early, middle, fifth }) =>
+    `scores of ${formatNumber(early)}, ${formatNumber(early)}, ${formatNumber(middle)}, ${formatNumber(middle)}, ${formatNumber(fifth)}`,
   statements: {
-    doubled: {
-      text: 'If the fifth score were counted twice, her total would rise by 90 points.',
-      holds: ({ fifth }) => fifth === 90,
-      reason: 'The rise is one extra copy of the fifth score, so it is 90.',
-    },
-    share: {
-      text: 'Her fifth score was 10 percent below the highest possible score.',
-      holds: ({ fifth }) => fifth === 0.9 * 100,
-      reason: 'Ten percent below 100 is 90.',
-    },
-    overall: {
-      text: 'Her average (arithmetic mean) score on all 5 quizzes was 82.',
-      holds: ({ earlier, fifth }) => 4 * earlier + fifth === 410,
-      reason: 'The total is 410, but the first four scores are unknown.',
-    },
     firstFour: {
-      text: 'Her average (arithmetic mean) score on the first 4 quizzes was 80.',
-      holds: ({ earlier }) => earlier === 80,
-      reason: 'This says nothing about the fifth quiz.',
+      text: 'Her average score on the first 4 quizzes was 80.',
+      holds: ({ early, middle }) => early + middle === 160,
+      reason: 'The fifth score is 410 − 320 = 90.',
     },
     raised: {
-      text: 'The fifth score raised her average.',
-      holds: ({ earlier, fifth }) => fifth > earlier,
-      reason: 'The fifth score beat her earlier average by an unknown amount.',
+      text: 'The fifth score raised her average by 2 points.',
+      holds: ({ early, middle }) => (early + middle) / 2 + 2 === 82,
+      reason: 'The first four averaged 80, so the fifth is 410 − 320 = 90.',
+    },
+    firstTwo: {
+      text: 'Her average score on the first 2 quizzes was 76.',
+      holds: ({ early }) => early === 76,
+      reason: 'The last three total 258, in an unknown split.',
+    },
+    nextTwo: {
+      text: 'Her scores on the third and fourth quizzes added to 168.',
+      holds: ({ middle }) => 2 * middle === 168,
+      reason: 'The other three total 242, in an unknown split.',
+    },
+    highest: {
+      text: 'The fifth score was her highest.',
+      holds: ({ early, middle, fifth }) => fifth > early && fifth > middle,
+      reason: 'This shows only that it was above 82.',
     },
   },
   variants: [
-    { pair: ['doubled', 'overall'], key: 'A', difficulty: -0.8 },
-    { pair: ['firstFour', 'share'], key: 'B', difficulty: -1.7 },
-    { pair: ['overall', 'firstFour'], key: 'C', together: 'The fifth score is 410 − 320 = 90.' },
-    { pair: ['share', 'doubled'], key: 'D', difficulty: -0.9 },
+    { pair: ['firstFour', 'highest'], key: 'A', difficulty: -1.3 },
+    { pair: ['firstTwo', 'raised'], key: 'B', difficulty: -0.6 },
     {
-      pair: ['raised', 'firstFour'],
-      key: 'E',
-      difficulty: -1.3,
-      together: 'The fifth score can be anything above 80.',
+      pair: ['firstTwo', 'nextTwo'],
+      key: 'C',
+      difficulty: -1.1,
+      together: 'The fifth score is 410 − 152 − 168 = 90.',
     },
+    { pair: ['raised', 'firstFour'], key: 'D', difficulty: -0.7 },
+    { pair: ['highest', 'nextTwo'], key: 'E', together: 'The first two scores are still unknown.' },
   ],
 };

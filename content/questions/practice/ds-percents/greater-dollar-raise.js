@@ -17,7 +17,7 @@ export default {
     `${formatNumber(ngoziRate)}% on ${formatMoney(ngozi)} for Ngozi with ${formatNumber(pietRate)}% on ${formatMoney(piet)} for Piet`,
   statements: {
     widened: {
-      text: 'Ngozi earned more than Piet before the raises, and the gap between their salaries grew.',
+      text: 'Ngozi earned more than Piet before the raises, and her lead was greater after them.',
       holds: ({ ngozi, piet, ngoziRate, pietRate }) =>
         ngozi > piet && ngozi * (100 + ngoziRate) - piet * (100 + pietRate) > 100 * (ngozi - piet),
       reason: 'Her lead can grow only if she gained more dollars.',

@@ -29,7 +29,7 @@ export default {
       reason: 'This gives n = 40 but not m.',
     },
     greater: {
-      text: 'n is 1/3 greater than m.',
+      text: '30 percent of n equals 40 percent of m.',
       holds: ({ m, n }) => 3 * n === 4 * m,
       reason: 'This is a ratio, not a product.',
     },

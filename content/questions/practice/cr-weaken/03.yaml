@@ -41,14 +41,14 @@
 - id: bronze-tools-graves
   difficulty: 1.1
   stem: |
-    Archaeologists have excavated dozens of settlements of the ancient Tolmec culture, all of them abandoned gradually and peacefully. The excavations have yielded thousands of worn or broken stone tools but just a handful of bronze ones. Although the Tolmec clearly knew how to make bronze, and bronze survives well in the region's soil, the archaeologists conclude that bronze tools played little part in their daily work.
+    Archaeologists have excavated dozens of settlements of the ancient Veshti culture, all of them abandoned gradually and peacefully. The excavations have yielded thousands of worn or broken stone tools but just a handful of bronze ones. Although the Veshti clearly knew how to make bronze, and bronze survives well in the region's soil, the archaeologists conclude that bronze tools played little part in their daily work.
 
     Which of the following, if true, most seriously weakens the archaeologists' argument?
   key:
     text: Many of the settlements contain hearths and molds of a type used for melting down and recasting worn metal objects.
     reason: suggests that old bronze tools were recycled, so that few would be found however many were used.
   distractors:
-    - text: The tin that the Tolmec needed for making bronze had to be brought from mines several hundred miles away.
+    - text: The tin that the Veshti needed for making bronze had to be brought from mines several hundred miles away.
       reason: gives a reason for bronze to have been scarce, which is in keeping with the conclusion.
     - text: A neighboring people of the same period is known to have used bronze tools for most everyday tasks.
       reason: describes another culture and does not explain why so little bronze turns up in this one.

@@ -178,10 +178,10 @@
       reason: compares terms of sale and has no bearing on what Summit's students learn.
   solution: The school treats the number of refunds as the number of failures. The two match only if nearly everyone who fails asks for a refund and gets it. A burdensome procedure would keep refunds rare even if failure were common.
 
-- id: songbird-window-decline
+- id: cats-and-songbirds
   difficulty: 1
   stem: |
-    Domestic cats in the county of Harlech kill an estimated 200,000 songbirds each year, a figure based on careful counts of the prey that cats bring home. A naturalist argues that, since this is nearly a fifth of the number of songbirds living in the county at the end of each summer, the number that survive to breed each spring would be substantially larger if residents kept their cats indoors.
+    Domestic cats in the county of Harbeck kill an estimated 200,000 songbirds each year, a figure based on careful counts of the prey that cats bring home. A naturalist argues that, since this is nearly a fifth of the number of songbirds living in the county at the end of each summer, the number that survive to breed each spring would be substantially larger if residents kept their cats indoors.
 
     Which of the following, if true, most seriously weakens the naturalist's argument?
   key:
@@ -198,7 +198,7 @@
       reason: does not make the number of birds killed any smaller.
   solution: The naturalist assumes that each bird not killed by a cat is one more bird alive in spring. That fails if something else sets a ceiling on the population. When winter food can carry only a fixed number, removing one cause of death merely increases another.
 
-- id: ceo-letter-optimism
+- id: turf-meeting-speakers
   difficulty: -0.6
   stem: |
     Letter to the editor: The town's plan to replace the grass on its soccer field with artificial turf is said to have wide support. But at last Tuesday's public meeting on the plan, thirty-four residents spoke against it and only five spoke in favor. The council should recognize that most of the town's twelve thousand residents oppose artificial turf and should abandon the plan.
@@ -218,7 +218,7 @@
       reason: suggests that the supporters were unrepresentative, which if anything helps the writer.
   solution: The writer generalizes from thirty-nine speakers to twelve thousand residents. Those speakers selected themselves. If opposition is what brings people to such meetings, a lopsided count is to be expected even when most of the town is content with the plan.
 
-- id: twin-cities-fluoride-tax
+- id: sweetened-drink-tax
   difficulty: 1.6
   stem: |
     In January, the city of Marlow imposed a tax on sweetened drinks. Over the following year, sales of such drinks in Marlow's stores fell by 20 percent. In the adjoining city of Denby, which has a population of the same size and no such tax, sales did not fall at all, so the decline cannot be put down to a general change in tastes. Clearly, the tax has led Marlow's residents to consume fewer sweetened drinks.

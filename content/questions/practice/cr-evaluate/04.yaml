@@ -18,7 +18,7 @@
       reason: is unnecessary, since the figures are averages for each kind of shoreline.
   solution: The reefs were not placed at random; they grew where oysters thrive. If those spots are sheltered to begin with, the land there would have eroded less with or without reefs. If reefs grow just as readily in exposed spots, the engineer's explanation gains force.
 
-- id: slippery-dress-code
+- id: holiday-eve-request
   difficulty: -0.8
   stem: |
     Office manager: Some employees have asked to be allowed to work from home on the day before a public holiday. The request sounds modest, but we must refuse it. If we agree, they will next want to stay home every Friday, and then every day. Before long no one will know what anyone else is doing, our clients will desert us, and the firm will have to close.
@@ -98,7 +98,7 @@
       reason: compares cities, while the evidence compares two groups within one clinic.
   solution: The evidence is age at diagnosis; the conclusion is age at onset. The two differ by however long people wait before seeking help, and immigrant families might wait longer. If the bilingual patients arrived with more advanced symptoms, the four years may be delay in diagnosis and nothing more.
 
-- id: lottery-store-due
+- id: fifty-year-flood
   difficulty: 0.4
   stem: |
     Homeowner: Engineers say that in any given year there is a one-in-fifty chance that the Arle River will flood our neighborhood, and that what happens in one year has no influence on what happens in another. I accept their estimate. But the neighborhood was flooded just last year. Since such floods come only once in fifty years, I can safely go without flood insurance for the next few decades.
@@ -118,7 +118,7 @@
       reason: describes the opposite of the homeowner's inference.
   solution: A one-in-fifty annual chance means that floods average one per fifty years over the long run, not that they are spaced fifty years apart. The homeowner has even accepted that the years are independent, so last year's flood buys no period of safety.
 
-- id: restaurant-calorie-labels
+- id: tablet-menus
   difficulty: -1.3
   stem: |
     The owner of the Copper Kettle restaurant is considering replacing its printed menus with tablet computers on which diners would place their own orders. She notes that the Lantern, a restaurant in the same town, made this change last year and that its customers have responded enthusiastically. She concludes that the Copper Kettle's customers would welcome the tablets as well.
@@ -178,7 +178,7 @@
       reason: raises a different hazard; the conclusion is about the discharge.
   solution: A comparison site should differ from the test site only in the factor being studied. These two differ in salt and also in the presence of a large structure. If fish gather around structures, two opposite effects may be canceling out, and the equal counts would conceal real avoidance.
 
-- id: average-commute-everyone
+- id: average-house-price
   difficulty: -0.4
   stem: |
     Real estate agent: The average price of a house in Linden Park is $600,000, while the average in Carver Hill is only $400,000. You have told me that you cannot spend more than $450,000 and that you would be content with a small house in need of repair. Since Linden Park is clearly beyond your means, there is no point in our looking at any of the houses for sale there.
@@ -198,7 +198,7 @@
       reason: adds options but leaves the reasoning about Linden Park untouched.
   solution: An average describes a group, not each of its members. The agent concludes that no house in Linden Park is affordable from the fact that the average one is not. The client's willingness to take a small house needing repair makes the low end of the range especially relevant.
 
-- id: ancient-road-tolls
+- id: child-allowance-births
   difficulty: 1
   stem: |
     Economist: When the government of Pavonia began paying a monthly allowance for each child, births in the following two years rose 8 percent above their previous level, while births in similar neighboring countries were unchanged. The allowance was evidently responsible. We can thus expect that Pavonian women now of childbearing age will have more children over their lifetimes than they would have had without it.
@@ -218,7 +218,7 @@
       reason: concerns the use of the money, not its effect on family size.
   solution: Grant that the allowance caused the two-year rise. The prediction goes further, to lifetime family size. A burst of births can reflect a change in timing alone, in which case it will be followed by a dip and families will end up no larger.
 
-- id: unanimous-board-survey
+- id: two-majorities
   difficulty: 1.9
   stem: |
     Consultant: In a survey of Brightwater's employees, a majority said that they would give up their annual bonus in exchange for more vacation, and a majority said that they would give up their free parking in exchange for more vacation. Every employee answered both questions, and I have no doubt that they answered truthfully. So most of the employees are willing to give up the bonus and are also willing to give up the parking.

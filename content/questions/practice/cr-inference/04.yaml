@@ -18,7 +18,7 @@
       reason: infers age from speed without any support.
   solution: A line can go no faster than its slowest step, so output is now 600 an hour. Replacing the filler or the labeler changes nothing. Replacing the capper makes the labeler the slowest step, at 750, which is an increase of 150, or one-quarter.
 
-- id: whale-earwax-hormones
+- id: clam-shell-record
   difficulty: -0.7
   stem: |
     Which of the following most logically completes the passage?
@@ -98,7 +98,7 @@
       reason: ignores the fat that they may get from other foods at the same meal.
   solution: Carotene is absorbed only with fat. Neither the vegetables nor a fat-free dressing supplies any, so a meal consisting of nothing else delivers little of it. Prefer the choice that stays within these facts to those that generalize about people's whole diets or health.
 
-- id: conference-schedule-speakers
+- id: charter-budget-pool
   difficulty: 1.2
   stem: |
     A city's charter provides that the budget may be increased only if the council approves the increase by a two-thirds vote or the voters approve it in a referendum. A referendum can be held only in an even-numbered year. The mayor has said, correctly, that unless the budget is increased next year, either the Southside pool or the branch library will have to close. Next year is an odd-numbered year, and the library, whose funding is guaranteed by a bequest, will not close.
@@ -141,7 +141,7 @@
 - id: wage-gap-two-plants
   difficulty: 2.3
   stem: |
-    Every employee of Garrow Textiles works at either its northern mill or its southern mill. The highest-paid employee at the southern mill earns less than the median wage at the northern mill. The northern mill has 201 employees, no two of whom earn the same wage, and the southern mill has 100. Next month the company will close the southern mill and transfer all of its employees to the northern mill, with no change in anyone's wage.
+    Every employee of Garrow Textiles works at either its northern mill or its southern mill. The highest-paid employee at the southern mill earns less than the median wage at the northern mill. The northern mill has 201 employees and the southern mill has 100, and no two of these people earn the same wage. Next month the company will close the southern mill and transfer all of its employees to the northern mill, with no change in anyone's wage.
 
     If the statements above are true, which of the following must be true after the transfer?
   key:
@@ -178,7 +178,7 @@
       reason: offers a judgment that the study did not test.
   solution: Compare the stated purpose with the result. The company wanted more conversation and got much less. That is all that can safely be concluded; why it happened, how employees felt, and whether work suffered are all beyond the data.
 
-- id: generic-drug-entry
+- id: museum-sales-attribution
   difficulty: 0.7
   stem: |
     Which of the following most logically completes the argument?

@@ -178,10 +178,10 @@
       reason: tells when the vandals work but not what would discourage them.
   solution: People can be deterred by making an act harder, making it riskier, or making it pointless. The passage rules out the first two, so the completion must supply the third. If painted trains never leave the yard, vandals who want an audience gain nothing.
 
-- id: translation-prize-backlist
+- id: fiftieth-employee-credit
   difficulty: 1.2
   stem: |
-    The government of Ostrava Province wants to increase the total number of people employed by small businesses. At present, firms with fifty or more employees must provide costly benefits from which smaller firms are exempt, and a great many firms keep their staffs at exactly forty-nine. A legislator proposes a tax credit of $1,000 a year for each additional worker hired, predicting that these firms in particular will respond by expanding.
+    The government of Tervane Province wants to increase the total number of people employed by small businesses. At present, firms with fifty or more employees must provide costly benefits from which smaller firms are exempt, and a great many firms keep their staffs at exactly forty-nine. A legislator proposes a tax credit of $1,000 a year for each additional worker hired, predicting that these firms in particular will respond by expanding.
 
     Which of the following, if true, most seriously undermines the legislator's prediction?
   key:
@@ -198,10 +198,10 @@
       reason: widens the program without making it less attractive to the firms in question.
   solution: 'The firms have stopped at forty-nine for a reason: the next hire triggers a large cost. An incentive will move them only if it outweighs that cost. Compare a credit paid on the new worker alone with an obligation that extends to every worker.'
 
-- id: seed-library-crop-disease
+- id: banana-fungus-stations
   difficulty: 0.3
   stem: |
-    A fungus is spreading through the banana plantations of Costa Verde, carried from one plantation to another in soil that clings to boots and tires. To keep it out of the still uninfected Almira district, officials plan to set up stations on both of the roads into the district, at which all footwear and vehicles will be washed with a disinfectant that is known to kill the fungus.
+    A fungus is spreading through the banana plantations of San Telmaro, carried from one plantation to another in soil that clings to boots and tires. To keep it out of the still uninfected Almira district, officials plan to set up stations on both of the roads into the district, at which all footwear and vehicles will be washed with a disinfectant that is known to kill the fungus.
 
     Which of the following, if true, indicates the most serious weakness in the plan?
   key:

@@ -4,7 +4,7 @@ export default {
   difficulty: 0.3,
   variants: [
     { first: 14, step: 2, rows: 20 },
-    { first: 18, step: 3, rows: 15 },
+    { first: 18, step: 4, rows: 15 },
     { first: 20, step: 4, rows: 12 },
     { first: 12, step: 2, rows: 25 },
     { first: 16, step: 4, rows: 16 },

@@ -1,0 +1,263 @@
+- id: nouns-in-list
+  difficulty: -1.3
+  stem: >-
+    The consultants blamed the hotel's decline on its outdated rooms, its distance from the new airport, and <u>because its staff was poorly trained</u>, and they advised the owners to sell.
+  key:
+    text: its poorly trained staff
+    reason: >-
+      adds a third noun phrase to the objects of "on."
+  distractors:
+    - original: true
+      reason: >-
+        puts a "because" clause in a list of nouns, producing "blamed it on because."
+    - text: because of its staff being poorly trained
+      reason: >-
+        produces "on because of," with two prepositions in a row.
+    - text: its staff was poorly trained
+      reason: >-
+        begins like the other items but turns into a full clause.
+    - text: that its staff was poorly trained
+      reason: >-
+        offers a "that" clause, which cannot be the object of "on."
+  solution: >-
+    The list follows "blamed the decline on," and its first two items are noun phrases beginning with "its." The third must be a noun phrase too. Starting with the same word is not enough if a verb then turns the item into a clause.
+
+- id: either-placement
+  difficulty: 0.5
+  stem: >-
+    Under the terms of the will, the house must <u>either be sold within a year or given</u> to the county for use as a public library.
+  key:
+    text: be either sold within a year or else donated
+    reason: >-
+      places the shared "be" before "either," so that two participles are balanced.
+  distractors:
+    - original: true
+      reason: >-
+        follows "either" with "be sold" but "or" with only "given."
+    - text: either be sold within a year or it must be given
+      reason: >-
+        sets a verb phrase against a full clause.
+    - text: either be sold within a year or to be given
+      reason: >-
+        adds "to," producing "must to be given."
+    - text: be sold either within a year or be given
+      reason: >-
+        sets a time phrase against a verb.
+  solution: >-
+    Put a finger on "either" and another on "or," and compare what follows each. A word that comes after "either" cannot be shared with the second half. Either repeat "be" on both sides or move it in front of the pair.
+
+- id: infinitives-purpose
+  difficulty: 0.1
+  stem: >-
+    The city is replacing its streetlights <u>to reduce its electric bill, to make intersections safer, and to cut</u> the glare that hides the stars from the university's observatory.
+  key:
+    original: true
+    reason: >-
+      lists three purposes as three infinitives.
+  distractors:
+    - text: for reducing its electric bill, making intersections safer, and to cut
+      reason: >-
+        changes from "-ing" forms to an infinitive at the last item.
+    - text: in order to reduce its electric bill, make intersections safer, and to cut
+      reason: >-
+        drops "to" from the second item and restores it for the third.
+    - text: in order to reduce its electric bill, making intersections safer, and cut
+      reason: >-
+        turns the second purpose into a result of the lower bill.
+    - text: in order to reduce its electric bill, make intersections safer, and cutting
+      reason: >-
+        ends two bare verbs with an "-ing" form.
+  solution: >-
+    In a series of infinitives, "to" may appear once, before the first verb, or before every verb. Using it for the first and third only is an error. All three items are separate purposes, so none should be demoted to a modifier of another.
+
+- id: evidence-that-and-that
+  difficulty: 1.2
+  stem: >-
+    The excavation has produced evidence that the settlement was occupied all year round <u>and of its inhabitants trading</u> with communities as far away as the coast.
+  key:
+    text: and that the people who lived there traded
+    reason: >-
+      adds a second "that" clause to match the first.
+  distractors:
+    - original: true
+      reason: >-
+        pairs a "that" clause with an "of" phrase.
+    - text: and of its inhabitants' trade
+      reason: >-
+        tidies the phrase but still sets it against a clause.
+    - text: and its inhabitants trading
+      reason: >-
+        joins a noun and a participle to a complete clause.
+    - text: and that its inhabitants trading
+      reason: >-
+        repeats "that" but supplies no finite verb.
+  solution: >-
+    "Evidence" can be followed by "of" or by "that," so each half of the original is acceptable alone. Joined by "and," however, the two must take the same form. The first half is not underlined and is a clause, so the second must be a clause with its own subject and verb.
+
+- id: ellipsis-verb
+  difficulty: 1.8
+  stem: >-
+    In the first year of the program, three hundred miles of track were inspected, <u>forty bridges repainted, and one tunnel was closed and rebuilding</u>, all without interrupting weekday service.
+  key:
+    text: forty bridges were repainted, and one tunnel was relined
+    reason: >-
+      gives each subject a helping verb of the right number.
+  distractors:
+    - original: true
+      reason: >-
+        drops the helper from the second clause only and pairs "closed" with the active "rebuilding."
+    - text: forty bridges repainted, and one tunnel were relined
+      reason: >-
+        extends the plural "were" to the single tunnel.
+    - text: forty bridges repainted, and the relining of one tunnel
+      reason: >-
+        ends a series of clauses with a noun phrase.
+    - text: repainting forty bridges, and one tunnel was relined
+      reason: >-
+        turns the second item into a modifier, as though inspecting track repainted the bridges.
+  solution: >-
+    A helping verb can be left out of later clauses only if it is left out consistently and would be the same word each time. Here the subjects change from plural to singular, so the safe course is to write out "were" and "was."
+
+- id: rather-than-ing
+  difficulty: -0.5
+  stem: >-
+    Rather than <u>building a second parking garage or to widen the access road, the hospital has decided on running</u> a free shuttle from the railway station.
+  key:
+    text: build a second parking garage or widen the access road, the hospital has decided to run
+    reason: >-
+      uses matching bare verbs for the rejected options and an infinitive for the chosen one.
+  distractors:
+    - original: true
+      reason: >-
+        joins "building" and "to widen" with "or."
+    - text: building a second parking garage or widen the access road, the hospital has decided on running
+      reason: >-
+        still gives the two rejected options different forms.
+    - text: a second parking garage or to widen the access road, the hospital has decided to run
+      reason: >-
+        sets a noun against an infinitive.
+    - text: to build a second parking garage or widening the access road, the hospital has decided on running
+      reason: >-
+        reverses the original mismatch without removing it.
+  solution: >-
+    Two rejected plans are joined by "or," and they must have the same form as each other. Once that pair matches, check that it also suits the plan that was adopted: rather than build or widen, the hospital will run a shuttle.
+
+- id: not-only-prepositions
+  difficulty: 0.7
+  stem: >-
+    The composer's late quartets were dismissed as unplayable not only by the critics of her day <u>but the musicians for whom she wrote them also did so</u>.
+  key:
+    text: but even by the performers for whom she had written them
+    reason: >-
+      answers "not only by" with a second "by" phrase.
+  distractors:
+    - original: true
+      reason: >-
+        sets a full clause against a prepositional phrase, and "did so" has no active verb to refer to.
+    - text: but also the musicians for whom she wrote them
+      reason: >-
+        omits the second "by," although the first comes after "not only."
+    - text: and also by the musicians for whom she wrote them
+      reason: >-
+        pairs "not only" with "and."
+    - text: but were also dismissed by the musicians for whom she wrote them
+      reason: >-
+        sets a verb phrase against a prepositional phrase.
+  solution: >-
+    "Not only" needs "but," yet the word "also" is optional and can be replaced by "even." Do not pick a choice just because it contains the familiar "but also." What matters is that both halves begin with "by."
+
+- id: list-with-modified-item
+  difficulty: 1.4
+  stem: >-
+    The reform shortened the working day, <u>abolished the fines that employers had deducted from wages, often without explanation, and required</u> every mill to admit government inspectors.
+  key:
+    original: true
+    reason: >-
+      lists three things that the reform did, with an aside attached to the second.
+  distractors:
+    - text: abolished the fines deducted by employers from wages, often without explanation, and requiring
+      reason: >-
+        ends the list with a participle.
+    - text: abolishing the fines deducted by employers from wages, often without explanation, required
+      reason: >-
+        leaves "shortened" and "required" without a conjunction.
+    - text: abolished the fines deducted by employers from wages, often without explanation, requiring
+      reason: >-
+        gives "shortened" and "abolished" no "and" and makes the third measure a mere result.
+    - text: the fines deducted by employers from wages were abolished, often without explanation, and required
+      reason: >-
+        breaks the list with a passive clause and has the fines requiring inspections.
+  solution: >-
+    An item in a list may carry modifiers of its own, and they do not count as items. Set aside "that employers had deducted from wages, often without explanation," and the frame is simple: the reform shortened, abolished, and required.
+
+- id: how-and-why
+  difficulty: -0.8
+  stem: >-
+    The manual explains how the pump should be installed, when its filter should be changed, and <u>the things to do if it fails to start</u>, but it says nothing about ordering spare parts.
+  key:
+    text: what should be done if it will not start
+    reason: >-
+      adds a third clause that begins with a question word.
+  distractors:
+    - original: true
+      reason: >-
+        follows two clauses with a noun phrase.
+    - text: doing things if it fails to start
+      reason: >-
+        puts an "-ing" phrase in a list of clauses.
+    - text: if it fails to start, the things to do
+      reason: >-
+        reverses the order of the words but still offers a noun phrase.
+    - text: tells the things to do if it fails to start
+      reason: >-
+        starts a new verb before the list after "explains" has been given its "and."
+  solution: >-
+    The first two items follow one pattern, a question word and then a clause with "should be." The best third item keeps that pattern: how it should be installed, when it should be changed, and what should be done.
+
+- id: towers-which-and
+  difficulty: 1.0
+  stem: >-
+    The island's stone towers, <u>built as lookouts in the sixteenth century and which farmers later used them</u> as granaries, are now protected as national monuments.
+  key:
+    text: which were built as lookouts in the sixteenth century and later served
+    reason: >-
+      puts two complete verbs inside one "which" clause.
+  distractors:
+    - original: true
+      reason: >-
+        joins "and which" to a phrase with no earlier "which," and adds a surplus "them."
+    - text: built as lookouts in the sixteenth century and which farmers later used
+      reason: >-
+        removes "them" but still pairs a participle with a relative clause.
+    - text: built as lookouts in the sixteenth century and farmers later used them
+      reason: >-
+        joins an independent clause to a participle in the middle of another sentence.
+    - text: which built as lookouts in the sixteenth century and which farmers later used
+      reason: >-
+        has two "which" clauses, but the first lacks "were," so the towers do the building.
+  solution: >-
+    "And which" is correct only when an earlier "which" clause is there to be joined. The two descriptions of the towers can both be participles or can both be clauses. One passive verb and one active verb may share a single "which."
+
+- id: comparison-of-gerunds
+  difficulty: 0.3
+  stem: >-
+    For a small publisher, <u>keeping an old title in print is often more profitable than launching</u> a new one, since the costs of editing and design have already been paid.
+  key:
+    original: true
+    reason: >-
+      compares two activities, both expressed as "-ing" phrases.
+  distractors:
+    - text: to keep an old title in print is often more profitable than the launch of
+      reason: >-
+        sets an infinitive against a noun.
+    - text: it is often more profitable to keep an old title in print than launching
+      reason: >-
+        sets an infinitive against an "-ing" form.
+    - text: it is often more profitable keeping an old title in print than to launch
+      reason: >-
+        makes the same mismatch in the opposite order.
+    - text: to keep an old title in print is often more profitable than if it launches
+      reason: >-
+        compares an action with an "if" clause.
+  solution: >-
+    The two things on either side of "than" should be in the same grammatical form. Two "-ing" phrases would do, and so would two infinitives. Since both sides are underlined, check each choice for internal consistency instead of favoring one form.

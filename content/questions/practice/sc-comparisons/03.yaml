@@ -285,27 +285,3 @@
         compares the prices properly but keeps "superior than."
   solution: >-
     "Superior," "inferior," and "preferable" express comparison but take "to," not "than," and they never take "more." In the second comparison, set oil against oils ("than they do") or price against prices ("than theirs").
-
-- id: unlike-with-clause
-  difficulty: 1.7
-  stem: >-
-    Unlike <u>a conventional mortgage, in which the borrower's debt shrinks with each payment, the debt on a reverse mortgage</u> grows every month, because the interest is added to the balance.
-  key:
-    text: the debt on a conventional mortgage, which shrinks with each payment, that on a reverse mortgage
-    reason: >-
-      contrasts one debt with another, using "that" to avoid repeating the noun.
-  distractors:
-    - original: true
-      reason: >-
-        contrasts a mortgage with a debt; the first "debt" is only inside a modifier.
-    - text: a conventional mortgage, whose debt shrinks with each payment, a reverse mortgage's debt
-      reason: >-
-        again sets a mortgage against a debt, despite the possessive.
-    - text: the debt on a conventional mortgage, which shrinks with each payment, the holder of a reverse mortgage
-      reason: >-
-        contrasts a debt with a person and says that the person grows.
-    - text: with a conventional mortgage, where the debt shrinks with each payment, that of a reverse mortgage
-      reason: >-
-        follows "unlike" with a prepositional phrase instead of a noun.
-  solution: >-
-    The word "debt" appears on both sides of the original, which makes it look balanced. But only the noun directly after "unlike" counts. Delete the middle clause and read "Unlike a conventional mortgage, the debt," and the mismatch is plain.

@@ -7,7 +7,7 @@ export default {
     { count: 9, average: 55, wrong: 72, right: 27 },
     { count: 18, average: 70, wrong: 93, right: 39 },
     { count: 6, average: 48, wrong: 53, right: 35 },
-    { count: 24, average: 62, wrong: 91, right: 19 },
+    { count: 24, average: 86, wrong: 91, right: 19 },
   ],
   build({ count, average, wrong, right }) {
     const error = wrong - right;

@@ -19,7 +19,7 @@ export default {
         [average, 'is the mean, which lies between the two middle numbers.'],
         [average - count + 1, 'is the least of the numbers.'],
         [average + 1, 'is the greater of the two middle numbers.'],
-        [average + count / 2, 'steps up from the middle by 1s instead of 2s.'],
+        [average + count / 2, 'steps up from the middle by ones instead of twos.'],
       ],
     };
   },

@@ -7,7 +7,7 @@ export default {
     { counts: [2, 5, 3, 1, 9] },
     { counts: [10, 4, 2, 3, 6] },
     { counts: [4, 3, 2, 5, 11] },
-    { counts: [14, 6, 9, 7, 4] },
+    { counts: [16, 4, 2, 12, 6] },
   ],
   build({ counts }) {
     const total = sum(counts);

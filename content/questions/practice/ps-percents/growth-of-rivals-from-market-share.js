@@ -4,9 +4,9 @@ export default {
   difficulty: 1.7,
   variants: [
     { before: 20, after: 25, growth: 60 },
-    { before: 25, after: 40, growth: 100 },
-    { before: 40, after: 50, growth: 80 },
-    { before: 10, after: 20, growth: 170 },
+    { before: 25, after: 40, growth: 180 },
+    { before: 40, after: 50, growth: 95 },
+    { before: 50, after: 60, growth: 68 },
     { before: 20, after: 30, growth: 80 },
   ],
   build({ before, after, growth }) {

@@ -4,7 +4,7 @@ export default {
   difficulty: 1.6,
   variants: [
     { rise: 20, fall: 10, net: 8 },
-    { rise: 25, fall: 15, net: 10 },
+    { rise: 25, fall: 5, net: 5 },
     { rise: 30, fall: 10, net: 4 },
     { rise: 40, fall: 20, net: 5 },
     { rise: 50, fall: 10, net: 14 },

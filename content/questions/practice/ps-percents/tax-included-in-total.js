@@ -1,34 +1,31 @@
 import { findOnly, formatMoney, formatNumber, range } from '@ascentile/content/authoring';
 
 export default {
-  difficulty: -0.6,
+  difficulty: -0.7,
   variants: [
-    { total: 540, rate: 8 },
-    { total: 690, rate: 15 },
-    { total: 840, rate: 12 },
-    { total: 420, rate: 5 },
-    { total: 960, rate: 20 },
+    { total: 1350, rate: 8 },
+    { total: 920, rate: 15 },
+    { total: 700, rate: 12 },
+    { total: 1260, rate: 5 },
+    { total: 870, rate: 20 },
   ],
   build({ total, rate }) {
-    const charge = (total * 100) / (100 + rate);
-    const answer = total - charge;
+    const answer = (total * 100) / (100 + rate);
     return {
-      stem: `A guest's bill at an inn came to ${formatMoney(total)}, which consisted of the room charge and a tax equal to ${rate} percent of the room charge. How much of the bill was tax?`,
+      stem: `A guest's bill at an inn came to ${formatMoney(total)}, which consisted of the room charge and a tax equal to ${rate} percent of the room charge. What was the room charge?`,
       answer,
       format: formatMoney,
-      solution: `The bill is ${100 + rate}% of the room charge, so the charge was ${formatMoney(total)} ÷ ${formatNumber(1 + rate / 100)} = ${formatMoney(charge)}. The tax is the rest of the bill: ${formatMoney(total)} − ${formatMoney(charge)} = ${formatMoney(answer)}.`,
+      solution: `The tax is a percent of the room charge, not of the bill, so the bill is ${100 + rate}% of the charge. To undo an increase, divide: ${formatMoney(total)} ÷ ${formatNumber(1 + rate / 100)} = ${formatMoney(answer)}.`,
       distractors: [
-        [(total * rate) / 100, `takes ${rate}% of the whole bill, which already includes the tax.`],
-        [charge, 'is the room charge, not the tax.'],
-        [
-          (total * (1 - rate / 100) * rate) / 100,
-          `finds the room charge by taking ${rate}% off the bill, and then taxes that.`,
-        ],
-        [total * (1 - rate / 100), `is the bill reduced by ${rate}%.`],
-        [rate, 'reads the tax rate as a number of dollars.'],
+        [total * (1 - rate / 100), `takes ${rate}% off the whole bill, which is too large a base.`],
+        [total - rate, 'subtracts the tax rate as if it were a number of dollars.'],
+        [total * (1 + rate / 100), 'adds tax to a bill that already includes it.'],
+        [2 * answer - total, 'removes the tax twice.'],
+        [total - answer, 'is the tax, not the room charge.'],
+        [(total * rate) / 100, `is ${rate}% of the bill.`],
       ],
     };
   },
   verify: ({ total, rate }) =>
-    findOnly(range(1, total), (tax) => 100 * tax === rate * (total - tax)),
+    findOnly(range(1, total), (charge) => 100 * (total - charge) === rate * charge),
 };

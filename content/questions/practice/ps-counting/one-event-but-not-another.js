@@ -7,7 +7,7 @@ export default {
     { first: 0.7, second: 0.4 },
     { first: 0.9, second: 0.2 },
     { first: 0.6, second: 0.25 },
-    { first: 0.75, second: 0.4 },
+    { first: 0.85, second: 0.4 },
   ],
   build({ first, second }) {
     return {

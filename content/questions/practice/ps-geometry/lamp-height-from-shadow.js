@@ -5,7 +5,7 @@ export default {
   variants: [
     { post: 6, shadow: 8, distance: 12 },
     { post: 4, shadow: 6, distance: 15 },
-    { post: 5, shadow: 10, distance: 16 },
+    { post: 5, shadow: 10, distance: 20 },
     { post: 6, shadow: 9, distance: 18 },
     { post: 8, shadow: 10, distance: 20 },
   ],

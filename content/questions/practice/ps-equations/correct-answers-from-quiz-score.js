@@ -3,7 +3,7 @@ import { findOnly, formatCount, range } from '@ascentile/content/authoring';
 export default {
   difficulty: 0.2,
   variants: [
-    { total: 50, blank: 6, gain: 4, loss: 1, score: 116 },
+    { total: 50, blank: 5, gain: 4, loss: 1, score: 120 },
     { total: 40, blank: 5, gain: 3, loss: 2, score: 45 },
     { total: 60, blank: 8, gain: 3, loss: 1, score: 108 },
     { total: 45, blank: 7, gain: 5, loss: 2, score: 120 },

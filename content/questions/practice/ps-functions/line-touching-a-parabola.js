@@ -5,8 +5,8 @@ export default {
   variants: [
     { b: 4, slope: 2, c: 14 },
     { b: 2, slope: 6, c: 21 },
-    { b: 7, slope: 3, c: 32 },
-    { b: 1, slope: 3, c: 11 },
+    { b: 6, slope: 4, c: 32 },
+    { b: 2, slope: 2, c: 11 },
     { b: 8, slope: 4, c: 45 },
   ],
   build({ b, slope, c }) {

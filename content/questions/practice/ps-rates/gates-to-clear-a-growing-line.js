@@ -1,4 +1,4 @@
-import { formatFraction, range } from '@ascentile/content/authoring';
+import { findOnly, formatFraction, range } from '@ascentile/content/authoring';
 
 export default {
   difficulty: 2.2,
@@ -34,11 +34,17 @@ export default {
       ],
     };
   },
-  verify({ backlog, arrivals, firstGates, target }) {
-    const firstTime = backlog / (firstGates - arrivals);
-    const waiting = firstGates * firstTime - arrivals * firstTime;
+  verify({ backlog, arrivals, firstGates, secondGates, target }) {
+    const [firstTime, secondTime] = [firstGates, secondGates].map(
+      (gates) => backlog / (gates - arrivals),
+    );
+    const inflow = findOnly(
+      range(0, 20),
+      (rate) => (firstGates - rate) * firstTime === (secondGates - rate) * secondTime,
+    );
+    const waiting = (firstGates - inflow) * firstTime;
     return range(1, 100).find(
-      (gates) => range(1, target).reduce((line) => line + arrivals - gates, waiting) <= 0,
+      (gates) => range(1, target).reduce((line) => line + inflow - gates, waiting) <= 0,
     );
   },
 };

@@ -14,7 +14,7 @@ export default {
     { near: 1, far: 2, area: 144 },
     { near: 2, far: 1, area: 180 },
     { near: 1, far: 3, area: 160 },
-    { near: 3, far: 1, area: 280 },
+    { near: 3, far: 1, area: 224 },
   ],
   build({ near, far, area }) {
     const whole = near + far;

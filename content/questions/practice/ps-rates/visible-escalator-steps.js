@@ -3,7 +3,7 @@ import { findOnly, formatCount, isClose, range } from '@ascentile/content/author
 export default {
   difficulty: 2.1,
   variants: [
-    { slowPace: 1, slowSteps: 20, fastPace: 2, fastSteps: 30 },
+    { slowPace: 1, slowSteps: 28, fastPace: 2, fastSteps: 42 },
     { slowPace: 2, slowSteps: 36, fastPace: 3, fastSteps: 42 },
     { slowPace: 1, slowSteps: 18, fastPace: 3, fastSteps: 36 },
     { slowPace: 2, slowSteps: 40, fastPace: 3, fastSteps: 48 },

@@ -3,7 +3,7 @@ import { drawLabel, drawRightAngle, drawSegment } from '@ascentile/content/autho
 export default {
   difficulty: 0.4,
   variants: [
-    { ladder: 25, foot: 7, top: 24, newFoot: 15, newTop: 20 },
+    { ladder: 25, foot: 15, top: 20, newFoot: 24, newTop: 7 },
     { ladder: 25, foot: 7, top: 24, newFoot: 20, newTop: 15 },
     { ladder: 50, foot: 14, top: 48, newFoot: 30, newTop: 40 },
     { ladder: 65, foot: 25, top: 60, newFoot: 39, newTop: 52 },

@@ -28,7 +28,7 @@ export default {
         [usable.length - 1, `overlooks n = ${total - left}, with one sticker each.`],
         [divisors.length - usable.length, `counts the divisors that do not exceed ${left}.`],
         [divisors.length - 1, 'rules out only n = 1.'],
-        [divisors.length / 2, `counts the factor pairs of ${total - left}.`],
+        [Math.ceil(divisors.length / 2), `counts the factor pairs of ${total - left}.`],
       ],
     };
   },

@@ -19,9 +19,9 @@ export default {
       distractors: [
         [1, 'generalizes from the first few values of n.'],
         [b - d, 'subtracts the constants without first matching the n terms.'],
-        [b + d, 'adds the constants, although the n terms remain.'],
         [a * c, 'is the matched coefficient of n, which cancels.'],
         [b * c + a * d, 'adds the scaled constants instead of subtracting them.'],
+        [b * c, 'is one scaled constant, before the other is subtracted.'],
       ],
     };
   },

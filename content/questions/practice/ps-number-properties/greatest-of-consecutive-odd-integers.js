@@ -18,7 +18,7 @@ export default {
       solution: `Evenly spaced numbers are centered on their mean, here ${total}/${count} = ${middle}. So the two middle houses are ${middle - 1} and ${middle + 1}, and the upper half of the lane is ${range(middle + 1, answer, 2).join(', ')}.`,
       distractors: [
         [middle - count + 1, 'is the least of the numbers.'],
-        [middle, 'is the mean, which is not even a house number.'],
+        [middle, 'is the mean, which falls between two house numbers.'],
         [middle + 1, 'is the greater of the two middle numbers.'],
         [middle + count / 2, 'steps up from the mean by 1 for each house instead of by 2.'],
       ],

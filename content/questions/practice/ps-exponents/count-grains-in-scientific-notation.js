@@ -23,12 +23,12 @@ export default {
       distractors: [
         [createChoice(power - 3), 'does not convert kilograms to grams.'],
         [createChoice(power + 1), `changes ${lead / 10} to ${lead} without lowering the exponent.`],
-        [
-          createChoice(power - 2 * grainPower),
-          `subtracts ${grainPower} instead of −${grainPower} from the exponent.`,
-        ],
         [createChoice(power + 2), `raises the exponent when changing ${lead / 10} to ${lead}.`],
         [createChoice(power - 6), 'divides by 1,000 to convert kilograms to grams.'],
+        [
+          createChoice(power + 3),
+          'converts to grams twice, although the mass of a grain is already in grams.',
+        ],
       ],
     };
   },

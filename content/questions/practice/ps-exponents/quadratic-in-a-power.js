@@ -24,7 +24,6 @@ export default {
           'reads the sum from the middle coefficient, as if the equation were a quadratic in x.',
         ],
         [low * high, 'multiplies the two solutions.'],
-        [high, 'is only the greater solution.'],
         [product, `is the product of the two values of ${base}ˣ.`],
         [base ** high, `is the greater value of ${base}ˣ.`],
       ],

@@ -22,10 +22,10 @@ export default {
           (total * (interviewed - hired)) / 100,
           'subtracts the percents, although they have different bases.',
         ],
-        [hires, 'is the number hired.'],
         [interviews, 'is the number interviewed.'],
         [total - hires, 'includes the applicants who were never interviewed.'],
-        [(total * hired) / 100, `is ${hired}% of all the applicants.`],
+        [total - interviews, 'is the number who were not interviewed.'],
+        [(total * (100 - hired)) / 100, 'applies the hiring percent to all the applicants.'],
       ],
     };
   },

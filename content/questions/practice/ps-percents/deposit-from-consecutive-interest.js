@@ -20,12 +20,11 @@ export default {
       solution: `The extra ${formatMoney(third - second)} in the third year is interest on the second year's ${formatMoney(second)}, so the rate is ${formatPercent(100 * rate)}. The second year therefore began with ${formatMoney(balance)}. That includes one year's growth, so the deposit was ${formatMoney(balance)} ÷ ${formatNumber(1 + rate)} = ${formatMoney(answer)}.`,
       distractors: [
         [balance, 'is the balance at the start of the second year.'],
-        [balance - second, 'assumes that the first year earned as much interest as the second.'],
         [third / rate, 'is the balance at the start of the third year.'],
         [third / rate + third, 'is the balance at the end of the third year.'],
         [
-          (2 * second - third) / rate,
-          'assumes that the interest grows by the same number of dollars each year.',
+          (second + third) / rate,
+          'treats the two years of interest as one year of interest on the deposit.',
         ],
       ],
     };

@@ -7,7 +7,7 @@ export default {
     { total: 80000, before: 1 / 2, after: 0.15 },
     { total: 40000, before: 4 / 5, after: 0.3 },
     { total: 120000, before: 1 / 4, after: 0.1 },
-    { total: 50000, before: 3 / 5, after: 0.24 },
+    { total: 50000, before: 3 / 5, after: 0.16 },
   ],
   build({ total, before, after }) {
     const onePercent = total / 100;

@@ -2,7 +2,7 @@ import { formatFraction, isClose, listCases, range } from '@ascentile/content/au
 
 export default {
   difficulty: 1,
-  variants: [{ tax: 5 }, { tax: 25 }, { tax: 20 }, { tax: 10 }, { tax: 4 }],
+  variants: [{ tax: 5 }, { tax: 15 }, { tax: 30 }, { tax: 10 }, { tax: 8 }],
   build({ tax }) {
     const [gross, net] = formatFraction(1 + tax / 100)
       .split('/')

@@ -4,7 +4,7 @@ export default {
   difficulty: -0.2,
   variants: [
     { rise: 25, fall: 12 },
-    { rise: 20, fall: 25 },
+    { rise: 20, fall: 30 },
     { rise: 30, fall: 20 },
     { rise: 15, fall: 20 },
     { rise: 40, fall: 30 },

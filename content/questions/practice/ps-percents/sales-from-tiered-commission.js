@@ -21,13 +21,13 @@ export default {
       solution: `Remove the fixed pay and the ${formatMoney(firstTier)} earned on the first ${formatMoney(threshold)}, leaving ${formatMoney(rest)}. That is ${high}% of the excess sales, which were ${formatMoney(excess)}. Total sales were ${formatMoney(threshold)} + ${formatMoney(excess)} = ${formatMoney(answer)}.`,
       distractors: [
         [excess, `is only the part of the sales above ${formatMoney(threshold)}.`],
-        [(100 * (pay - salary)) / high, `applies the ${high}% rate to all of the sales.`],
         [
           threshold + (100 * (pay - salary)) / high,
           'forgets to remove the commission on the first tier.',
         ],
         [threshold + (100 * (pay - firstTier)) / high, 'forgets to remove the fixed pay.'],
         [threshold + (100 * pay) / high, 'treats all of the pay as commission on the excess.'],
+        [threshold + (100 * rest) / low, `applies the ${low}% rate to all of the sales.`],
       ],
     };
   },

@@ -22,8 +22,8 @@ export default {
         [2 * first, 'is simple interest, with no compounding.'],
         [deposit * ((1 + rate / 100) ** 2 - 1), `compounds the full ${rate}% in each half year.`],
         [2 * second, 'uses the larger, second payment for both halves.'],
-        [second, 'is the interest for the second half only.'],
         [4 * first, 'pays a full year of simple interest twice.'],
+        [deposit + answer, 'is the final balance, not the interest.'],
       ],
     };
   },

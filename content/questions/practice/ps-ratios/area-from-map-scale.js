@@ -24,7 +24,6 @@ export default {
           area * kilometers,
           `lets each square centimeter represent ${kilometers} square kilometers.`,
         ],
-        [(area * kilometers) / centimeters ** 2, 'squares the centimeters but not the kilometers.'],
         [area * scale ** 3, 'cubes the scale, as for a volume.'],
       ],
     };

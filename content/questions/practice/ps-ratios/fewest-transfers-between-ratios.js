@@ -7,7 +7,7 @@ export default {
     { before: [7, 3], after: [7, 8], minimum: 100 },
     { before: [3, 1], after: [3, 7], minimum: 150 },
     { before: [5, 1], after: [4, 5], minimum: 80 },
-    { before: [7, 5], after: [3, 5], minimum: 200 },
+    { before: [7, 5], after: [5, 11], minimum: 200 },
   ],
   build({ before: [a, b], after: [c, d], minimum }) {
     const step = lcm(a + b, c + d);

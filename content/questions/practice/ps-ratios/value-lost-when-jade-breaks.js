@@ -22,7 +22,6 @@ export default {
       distractors: [
         [pieces * unit, 'is the combined value of the two pieces.'],
         [2 * answer, `takes the loss to be ${a} × ${b} units, half of what it is.`],
-        [b * b * unit, 'is the value of the larger piece.'],
         [loss * (a + b), 'treats the loss as the value of one part by weight.'],
         [answer + loss, 'adds the loss to a value that already includes it.'],
         [loss * whole, 'treats the loss as a single unit of value.'],

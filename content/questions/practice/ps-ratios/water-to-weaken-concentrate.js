@@ -7,7 +7,7 @@ export default {
     { liters: 24, syrup: 3, water: 5, target: 3 },
     { liters: 28, syrup: 2, water: 5, target: 6 },
     { liters: 40, syrup: 3, water: 7, target: 5 },
-    { liters: 36, syrup: 4, water: 5, target: 2 },
+    { liters: 36, syrup: 4, water: 5, target: 3 },
   ],
   build({ liters, syrup, water, target }) {
     const unit = liters / (syrup + water);

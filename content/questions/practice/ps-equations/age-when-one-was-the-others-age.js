@@ -7,7 +7,7 @@ export default {
     { multiple: 2, total: 84 },
     { multiple: 4, total: 130 },
     { multiple: 5, total: 120 },
-    { multiple: 3, total: 150 },
+    { multiple: 3, total: 180 },
   ],
   build({ multiple, total }) {
     const past = (2 * total) / (3 * multiple + 1);

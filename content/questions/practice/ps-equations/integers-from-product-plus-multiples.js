@@ -10,8 +10,8 @@ export default {
   difficulty: 2,
   variants: [
     { a: 2, b: 3, total: 71 },
-    { a: 3, b: 2, total: 59 },
-    { a: 4, b: 3, total: 79 },
+    { a: 3, b: 2, total: 49 },
+    { a: 4, b: 3, total: 121 },
     { a: 2, b: 4, total: 77 },
     { a: 5, b: 2, total: 109 },
   ],

@@ -19,9 +19,9 @@ export default {
       distractors: [
         [answer - gap, 'is the lesser number.'],
         [total, 'is the sum of the two numbers.'],
-        [total / 2, 'is the average of the two numbers.'],
         [total + gap, 'is twice the greater number.'],
         [total / 2 + gap, 'adds the whole difference to the average instead of half of it.'],
+        [(squares + gap) / 2, `treats ${squares} as the sum of the two numbers.`],
       ],
     };
   },

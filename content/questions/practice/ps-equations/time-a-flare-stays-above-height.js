@@ -21,13 +21,11 @@ export default {
       solution: `Set the height equal to ${height} and divide by −5 to get t² − ${total}t + ${product} = 0, or (t − ${rising})(t − ${falling}) = 0. The flare passes that height going up at t = ${rising} and coming down at t = ${falling}, and it is higher for the ${answer} seconds between.`,
       distractors: [
         [falling, 'is the time at which the flare drops below that height.'],
-        [rising, 'is the time at which the flare first reaches that height.'],
         [
           answer + 1,
           `counts the whole numbers from ${rising} to ${falling} instead of the time between them.`,
         ],
         [total, 'adds the two times instead of subtracting.'],
-        [answer / 2, 'counts only the time up to the peak.'],
         [product, 'multiplies the two times.'],
       ],
     };

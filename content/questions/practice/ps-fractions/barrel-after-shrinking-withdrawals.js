@@ -5,7 +5,7 @@ export default {
   variants: [
     { first: 3, last: 12, liters: 360 },
     { first: 4, last: 15, liters: 420 },
-    { first: 5, last: 20, liters: 380 },
+    { first: 5, last: 24, liters: 480 },
     { first: 3, last: 10, liters: 180 },
     { first: 4, last: 16, liters: 240 },
   ],
@@ -16,15 +16,10 @@ export default {
       answer,
       solution: `Multiply the fractions that stay: (${first - 1}/${first})(${first}/${first + 1})(${first + 1}/${first + 2})…(${last - 1}/${last}). Each denominator cancels the next numerator, leaving ${first - 1}/${last}. That fraction of ${liters} liters is ${answer}.`,
       distractors: [
-        [liters / last, `assumes that the first numerator is 1 rather than ${first - 1}.`],
         [(liters * first) / last, 'starts the product one day late.'],
         [liters - answer, 'is the total amount drawn off.'],
         [(liters * (last - 1)) / last, 'applies only the last withdrawal.'],
         [(liters * (first - 1)) / first, 'applies only the first withdrawal.'],
-        [
-          (liters * (first - 2)) / last,
-          'starts the product one day early, with a withdrawal that never happened.',
-        ],
       ],
     };
   },

@@ -21,11 +21,13 @@ export default {
         [(total - cover) / sheet, 'subtracts only one cover.'],
         [total / sheet, 'ignores the covers.'],
         [
-          answer / 10,
-          'shifts the decimal point two places in the divisor but only one in the dividend.',
+          (total + 2 * cover) / sheet,
+          'adds the covers to the thickness instead of subtracting them.',
         ],
-        [answer / 2, 'halves the count, as if the thickness given were for one side of a sheet.'],
-        [(2 * cover) / sheet, 'is the number of sheets that are as thick as the covers.'],
+        [
+          10 * answer,
+          'shifts the decimal point one place farther in the dividend than in the divisor.',
+        ],
       ],
     };
   },

@@ -19,16 +19,9 @@ export default {
       solution: `Since 1/k − 1/(k + ${gap}) has numerator ${gap} over the denominator k(k + ${gap}), each fraction is 1/${gap} of such a difference. When the differences are added, all the middle terms cancel, leaving 1/${first} − 1/${last} = ${formatFraction(difference)}. Dividing by ${gap} gives ${formatFraction(answer)}.`,
       distractors: [
         [difference, `cancels the middle terms but forgets to divide by ${gap}.`],
-        [
-          (1 / first - 1 / (last - gap)) / gap,
-          `ends with 1/${last - gap}, although the last fraction reaches 1/${last}.`,
-        ],
         [(1 / first + 1 / last) / gap, 'adds the two surviving terms instead of subtracting.'],
         [1 / (first * gap), 'lets the final term cancel too.'],
-        [
-          1 / (first * last),
-          'cancels factors across the denominators, as if that could be done in a sum.',
-        ],
+        [difference * gap, `multiplies by ${gap} instead of dividing.`],
       ],
     };
   },

@@ -28,8 +28,11 @@ export default {
           Math.min(twos, fives) - 1,
           `counts the zeros in 1/${formatPower(10, Math.min(twos, fives))}, ignoring the unpaired factors.`,
         ],
-        [length, 'counts the digits that follow the zeros.'],
         [twos + fives, 'adds the exponents, as if each factor were a 10.'],
+        [
+          places + length,
+          'adds the digits of the new numerator to the decimal places instead of subtracting them.',
+        ],
       ],
     };
   },

@@ -70,7 +70,7 @@ export default {
         .join(' and ')} must be even.`,
       distractors: [[0], [1], [2], [0, 1], [1, 2], [0, 2]].map((flipped) => [
         createNumeralChoice(...flags.map((flag, index) => flag !== flipped.includes(index))),
-        `${describeError(flipped.at(-1))}.`,
+        `${flipped.map(describeError).join('; it also ')}.`,
       ]),
     };
   },

@@ -30,13 +30,13 @@ export default {
           newWhole * (Math.floor(100 / newWhole) + 1),
           `makes ${after}% a whole number but does not fit the facts before the hiring.`,
         ],
-        [newTotal, 'ignores the condition of more than 100 employees.'],
-        [engineers * scale, 'is the number of engineers.'],
-        [
-          newTotal * (scale - 1),
-          `needs an earlier staff of ${oldTotal * (scale - 1)}, which is not more than 100.`,
-        ],
         [newTotal * (scale + 1), 'is possible but is not the least.'],
+        [
+          Math.round(oldTotal * scale * (1 + (before - after) / 100)),
+          `enlarges the staff by ${before - after}%, the drop in percentage points.`,
+        ],
+        [200, 'assumes that exact percents require a multiple of 100.'],
+        [oldTotal * scale + 1, 'assumes that hiring one person is enough.'],
       ],
     };
   },

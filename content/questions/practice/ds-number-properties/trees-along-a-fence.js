@@ -8,7 +8,7 @@ export default {
   listCases: () => listCases({ gaps: range(2, 60), interval: range(1, 40) }),
   getAnswer: ({ gaps }) => gaps + 1,
   describeCase: ({ gaps, interval }) =>
-    `a ${formatNumber(gaps * interval)}-meter lane with gaps of ${formatNumber(interval)}`,
+    `${formatNumber(gaps * interval)} meters with gaps of ${formatNumber(interval)}`,
   statements: {
     ratio: {
       text: 'The lane is 15 times as long as the interval between neighboring poplars.',

@@ -121,7 +121,7 @@
 - id: they-no-antecedent
   difficulty: 0.2
   stem: >-
-    In the Dutch flower trade, <u>they sell most blooms at auctions where the price starts high and falls until someone accepts them</u>.
+    In the Dutch flower trade, <u>they sell many blooms at auctions where the price starts high and falls until someone accepts them</u>.
   key:
     text: many blooms are sold at auctions in which the price starts high and falls until a buyer accepts it
     reason: >-

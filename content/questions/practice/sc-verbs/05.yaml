@@ -1,0 +1,287 @@
+- id: next-year-opens
+  difficulty: -1.3
+  stem: >-
+    When the new wing opens next September, the hospital <u>had forty more beds than it has now and was</u> able to treat burn patients for the first time.
+  key:
+    text: will gain forty beds and be
+    reason: >-
+      uses one "will" for both results of a future event.
+  distractors:
+    - original: true
+      reason: >-
+        uses two past verbs for something that happens next September.
+    - text: will have forty more beds than it has now and was
+      reason: >-
+        starts in the future and then drops into the past.
+    - text: has had forty more beds than it has now and will be
+      reason: >-
+        uses the present perfect for beds that do not yet exist.
+    - text: would have had forty more beds than it has now and been
+      reason: >-
+        treats a scheduled event as something that failed to happen.
+  solution: >-
+    "Opens" looks like a present tense, but with "when" and "next September" it refers to the future. The main clause must then use "will." A single "will" can serve two verbs, as in "will gain ... and be."
+
+- id: already-when
+  difficulty: -0.5
+  stem: >-
+    The night watchman told the police that the safe <u>is already opened when he has arrived</u> for his shift and that he touched nothing before calling them.
+  key:
+    text: had been opened before he came in
+    reason: >-
+      puts the opening of the safe before his arrival, and both in the past.
+  distractors:
+    - original: true
+      reason: >-
+        uses present-time forms in a report of past events.
+    - text: was already opened when he has arrived
+      reason: >-
+        uses the present perfect for a particular moment in the past.
+    - text: has already been opened when he arrived
+      reason: >-
+        uses the present perfect for an event that preceded a past one.
+    - text: had already opened when he arrives
+      reason: >-
+        has the safe opening itself and puts his arrival in the present.
+  solution: >-
+    The watchman is describing a sequence that was over before he spoke. First someone opened the safe, and then he arrived. The earlier event takes the past perfect, in the passive, and the later one takes the simple past.
+
+- id: proposal-that-noun
+  difficulty: 0.7
+  stem: >-
+    The faculty has rejected a proposal that the university <u>require every student to study abroad and pay</u> the cost of travel for those who cannot afford it.
+  key:
+    original: true
+    reason: >-
+      uses the bare verbs "require" and "pay" for the two things proposed.
+  distractors:
+    - text: requires that every student studies abroad and pays
+      reason: >-
+        uses ordinary present verbs and makes each student pay for the others.
+    - text: requires every student to study abroad and that it pays
+      reason: >-
+        uses "-s" forms for actions that are only proposed.
+    - text: would require that every student studies abroad and paying
+      reason: >-
+        uses "would" in place of the subjunctive and leaves "paying" unmatched.
+    - text: is to require that every student studies abroad and pays
+      reason: >-
+        replaces the subjunctive with "is to" and omits it again after "require that."
+  solution: >-
+    Nouns such as "proposal," "demand," and "requirement" take the subjunctive just as their verbs do. In "a proposal that the university require," the clause gives the content of the proposal. Do not confuse it with "a proposal that requires," in which the proposal is the subject.
+
+- id: but-for
+  difficulty: 1.5
+  stem: >-
+    But for a clerk who noticed that two pages of the contract had been transposed, the company <u>had signed away its patents and would lose</u> its main source of income long before it went public in 2004.
+  key:
+    text: would have given up its patents and thereby lost
+    reason: >-
+      uses "would have" for both results of an unreal past condition.
+  distractors:
+    - original: true
+      reason: >-
+        states the signing as a fact and uses "would lose" for an unreal event in the past.
+    - text: would sign away its patents and would lose
+      reason: >-
+        uses forms for an unreal present or future, though the time is before 2004.
+    - text: had signed away its patents and had lost
+      reason: >-
+        reports as fact the very events that the clerk prevented.
+    - text: would have signed away its patents and had lost
+      reason: >-
+        begins correctly and then treats the loss as real.
+  solution: >-
+    "But for" means "if it had not been for," so the sentence is a past counterfactual even though it contains no "if." The clerk did notice, and the company kept its patents. Both things that did not happen need "would have."
+
+- id: has-been-declining
+  difficulty: 0.2
+  stem: >-
+    Attendance at the county fair <u>declined every year since 2015, and the organizers now considered</u> moving it from August to the cooler weeks of early October.
+  key:
+    text: has fallen every year since 2015, and the organizers are thinking of
+    reason: >-
+      uses the present perfect for the trend and the present progressive for current deliberation.
+  distractors:
+    - original: true
+      reason: >-
+        uses the simple past with both "since 2015" and "now."
+    - text: declined every year since 2015, and the organizers are now considering
+      reason: >-
+        corrects the second verb but leaves a simple past with "since."
+    - text: is declining every year since 2015, and the organizers now consider
+      reason: >-
+        uses the present progressive for a period that began years ago.
+    - text: had declined every year since 2015, and the organizers are now considering
+      reason: >-
+        uses the past perfect although the sentence is anchored in the present.
+  solution: >-
+    Each clause has its own time signal. "Since 2015" covers the years up to today and needs the present perfect. The organizers' discussion is going on at this moment and is temporary, which is the meaning of the present progressive.
+
+- id: dead-author-perfect
+  difficulty: 1.1
+  stem: >-
+    Before her death in 1968, the photographer Ilka Brandt <u>has taken some forty thousand pictures of the city, most of which had never been printed</u> to this day.
+  key:
+    text: made some forty thousand pictures of the city, most of which remain unprinted
+    reason: >-
+      uses the simple past for her finished career and the present for what is still true.
+  distractors:
+    - original: true
+      reason: >-
+        uses the present perfect for a life that has ended and the past perfect with "to this day."
+    - text: had taken some forty thousand pictures of the city, most of which had never been printed
+      reason: >-
+        opens acceptably, but "had never been printed" stops in the past and cannot reach "this day."
+    - text: has taken some forty thousand pictures of the city, most of which have never been printed
+      reason: >-
+        has the second verb right but implies that she is still at work.
+    - text: was taking some forty thousand pictures of the city, most of which were never printed
+      reason: >-
+        uses the progressive for a completed total and a simple past with "to this day."
+  solution: >-
+    The time signals sit at the two ends of the sentence, both outside the underline. "Before her death in 1968" closes the first period, so either the simple past or the past perfect will do. "To this day" keeps the second period open.
+
+- id: lest
+  difficulty: 1.9
+  stem: >-
+    The negotiators met in a farmhouse far from the capital, lest word of the talks <u>reach the newspapers and give</u> opponents of a settlement time to organize.
+  key:
+    original: true
+    reason: >-
+      uses the bare subjunctive verbs that "lest" takes, with no added negative.
+  distractors:
+    - text: would not reach the newspapers and thus give
+      reason: >-
+        adds "not" to a word that already means "so that ... not," and uses "would."
+    - text: should not reach the newspapers, thus giving
+      reason: >-
+        has an acceptable "should," but the "not" makes the negotiators afraid of too little publicity.
+    - text: reaches the newspapers and thus gives
+      reason: >-
+        uses the ordinary present tense, which suits neither "lest" nor the past setting.
+    - text: had reached the newspapers, thus giving
+      reason: >-
+        uses the past perfect for a feared event that lay in the future.
+  solution: >-
+    "Lest" means "for fear that" and is followed by the subjunctive, the bare form of the verb, whatever the tense of the main clause. The singular subject "word" therefore takes "reach" and "give." Because the idea of prevention is built in, no "not" is needed.
+
+- id: drank-swum-began
+  difficulty: -0.8
+  stem: >-
+    By the time the judges arrived at the finish line, the first of the swimmers had already <u>swam the full ten kilometers and went</u> to the medical tent to be examined.
+  key:
+    text: completed the ten kilometers and gone
+    reason: >-
+      follows "had" with two participles.
+  distractors:
+    - original: true
+      reason: >-
+        follows "had" with the past-tense forms "swam" and "went."
+    - text: swam the full ten kilometers and gone
+      reason: >-
+        corrects the second verb but keeps "had swam" for "had swum."
+    - text: swum the full ten kilometers and goes
+      reason: >-
+        has the right participle but then shifts to the present.
+    - text: swam the full ten kilometers and had went
+      reason: >-
+        repeats "had" before another form that is not a participle.
+  solution: >-
+    The helper "had" stands just before the underline and governs both verbs joined by "and." Each must be a past participle: swum or completed, and gone. "Swam" and "went" are used only on their own, with no helping verb.
+
+- id: was-to-have
+  difficulty: 1.3
+  stem: >-
+    The canal <u>was to have linked the two rivers by 1840, but the company ran</u> out of money when only eleven of the sixty miles had been dug.
+  key:
+    original: true
+    reason: >-
+      uses "was to have linked" for a plan that was not fulfilled and the simple past for what happened.
+  distractors:
+    - text: had linked the two rivers by 1840, but the company had run
+      reason: >-
+        states that the canal was finished, though only eleven miles were dug.
+    - text: was to link the two rivers by 1840, but the company has run
+      reason: >-
+        uses the present perfect for a failure in the nineteenth century.
+    - text: is to have linked the two rivers by 1840, but the company had run
+      reason: >-
+        describes the plan as a current one, with a deadline long past.
+    - text: would have linked the two rivers by 1840, but the company would have run
+      reason: >-
+        makes the shortage of money hypothetical, although it really occurred.
+  solution: >-
+    "Was to have done" is the standard way to say that something was planned but did not happen. The clause after "but" reports the real event that spoiled the plan, so it takes the simple past; the digging, earlier still, takes the past perfect.
+
+- id: discovered-that-is
+  difficulty: 0.5
+  stem: >-
+    In the 1920s Edwin Hubble showed that the Andromeda nebula <u>had lain far outside the Milky Way and had been</u> a galaxy in its own right, as every astronomy student now learns.
+  key:
+    text: lies well beyond the Milky Way and is
+    reason: >-
+      uses the present tense for facts that are still true.
+  distractors:
+    - original: true
+      reason: >-
+        uses the past perfect, implying that Andromeda had stopped being a distant galaxy by the 1920s.
+    - text: lays far outside the Milky Way and is
+      reason: >-
+        uses "lays," which means "puts" and needs an object.
+    - text: would lie far outside the Milky Way and would be
+      reason: >-
+        turns a discovery into a prediction.
+    - text: lies far outside the Milky Way and had been
+      reason: >-
+        states one lasting fact in the present and the other as though it had ended.
+  solution: >-
+    A discovery happens at one time, but the truth discovered may hold at all times. Such truths can stay in the simple present even after a past verb like "showed." The past perfect is the worst fit, since it suggests a state that had already ended.
+
+- id: can-could-sequence
+  difficulty: 0.0
+  stem: >-
+    The manufacturer promises that if a battery <u>fails within eight years, the owner would be able to exchange it and paid</u> nothing for the labor.
+  key:
+    text: fails within eight years, its owner can exchange it and will pay
+    reason: >-
+      follows a real present condition with present and future results.
+  distractors:
+    - original: true
+      reason: >-
+        follows a real condition with the hypothetical "would" and then with a past tense.
+    - text: will fail within eight years, the owner will be able to exchange it and pay
+      reason: >-
+        puts "will" in the "if" clause.
+    - text: failed within eight years, the owner will be able to exchange it and pay
+      reason: >-
+        pairs a past or hypothetical condition with a real future result.
+    - text: would fail within eight years, the owner would be able to exchange it and pay
+      reason: >-
+        puts "would" in the "if" clause.
+  solution: >-
+    A warranty describes something that may really happen, and "promises" sets it in the present. The pattern for a real condition is "if" plus the present tense, followed by "will," "can," or "may." Neither "will" nor "would" belongs in the "if" clause itself.
+
+- id: must-have-deduction
+  difficulty: 1.0
+  stem: >-
+    Since the coins found beneath the temple's floor were minted no earlier than 210 B.C., the floor <u>must be laid after that date and cannot belong</u> to the original building.
+  key:
+    text: must have been put down after that date and cannot belong
+    reason: >-
+      uses "must have been" for a deduction about a past event and the present for a continuing fact.
+  distractors:
+    - original: true
+      reason: >-
+        uses "must be laid," which states a requirement for the future.
+    - text: must have been lain after that date and cannot belong
+      reason: >-
+        has the right tense but uses the participle of "lie," which has no passive.
+    - text: should have been laid after that date and cannot belong
+      reason: >-
+        says what ought to have happened instead of drawing a conclusion.
+    - text: must have laid after that date and could not belong
+      reason: >-
+        uses the active voice, so that the floor laid something.
+  solution: >-
+    "Must" plus a bare verb usually expresses obligation or a conclusion about the present. A conclusion about the past needs "must have" and a participle. Workers lay a floor, so the verb must also be passive: the floor must have been laid, or put down.

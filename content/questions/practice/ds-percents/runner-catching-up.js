@@ -13,7 +13,7 @@ export default {
     }).filter(({ sunniva, teo }) => sunniva > teo),
   getAnswer: ({ gap, sunniva, teo }) => gap / (sunniva - teo),
   describeCase: ({ gap, sunniva, teo }) =>
-    `a ${formatNumber(gap)}-meter gap at ${formatNumber(sunniva)} and ${formatNumber(teo)} meters per minute`,
+    `a gap of ${formatNumber(gap)} meters at ${formatNumber(sunniva)} and ${formatNumber(teo)} meters per minute`,
   format: formatFraction,
   statements: {
     fraction: {

@@ -261,3 +261,27 @@
         compares an action with an "if" clause.
   solution: >-
     The two things on either side of "than" should be in the same grammatical form. Two "-ing" phrases would do, and so would two infinitives. Since both sides are underlined, check each choice for internal consistency instead of favoring one form.
+
+- id: adverbs-in-series
+  difficulty: -0.9
+  stem: >-
+    The translator was chosen for the treaty talks because she works quickly, accurately, and <u>is discreet about what she hears</u>, qualities that both delegations considered essential.
+  key:
+    text: discreetly
+    reason: >-
+      adds a third adverb to describe how she works.
+  distractors:
+    - original: true
+      reason: >-
+        ends a list of adverbs with a verb phrase, leaving "quickly" and "accurately" unjoined.
+    - text: is discreet in what she does
+      reason: >-
+        changes the closing words but still puts a verb in the list.
+    - text: she is discreet about what she hears
+      reason: >-
+        starts a whole new clause where the third adverb is due.
+    - text: discreet about what she hears
+      reason: >-
+        uses an adjective, which cannot say how she works.
+  solution: >-
+    Read each item directly after "she works": she works quickly, she works accurately, she works discreetly. A second verb, "is," would be possible only if the first two adverbs had their own "and," and the fixed part of the sentence gives them only a comma.

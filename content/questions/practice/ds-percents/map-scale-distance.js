@@ -20,17 +20,17 @@ export default {
       reason: 'A side of 2 centimeters represents 5 kilometers, so the distance is 15.',
     },
     drawn: {
-      text: 'A certain lake is 4 centimeters long on the map.',
+      text: 'Lake Orrin is 4 centimeters long on the map.',
       holds: ({ lake }) => lake === 4,
       reason: 'No actual distance is given.',
     },
     actual: {
-      text: 'A certain lake on the map is actually 10 kilometers long.',
+      text: 'Lake Orrin, which is on the map, is actually 10 kilometers long.',
       holds: ({ scale, lake }) => lake * scale === 10,
       reason: 'Its length on the map is unknown.',
     },
     ratio: {
-      text: 'The actual distance between the huts is 1.5 times the actual length of a certain lake.',
+      text: 'The actual distance between the huts is 1.5 times the actual length of Lake Orrin.',
       holds: ({ lake }) => 6 === 1.5 * lake,
       reason: 'No actual distance is given.',
     },

@@ -198,19 +198,19 @@
         - text: Miners' letters are a more reliable guide to the stores' prices than company records are.
           reason: misuses the letters, which are valued for what they say about matters other than price.
       solution: Ishikawa infers from fair prices that the complaints were empty. The author replies that miners objected mainly to the stores' power over them, which ledgers do not show. "A power may be resented even when it is seldom used" makes clear that the point is about the kind of grievance and not about how often abuse occurred.
-    - id: first-sentence
-      difficulty: 1.1
-      stem: Which of the following best describes how the rest of the passage treats the reputation described in its first sentence?
+    - id: second-paragraph
+      difficulty: 0.2
+      stem: Which of the following best describes the relation of the second paragraph to the first sentence of the passage?
       key:
-        text: Its specific charges are largely given up, but the hostility behind it is defended on other grounds.
-        reason: fits the concession on prices and debt and the new emphasis on the stores' power.
+        text: It reports findings that tell against both of the charges mentioned in that sentence.
+        reason: matches the modest prices and the small debts.
       distractors:
-        - text: Its specific charges are first called into question and then reinstated on the basis of new documents.
-          reason: supposes that the letters restore the charges of gouging and debt, which they do not.
-        - text: Its charge about prices is shown to be mistaken, but its charge about debt is shown to be accurate.
-          reason: overlooks the finding that few miners owed more than two weeks' wages.
-        - text: It is traced to a deliberate publicity campaign and is dismissed as having no basis in miners' experience.
-          reason: gives Ishikawa's conclusion and omits the author's rebuttal.
-        - text: It is found to be deserved by stores in remote camps but not by stores located closer to towns.
-          reason: makes a distinction among company stores that the passage never draws.
-      solution: The reputation consists of two charges, extortionate prices and bondage by debt. The second paragraph undermines both, and the author never takes that back. The third shows that miners still had cause for resentment, in the control that the stores gave employers. So the feeling is vindicated while the stated charges are not.
+        - text: It reports findings that refute one charge in that sentence but confirm the other.
+          reason: overlooks either the finding on prices or the finding that few miners owed much.
+        - text: It identifies the people with whom the charges mentioned in that sentence originated.
+          reason: anticipates the union organizers, who appear only in the third paragraph.
+        - text: It shows that the charges in that sentence hold for remote stores but not for others.
+          reason: misreads the remark about remote camps, which explains a small difference in prices.
+        - text: It accepts the charges in that sentence but argues that high wages made up for the harm.
+          reason: distorts the point that the prospect of paying higher wages deterred firms from gouging.
+      solution: "The first sentence contains two charges against the stores: extortionate prices and bondage by debt. The second paragraph answers them in the same order. Prices were only a few percent above those of independent merchants, and few miners owed more than two weeks' wages. The second answer takes one short sentence and is easy to miss."

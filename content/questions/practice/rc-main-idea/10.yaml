@@ -14,7 +14,7 @@
       difficulty: 0.1
       stem: Which of the following most accurately states the main point of the passage about returned goods?
       key:
-        text: Because returns are of several kinds, a retailer should ask why goods are coming back before deciding how to respond.
+        text: Because penalties can drive away good customers, a retailer should ask why goods are coming back before imposing any.
         reason: states the advice of the first paragraph, which the rest supports.
       distractors:
         - text: Because returns are so costly, a retailer should close the accounts of the customers who make the most of them.

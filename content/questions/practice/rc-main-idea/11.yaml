@@ -1,0 +1,222 @@
+- id: nacre
+  text: |-
+    Nacre, the iridescent lining of many seashells, is ninety-five percent aragonite, a mineral about as brittle as chalk. Yet it takes roughly a thousand times more energy to break than the pure mineral does. For engineers, who must ordinarily choose between materials that are hard and materials that are tough, it has been an object of envy for half a century.
+
+    Its structure seems to invite imitation. Microscopic tablets of mineral are stacked like bricks, with a thin mortar of protein between them, so that a crack cannot run straight but must zigzag from joint to joint. Early imitators accordingly stacked ceramic plates with polymer glue. The products were tougher than plain ceramic, but only modestly; under load, one joint would give way and the piece would come apart there, the remaining joints having contributed nothing.
+
+    Closer inspection of the shell showed what had been left out. The natural tablets are not quite flat. They are slightly wavy, and their faces are studded with tiny bumps, features that the first investigators had seen and had omitted from their diagrams as the sort of imperfection to be expected of a mollusk. When two such tablets begin to slide, they jam. Further sliding at that joint becomes harder than starting to slide at another, and so the damage spreads harmlessly over millions of joints, each absorbing a little energy. When materials scientist Ilona Berecz deliberately roughened her plates, their toughness rose tenfold.
+
+    Advocates of copying nature often speak as though the designs were lying in plain view, awaiting only transcription. But no copy reproduces everything. The copyist must decide which features are essential and which accidental, and can decide correctly only if she already understands how the original works. Imitation, in engineering, is less often a shortcut to understanding than a test of it.
+  questions:
+    - id: main-point
+      difficulty: 1.4
+      stem: Which of the following most accurately expresses the main point of the passage as a whole?
+      key:
+        text: The case of nacre shows that copying a natural design successfully depends on knowing why the design works.
+        reason: joins the history of the imitations to the lesson of the last paragraph.
+      distractors:
+        - text: The case of nacre shows that natural materials are too intricate for engineers to reproduce their properties.
+          reason: ignores Berecz's success once the right features were copied.
+        - text: The case of nacre shows that imitating nature is the quickest route to the solution of an engineering problem.
+          reason: states the advocates' view, which the author disputes.
+        - text: The case of nacre shows that materials with irregularities are generally tougher than those without them.
+          reason: stretches one specific mechanism into a general law of materials.
+        - text: The case of nacre shows that progress in engineering must often await better instruments of observation.
+          reason: overlooks that the first investigators had already seen the crucial features.
+      solution: 'All of the choices treat nacre as an example, so the question is what it exemplifies. The author says so in the last paragraph: a copyist can tell essential features from accidental ones "only if she already understands how the original works." The early imitators had seen the bumps; what they lacked was an understanding of them.'
+    - id: mollusk
+      difficulty: 1.2
+      stem: The phrase "the sort of imperfection to be expected of a mollusk" is best understood as expressing the author's
+      key:
+        text: amusement at the condescension of the first investigators
+        reason: sees that the author is voicing their assumption in order to expose it.
+      distractors:
+        - text: agreement that living things build less precisely than engineers
+          reason: takes the investigators' attitude for the author's own.
+        - text: suspicion that the first investigators had falsified their diagrams
+          reason: turns an innocent simplification into misconduct.
+        - text: disappointment that natural nacre is not tougher than it is
+          reason: treats the features as real flaws, though they are the source of the toughness.
+        - text: surprise that shells vary so much from one animal to another
+          reason: introduces differences among animals, which are not discussed.
+      solution: 'The phrase reports how the first investigators thought: a mere mollusk could not be expected to make flat tablets. The next sentences show that the supposed imperfections are the secret of the material. By putting their reasoning so baldly just before overturning it, the author invites a smile at their expense.'
+    - id: middle-relation
+      difficulty: -0.5
+      stem: Which of the following best describes the relationship between the second and third paragraphs?
+      key:
+        text: The second reports a disappointing result, and the third reveals the reason for it.
+        reason: matches the weak early imitations and "what had been left out."
+      distractors:
+        - text: The second describes a natural material, and the third describes a competing natural material.
+          reason: finds two natural materials, though both paragraphs concern nacre.
+        - text: The second announces a notable success, and the third lists its practical applications.
+          reason: overrates a modest gain and invents applications.
+        - text: The second presents a theory, and the third shows that it cannot be tested.
+          reason: conflicts with Berecz's experiment, which is a test.
+        - text: The second raises two questions, and the third answers one of them.
+          reason: looks for questions that the second paragraph does not pose.
+      solution: 'The second paragraph ends in failure: the imitations were only modestly tough and broke at a single joint. The third opens by saying that closer inspection "showed what had been left out," and explains how waviness and bumps spread the damage. The first sentence of a paragraph often states its link to the one before.'
+    - id: first-paragraph
+      difficulty: -1.1
+      stem: The first paragraph of the passage is primarily concerned with doing which of the following?
+      key:
+        text: Indicating why a material is of interest to engineers
+        reason: fits the contrast between nacre's brittle ingredient and its toughness.
+      distractors:
+        - text: Describing the process by which a material is formed in shells
+          reason: expects an account of growth that the passage never gives.
+        - text: Explaining why a material has an iridescent appearance
+          reason: builds on one descriptive word that is not pursued.
+        - text: Questioning the accuracy of a measurement of toughness
+          reason: finds doubt in a figure that is reported as fact.
+        - text: Comparing the commercial uses of two minerals
+          reason: mistakes the passing comparison with chalk for a topic.
+      solution: The paragraph presents a surprising fact, that nacre is made of a brittle mineral and yet is extremely tough, and says that engineers have long envied it. It does not yet explain anything. Its work is to introduce the subject and show why anyone would want to copy it.
+- id: street-grids
+  text: |-
+    No feature of North American cities has been more abused by critics than the rectangular street grid. It has been called monotonous, indifferent to hills and streams, and fit only for speculators, who liked it because identical lots could be sold sight unseen. Every one of these charges is true. When planners in the twentieth century replaced it with curving streets and cul-de-sacs, each district tailored to a particular use and a particular kind of household, they produced places that were, on the day they opened, superior in almost every respect.
+
+    But a street plan outlasts the purposes for which it was drawn. Buildings are replaced every few generations, whereas streets, once the land along them has been divided among many owners, are nearly impossible to move. The right question to ask of a plan is therefore not how well it suits its first occupants but how well it will suit occupants whose needs no one can foresee.
+
+    Here the grid's very lack of imagination tells in its favor. Because every block is like every other and can be reached from all sides, any block can become anything. Urban historian Caspar Whitlow has followed one gridded district through its successive careers as a neighborhood of houses, a garment center, a warehouse zone, and a quarter of offices and apartments, all without the alteration of a single street. The tailored suburb nearby, designed for families with one commuter and several children, now houses mostly elderly people, who cannot walk to a shop and whose winding streets no bus can economically serve.
+
+    The surveyors who laid out the grids deserve no credit for foresight; most were simply in a hurry. But planners who do take thought for the future might learn from them the value of leaving some things undecided.
+  questions:
+    - id: main-idea
+      difficulty: 0.4
+      stem: Which of the following best states the main idea of the passage about street plans?
+      key:
+        text: For all its faults, the street grid has the important merit of accommodating needs that no one can foresee.
+        reason: states the author's defense while keeping the admitted faults.
+      distractors:
+        - text: The criticisms that have commonly been made of the street grid rest on a misunderstanding of its history.
+          reason: conflicts with the statement that every one of the charges is true.
+        - text: Suburbs that were built with curving streets should be reconstructed on a grid as their populations grow older.
+          reason: proposes what the author calls nearly impossible, moving streets.
+        - text: Districts laid out in haste generally serve their first occupants better than do those that are carefully planned.
+          reason: reverses the admission that tailored districts were superior when new.
+        - text: The character of a district is determined less by its street plan than by the buildings that are erected in it.
+          reason: plays down street plans, whose lasting importance is the author's premise.
+      solution: The author admits all of the usual charges against the grid and then argues that they miss what matters most, how a plan serves later occupants. On that test the grid wins, because "any block can become anything." The defense works by adding a virtue and not by denying the faults, so reject any choice that says the critics are mistaken about them.
+    - id: second-paragraph
+      difficulty: 1
+      stem: Which of the following best describes the role of the second paragraph in the author's argument?
+      key:
+        text: It proposes a different standard by which to judge the things under discussion.
+        reason: matches "The right question to ask of a plan is therefore."
+      distractors:
+        - text: It presents evidence against the charges that are listed in the first paragraph.
+          reason: supposes that the charges are contested, though the author has accepted them.
+        - text: It concedes a weakness in the position that the author will go on to defend.
+          reason: mistakes the turn toward the author's case for a concession.
+        - text: It gives a specific example of a general claim made in the first paragraph.
+          reason: finds an example in a paragraph that is entirely general.
+        - text: It explains why planners abandoned one design in favor of another.
+          reason: returns to a matter that the first paragraph has already covered.
+      solution: The first paragraph judges plans by how good they are when new, and the grid loses. The second observes that streets outlast their purposes and concludes that "the right question" is a different one. The third then applies the new test. The paragraph is the pivot of the argument, although it never mentions the grid.
+    - id: surveyors
+      difficulty: -0.6
+      stem: The author's view of the surveyors who laid out the grids is that they
+      key:
+        text: achieved a good result without having aimed at it
+        reason: fits "no credit for foresight; most were simply in a hurry."
+      distractors:
+        - text: understood the future needs of cities better than their critics
+          reason: grants them the foresight that the author expressly denies.
+        - text: did lasting harm through their eagerness to serve speculators
+          reason: adopts the critics' view and ignores the lasting benefit.
+        - text: were more attentive to the landscape than is usually supposed
+          reason: contradicts the admission that the grid ignores hills and streams.
+        - text: have little to teach the planners of today
+          reason: is the opposite of the passage's last sentence.
+      solution: The last paragraph makes two points about the surveyors. They "deserve no credit for foresight," since they were merely hurrying, and yet planners "might learn from them." So the author values what they produced while denying that they intended its benefits. Choices that praise their wisdom or condemn their work each miss one half.
+    - id: third-paragraph
+      difficulty: -0.7
+      stem: In the third paragraph, the author supports a general claim chiefly by doing which of the following?
+      key:
+        text: Contrasting the ways in which two districts have fared over time
+        reason: matches the gridded district and the tailored suburb nearby.
+      distractors:
+        - text: Citing statistics that were gathered from a large number of cities
+          reason: refers to figures, and the paragraph gives none.
+        - text: Reporting the opinions of residents who were interviewed by a historian
+          reason: turns a description of elderly residents into testimony from them.
+        - text: Drawing an analogy between city planning and garment making
+          reason: mistakes one of the district's past uses for a comparison.
+        - text: Describing how a district's streets were repeatedly altered
+          reason: contradicts the statement that not a single street was changed.
+      solution: After claiming that in a grid "any block can become anything," the paragraph offers two cases. A gridded district passed through four different uses with no change to its streets, while a tailored suburb now suits its residents badly. The support is a pair of contrasting examples, with no statistics, interviews or analogies.
+- id: apprenticeship-decline
+  text: |-
+    Formal apprenticeship, under which a youth was bound to a master for as long as seven years, had nearly vanished from the United States by the middle of the nineteenth century, though it continued to flourish in much of Europe. The usual explanation is the factory, which divided crafts into tasks that could be learned in a week. But apprenticeship decayed just as early in trades such as carpentry, which machinery had scarcely touched, and Europe had factories too.
+
+    A better explanation begins with the nature of the bargain. For the first years an apprentice cost more in food, lodging, and spoiled materials than his work was worth. The master recovered his outlay in the last years, when he had the services of a nearly finished craftsman for little more than board. The apprentice thus had every reason to leave at the midpoint, and the institution could survive only where something prevented him. In Europe, something did: a youth without a certificate of completion could not lawfully set up shop or, in many towns, find work.
+
+    America had no guilds to demand such papers, and a runaway who crossed into the next state was effectively beyond pursuit. Employers short of labor asked no questions. Labor historian Prudence Okafor, counting newspaper notices for absconding apprentices, finds that the rewards offered dwindled over time to a derisory penny, a sign that masters were advertising merely to disclaim the runaway's debts. Masters responded as one would expect. They began paying wages from the start, and taught only so much as a boy could repay at once.
+
+    It appears, then, that the usual explanation has the sequence backward. American manufacturers were famously quick to adopt machines that unskilled hands could operate. They may have been quick because the country had already lost its means of producing skilled ones.
+  questions:
+    - id: purpose
+      difficulty: -0.5
+      stem: The author's primary purpose in the passage about apprenticeship is to do which of the following?
+      key:
+        text: Offer a better explanation than the usual one for the decline of an institution
+        reason: covers the rejection of the factory account and the argument about runaways.
+      distractors:
+        - text: Argue that an institution that has disappeared ought to be revived in a modern form
+          reason: adds a proposal to what is purely a historical argument.
+        - text: Expose the harsh treatment that led young workers to flee from their masters
+          reason: supplies a motive for leaving, whereas the passage gives a financial one.
+        - text: Compare the quality of the goods made by craftsmen on two different continents
+          reason: uses the comparison with Europe for a subject that never arises.
+        - text: Question the reliability of the sources used by a historian of labor
+          reason: reverses the author's use of Okafor, whose findings are relied on.
+      solution: 'The first paragraph states "the usual explanation" for the disappearance of apprenticeship and gives two reasons to doubt it. The second begins "A better explanation," and the rest of the passage develops it. When an author labels views in this way, the purpose is plain: to replace one account of an event with another.'
+    - id: middle-paragraphs
+      difficulty: 1.3
+      stem: Which of the following best describes the relationship between the second paragraph and the third?
+      key:
+        text: The second identifies a condition on which an arrangement depends, and the third describes what happened where it was lacking.
+        reason: matches the need to prevent early departure and America's inability to do so.
+      distractors:
+        - text: The second describes an arrangement from the master's point of view, and the third describes it from that of the apprentice.
+          reason: divides the paragraphs by party, though each discusses both parties.
+        - text: The second advances a general theory about an arrangement, and the third describes a case for which the theory cannot account.
+          reason: treats America as an exception, when it is what the theory predicts.
+        - text: The second identifies a defect in an arrangement, and the third describes the legal reforms by which the defect was corrected.
+          reason: mistakes the masters' retreat from training for a legal remedy.
+        - text: The second describes the early form of an arrangement, and the third describes how it was carried from one continent to another.
+          reason: finds a story of transmission in what is a comparison.
+      solution: The second paragraph reasons that apprenticeship "could survive only where something prevented" the apprentice from leaving, and notes that Europe had such a barrier. The third shows that America had none and that masters stopped training. The different outcome confirms the theory, so the contrast between continents is not a contrast between theory and exception.
+    - id: masters-attitude
+      difficulty: 0.2
+      stem: The author regards the American masters' decision to teach their apprentices less as
+      key:
+        text: a predictable reaction to the circumstances that they faced
+        reason: matches "Masters responded as one would expect."
+      distractors:
+        - text: a shortsighted economy that was against their own interests
+          reason: implies a mistake, though fuller training would have been a loss to them.
+        - text: a spiteful attempt to punish the youths who had run away
+          reason: attributes a vengeful motive that the passage does not suggest.
+        - text: a puzzling departure from the practice of European masters
+          reason: cannot be right, since the author has just explained the departure.
+        - text: an admirable effort to prepare boys for work in factories
+          reason: credits them with a purpose that they are never said to have had.
+      solution: The author's only comment is that masters "responded as one would expect." Since apprentices could leave before repaying the cost of their training, masters taught only what could be repaid at once. The author treats this as ordinary economic behavior, and neither blames nor praises it.
+    - id: last-paragraph
+      difficulty: 1.7
+      stem: Which of the following best describes what the author does in the final paragraph of the passage?
+      key:
+        text: Suggests that what has been regarded as a cause may instead have been a consequence
+        reason: restates "has the sequence backward," with mechanization following the loss of skills.
+      distractors:
+        - text: Concedes that an explanation dismissed earlier may be correct for certain industries
+          reason: reads the mention of machines as a concession, when it completes the rebuttal.
+        - text: Concludes that two developments thought to be related were in fact independent of each other
+          reason: stops at denying one causal link and misses that the author proposes the reverse link.
+        - text: Demonstrates with new evidence that two developments had occurred at the same time
+          reason: overstates a conjecture marked "may," and the point is that one came first.
+        - text: Argues that a loss long regretted by historians was on balance beneficial to the country
+          reason: adds a judgment of benefit that the author does not make.
+      solution: The usual account says that factories destroyed apprenticeship. The last paragraph proposes that manufacturers turned to machines because apprenticeship had already failed and skilled workers were scarce. The two events remain connected, but cause and effect change places. "It appears" and "may have been" show that this is offered as a suggestion.

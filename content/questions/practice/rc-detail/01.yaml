@@ -39,7 +39,7 @@
           reason: reverses the effect, which is a small additional storage cost.
       solution: 'Translate the question first: having more than the record shows means that the record understates the stock. For that case the second paragraph says that the store orders too early and pays a little more for storage.'
     - id: software-reading
-      difficulty: -0.3
+      difficulty: -0.7
       stem: According to the passage, the forecasting software treats a period in which an item goes unsold as a sign that
       key:
         text: shoppers have lost interest in buying the item
@@ -207,7 +207,7 @@
       distractors:
         - text: pair each married woman with an unmarried woman of the same generation
           reason: describes the comparison that produced the misleading pattern.
-        - text: correct each wife's age by referring to the age given by her husband's kin
+        - text: correct each wife's age by referring to the age that her husband reported
           reason: resembles the census takers' procedure, which caused the problem.
         - text: smooth away the excess of ages ending in zero or five before proceeding
           reason: would erase the very evidence on which the index depends.

@@ -150,7 +150,7 @@
   questions:
     - id: second-stage
       difficulty: 0
-      stem: According to the passage, the animals characteristic of the second stage in the consumption of a carcass live on
+      stem: According to the passage, the animals characteristic of the second stage in the consumption of a carcass settle on
       key:
         text: nearby seafloor that has been enriched by earlier feeders
         reason: restates "the surrounding sediment, which the scavengers' untidy feeding has enriched."

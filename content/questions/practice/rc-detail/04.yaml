@@ -76,7 +76,7 @@
 
     Because a whistle has only one pitch at a time, whistlers must choose which feature of speech that pitch will represent. Where the spoken language is tonal, using pitch to distinguish words, they reproduce the melody of the tones and discard most information about vowels. Where it is not, they use pitch to imitate the vowels themselves, whistling the vowel of *see* high and that of *saw* low, while consonants appear as glides and interruptions. In either case many words become indistinguishable, and whistlers compensate by keeping to predictable topics and preferring longer expressions to short ones.
 
-    Linguist Ferran Idowu, who surveyed the practice in the Tessaly highlands, found that its decline there began well before mobile telephones arrived. The decisive change was the abandonment of herding, which had kept people within sight of one another but an hour's walk apart. Villagers born after that change could often understand whistled sentences but could seldom produce them. School courses have since created a new generation of whistlers, though Idowu notes that these pupils, having learned in classrooms, tend to whistle with the lips alone, a technique that carries only a fraction as far as the finger methods of their grandparents.
+    Linguist Ferran Idowu, who surveyed the practice in the Orvane highlands, found that its decline there began well before mobile telephones arrived. The decisive change was the abandonment of herding, which had kept people within sight of one another but an hour's walk apart. Villagers born after that change could often understand whistled sentences but could seldom produce them. School courses have since created a new generation of whistlers, though Idowu notes that these pupils, having learned in classrooms, tend to whistle with the lips alone, a technique that carries only a fraction as far as the finger methods of their grandparents.
   questions:
     - id: advantage
       difficulty: -0.4
@@ -128,7 +128,7 @@
       solution: 'The second paragraph ends by noting that many words become indistinguishable and that whistlers "compensate" in two ways: they keep to predictable topics and prefer longer expressions. Only the second appears among the choices. The rest are things that whistlers might do, but the question asks what the passage mentions.'
     - id: pupils
       difficulty: 1.3
-      stem: According to the passage, people in the Tessaly highlands who have learned whistled speech at school generally
+      stem: According to the passage, people in the Orvane highlands who have learned whistled speech at school generally
       key:
         text: cannot be heard from as far away as earlier whistlers could
         reason: follows from a lip technique that carries only a fraction as far.

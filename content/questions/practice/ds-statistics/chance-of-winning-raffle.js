@@ -4,7 +4,7 @@ export default {
   difficulty: -1.5,
   stem: 'One winning ticket will be drawn at random from all the tickets sold in a raffle. What is the probability that the winning ticket is one of those that Osric bought?',
   approach: 'The probability is his tickets divided by all tickets sold.',
-  listCases: () => listCases({ own: range(1, 30), total: range(40, 600, 20) }),
+  listCases: () => listCases({ own: range(1, 30), total: range(40, 400, 4) }),
   getAnswer: ({ own, total }) => own / total,
   describeCase: ({ own, total }) => `${formatNumber(own)} of ${formatNumber(total)} tickets`,
   format: formatFraction,

@@ -144,75 +144,75 @@
         - text: 'Running on Empty: Why Old Trees Stop Fruiting'
           reason: concerns aging, though the lean years described are temporary and unrelated to age.
       solution: A title must fit every paragraph. Each one deals with explaining masting, the alternation of lean years with huge synchronized crops. Titles drawn from seed eaters, pollination or computers each fit a few sentences at most.
-- id: cowrie-currency
+- id: cocoa-migrants
   text: |-
-    European visitors to West Africa in the nineteenth century liked to describe the region's cowrie-shell currency as a quaint survival, the money of people who had not yet thought of coins. They dwelt on the hours needed to count out a large payment and the porters needed to carry it. It seems not to have struck them that their own countries, for all their mints, had for centuries failed to supply the poor with enough small change.
+    In 1890 the Gold Coast, now Ghana, exported almost no cocoa; some twenty years later it exported more than any other country. Colonial officials, who had distributed some seedlings, were inclined to congratulate themselves. Their reports pictured the typical grower as a subsistence farmer who had been coaxed into planting a few trees behind his house, and they lamented his want of commercial instinct even as they tabulated his exports.
 
-    Judged by what its users required, the cowrie was an excellent money. It was almost impossible to counterfeit, and, unlike a silver coin, it could not be clipped or debased by a needy ruler. It scarcely wore out. Its low unit value allowed a market woman to price a handful of peppers exactly. And because the shells came from the distant Maldives, the cost of transport limited their supply, so that prices in cowries were fairly stable over long periods. Large transactions, for which the shells were admittedly awkward, could be settled in gold dust or on credit.
+    The land itself tells another story. Historian Efua Lindgate noticed that in the oldest cocoa districts, farms lie in long parallel strips of unequal width, a pattern found nowhere in the region's traditional agriculture. Inquiring among the owners' descendants, she learned that the first growers had not been local people at all. They were migrants, many of them former traders in palm oil and rubber, who had formed companies to buy tracts of forest from distant chiefs, each member receiving a strip proportional to his contribution. They waited years for a first harvest and put the proceeds into more land. When the government declined to build bridges to the new districts, they hired contractors and charged tolls.
 
-    The currency did collapse, and the visitors' successors took the collapse as proof of its primitiveness. Yet the cause lay outside the region. From the 1840s, European merchants shipped in a larger, cheaper species of cowrie from the East African coast, tens of thousands of tons of it within a few decades. The shells' value fell until, on some routes, a porter consumed in provisions much of what his load would buy. No money could have withstood such an increase in its quantity; silver itself had lost much of its purchasing power in Europe when the American mines were opened.
+    Officials also deplored the growers' methods, which left trees crowded together beneath the remains of the forest and abandoned diseased plots instead of treating them. European companies established plantations to show how the thing should be done, with straight rows and constant weeding, and nearly all of them failed. Their methods did produce more cocoa per acre. But acres were cheap in the Gold Coast and labor was dear, and the untidy African farm produced more cocoa per day of work.
   questions:
     - id: purpose
       difficulty: -0.2
-      stem: The author's primary purpose in the passage as a whole is to
+      stem: The author's primary purpose in the passage about the Gold Coast is to
       key:
-        text: defend a form of money against the charge that it was backward
-        reason: covers the visitors' charge, the cowrie's merits and the account of its fall.
+        text: show that the people who built an industry were misjudged by officials
+        reason: covers the official picture and both of the corrections that follow.
       distractors:
-        - text: explain why one form of money was adopted in preference to several others
-          reason: concerns adoption, a stage that the passage does not describe.
-        - text: trace the routes by which a form of money reached the region that used it
-          reason: enlarges two brief references to where the shells came from.
-        - text: urge that a discarded form of money be returned to circulation
-          reason: mistakes a judgment about the past for a proposal.
-        - text: compare the effects of inflation on two different continents
-          reason: rests on the last sentence, which merely supports the larger case.
-      solution: The passage opens with a dismissive view of cowries, answers it by listing their merits, and then denies that their collapse proves the view right. Each paragraph serves a defense of the currency.
-    - id: visitors-tone
+        - text: explain how a government program succeeded in establishing a new industry
+          reason: accepts the credit that the officials gave themselves.
+        - text: account for the replacement of two older export crops by a newer one
+          reason: builds on the mention of palm oil and rubber, whose fate is not discussed.
+        - text: assess the damage done to a region's forests by the growth of an industry
+          reason: introduces an environmental concern that the author does not raise.
+        - text: identify the reasons for which several foreign companies failed
+          reason: takes one part of the last paragraph for the whole passage.
+      solution: The first paragraph gives the officials' picture of growers who lacked commercial sense. The second answers it with evidence of their enterprise, and the third, beginning "Officials also," answers a further criticism. What unites the paragraphs is the contrast between what officials said about the growers and what the growers really were.
+    - id: officials-tone
       difficulty: 0.7
-      stem: The tone of the last sentence of the first paragraph ("It seems not . . . small change") is best described as
+      stem: In noting that officials lamented the grower's want of commercial instinct "even as they tabulated his exports," the author is being
       key:
-        text: dryly ironic
-        reason: fits the mock-polite way in which the author exposes the visitors' blind spot.
+        text: quietly ironic
+        reason: fits the placing of a complaint beside the very fact that refutes it.
       distractors:
         - text: frankly puzzled
-          reason: takes "It seems" as real perplexity, though the author is scoring a point.
+          reason: takes the remark as real perplexity, though the author is scoring a point.
         - text: mildly apologetic
           reason: would require the author to be excusing someone, and no excuse is offered.
         - text: openly indignant
           reason: overstates a sentence that works through restraint and shows no anger.
-        - text: cautiously speculative
-          reason: reads the hedge literally; the author is sure that the visitors missed the point.
-      solution: '"It seems not to have struck them" and "for all their mints" are understatement. The author is quietly mocking visitors who ridiculed another region''s money while their own failed at the very job that cowries did well.'
+        - text: duly appreciative
+          reason: hears praise for careful record keeping in a remark about inconsistency.
+      solution: '"Even as" joins two things that do not belong together. The officials complained that growers had no head for business while recording the world''s largest cocoa exports. The author makes no comment and lets the contradiction speak for itself. Exposing an absurdity by simply setting out the facts is a form of irony.'
     - id: second-paragraph
       difficulty: 0.1
       stem: Which of the following best describes how the author develops the second paragraph of the passage?
       key:
-        text: An assessment is stated, several grounds for it are listed, and a drawback is conceded but minimized.
-        reason: follows the paragraph from "excellent money" to "admittedly awkward."
+        text: An unusual observation is reported, and then the history uncovered by following it up.
+        reason: moves from the strip-shaped farms to what the descendants revealed.
       distractors:
-        - text: Several advantages are listed, an equal number of drawbacks is added, and judgment is withheld.
-          reason: miscounts the single drawback and ignores the judgment in the first sentence.
-        - text: A standard is proposed, shown to be too demanding, and replaced by a more practical one.
-          reason: has the author abandon a standard, users' needs, that is applied throughout.
-        - text: A series of improvements is recounted in the order in which they were introduced.
-          reason: turns a list of standing qualities into a sequence of events.
-        - text: A single transaction is described, and a general rule is derived from it.
-          reason: inflates the handful of peppers, which illustrates just one of several merits.
-      solution: 'The paragraph leads with its verdict and then lists reasons: hard to fake, durable, divisible, limited in supply. The word "admittedly" flags a concession, which is at once softened by the mention of gold dust and credit.'
+        - text: A historical theory is stated, and then the observation that forced its abandonment.
+          reason: reverses the order, and nothing that Lindgate proposes is abandoned.
+        - text: The recollections of witnesses are summarized, and then their reliability is questioned.
+          reason: adds a doubt about the descendants that the author never expresses.
+        - text: Two systems of farming are described, and then the advantages of each are weighed.
+          reason: inflates a passing reference to traditional agriculture into a comparison.
+        - text: A dispute over land is recounted, and then the terms on which it was settled.
+          reason: turns the purchase and division of land into a quarrel.
+      solution: 'The paragraph starts with something that Lindgate noticed, farms laid out in strips found nowhere else. She then asked about it, and the remaining sentences tell what she learned: who the growers were, how they bought land and how they invested. The movement is from a clue to the story behind it.'
     - id: last-paragraph
       difficulty: 1.3
       stem: Which of the following best expresses the central point of the final paragraph of the passage?
       key:
-        text: The failure of the currency reveals no defect peculiar to it.
-        reason: is the point of saying that no money could have withstood such an increase.
+        text: Methods that looked careless made good use of the resource that was most costly.
+        reason: captures the contrast between cheap land and expensive labor.
       distractors:
-        - text: European merchants set out to destroy the currency in order to replace it.
-          reason: attributes a motive, though the paragraph reports only what the merchants did.
-        - text: The currency failed because the cost of carrying it had always been too high.
-          reason: treats an effect of the shells' fall in value as its long-standing cause.
-        - text: Silver would have served the region better than the currency did.
-          reason: reverses the comparison, which shows silver to be vulnerable in the same way.
-        - text: Reports of the currency's collapse were much exaggerated.
-          reason: contradicts the opening admission that the currency "did collapse."
-      solution: The paragraph admits the collapse but disputes its meaning. A flood of imported shells caused it, and silver suffered likewise when its supply jumped. So the collapse says nothing against cowries in particular.
+        - text: Methods that looked careless obtained larger harvests from a given area of land.
+          reason: uses the wrong measure, since the plantations produced more per acre.
+        - text: Methods brought from abroad left trees more vulnerable to the region's diseases.
+          reason: supplies a biological cause for a failure that the author explains by costs.
+        - text: Growers would have adopted better methods if they had been shown how to do so.
+          reason: assumes that the European methods were better, which the paragraph denies.
+        - text: Plantations failed because local laborers refused to work for foreign owners.
+          reason: changes the high price of labor into a refusal to work.
+      solution: 'The paragraph concedes that European methods yielded more per acre, then turns on "But": land was cheap and labor was dear, so output per day of work was what counted. By that measure the untidy farms were the more efficient. The point depends on seeing that there are two kinds of productivity and that only one mattered here.'

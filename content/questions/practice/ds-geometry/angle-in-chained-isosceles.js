@@ -10,11 +10,11 @@ import {
 const A = [0, 0];
 const D = [5, 0];
 const B = [7.5, 4.33];
-const C = [10, 0];
+const C = [12, 0];
 
 export default {
   difficulty: 1.1,
-  stem: 'In the figure, D lies on AC, and AD = DB. What is the measure, in degrees, of angle ABC?',
+  stem: 'In the figure, D lies on AC, and AD = DB. What is the measure, in degrees, of angle ABC?\n\nNote: Figure not drawn to scale.',
   figure: {
     alt: 'Triangle ABC with D on side AC and segment BD drawn',
     shapes: [

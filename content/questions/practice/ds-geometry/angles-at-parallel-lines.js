@@ -2,7 +2,7 @@ import { drawLabel, drawSegment, formatNumber, range } from '@ascentile/content/
 
 export default {
   difficulty: -0.6,
-  stem: 'In the figure, lines m and n are parallel and are crossed by a third line. What is the value of b?',
+  stem: 'In the figure, lines m and n are parallel and are crossed by a third line. What is the value of b?\n\nNote: Figure not drawn to scale.',
   figure: {
     alt: 'Parallel lines m and n cut by a transversal. Above m, the angle to the right of the transversal is a degrees. Above n, the angle to the left is b degrees and the angle to the right is c degrees',
     shapes: [

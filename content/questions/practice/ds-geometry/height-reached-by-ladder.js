@@ -13,7 +13,7 @@ const W = [0, 0];
 
 export default {
   difficulty: 1.1,
-  stem: 'A 10-foot ladder FT stands on level ground and leans against a vertical wall, as shown. How many feet above the ground is the top of the ladder?',
+  stem: 'A 10-foot ladder FT stands on level ground and leans against a vertical wall, as shown. How many feet above the ground is the top of the ladder?\n\nNote: Figure not drawn to scale.',
   figure: {
     alt: 'A ladder FT leaning against a vertical wall TW, with its foot F on level ground and a right angle at W',
     shapes: [

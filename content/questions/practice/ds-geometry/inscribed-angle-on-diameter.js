@@ -16,7 +16,7 @@ const O = [0, 0];
 
 export default {
   difficulty: 0.7,
-  stem: 'In the figure, AC is a diameter of the circle with center O, and B lies on the circle. What is the measure, in degrees, of angle BCA?',
+  stem: 'In the figure, AC is a diameter of the circle with center O, and B lies on the circle. What is the measure, in degrees, of angle BCA?\n\nNote: Figure not drawn to scale.',
   figure: {
     alt: 'Triangle ABC inscribed in a circle with center O. AC is a diameter, and radius OB is drawn',
     shapes: [

@@ -12,7 +12,7 @@ const R = [7, 0];
 
 export default {
   difficulty: -0.3,
-  stem: 'The angles of triangle PQR measure p°, q°, and r°, as shown. Is PQR a right triangle?',
+  stem: 'The angles of triangle PQR measure p°, q°, and r°, as shown. Is PQR a right triangle?\n\nNote: Figure not drawn to scale.',
   figure: {
     alt: 'Triangle PQR with angles of p, q and r degrees at P, Q and R',
     shapes: [

@@ -43,7 +43,8 @@
       solution:
         Find the condition attached to the advantage. A supplier does better than a bank because
         it can resell "whatever goods remain unaltered." Once the goods have been turned into
-        something else, its sales network has nothing to sell.
+        something else, its sales network has nothing to sell. The valves built into a pump, for
+        example, are no longer stock that a valve maker can offer to its other customers.
     - id: cash
       difficulty: -0.7
       stem:
@@ -63,7 +64,8 @@
           reason: relies on the age of borrowers, about which nothing is said.
       solution: The second paragraph says that cash can be diverted "to almost any purpose," while
         custom-made valves can only go into the promised pumps. Lending goods therefore limits
-        misuse.
+        misuse. The supplier can be fairly sure what its loan will be used for, while a bank that
+        hands over money cannot.
     - id: lenient
       difficulty: 1.4
       stem:
@@ -90,6 +92,8 @@
       solution:
         Renner contrasts a bank, which can gain only repayment with interest, with suppliers that
         were "protecting years of future sales." Their exposure thus went beyond the unpaid bills.
+        They had bought equipment to serve this one customer, so its failure would also cost them
+        business that they could not replace.
     - id: threat
       difficulty: 0.1
       stem: The author would most likely agree that a supplier's threat to halt deliveries is least
@@ -109,7 +113,8 @@
       solution:
         'The passage grants this power to "a supplier that would be hard to replace." Turn the
         qualifier around: a customer with other sources loses little when one of them stops
-        delivering.'
+        delivering. The threat works by cutting off something that the customer needs and cannot get
+        elsewhere in time.'
 - id: air-in-ice
   text: >-
     The bubbles in polar ice are samples of ancient air, but they are not as old as the ice that
@@ -155,7 +160,8 @@
           reason: compares the accuracy of temperature readings, which is not discussed.
       solution: Air keeps mixing with the atmosphere until the firn is sealed. Sealing takes under a
         century near the coast and thousands of years on the plateau, so coastal air is much closer
-        in age to its ice.
+        in age to its ice. The gap in age is simply the time that snow takes to be buried to the
+        sealing depth.
     - id: depth
       difficulty: 2.1
       stem:
@@ -177,7 +183,8 @@
           reason: overlooks that coastal air, too, is sealed well beneath the surface.
       solution: Picture the day on which both changes begin. The warming is recorded in snow at the
         surface. The new air is being sealed at the bottom of the firn, fifty or more meters down.
-        Later burial preserves that order.
+        Later burial preserves that order. At any one depth the air is younger than the ice, so air
+        of a given date lies below ice of that date.
     - id: nitrogen
       difficulty: 1.1
       stem:
@@ -198,7 +205,8 @@
       solution:
         The atmosphere's nitrogen has not changed, so any difference arose in the firn. Gravity
         concentrates the heavy isotope at the bottom, and "the thicker the firn, the greater the
-        concentration."
+        concentration." A bubble with more of the heavy isotope was therefore sealed at the bottom
+        of a deeper layer of firn.
     - id: early
       difficulty: 0.4
       stem:
@@ -219,6 +227,7 @@
       solution:
         The studies reported a lag of about eight hundred years, with an uncertainty "nearly as
         large." The true lag could therefore have been close to nothing even on their own figures.
+        That is why the author follows their conclusion with the word "however."
 - id: alternate-attendance
   text: >-
     From the 1630s, Japan's Tokugawa shoguns required the country's regional lords to spend
@@ -267,7 +276,8 @@
           reason: invents defaults; the passage says only that merchants advanced money.
       solution:
         The shogunate tried to cap the processions, and the lords overspent in order to impress
-        one another. Part of the expense was therefore of the lords' own making.
+        one another. Part of the expense was therefore of the lords' own making. Had they simply
+        obeyed the edicts, attendance would have cost them less than it did.
     - id: coin
       difficulty: -1.1
       stem:
@@ -287,7 +297,8 @@
           reason: supplies a motive of secrecy for which the passage gives no evidence.
       solution:
         Follow the word "therefore" in the second paragraph. Lords collected rice, but innkeepers
-        and tradesmen wanted coin, so the lords needed someone to turn the one into the other.
+        and tradesmen wanted coin, so the lords needed someone to turn the one into the other. The
+        Osaka merchants did this by selling the rice on the lords' behalf.
     - id: retainers
       difficulty: 1.1
       stem:
@@ -297,10 +308,10 @@
         text: traveling toward his immediate family
         reason: joins the rule on wives and heirs with the fact that retainers' families stayed behind.
       distractors:
-        - text: making the journey for the first time in that direction or the other
+        - text: about to see the capital for the first time
           reason:
-            misapplies the remark about first seeing a domain; a lord raised in Edo had already traveled
-            out.
+            misapplies the remark about first seeing a domain; it was the provinces that were new to a
+            lord.
         - text: expecting to remain in the capital permanently
           reason: describes wives and heirs, whereas the lord himself alternated.
         - text: less familiar with the capital's manner of speech
@@ -310,7 +321,8 @@
       solution:
         Combine the first and last paragraphs. A lord's wife and heir lived permanently in Edo,
         while retainers "left their families in the provinces." The same journey reunited one
-        household and divided the others.
+        household and divided the others. The lord was going to join his wife and heir, and his
+        retainers were leaving theirs for a year.
     - id: reformers
       difficulty: 0.1
       stem: The passage suggests which of the following about the effort to build a unified Japanese
@@ -329,5 +341,5 @@
           reason: ranks two kinds of ties that the author describes without comparing.
       solution:
         "The opening says that the system's most lasting effects were unplanned. The ending gives
-        one of them: regional elites already had much in common when the reformers began their
-        work."
+        one of them: regional elites already had much in common when the reformers began their work.
+        A rule designed to keep lords obedient thus ended up helping a quite different project."

@@ -36,7 +36,7 @@
       distractors:
         - text: arrive at an estimate that was somewhat too low
           reason: reverses the effect of trimming the pipes.
-        - text: underestimate the gap between church pitch and opera pitch
+        - text: underestimate how far church pitch lay above opera pitch
           reason: is backward, since an organ that has risen would make the gap look wider.
         - text: obtain the same result as one who examined a cornett used with it
           reason: ignores the reason that historians trust cornetts more.

@@ -45,7 +45,8 @@
       solution:
         '"Admittedly" concedes a limit to the first reason. If a consultancy could know as much,
         superior knowledge cannot fully explain the insurer''s role, and the author needs the second
-        reason that follows.'
+        reason that follows. That reason is credibility: only the insurer pays if its inspection is
+        careless.'
     - id: vehicles
       difficulty: 0.6
       stem: The author mentions that certain corporations carry no insurance on their vehicles or
@@ -64,7 +65,9 @@
           reason: implies a mistake, whereas "accordingly" presents the choice as sensible.
       solution:
         Ask what the detail is evidence for. Firms that do not bother to spread other risks still
-        buy boiler coverage, which fits the claim that the policy is really a warranty on advice.
+        buy boiler coverage, which fits the claim that the policy is really a warranty on advice. If
+        they wanted only compensation for losses, they would treat boilers as they treat their
+        trucks.
     - id: analogy
       difficulty: 0.3
       stem: Which of the following arrangements is most similar to a boiler policy as the author
@@ -88,7 +91,8 @@
       solution:
         'State the principle first: an expert whose diligence cannot be observed earns trust by
         agreeing to pay if the harm occurs. Look for both inspection and liability in the same
-        party.'
+        party. The termite firm, like the insurer, loses money if it fails to find a problem that
+        was there.'
     - id: deductibles
       difficulty: 1.2
       stem:
@@ -109,7 +113,8 @@
       solution:
         'The last sentence names two cases in which inspection is useless: undetectable causes and
         moment-to-moment lapses. Four choices describe lasting, detectable defects; only one
-        describes a lapse of attention.'
+        describes a lapse of attention. No inspector can stop an employee from forgetting a laptop,
+        so the insurer must make the client share the loss.'
 - id: moth-clicks
   text: >-
     Many tiger moths answer the calls of an approaching bat with bursts of ultrasonic clicks, and
@@ -153,7 +158,8 @@
           reason: miscounts; the phrase belongs to the second of the three explanations.
       solution:
         The phrase follows "as," which signals a comparison. The author explains the unfamiliar
-        idea of a warning sound by pointing to the familiar case of warning colors.
+        idea of a warning sound by pointing to the familiar case of warning colors. In both cases
+        the prey advertises that it is not worth eating.
     - id: puncture
       difficulty: 0.9
       stem:
@@ -173,7 +179,9 @@
           reason: names the job done by comparing the first night with the last.
       solution:
         'Silencing a moth changes two things: it is mute, and it is wounded. Wounding other moths
-        without silencing them separates the two and shows that the loss of sound is what matters.'
+        without silencing them separates the two and shows that the loss of sound is what matters.
+        The wounded moths that could still click escaped as often as ever, so the wound itself made
+        no difference.'
     - id: pattern
       difficulty: 0.2
       stem:
@@ -194,7 +202,8 @@
           reason: concerns a change in the moths for which the capture figures give no evidence.
       solution: Match the trend to the three predictions. Protection that is strong and then fades
         indicates startle; protection that grows indicates a warning; protection that holds steady
-        indicates jamming. Here the protection fades.
+        indicates jamming. Here the protection fades. The bats also ate the moths, which confirms
+        that there was no foul taste to warn of.
     - id: plants
       difficulty: 1.3
       stem:
@@ -215,7 +224,8 @@
       solution:
         The last paragraph limits the reach of Halloran's result. Slow clicking counts against
         jamming in most species, and a poisonous diet counts in favor of the warning account for
-        them.
+        them. Halloran's moths were palatable, so their clicks were no warning, but the clicks of
+        toxic species may well be.
 - id: list-experiment
   text: >-
     People asked by a pollster whether they have sold their vote have good reason to say no. To get
@@ -261,7 +271,8 @@
           reason: draws a conclusion about who won, which the passage never considers.
       solution: The paragraph opens by saying that people will not admit to selling votes and then
         presents a remedy. The two figures show the size of the concealment that the remedy
-        uncovers.
+        uncovers. Most of the people who took payment evidently denied it when they were asked
+        outright.
     - id: pair
       difficulty: 0.7
       stem:
@@ -282,6 +293,7 @@
       solution:
         The designers want to keep anyone from having to say that every item applies. They need
         two items that nearly exclude each other, so that a truthful count stays below the maximum.
+        Someone who voted by mail will hardly have waited in line to vote as well.
     - id: scale
       difficulty: 1.2
       stem: In the author's comparison of two scales, the scale that "always reads somewhat light"
@@ -301,7 +313,8 @@
       solution:
         The researcher's choice is between two methods. The list experiment is right on average
         but noisy, so it is the fluctuating scale. The direct question is steady but too low,
-        because some people lie.
+        because some people lie. The point is that a small, steady error can be preferable to a
+        large, random one.
     - id: choose
       difficulty: 1
       stem:
@@ -321,4 +334,5 @@
           reason: meets neither condition, since the sample is small and the topic mild.
       solution:
         'The author sets two conditions: strong pressure to lie and a large sample. Remember also
-        that the method yields only a share of a group, never the answer of any one person.'
+        that the method yields only a share of a group, never the answer of any one person. Check
+        each project against all three requirements, since most of the wrong choices fail just one.'

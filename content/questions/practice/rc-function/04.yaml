@@ -309,7 +309,7 @@
       difficulty: -0.5
       stem: Which of the following best describes the function of the last paragraph of the passage?
       key:
-        text: It notes a weakness in the ants' method and a behavior that appears to compensate for it.
+        text: It notes a weakness in the ants' method and a behavior that offsets it.
         reason: covers both the accumulating error and the wider searches after longer trips.
       distractors:
         - text: It presents an observation that the step-counting explanation is unable to accommodate.

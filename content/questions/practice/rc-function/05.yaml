@@ -347,7 +347,7 @@
         The last paragraph of the passage performs which of the following functions in the author's
         discussion?
       key:
-        text: It identifies circumstances in which two explanations would lead to different expectations.
+        text: It points to a way of testing two explanations against each other.
         reason: describes districts where one supposed cause vanished long before the other.
       distractors:
         - text: It presents findings from a later period that favor one explanation over the other.

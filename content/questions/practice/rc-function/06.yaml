@@ -99,7 +99,7 @@
       stem: The author would be most likely to regard which of the following uses of self-ratings of
         diligence as sound?
       key:
-        text: Predicting which members of one class at a military academy will complete the most assignments
+        text: Predicting which cadets in one academy class will complete the most assignments
         reason: ranks people who share a frame of reference.
       distractors:
         - text:

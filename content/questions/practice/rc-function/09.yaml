@@ -122,15 +122,15 @@
 
 
     There is, however, a simpler possibility: perhaps any touch feels weaker when one knows that it
-    is coming. To separate the two accounts, neuroscientist Amara Lindgren had volunteers press a
-    lever with one hand, causing a probe to tap the other. The taps felt fainter than identical taps
+    is coming. To separate the two accounts, neuroscientist Amara Quist had volunteers press a lever
+    with one hand, causing a probe to tap the other. The taps felt fainter than identical taps
     delivered by the machine alone, even when the machine's taps were announced by a countdown. When
-    Lindgren introduced a delay of a fifth of a second between press and tap, the self-produced taps
+    Quist introduced a delay of a fifth of a second between press and tap, the self-produced taps
     regained almost their full strength. Yet after several hundred trials with the same delay, the
     delayed taps had grown faint, and it was an immediate tap that now felt strong.
 
 
-    The mechanism has a curious social consequence. Lindgren asked pairs of volunteers to take turns
+    The mechanism has a curious social consequence. Quist asked pairs of volunteers to take turns
     pressing on each other's fingers, each privately instructed to reproduce exactly the force just
     received. The forces rose by about a third at every turn, and each participant afterward
     supposed that the other had been told to press harder. When the participants instead controlled
@@ -148,7 +148,7 @@
       distractors:
         - text: suggest that hearing is less sensitive than the sense of touch
           reason: treats a figure of speech as a comparison between the senses.
-        - text: describe the conditions under which Lindgren tested her volunteers
+        - text: describe the conditions under which Quist tested her volunteers
           reason: mistakes an analogy for a detail of the experiment.
         - text: explain how predators avoid being heard
           reason: takes the image literally and shifts attention to the predator's methods.
@@ -160,7 +160,7 @@
         from outside. Turning down the first makes it possible to notice the second.
     - id: countdown
       difficulty: 0.6
-      stem: In Lindgren's experiment, announcing the machine's taps with a countdown served primarily to
+      stem: In Quist's experiment, announcing the machine's taps with a countdown served primarily to
       key:
         text: make those taps as expected as the ones that the volunteers produced by their own movements
         reason: equalizes foreknowledge so that only the movement differs.
@@ -175,13 +175,11 @@
           reason: borrows from a later stage of the experiment.
       solution:
         The simpler account says that a touch feels weak whenever one knows it is coming. To test
-        that, Lindgren needed taps that were foreseen but not self-produced, and the countdown
-        supplied them. Self-produced taps still felt fainter, so mere expectation is not the
-        explanation.
+        that, Quist needed taps that were foreseen but not self-produced, and the countdown supplied
+        them. Self-produced taps still felt fainter, so mere expectation is not the explanation.
     - id: trials
       difficulty: 1.2
-      stem:
-        The result that Lindgren obtained "after several hundred trials" is presented primarily as
+      stem: The result that Quist obtained "after several hundred trials" is presented primarily as
         evidence that
       key:
         text: the brain's predictions are revised by experience

@@ -12,7 +12,7 @@ export default {
     tight: {
       text: '7x + 2y < 16',
       holds: ({ x, y }) => 7 * x + 2 * y < 16,
-      reason: 'Two lilies and one iris already make 16, so x = 1.',
+      reason: 'Even x = 2 with y = 1 gives 16, so x = 1.',
     },
     product: {
       text: 'xy < 2y',

@@ -78,7 +78,7 @@
       reason: concerns what happens after adoption, not how long dogs wait for it.
   solution: A one-day count overrepresents long stays, because those dogs are present on every day that one might visit. Suppose that there are 100 kennels. Sixty hold the same dogs for most of a year, while the other 40, turning over weekly, house about 2,000. Nearly all arrivals then leave quickly.
 
-- id: tea-extract-mice
+- id: currant-compound-mice
   difficulty: -0.7
   stem: |
     In a laboratory study, mice that were given a daily dose of a compound found in black currants performed much better on tests of memory in old age than did mice that were not given the compound. The compound acts on human brain cells in the same way that it acts on those of mice. A magazine article concludes that people can protect their memory by adding a handful of black currants to their breakfast.
@@ -180,7 +180,7 @@
       reason: shows that the kinds of allergy are unchanged, not that their frequency is.
   solution: 'Identify the conclusion precisely: it is that allergies have increased, not that processed food is to blame. The evidence is a rise in recorded cases. Records can grow because more cases exist or because a greater share of cases is detected, and universal testing points to the latter.'
 
-- id: apprentice-exam-schools
+- id: flight-school-pass-rate
   difficulty: 1.5
   stem: |
     Graduates of Thorne Academy, a flight school, pass the national pilots' examination at a rate of 95 percent, compared with 70 percent for graduates of other flight schools. Thorne admits any applicant who can pay its fees, which are no higher than those elsewhere, and its entering students score no better on aptitude tests than other schools' entering students do. Thorne's instruction must therefore be superior to that of the other schools.

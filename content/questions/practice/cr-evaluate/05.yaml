@@ -18,7 +18,7 @@
       reason: misreports the governor, who accepts that they will not.
   solution: A decision can affect only what lies ahead. The choice now is between spending $900 million to gain $500 million and spending nothing to gain nothing. The money already spent cannot be recovered by either course, so it provides no reason to prefer one.
 
-- id: glacier-hut-photographs
+- id: mountain-snow-photographs
   difficulty: 0.5
   stem: |
     A geographer compared two photographs of Mount Serrat taken from the same spot, one in 1925 and one last year. In the earlier photograph, the upper third of the mountain is white; in the later one, only the summit is. Both photographs are sharp and were taken in clear weather. The geographer concludes that the area of the mountain that is covered by snow throughout the year has shrunk considerably since 1925.
@@ -38,7 +38,7 @@
       reason: is a fixed fact that cannot help interpret a difference between the photographs.
   solution: The conclusion is about year-round snow, but a photograph shows the snow on one day. Snow cover on any mountain varies greatly with the seasons. The two pictures reveal a lasting change only if they were taken at comparable points in that annual cycle.
 
-- id: most-improved-airline
+- id: most-improved-courier
   difficulty: -1
   stem: |
     Advertisement: According to the national consumer bureau, Redwing Couriers reduced its rate of lost packages by 40 percent last year. No other delivery company in the country achieved a reduction of even 10 percent. So when you have something to send that you cannot afford to lose, choose Redwing, the company that is least likely to lose your package.
@@ -48,7 +48,7 @@
     text: confuses improving the most with being the best
     reason: 'is the flaw: Redwing may have started so badly that it still loses the most packages.'
   distractors:
-    - text: relies on figures that Redwing itself supplied
+    - text: relies on figures that were published by Redwing itself
       reason: misreads the passage, which credits the figures to a consumer bureau.
     - text: fails to compare Redwing's prices with those of its competitors
       reason: raises price, while the claim concerns the chance of losing a package.
@@ -98,7 +98,7 @@
       reason: goes beyond a claim that is limited to the jackets.
   solution: To keep a bottle out of a landfill is to use one that would otherwise have gone there. Northpeak buys bottles that have already been collected and that have a market price. If other buyers would gladly have taken them, the company has changed who recycles them, not how many are buried.
 
-- id: physicist-on-diet
+- id: astronomer-on-plowing
   difficulty: -1.5
   stem: |
     Radio host: There has been a good deal of debate among soil scientists about whether plowing fields less often leads to better harvests. That debate can now be considered closed. In an interview last week, Professor Henrik Dahl, who has won the world's highest honors for his discoveries about distant galaxies, declared that he is quite certain that plowing less does improve harvests.
@@ -218,7 +218,7 @@
       reason: goes beyond the single course that the conclusion is about.
   solution: Random assignment makes the groups alike at the start, and a supervised common examination makes the scores comparable. But the averages cover only students “who took the examination.” If struggling students quit the online version more often, its average would be higher even with no better teaching.
 
-- id: solar-lease-savings
+- id: heat-pump-payback
   difficulty: -0.6
   stem: |
     A salesperson tells the Navarro family that replacing their gas furnace with an electric heat pump would eliminate their gas bill, which comes to $1,400 a year, since they use gas for nothing but heating. The heat pump would cost $7,000, including installation, and would need no more maintenance than the furnace does. The salesperson concludes that the heat pump would pay for itself in five years.

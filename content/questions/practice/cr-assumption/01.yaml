@@ -28,7 +28,7 @@
 
     The argument relies on which of the following assumptions?
   key:
-    text: 'Verrecht did not write the letter on paper that had been manufactured several years earlier.'
+    text: 'The sheet of paper was less than ten years old at the time Verrecht wrote the letter on it.'
     reason: 'ties the date of the letter to the date of the paper.'
   distractors:
     - text: 'Verrecht did not attempt to arrange a performance of the quartet as soon as it was finished.'
@@ -42,7 +42,8 @@
   solution: >-
     The watermark dates the paper, but the argument uses it to date the writing. If Verrecht
     took an old sheet from a drawer in 1832, the quartet could have been performed within a
-    year of its completion.
+    year of its completion. The argument therefore needs the paper to have been used fairly
+    soon after it was made.
 
 - id: helpline-repeat-calls
   difficulty: 1.2
@@ -88,6 +89,8 @@
   solution: >-
     We are told that the moth pollinates the orchid, but never that it alone does. If a bee
     or beetle could do the same job, the orchid would go on setting seed without the moth.
+    The conclusion that reproduction will stop altogether requires that no such substitute
+    exist.
 
 - id: grant-audit-chain
   difficulty: 1.7
@@ -134,7 +137,9 @@
   solution: >-
     A royalty connects income to sales. To connect income to care, translators must think
     that care influences sales. If they believe that sales depend wholly on the author's
-    fame, the royalty gives them no reason to work differently.
+    fame, the royalty gives them no reason to work differently. Notice that the premise is
+    about what people *think* will raise their income, so the missing link must be a belief
+    too.
 
 - id: bridge-toll-share
   difficulty: 1.0
@@ -180,7 +185,8 @@
   solution: >-
     The sensors count entries, and the director reads entries as interest. If the gallery
     leads only because it lies on the way to the café or the exit, the count reveals nothing
-    about the appeal of ceramics.
+    about the appeal of ceramics. Whenever an argument measures one thing and draws a
+    conclusion about another, it assumes that the two go together.
 
 - id: lake-core-charcoal
   difficulty: 2.0
@@ -250,7 +256,8 @@
   solution: >-
     The height is measured from today's floor, while the conclusion concerns the distant
     past. If water has since carried off two or three meters of sediment, the painters could
-    simply have stood on the ground.
+    simply have stood on the ground. Neither a structure nor a companion would then have
+    been needed, and the conclusion would fail.
 
 - id: airline-legroom-dialogue
   difficulty: -0.2
@@ -275,4 +282,5 @@
   solution: >-
     Revenue is tickets sold multiplied by price. Emeka shows that the first would fall and
     silently holds the second steady. If passengers would pay sufficiently more for legroom,
-    revenue need not fall.
+    revenue need not fall. On a plane with 150 seats, for example, a fare increase of about
+    4 percent would replace the six lost tickets.

@@ -1,4 +1,4 @@
-- id: reservoir-inflow-falling
+- id: hiking-club-membership
   difficulty: 1.1
   stem: |
     In each of the past five years, the number of people who joined the Carden Hiking Club was smaller than the number who had joined the year before. The club's officers have responded with several recruiting campaigns, none of which reversed the trend. Nevertheless, the club's total membership was larger at the end of each of those five years than it had been at the beginning of that year.
@@ -18,7 +18,7 @@
       reason: makes a forecast that requires figures we do not have.
   solution: Membership grows whenever more people join than leave, even if the number joining is falling. So in each year, leavers were fewer than that year's joiners. Those joiners in turn were fewer than the previous year's joiners. Linking the two comparisons gives the answer.
 
-- id: desert-ant-steps
+- id: desert-beetle-homing
   difficulty: 0.5
   stem: |
     Foraging beetles of a certain desert species return to their burrows in a straight line, even across featureless sand. Researchers let beetles walk from their burrow to a feeder ten yards due north. They then picked up each beetle and set it down twenty yards to the east of the feeder, from where the burrow's surroundings were still in plain view. Each beetle walked about ten yards due south, stopped, and began searching in circles.
@@ -118,7 +118,7 @@
       reason: requires knowledge of how common it was before its decline.
   solution: 'The passage reports two things: the pronunciation nearly vanished and then became common among the young, and its use goes with an intention to stay. A safe conclusion restates one of these in general terms. Choices that explain the pattern or compare it with unreported periods go too far.'
 
-- id: solvent-ban-substitutes
+- id: silver-tarnish
   difficulty: -1.3
   stem: |
     A museum's silver collection tarnishes when it is exposed to sulfur compounds in the air. Tarnish can be removed only by polishing, and every polishing wears away a little of the silver, gradually erasing fine engraved details. Objects kept in sealed cases with air filters tarnish much more slowly than objects displayed in the open. The museum polishes each object whenever it becomes visibly tarnished, and at no other time.
@@ -158,7 +158,7 @@
       reason: is false on these rankings, since *Ember* would then have led five to four.
   solution: Five of the nine jurors ranked *Driftwood* last, so a majority preferred each of the other novels to it, even the one with the fewest first-place votes. Nothing is known about how the remaining four jurors ordered *Ember* and *Fallow*, so no comparison of those two is safe.
 
-- id: cocoa-tree-lag
+- id: pistachio-price-lag
   difficulty: 0.8
   stem: |
     Which of the following most logically completes the passage?

@@ -1,0 +1,239 @@
+- id: two-clinics-time-per-task
+  difficulty: 1.7
+  stem: |
+    At a small tailoring shop, Imre can make a jacket in four hours or a pair of trousers in one hour. His assistant, Noor, needs six hours for a jacket and three hours for a pair of trousers. Their work is of equal quality, and each works a fixed number of hours a week, always on one garment or the other. At present, each of them makes several jackets and several pairs of trousers every week.
+
+    If the statements above are true, which of the following must be true?
+  key:
+    text: The shop could make as many jackets as now and more trousers if Noor took over one of Imre's jackets.
+    reason: 'follows: Noor gives up two pairs of trousers to make it, and Imre makes four in the time freed.'
+  distractors:
+    - text: The shop could make as many jackets as now and more trousers if Imre took over one of Noor's jackets.
+      reason: 'has the trade backward: Imre would give up four pairs, and Noor would add only two.'
+    - text: Any transfer of work on jackets from Imre to Noor would reduce the number of garments that the shop makes.
+      reason: assumes that the faster worker should do each task, ignoring what else he could be making.
+    - text: Imre makes a greater number of jackets in a week than Noor makes in a week.
+      reason: depends on how each divides the week, which is not stated.
+    - text: The shop earns more from an hour spent on trousers than from an hour spent on jackets.
+      reason: requires prices, and none are given.
+  solution: Imre is faster at both garments, but what matters is what each gives up. A jacket costs Imre four pairs of trousers and costs Noor only two. Moving one jacket from Imre to Noor therefore leaves the number of jackets unchanged and yields two extra pairs of trousers.
+
+- id: bridge-toll-revenue
+  difficulty: 0.2
+  stem: |
+    Last January, the toll for crossing the Kinsey Bridge was raised from $4 to $5 for all vehicles. Officials had predicted that the increase would cause so many drivers to switch to a free bridge farther upriver that the number of crossings would fall by a quarter. In fact, the Kinsey Bridge's total revenue from tolls in the year after the increase was exactly the same as in the year before.
+
+    If the statements above are true, which of the following must be true?
+  key:
+    text: Crossings of the bridge declined, but by less than officials had predicted.
+    reason: follows, since equal revenue at $5 requires four-fifths as many crossings, a fall of one-fifth.
+  distractors:
+    - text: Crossings of the bridge declined by just the amount that officials had predicted.
+      reason: assumes that a 25 percent rise in price is offset by a 25 percent fall in traffic.
+    - text: The number of crossings of the bridge was unaffected by the increase in the toll.
+      reason: confuses unchanged revenue with unchanged traffic.
+    - text: Traffic on the free bridge upriver was heavier after the increase than before it.
+      reason: is likely but not certain, since the missing drivers may have stayed home.
+    - text: A further increase in the toll would reduce the bridge's revenue.
+      reason: predicts the response to a price that has not been tried.
+  solution: Revenue is the toll times the number of crossings. If 100 crossings brought in $400 before, then $400 now represents 80 crossings. That is a decline of 20 percent, short of the predicted 25. Where the missing drivers went is not stated.
+
+- id: octopus-color-vision
+  difficulty: -0.6
+  stem: |
+    Which of the following most logically completes the passage?
+
+    Young reef wrasses that are raised alone in tanks, from eggs collected before hatching, have never seen another fish of any kind. Yet the first time that such a wrasse is shown a model of a grouper, the species' main predator, it dives for cover. When it is shown models of harmless fish of the same size and color, moved in the same way, it goes on feeding. These observations suggest that the wrasse's ______.
+  key:
+    text: fear of groupers is not learned
+    reason: follows, since the fish respond correctly with no experience and no one to imitate.
+  distractors:
+    - text: main means of detecting predators is smell
+      reason: has no support; the fish reacted to models that they were shown.
+    - text: response to groupers is triggered by their size
+      reason: conflicts with its ignoring harmless fish of the same size.
+    - text: behavior in tanks differs from its behavior in the wild
+      reason: requires observations of wild fish, and none are reported.
+    - text: fear of groupers grows stronger with age
+      reason: concerns change over time, which was not studied.
+  solution: 'Ask why the fish were raised alone: to remove every opportunity for learning. They nonetheless single out the predator on first sight, and the harmless models show that they are not merely startled by any large moving object. The response must be inborn.'
+
+- id: orchestra-auditions-screen
+  difficulty: 0.7
+  stem: |
+    Until 2010, the editors of the *Journal of Applied Geology* told its reviewers who had written each paper submitted. Since then, authors' names and institutions have been concealed from reviewers. After the change, the acceptance rate for papers from the ten most famous universities fell from 40 percent to 28 percent, while the rate for all other papers rose from 15 percent to 19 percent. Independent assessments show that the quality of the papers submitted by each group did not change.
+
+    The information above most strongly supports which of the following?
+  key:
+    text: Before 2010, a paper's chance of acceptance was influenced by something other than the quality of the paper.
+    reason: follows, since hiding the authors changed the rates while quality stayed the same.
+  distractors:
+    - text: Since 2010, reviewers have usually been able to guess which papers come from the most famous universities.
+      reason: is not needed to explain the remaining gap, which may reflect real differences in quality.
+    - text: Papers from the most famous universities are of no higher quality, on average, than other papers.
+      reason: sits badly with their still being accepted more often when reviewed anonymously.
+    - text: The journal has accepted a smaller total number of papers each year since 2010 than it did before.
+      reason: depends on how many papers each group submits, which is unknown.
+    - text: Most of the papers that the journal publishes come from the ten most famous universities.
+      reason: confuses a higher acceptance rate with a larger number of papers.
+  solution: Quality was constant, and the one thing that changed was whether reviewers knew the source. The rates moved, so that knowledge had evidently been affecting decisions. The gap narrowed without closing, so do not conclude that reputation was the whole story.
+
+- id: fleet-mileage-replacement
+  difficulty: 2.2
+  stem: |
+    A courier firm has equal numbers of vans and cars, and every vehicle is driven the same distance each year. The vans travel 10 miles on a gallon of fuel, and the cars travel 25. The firm can afford to replace either all of the vans, with a model that travels 15 miles on a gallon, or all of the cars, with a model that travels 50. All of the vehicles use the same fuel, and the distances driven will not change.
+
+    The statements above, if true, best support which of the following conclusions?
+  key:
+    text: Replacing the vans would save more fuel than replacing the cars would.
+    reason: 'follows: over 150 miles, a new van saves 5 gallons and a new car saves only 3.'
+  distractors:
+    - text: Replacing the cars would save five times as much fuel as replacing the vans would.
+      reason: compares gains in miles per gallon, 25 against 5, which do not measure fuel saved.
+    - text: Replacing the cars would cut the firm's total use of fuel by at least one-quarter.
+      reason: treats the cars as using half of the fuel; the saving is 3 gallons in 21, or one-seventh.
+    - text: Replacing the vans would cut the amount of fuel that the vans use by one-half.
+      reason: confuses a 50 percent rise in mileage with a 50 percent fall in fuel; the fall is one-third.
+    - text: Replacing the vans would cost the firm less than replacing the cars.
+      reason: concerns purchase prices, which are not given.
+  solution: Convert to fuel used over a fixed distance, say 150 miles. A van goes from 15 gallons to 10, and a car goes from 6 gallons to 3. The cars' improvement looks more dramatic, but they use so little to begin with that there is less to save.
+
+- id: night-shift-pharmacist
+  difficulty: -1.4
+  stem: |
+    State law requires that a licensed pharmacist be present whenever a pharmacy is open for business. The Elmwood Pharmacy, which always obeys this law, has just two licensed pharmacists, Ms. Ferro and Mr. Quist, and never uses substitutes. Last Thursday, Ms. Ferro spent the entire day at a conference in another city. The Elmwood Pharmacy was open that day from nine in the morning until six in the evening.
+
+    If the statements above are true, which of the following must also be true?
+  key:
+    text: Mr. Quist was at the pharmacy at noon last Thursday.
+    reason: follows, since the pharmacy was open then and he was the only pharmacist available.
+  distractors:
+    - text: Mr. Quist worked longer than he usually does last Thursday.
+      reason: cannot be known without his usual hours.
+    - text: The pharmacy filled fewer prescriptions than usual last Thursday.
+      reason: is possible, but nothing is said about the volume of business.
+    - text: Mr. Quist was the only employee at work that day.
+      reason: confuses pharmacists with employees; clerks may have been there.
+    - text: Ms. Ferro does not usually work on Thursdays.
+      reason: generalizes from a single day.
+  solution: A pharmacist had to be present during all of the hours that the pharmacy was open. There are only two, and one was out of town. The other must therefore have been there from nine until six, and that includes noon.
+
+- id: peat-bog-drainage
+  difficulty: 0.4
+  stem: |
+    Waterlogged peat does not decay, but peat that is exposed to air decays steadily, and the ground above it sinks as a result. Crops can be grown on the peatlands of the Ouse Levels only if the top three feet of the ground are kept drained. Whenever the surface sinks, farmers there deepen their ditches so as to keep three feet drained. The peat, which is now about twelve feet thick, rests on a clay in which crops cannot be grown.
+
+    If the statements above are true, which of the following is most strongly supported?
+  key:
+    text: What makes it possible to farm the Levels now will eventually make it impossible.
+    reason: 'follows: drainage is needed for crops, yet it steadily destroys a limited layer of peat.'
+  distractors:
+    - text: Farmers could stop the ground from sinking by digging their ditches deeper than they now do.
+      reason: is backward, since deeper drainage exposes more peat to the air.
+    - text: Harvests on the Levels have been declining as the layer of peat has grown thinner.
+      reason: is not indicated; yields may hold up until the peat is nearly gone.
+    - text: The peat on the Levels will be used up within the next hundred years.
+      reason: sets a date, though no rate of decay is given.
+    - text: Flooding the Levels would restore the peat that has been lost.
+      reason: goes beyond the passage, which says only that waterlogging halts decay.
+  solution: The statements describe a cycle. Farming requires drainage, drainage makes the top layer decay, and the farmers respond by draining the next layer. The peat is finite and the clay beneath is useless, so the process has an end, although we cannot say when.
+
+- id: language-app-streaks
+  difficulty: 0.9
+  stem: |
+    Which of the following most logically completes the argument?
+
+    Employers in Tarsia once found that applicants who held a certificate in bookkeeping made unusually diligent workers, even in jobs that involved no bookkeeping. The reason was not anything taught in the course; it was that the course was so tedious that only diligent people finished it. Noting that certificate holders received better job offers, the government has now made the course much shorter and more entertaining, so that nearly everyone who enrolls completes it. It can be expected that, in filling jobs that involve no bookkeeping, employers will ______.
+  key:
+    text: come to give the certificate less weight
+    reason: follows, since it will no longer separate diligent applicants from others.
+  distractors:
+    - text: find that more of their applicants are diligent
+      reason: assumes that the course creates diligence, though it only revealed it.
+    - text: raise the pay that they offer to certificate holders
+      reason: is the opposite of what a less informative certificate would bring.
+    - text: begin to value the skills that are taught in the course
+      reason: has no basis, as these jobs make no use of bookkeeping.
+    - text: place less importance on diligence than they once did
+      reason: confuses the quality that employers want with their means of detecting it.
+  solution: 'The certificate was valuable as a filter: it was hard to get unless one was diligent. Making it easy removes the filter without making anyone more diligent. Employers will still want diligence, but the certificate will cease to tell them who has it.'
+
+- id: festival-films-subtitles
+  difficulty: 1.3
+  stem: |
+    Every film shown at this year's Lakeport Festival that was made outside the country was shown with subtitles. None of the films shown with subtitles was screened in the festival's outdoor theater, where the screen is too distant for text to be read. Some of the films screened in the outdoor theater won prizes, and every film that won a prize has since been bought by a distributor.
+
+    If the statements above are true, each of the following could be true of the festival's films EXCEPT:
+  key:
+    text: All of the films that have been bought by a distributor were made outside the country.
+    reason: 'cannot be true: some outdoor films won prizes and were bought, and no outdoor film was foreign.'
+  distractors:
+    - text: Most of the films that won prizes at the festival were made outside the country.
+      reason: could be true, since only some prizewinners need have been shown outdoors.
+    - text: Some of the films that were made within the country were shown with subtitles.
+      reason: could be true; foreign films had subtitles, but others may have had them too.
+    - text: All of the films screened in the outdoor theater have been bought by a distributor.
+      reason: could be true, as nothing limits purchases to prizewinners.
+    - text: None of the films shown with subtitles has been bought by a distributor.
+      reason: could be true if no subtitled film won a prize.
+  solution: Find what must be true, and then look for its denial. Outdoor films had no subtitles, so they were all domestic. Some of them won prizes and were therefore bought. Hence at least one domestic film has been bought, and any statement that denies this is impossible.
+
+- id: clinic-wait-satisfaction
+  difficulty: -0.1
+  stem: |
+    A bank studied customers' satisfaction with waiting in its branches. In branches with a separate line for each teller, the average wait was five minutes. In branches with a single line feeding all of the tellers, the average wait was also five minutes, but customers were much more satisfied. In interviews, customers at the first kind of branch complained chiefly of seeing people who had arrived after them being served first, something that cannot happen with a single line.
+
+    The findings most strongly support which of the following conclusions?
+  key:
+    text: Customers' feelings about a wait depend on more than its average length.
+    reason: follows, since equal average waits produced unequal satisfaction.
+  distractors:
+    - text: Customers would accept a much longer wait in exchange for being served in order.
+      reason: goes beyond the data, in which the waits were equal.
+    - text: Tellers work more quickly when each of them is responsible for a separate line.
+      reason: has no support, given that the average waits were the same.
+    - text: Shortening the average wait would do nothing to make customers more satisfied.
+      reason: turns “length is not everything” into “length does not matter.”
+    - text: Most of the bank's branches now use a single line.
+      reason: concerns how common each system is, which is not reported.
+  solution: The two kinds of branch had the same average wait but different levels of satisfaction, so something else, apparently a sense of fairness, must matter. The study did not vary the length of the wait, so it cannot show how much length matters or what customers would trade for it.
+
+- id: comet-records-chronicle
+  difficulty: 1
+  stem: |
+    The annals of the monastery of St. Brannoc report eleven eclipses of the sun between the years 700 and 900. Astronomers have calculated that all eleven really occurred on the dates given. The six that are dated before 810, however, could be seen only from the eastern Mediterranean, more than a thousand miles away, whereas the five later ones were all visible from the monastery itself, and two of those could be seen from almost nowhere else.
+
+    The information above most strongly supports which of the following?
+  key:
+    text: Some of the information in the annals did not originate in observations made at the monastery.
+    reason: follows, since six accurately dated eclipses could not have been seen from there.
+  distractors:
+    - text: The monastery of St. Brannoc was founded in about 810 by monks from the eastern Mediterranean.
+      reason: is one possible story, but a borrowed book would explain the entries equally well.
+    - text: The entries in the annals for the years before 810 are less accurate in their dates than the later entries.
+      reason: conflicts with the finding that all eleven dates are correct.
+    - text: No eclipse of the sun was visible from the monastery between 700 and 810.
+      reason: assumes that the annals record every eclipse that could be seen.
+    - text: The monks were able to calculate the dates of eclipses in advance.
+      reason: is not needed to explain records that could have been copied afterward.
+  solution: Six entries correctly report events that nobody at the monastery could have witnessed, so that information came from somewhere else. How it arrived, whether with travelers, with founders or in a manuscript, is left open. Choose the claim that is common to all of those explanations.
+
+- id: farm-stand-egg-sales
+  difficulty: -0.9
+  stem: |
+    At the Millbrook farmers' market, a vendor may sell only food that was produced on the vendor's own farm, and only farms within fifty miles of the town may have stalls. These rules are strictly enforced. The climate within a hundred miles of Millbrook is too cold for oranges to be grown outdoors. Last Saturday, one of the vendors at the market was selling fresh oranges.
+
+    Which of the following can properly be inferred from the statements above?
+  key:
+    text: At least one farm near Millbrook has grown oranges under some kind of shelter.
+    reason: follows, since the oranges were grown within fifty miles and could not have grown outdoors.
+  distractors:
+    - text: At least one vendor at the market buys some of its fruit from farms in warmer regions.
+      reason: contradicts the strictly enforced rule that vendors sell only their own produce.
+    - text: Oranges cost more at the market than they do at Millbrook's supermarkets.
+      reason: may be likely, but prices are never mentioned.
+    - text: The climate around Millbrook has become warmer in recent years.
+      reason: is unsupported, and the region is still said to be too cold.
+    - text: Only one farm near Millbrook grows oranges.
+      reason: assumes that no other farm grows them merely because one was selling them.
+  solution: Accept all of the statements as true, including that the rules are enforced. The oranges were then grown on a farm within fifty miles, where they cannot be grown outdoors. The one remaining possibility is that they were grown under cover, as in a greenhouse.

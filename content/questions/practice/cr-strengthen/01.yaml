@@ -42,7 +42,8 @@
   solution: >-
     The hypothesis names a mechanism: blue diverts the strike. The best support is a
     comparison in which only tail color varies and the point of attack moves with it. The
-    clay models provide exactly that.
+    clay models provide exactly that. Because models cannot wave their tails or run, nothing
+    but the color can account for where the birds peck.
 
 - id: mentors-promotion
   difficulty: 1.3
@@ -113,7 +114,8 @@
   solution: >-
     The reply concedes that customers may switch, so it needs a pouch to earn at least as
     much as a bottle. If the cost falls by more than the price does, each customer who
-    switches adds to profit.
+    switches adds to profit. For instance, if a pouch sells for $1 less than a bottle but
+    costs $1.30 less to make, Lumo gains 30 cents on every switch.
 
 - id: night-trains-noise
   difficulty: 0.0
@@ -136,9 +138,10 @@
   solution: >-
     The street may differ from the city in age, income or doctors. Comparing neighbors holds
     those things roughly constant, and finding more medication exactly where the night noise
-    is loudest points to the trains.
+    is loudest points to the trains. If something else about the street were responsible,
+    the direction that a bedroom faces should make no difference.
 
-- id: wine-fraud-survey
+- id: restaurant-audit-sample
   difficulty: 1.8
   stem: |
     To estimate how many of the country's restaurants underreport their cash sales, the tax authority audited 500 restaurants and found underreporting at 30 percent of them. A restaurant association objects that the audited restaurants were not chosen at random. Nevertheless, the authority maintains that at least 30 percent of all the country's restaurants underreport their cash sales.
@@ -183,7 +186,8 @@
   solution: >-
     Two causes are on offer, so look for a case with one and not the other. Grass that
     shares the bay's water, fertilizer included, but is spared the anchors is healthy. That
-    favors the anchors.
+    favors the anchors. If fertilizer were the main cause, the grass should be dying
+    wherever that water reaches, boats or no boats.
 
 - id: anonymous-pamphlet
   difficulty: 1.1
@@ -206,7 +210,8 @@
   solution: >-
     A match identifies someone only if few others would match too. If everybody in Dunmarch
     used these phrases, they would prove nothing. Their absence from other local writing
-    turns them into something like a signature.
+    turns them into something like a signature. And since the diaries were unread at the
+    time, no other author could have picked up the phrases from them.
 
 - id: pharmacy-texts
   difficulty: 0.2
@@ -229,7 +234,8 @@
   solution: >-
     A remedy works when it fits the cause. Reminders help people who forget, but not people
     who cannot pay or who dislike the drug. Learning that forgetting is the usual cause
-    supports the prediction.
+    supports the prediction. Keep the claim in view: it is that the plan will work, not that
+    it is cheap or that its goal is important.
 
 - id: crater-ice
   difficulty: 1.5
@@ -252,7 +258,9 @@
   solution: >-
     Evidence favors one of two explanations when only that one predicts it. Rock has no
     reason to end at the edge of a shadow; ice must. Echoes that follow the shadow line
-    therefore point to ice.
+    therefore point to ice. The same crater floor gives strong echoes where ice could
+    survive and weak ones where it could not, which would be a remarkable coincidence if
+    rock were the source.
 
 - id: library-fines-complete
   difficulty: -0.3
@@ -274,4 +282,6 @@
       reason: 'points to greater use, which would if anything add to costs.'
   solution: >-
     The blank must explain how giving up $40,000 can leave the library no poorer. If ending
-    the fines also ends a $45,000 expense, the library comes out ahead.
+    the fines also ends a $45,000 expense, the library comes out ahead. The word "since"
+    calls for a reason for the claim just before it, so other merits of the proposal do not
+    fit.

@@ -38,7 +38,7 @@
       reason: concerns cost, whereas the goal is finishing on time.
   solution: "The arithmetic leaves no slack: twelve people finish in exactly six weeks only if all twelve are fully productive from the first day. Anything that delays the newcomers' contribution, or takes the original team away from its work, means that the deadline will be missed."
 
-- id: stairs-signs-elevator
+- id: flexible-start-elevators
   difficulty: -1.1
   stem: |
     Employees at the headquarters of Pruitt Insurance wait a long time for elevators at 9 a.m., when all nine hundred of them are required to start work. At other times of the morning the elevators are almost empty. To shorten the waits, the company plans to let each employee choose to start at any time between 8 and 10 a.m.
@@ -58,7 +58,7 @@
       reason: describes a different remedy on which the plan does not rely.
   solution: The waits are caused by everyone's arriving at once. Permitting different starting times helps only if people actually use the freedom to arrive at different times. Negate the assumption, so that nearly all still choose the same hour, and the plan accomplishes nothing.
 
-- id: announced-logging-ban
+- id: old-pine-logging-ban
   difficulty: 1.5
   stem: |
     The rare gray-crowned woodpecker nests only in pines that are more than sixty years old, most of which stand on private timberland. To preserve as much nesting habitat as possible over the coming decades, legislators plan to prohibit, with immediate effect and without compensation, the cutting of any stand of pines that has reached sixty years of age. The prohibition can be enforced effectively by means of aerial photographs.
@@ -78,7 +78,7 @@
       reason: is an economic side effect that leaves the habitat intact.
   solution: The law protects today's old stands, but habitat over decades depends on younger stands growing old. The law makes a tree worthless to its owner on its sixtieth birthday. If cutting just before then costs owners little, stands that would have provided twenty years of nesting will provide none.
 
-- id: razor-refill-printers
+- id: coffee-capsule-machine
   difficulty: 0.9
   stem: |
     Brewell plans to increase its profits by selling its new coffee machine for $40, which is $30 less than the machine costs to make. The machine works only with capsules of a particular shape, which Brewell will sell at a profit of 25 cents each. Market research indicates that the low price will attract a great many buyers and that a typical buyer will use about five hundred capsules a year.
@@ -118,7 +118,7 @@
       reason: lowers the cost without affecting whether the colonies survive.
   solution: The goal is coral that will last through future heat waves. Breeding from survivors makes sense only if they survived because of something in themselves rather than because of where they happened to be. Evidence that they endured the full heat rules out the second possibility.
 
-- id: museum-audio-guide-return
+- id: cannery-return-bonus
   difficulty: -0.6
   stem: |
     Which of the following most logically completes the passage?
@@ -138,7 +138,7 @@
       reason: concerns the content of the training, not whether workers will come back.
   solution: The blank must give a reason that the bonus will fail to bring workers back. A seasonal employer leaves its people without work for eight months. If they fill that gap by settling into year-round jobs far away, a one-time bonus is unlikely to make them quit and return.
 
-- id: sales-commission-returns
+- id: loan-officer-commission
   difficulty: 1
   stem: |
     Loan officers at Meridian Credit are paid a commission on each loan that they approve, and too many of those loans are never repaid. The officers, who interview applicants in person, can usually tell which ones are poor risks, even when nothing in the written application reveals it. Meridian wants to reduce the number of bad loans substantially without reducing the number of sound loans that it makes.

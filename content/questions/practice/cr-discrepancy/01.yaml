@@ -19,7 +19,8 @@
   solution: >-
     People buy an umbrella when it is raining and they do not have one. All-day rain warns
     them before they leave home; an afternoon shower catches them without one. Less rain can
-    thus produce more buyers.
+    thus produce more buyers. The puzzle comes from assuming that sales follow the amount of
+    rain, when they really follow the number of people caught unprepared.
 
 - id: two-plants-wages
   difficulty: 1.3
@@ -64,7 +65,9 @@
       reason: 'extends the decline without addressing the reports.'
   solution: >-
     Sightings depend on how many otters there are and on how many people are looking. Many
-    more people on the banks can produce more reports from a smaller population.
+    more people on the banks can produce more reports from a smaller population. A single
+    otter can be seen and correctly reported by dozens of walkers, so the census and the
+    verified reports can both be right.
 
 - id: faster-elevators
   difficulty: 0.7
@@ -87,7 +90,9 @@
   solution: >-
     The building's population is fixed, but the number of elevator users is not. If better
     elevators attracted former stair climbers, each car fills sooner and stops more often,
-    which can outweigh its greater speed.
+    which can outweigh its greater speed. To explain a change over time, look for something
+    that has itself changed; a fact that was equally true of the old elevators cannot do the
+    job.
 
 - id: tutoring-both-groups
   difficulty: 2.0
@@ -133,7 +138,8 @@
   solution: >-
     With costs unchanged and no outside payments, higher profit requires higher revenue.
     Fewer olives bring in more money only if the price rises sharply: three-quarters of a
-    crop at nearly double the price does it.
+    crop at nearly double the price does it. A grower who normally sells 100 tons at $500
+    takes in $50,000; selling 75 tons at $950 brings in more than $71,000.
 
 - id: manuscript-survival
   difficulty: 1.1
@@ -178,7 +184,9 @@
       reason: 'locates the incidents without reducing their number.'
   solution: >-
     Separate what happens from what is written down. If most incidents used to be hidden and
-    are now reported, the log can grow even as the true number shrinks.
+    are now reported, the log can grow even as the true number shrinks. Suppose that there
+    were once 100 incidents a year, of which 25 were logged, and that there are now 50, of
+    which 40 are logged. The log is up 60 percent, and incidents have halved.
 
 - id: fertilized-meadow
   difficulty: 0.5
@@ -201,7 +209,8 @@
   solution: >-
     Ask how the meadow differs from the trial. In a pot each plant grew alone; in the meadow
     it has neighbors. Fertilizer that helps the flowers a little and the grasses a great
-    deal can leave the flowers without light.
+    deal can leave the flowers without light. The trials measured the direct effect
+    correctly, but in the meadow an indirect effect outweighed it.
 
 - id: premium-blender
   difficulty: 0.9
@@ -224,7 +233,8 @@
   solution: >-
     A product that loses money on its own can still raise total profit. If its price makes
     the $110 blender look reasonable and moves shoppers up to it, the executives have reason
-    to keep it on display.
+    to keep it on display. The puzzle comes from judging the model by its own sales when the
+    executives judge it by the whole product line.
 
 - id: desert-frogs-rain
   difficulty: 1.6
@@ -270,4 +280,5 @@
   solution: >-
     Total fuel is fuel per kilometer multiplied by kilometers driven. The first fell, so the
     second must have risen. Smaller buses making many more trips cover more distance on the
-    same routes.
+    same routes. If the number of trips rose by half, for example, fuel use would be 1.5 ×
+    0.85, or about 1.28, times what it was.

@@ -198,7 +198,7 @@
     Which of the following, if true, most helps to explain the increase in Lumen's profit?
   key:
     text: "The world price of gold, Lumen's chief expense, fell sharply last year even in foreign currencies."
-    reason: 'cuts costs by more than the exchange rate cut revenue.'
+    reason: 'supplies a fall in costs that could exceed the fall in revenue.'
   distractors:
     - text: "Lumen's foreign customers are so wealthy that they pay little attention to the prices of the watches that they buy."
       reason: 'cannot help, since we know that Lumen received less per watch and sold no more.'

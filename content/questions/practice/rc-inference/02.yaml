@@ -95,9 +95,7 @@
         Which of the following can be inferred about an investor who is expert at estimating storm
         probabilities but knows little about the practices of individual insurers?
       key:
-        text:
-          The investor is better equipped to assess a bond with a parametric trigger than one with an
-          indemnity trigger.
+        text: The investor is better equipped to assess a parametric bond than an indemnity bond.
         reason: matches the investor's expertise to the bond whose outcome depends on weather alone.
       distractors:
         - text:

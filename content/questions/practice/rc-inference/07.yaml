@@ -75,7 +75,7 @@
         The passage most strongly suggests that the effect Theron identified was absent where sales
         were made through confidential bids because, in such markets,
       key:
-        text: a producer could lower its price without its rivals' knowing
+        text: a producer could offer a customer a lower price without its rivals' finding out
         reason: removes the detection on which retaliation depends.
       distractors:
         - text: buyers were more concerned about quality than they were about price
@@ -311,7 +311,7 @@
       difficulty: 1.4
       stem: The passage most strongly suggests that long detentions continued after the 1820s because
       key:
-        text: no port could safely shorten them unless others did so too
+        text: a port that shortened them while other ports did not would have put its own trade at risk
         reason: explains both the delay and why it ended through joint negotiation.
       distractors:
         - text: most health officers remained uncertain about how quickly plague developed
@@ -332,7 +332,7 @@
       stem: Which of the following can be inferred from the passage about the health boards of
         eighteenth-century Mediterranean ports?
       key:
-        text: They did not rely solely on bills of health for their knowledge of conditions in other ports.
+        text: They had several sources of information about conditions in other ports.
         reason: follows from their use of letters, consuls' reports and sworn testimony.
       distractors:
         - text: They were subject to the authority of a single international organization.

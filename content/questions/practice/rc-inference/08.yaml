@@ -213,9 +213,7 @@
         Rahl would most likely agree with which of the following statements about the households that
         did not send migrants before her study?
       key:
-        text:
-          Their decision could have been reasonable even though migrating would probably have made them
-          better off.
+        text: Their choice may have been sensible, although migrating would probably have paid.
         reason: allows for a likely gain that is outweighed by a small chance of disaster.
       distractors:
         - text: They placed a higher value on keeping the family together than on having enough to eat.

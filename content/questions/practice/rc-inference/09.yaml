@@ -336,9 +336,7 @@
         The author would most likely agree that the genetic analysis described in the last paragraph
         indicates that
       key:
-        text:
-          viruses may limit the abundance of individual strains without limiting that of the larger
-          group to which the strains belong
+        text: viruses may hold each strain in check even while the group as a whole remains abundant
         reason:
           reconciles a steady total with sharp fluctuations among strains that differ in their surface
           molecules.

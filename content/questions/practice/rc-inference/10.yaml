@@ -74,7 +74,7 @@
         The last paragraph most strongly suggests that, before the 1980s, knowledge of how to make
         industrial coatings
       key:
-        text: was hard to acquire except by working in the industry
+        text: was difficult to acquire for anyone who had not worked at one of the established firms
         reason: explains why founders then were former employees and later need not be.
       distractors:
         - text: was confined to the owners of the established firms

@@ -94,9 +94,7 @@
       difficulty: 1.4
       stem: The feature of the pay system that the reelers "were known to defend" was most likely that it
       key:
-        text:
-          kept their earnings from falling because of a circumstance that affected them all and that
-          they could not control
+        text: shielded their earnings from a misfortune that affected them all
         reason: follows because bad cocoons lowered the average along with each woman's results.
       distractors:
         - text: allowed the most careful workers to claim the best cocoons

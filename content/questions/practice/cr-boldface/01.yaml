@@ -19,7 +19,8 @@
   solution: >-
     Find the conclusion first: "Therefore" and "should" mark the second portion. Then ask
     what the first does for it. Passengers left behind are a reason to add a boat, so the
-    first is supporting evidence.
+    first is supporting evidence. As a check, read the pair as "The company should lease a
+    boat because passengers are being left behind," which makes sense only in that order.
 
 - id: vineyard-sale
   difficulty: 0.4
@@ -42,7 +43,9 @@
   solution: >-
     The event is the sale. The merchants explain it by a cash shortage (first portion), and
     the author by a planned move (last sentence). The family's remarks about heat are a
-    reason to accept the author's version.
+    reason to accept the author's version. To tell evidence from a conclusion, notice that
+    the second portion reports something on record, while the last sentence ventures what is
+    "more likely."
 
 - id: patent-count-chain
   difficulty: 1.3
@@ -91,7 +94,8 @@
   solution: >-
     Ask what the second speaker accepts and what he disputes. Kofi grants the rise in
     attendance but traces it to the closure of a neighboring pool instead of to the new
-    hours. That is an alternative explanation.
+    hours. That is an alternative explanation. His remark about the afternoon supports it,
+    since people who swim then cannot have been attracted by an earlier opening.
 
 - id: dam-sediment-concession
   difficulty: 1.0
@@ -114,7 +118,9 @@
   solution: >-
     An author can accept opponents' evidence and deny their conclusion. The engineer agrees
     about the silt, denies that salmon will suffer in the long run, and backs that denial
-    with the fact about spawning ground.
+    with the fact about spawning ground. Neither conclusion is in boldface: both are
+    contained in the words "they are wrong to conclude that removal would harm the salmon
+    population."
 
 - id: chess-analogy-method
   difficulty: 0.0
@@ -137,7 +143,9 @@
   solution: >-
     The author takes a case in which the answer seems obvious, learning chess, names the
     feature that it shares with negotiation, and carries the lesson across. That is argument
-    by analogy.
+    by analogy. In a method question, test each choice by finding the words in the passage
+    that it describes; a choice that mentions data, experts or motives needs those things to
+    be there.
 
 - id: subscription-pattern
   difficulty: 1.7
@@ -183,7 +191,9 @@
   solution: >-
     A conclusion can come first. The author recommends mixed planting, concedes one
     advantage of the alternative, and then returns with "But" to the reason for the
-    recommendation: disease spreads through a single species.
+    recommendation: disease spreads through a single species. The word "should" is a useful
+    clue to the recommendation, and the fact about disease answers the question of why the
+    city should follow it.
 
 - id: reductio-expense-rule
   difficulty: 1.2
@@ -252,7 +262,8 @@
   solution: >-
     The emphatic "do" followed by "But" signals a concession. The administrator admits the
     point that favors shorter shifts and then argues that another consideration outweighs it
-    for the present.
+    for the present. The conclusion is the last sentence, and the statement about tired
+    physicians does nothing to support it; it is there to give the other side its due.
 
 - id: goal-strategy-cinema
   difficulty: 0.7
@@ -275,4 +286,5 @@
   solution: >-
     Separate the goal from the ways of reaching it. The goal, higher weekday revenue, is not
     in boldface. The first portion is the manager's way, which the author rejects, and the
-    second is the author's own.
+    second is the author's own. The words "would do better" show that the author is
+    comparing two routes to the same result.

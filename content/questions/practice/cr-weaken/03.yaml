@@ -56,7 +56,7 @@
       reason: shows that bronze was better, not that it was common.
     - text: The stone tools found in the settlements were made from several different kinds of rock.
       reason: adds detail about the stone tools and leaves the comparison untouched.
-  solution: What archaeologists find is what people threw away or left behind, which need not mirror what they used. A broken stone tool is rubbish, but a broken bronze tool is raw material. If bronze was routinely melted down, its rarity in the ruins says little about its use.
+  solution: What archaeologists find is what people threw away or left behind, which need not mirror what they used. A broken stone tool is trash, but a broken bronze tool is raw material. If bronze was routinely melted down, its rarity in the ruins says little about its use.
 
 - id: airline-seat-survey
   difficulty: 0.2

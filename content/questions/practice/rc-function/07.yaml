@@ -74,7 +74,7 @@
       difficulty: 0.9
       stem: The information about funds that "attracted little money after opening" serves primarily to
       key:
-        text: eliminate an alternative explanation for the decline in performance
+        text: eliminate the possibility that growth in the funds' size was what ended their success
         reason: shows that the edge vanished even where growth could not have destroyed it.
       distractors:
         - text: show that investors are seldom persuaded by records achieved during incubation
@@ -95,9 +95,7 @@
         Which of the following requirements, in another field, is most similar to the remedy that the
         author favors?
       key:
-        text:
-          A drug maker that cites a favorable trial must report how many trials of the drug it conducted
-          altogether.
+        text: A drug maker that cites a favorable trial must report how many trials it conducted.
         reason: discloses the number of attempts from which the success was chosen.
       distractors:
         - text: A maker of diet products must state in each advertisement that individual results may vary.
@@ -214,9 +212,7 @@
         Which of the following is most analogous to the obstacle described in the last two sentences
         of the passage?
       key:
-        text:
-          A gardener cleans an orchid's roots before potting it, thereby removing a fungus that the
-          orchid needs in order to feed.
+        text: A gardener routinely cleans an orchid's roots and so removes a fungus that feeds it.
         reason: has a routine act of isolation depriving an organism of a necessary partner.
       distractors:
         - text: A gardener gives a desert plant so much water and fertilizer that its roots begin to rot.
@@ -333,9 +329,7 @@
         village would be most likely to overstate the total benefit of which of the following
         programs?
       key:
-        text:
-          Giving bright signboards to some of the vendors who compete for a fixed number of customers at
-          a market
+        text: Giving bright signboards to some of the vendors who share a market's customers
         reason: helps participants by drawing sales away from the comparison group.
       distractors:
         - text: Teaching some farmers a method of planting that their neighbors can easily observe and copy

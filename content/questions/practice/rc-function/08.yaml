@@ -95,9 +95,7 @@
       stem: Which of the following is most similar to the process that, according to the passage,
         destroyed the cowrie system?
       key:
-        text:
-          A gem long prized for its rarity loses most of its value after vast deposits of a nearly
-          identical stone are found.
+        text: A rare gem loses most of its value after vast deposits of a very similar stone are found.
         reason: has scarcity ended by a new and abundant source of a close substitute.
       distractors:
         - text:
@@ -194,7 +192,7 @@
       stem: The information about what happened after the international treaty took effect serves
         primarily to
       key:
-        text: show that ozone loss cannot account for all of the cooling
+        text: show that the loss of ozone cannot account for all of the cooling that has been recorded
         reason: rests on the upper stratosphere's continuing to cool once ozone had stabilized.
       distractors:
         - text: show that ozone loss had no influence on the temperature of the stratosphere
@@ -216,9 +214,7 @@
         Which of the following would be an example of the error that the author warns against in the
         final two sentences of the passage?
       key:
-        text:
-          Claiming that the cooling of the stratosphere establishes how far surface temperatures will
-          rise by 2100
+        text: Claiming that stratospheric cooling shows how hot the surface will be in 2100
         reason: treats evidence about the cause as though it fixed the future amount.
       distractors:
         - text: Claiming that a graph beginning just after an eruption shows the true rate of cooling
@@ -309,7 +305,7 @@
       difficulty: 1
       stem: The author's reference to the financing of new drugs serves primarily to
       key:
-        text: undermine one explanation of why certain fields are neglected
+        text: undermine the view that certain fields are neglected because investors are unwilling to wait
         reason: shows that investors will wait many years when there are informative tests along the way.
       distractors:
         - text: illustrate the success of tax advantages for long-term shareholders
@@ -330,9 +326,7 @@
       stem: Which of the following government measures to encourage investment in new steelmaking
         processes would the author be most likely to favor?
       key:
-        text:
-          Building a shared facility where small, cheap trials can reliably predict how a process will
-          perform at full size
+        text: Building a facility where small trials can predict how a process works at full size
         reason: creates the early and informative test that the field lacks.
       distractors:
         - text: Reducing the tax on profits from steel company shares that are held for at least ten years

@@ -94,9 +94,7 @@
         Which of the following best describes the function of the final paragraph in relation to the
         paragraph that precedes it?
       key:
-        text:
-          It identifies a condition under which the justification just presented loses most of its
-          force.
+        text: It identifies a condition under which the justification loses force.
         reason: fits the point that a conclusive register does the doctrine's job.
       distractors:
         - text: It offers further examples of the defects in title that were just described.
@@ -182,7 +180,7 @@
       stem: The result that Quist obtained "after several hundred trials" is presented primarily as
         evidence that
       key:
-        text: the brain's predictions are revised by experience
+        text: the brain revises its predictions about a movement in the light of experience
         reason: explains why the weakening moved to the timing that had become usual.
       distractors:
         - text: the skin becomes less sensitive when it is tapped repeatedly
@@ -326,8 +324,8 @@
         the second paragraph?
       key:
         text:
-          Village heads learn a method of grafting trees and then require villagers to learn it, each
-          new learner being sent on to train others.
+          Village heads learn to graft trees and then order villagers to learn, each learner going on to
+          train others.
         reason: combines leaders who learn first, their authority and pupils who become teachers.
       distractors:
         - text:

@@ -18,13 +18,13 @@
 
 
     If this account is right, mutuals should be most prevalent where promises are longest and other
-    safeguards weakest. And in fact shareholder-owned firms have always dominated the insurance of
-    cargoes, where a policy expires with the voyage. More telling still is what happened when
-    governments began to prescribe minimum reserves and to guarantee the claims of failed insurers.
-    Regulation of this sort was urged by the mutuals themselves, as a curb on reckless competitors.
-    Over the following decades they steadily lost customers to those competitors, and many
-    eventually converted to shareholder ownership. They had persuaded the state to give away what
-    they had been selling.
+    safeguards weakest. And in fact they have had far less success in the insurance of cargoes,
+    where a policy expires with the voyage. More telling still is what happened when governments
+    began to prescribe minimum reserves and to guarantee the claims of failed insurers. Regulation
+    of this sort was urged by the mutuals themselves, as a curb on reckless competitors. Over the
+    following decades they steadily lost customers to those competitors, and many eventually
+    converted to shareholder ownership. They had persuaded the state to give away what they had been
+    selling.
   questions:
     - id: studies
       difficulty: -0.5
@@ -207,9 +207,7 @@
       stem: Which of the following is most analogous to the drongo's use of mimicry, as that use is
         explained in the passage?
       key:
-        text:
-          A swindler whose urgent messages in a bank's name are being ignored begins sending them in the
-          name of a tax office.
+        text: A swindler whose fake alerts from a bank are being ignored sends some from a tax office.
         reason: changes the apparent source of a false warning once the old one stops working.
       distractors:
         - text:

@@ -194,7 +194,7 @@
       difficulty: 0.6
       stem: The author refers to close contests "in nine other countries" most likely in order to
       key:
-        text: suggest that a problem found in one setting is not typical
+        text: suggest that the problem Vasquez found in one legislature is not typical of close elections
         reason: explains why the alarm over Vasquez's finding subsided.
       distractors:
         - text: show that Vasquez had made errors in analyzing her own data

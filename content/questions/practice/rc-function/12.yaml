@@ -217,9 +217,7 @@
         Vantongeren's findings suggest that a staggered board would be most likely to benefit the
         shareholders of which of the following companies?
       key:
-        text:
-          A maker of aircraft parts whose two customers have designed their planes around its informal
-          promises of future supply
+        text: A maker of aircraft parts whose two customers rely on its informal promises of supply
         reason: depends on a few partners who rely on understandings that a new owner might break.
       distractors:
         - text:

@@ -125,8 +125,8 @@
 
     The reasoning above is most vulnerable to criticism because it takes for granted that
   key:
-    text: people who know a fact about someone under one description are aware of who else that description picks out
-    reason: PLACEHOLDER
+    text: the board's members are aware that the two names belong to one person
+    reason: is the unstated step; without it, they may know of Vane's success and never connect it with the volunteer.
   distractors:
     - text: a novelist who has sold millions of books would be unlikely to volunteer at a library
       reason: is not assumed; the argument states that such a novelist does volunteer.
@@ -161,7 +161,7 @@
 - id: volunteer-hours-overlap
   difficulty: 0.6
   stem: |
-    Principal: Our survey shows that 30 percent of the students at Garfield High play on a sports team, 25 percent belong to a musical group, and 20 percent work on the newspaper or in the drama club. Every student answered the survey, and the answers have been checked against our rosters. So three-quarters of our students take part in at least one of these activities.
+    Principal: Our survey shows that 30 percent of the students at Tilden Ridge High play on a sports team, 25 percent belong to a musical group, and 20 percent work on the newspaper or in the drama club. Every student answered the survey, and the answers have been checked against our rosters. So three-quarters of our students take part in at least one of these activities.
 
     The principal's reasoning is most vulnerable to criticism for overlooking the possibility that
   key:
@@ -221,7 +221,7 @@
 - id: bird-feeder-beak-length
   difficulty: 1
   stem: |
-    Over the past forty years, the average beak of the hedge tit in Albrey, where many households put out bird feeders, has become measurably longer. No such change has occurred in neighboring Corland, where feeders are rare. Beak length in this species is largely inherited. A biologist hypothesizes that the change in Albrey came about because longer beaks enable the birds to get more food from feeders.
+    Over the past forty years, the average beak of the hedge finch in Albrey, where many households put out bird feeders, has become measurably longer. No such change has occurred in neighboring Corland, where feeders are rare. Beak length in this species is largely inherited. A biologist hypothesizes that the change in Albrey came about because longer beaks enable the birds to get more food from feeders.
 
     Which of the following investigations would be most useful in evaluating the biologist's hypothesis?
   key:
@@ -232,7 +232,7 @@
       reason: would confirm the difference without showing what caused it.
     - text: Surveying households in Albrey and Corland about their reasons for putting out or not putting out feeders
       reason: explains people's behavior rather than the change in the birds.
-    - text: Determining whether the total number of hedge tits is now greater in Albrey than it is in Corland
+    - text: Determining whether the total number of hedge finches is now greater in Albrey than it is in Corland
       reason: concerns population size, which reveals nothing about the advantage of a long beak.
     - text: Raising chicks from Albrey in captivity to see whether their beaks resemble those of their parents
       reason: would re-establish that beak length is inherited, which is already given.

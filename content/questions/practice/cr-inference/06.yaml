@@ -1,4 +1,4 @@
-- id: two-clinics-time-per-task
+- id: tailors-dividing-work
   difficulty: 1.7
   stem: |
     At a small tailoring shop, Imre can make a jacket in four hours or a pair of trousers in one hour. His assistant, Noor, needs six hours for a jacket and three hours for a pair of trousers. Their work is of equal quality, and each works a fixed number of hours a week, always on one garment or the other. At present, each of them makes several jackets and several pairs of trousers every week.
@@ -38,7 +38,7 @@
       reason: predicts the response to a price that has not been tried.
   solution: Revenue is the toll times the number of crossings. If 100 crossings brought in $400 before, then $400 now represents 80 crossings. That is a decline of 20 percent, short of the predicted 25. Where the missing drivers went is not stated.
 
-- id: octopus-color-vision
+- id: wrasse-predator-models
   difficulty: -0.6
   stem: |
     Which of the following most logically completes the passage?
@@ -58,7 +58,7 @@
       reason: concerns change over time, which was not studied.
   solution: 'Ask why the fish were raised alone: to remove every opportunity for learning. They nonetheless single out the predator on first sight, and the harmless models show that they are not merely startled by any large moving object. The response must be inborn.'
 
-- id: orchestra-auditions-screen
+- id: anonymous-journal-review
   difficulty: 0.7
   stem: |
     Until 2010, the editors of the *Journal of Applied Geology* told its reviewers who had written each paper submitted. Since then, authors' names and institutions have been concealed from reviewers. After the change, the acceptance rate for papers from the ten most famous universities fell from 40 percent to 28 percent, while the rate for all other papers rose from 15 percent to 19 percent. Independent assessments show that the quality of the papers submitted by each group did not change.
@@ -121,7 +121,7 @@
 - id: peat-bog-drainage
   difficulty: 0.4
   stem: |
-    Waterlogged peat does not decay, but peat that is exposed to air decays steadily, and the ground above it sinks as a result. Crops can be grown on the peatlands of the Ouse Levels only if the top three feet of the ground are kept drained. Whenever the surface sinks, farmers there deepen their ditches so as to keep three feet drained. The peat, which is now about twelve feet thick, rests on a clay in which crops cannot be grown.
+    Waterlogged peat does not decay, but peat that is exposed to air decays steadily, and the ground above it sinks as a result. Crops can be grown on the peatlands of the Marram Levels only if the top three feet of the ground are kept drained. Whenever the surface sinks, farmers there deepen their ditches so as to keep three feet drained. The peat, which is now about twelve feet thick, rests on a clay in which crops cannot be grown.
 
     If the statements above are true, which of the following is most strongly supported?
   key:
@@ -138,7 +138,7 @@
       reason: goes beyond the passage, which says only that waterlogging halts decay.
   solution: The statements describe a cycle. Farming requires drainage, drainage makes the top layer decay, and the farmers respond by draining the next layer. The peat is finite and the clay beneath is useless, so the process has an end, although we cannot say when.
 
-- id: language-app-streaks
+- id: bookkeeping-certificate
   difficulty: 0.9
   stem: |
     Which of the following most logically completes the argument?
@@ -178,7 +178,7 @@
       reason: could be true if no subtitled film won a prize.
   solution: Find what must be true, and then look for its denial. Outdoor films had no subtitles, so they were all domestic. Some of them won prizes and were therefore bought. Hence at least one domestic film has been bought, and any statement that denies this is impossible.
 
-- id: clinic-wait-satisfaction
+- id: bank-line-satisfaction
   difficulty: -0.1
   stem: |
     A bank studied customers' satisfaction with waiting in its branches. In branches with a separate line for each teller, the average wait was five minutes. In branches with a single line feeding all of the tellers, the average wait was also five minutes, but customers were much more satisfied. In interviews, customers at the first kind of branch complained chiefly of seeing people who had arrived after them being served first, something that cannot happen with a single line.
@@ -198,7 +198,7 @@
       reason: concerns how common each system is, which is not reported.
   solution: The two kinds of branch had the same average wait but different levels of satisfaction, so something else, apparently a sense of fairness, must matter. The study did not vary the length of the wait, so it cannot show how much length matters or what customers would trade for it.
 
-- id: comet-records-chronicle
+- id: monastery-eclipses
   difficulty: 1
   stem: |
     The annals of the monastery of St. Brannoc report eleven eclipses of the sun between the years 700 and 900. Astronomers have calculated that all eleven really occurred on the dates given. The six that are dated before 810, however, could be seen only from the eastern Mediterranean, more than a thousand miles away, whereas the five later ones were all visible from the monastery itself, and two of those could be seen from almost nowhere else.
@@ -218,22 +218,22 @@
       reason: is not needed to explain records that could have been copied afterward.
   solution: Six entries correctly report events that nobody at the monastery could have witnessed, so that information came from somewhere else. How it arrived, whether with travelers, with founders or in a manuscript, is left open. Choose the claim that is common to all of those explanations.
 
-- id: farm-stand-egg-sales
+- id: market-oranges
   difficulty: -0.9
   stem: |
-    At the Millbrook farmers' market, a vendor may sell only food that was produced on the vendor's own farm, and only farms within fifty miles of the town may have stalls. These rules are strictly enforced. The climate within a hundred miles of Millbrook is too cold for oranges to be grown outdoors. Last Saturday, one of the vendors at the market was selling fresh oranges.
+    At the Ashcott farmers' market, a vendor may sell only food that was produced on the vendor's own farm, and only farms within fifty miles of the town may have stalls. These rules are strictly enforced. The climate within a hundred miles of Ashcott is too cold for oranges to be grown outdoors. Last Saturday, one of the vendors at the market was selling fresh oranges.
 
     Which of the following can properly be inferred from the statements above?
   key:
-    text: At least one farm near Millbrook has grown oranges under some kind of shelter.
+    text: At least one farm near Ashcott has grown oranges under some kind of shelter.
     reason: follows, since the oranges were grown within fifty miles and could not have grown outdoors.
   distractors:
     - text: At least one vendor at the market buys some of its fruit from farms in warmer regions.
       reason: contradicts the strictly enforced rule that vendors sell only their own produce.
-    - text: Oranges cost more at the market than they do at Millbrook's supermarkets.
+    - text: Oranges cost more at the market than they do at Ashcott's supermarkets.
       reason: may be likely, but prices are never mentioned.
-    - text: The climate around Millbrook has become warmer in recent years.
+    - text: The climate around Ashcott has become warmer in recent years.
       reason: is unsupported, and the region is still said to be too cold.
-    - text: Only one farm near Millbrook grows oranges.
+    - text: Only one farm near Ashcott grows oranges.
       reason: assumes that no other farm grows them merely because one was selling them.
   solution: Accept all of the statements as true, including that the rules are enforced. The oranges were then grown on a farm within fifty miles, where they cannot be grown outdoors. The one remaining possibility is that they were grown under cover, as in a greenhouse.

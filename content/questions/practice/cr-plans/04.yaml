@@ -181,7 +181,7 @@
 - id: fiftieth-employee-credit
   difficulty: 1.2
   stem: |
-    The government of Tervane Province wants to increase the total number of people employed by small businesses. At present, firms with fifty or more employees must provide costly benefits from which smaller firms are exempt, and a great many firms keep their staffs at exactly forty-nine. A legislator proposes a tax credit of $1,000 a year for each additional worker hired, predicting that these firms in particular will respond by expanding.
+    The government of Tervane Province wants to encourage its businesses to hire more workers. At present, firms with fifty or more employees must provide costly benefits from which smaller firms are exempt, and a great many firms keep their staffs at exactly forty-nine. A legislator proposes a tax credit of $1,000 a year for each additional worker hired, predicting that these firms in particular will respond by expanding.
 
     Which of the following, if true, most seriously undermines the legislator's prediction?
   key:

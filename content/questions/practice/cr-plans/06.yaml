@@ -58,7 +58,7 @@
       reason: is not needed when the released males so greatly outnumber the wild ones.
   solution: The plan needs a good share of females to mate with sterile males. Two choices address that, and the negation test separates them. If the released males are somewhat less attractive, their numbers make up for it; if females always refuse them, the plan fails. Only the weaker claim is necessary.
 
-- id: gift-card-winter-cash
+- id: inn-november-rate
   difficulty: 0.1
   stem: |
     Which of the following most logically completes the passage?
@@ -78,7 +78,7 @@
       reason: would only multiply the loss if the bookkeeper were right.
   solution: The bookkeeper's $95 is an average that includes the mortgage, insurance and other costs that must be paid anyway. What matters for the decision is the additional cost of one more occupied room. If that is only laundry and breakfast, a $70 stay increases profit.
 
-- id: gun-for-hire-exam-proctors
+- id: customs-search-profile
   difficulty: 1.6
   stem: |
     Customs officers at the port of Drace can search only 5 percent of arriving containers, which they now select at random. Records of these searches show that contraband is most often found in containers declared as furniture and shipped from three particular countries. To increase the amount of contraband seized over the coming years, the agency plans to end random selection and devote all of its searches to containers that fit this description.
@@ -98,7 +98,7 @@
       reason: shows that the agency could search nearly all of them, which favors the plan.
   solution: The records describe how smugglers behaved when searches were random. The plan assumes that they will go on behaving that way once searches become predictable. Against an opponent who adapts, a fixed profile tells smugglers exactly how to be safe, and without random searches the agency would not discover the new pattern.
 
-- id: school-garden-vegetables
+- id: recess-before-lunch
   difficulty: -0.7
   stem: |
     Children at Fenner Elementary School throw away most of the vegetables served with their lunches. At present, lunch is followed immediately by outdoor recess, and children may leave for the playground as soon as they say that they have finished eating. To get the children to eat more of their vegetables, the principal plans to hold recess before lunch instead.
@@ -141,7 +141,7 @@
 - id: prescribed-grazing-firebreak
   difficulty: -0.2
   stem: |
-    The hills above the town of Solvay are covered with dry brush that fuels wildfires, and they are too steep for mowing machines. The town plans to reduce the danger of fire by hiring a herd of goats each spring to eat the brush. Goats climb steep slopes easily, and a herd of the size proposed can consume a weight of vegetation equal to all of the brush on the hills.
+    The hills above the town of Corvell are covered with dry brush that fuels wildfires, and they are too steep for mowing machines. The town plans to reduce the danger of fire by hiring a herd of goats each spring to eat the brush. Goats climb steep slopes easily, and a herd of the size proposed can consume a weight of vegetation equal to all of the brush on the hills.
 
     The answer to which of the following questions is most important in judging whether the plan will reduce the danger of fire?
   key:
@@ -152,7 +152,7 @@
       reason: concerns other uses, which do not bear on this one.
     - text: Would goats cost less than mowing machines on ground that is level enough for both?
       reason: makes a comparison that does not apply to these steep hills.
-    - text: Are most of the wildfires near Solvay started by people rather than by lightning?
+    - text: Are most of the wildfires near Corvell started by people rather than by lightning?
       reason: concerns how fires begin, while the plan addresses what they burn.
     - text: Can the milk from the goats be sold to offset the cost of the herd?
       reason: concerns financing rather than the effect on fire.
@@ -178,7 +178,7 @@
       reason: is encouraging under any plan for recruiting them.
   solution: The founders treat members as equally valuable wherever they are. But a rental needs a lender and a borrower close to each other, so the value of a member depends on how many others are nearby. If there is a minimum workable size, spreading thin leaves every city below it.
 
-- id: drug-prize-antibiotic
+- id: antibiotic-exclusive-rights
   difficulty: 2
   stem: |
     New antibiotics are urgently needed, but few companies try to develop them, because they earn so little. To encourage development, a legislator proposes extending from twenty years to twenty-five the period during which the inventor of a new antibiotic has the exclusive right to sell it. She notes that hospitals hold new antibiotics in reserve for many years, so that sales are typically highest at the very end of the period of exclusive rights.
@@ -234,6 +234,6 @@
       reason: shows that the plan is inefficient, not that total stocks will fall.
     - text: Poor harvests occur in Belisar about once in six years and seldom come two years in a row.
       reason: tells how often the reserve will be needed but not how merchants will react.
-    - text: A small part of any wheat that is kept in storage is lost each year to insects and damp.
+    - text: A small part of any wheat that is kept in storage is lost each year to insects and mold.
       reason: applies to all stocks, with or without the plan.
   solution: The government assumes that its reserve will be added to what merchants hold. But merchants store wheat for a reason, and the plan may destroy that reason. If the pledge prevents the price spikes from which they profit, they will stop storing, and the loss could exceed the public reserve.

@@ -1,5 +1,5 @@
 import {
-  formatMoney,
+  formatNumber,
   formatPercent,
   isWhole,
   listCases,
@@ -17,7 +17,7 @@ export default {
     ),
   getAnswer: ({ print, digital }) => (30 * digital - 10 * print) / (print + digital),
   describeCase: ({ print, digital }) =>
-    `${formatMoney(print)} million in print with ${formatMoney(digital)} million in digital last year`,
+    `$${formatNumber(print)} million in print with $${formatNumber(digital)} million in digital last year`,
   format: formatPercent,
   statements: {
     changes: {

@@ -218,7 +218,7 @@
       reason: removes a few people from the group and leaves the claim about the rest intact.
   solution: An average can rise because its members change rather than because any member's value does. The citywide figure covers all apartments, while the conclusion concerns people in the old ones. If three-quarters still rent for $1,000 and a new quarter rent for $2,200, the average is $1,300.
 
-- id: shipping-canal-forecast
+- id: port-cargo-forecast
   difficulty: 0
   stem: |
     The amount of cargo passing through the port of Selwick has grown by about 12 percent in each of the past four years, and the port is now operating at nearly its full capacity. The port authority's chairman argues that, at this rate, cargo will exceed capacity by almost half within four more years and that the port will therefore have to turn ships away unless it builds a new terminal.

@@ -85,7 +85,7 @@
 
     Which of the following, if true, most seriously weakens the argument?
   key:
-    text: Marsh's heirs burned any letters touching on a romance she had in 1848.
+    text: Marsh's heirs burned the letters in which she referred to the events of 1848.
     reason: explains how she could have written about the journey without any such letter surviving.
   distractors:
     - text: The nephew wrote his memoir some forty years after the events that it describes.
@@ -94,8 +94,8 @@
       reason: makes the trip plausible in general but leaves her silence as puzzling as before.
     - text: Several of Marsh's poems describe cities that she is known never to have visited.
       reason: concerns her poems, on which neither side relies.
-    - text: The nephew's memoir gives correct dates for the journeys that are described in Marsh's letters.
-      reason: lends him slight credit, but he could have taken those dates from the letters, and the silence remains.
+    - text: The nephew's memoir is the sole source of several other stories that are often told about Marsh.
+      reason: shows that the memoir has been influential, not that it is accurate, and leaves her silence unexplained.
   solution: 'The argument is from silence: had she gone, she would have written, and we have no such letter. That step requires the surviving letters to be a fair sample of those written. If letters from that very episode were deliberately removed, the silence is to be expected either way.'
 
 - id: helmet-injury-counts
@@ -158,7 +158,7 @@
       reason: shows that a better bus may exist without showing that this one is inadequate.
   solution: The official carries a test result over to daily service. The trials matched real conditions in load and traffic, but the conclusion says “year-round.” Look for a condition that the trials left out and that would use up more than the 30-mile margin.
 
-- id: tutoring-guarantee-refunds
+- id: language-school-refunds
   difficulty: -0.2
   stem: |
     The Summit Language School promises a full refund to any student who completes its six-month course and is still unable to hold a simple conversation in the language studied. Of the 3,000 students who completed the course last year, just 15 received refunds. The school's advertisements cite this figure as proof that nearly all of those who complete the course learn to hold a simple conversation.

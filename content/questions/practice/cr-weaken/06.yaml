@@ -118,7 +118,7 @@
       reason: spreads the burials over time without explaining the foreign minerals.
   solution: "Read the first sentence closely: enamel records where a child's food was grown, not where the child lived. The researchers assume that the two are the same. In a port, that is doubtful, since the food may have crossed the sea while the people stayed home."
 
-- id: headache-pill-taste
+- id: herbal-remedy-trial
   difficulty: 1.4
   stem: |
     In a trial of an herbal remedy for chronic fatigue, volunteers were randomly assigned to take either the remedy or an inactive pill of identical appearance, and neither they nor the researchers were told who had received which. After two months, those taking the remedy rated their energy considerably higher than the others did. Since both groups had the same reason to expect improvement, the difference must be due to a direct effect of the herb on fatigue.
@@ -138,7 +138,7 @@
       reason: affects both groups and would tend to shrink a real difference.
   solution: The argument depends on the claim that both groups had equal expectations, which holds only if nobody could tell the pills apart. Not being told is different from not knowing. A recognizable side effect reveals who has the real remedy, and self-rated energy is easily swayed by that knowledge.
 
-- id: school-uniform-attendance
+- id: popcorn-counter-staff
   difficulty: -1.3
   stem: |
     Which of the following most logically completes the passage?
@@ -178,7 +178,7 @@
       reason: concerns how profit is shared, not how much there is.
   solution: The manager assumes that one more boat will add as much as the average boat now lands. That is so only if there are more crabs to be caught. If the total catch is already at its limit, eleven boats will share the same $2 million, and profit will fall by $150,000.
 
-- id: downtown-stadium-except
+- id: convention-center-except
   difficulty: 0
   stem: |
     Mayor: Our city should pay to build a convention center. The city of Harwick built one six years ago, and spending by visitors to Harwick has since risen by a third. Our city is about the same size as Harwick, so we can expect that a convention center would bring a similar increase in spending by visitors here.
@@ -198,7 +198,7 @@
       reason: weakens by showing that conditions have changed since Harwick built.
   solution: "The mayor makes two moves: the center caused Harwick's gain, and what worked there will work here. Two choices attack the first move and two attack the second. The remaining choice supports the causal claim, and a statement that strengthens an argument is a correct answer to an EXCEPT question of this kind."
 
-- id: old-houses-built-better
+- id: antique-chairs
   difficulty: -0.8
   stem: |
     Homeowner: The wooden chairs made in this region two hundred years ago that I have seen in museums and antique shops are all beautifully joined and still perfectly sturdy. By contrast, many of the chairs sold today come apart within ten years. It is obvious that the typical chair of two hundred years ago was much better made than the typical chair is today.
@@ -218,7 +218,7 @@
       reason: says nothing about the typical chair of either period.
   solution: The homeowner compares all of today's chairs with only those old chairs that have lasted two centuries. Badly made old chairs are not in museums, because they fell apart long ago. If most were of that kind, the survivors give a false picture of the typical chair.
 
-- id: flat-sales-campaign
+- id: alarm-cancellations
   difficulty: 0.7
   stem: |
     Board member: A year ago we began an expensive program of free maintenance visits, intended to keep customers from canceling their contracts for our home alarm service. In the year before the program, 10 percent of our customers canceled. In the year since, 10 percent have canceled again. Since the rate has not budged, the program has obviously done nothing to retain customers and should be dropped.

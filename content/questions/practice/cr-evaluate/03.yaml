@@ -18,7 +18,7 @@
       reason: describes a pattern likely to hold in any winter, with or without advertising.
   solution: The manager credits the advertising because sales rose afterward. To evaluate that, we need some idea of what sales would have done anyway. Resorts that shared the same weather and economy but did not add advertising offer the best indication.
 
-- id: deadline-hypocrisy
+- id: data-backup-advice
   difficulty: -1.2
   stem: |
     Dr. Amsel has urged the members of our research department to store copies of their data on the central server, arguing that files kept on a single laptop can be lost forever if the laptop is stolen or damaged. But I happen to know that Dr. Amsel keeps much of her own data on her laptop and nowhere else. We can therefore safely disregard her argument.
@@ -58,7 +58,7 @@
       reason: concerns who received the books; they would be mentioned in either case.
   solution: 'The evidence is about mentions in wills, and the conclusion is about ownership. The one tracks the other only if an owned book was equally likely to be mentioned in both periods. The reference to printing is the clue: a possession that has become cheap may no longer seem worth listing.'
 
-- id: sprinkler-damage-claims
+- id: fire-engines-damage
   difficulty: 0.9
   stem: |
     Insurance analyst: Our records of warehouse fires show a striking pattern. When one or two fire engines were sent to a fire, the damage averaged $80,000; when five or more were sent, it averaged over $2 million. Much of the damage in any fire is done by water and by forced entry. Fire departments could evidently reduce the losses from warehouse fires by sending fewer engines to them.
@@ -200,7 +200,7 @@
       reason: fails because he cites no example at all.
   solution: Set the two positions side by side. Ms. Okafor would keep homework but cap it for the youngest children. Mr. Lund describes the dangers of “doing away with homework” all the way to high school. Even if he is right about that, he has not addressed her proposal.
 
-- id: hospital-generic-switch
+- id: surgical-gloves
   difficulty: 0.7
   stem: |
     To cut costs, Wexcombe Hospital replaced its usual surgical gloves with a brand that costs 20 percent less per pair. The two brands meet the same safety standards, and in the year since the change, the hospital's rate of surgical infections and the number of operations performed have both been unchanged. The purchasing director concludes that the change has reduced the hospital's spending on surgical gloves.

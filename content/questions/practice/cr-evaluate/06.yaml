@@ -1,4 +1,4 @@
-- id: sprinklers-not-perfect
+- id: stairwell-smoke-alarms
   difficulty: -0.7
   stem: |
     Landlord: The fire department wants the city to require smoke alarms in the stairwells of apartment buildings, claiming that this would reduce the number of deaths in fires. But alarms do not wake every sleeper, and some fires spread too quickly for any warning to help. People would go on dying in fires even if every stairwell had an alarm. The requirement would therefore accomplish nothing.
@@ -18,7 +18,7 @@
       reason: overstates the conclusion, which is that alarms would not help.
   solution: The fire department claims that alarms would reduce deaths. The landlord shows only that they would not eliminate deaths, and then concludes that they would do nothing. Between saving everyone and saving no one lies the very outcome that the department predicts.
 
-- id: warehouse-robots-injuries
+- id: warehouse-stretching
   difficulty: 1.1
   stem: |
     Two years ago, Pallister Logistics introduced a daily stretching routine for the employees at its warehouse. Since then, the number of back injuries per hundred employees has fallen by half. The warehouse handles the same kinds and quantities of goods as before, with the same equipment, and the procedure for reporting injuries has not changed. The safety director concludes that stretching has made employees less prone to back injuries.
@@ -158,7 +158,7 @@
       reason: is already allowed for, since nearly half of the contents was not cod.
   solution: "Pin down the conclusion: it is about the diet of all the seals, not about the cod's recovery. It generalizes from two hundred animals to forty thousand, which is reasonable if they were typical. How and where they were obtained is therefore the thing to ask."
 
-- id: volunteer-hours-overlap
+- id: student-activities-overlap
   difficulty: 0.6
   stem: |
     Principal: Our survey shows that 30 percent of the students at Tilden Ridge High play on a sports team, 25 percent belong to a musical group, and 20 percent work on the newspaper or in the drama club. Every student answered the survey, and the answers have been checked against our rosters. So three-quarters of our students take part in at least one of these activities.
@@ -178,7 +178,7 @@
       reason: makes a comparison that the principal does not draw.
   solution: The principal adds 30, 25 and 20 to get 75. Percentages of one group can be added in that way only when no one belongs to two categories. A student who both plays soccer and sings in the choir appears twice in the sum but is only one participant.
 
-- id: tenure-of-ceos-acquisitions
+- id: new-chief-executives
   difficulty: 2.1
   stem: |
     A study found that companies that dismissed their chief executives after two years of falling profits saw profits rise, on average, in the second year under the successor. Similar companies that kept their chief executives after such a decline saw no rise over the same period. In both groups, the rise was measured against the preceding year's reported profit. The study's authors conclude that replacing the chief executive tends to improve a struggling company's actual performance.
@@ -198,7 +198,7 @@
       reason: would affect both groups alike and so cannot explain the difference.
   solution: The comparison group disposes of the usual rivals, natural recovery and a rising economy. What remains is the gap between reported profit and actual performance. The baseline is the successor's own first year, and a newcomer who loads costs into that year can manufacture a rise in the next.
 
-- id: no-rain-no-delay
+- id: late-concrete
   difficulty: 0.1
   stem: |
     Site manager: Whenever the concrete supplier delivers late, our construction projects fall behind schedule; that has happened on every such occasion for ten years. For the Alder Street project, however, we have arranged for all of the concrete to be mixed on the site, so there is no possibility of a late delivery. We can therefore promise the client that this project will not fall behind schedule.

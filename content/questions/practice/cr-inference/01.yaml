@@ -165,7 +165,7 @@
 
     The statements above most strongly support which of the following?
   key:
-    text: The two eruptions were separated by at least 200 years or so.
+    text: The two eruptions took place about 200 years apart, if not more.
     reason: 'follows: each of the 200 layers between them stands for a year, and other years may be missing.'
   distractors:
     - text: The eruption of Mount Teyl took place no more than 900 years ago.

@@ -25,10 +25,10 @@
 
     If the statements above are true, which of the following is most strongly supported?
   key:
-    text: The bakery will make less rye bread than usual this month.
+    text: The bakery will make less rye bread than usual in the coming month.
     reason: follows, because five days of flour cannot support a month of normal baking.
   distractors:
-    - text: The bakery will raise the prices of its other breads this month.
+    - text: The bakery will raise the prices of its other breads in the coming month.
       reason: is one possible reaction, but nothing in the passage predicts it.
     - text: The bakery will lose most of its regular customers to its competitors.
       reason: assumes that most customers come for rye bread and will not return.
@@ -158,7 +158,7 @@
       reason: introduces climate, though clearing by farmers would explain the loss of trees.
   solution: 'The pollen shows which plants grew, and one of them grows only when sown. That supports a modest story: forest, then fields, then forest. It does not show who was present when nothing was being sown, or why the farming stopped.'
 
-- id: salary-offer-negotiators
+- id: job-offer-acceptances
   difficulty: 2
   stem: |
     Last year, Pendry Consulting made job offers to graduates of just two schools, Ashcombe and Birchall. Each offer was either accepted or declined. Of the offers made to Ashcombe graduates, 80 percent were accepted, and of those made to Birchall graduates, 40 percent were accepted. Of all the offers that the firm made last year, exactly half were accepted. No graduate received more than one offer from the firm.
@@ -198,7 +198,7 @@
       reason: overstates the case, since it still neutralizes the toxins that the two venoms share.
   solution: Think of the toxins as two sets, with the southern set wholly inside the northern one. An antivenom covers exactly the set from which it was made. Southern antivenom therefore covers part of the northern set, whereas a northern antivenom would cover both.
 
-- id: used-car-warranty-signal
+- id: tractor-warranties
   difficulty: 1.1
   stem: |
     Which of the following most logically completes the argument?

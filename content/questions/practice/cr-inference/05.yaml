@@ -98,7 +98,7 @@
       reason: forgets the defective boards; 95 percent of the sound ones is about 94 percent of all.
   solution: Take 10,000 boards. Of these, 100 are defective, and all are flagged. Of the 9,900 sound boards, 5 percent, or 495, are flagged too. So 595 are set aside, and about five-sixths of them are sound. A small error rate on a large group can swamp a small group.
 
-- id: harbor-dialect-vowel
+- id: island-vowels
   difficulty: 0.1
   stem: |
     On the island of Skarra, a distinctive pronunciation of certain vowels had nearly died out by 1970, when it was used only by a few elderly fishermen. A recent study found that it is now common among islanders under thirty. Among these young people, it is used heavily by those who say that they intend to spend their lives on the island and hardly at all by those who plan to leave, regardless of their occupations or of how their parents speak.

@@ -98,7 +98,7 @@
       reason: concerns purchase prices, which are not given.
   solution: Convert to fuel used over a fixed distance, say 150 miles. A van goes from 15 gallons to 10, and a car goes from 6 gallons to 3. The cars' improvement looks more dramatic, but they use so little to begin with that there is less to save.
 
-- id: night-shift-pharmacist
+- id: pharmacist-on-duty
   difficulty: -1.4
   stem: |
     State law requires that a licensed pharmacist be present whenever a pharmacy is open for business. The Elmwood Pharmacy, which always obeys this law, has just two licensed pharmacists, Ms. Ferro and Mr. Quist, and never uses substitutes. Last Thursday, Ms. Ferro spent the entire day at a conference in another city. The Elmwood Pharmacy was open that day from nine in the morning until six in the evening.

@@ -1,4 +1,4 @@
-- id: grocery-checkout-produce
+- id: blemished-fruit-bags
   difficulty: -1
   stem: |
     The Fairlane supermarket throws away hundreds of pounds of fruit each week because shoppers pass over pieces that are oddly shaped or slightly blemished, although such fruit tastes the same as the rest. To reduce the amount that it discards, the store plans to gather this fruit into bags and sell it near the entrance at 40 percent below the regular price.
@@ -18,7 +18,7 @@
       reason: describes what already happens and gives no sign that a discount will work.
   solution: The plan reduces waste only if a lower price leads shoppers to take home fruit that would otherwise be left. The best support is evidence that price is what holds these shoppers back and that they would buy more in total if it fell.
 
-- id: deer-crossing-reflectors
+- id: salamander-tunnels
   difficulty: 0.4
   stem: |
     Each spring, thousands of salamanders are killed as they cross Route 16 on their way from the woods where they spend the winter to the ponds where they breed. To reduce the deaths, the highway department plans to build a low wall along the road that will guide the salamanders to three narrow, unlit tunnels running beneath it. Similar tunnels have greatly reduced road deaths among toads elsewhere in the state.

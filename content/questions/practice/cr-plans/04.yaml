@@ -78,7 +78,7 @@
       reason: shows that flooding really loses water, which supports the plan.
   solution: "The reserve's level depends on what is taken out minus what goes back. The plan halves pumping, but the crops consume as much as ever. Whether anything is saved depends on where the unused half used to go: if into the air, the plan helps; if back underground, it does not."
 
-- id: theater-young-audience
+- id: symphony-discount
   difficulty: -1.4
   stem: |
     The average age of the audience at the Belmont Symphony's concerts has been rising for years. In order to attract more listeners under thirty, the orchestra's managers plan to offer them tickets at half the regular price. The programs, the starting times, and the concert hall will remain the same, and the discount will be advertised widely at local colleges and workplaces.

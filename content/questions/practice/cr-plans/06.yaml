@@ -18,7 +18,7 @@
       reason: has no basis in the research and would not affect water use.
   solution: The research says that people move toward the average, and the managers apply it only to those above the average. Many households are below it, and they too will learn what is typical. If both groups drift toward the middle, total use may not fall at all.
 
-- id: night-delivery-lockers
+- id: station-parcel-lockers
   difficulty: -1.2
   stem: |
     About a fifth of the packages that Corrigan Parcel brings to homes in the city cannot be delivered on the first attempt because no one is there to receive them, and repeat visits are costly. To reduce the number of repeat visits, the company plans to install lockers at commuter train stations and let customers choose to have their packages left there for collection at any hour.

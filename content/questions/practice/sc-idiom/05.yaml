@@ -261,3 +261,27 @@
         says that the warning could be noticed, which gives no reason for liability.
   solution: >-
     "So prominent as to be noticed" and "prominent enough to be noticed" are both correct, but their parts cannot be mixed. The last word of the underline matters just as much: a party is liable for damage that it must pay for.
+
+- id: comply-conform
+  difficulty: 0.1
+  stem: >-
+    Importers of children's toys must certify that every shipment <u>complies to the new limits on lead and is identical as</u> the sample that was submitted for testing.
+  key:
+    text: complies with the new limits on lead and is no different from
+    reason: >-
+      uses "complies with" and "different from."
+  distractors:
+    - original: true
+      reason: >-
+        uses the wrong preposition after both "complies" and "identical."
+    - text: complies to the new limits on lead and is identical to
+      reason: >-
+        corrects the second preposition but keeps "complies to."
+    - text: conforms to the new limits on lead and is identical as
+      reason: >-
+        uses "conforms to" correctly but gives "identical" the "as" that belongs to "the same."
+    - text: is in compliance of the new limits on lead and is identical to
+      reason: >-
+        follows "compliance" with "of" instead of "with."
+  solution: >-
+    Near synonyms often take different prepositions: a product complies with a rule but conforms to it, and it is the same as a sample but identical to it. Judge each word with its own partner instead of by what its synonym would take.

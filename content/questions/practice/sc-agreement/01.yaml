@@ -142,7 +142,7 @@
   solution: >-
     Two plural groups are in play, so a string of plural pronouns cannot keep them apart. The same pronoun should mean the same people throughout. Look for the version that names one group and has no fault in number.
 
-- id: what-the-auditors-found
+- id: separate-ledgers
   difficulty: 1.1
   stem: >-
     That the charity's three regional offices kept separate ledgers and rarely compared their figures <u>help to explain why the losses, which were small in any one year, were</u> not noticed for a decade.
@@ -262,7 +262,7 @@
   solution: >-
     A fraction takes its number from the noun that follows "of." Part of a harvest is singular, however plural "two-thirds" looks; part of a group of growers is plural, however singular "a quarter" looks.
 
-- id: tariffs-and-their-repeal
+- id: dredging-and-repeal
   difficulty: 2.0
   stem: >-
     Among the causes of the shipping boom that historians of the port have tended to overlook <u>is the dredging of the north channel, which admitted ships of deeper draft, and the repeal of the duties that were</u> levied on imported timber.

@@ -190,7 +190,7 @@
   solution: >-
     "There" is never the subject; the subject comes after the verb, and here a long prepositional phrase delays it further. Ask what remains: several disagreements remain. Then make sure that the closing words modify the sentence instead of starting a new one.
 
-- id: economics-of-small-farms
+- id: dairy-subsidies
   difficulty: 1.2
   stem: >-
     A series of reports commissioned by the two farm ministries <u>suggests that the subsidies meant to preserve small dairies have instead hastened their</u> sale to larger operators.
@@ -262,7 +262,7 @@
   solution: >-
     Check each pronoun by putting its noun in its place. Retailers match prices, so the sentence needs "those" or "the prices," not "that." The cause is the shoppers' behavior, a single thing, so its verb is "has forced."
 
-- id: one-of-those-novelists
+- id: one-of-those-economists
   difficulty: 1.8
   stem: >-
     Halloran is one of those rare economists who <u>writes as clearly for newspaper readers as he does for his colleagues and whose forecasts are</u> remembered for having been right.

@@ -46,7 +46,7 @@
   solution: >-
     A percentage has no number of its own; it takes the number of the noun after "of." Stop at that noun and ignore anything that modifies it. Seventy percent of the electricity comes, and ten percent of the homes have.
 
-- id: either-the-pumps
+- id: sensor-or-valves
   difficulty: 0.3
   stem: >-
     According to the inspector, either a faulty sensor or the valves that regulate the flow of coolant <u>was responsible for the shutdown, but the plant's records are</u> too incomplete to show which.
@@ -70,7 +70,7 @@
   solution: >-
     With "either ... or," the verb agrees with the second subject. Be careful to find the head of that subject: in "the valves that regulate the flow of coolant," it is "valves," even though two singular nouns stand closer to the verb.
 
-- id: jury-reached
+- id: prize-committee
   difficulty: -0.7
   stem: >-
     The committee that awards the city's architecture prize <u>have never explained how they choose</u> among the finalists, nor has it ever published the names of its members.
@@ -94,7 +94,7 @@
   solution: >-
     In American usage, a group acting as a unit is singular. You need not rely on that rule here, because the words outside the underline, "nor has it" and "its members," have already made the decision. The underlined verb and pronoun must be consistent with them.
 
-- id: what-is-needed
+- id: extent-of-automation
   difficulty: 1.4
   stem: >-
     The extent to which the wages of dockworkers, warehouse clerks, and truck drivers <u>have been held down by automation remain a matter of dispute, as do</u> the number of jobs that have been lost to it.
@@ -262,7 +262,7 @@
   solution: >-
     Reduce each long phrase to its head noun: the speed and the readiness. Each is singular, and so is the nearest noun, "home," but two subjects joined by "and" take a plural verb. The length of the first phrase is what hides the conjunction.
 
-- id: themselves-reflexive
+- id: rival-chemists
   difficulty: 1.9
   stem: >-
     The letters exchanged by the two chemists show that each believed <u>the other to have stolen their ideas and that neither were</u> willing to let a third party examine the laboratory notebooks.

@@ -142,7 +142,7 @@
   solution: >-
     Conversation allows a loose "they" for people in general, but edited prose does not. Each pronoun needs a noun in the sentence, and "trade" names an activity, not traders. A passive verb is a good solution when the doers do not matter.
 
-- id: data-from-which
+- id: two-satellites
   difficulty: 1.3
   stem: >-
     The two satellites, each of which <u>carries instruments that measure the height of the sea to within a few centimeters, have</u> together produced a record that spans three decades.
@@ -190,7 +190,7 @@
   solution: >-
     Although "not only X but also Y" means that both were affected, it follows the same rule as "either ... or": the verb agrees with Y. The head of Y is "ceiling"; the plural "them" beside the verb is only the object of "above."
 
-- id: politics-are
+- id: road-statistics
   difficulty: 0.6
   stem: >-
     The statistics that the ministry publishes on road safety <u>is misleading, critics say, because it omits</u> any death that occurs more than a week after an accident.
@@ -214,7 +214,7 @@
   solution: >-
     "Statistics" is singular when it names the field of study and plural when it means figures. Things that a ministry publishes are figures. The singular verb "publishes," which belongs to "ministry," and the singular noun "safety" both nudge the ear the wrong way.
 
-- id: that-of-number
+- id: seabird-wingspan
   difficulty: 1.7
   stem: >-
     Although the wingspan of the extinct seabird was nearly twice <u>those of any living albatross, their bones were so thin that it</u> probably weighed little more than a large swan.
@@ -267,7 +267,7 @@
   stem: >-
     What has most puzzled historians of the expedition <u>are not the route its leaders chose but the reasons for them ignoring</u> the advice of every guide they hired.
   key:
-    text: is not the route that its leaders chose but their decision to ignore
+    text: is not the route that its leaders chose but their reasons for ignoring
     reason: >-
       matches "is" to the singular "what has puzzled" and uses a possessive for the leaders.
   distractors:
@@ -280,8 +280,8 @@
     - text: is not the route their leaders chose but their reasons for ignoring
       reason: >-
         uses "their leaders," making them the leaders of the historians.
-    - text: is not the route its leaders chose but its reasons for ignoring
+    - text: have been not the route its leaders chose but their reasons for ignoring
       reason: >-
-        gives the reasons to the expedition, "its," while the same deciders are called "they" a few words later.
+        changes the tense but again uses a plural verb for a singular subject.
   solution: >-
     A "what" clause can be a subject, and its own verb shows its number: "what has puzzled" is singular. The linking verb must follow suit even if a plural comes after it. Then sort the pronouns: the expedition is "it," and the leaders are "they."

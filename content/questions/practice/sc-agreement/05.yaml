@@ -94,12 +94,12 @@
   solution: >-
     "Whose job is" and "whose job it is" are both correct, so that split is a decoy. The "whose" clause ends at "elevators," and the next verb returns to the main subject, "inspectors." Repeating "elevators" keeps the reader from thinking that the inspectors await examination.
 
-- id: she-possessive
+- id: defective-appliance
   difficulty: -0.5
   stem: >-
     When a customer returns a defective appliance, the store sends <u>them to the manufacturer, where they are</u> taken apart so that the cause of the failure can be recorded.
   key:
-    text: it back to the factory to be
+    text: it to the manufacturer to be
     reason: >-
       uses the singular "it" for one appliance.
   distractors:
@@ -166,7 +166,7 @@
   solution: >-
     In "It is X that ...," the verb after "that" agrees with X, not with "it." When X is followed by "and not Y," the negated noun is ignored. The real subject of both verbs is therefore the plural "payments."
 
-- id: each-other-species
+- id: merged-banks
   difficulty: 0.0
   stem: >-
     Although the two banks have merged, <u>each still issues its own cards and maintains its</u> own network of cash machines, to the confusion of many customers.
@@ -214,7 +214,7 @@
   solution: >-
     "Means" can be singular or plural, and the word before it decides: "all means have," but "every means has." In the second clause the right verb depends on the connector, so read each choice as a whole instead of choosing between "has" and "have" in advance.
 
-- id: former-latter-it
+- id: lent-tapestry
   difficulty: 0.7
   stem: >-
     The museum lent the tapestry to the cathedral for the anniversary celebrations, but <u>it was so damp that it began to grow mold, and it</u> demanded its return within a month.

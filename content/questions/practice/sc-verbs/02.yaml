@@ -171,7 +171,7 @@
   stem: >-
     Although the founder sold her last shares a decade ago, she still walks through the factory every Friday and questions the supervisors as though she <u>owns it and they will be</u> answerable to her.
   key:
-    text: still owned it and they were
+    text: owned it and they were
     reason: >-
       uses past forms after "as though" for a situation known to be untrue.
   distractors:

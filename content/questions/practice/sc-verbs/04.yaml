@@ -94,7 +94,7 @@
   solution: >-
     After "wish," each verb moves one step back from its real time. A wish about the present takes the past tense, and a wish about the past takes the past perfect. This sentence contains one of each, marked by "in 1995" and "today."
 
-- id: needless-past-perfect
+- id: neptune-predicted
   difficulty: 1.2
   stem: >-
     The planet Neptune, whose position <u>had been predicted from irregularities in the orbit of Uranus, was first identified</u> through a telescope in Berlin in 1846.
@@ -238,7 +238,7 @@
   solution: >-
     The past tense of "lead" is spelled "led"; the metal that sounds the same is what misleads the eye. "Become" goes become, became, become, so its participle looks like its present tense. The time phrases call for a simple past followed by a present perfect.
 
-- id: prevent-future-in-report
+- id: retiring-jets
   difficulty: 1.0
   stem: >-
     The airline announced last week that it <u>would retire its remaining four-engine jets as soon as their replacements will have been delivered</u>.
@@ -265,7 +265,7 @@
 - id: participle-earlier-later
   difficulty: 0.5
   stem: >-
-    <u>Having sold out within hours when they go on sale next Monday, the tickets are likely to reappear</u> almost at once on resale sites at several times their face value.
+    <u>Having sold out within hours when they have gone on sale next Monday, the tickets are likely to reappear</u> almost at once on resale sites at several times their face value.
   key:
     text: Expected to sell out within hours of going on sale next Monday, the tickets will probably reappear
     reason: >-
@@ -273,7 +273,7 @@
   distractors:
     - original: true
       reason: >-
-        uses "having sold out" as though a sale that has not begun were already over.
+        uses two perfect forms, as though a sale that has not begun were already over.
     - text: Having sold out within hours when they went on sale next Monday, the tickets are likely to reappear
       reason: >-
         uses the past tense "went" with "next Monday."

@@ -166,7 +166,7 @@
   solution: >-
     "Lest" means "for fear that" and is followed by the subjunctive, the bare form of the verb, whatever the tense of the main clause. The singular subject "word" therefore takes "reach" and "give." Because the idea of prevention is built in, no "not" is needed.
 
-- id: drank-swum-began
+- id: swimmers-finish
   difficulty: -0.8
   stem: >-
     By the time the judges arrived at the finish line, the first of the swimmers had already <u>swam the full ten kilometers and went</u> to the medical tent to be examined.

@@ -61,14 +61,14 @@
     - text: the chief use of Tervex is now by makers of backpacks, who value
       reason: >-
         identifies a "use" as a fabric.
-    - text: Tervex is now used chiefly by makers of backpacks, which value
+    - text: Tervex is now used chiefly by makers of backpacks, whom value
       reason: >-
-        starts correctly, but "which" points to the backpacks, and backpacks cannot value anything.
+        starts correctly but uses the object form "whom" as the subject of "value."
     - text: backpacks are now the chief use for Tervex, whose makers value
       reason: >-
         calls backpacks a fabric and shifts the valuing to the makers of Tervex.
   solution: >-
-    A noun phrase at the start of a sentence renames the subject, just as an opening participle describes it. "A stiff, waterproof fabric" can only be Tervex. Between the two choices that begin with that name, decide by asking who does the valuing.
+    A noun phrase at the start of a sentence renames the subject, just as an opening participle describes it. "A stiff, waterproof fabric" can only be Tervex. Between the two choices that begin with that name, decide by the pronoun: the subject of a verb is "who."
 
 - id: with-absolute
   difficulty: 1.3
@@ -118,7 +118,7 @@
   solution: >-
     An adverb placed between two verbs can look both ways. Do patients miss appointments repeatedly, or will they be charged repeatedly? Moving the adverb inside the "who" clause settles the matter. The closing purpose belongs to the policy, not to the patients.
 
-- id: who-for-companies
+- id: engineering-prize
   difficulty: -0.6
   stem: >-
     The prize is awarded every other year to an engineer <u>which has made an invention whose benefits reach people that they live</u> in regions without reliable electricity.

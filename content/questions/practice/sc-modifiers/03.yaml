@@ -70,7 +70,7 @@
   solution: >-
     A descriptive phrase attaches to the nearest noun that comes before it or, at the start of a sentence, to the subject. Two facts describe the desk. Putting one in front of the noun and the other behind it lets both touch the word that they modify.
 
-- id: known-for-unlike
+- id: eiffel-framework
   difficulty: 0.5
   stem: >-
     Best known for the tower in Paris that bears his name, <u>Gustave Eiffel also designed the original iron framework that supported</u> the copper skin of the Statue of Liberty.

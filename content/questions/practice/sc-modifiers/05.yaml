@@ -46,7 +46,7 @@
   solution: >-
     What angered the parents was the vote, and "voted" is a verb. In formal writing "which" must refer to a noun. A participle such as "angering" or a phrase such as "to the anger of" can comment on an entire clause.
 
-- id: like-many-born
+- id: youngest-judge
   difficulty: 0.1
   stem: >-
     Born in a mining camp and educated mainly by her mother, <u>Ada Kessling became, at thirty-four, the youngest judge ever appointed</u> to the state's highest court.
@@ -94,7 +94,7 @@
   solution: >-
     The opening clause rules out any version in which Marsh is simply the first to perform the operation. "Successfully" has to fall inside the phrase that defines "first." Moving one word, or adding one comma, changes the claim.
 
-- id: having-read
+- id: soil-samples
   difficulty: -0.6
   stem: >-
     Having studied the soil samples for nearly a year, <u>the conclusion of the geologists was that the hillside was</u> too unstable to support the proposed hotel.

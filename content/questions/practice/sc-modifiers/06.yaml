@@ -70,7 +70,7 @@
   solution: >-
     The sentence reports two events, an announcement yesterday and a demolition next spring. Anything placed after "that" belongs to the demolition. The words about the press conference must therefore come before "that," close to "announced."
 
-- id: unlike-participle-passive
+- id: timber-frames
   difficulty: 0.2
   stem: >-
     <u>Comparing with the steel frames used in most office towers, timber frames are</u> light enough to be assembled by a small crew with a single crane.
@@ -142,7 +142,7 @@
   solution: >-
     "Thereby" and "thus" are adverbs and cannot connect clauses. They are used in two ways: after a comma with an "-ing" form, or after "and" with a full verb. Mixing the two patterns produces either a splice or a faulty pair.
 
-- id: too-many-stacked
+- id: buried-hoard
   difficulty: 1.5
   stem: >-
     Discovered by a shepherd in 1926 and dated by the coins found with it to the third century, <u>the hoard's owner is thought by historians to have buried it</u> during a raid from which he never returned.
@@ -190,7 +190,7 @@
   solution: >-
     Verbs of the senses, such as "smell," "look," and "taste," link the subject to an adjective, just as "is" does: the cheese is strong, so it smells strong. A word that modifies one of those adjectives must be an adverb.
 
-- id: reason-which-way
+- id: bending-glass
   difficulty: 0.0
   stem: >-
     The manual describes a technique <u>which, by heating the glass unevenly, a worker can bend a tube without it collapsing</u>, a skill that once took years to acquire.

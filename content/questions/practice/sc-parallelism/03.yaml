@@ -118,7 +118,7 @@
   solution: >-
     When "not only" opens a sentence, it introduces a whole clause with the helping verb before the subject. The second half must then be a whole clause too, in normal order. Splitting "but" from "also" with the subject "it" is standard.
 
-- id: instead-of-by
+- id: moth-traps
   difficulty: -0.6
   stem: >-
     The orchard controls moths not by spraying the trees with insecticide <u>but it hangs traps that are baited</u> with a synthetic copy of the female's scent.

@@ -265,7 +265,7 @@
 - id: adverbs-in-series
   difficulty: -0.9
   stem: >-
-    The translator was chosen for the treaty talks because she works quickly, accurately, and <u>is discreet about what she hears</u>, qualities that both delegations considered essential.
+    The translator was chosen for the treaty talks because she works quickly, accurately, and <u>is discreet about what she hears</u>, even when a session runs far into the night.
   key:
     text: discreetly
     reason: >-

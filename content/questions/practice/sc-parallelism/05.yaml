@@ -46,7 +46,7 @@
   solution: >-
     Three possible causes are mentioned, two rejected and one accepted. The accepted one, outside the underline, begins with "by," and the clearest sentence gives the other two the same form. "Neither" must be answered by "nor."
 
-- id: so-that-and-that
+- id: dam-gates
   difficulty: 1.1
   stem: >-
     The dam's gates are opened each spring so that sediment can be flushed from the reservoir <u>and for allowing young salmon to reach</u> the sea without passing through the turbines.
@@ -121,7 +121,7 @@
 - id: what-and-what
   difficulty: 1.3
   stem: >-
-    The biography is less interesting for what it reveals about the general's campaigns, which have been described many times, <u>than for its account of how he governed and his reasons for resigning</u>.
+    The biography is less interesting for what it reveals about the general's campaigns, which have been described many times, <u>than because it tells how he governed and his reasons for resigning</u>.
   key:
     text: than for what it says about how he governed and why he resigned
     reason: >-
@@ -129,7 +129,7 @@
   distractors:
     - original: true
       reason: >-
-        joins the clause "how he governed" to the noun phrase "his reasons," and answers a "what" clause with a noun.
+        answers "less for" with a "because" clause and joins the clause "how he governed" to the noun phrase "his reasons."
     - text: than its account of how he governed and why he resigned
       reason: >-
         drops "for," so that the biography is compared with its own account.
@@ -190,7 +190,7 @@
   solution: >-
     "Not X but Y" may include "rather" or leave it out. Here X is an infinitive, and Y has two parts, so all three verbs should be infinitives. Repeating "to" before the last one also keeps it from being read with "could lead."
 
-- id: three-clauses-semicolon
+- id: three-partners
   difficulty: 1.6
   stem: >-
     The three partners divided the work according to their talents: Ames designed the furniture, <u>Birch built it, and Cole, who had once been an actor, sold</u> it to the department stores.

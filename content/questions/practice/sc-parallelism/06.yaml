@@ -3,7 +3,7 @@
   stem: >-
     The food bank needs volunteers who can drive a van, lift boxes weighing up to forty pounds, and <u>who are available for working</u> at least two Saturday mornings a month.
   key:
-    text: give up their time on
+    text: be available to work
     reason: >-
       adds a third bare verb after "who can."
   distractors:

@@ -202,9 +202,9 @@
     - original: true
       reason: >-
         compares a song with birds.
-    - text: those of mainland wrens in much the same way that a regional dialect does from
+    - text: those of mainland wrens in much the same way that a regional dialect is from
       reason: >-
-        uses the plural "those," drawn by "wrens," for the singular "song."
+        uses the plural "those" for the singular "song" and "is" to stand for "differs."
     - text: mainland wrens' in much the same way like a regional dialect differs from
       reason: >-
         has an acceptable possessive but completes "the same way" with "like."

@@ -169,24 +169,24 @@
 - id: rate-compared
   difficulty: 1.0
   stem: >-
-    At 3 percent, the unemployment rate among graduates of the technical institute is <u>less than half of graduates of the region's universities, who earn no more than they do</u>.
+    At 3 percent, the unemployment rate among graduates of the technical institute is <u>less than half of the graduates</u> of the region's universities, even though the institute's program is a year shorter.
   key:
-    text: less than half the rate among graduates of the region's universities, who earn no higher salaries
+    text: less than half the rate among graduates
     reason: >-
-      compares one rate with another and adds a clear remark about the university graduates.
+      compares one rate with another by repeating the noun.
   distractors:
     - original: true
       reason: >-
         compares a rate with half of a group of people.
-    - text: less than half of those among graduates of the region's universities, who earn no more
+    - text: less than half of those who are graduates
       reason: >-
-        uses the plural "those" for the singular "rate."
-    - text: fewer than half that of graduates of the region's universities, who earn no more
+        uses "those" to mean people, so that a rate is still measured against graduates.
+    - text: fewer than half that of graduates
       reason: >-
         uses "fewer" for a rate, which is a single measured quantity.
-    - text: less than half as high as graduates of the region's universities, whose salaries are no higher
+    - text: less than half as high as the graduates
       reason: >-
-        again compares a rate with graduates.
+        has a complete "as ... as" frame but again compares a rate with graduates.
   solution: >-
     A fraction in a comparison does not change what is compared. A rate can be half of another rate, but it cannot be half of some graduates. Repeating the noun, as in "half the rate among," is always a safe alternative to "that of."
 

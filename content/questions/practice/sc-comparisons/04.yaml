@@ -118,7 +118,7 @@
   solution: >-
     "Like in" is never correct in formal writing. Use "as in" to compare what happens in one place with what happens in another, or use "like" with two nouns of the same kind. Simply deleting "in" trades one error for another.
 
-- id: farther-higher-price
+- id: overnight-train
   difficulty: -0.7
   stem: >-
     A ticket on the overnight train costs about the same as <u>flying, but the train's passengers arrive more rested than the plane</u>.
@@ -262,7 +262,7 @@
   solution: >-
     Two things need attention. In formal usage, one thing is different from another. And since the subject is "the diet," the other term must be a diet as well, which the singular "that of" supplies.
 
-- id: as-much-as-percent
+- id: shipyard-wages
   difficulty: 1.5
   stem: >-
     Wages in the province's shipyards have risen <u>as fast as, and in some years faster than, those</u> in its automobile plants, where unions are much stronger.

@@ -70,7 +70,7 @@
   solution: >-
     Homes are counted, so they take "many" and "more." "Greater" would be right only with the word "number." In "more than were affected," the subject "homes" is understood, and the verb is plural to agree with it.
 
-- id: better-of-worse
+- id: drying-timber
   difficulty: -0.6
   stem: >-
     Of the two methods of drying timber, air drying is <u>the cheapest, but it takes much more longer than</u> drying in a kiln and leaves more moisture in the wood.
@@ -262,7 +262,7 @@
   solution: >-
     "X no more proves A than Y proves B" rejects the first inference by likening it to one that is plainly absurd. The second clause is worded positively, because the frame supplies the negative, and it should mirror the first clause in form.
 
-- id: cost-of-living-between
+- id: wage-gap
   difficulty: 0.7
   stem: >-
     The gap between the wages of skilled and unskilled workers is <u>wider in Tarnia than any country</u> in the world, according to a new study of tax records.

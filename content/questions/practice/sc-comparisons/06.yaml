@@ -142,7 +142,7 @@
   solution: >-
     The sentence begins with "it costs ... to produce," so a comparison with another cost should echo that wording: as much as it does to produce the largest. Three choices are nearly alike, and they differ only in the small words that complete each frame.
 
-- id: preferable-likelier
+- id: text-reminders
   difficulty: 0.4
   stem: >-
     Patients who receive a reminder by text message are <u>more likely to keep an appointment than those who receive</u> a letter, and the message costs the clinic almost nothing to send.
@@ -193,7 +193,7 @@
 - id: whereas-percent
   difficulty: 0.9
   stem: >-
-    <u>Compared to 12 percent in 1990, nearly half of the country's judges are now women</u>, and women make up a clear majority of its law students.
+    <u>Unlike 12 percent in 1990, nearly half of the country's judges are now women</u>, and women make up a clear majority of its law students.
   key:
     text: Whereas 12 percent of the country's judges were women in 1990, nearly half are now
     reason: >-
@@ -201,7 +201,7 @@
   distractors:
     - original: true
       reason: >-
-        attaches "compared to 12 percent" to the judges themselves and never says what was 12 percent.
+        says that half of the judges are unlike a percentage and never explains what was 12 percent.
     - text: Unlike 1990, when 12 percent of the country's judges were women, nearly half are now
       reason: >-
         contrasts a year with half of the judges.

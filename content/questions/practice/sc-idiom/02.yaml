@@ -70,7 +70,7 @@
   solution: >-
     One attributes an effect to its cause. The effect is the sweetness and the cause is the soil, so they must appear in that order. A choice can contain the right words and still say the wrong thing.
 
-- id: semicolon-and-list
+- id: obsolete-canal
   difficulty: -0.5
   stem: >-
     The canal was obsolete almost as soon as it <u>opened, a railway completed the following year carried</u> the same freight in a quarter of the time.
@@ -190,7 +190,7 @@
   solution: >-
     A measure is aimed at doing something, and one persuades someone to do something. "Rather than" can join two bare verbs, as in "insulate rather than pass," but "instead of" must be followed by a noun or an "-ing" form.
 
-- id: must-versus-meaning
+- id: undisclosed-fee
   difficulty: 1.8
   stem: >-
     Under the new rule, a lender that <u>fails to disclose a fee is required that it refund the fee, whether or not the borrower was misled or not</u> by the omission.
@@ -214,7 +214,7 @@
   solution: >-
     A rule requires that a lender refund a fee, but a lender is required to refund it. "Whether or not" is correct here, not wordy, because it means "in either case"; it simply must not be followed by a second "or not."
 
-- id: dated-at-native-to
+- id: potato-origins
   difficulty: 1.2
   stem: >-
     The potato, <u>a native to the Andes, was not introduced in Europe until the sixteenth century, and another two hundred years passed until</u> it was widely grown there as food.

@@ -1,4 +1,4 @@
-- id: responsible-for-depend
+- id: outdoor-festival
   difficulty: -1.2
   stem: >-
     Whether the festival can be held outdoors next year depends <u>of the willingness of the city in paying</u> for a temporary drainage system in the park.
@@ -118,7 +118,7 @@
   solution: >-
     An effect results from its cause, and a cause results in its effect. Both phrases are idiomatic, so only the meaning can decide. A shortage of beds does not make a population grow; it is the outcome, and "from" is needed.
 
-- id: try-and-means
+- id: grading-apples
   difficulty: 1.0
   stem: >-
     The growers' association began grading its members' apples <u>as a means to reassure distant buyers and in the hope to command</u> higher prices in city markets.
@@ -265,7 +265,7 @@
 - id: substitute-for
   difficulty: 2.0
   stem: >-
-    To cut the cost of its pastries without changing their texture, the bakery has <u>substituted butter with a blend of vegetable oils, which costs</u> about half as much per kilogram.
+    To cut the cost of its pastries without changing their texture, the bakery has <u>substituted butter with a blend of vegetable oils, it costs</u> about half as much per kilogram.
   key:
     text: substituted for butter a blend of vegetable oils that costs
     reason: >-
@@ -273,7 +273,7 @@
   distractors:
     - original: true
       reason: >-
-        gives "substitute" the preposition "with," which belongs to "replace."
+        gives "substitute" the preposition "with," which belongs to "replace," and ends with a comma splice.
     - text: substituted butter for a blend of vegetable oils, which costs
       reason: >-
         has the right preposition but says that butter, the costlier fat, is the new ingredient.

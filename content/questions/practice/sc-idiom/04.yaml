@@ -1,4 +1,4 @@
-- id: insist-on-succeed-in
+- id: salvaged-bell
   difficulty: -1.1
   stem: >-
     After three failed attempts, the salvage company has finally succeeded <u>to raise the ship's bell, which it intends on giving</u> to the maritime museum in the vessel's home port.
@@ -142,7 +142,7 @@
   solution: >-
     "In that" means "in the respect that" and is correct, if formal. The ending of the original is also sound: a noun plus a participle, "its speakers repeating," can modify a clause. Changing the participle to "repeat" makes a new sentence, which a comma cannot attach.
 
-- id: rates-of-vs-for
+- id: checked-bag-fee
   difficulty: 1.0
   stem: >-
     The airline's decision to charge for checked bags has had <u>the unintended consequence to slow boarding, on account of passengers now carry</u> more luggage into the cabin.
@@ -190,7 +190,7 @@
   solution: >-
     "Hardly," "scarcely," and "barely" are already negative, so they should not be combined with "no," "not," or "without." The intended meaning is that very few people can read the register unless they have been trained.
 
-- id: contrast-between
+- id: dam-treaty
   difficulty: 0.7
   stem: >-
     The treaty obliges each country <u>to notify the other before releasing water from its dams and to compensate it for</u> any flood damage that results.

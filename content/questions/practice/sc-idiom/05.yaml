@@ -70,7 +70,7 @@
   solution: >-
     A sentence that begins with a "because" clause needs a plain independent clause after the comma. One conjunction is enough to join two clauses, and a form such as "having been" can never be the main verb.
 
-- id: contrast-appeal
+- id: tax-plan-appeal
   difficulty: 0.5
   stem: >-
     The candidate's plan to abolish the tax appeals <u>for voters who object against paying</u> for services that they believe should be financed by the national government.
@@ -142,7 +142,7 @@
   solution: >-
     "As such" is not a synonym for "therefore." The word "such" stands for a noun just mentioned, and the phrase must describe the subject that follows. Substitute the noun to test it: as a marine park, the reef is closed to fishing.
 
-- id: both-alike-redundant
+- id: printing-merger
   difficulty: -0.8
   stem: >-
     The two rival newspapers <u>both agreed with each other to merge together their printing plants</u>, although their newsrooms will remain separate and continue to compete.
@@ -190,7 +190,7 @@
   solution: >-
     "Likely" has three correct patterns: an event is likely, someone is likely to act, or it is likely that someone will act. For probability, "chance" takes "of" with a noun or an "-ing" form, or "that" with a clause.
 
-- id: ordering-of-events
+- id: abandoned-dome
   difficulty: 1.3
   stem: >-
     <u>The architect's original design called for a dome, but it was abandoned when it proved too heavy for the walls, replacing it with</u> a timber roof.
@@ -238,7 +238,7 @@
   solution: >-
     One has the ability, or the capacity, to do something, and one has an advantage over a competitor. "Ability of" is correct only before the possessor, as in "the ability of the port," never before the action.
 
-- id: range-of-consequence
+- id: warning-label
   difficulty: 1.5
   stem: >-
     The judge held that the warning on the label was <u>not so prominent as to be noticed by an ordinary buyer and that the maker was therefore liable for</u> the injury.

@@ -40,9 +40,9 @@
     - text: cellar; then shaped by hand and baked
       reason: >-
         follows the semicolon with words that have no subject.
-    - text: cellar, after which being shaped by hand, it is baked
+    - text: cellar, after which being shaped by hand and baked
       reason: >-
-        opens a clause with "after which" and tangles it with a participle.
+        opens a clause with "after which" and gives it no subject or finite verb.
   solution: >-
     "Then" tells when something happens, but it is not a conjunction and cannot join two sentences with only a comma. Use a semicolon or add "and." A semicolon in turn needs a subject and a verb on each side.
 
@@ -94,7 +94,7 @@
   solution: >-
     To say that only one course was open, write "had no choice but to" and the verb. "But" here means "except." Changing the small words either breaks the idiom or, as with "no choice of," reverses its meaning.
 
-- id: instead-rather-prep
+- id: plant-location
   difficulty: 1.1
   stem: >-
     The company chose to build its new plant in Orrin <u>instead of in Belmont more because of the town's rail connections than that its taxes are low</u>.

@@ -1,0 +1,6 @@
+// What other domains may use.
+export { computeKeyedHash } from './hashing.js';
+export { assertAccess, getProfile, serializeProfile, updateProfile } from './profiles.js';
+export { emailSchema, nameSchema, timezoneSchema } from './schemas.js';
+export { authenticate, createSession } from './sessions.js';
+export { findOrCreateUser, listUsers, saveTutorUser, serializeUser, updateUser } from './users.js';

@@ -1,0 +1,88 @@
+// Reads the course. Reserved questions leave here only through getQuestions.
+import { selectDiagnostic } from '@ascentile/rules/diagnostic';
+import { createNotFoundError } from '../../server/errors.js';
+
+const LESSON_SUMMARY_FIELDS = ['id', 'topicId', 'title', 'order', 'level', 'estMinutes'];
+
+export function listTopics({ models }, transaction) {
+  return models.Topic.findAll({ order: ['order'], raw: true, transaction });
+}
+
+export function listLessonSummaries({ models }) {
+  return models.Lesson.findAll({
+    attributes: LESSON_SUMMARY_FIELDS,
+    order: ['order', 'id'],
+    raw: true,
+  });
+}
+
+export async function getTopic({ models }, topicId) {
+  const topic = await models.Topic.findByPk(topicId, { raw: true });
+  if (!topic) throw createNotFoundError('topic');
+  return topic;
+}
+
+async function attachPassages({ models }, questions, transaction) {
+  const id = [...new Set(questions.flatMap(({ passageId }) => passageId ?? []))];
+  const passages = await models.Passage.scope('withRetired').findAll({
+    where: { id },
+    raw: true,
+    transaction,
+  });
+  return { questions, passages };
+}
+
+export async function getTopicContent(context, topicId) {
+  const { Lesson, Question } = context.models;
+  const lessons = await Lesson.findAll({ where: { topicId }, order: ['order'], raw: true });
+  const questions = await Question.findAll({
+    where: { topicId, reserved: false },
+    order: ['id'],
+    raw: true,
+  });
+  return { lessons, ...(await attachPassages(context, questions)) };
+}
+
+/**
+ * Returns `{ questions, passages }` in the order of `questionIds`, retired and reserved ones
+ * included. The caller decides whether the user may see them.
+ */
+export async function getQuestions(context, questionIds, transaction) {
+  const Question = context.models.Question.scope('withRetired');
+  const rows = await Question.findAll({ where: { id: questionIds }, raw: true, transaction });
+  const questions = questionIds.flatMap((id) => rows.find((row) => row.id === id) ?? []);
+  return attachPassages(context, questions, transaction);
+}
+
+export async function getDiagnostic(context) {
+  const candidates = await context.models.Question.findAll({
+    attributes: ['id', 'topicId', 'difficulty'],
+    where: { reserved: false },
+    raw: true,
+  });
+  const selected = selectDiagnostic(await listTopics(context), candidates);
+  return getQuestions(
+    context,
+    selected.map(({ id }) => id),
+  );
+}
+
+async function findExistingIds(Model, where, transaction) {
+  const rows = await Model.unscoped().findAll({
+    attributes: ['id'],
+    where,
+    raw: true,
+    transaction,
+  });
+  return new Set(rows.map(({ id }) => id));
+}
+
+/** Returns those of `ids` that are or were practice questions. */
+export function findPracticeQuestionIds({ models }, ids, transaction) {
+  return findExistingIds(models.Question, { id: ids, reserved: false }, transaction);
+}
+
+/** Returns those of `ids` that are or were lessons. */
+export function findLessonIds({ models }, ids, transaction) {
+  return findExistingIds(models.Lesson, { id: ids }, transaction);
+}

@@ -1,0 +1,5 @@
+import { defineModels } from './models.js';
+import { createRouter } from './routes.js';
+import { packTables } from './schemas.js';
+
+export const content = { defineModels, createRouter, packTables };

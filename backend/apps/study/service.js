@@ -1,0 +1,5 @@
+// What other domains may use.
+export { appendAttempts, listAttempts } from './attempts.js';
+export { beginChange, listChanges } from './changes.js';
+export { listTopicMasteries } from './mastery.js';
+export { saveFlags, saveProgress, saveTasks } from './mutableRows.js';

@@ -1,0 +1,24 @@
+// The production entry point.
+import closeWithGrace from 'close-with-grace';
+import { createSmtpMail } from './adapters/smtpMail.js';
+import { systemClock } from './adapters/systemClock.js';
+import { createServer } from './server/createServer.js';
+import { readProductionSettings } from './server/settings.js';
+
+try {
+  const settings = readProductionSettings(process.env);
+  const server = await createServer({
+    settings,
+    mail: createSmtpMail(settings),
+    clock: systemClock,
+  });
+  const { logger } = server.context;
+  closeWithGrace({ logger }, async ({ err: error }) => {
+    if (error) logger.error({ err: error }, 'uncaught error');
+    await server.close();
+  });
+  logger.info({ host: settings.host, port: server.port }, 'listening');
+} catch (error) {
+  console.error(`Cannot start: ${error.message}`);
+  process.exit(1);
+}

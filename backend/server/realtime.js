@@ -1,0 +1,31 @@
+import { Server } from 'socket.io';
+import { createSocketAdapter } from './socketAdapter.js';
+
+const MAX_FRAME_BYTES = 64 * 1024;
+
+export const getUserRoom = (userId) => `user:${userId}`;
+export const getRoleRoom = (role) => `role:${role}`;
+export const getSessionRoom = (tokenHash) => `session:${tokenHash}`;
+
+/** Events are hints that reach sockets on every process. Emit them only after the commit. */
+export function createRealtime({ settings, logger }) {
+  const { adapter, pool } = createSocketAdapter({ settings, logger });
+  const io = new Server({
+    adapter,
+    serveClient: false,
+    maxHttpBufferSize: MAX_FRAME_BYTES,
+    cors: { origin: '*' },
+  });
+  return {
+    io,
+    emitToUser: (userId, event, payload) => io.to(getUserRoom(userId)).emit(event, payload),
+    emitToTutors: (event, payload) => io.to(getRoleRoom('tutor')).emit(event, payload),
+    disconnectSession: (tokenHash) => io.in(getSessionRoom(tokenHash)).disconnectSockets(true),
+    disconnectUser: (userId) => io.in(getUserRoom(userId)).disconnectSockets(true),
+    /** Also closes the HTTP server that `io` is attached to. */
+    async close() {
+      await io.close();
+      await pool.end();
+    },
+  };
+}

@@ -1,0 +1,29 @@
+import { createAdapter } from '@socket.io/postgres-adapter';
+import pg from 'pg';
+import { CONNECTION_TIMEOUT_MS, resolveDatabaseUrl } from './database.js';
+
+/** Returns the socket.io `adapter` that relays events between processes, and its own `pool`. */
+export function createSocketAdapter({ settings, logger }) {
+  const logError = (error) => logger.warn({ err: error }, 'socket adapter lost its connection');
+  const pool = new pg.Pool({
+    connectionString: resolveDatabaseUrl(settings.databaseUrl),
+    connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
+    // One client listens and one publishes, which keeps events in order.
+    max: 2,
+  });
+  pool.on('error', logError);
+
+  // When PostgreSQL drops the listening client, the adapter neither handles its error, which would
+  // end the process, nor releases it, which would exhaust the pool.
+  const checkedOutClients = new Set();
+  pool.on('acquire', (client) => checkedOutClients.add(client));
+  pool.on('release', (_error, client) => checkedOutClients.delete(client));
+  pool.on('connect', (client) => {
+    client.on('error', logError);
+    client.on('end', () => {
+      if (checkedOutClients.has(client)) client.release(true);
+    });
+  });
+
+  return { adapter: createAdapter(pool, { errorHandler: logError }), pool };
+}

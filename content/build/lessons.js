@@ -1,0 +1,1 @@
+export const compileLessons = () => ({ lessons: [], media: [], faults: [] });

@@ -1,0 +1,17 @@
+// The production entry point.
+import 'react-native-gesture-handler';
+import { registerRootComponent } from 'expo';
+import { createPhoneAdapters } from './src/adapters/index.js';
+import { App } from './src/App.js';
+import { createSession } from './src/stores/session.js';
+
+const session = createSession({
+  ...createPhoneAdapters(process.env.EXPO_PUBLIC_API_URL),
+  // docs/production.md explains how to supply these two providers.
+  billing: null,
+  videoCall: null,
+});
+
+registerRootComponent(function Root() {
+  return <App session={session} />;
+});

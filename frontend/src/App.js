@@ -1,0 +1,62 @@
+import { useFonts } from 'expo-font';
+import * as SplashScreen from 'expo-splash-screen';
+import { StatusBar } from 'expo-status-bar';
+import { useEffect } from 'react';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
+import { useStore } from 'zustand';
+import { Screen } from './components/navigation/Screen.js';
+import { ErrorState } from './components/ui/index.js';
+import { SessionContext } from './hooks/useSession.js';
+import { AccountProvider } from './navigation/AccountProvider.js';
+import { RootNavigator } from './navigation/RootNavigator.js';
+import { CrashBoundary } from './screens/common/CrashBoundary.js';
+import { FONT_ASSETS } from './styles/fonts.js';
+
+SplashScreen.preventAutoHideAsync();
+
+function Content({ session, linking }) {
+  const { account, restoreError } = useStore(session.store);
+  if (restoreError) {
+    return (
+      <Screen>
+        <ErrorState error={restoreError} onRetry={session.restore} />
+      </Screen>
+    );
+  }
+  if (!account) return <RootNavigator linking={linking} />;
+  return (
+    <AccountProvider key={account.userId} account={account}>
+      <RootNavigator role={account.role} linking={linking} />
+    </AccountProvider>
+  );
+}
+
+/** `session` comes from createSession, to which the entry point hands its adapters. */
+export function App({ session, linking }) {
+  const [hasFonts, fontError] = useFonts(FONT_ASSETS);
+  const isRestored = useStore(session.store, (state) => state.isRestored);
+  const isReady = isRestored && (hasFonts || Boolean(fontError));
+
+  useEffect(() => {
+    if (!isRestored) session.restore();
+  }, [session, isRestored]);
+
+  useEffect(() => {
+    if (isReady) SplashScreen.hide();
+  }, [isReady]);
+
+  if (!isReady) return null;
+  return (
+    <GestureHandlerRootView>
+      <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+        <StatusBar style="auto" />
+        <SessionContext value={session}>
+          <CrashBoundary>
+            <Content session={session} linking={linking} />
+          </CrashBoundary>
+        </SessionContext>
+      </SafeAreaProvider>
+    </GestureHandlerRootView>
+  );
+}

@@ -1,0 +1,97 @@
+import { convertTexToText } from '@ascentile/rules/markup';
+import { StyleSheet, Text as NativeText, useWindowDimensions, View } from 'react-native';
+import { useColors } from '../../styles/theme.js';
+import { FONTS, MAX_FONT_SCALE, TYPE } from '../../styles/tokens.js';
+import { Text } from '../ui/index.js';
+import { Formula } from './Formula.js';
+
+const SPACE_WIDTH_EM = 0.28;
+
+/** Returns the leaves of `spans`, each with the styles of the spans around it. */
+function flattenSpans(spans, style = []) {
+  return spans.flatMap((span) =>
+    span.spans ? flattenSpans(span.spans, [...style, styles[span.type]]) : { ...span, style },
+  );
+}
+
+/** Groups `leaves` into runs without spaces, so that punctuation stays with its formula. */
+function groupWords(leaves) {
+  const words = [[]];
+  for (const leaf of leaves) {
+    const pieces = leaf.tex ? [leaf] : leaf.text.split(' ').map((text) => ({ ...leaf, text }));
+    pieces.forEach((piece, index) => {
+      if (index > 0) words.push([]);
+      if (piece.text !== '') words.at(-1).push(piece);
+    });
+  }
+  return words.filter((word) => word.length > 0);
+}
+
+// A phone's Text clips an inline view that is taller than its line, so a paragraph with a formula
+// is laid out as wrapping words instead.
+function FormulaParagraph({ leaves, graphics, variant, color = 'text', ...textProps }) {
+  const colors = useColors();
+  const fontSize =
+    TYPE[variant].fontSize * Math.min(useWindowDimensions().fontScale, MAX_FONT_SCALE);
+  const label = leaves.map(({ text, tex }) => text ?? convertTexToText(tex)).join('');
+  return (
+    <View
+      accessible
+      role="group"
+      aria-label={label}
+      style={[styles.words, { columnGap: fontSize * SPACE_WIDTH_EM }]}
+    >
+      {groupWords(leaves).map((word, wordIndex) => (
+        <View key={wordIndex} style={styles.words}>
+          {word.map(({ text, tex, style }, index) =>
+            tex ? (
+              <Formula
+                key={index}
+                tex={tex}
+                graphics={graphics}
+                fontSize={fontSize}
+                color={colors[color]}
+              />
+            ) : (
+              <Text
+                key={index}
+                variant={variant}
+                color={color}
+                {...textProps}
+                style={[textProps.style, style]}
+              >
+                {text}
+              </Text>
+            ),
+          )}
+        </View>
+      ))}
+    </View>
+  );
+}
+
+/** Renders the `spans` of a parsed block. Other props go to Text. */
+export function Paragraph({ spans, graphics, ...textProps }) {
+  // A pack from an outside editor may hold TeX that was never typeset.
+  const leaves = flattenSpans(spans).map((leaf) =>
+    leaf.tex && !graphics?.formulas[leaf.tex] ? { text: convertTexToText(leaf.tex) } : leaf,
+  );
+  if (leaves.some(({ tex }) => tex))
+    return <FormulaParagraph leaves={leaves} graphics={graphics} {...textProps} />;
+  return (
+    <Text {...textProps}>
+      {leaves.map(({ text, style }, index) => (
+        <NativeText key={index} style={style}>
+          {text}
+        </NativeText>
+      ))}
+    </Text>
+  );
+}
+
+const styles = StyleSheet.create({
+  strong: { fontFamily: FONTS.bold },
+  em: { fontFamily: FONTS.italic },
+  underline: { textDecorationLine: 'underline' },
+  words: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', maxWidth: '100%' },
+});

@@ -1,0 +1,55 @@
+import { View } from 'react-native';
+import { createStyles } from '../../styles/theme.js';
+import { RADIUS, SIZE, SPACE } from '../../styles/tokens.js';
+import { Icon, Text, Touchable } from '../ui/index.js';
+
+/** `options` are `{ value, label, icon? }`. */
+export function SegmentedControl({ label, options, value, onChange }) {
+  const styles = useStyles();
+  return (
+    <View role="tablist" aria-label={label} style={styles.track}>
+      {options.map((option) => {
+        const isSelected = option.value === value;
+        const color = isSelected ? 'brand' : 'muted';
+        return (
+          <Touchable
+            key={option.value}
+            role="tab"
+            aria-selected={isSelected}
+            onPress={() => onChange(option.value)}
+            style={[styles.segment, isSelected && styles.selected]}
+          >
+            {option.icon && <Icon name={option.icon} size={14} color={color} />}
+            <Text
+              variant="small"
+              weight="semibold"
+              color={color}
+              align="center"
+              style={styles.label}
+            >
+              {option.label}
+            </Text>
+          </Touchable>
+        );
+      })}
+    </View>
+  );
+}
+
+const useStyles = createStyles((colors) => ({
+  track: { flexDirection: 'row', borderRadius: RADIUS.card, backgroundColor: colors.line },
+  segment: {
+    flex: 1,
+    minHeight: SIZE.touch,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: SPACE.xs,
+    paddingHorizontal: SPACE.xs,
+    borderWidth: 3,
+    borderColor: colors.line,
+    borderRadius: RADIUS.card,
+  },
+  selected: { backgroundColor: colors.card },
+  label: { flexShrink: 1 },
+}));

@@ -1,0 +1,24 @@
+// The primitives that every screen is made of.
+export { Button } from './Button.js';
+export { Card } from './Card.js';
+export { Column } from './Column.js';
+export { ConfirmSheet } from './ConfirmSheet.js';
+export { CountBadge } from './CountBadge.js';
+export { EmptyState } from './EmptyState.js';
+export { ErrorNotice } from './ErrorNotice.js';
+export { ErrorState } from './ErrorState.js';
+export { Icon } from './Icon.js';
+export { IconButton } from './IconButton.js';
+export { IconCircle } from './IconCircle.js';
+export { LoadingState } from './LoadingState.js';
+export { Logo } from './Logo.js';
+export { Notice } from './Notice.js';
+export { ProgressBar } from './ProgressBar.js';
+export { QueryView } from './QueryView.js';
+export { Row } from './Row.js';
+export { SectionTitle } from './SectionTitle.js';
+export { Sheet } from './Sheet.js';
+export { StatTile } from './StatTile.js';
+export { Tag } from './Tag.js';
+export { Text } from './Text.js';
+export { Touchable } from './Touchable.js';

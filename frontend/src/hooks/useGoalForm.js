@@ -1,0 +1,43 @@
+import { findNameError } from '@ascentile/rules/accounts';
+import { findGoalErrors } from '@ascentile/rules/goal';
+import { normalizeLine } from '@ascentile/rules/text';
+import { getLocalDateKey } from '@ascentile/rules/time';
+import { useState } from 'react';
+import { useAccount, useIdentity } from './useAccount.js';
+import { useAction } from './useAction.js';
+
+/** Holds the name and goal while they are edited. `save` checks them, sends them and calls `onSaved`. */
+export function useGoalForm(onSaved) {
+  const { identity, clock, queue } = useAccount();
+  const { user, profile } = useIdentity();
+  const today = getLocalDateKey(clock.now());
+  const [errors, setErrors] = useState({});
+  const [values, setValues] = useState({
+    displayName: user.displayName,
+    targetScore: profile.targetScore ?? 650,
+    testDate: profile.testDate > today ? profile.testDate : null,
+    daysPerWeek: profile.daysPerWeek ?? 5,
+    minutesPerDay: profile.minutesPerDay ?? 45,
+    currentExamOnly: profile.currentExamOnly,
+  });
+
+  function setValue(field, value) {
+    setValues((current) => ({ ...current, [field]: value }));
+    setErrors((current) => ({ ...current, [field]: null }));
+  }
+
+  const save = useAction(async () => {
+    const { displayName: typedName, ...goal } = values;
+    const displayName = normalizeLine(typedName);
+    const foundErrors = { ...findGoalErrors(goal, today), displayName: findNameError(displayName) };
+    setErrors(foundErrors);
+    if (Object.values(foundErrors).some(Boolean)) return;
+    await identity.updateUser({ displayName });
+    await identity.updateGoal(goal);
+    // The new goal may need other topics on the phone.
+    queue.catchUp();
+    onSaved?.();
+  });
+
+  return { values, errors, today, setValue, save };
+}

@@ -1,0 +1,39 @@
+import { findAccessDenial } from '@ascentile/rules/access';
+import { getLocalDateKey, MINUTE_MS } from '@ascentile/rules/time';
+import { useEffect } from 'react';
+import { useStore } from 'zustand';
+import { readToday } from '../offline/today.js';
+import { useAccount, useIdentity, useIsOnline } from './useAccount.js';
+import { useNow } from './useNow.js';
+import { useLocalQuery } from './useQueries.js';
+
+/** Reads today's plan, and builds it when a study day has none yet. */
+export function useToday() {
+  const { plan } = useAccount();
+  const { profile } = useIdentity();
+  const isOnline = useIsOnline();
+  const now = useNow(MINUTE_MS);
+  const date = getLocalDateKey(now);
+  const query = useLocalQuery(['today', date, profile.daysPerWeek], (sql) =>
+    readToday(sql, profile, date),
+  );
+
+  const isExpired = findAccessDenial(profile, 'study', now) !== null;
+  const needsPlan = query.data?.tasks.length === 0 && !query.data.isRestDay && !isExpired;
+  // `isOnline` retries a build that found no topic on the phone.
+  useEffect(() => {
+    if (needsPlan) plan.buildToday();
+  }, [plan, needsPlan, date, isOnline]);
+
+  const { isBuilding, error: buildError } = useStore(plan.store);
+  return {
+    query,
+    profile,
+    now,
+    date,
+    isExpired,
+    isBuilding,
+    buildError,
+    buildPlan: plan.buildToday,
+  };
+}

@@ -1,0 +1,44 @@
+import { QueryClient, QueryClientProvider } from '@tanstack/react-query';
+import { useEffect, useState } from 'react';
+import { AccountContext } from '../hooks/useAccount.js';
+import { LOCAL_QUERY_KEY } from '../hooks/useQueries.js';
+
+// The API client, not react-query, decides what "offline" means.
+const createQueryClient = () =>
+  new QueryClient({
+    defaultOptions: {
+      queries: { networkMode: 'always', retry: false, refetchOnWindowFocus: false },
+    },
+  });
+
+function keepQueriesFresh(queryClient, { database, connection, adapters }) {
+  // Invalidating does not restart a query's first fetch, which could have read before the write.
+  async function refreshLocalQueries() {
+    await queryClient.cancelQueries({ queryKey: [LOCAL_QUERY_KEY] });
+    await queryClient.invalidateQueries({ queryKey: [LOCAL_QUERY_KEY] });
+  }
+  return [
+    database.subscribe(refreshLocalQueries),
+    connection.subscribe(
+      ({ isOnline }, previous) => isOnline && !previous.isOnline && queryClient.invalidateQueries(),
+    ),
+    adapters.appState.subscribe((state) => state === 'active' && queryClient.invalidateQueries()),
+  ];
+}
+
+/** Runs the account's background work while it is mounted. Each account has its own query cache. */
+export function AccountProvider({ account, children }) {
+  const [queryClient] = useState(createQueryClient);
+
+  useEffect(() => {
+    const cleanups = [...keepQueriesFresh(queryClient, account), account.lifecycle.stop];
+    account.lifecycle.start();
+    return () => cleanups.forEach((cleanup) => cleanup());
+  }, [account, queryClient]);
+
+  return (
+    <AccountContext value={account}>
+      <QueryClientProvider client={queryClient}>{children}</QueryClientProvider>
+    </AccountContext>
+  );
+}

@@ -1,0 +1,73 @@
+// The part of the course that is stored on this phone.
+import { indexBy } from '@ascentile/rules/collections';
+import { formatPlaceholders } from './database.js';
+import { readDocument, writeDocument } from './documents.js';
+
+/** Returns `{ topics, lessons }`, where lessons are summaries, or null before the first fetch. */
+export const readCatalog = (sql) => readDocument(sql, 'catalog');
+
+export const writeCatalog = (sql, catalog) => writeDocument(sql, 'catalog', catalog);
+
+/** Stores questions so that they can be shown, without offering them in their topics' sets. */
+export async function saveQuestions(sql, { questions, passages }) {
+  await sql.upsert(
+    'passages',
+    passages.map((passage) => ({ id: passage.id, body: JSON.stringify(passage) })),
+  );
+  await sql.upsert(
+    'questions',
+    questions.map((question) => {
+      const { id, topicId, familyId, passageId, difficulty } = question;
+      return { id, topicId, familyId, passageId, difficulty, body: JSON.stringify(question) };
+    }),
+  );
+}
+
+/** Replaces a topic's lessons and its pool of questions with the server's `content`. */
+export async function saveTopic(sql, topicId, content) {
+  const questionIds = content.questions.map(({ id }) => id);
+  await saveQuestions(sql, content);
+  await sql.run(
+    `UPDATE questions SET inPool = id IN ${formatPlaceholders(questionIds)} WHERE topicId = ?`,
+    [...questionIds, topicId],
+  );
+  await sql.run('DELETE FROM lessons WHERE topicId = ?', [topicId]);
+  await sql.upsert(
+    'lessons',
+    content.lessons.map((lesson) => ({ id: lesson.id, topicId, body: JSON.stringify(lesson) })),
+  );
+  await sql.upsert('stored_topics', [{ topicId, version: content.version }]);
+}
+
+/** Returns the stored version of each stored topic, by topic id. */
+export async function readTopicVersions(sql) {
+  const rows = await sql.all('SELECT topicId, version FROM stored_topics');
+  return new Map(rows.map(({ topicId, version }) => [topicId, version]));
+}
+
+/** Returns the stored ones of `questionIds` by id, each with its `passage` and `flagged`. */
+export async function readQuestions(sql, questionIds) {
+  const rows = await sql.all(
+    `SELECT questions.body, passages.body AS passage, flagged FROM questions
+     LEFT JOIN passages ON passages.id = passageId
+     LEFT JOIN flags ON questionId = questions.id
+     WHERE questions.id IN ${formatPlaceholders(questionIds)}`,
+    questionIds,
+  );
+  const questions = rows.map(({ body, passage, flagged }) => ({
+    ...JSON.parse(body),
+    passage: JSON.parse(passage),
+    flagged,
+  }));
+  return indexBy(questions, ({ id }) => id);
+}
+
+/** Returns a topic's pool in the shape that selectQuestion takes. */
+export function listCandidates(sql, topicId) {
+  return sql.all(
+    `SELECT id, familyId, passageId, difficulty, answeredAt AS lastAnsweredAt FROM questions
+     LEFT JOIN latest_attempts ON questionId = id
+     WHERE questions.topicId = ? AND inPool = 1`,
+    [topicId],
+  );
+}

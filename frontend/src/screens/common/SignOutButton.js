@@ -1,0 +1,32 @@
+import { Button, ConfirmSheet, ErrorNotice } from '../../components/ui/index.js';
+import { useSignOut } from '../../hooks/useSignOut.js';
+import { formatCount } from '../../utils/format.js';
+
+function describeUnsent({ unsentCount, unsentAnswerCount }) {
+  const work =
+    unsentAnswerCount > 0
+      ? formatCount(unsentAnswerCount, 'answer')
+      : formatCount(unsentCount, 'change');
+  return `This phone holds ${work} that we could not send. If you sign out, your other devices will be without that work until you sign in here again.`;
+}
+
+export function SignOutButton({ variant = 'outline' }) {
+  const { request, unsent, force, cancel } = useSignOut();
+  return (
+    <>
+      <ErrorNotice error={request.error} />
+      <Button label="Sign out" variant={variant} onPress={request.run} busy={request.isBusy} />
+      {unsent && (
+        <ConfirmSheet
+          title="Sign out with unsent work?"
+          message={describeUnsent(unsent)}
+          confirmLabel="Sign out anyway"
+          cancelLabel="Stay signed in"
+          destructive
+          action={force}
+          onClose={cancel}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,111 @@
+import {
+  Button,
+  ErrorNotice,
+  ErrorState,
+  LoadingState,
+  Notice,
+  QueryView,
+  Text,
+} from '../../../components/ui/index.js';
+import { useOpenTask } from '../../../hooks/useOpenTask.js';
+import { useToday } from '../../../hooks/useToday.js';
+import { formatCount } from '../../../utils/format.js';
+import { TabScreen } from '../../common/TabScreen.js';
+import { PlanProgress } from './PlanProgress.js';
+import { TaskList } from './TaskList.js';
+import { TodayHero } from './TodayHero.js';
+import { NextSession } from '../tutors/NextSession.js';
+import { Reminders } from './Reminders.js';
+
+function HeroMessage({ title, message, children }) {
+  return (
+    <>
+      <Text variant="title" color="onHero">
+        {title}
+      </Text>
+      <Text color="heroMuted">{message}</Text>
+      {children}
+    </>
+  );
+}
+
+function HeroContent({ today, day, openTask, navigation }) {
+  const { profile, isExpired, isBuilding, buildPlan } = today;
+  const weekSummary = `You have studied on ${formatCount(day.planDates.length, 'day')} this week, with a goal of ${profile.daysPerWeek}.`;
+  if (isExpired) {
+    return (
+      <HeroMessage
+        title="Pick up where you left off"
+        message="Your progress is saved. Subscribe to get a new plan each day."
+      >
+        <Button
+          label="Subscribe"
+          variant="hero"
+          onPress={() => navigation.navigate('Paywall', { reason: 'expired' })}
+        />
+      </HeroMessage>
+    );
+  }
+  if (day.isRestDay) {
+    return (
+      <HeroMessage title="Rest day" message={weekSummary}>
+        <Button label="Study anyway" variant="heroOutline" onPress={buildPlan} busy={isBuilding} />
+      </HeroMessage>
+    );
+  }
+  if (day.tasks.length === 0)
+    return (
+      <HeroMessage
+        title={`${profile.minutesPerDay} minutes today`}
+        message="Choosing what to study."
+      />
+    );
+  return <PlanProgress tasks={day.tasks} weekSummary={weekSummary} openTask={openTask} />;
+}
+
+function Plan({ today, day, openTask }) {
+  if (day.tasks.length > 0) {
+    return (
+      <>
+        <TaskList tasks={day.tasks} onOpen={openTask.run} />
+        {day.isPartialPlan && (
+          <Notice
+            icon="cloud-offline-outline"
+            message="This plan was made without a connection, from the topics saved on this phone."
+          />
+        )}
+      </>
+    );
+  }
+  if (today.isExpired) return null;
+  if (today.buildError) return <ErrorState error={today.buildError} onRetry={today.buildPlan} />;
+  return day.isRestDay ? null : <LoadingState />;
+}
+
+export function TodayScreen({ navigation }) {
+  const today = useToday();
+  const openTask = useOpenTask();
+  return (
+    <TabScreen>
+      <QueryView query={today.query}>
+        {(day) => (
+          <>
+            <TodayHero {...today}>
+              <HeroContent today={today} day={day} openTask={openTask} navigation={navigation} />
+            </TodayHero>
+            <ErrorNotice error={openTask.error} />
+            <Plan today={today} day={day} openTask={openTask} />
+            <NextSession />
+            {!today.isExpired && (
+              <Reminders
+                profile={today.profile}
+                date={today.date}
+                diagnosticQuestionsLeft={day.diagnosticQuestionsLeft}
+              />
+            )}
+          </>
+        )}
+      </QueryView>
+    </TabScreen>
+  );
+}

@@ -1,0 +1,104 @@
+// Signing in and out. `account` in the store is null while nobody is signed in.
+import { createStore } from 'zustand/vanilla';
+import { createApi } from '../api/index.js';
+import { getDatabaseName, openDatabase } from '../offline/database.js';
+import { waitAtMost } from '../utils/promises.js';
+import { createAccount } from './account.js';
+import { createClock } from './clock.js';
+import { readIdentity } from './identity.js';
+
+const REVOKE_WAIT_MS = 3000;
+
+/** @param {import('../ports/index.js').Adapters} adapters */
+export function createSession(adapters) {
+  const { tokenStore, databases } = adapters;
+  const store = createStore(() => ({
+    isRestored: false,
+    restoreError: null,
+    account: null,
+    wasRevoked: false,
+  }));
+  const clock = createClock(adapters.clock);
+  const { accounts } = createApi({
+    ...adapters,
+    onResponse: clock.observeServerTime,
+    onUnreachable() {},
+  });
+
+  const openUserDatabase = async (userId) =>
+    openDatabase(await databases.open(getDatabaseName(userId)));
+
+  /** Forgets the token. The database stays, so unsent work uploads at the next sign-in. */
+  async function endSession(account, { wasRevoked }) {
+    if (store.getState().account !== account) return;
+    account.lifecycle.stop();
+    store.setState({ account: null, wasRevoked });
+    await tokenStore.clear();
+    await account.database.close();
+    await account.notifications.cancelAll();
+  }
+
+  async function openAccount(options) {
+    const onUnauthorized = () => endSession(account, { wasRevoked: true });
+    const account = await createAccount({ ...options, adapters, clock, onUnauthorized });
+    return account;
+  }
+
+  async function openStoredAccount() {
+    const credentials = JSON.parse(await tokenStore.read());
+    if (!credentials) return null;
+    const database = await openUserDatabase(credentials.userId);
+    const identity = await readIdentity(database);
+    // iOS keeps the keychain when an app is deleted, so a token can outlive its database.
+    if (!identity) {
+      await database.close();
+      return null;
+    }
+    clock.setOffset(identity.clockOffsetMs);
+    return openAccount({ ...identity, database, token: credentials.token });
+  }
+
+  /** Reopens the last account from local data alone. */
+  async function restore() {
+    try {
+      store.setState({ account: await openStoredAccount(), isRestored: true, restoreError: null });
+    } catch (restoreError) {
+      store.setState({ isRestored: true, restoreError });
+    }
+  }
+
+  /** `grant` is the server's `{ token, user, profile }`. */
+  async function acceptGrant({ token, user, profile }) {
+    const account = await openAccount({
+      token,
+      user,
+      profile,
+      database: await openUserDatabase(user.id),
+    });
+    await account.identity.save({ user, profile });
+    await tokenStore.write(JSON.stringify({ token, userId: user.id }));
+    store.setState({ account, wasRevoked: false });
+  }
+
+  async function signIn(email, code) {
+    await acceptGrant(await accounts.verifyCode({ email, code, timezone: clock.getTimeZone() }));
+  }
+
+  /** Works offline too: the token is then forgotten here and expires on the server. */
+  async function signOut() {
+    const { account } = store.getState();
+    await endSession(account, { wasRevoked: false });
+    await waitAtMost(account.api.accounts.signOut(), REVOKE_WAIT_MS);
+  }
+
+  return {
+    store,
+    adapters,
+    clock,
+    restore,
+    requestCode: accounts.requestCode,
+    signIn,
+    acceptGrant,
+    signOut,
+  };
+}

@@ -1,0 +1,46 @@
+// Stand-ins for the storage that a browser lacks or limits.
+import { sqliteDatabases } from '@ascentile/frontend/src/adapters/sqliteDatabases.js';
+
+const TOKEN_KEY = 'ascentile.session';
+const DATABASE_NAMES_KEY = 'ascentile.databases';
+
+// In a browser expo-sqlite has room for six files, and a write needs one for its journal.
+const MAX_DATABASE_COUNT = 4;
+
+export const browserTokenStore = {
+  read: async () => localStorage.getItem(TOKEN_KEY),
+  write: async (value) => localStorage.setItem(TOKEN_KEY, value),
+  clear: async () => localStorage.removeItem(TOKEN_KEY),
+};
+
+const listOtherDatabases = (name) =>
+  JSON.parse(localStorage.getItem(DATABASE_NAMES_KEY) ?? '[]').filter((other) => other !== name);
+
+const saveDatabaseNames = (names) =>
+  localStorage.setItem(DATABASE_NAMES_KEY, JSON.stringify(names));
+
+/** Keeps the databases of the accounts that were used last. */
+export const browserDatabases = {
+  async open(name) {
+    for (const staleName of listOtherDatabases(name).slice(MAX_DATABASE_COUNT - 1))
+      await browserDatabases.remove(staleName);
+    saveDatabaseNames([name, ...listOtherDatabases(name)]);
+    return sqliteDatabases.open(name);
+  },
+  async remove(name) {
+    saveDatabaseNames(listOtherDatabases(name));
+    await sqliteDatabases.remove(name);
+  },
+};
+
+/** Resolves once this is the only tab with the app, since a second one would break the database. */
+export function acquireTabLock(onBlocked) {
+  return new Promise((resolve) => {
+    const holdUntilClosed = () => new Promise(() => resolve());
+    navigator.locks.request('ascentile', { ifAvailable: true }, (lock) => {
+      if (lock) return holdUntilClosed();
+      onBlocked();
+      return navigator.locks.request('ascentile', holdUntilClosed);
+    });
+  });
+}

@@ -1,0 +1,3 @@
+export const TUTORS = [];
+
+export const seedTutors = async () => [];

@@ -1,0 +1,5 @@
+import { Router } from 'express';
+
+export const createLocalBilling = () => null;
+
+export const createBillingRouter = () => Router();

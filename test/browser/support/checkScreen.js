@@ -1,0 +1,37 @@
+import AxeBuilder from '@axe-core/playwright';
+import { expect, test } from '@playwright/test';
+
+const VIEWPORTS = [
+  { width: 320, height: 640 },
+  { width: 390, height: 844 },
+];
+
+// Sheets fade in and explanations scroll into view.
+const ANIMATION_MS = 400;
+
+async function expectAccessible(page, label) {
+  const { violations } = await new AxeBuilder({ page }).setLegacyMode().analyze();
+  const findings = violations
+    .filter(({ impact }) => impact === 'serious' || impact === 'critical')
+    .map(({ id, nodes }) => `${id}: ${nodes[0].failureSummary} ${nodes[0].html.slice(0, 200)}`);
+  expect(findings, `axe findings on ${label}`).toEqual([]);
+}
+
+/** Checks the screen with axe. Under `npm run screenshots`, also saves it in each size and scheme. */
+export async function checkScreen(page, name) {
+  await page.waitForTimeout(ANIMATION_MS);
+  await expectAccessible(page, name);
+  if (test.info().project.name !== 'screenshots') return;
+
+  const originalViewport = page.viewportSize();
+  for (const colorScheme of ['dark', 'light']) {
+    await page.emulateMedia({ colorScheme });
+    for (const viewport of VIEWPORTS) {
+      await page.setViewportSize(viewport);
+      await page.waitForTimeout(ANIMATION_MS / 2);
+      await page.screenshot({ path: `screenshots/${name}.${colorScheme}.${viewport.width}.png` });
+    }
+    if (colorScheme === 'dark') await expectAccessible(page, `${name} in dark`);
+  }
+  await page.setViewportSize(originalViewport);
+}

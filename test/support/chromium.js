@@ -1,0 +1,12 @@
+import which from 'which';
+
+const EXECUTABLE_NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
+
+/** Playwright's launch options for the Chromium in CHROMIUM_PATH or on PATH. */
+export function getLaunchOptions() {
+  const executablePath =
+    process.env.CHROMIUM_PATH ??
+    EXECUTABLE_NAMES.map((name) => which.sync(name, { nothrow: true })).find(Boolean);
+  if (!executablePath) throw new Error('Chromium is not on PATH: install it, or set CHROMIUM_PATH');
+  return { executablePath, args: ['--disable-quic', '--use-fake-device-for-media-stream'] };
+}

@@ -3,4 +3,11 @@ export { computeKeyedHash } from './hashing.js';
 export { assertAccess, getProfile, serializeProfile, updateProfile } from './profiles.js';
 export { emailSchema, nameSchema, timezoneSchema } from './schemas.js';
 export { authenticate, createSession } from './sessions.js';
-export { findOrCreateUser, listUsers, saveTutorUser, serializeUser, updateUser } from './users.js';
+export {
+  deleteUser,
+  findOrCreateUser,
+  listUsers,
+  saveTutorUser,
+  serializeUser,
+  updateUser,
+} from './users.js';

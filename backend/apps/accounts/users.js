@@ -63,3 +63,9 @@ export async function updateUser({ models }, user, changes) {
 export function listUsers({ models }, userIds, transaction) {
   return models.User.findAll({ where: { id: userIds }, raw: true, transaction });
 }
+
+/** The delete cascades to all of the user's rows. Their trial claim stays. */
+export async function deleteUser({ models }, { id, email }, transaction) {
+  await models.SignInCode.destroy({ where: { email }, transaction });
+  await models.User.destroy({ where: { id }, transaction });
+}

@@ -1,1 +1,3 @@
-export const privacy = {};
+import { createRouter } from './routes.js';
+
+export const privacy = { createRouter };

@@ -1,1 +1,4 @@
-export const subscriptions = {};
+import { createRouter } from './routes.js';
+import { refreshDueSubscriptions } from './service.js';
+
+export const subscriptions = { createRouter, sweep: refreshDueSubscriptions };

@@ -1,1 +1,8 @@
-export function downloadFile() {}
+/** A browser saves the file where a phone opens its share sheet. */
+export async function downloadFile({ name, mimeType, text }) {
+  const link = document.createElement('a');
+  link.href = URL.createObjectURL(new Blob([text], { type: mimeType }));
+  link.download = name;
+  link.click();
+  URL.revokeObjectURL(link.href);
+}

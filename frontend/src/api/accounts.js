@@ -5,4 +5,7 @@ export const createAccountsApi = (client) => ({
   getMe: () => client.get('/me'),
   updateMe: (changes) => client.patch('/me', changes),
   updateGoal: (goal) => client.put('/me/goal', goal),
+  refreshSubscription: () => client.post('/subscription/refresh'),
+  exportMe: () => client.get('/me/export'),
+  deleteMe: () => client.delete('/me'),
 });

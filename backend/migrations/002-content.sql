@@ -9,6 +9,7 @@ CREATE TABLE topics (
   "order" integer NOT NULL,
   classic_only boolean NOT NULL,
   question_count integer NOT NULL DEFAULT 0,
+  byte_size integer NOT NULL DEFAULT 0,
   version text NOT NULL DEFAULT '',
   checksum text NOT NULL,
   retired boolean NOT NULL DEFAULT false
@@ -48,7 +49,19 @@ CREATE TABLE lessons (
   level double precision NOT NULL,
   steps jsonb NOT NULL,
   est_minutes integer NOT NULL,
+  byte_size integer NOT NULL DEFAULT 0,
   version integer NOT NULL,
   checksum text NOT NULL,
   retired boolean NOT NULL DEFAULT false
 );
+
+CREATE TABLE media_files (
+  id text PRIMARY KEY,
+  content_type text NOT NULL,
+  byte_size integer NOT NULL,
+  data bytea NOT NULL,
+  checksum text NOT NULL,
+  retired boolean NOT NULL DEFAULT false
+);
+-- Uncompressed storage lets a range request read only the bytes that it asks for.
+ALTER TABLE media_files ALTER data SET STORAGE EXTERNAL;

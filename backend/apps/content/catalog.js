@@ -1,5 +1,6 @@
 // Reads the course. Reserved questions leave here only through getQuestions.
 import { selectDiagnostic } from '@ascentile/rules/diagnostic';
+import { selectRows } from '../../server/database.js';
 import { createNotFoundError } from '../../server/errors.js';
 
 const LESSON_SUMMARY_FIELDS = ['id', 'topicId', 'title', 'order', 'level', 'estMinutes'];
@@ -22,6 +23,22 @@ export async function getTopic({ models }, topicId) {
   return topic;
 }
 
+/** Returns the lesson with its steps, even if it is retired, or null. */
+export function getLesson({ models }, lessonId, transaction) {
+  return models.Lesson.scope('withRetired').findByPk(lessonId, { raw: true, transaction });
+}
+
+/** Returns the `version` and `byteSize` of the exam-skills lessons, which download like a topic. */
+export async function getSkillsSummary({ database }) {
+  const [summary] = await selectRows(
+    database,
+    `SELECT md5(coalesce(string_agg(concat(checksum, byte_size), '' ORDER BY id), '')) AS version,
+       coalesce(sum(byte_size), 0)::integer AS "byteSize"
+     FROM lessons WHERE topic_id IS NULL AND NOT retired`,
+  );
+  return summary;
+}
+
 async function attachPassages({ models }, questions, transaction) {
   const id = [...new Set(questions.flatMap(({ passageId }) => passageId ?? []))];
   const passages = await models.Passage.scope('withRetired').findAll({
@@ -32,6 +49,7 @@ async function attachPassages({ models }, questions, transaction) {
   return { questions, passages };
 }
 
+/** A null `topicId` gives the exam-skills lessons. */
 export async function getTopicContent(context, topicId) {
   const { Lesson, Question } = context.models;
   const lessons = await Lesson.findAll({ where: { topicId }, order: ['order'], raw: true });

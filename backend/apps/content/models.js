@@ -1,6 +1,6 @@
 import { DataTypes } from 'sequelize';
 
-const { BOOLEAN, DOUBLE, INTEGER, JSONB, TEXT } = DataTypes;
+const { BLOB, BOOLEAN, DOUBLE, INTEGER, JSONB, TEXT } = DataTypes;
 
 /** Defines a model for rows that come from the pack. Queries omit retired rows by default. */
 export function definePackModel(database, name, columns) {
@@ -23,6 +23,7 @@ export function defineModels(database) {
     order: INTEGER,
     classicOnly: BOOLEAN,
     questionCount: INTEGER,
+    byteSize: INTEGER,
     version: TEXT,
   });
   definePackModel(database, 'Passage', { text: TEXT, graphics: JSONB });
@@ -47,5 +48,15 @@ export function defineModels(database) {
     steps: JSONB,
     estMinutes: INTEGER,
     version: INTEGER,
+  });
+  definePackModel(database, 'MediaFile', {
+    contentType: TEXT,
+    byteSize: INTEGER,
+    data: {
+      type: BLOB,
+      set(base64) {
+        this.setDataValue('data', Buffer.from(base64, 'base64'));
+      },
+    },
   });
 }

@@ -1,4 +1,5 @@
 // Reads and validates a course pack. A fault names its file, line, id and cause.
+import { existsSync } from 'node:fs';
 import { readFile } from 'node:fs/promises';
 import path from 'node:path';
 import { parseInput } from '../../server/validation.js';
@@ -9,6 +10,8 @@ import { parseInput } from '../../server/validation.js';
  * @property {string} model A model made by definePackModel.
  * @property {import('zod').ZodType} schema Parses one line.
  * @property {boolean} [required] Whether an empty file is a fault.
+ * @property {boolean} [skipIfAbsent] Whether a pack may lack the file. Stored rows then stay.
+ * @property {number} [batchSize] The most rows in one INSERT statement.
  * @property {Record<string, string>} [references] Maps a field to the model of an earlier table.
  */
 
@@ -58,6 +61,7 @@ export async function readPack(directory, packTables) {
   const idsByModel = new Map();
   const tables = [];
   for (const table of packTables) {
+    if (table.skipIfAbsent && !existsSync(path.join(directory, table.fileName))) continue;
     tables.push({ ...table, rows: await readTable(directory, table, idsByModel) });
   }
   return tables;

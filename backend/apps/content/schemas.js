@@ -1,3 +1,4 @@
+import { SKILLS_TOPIC_ID } from '@ascentile/rules/curriculum';
 import { QUESTION_TYPES, SECTION_NAMES } from '@ascentile/rules/questionTypes';
 import { z } from 'zod';
 import { idSchema, textSchema } from '../../server/validation.js';
@@ -22,7 +23,7 @@ export const graphicsSchema = z
   .default(null);
 
 const topicSchema = z.object({
-  id: idSchema,
+  id: idSchema.refine((id) => id !== SKILLS_TOPIC_ID, 'Is reserved for the exam-skills lessons.'),
   section: z.enum(Object.keys(SECTION_NAMES)),
   type: typeSchema,
   name: requiredTextSchema,
@@ -36,22 +37,73 @@ const passageSchema = z.object({
   graphics: graphicsSchema,
 });
 
-const questionSchema = z
-  .object({
+const questionTextSchema = z.object({
+  stem: requiredTextSchema,
+  choices: z.array(requiredTextSchema).length(5),
+  correctIndex: z.int().min(0).max(4),
+  explanation: requiredTextSchema,
+  graphics: graphicsSchema,
+});
+
+const questionSchema = questionTextSchema
+  .extend({
     id: idSchema,
     topicId: idSchema,
     familyId: idSchema.nullish(),
     type: typeSchema,
-    stem: requiredTextSchema,
     passageId: idSchema.nullable().default(null),
-    choices: z.array(requiredTextSchema).length(5),
-    correctIndex: z.int().min(0).max(4),
-    explanation: requiredTextSchema,
     difficulty: levelSchema,
-    graphics: graphicsSchema,
     reserved: z.boolean().default(false),
   })
   .transform((question) => ({ ...question, familyId: question.familyId ?? question.id }));
+
+/** Phones use a media id as a file name, and their players go by its extension. */
+export const mediaIdSchema = z
+  .string()
+  .regex(/^\w[\w.-]{0,150}\.\w{2,5}$/, 'Must be a file name with an extension.');
+
+const stepFields = { title: textSchema.default(''), graphics: graphicsSchema };
+const mediaStepFields = {
+  ...stepFields,
+  mediaId: mediaIdSchema,
+  width: z.number().positive(),
+  height: z.number().positive(),
+};
+
+const stepSchema = z.discriminatedUnion('kind', [
+  z.object({ kind: z.literal('text'), ...stepFields, text: requiredTextSchema }),
+  z.object({
+    kind: z.literal('image'),
+    ...mediaStepFields,
+    text: textSchema.default(''),
+    alt: requiredTextSchema,
+  }),
+  z.object({
+    kind: z.literal('video'),
+    ...mediaStepFields,
+    seconds: z.number().positive(),
+    transcript: requiredTextSchema,
+  }),
+  z
+    .object({
+      kind: z.literal('check'),
+      questionId: idSchema.optional(),
+      question: questionTextSchema.optional(),
+    })
+    .refine(({ questionId, question }) => questionId || question, 'Needs questionId or question.'),
+]);
+
+const mediaFileSchema = z
+  .object({
+    id: mediaIdSchema,
+    contentType: z.string().regex(/^(image|video)\/[\w.+-]+$/, 'Must be an image or video type.'),
+    byteSize: z.int32().min(1),
+    data: z.string(),
+  })
+  .refine(({ data, byteSize }) => Buffer.from(data, 'base64').length === byteSize, {
+    path: ['data'],
+    error: 'Must be byteSize bytes in base64.',
+  });
 
 const lessonSchema = z.object({
   id: idSchema,
@@ -59,7 +111,7 @@ const lessonSchema = z.object({
   title: requiredTextSchema,
   order: z.int32().default(1),
   level: levelSchema.default(0),
-  steps: z.array(z.looseObject({ kind: z.enum(['text', 'image', 'video', 'check']) })).min(1),
+  steps: z.array(stepSchema).min(1),
   estMinutes: z.int32().min(1),
   version: z.int32().default(1),
 });
@@ -80,5 +132,12 @@ export const packTables = [
     model: 'Lesson',
     schema: lessonSchema,
     references: { topicId: 'Topic' },
+  },
+  {
+    fileName: 'media.jsonl',
+    model: 'MediaFile',
+    schema: mediaFileSchema,
+    skipIfAbsent: true,
+    batchSize: 10,
   },
 ];

@@ -2,11 +2,14 @@
 export {
   findLessonIds,
   findPracticeQuestionIds,
+  getLesson,
   getQuestions,
   getTopicContent,
   listLessonSummaries,
   listTopics,
 } from './catalog.js';
 export { importPack } from './importer.js';
+export { createMediaPath } from './media.js';
 export { definePackModel } from './models.js';
+export { listReports } from './reports.js';
 export { graphicsSchema } from './schemas.js';

@@ -18,13 +18,31 @@ async function compileSource(filePath, topic) {
   return { questions: FAMILY_COMPILERS[topic.type](family.default, familyId), passages: [] };
 }
 
+/** Returns the question's own `topicId`, or the id of `directoryTopic` if it has none. */
+function resolveTopicId(question, directoryTopic, topicsById) {
+  const topicId = question.topicId ?? directoryTopic.id;
+  if (topicsById.get(topicId)?.type !== directoryTopic.type) {
+    throw new Error(
+      `${question.id}: topicId "${topicId}" is not a topic of type ${directoryTopic.type}`,
+    );
+  }
+  return topicId;
+}
+
 async function compileFile(filePath, topicsById) {
   const [pool, topicId] = path.dirname(path.resolve(filePath)).split(path.sep).slice(-2);
   const topic = topicsById.get(topicId);
   if (!topic) throw new Error(`directory "${topicId}" is not a topic id`);
   const { questions, passages } = await compileSource(filePath, topic);
-  const fields = { topicId, type: topic.type, reserved: pool === 'reserved' };
-  return { questions: questions.map((question) => ({ ...fields, ...question })), passages };
+  return {
+    questions: questions.map((question) => ({
+      ...question,
+      topicId: resolveTopicId(question, topic, topicsById),
+      type: topic.type,
+      reserved: pool === 'reserved',
+    })),
+    passages,
+  };
 }
 
 function findDuplicates(questions, filePaths) {

@@ -22,6 +22,7 @@ const choiceSchema = z.union([
 
 const itemSchema = z.strictObject({
   id: slugSchema,
+  topicId: slugSchema.optional(),
   difficulty: difficultySchema,
   stem: textSchema,
   key: choiceSchema,
@@ -65,6 +66,7 @@ function compileItems(sources, { idPrefix, type, passageId = null }) {
     const correctIndex = choices.findIndex(({ isKey }) => isKey);
     return assembleQuestion({
       id,
+      topicId: item.topicId,
       familyId: id,
       passageId,
       difficulty: item.difficulty,

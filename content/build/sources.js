@@ -12,7 +12,9 @@ export const textSchema = z.string().trim().min(1);
 export const slugSchema = z.string().regex(/^[a-z0-9]+(-[a-z0-9]+)*$/, 'must be kebab-case');
 export const difficultySchema = z.number().min(-3).max(3);
 
-export const readYaml = (filePath) => parse(readFileSync(filePath, 'utf8'));
+// TextDecoder drops a byte-order mark, which the YAML parser would reject.
+export const readYaml = (filePath) =>
+  parse(new TextDecoder('utf-8', { fatal: true }).decode(readFileSync(filePath)));
 
 /** Returns the paths of the files under `directory`, sorted so that builds are repeatable. */
 export function listFiles(directory) {

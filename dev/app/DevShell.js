@@ -11,6 +11,7 @@ import { devConfig } from './config.js';
 import { devStore } from './devStore.js';
 import { DevPanel } from './panel/DevPanel.js';
 import { NoticeStrip } from './panel/NoticeStrip.js';
+import { LocalStoreSheet } from './panel/LocalStoreSheet.js';
 
 const SIDE_PANEL_MIN_WIDTH = 860;
 
@@ -49,6 +50,7 @@ export function DevShell() {
       {devConfig.hasPanel && <DevPanel session={session} isWide={isWide} />}
       <View style={[styles.app, isWide && styles.phoneWidth]}>
         <NoticeStrip />
+        <LocalStoreSheet />
         <App
           key={launchCount}
           session={session}

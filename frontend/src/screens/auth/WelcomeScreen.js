@@ -2,6 +2,7 @@ import { findEmailError, normalizeEmail } from '@ascentile/rules/accounts';
 import { useState } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useStore } from 'zustand';
 import { TextField } from '../../components/forms/TextField.js';
 import { ListCard } from '../../components/lists/ListCard.js';
 import { ListRow } from '../../components/lists/ListRow.js';
@@ -14,6 +15,7 @@ import { WelcomeHero } from './WelcomeHero.js';
 
 export function WelcomeScreen({ navigation }) {
   const session = useSession();
+  const { wasDeleted, wasRevoked } = useStore(session.store);
   const [typedEmail, setTypedEmail] = useState('');
   const [emailError, setEmailError] = useState(null);
 
@@ -56,7 +58,14 @@ export function WelcomeScreen({ navigation }) {
   return (
     <Screen header={statusBarBackground} footer={footer}>
       <WelcomeHero />
-      {session.store.getState().wasRevoked && (
+      {wasDeleted && (
+        <Notice
+          tone="right"
+          icon="checkmark-circle-outline"
+          message="Your account and its records have been deleted."
+        />
+      )}
+      {wasRevoked && (
         <Notice
           title="You were signed out"
           message="Sign in again with the same address. Your work is still on this phone."

@@ -1,0 +1,95 @@
+- id: kiln-firing-schedule
+  difficulty: -1.4
+  stem: |-
+    At the Moreno pottery studio, every piece made of porcelain is fired in the gas kiln, because the studio's only other kiln, an electric one, cannot reach the necessary temperature. Pieces made of earthenware may be fired in either kiln. The gas kiln is operated only on Fridays, whereas the electric kiln is operated on every weekday. This week, one of the studio's vases was fired on Tuesday and at no other time.
+
+    If the statements above are true, which of the following must also be true?
+  key:
+    text: The vase is not made of porcelain.
+    reason: follows, since porcelain is fired only in the kiln that runs on Fridays.
+  distractors:
+    - text: The vase is made of earthenware.
+      reason: assumes that the studio uses just two kinds of clay, which is never stated.
+    - text: No earthenware is fired on Fridays.
+      reason: conflicts with the freedom to fire earthenware in either kiln.
+    - text: The studio makes less porcelain than earthenware.
+      reason: infers quantities from a schedule; the gas kiln might be very large.
+    - text: The gas kiln costs more to run than the electric kiln.
+      reason: guesses at the reason for the schedule.
+  solution: Chain the rules. Porcelain means the gas kiln, and the gas kiln means Friday. A piece fired only on Tuesday therefore cannot be porcelain.
+- id: cut-flowers-ethylene
+  difficulty: -0.7
+  stem: |-
+    Ripening apples give off ethylene, a gas that causes many cut flowers to wilt early. Carnations are highly sensitive to ethylene, even at low temperatures, whereas chrysanthemums are almost unaffected by it. To save space, the Greenway grocery has just begun keeping its stock of both flowers overnight in the small, unventilated cooler in which it stores ripening apples.
+
+    The statements above most strongly support which of the following?
+  key:
+    text: The new arrangement is likely to shorten the life of Greenway's carnations more than that of its chrysanthemums.
+    reason: applies the stated difference in sensitivity to flowers that now share air with apples.
+  distractors:
+    - text: Greenway's apples are likely to ripen more quickly now that they are stored together with cut flowers.
+      reason: reverses the effect; nothing is said about what flowers do to apples.
+    - text: The low temperature in the cooler is likely to protect Greenway's carnations from early wilting.
+      reason: ignores the statement that carnations are sensitive even when cold.
+    - text: Greenway is likely to lose more money on wilted flowers than it gains by saving space.
+      reason: compares sums about which there is no information.
+    - text: Chrysanthemums generally last longer than carnations when no ethylene is present.
+      reason: extends the comparison to conditions that are not described.
+  solution: Both flowers will be exposed to ethylene, and only one is sensitive to it. Choose the statement that says this much and adds nothing about money or other conditions.
+- id: postal-parcels-letters
+  difficulty: 0.5
+  stem: |-
+    Over the past five years, the total number of items carried annually by Norland's postal service, which carries only letters and parcels, has fallen by 10 percent. Over the same period, the number of parcels that it carries annually has doubled. The service has always charged more for a parcel than for a letter, and its prices have not changed during the period.
+
+    Which of the following can be properly inferred from the statements above?
+  key:
+    text: The number of letters carried annually has fallen by more than 10 percent.
+    reason: must hold, since letters account for the whole net fall and also offset the rise in parcels.
+  distractors:
+    - text: The service's annual revenue from postage is higher now than it was five years ago.
+      reason: depends on how much more a parcel costs and on how many parcels there are.
+    - text: The service now carries more parcels annually than it carries letters.
+      reason: need not hold; a small number of parcels is still small when doubled.
+    - text: The service's annual profit has fallen by less than 10 percent.
+      reason: requires information about costs, and none is given.
+    - text: Some customers now send as parcels items that they once sent as letters.
+      reason: offers a possible explanation that the figures do not require.
+  solution: 'Try 100 items: 90 letters and 10 parcels. Now there are 90 items, 20 of them parcels, so letters have dropped from 90 to 70. When one part grows while the whole shrinks, the other part must shrink faster than the whole.'
+- id: cave-painting-crust
+  difficulty: 1.2
+  stem: |-
+    A mineral crust that forms on top of a cave painting must be younger than the painting, and charcoal used as pigment must come from wood that grew before the painting was made. Painters could, however, use charcoal that had lain in a cave for any length of time. In Orsay Cave, the crust covering a painted horse has been reliably dated to 19,000 years ago, and the charcoal in a painted bison to 24,000 years ago.
+
+    If the statements above are true, which of the following must be true?
+  key:
+    text: If the two animals were painted at the same time, neither is more than 24,000 or less than 19,000 years old.
+    reason: combines the bison's upper limit with the horse's lower limit.
+  distractors:
+    - text: If the bison was painted with freshly made charcoal, it was painted several thousand years before the horse was.
+      reason: treats 19,000 years as the horse's age, although the horse could be far older than its crust.
+    - text: If the horse was painted shortly before its crust formed, it was painted more recently than the bison was.
+      reason: treats 24,000 years as the bison's age, although old charcoal could have been used much later.
+    - text: If the bison was painted after the horse was, the bison is less than 19,000 years old.
+      reason: fails if, say, the horse is 23,000 years old and the bison 21,000.
+    - text: If the two animals were painted at different times, no more than 5,000 years separate them.
+      reason: treats two limits that point in opposite directions as though they enclosed both paintings.
+  solution: Each date is a limit. The horse is at least 19,000 years old, with no maximum; the bison is at most 24,000 years old, with no minimum. Only a shared date is confined by both limits.
+- id: cooperative-voting-shares
+  difficulty: 2.1
+  stem: |-
+    In the Marlow growers' cooperative, a proposal is adopted if, and only if, it is supported both by more than half of the members and by members who together farm more than half of the cooperative's land. The cooperative has 60 members. Its 10 largest growers together farm 55 percent of the land. At the last meeting every member voted for or against a proposal to build a packing shed, and although 45 members supported it, the proposal was not adopted.
+
+    If the statements above are true, which of the following must be true of the vote on the packing shed?
+  key:
+    text: Its opponents farm, on average, at least three times as much land as its supporters do.
+    reason: follows, since 15 opponents hold at least as much land as 45 supporters.
+  distractors:
+    - text: Each of the cooperative's 10 largest growers was among those who voted against the proposal.
+      reason: need not hold; nine large growers and six others could hold half of the land.
+    - text: The proposal would have been adopted if any one of its opponents had supported it instead.
+      reason: assumes a narrow margin, though opponents may hold well over half of the land.
+    - text: Its supporters together farm no more than 45 percent of the cooperative's land.
+      reason: assumes that all 10 large growers were opposed; supporters could hold up to 50 percent.
+    - text: Each of its opponents farms more land than any one of its supporters does.
+      reason: turns a fact about averages into a claim about every individual.
+  solution: 'The proposal had enough members, so it failed on land: the 45 supporters farm at most half, and the 15 opponents at least half. One-third as many people holding at least as much land must average at least three times as much.'

@@ -1,0 +1,128 @@
+- id: collection-of-masks
+  difficulty: -1.8
+  stem: A collection of ceremonial masks, carved by several generations of artists from the villages of the upper delta, <u>are now on display at the city museum, where they fill</u> three galleries.
+  key:
+    text: is now on display at the city museum, where it fills
+    reason: uses a singular verb and a singular pronoun for "collection."
+  distractors:
+    - original: true
+      reason: matches the verb to "masks" or "villages" instead of to "collection."
+    - text: are now on display at the city museum, where it fills
+      reason: corrects the pronoun but keeps the plural verb.
+    - text: now on display at the city museum, where it fills
+      reason: leaves "collection" without a main verb.
+    - text: have now been put on display at the city museum, filling
+      reason: uses the plural "have" with a singular subject.
+  solution: 'Strip away the phrases between subject and verb: "A collection ... is." The nouns inside "of ceremonial masks" and the long modifier after it cannot be the subject.'
+- id: airline-its-pilots
+  difficulty: -1
+  stem: Although the regional airline has doubled the size of <u>their fleet since 2019, they have</u> not yet hired enough mechanics to keep all of the new aircraft in service during the summer season.
+  key:
+    text: its fleet since 2019, it has
+    reason: refers to the singular "airline" with "its" and "it."
+  distractors:
+    - original: true
+      reason: uses plural pronouns for "airline," which the verb "has doubled" marks as singular.
+    - text: its fleet since 2019, they have
+      reason: shifts from "its" to "they" for the same company.
+    - text: their fleet since 2019, it has
+      reason: corrects the second pronoun but leaves "their."
+    - text: its fleet since 2019, but it has
+      reason: adds "but" to a sentence that begins with "Although," leaving no main clause.
+  solution: 'The part that is not underlined settles the number: "the airline has." Every pronoun that stands for the airline must therefore be singular.'
+- id: beneath-the-plaza
+  difficulty: -0.4
+  stem: Beneath the paving stones of the cathedral square <u>lie the foundations of a Roman bathhouse, whose existence was</u> unsuspected until workers began digging a trench for a new gas line.
+  key:
+    original: true
+    reason: matches "lie" to "foundations" and "was" to "existence."
+  distractors:
+    - text: lies the foundations of a Roman bathhouse, whose existence was
+      reason: uses a singular verb for the plural subject that follows it.
+    - text: lie the foundations of a Roman bathhouse, whose existence were
+      reason: gives the singular "existence" a plural verb.
+    - text: lies the foundations of a Roman bathhouse, which was
+      reason: keeps the singular "lies" with "foundations."
+    - text: there is the foundations of a Roman bathhouse, its existence
+      reason: pairs "is" with "foundations"; "there" does not change the subject.
+  solution: 'A sentence that opens with a phrase of place often puts its subject after the verb. Turn it around: "The foundations lie beneath the paving stones."'
+- id: sap-and-its-sugars
+  difficulty: 0.1
+  stem: The sap of the desert spurges, unlike that of most cacti, <u>contain compounds so irritating that grazing animals quickly learn to leave the plants</u> alone, even in seasons when little else is green.
+  key:
+    text: contains compounds so irritating that grazing animals quickly learn to leave the plants
+    reason: matches "contains" to "sap" and "learn" to "animals."
+  distractors:
+    - original: true
+      reason: makes the verb agree with "spurges" or "cacti" rather than with "sap."
+    - text: contains compounds so irritating that a grazing animal quickly learn to leave them
+      reason: pairs the singular "animal" with the plural "learn."
+    - text: contain compounds so irritating that a grazing animal quickly learns to leave it
+      reason: keeps the plural verb for "sap."
+    - text: contains compounds so irritating that they quickly learn to leave the plants
+      reason: leaves "they" with no noun that could do the learning.
+  solution: The subject is "sap," as "that of" confirms, so the verb is "contains." Then check the second clause, which needs a stated subject and a verb that agrees with it.
+- id: tolls-as-well-as
+  difficulty: 0.6
+  stem: The rising cost of diesel fuel, as well as the tolls recently imposed on the coastal highways, <u>have persuaded many a small trucking firm to sell their</u> older vehicles and lease more efficient ones.
+  key:
+    text: has persuaded many small trucking firms to sell their
+    reason: matches "has" to "cost" and "their" to "firms."
+  distractors:
+    - original: true
+      reason: treats "as well as" like "and," and uses "their" for the singular "many a firm."
+    - text: have persuaded many small trucking firms to sell their
+      reason: repairs the pronoun but keeps the plural verb.
+    - text: has persuaded many small trucking firms to sell its
+      reason: uses "its" for the plural "firms."
+    - text: are persuading many a small trucking firm to sell its
+      reason: has a consistent pronoun but a plural verb for "cost."
+  solution: Only "and" makes a compound subject. A phrase beginning with "as well as" is an aside, so the subject remains the singular "cost." Then match the pronoun to the firms.
+- id: variety-of-wheat-that
+  difficulty: 1.1
+  stem: Among the traits that make the wild grass attractive to wheat breeders <u>are its tolerance of soils that contain too much boron for most commercial varieties to grow in them</u>.
+  key:
+    text: is its tolerance of soils that contain too much boron for most commercial varieties
+    reason: matches "is" to the delayed subject "tolerance," "its" to "grass," and "contain" to "soils."
+  distractors:
+    - original: true
+      reason: makes the verb agree with "traits," which is the object of "Among."
+    - text: is their tolerance of soils that contain too much boron for most commercial varieties
+      reason: uses "their" for "grass," so that the tolerance seems to be the breeders'.
+    - text: are its tolerance of soils containing too much boron for most commercial varieties
+      reason: is more concise but keeps the plural verb for one trait.
+    - text: is its tolerance of soils that contains more boron than most commercial varieties can bear
+      reason: gives "soils that" the singular verb "contains."
+  solution: '"Among the traits ..." is a prepositional phrase and cannot be the subject. The subject follows the verb, and only one trait is named: "Its tolerance is among the traits."'
+- id: extent-to-which
+  difficulty: 1.6
+  stem: The extent to which the fees that a pension fund pays its outside managers <u>erode the returns earned by its members is</u> seldom apparent from the statements that the members receive each year.
+  key:
+    original: true
+    reason: matches "erode" to "fees," "its" to "fund," and "is" to "extent."
+  distractors:
+    - text: erodes the returns earned by its members is
+      reason: matches the inner verb to "extent" or "fund," although the fees do the eroding.
+    - text: erode the returns earned by its members are
+      reason: matches the main verb to "returns" or "members" instead of to "extent."
+    - text: erodes the returns that its members earn are
+      reason: gives each of the two verbs the number that the other needs.
+    - text: erode the returns earned by their members are
+      reason: assigns the members to the managers and gives "extent" a plural verb.
+  solution: 'Three clauses are nested, and their verbs arrive from the inside out: the fund pays, the fees erode, the extent is. Pair each verb with its own subject before comparing choices.'
+- id: sequence-of-floods
+  difficulty: 2.2
+  stem: Neither of the two chronologies proposed for the dynasty, each of which <u>rest on king lists that were compiled centuries after the events they record, account</u> for the eclipse described in the newly translated tablet.
+  key:
+    text: rests on king lists that were compiled centuries after the events they record, accounts
+    reason: treats "each" and "Neither" as singular and "lists" as plural.
+  distractors:
+    - original: true
+      reason: uses plural verbs for both "each" and "Neither."
+    - text: rests on king lists compiled centuries after the events they record, account
+      reason: corrects the inner verb but matches the main verb to "chronologies."
+    - text: rest on king lists compiled centuries after the events recorded in them, accounts
+      reason: corrects the main verb but matches "rest" to "which" rather than to "each."
+    - text: rests on king lists that was compiled centuries after the events it records, accounts
+      reason: carries the singular into the clause about the plural "lists."
+  solution: There are three subjects. "Neither" takes "accounts"; "each of which" takes "rests"; and "lists" takes "were" and "they." The plural "chronologies" is the object of a preposition and governs no verb.

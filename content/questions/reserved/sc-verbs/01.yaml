@@ -1,0 +1,128 @@
+- id: observatory-opened
+  difficulty: -1.9
+  stem: When the mountain observatory first opened in 1926, its astronomers <u>have traveled to the summit by mule and carry</u> their photographic plates with them in padded wooden cases.
+  key:
+    text: traveled to the summit by mule and carried
+    reason: puts both actions in the simple past to match "opened in 1926."
+  distractors:
+    - original: true
+      reason: uses the present perfect and the present for events of 1926.
+    - text: traveled to the summit by mule and carry
+      reason: shifts to the present in the second verb.
+    - text: travel to the summit by mule and carried
+      reason: puts the first verb in the present.
+    - text: will travel to the summit by mule, carrying
+      reason: uses the future for something that happened long ago.
+  solution: The date and the verb "opened" place the sentence in a finished past. Both things that the astronomers did then need the simple past.
+- id: if-the-harvest-fails
+  difficulty: -0.9
+  stem: Agricultural economists warn that if the monsoon arrives late again next year, the price of rice <u>will rise sharply and the government will have</u> to release grain from its reserves.
+  key:
+    original: true
+    reason: follows a present-tense condition with two results in the future.
+  distractors:
+    - text: would rise sharply and the government will have
+      reason: mixes "would" and "will" for results of the same condition.
+    - text: rose sharply and the government had
+      reason: puts next year's results in the past.
+    - text: has risen sharply and the government has
+      reason: reports as complete a rise that depends on a future event.
+    - text: would have risen sharply and the government would have had
+      reason: uses the form for a past event that never happened.
+  solution: 'A real possibility in the future takes the present tense after "if" and "will" in the result: if it arrives late, prices will rise.'
+- id: ever-since-the-canal
+  difficulty: -0.4
+  stem: Ever since a shipping canal joined the two seas in 1911, fish from the warmer one <u>are migrating northward, displacing</u> native species along hundreds of miles of coastline.
+  key:
+    text: have been migrating northward, displacing
+    reason: uses the present perfect for a movement that began in 1911 and continues.
+  distractors:
+    - original: true
+      reason: uses the present progressive, which cannot reach back to a starting point.
+    - text: migrated northward and displace
+      reason: pairs "Ever since" with a simple past and then shifts to the present.
+    - text: had migrated northward, displacing
+      reason: uses the past perfect with no later past event to precede.
+    - text: migrate northward and have displaced
+      reason: puts the first verb in the simple present, which "Ever since" does not allow.
+  solution: '"Ever since" names a starting point and carries the action up to now. The main verb must be in the present perfect.'
+- id: judge-ordered-that
+  difficulty: 0.2
+  stem: Finding that the landlord had ignored repeated warnings from inspectors, the judge ordered that the building's wiring <u>is replaced and that the tenants are</u> housed elsewhere at the landlord's expense in the meantime.
+  key:
+    text: be replaced and that the tenants be
+    reason: uses the subjunctive in both clauses after "ordered that."
+  distractors:
+    - original: true
+      reason: uses the indicative for actions that are being commanded.
+    - text: be replaced and that the tenants were
+      reason: drops the subjunctive in the second half of the order.
+    - text: to be replaced and the tenants to be
+      reason: uses infinitives, which cannot follow "ordered that."
+    - text: was replaced and the tenants
+      reason: reports the work as a past fact instead of as a command.
+  solution: A verb of command followed by "that" takes the bare form of the verb, here "be." The rule covers every clause that the command governs.
+- id: translator-had-finished
+  difficulty: 0.6
+  stem: By the time the publisher discovered that two chapters were missing from the manuscript, the translator <u>has worked on it for a year and has sent</u> most of her version to the printer.
+  key:
+    text: had been working on it for a year and had sent
+    reason: places both actions before the past discovery.
+  distractors:
+    - original: true
+      reason: uses the present perfect for actions that led up to a moment in the past.
+    - text: had been working on it for a year and has been sending
+      reason: begins correctly but shifts to the present perfect.
+    - text: was working on it for a year and sent
+      reason: fails to show that the year of work preceded the discovery.
+    - text: will have worked on it for a year and sent
+      reason: uses the future perfect, although "discovered" is past.
+  solution: '"By the time" with a past verb sets a deadline in the past. Whatever had gone on or been completed before that deadline takes the past perfect.'
+- id: had-the-courier
+  difficulty: 1.1
+  stem: <u>If the surveyors would have allowed for the pull of the nearby mountains on their plumb lines, the border would lie</u> nearly a mile south of where it does today.
+  key:
+    text: Had the surveyors allowed for the pull of the nearby mountains on their plumb lines, the border would lie
+    reason: joins an unreal past condition to its present result.
+  distractors:
+    - original: true
+      reason: puts "would have" in the condition, where the past perfect belongs.
+    - text: Had the surveyors allowed for the pull of the nearby mountains on their plumb lines, the border would lay
+      reason: uses "lay," which needs an object, in place of "lie."
+    - text: If the surveyors had allowed for the pull of the nearby mountains on their plumb lines, the border will lie
+      reason: follows an unreal condition with "will."
+    - text: Should the surveyors have allowed for the pull of the nearby mountains on their plumb lines, the border lay
+      reason: uses "Should," which marks an open possibility, and a simple past for a present result.
+  solution: The condition is contrary to past fact, so it needs "had allowed," with or without "if." The result holds today, so it needs "would" and the base form of "lie."
+- id: comet-would-return
+  difficulty: 1.6
+  stem: In a pamphlet of 1771, a provincial schoolmaster argued that the comet then visible <u>had appeared twice before and would return</u> in 1843, a prediction that he did not live to see confirmed.
+  key:
+    original: true
+    reason: looks back from 1771 with "had appeared" and forward from it with "would return."
+  distractors:
+    - text: has appeared twice before and would return
+      reason: uses the present perfect for appearances before a past argument.
+    - text: had appeared twice before and will return
+      reason: uses "will" for a date that is future only from the viewpoint of 1771.
+    - text: appeared twice before and had returned
+      reason: treats the return of 1843 as earlier than the pamphlet.
+    - text: having appeared twice before, and would return
+      reason: leaves "and" joining a participle to a finite verb.
+  solution: Everything is reported from 1771. What was already past for the schoolmaster takes the past perfect, and what was still future for him takes "would."
+- id: appears-to-have-been
+  difficulty: 2.1
+  stem: Now a ruin standing two miles from the sea, the tower <u>appears to be built as a lighthouse before silt from the river had filled the bay that it has overlooked</u> in Roman times.
+  key:
+    text: appears to have been built as a lighthouse before silt from the river filled the bay that it overlooked
+    reason: uses a perfect infinitive for the earlier building and the simple past for Roman times.
+  distractors:
+    - original: true
+      reason: makes the building simultaneous with "appears" and uses the present perfect with "in Roman times."
+    - text: appeared to be built as a lighthouse before silt from the river has filled the bay that it overlooked
+      reason: moves the appearance into the past despite "Now," and follows it with "has filled."
+    - text: appears to have been built as a lighthouse before silt from the river filled the bay that it has overlooked
+      reason: repairs the infinitive but keeps a present perfect with a finished period.
+    - text: appears as having been built as a lighthouse before silt from the river filled the bay that it overlooks
+      reason: uses the unidiomatic "appears as having" and a present tense for Roman times.
+  solution: 'The tower appears now to have been built then: an action earlier than the main verb needs the perfect infinitive. Read past the underline as well, since "in Roman times" demands a simple past.'

@@ -1,0 +1,128 @@
+- id: wrapped-in-straw
+  difficulty: -1.7
+  stem: Packed in straw to protect them from the jolting of the wagons, <u>merchants carried the glass lamps across the mountains</u> to markets as far away as the northern coast.
+  key:
+    text: the glass lamps were carried across the mountains
+    reason: puts the things that were packed directly after the opening phrase.
+  distractors:
+    - original: true
+      reason: says that the merchants were packed in straw.
+    - text: the mountains were crossed by merchants carrying the glass lamps
+      reason: says that the mountains were packed in straw.
+    - text: merchants crossed the mountains with the glass lamps
+      reason: rearranges the words but still packs the merchants.
+    - text: it was possible to carry the glass lamps across the mountains
+      reason: gives the opening phrase only an empty "it" to describe.
+  solution: Ask what was packed in straw. An opening phrase of this kind describes the subject of the main clause, so the subject must be the lamps.
+- id: cookbook-that-sold
+  difficulty: -0.8
+  stem: The chef Amara Diallo, <u>who opened her first restaurant in a converted garage, now employs</u> more than four hundred people in six cities and runs a school for young cooks.
+  key:
+    original: true
+    reason: describes a person with "who" and supplies a main verb parallel to "runs."
+  distractors:
+    - text: which opened her first restaurant in a converted garage, now employs
+      reason: uses "which" for a person.
+    - text: who opened her first restaurant in a converted garage, now employing
+      reason: leaves "and runs" with no earlier main verb to join.
+    - text: opening her first restaurant in a converted garage, now employs
+      reason: makes the opening of her first restaurant simultaneous with her present success.
+    - text: she opened her first restaurant in a converted garage, and now employs
+      reason: inserts a second subject where a modifier is needed.
+  solution: 'The words between the commas should describe the chef, and the sentence should be complete without them: "The chef ... now employs ... and runs."'
+- id: remarkably-preserved
+  difficulty: -0.3
+  stem: Working in a peat bog last summer, <u>a remarkable well-preserved canoe was uncovered by students that had been hollowed from a single oak</u> some four thousand years ago.
+  key:
+    text: students uncovered a remarkably well-preserved canoe that had been hollowed from a single oak
+    reason: has the students working and the canoe hollowed, with an adverb modifying "well-preserved."
+  distractors:
+    - original: true
+      reason: has the canoe working in the bog and the students hollowed from an oak.
+    - text: a remarkably well-preserved canoe was uncovered by students, hollowed from a single oak
+      reason: still makes the canoe the worker.
+    - text: students uncovered a remarkably well-preserved canoe, hollowing it from a single oak
+      reason: says that the students hollowed the canoe four thousand years ago.
+    - text: students who had been hollowed from a single oak uncovered a remarkably well-preserved canoe
+      reason: attaches the description of the canoe to the students.
+  solution: Two modifiers need homes. "Working" must be followed by the people who worked, and the clause about the oak must stand next to "canoe."
+- id: salt-on-roads-which
+  difficulty: 0.2
+  stem: The central bank unexpectedly lowered interest rates in March, <u>which weakened the currency and made</u> the country's exports cheaper in nearly all of its principal markets.
+  key:
+    text: a move that weakened the currency and made
+    reason: sums up the action in a noun that the following clause can describe.
+  distractors:
+    - original: true
+      reason: uses "which" for the whole preceding action, so that it seems to refer to "March."
+    - text: weakening the currency and it made
+      reason: joins a participle to a clause whose "it" has no clear referent.
+    - text: a move that weakened the currency and making
+      reason: pairs the verb "weakened" with the participle "making."
+    - text: which weakened the currency, making
+      reason: changes the second verb but leaves "which" without a noun to refer to.
+  solution: In formal written English "which" refers to a noun, not to a whole clause. To comment on an action, use a participle or a summarizing noun such as "a move."
+- id: trained-as-a-chemist
+  difficulty: 0.7
+  stem: <u>Trained as a chemist, Ruth Okafor's photographs were printed on papers that she coated herself, giving</u> them a range of tones that commercial materials could not match.
+  key:
+    text: Trained as a chemist, Ruth Okafor printed her photographs on papers that she coated herself, giving
+    reason: makes Okafor the subject, so that both "Trained" and "giving" describe her.
+  distractors:
+    - original: true
+      reason: says that the photographs were trained as a chemist.
+    - text: A chemist by training, Ruth Okafor's photographs were printed on papers that she coated herself to give
+      reason: calls the photographs a chemist.
+    - text: Ruth Okafor, trained as a chemist and printing her photographs on papers that she coated herself, giving
+      reason: piles up modifiers and never reaches a main verb.
+    - text: Having trained as a chemist, the papers for Ruth Okafor's photographs were coated by herself, giving
+      reason: has the papers train as a chemist and misuses "herself."
+  solution: A possessive such as "Okafor's" cannot be what an opening modifier describes; the subject there is "photographs." The person herself must be the subject.
+- id: treaty-signed-by
+  difficulty: 1.2
+  stem: The archive holds some three thousand letters from emigrants, <u>most of them written in a dialect that few scholars can now read and none of them</u> previously available to the public.
+  key:
+    original: true
+    reason: adds two parallel phrases, neither of which has or needs a finite verb.
+  distractors:
+    - text: most of them were written in a dialect that few scholars can now read and none were
+      reason: attaches complete clauses to the main clause with only a comma.
+    - text: most of which written in a dialect that few scholars can now read and none of which
+      reason: opens two relative clauses and gives neither a verb.
+    - text: most of whom were written in a dialect that few scholars can now read and none
+      reason: uses "whom," which makes the emigrants the things written.
+    - text: mostly written in a dialect that few scholars can now read it and none of them
+      reason: adds "it" to a clause whose object is already "that."
+  solution: After a comma, "most of them written" and "most of which were written" are both correct. Mixing them gives either a comma splice or a clause with no verb.
+- id: only-after-dark
+  difficulty: 1.6
+  stem: Because the pigment fades in daylight, <u>the museum displays the scroll for only two weeks a year, keeping it at other times in a sealed case, where it is</u> protected from both light and damp.
+  key:
+    original: true
+    reason: limits the length of the display, has the museum do the keeping, and attaches "where" to the case.
+  distractors:
+    - text: the scroll is displayed for only two weeks a year, keeping it at other times in a sealed case, where it is
+      reason: leaves "keeping" with no agent but the scroll itself.
+    - text: only the museum displays the scroll for two weeks a year, keeping it at other times in a sealed case, where it is
+      reason: says that no one else displays the scroll, which fading does not explain.
+    - text: the museum displays the scroll for only two weeks a year, kept at other times in a sealed case, and is
+      reason: strands "kept" and makes the museum the thing protected.
+    - text: the museum displays the scroll for only two weeks a year, which it keeps at other times in a sealed case, being
+      reason: separates "which" from "scroll" and attaches "being protected" to the museum.
+  solution: Test each modifier against its target. "Only" should limit "two weeks," a participle after a comma needs a subject that can perform it, and a relative word should follow its noun.
+- id: once-dismissed-as
+  difficulty: 2.2
+  stem: <u>Long dismissed as a copyist's invention, the discovery of a harbor at the very spot described in the chronicle has led historians to reconsider its account of a naval siege.</u>
+  key:
+    text: The discovery of a harbor at the very spot described in the chronicle has led historians to reconsider that work's account of a naval siege, long dismissed as a copyist's invention.
+    reason: places the modifier beside the account of the siege, the thing that was dismissed.
+  distractors:
+    - original: true
+      reason: says that the discovery was dismissed as a copyist's invention.
+    - text: Long dismissed as a copyist's invention, historians have been led to reconsider the chronicle's account of a naval siege by the discovery of a harbor at the very spot it describes.
+      reason: says that the historians were dismissed as an invention.
+    - text: Having discovered a harbor at the very spot described in the chronicle, its account of a naval siege, long dismissed as a copyist's invention, is now being reconsidered by historians.
+      reason: places "long dismissed" well but has the account discover the harbor.
+    - text: The chronicle's account of a naval siege, long dismissed as a copyist's invention, which the discovery of a harbor at the very spot it describes has now led historians to reconsider.
+      reason: puts every verb inside a modifier, leaving "account" with no predicate.
+  solution: The original sounds smooth because a discovery could be dismissed, but a copyist cannot have invented a modern discovery. Decide from the meaning what was dismissed, then reject choices that cure this fault by creating another.

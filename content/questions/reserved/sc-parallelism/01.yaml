@@ -1,0 +1,128 @@
+- id: ranger-duties
+  difficulty: -2
+  stem: During the dry season, the rangers of the national park spend most of their time repairing trails, watching for fires, and <u>they answer questions from visitors</u>.
+  key:
+    text: answering visitors' questions
+    reason: completes the list with a third "-ing" form.
+  distractors:
+    - original: true
+      reason: ends a list of "-ing" phrases with a full clause.
+    - text: to answer visitors' questions
+      reason: switches to an infinitive, which cannot follow "spend their time."
+    - text: answer visitors' questions
+      reason: uses a plain verb that matches neither "repairing" nor "watching."
+    - text: visitors' questions are answered
+      reason: ends the list with a passive clause.
+  solution: Items in a list take the same form. The first two are "repairing" and "watching," so the third must be "answering."
+- id: both-lighter-and
+  difficulty: -0.9
+  stem: Engineers chose the new alloy for the bicycle's frame both because it resists corrosion <u>and because it can be welded</u> with the equipment that the factory already owns.
+  key:
+    original: true
+    reason: completes "both because" with "and because."
+  distractors:
+    - text: as well as because it can be welded
+      reason: pairs "both" with "as well as" instead of with "and."
+    - text: and it can be welded
+      reason: omits the second "because," so the two halves do not match.
+    - text: but also because it can be welded
+      reason: pairs "both" with "but also."
+    - text: and for being able to weld
+      reason: matches a clause with a phrase and has the alloy do the welding.
+  solution: '"Both" must be answered by "and," and what follows each word must have the same form: both because X and because Y.'
+- id: not-to-punish
+  difficulty: -0.3
+  stem: The purpose of the surprise inspections, according to the health commissioner, is not to punish restaurant owners <u>but helping them in identifying</u> hazards before any customer becomes ill.
+  key:
+    text: but to help them identify
+    reason: answers "not to punish" with "but to help."
+  distractors:
+    - original: true
+      reason: pairs an infinitive with an "-ing" form.
+    - text: but it is helping them identify
+      reason: pairs an infinitive with a whole clause.
+    - text: and to help them identify
+      reason: loses the contrast that "not" sets up.
+    - text: so much as helping them to identify
+      reason: changes the connector but still mismatches "to punish" and "helping."
+  solution: In "not X but Y," X and Y take the same form. X is "to punish," so Y must be another infinitive.
+- id: octopus-report-that
+  difficulty: 0.3
+  stem: The auditors reported that the charity had overstated its donations, that its directors had met only once in three years, <u>and its records of spending being incomplete</u>.
+  key:
+    text: and that its spending records were incomplete
+    reason: supplies a third "that" clause with its own verb.
+  distractors:
+    - original: true
+      reason: ends a series of clauses with a phrase built on "being."
+    - text: and the incompleteness of its spending records
+      reason: ends a series of clauses with a noun phrase.
+    - text: and that its spending records incomplete
+      reason: repeats "that" but omits the verb.
+    - text: its spending records were incomplete
+      reason: drops both the "and" that closes the series and the "that" that marks its items.
+  solution: The auditors reported three things, and the first two begin with "that." The last needs "and," "that," and a complete clause.
+- id: glacier-advanced
+  difficulty: 0.7
+  stem: In a single decade the glacier advanced nearly two miles, <u>burying pastures, damming a river, and then it retreated</u> just as rapidly, leaving behind a lake that still supplies the valley with water.
+  key:
+    text: burying pastures and damming a river, and then retreated
+    reason: pairs the two effects of the advance and then pairs "retreated" with "advanced."
+  distractors:
+    - original: true
+      reason: lists a clause as though it were a third item after "burying" and "damming."
+    - text: burying pastures, damming a river, and then retreated
+      reason: leaves the two participles unjoined and puts "retreated" in their list.
+    - text: buried pastures and damming a river, and then retreated
+      reason: joins a past-tense verb to a participle.
+    - text: burying pastures and dammed a river, then retreating
+      reason: mismatches the two effects and demotes the second main action.
+  solution: There are two levels. The glacier "advanced ... and then retreated"; while advancing it was "burying ... and damming." Each pair needs its own "and."
+- id: as-much-to-as-to
+  difficulty: 1.2
+  stem: The success of the first mail-order seed companies was due <u>not so much to the quality of their seeds as to the railroads, which delivered orders quickly, and to</u> the postal service, which carried catalogs cheaply.
+  key:
+    original: true
+    reason: completes "not so much to" with "as to" and adds a matching "and to."
+  distractors:
+    - text: not so much to the quality of their seeds but to the railroads, which delivered orders quickly, and to
+      reason: answers "not so much" with "but" instead of "as."
+    - text: to not so much the quality of their seeds as to the railroads, which delivered orders quickly, and
+      reason: puts the first "to" outside the pair and then repeats it inside.
+    - text: not so much to the quality of their seeds as the railroads delivered orders quickly, and to
+      reason: matches a prepositional phrase with a clause.
+    - text: not to the quality of their seeds so much as to the railroads, which delivered orders quickly, and because of
+      reason: ends with "because of," which cannot follow "was due."
+  solution: 'The frame is "not so much X as Y." X begins with "to," so both parts of Y should as well: to the railroads and to the postal service.'
+- id: language-spoken-by
+  difficulty: 1.7
+  stem: Linguists are hurrying to record Teshic, a language <u>once spoken throughout the highlands but that now survives in only three villages and whose</u> grammar resembles that of no other in the region.
+  key:
+    text: that was once spoken throughout the highlands but now survives in only three villages and whose
+    reason: joins two verbs within one relative clause and then adds a second relative clause.
+  distractors:
+    - original: true
+      reason: uses "but" to join a participial phrase to a relative clause.
+    - text: once spoken throughout the highlands but now survives in only three villages and whose
+      reason: joins the participle "spoken" to the finite verb "survives."
+    - text: that was once spoken throughout the highlands but now surviving in only three villages, and its
+      reason: pairs "was spoken" with "surviving."
+    - text: that, once spoken throughout the highlands, now surviving in only three villages, and whose
+      reason: leaves "that" with no verb.
+  solution: 'Work backward from "and whose," which needs an earlier relative clause to match. Within that clause, "but" must join like forms: "was once spoken" and "now survives." One may be passive and the other active.'
+- id: has-and-continues
+  difficulty: 2.1
+  stem: The commission concluded that the dam <u>neither had been designed to withstand so large a flood nor maintained well enough to do so, and that its owners</u> had known of both failings.
+  key:
+    text: had been neither designed to withstand so large a flood nor maintained well enough to do so and that its owners
+    reason: places "had been" before the pair, so that it serves both participles.
+  distractors:
+    - original: true
+      reason: puts "had been" inside the first half, leaving "maintained" without its auxiliaries.
+    - text: had neither been designed to withstand so large a flood nor was it maintained well enough to do so and that its owners
+      reason: follows "neither" with a participle and "nor" with a whole clause.
+    - text: had been designed neither to withstand so large a flood nor maintained well enough to do so and that its owners
+      reason: pairs the infinitive "to withstand" with the participle "maintained."
+    - text: had been neither designed to withstand so large a flood or maintained well enough to do it, and its owners
+      reason: pairs "neither" with "or" and drops the "that" of the second finding.
+  solution: Whatever stands before "neither" is shared by both halves, and what follows "neither" must match what follows "nor." Only "had been neither designed ... nor maintained" passes both tests.

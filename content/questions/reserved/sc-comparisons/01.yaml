@@ -1,0 +1,128 @@
+- id: camel-milk
+  difficulty: -1.7
+  stem: According to a recent analysis by nutritionists, the milk of camels contains about three times as much vitamin C <u>than cows</u> and stays fresh longer in hot weather.
+  key:
+    text: as the milk of cows does
+    reason: completes "as much" with "as" and compares milk with milk.
+  distractors:
+    - original: true
+      reason: follows "as much" with "than" and compares milk with animals.
+    - text: as cows
+      reason: compares the vitamin content of milk with that of cows.
+    - text: than the milk of cows does
+      reason: compares the right things but pairs "as much" with "than."
+    - text: compared with what is in the milk of cows
+      reason: never supplies the "as" that "as much" requires.
+  solution: Check the frame and then the things compared. "As much" is completed by "as," and camels' milk must be set against cows' milk, not against cows.
+- id: unlike-paper-maps
+  difficulty: -0.9
+  stem: <u>Unlike a printed atlas, which is out of date almost as soon as it appears, a digital map</u> can be corrected within hours of the opening of a new road.
+  key:
+    original: true
+    reason: contrasts one kind of map with another.
+  distractors:
+    - text: Unlike a printed atlas, which is out of date almost as soon as it appears, the publisher of a digital map
+      reason: contrasts an atlas with a publisher and has the publisher corrected.
+    - text: Unlike printing an atlas, which is out of date almost as soon as it appears, a digital map
+      reason: contrasts an activity with a map.
+    - text: Unlike with a printed atlas, out of date almost as soon as it appears, a digital map
+      reason: adds "with," so that a phrase is contrasted with a noun.
+    - text: While a printed atlas, which is out of date almost as soon as it appears, a digital map
+      reason: opens a "While" clause and gives it no verb.
+  solution: '"Unlike" takes a noun, and that noun is compared with the subject of the main clause. The two must be things of the same kind.'
+- id: population-of-port
+  difficulty: -0.3
+  stem: By 1880 the population of the mining town, swollen by three successive discoveries of silver, was <u>larger than the provincial capital</u>, a city founded two centuries earlier.
+  key:
+    text: larger than that of the provincial capital
+    reason: compares one population with another.
+  distractors:
+    - original: true
+      reason: compares a population with a city.
+    - text: larger than those of the provincial capital
+      reason: uses the plural "those" for "population."
+    - text: as large or larger than the provincial capital
+      reason: omits the second "as" and still compares a population with a city.
+    - text: more large as that of the provincial capital
+      reason: forms the comparative wrongly and follows it with "as."
+  solution: The subject is "population," not "town." The other side of the comparison needs "that of" to stand for the capital's population.
+- id: as-do-bats
+  difficulty: 0.3
+  stem: <u>Like bats do, the oilbirds of South America find their way</u> through dark caves by making rapid clicks and listening for the echoes from the walls.
+  key:
+    text: Like bats, the oilbirds of South America find their way
+    reason: uses "Like" with a noun and compares animals with animals.
+  distractors:
+    - original: true
+      reason: uses "Like" to introduce a clause.
+    - text: As bats, the oilbirds of South America find their way
+      reason: says that the oilbirds are bats.
+    - text: Like that of bats, the oilbirds of South America find their way
+      reason: includes a "that" with nothing to stand for.
+    - text: As bats do, the way of South American oilbirds is found
+      reason: leaves "do" with no active verb to echo and compares bats with a way.
+  solution: '"Like" takes a noun; "as" takes a clause. "Like bats" and "As bats do" would both serve, provided that the oilbirds are the subject that follows.'
+- id: costs-less-to
+  difficulty: 0.7
+  stem: In many coastal cities it now costs less to produce a gallon of drinking water by purifying wastewater <u>than the removal of salt from seawater</u>, chiefly because less energy is required.
+  key:
+    text: than by removing the salt from seawater
+    reason: sets one "by" phrase against another.
+  distractors:
+    - original: true
+      reason: sets a noun phrase against "by purifying."
+    - text: as by removing the salt from seawater
+      reason: follows "less" with "as."
+    - text: than seawater, whose salt is removed
+      reason: compares a method with seawater itself.
+    - text: rather than by removing salt from seawater
+      reason: uses "rather than," leaving "less" without its "than."
+  solution: Two ways of producing water are compared. The first is expressed as "by purifying," so the second should be "than by removing."
+- id: more-species-than
+  difficulty: 1.2
+  stem: A single reserve in the cloud forest, though smaller than many city parks, shelters more species of orchid <u>than are found in all of Europe</u>, and botanists add to the list every year.
+  key:
+    original: true
+    reason: compares the number sheltered in the reserve with the number found in Europe.
+  distractors:
+    - text: than is found in all of Europe
+      reason: uses a singular verb for the plural "more species."
+    - text: than that of all of Europe
+      reason: supplies a singular "that" with no sensible antecedent.
+    - text: as are found in all of Europe
+      reason: follows "more" with "as."
+    - text: than they are found in all of Europe
+      reason: inserts a subject into a clause whose subject is already understood.
+  solution: In "more species than are found," the subject of "are found" is understood to be "species." The clause sounds incomplete but is standard, and its verb must be plural.
+- id: rate-faster-than
+  difficulty: 1.6
+  stem: Wages in the country's shipyards rose faster during the three years of the war <u>than the entire preceding half century, and nearly as fast as munitions plants</u>.
+  key:
+    text: than during the entire preceding half century, and nearly as fast as those in munitions plants
+    reason: compares period with period and wages with wages.
+  distractors:
+    - original: true
+      reason: has a half century and munitions plants doing the rising.
+    - text: than during the entire preceding half century, and nearly as fast as munitions plants did
+      reason: repairs the first comparison but says that the plants rose.
+    - text: than did the entire preceding half century, and nearly as fast as those in munitions plants
+      reason: repairs the second comparison but says that the half century rose.
+    - text: than they had during the entire preceding half century, and nearly as fast as that of munitions plants
+      reason: uses the singular "that" for "wages."
+  solution: There are two comparisons, each with its own point of contrast. The first contrasts times and needs "during"; the second contrasts two sets of wages and needs "those in."
+- id: no-less-a-product
+  difficulty: 2.2
+  stem: The grasslands of the high plateau, long taken for untouched wilderness, are <u>no less a product of human activity than are the terraced fields below them</u>, having been burned by herders every spring for millennia.
+  key:
+    original: true
+    reason: completes "no less" with "than" and compares the grasslands with the fields.
+  distractors:
+    - text: no less a product of human activity as the terraced fields below them are
+      reason: completes "no less" with "as."
+    - text: as much a product of human activity than are the terraced fields below them
+      reason: completes "as much" with "than."
+    - text: a product no less of human activity than of the terraced fields below them
+      reason: is parallel in form but says that the fields helped to produce the grasslands.
+    - text: no less a product of human activity than that of the terraced fields below it
+      reason: adds a "that of" with no logical referent and uses "it" where the grasslands are meant.
+  solution: The meaning is that grasslands and fields are equally made by people. "No less ... than are the fields" compares the two subjects. A choice can be perfectly parallel and still compare the wrong things.

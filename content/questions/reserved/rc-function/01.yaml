@@ -1,0 +1,230 @@
+- id: completion-estimates
+  text: |-
+    People who are asked how long a task will take usually give an answer that proves too short. Students underestimate the time needed to write an essay, and homeowners the time needed to paint a room. Curiously, the error persists even among people who know that their similar projects have run late in the past.
+
+    Psychologist Hana Brandvold argues that the cause lies in the way predictions are made. A person planning a task imagines the steps that lead to its completion and adds up the time for each. What this method leaves out is everything that is not a step: the unexpected visitor, the missing tool, the day lost to a cold. Any one such interruption is unlikely, but it is very likely that some interruption will occur. And because each past delay had its own particular cause, people dismiss it as an accident that will not be repeated.
+
+    In one experiment, Brandvold asked office workers to predict when they would finish a report. She also gave a colleague of each worker a record of that worker's previous completion times, but no details of the new assignment, and asked the colleague for a prediction. The workers finished, on average, four days later than they had predicted. Their colleagues' estimates were off by only one day. Offering the workers a cash prize for accuracy did not reduce their error, a result suggesting that they were not merely trying to impress anyone with their speed.
+
+    Brandvold's advice is simple. Rather than asking how a project will unfold, planners should ask how long projects like it have usually taken.
+  questions:
+    - id: purpose
+      topicId: rc-main-idea
+      difficulty: -1.1
+      stem: The passage is chiefly concerned with presenting which of the following?
+      key:
+        text: An explanation of a common error and a way to avoid it
+        reason: covers Brandvold's account, her evidence, and her advice.
+      distractors:
+        - text: A dispute between two psychologists about an experiment
+          reason: requires a second psychologist, and none appears.
+        - text: A method for reducing interruptions in the workplace
+          reason: confuses predicting delays with preventing them.
+        - text: A comparison of the work habits of students and office workers
+          reason: builds on two examples that are never compared.
+        - text: Evidence that cash prizes make people work more quickly
+          reason: misreports the prize, which was for accuracy and had no effect.
+      solution: The passage names an error, explains it, tests the explanation, and ends with advice. Only one choice describes that whole course.
+    - id: past-delays
+      topicId: rc-detail
+      difficulty: -1.2
+      stem: According to Brandvold, people fail to learn from their past delays because they
+      key:
+        text: regard each delay as a chance event that will not happen again
+        reason: restates the last sentence of the second paragraph.
+      distractors:
+        - text: quickly forget that their earlier projects were finished late
+          reason: conflicts with the statement that they know of their past lateness.
+        - text: blame their colleagues for most of the delays that occur
+          reason: brings in colleagues, who appear only as predictors.
+        - text: believe that they have become faster with practice
+          reason: offers a plausible reason that the passage does not give.
+        - text: seldom undertake the same kind of task more than once
+          reason: contradicts the mention of similar past projects.
+      solution: Look for "past delay" in the second paragraph. Each had its own cause, so people dismiss it as an accident.
+    - id: colleagues
+      topicId: rc-inference
+      difficulty: -0.3
+      stem: The results of Brandvold's experiment most strongly suggest which of the following?
+      key:
+        text: Knowing the details of a task is not essential to predicting fairly well when it will be finished.
+        reason: follows, since colleagues without the details were off by only a day.
+      distractors:
+        - text: People work more slowly when they know that a colleague has made a prediction about their work.
+          reason: supposes an effect on speed that was not measured.
+        - text: Office workers are better at estimating completion times than students and homeowners are.
+          reason: compares groups that the experiment did not compare.
+        - text: People who predict a colleague's completion time accurately also predict their own accurately.
+          reason: goes beyond the data; the colleagues did not predict their own work.
+        - text: Workers deliberately give early completion dates in order to please their employers.
+          reason: is the idea that the cash prize counts against.
+      solution: Compare what each group knew with how well it did. The colleagues had only past records and were much more accurate than the workers who knew the assignment.
+    - id: cash-prize
+      topicId: rc-function
+      difficulty: -0.5
+      stem: The author mentions the cash prize offered to the workers primarily in order to
+      key:
+        text: cast doubt on another possible explanation of their error
+        reason: fits the remark that they were not merely trying to impress.
+      distractors:
+        - text: show how employers can encourage more accurate planning
+          reason: overlooks that the prize did not help.
+        - text: explain why they agreed to take part in the experiment
+          reason: invents a purpose for the prize.
+        - text: account for the greater accuracy of their colleagues' estimates
+          reason: misassigns the prize, which was offered to the workers.
+        - text: suggest that they cared more about money than about speed
+          reason: draws a conclusion that the unchanged error does not support.
+      solution: The sentence states its own point. If workers were knowingly boasting, a reward for accuracy would have changed their answers; it did not, so the error seems sincere.
+- id: highway-franchises
+  text: |-
+    When a company licenses its brand to franchisees, it usually keeps some outlets under its own management. The standard explanation of which outlets it keeps concerns supervision. A salaried manager has less reason to work hard than a franchisee, who pockets an outlet's profits, and so must be watched more closely; companies therefore operate the outlets that are cheap to visit, near headquarters or clustered in cities, and franchise the remote ones.
+
+    This account fits most of the evidence, but not all. In a study of restaurant chains, Priya Raghunathan found that outlets beside major highways, though often very remote, were more likely than any others to be company-operated. She explains the exception by noting that the franchisee's appetite for profit can work against the chain. A franchisee who skimps on cleaning or portions keeps all of the savings. If the disappointed customers are local residents, the franchisee also bears most of the cost, since they stop coming. But if they are travelers who would never have returned in any case, the cost falls on the chain's other outlets, which those travelers will avoid in the future. Where repeat business is rare, a salaried manager's comparative indifference to profit becomes a virtue.
+
+    Raghunathan's argument implies that the choice between the two arrangements depends on which is the greater danger at a given site, too little effort or too much economizing. It also yields a prediction. Online reviews now allow travelers to learn about a particular outlet before they stop, in effect making one traveler's experience the next one's memory. If she is right, chains should be growing more willing to franchise their highway locations.
+  questions:
+    - id: purpose
+      topicId: rc-main-idea
+      difficulty: 0.3
+      stem: The primary purpose of the passage as a whole is to
+      key:
+        text: present an explanation for a finding that a standard account does not predict
+        reason: describes the highway exception and Raghunathan's treatment of it.
+      distractors:
+        - text: argue that a standard account is contradicted by most of the available evidence
+          reason: conflicts with "fits most of the evidence."
+        - text: recommend that restaurant chains operate more of their outlets themselves
+          reason: turns an analysis into advice that is never given.
+        - text: trace the effect of online reviews on the quality of highway restaurants
+          reason: treats a closing prediction as the subject.
+        - text: contrast the ways in which two scholars interpret the same study
+          reason: requires a second interpreter of the study, and there is none.
+      solution: The pivot is "fits most of the evidence, but not all." What follows explains the exception and draws out its implications.
+    - id: standard-account
+      topicId: rc-detail
+      difficulty: -0.1
+      stem: According to the standard explanation described in the passage, companies tend to franchise remote outlets because
+      key:
+        text: supervising salaried managers at such outlets is expensive
+        reason: restates the point that managers must be watched and remote sites are costly to visit.
+      distractors:
+        - text: such outlets are generally less profitable than those in cities
+          reason: makes a comparison of profits that the passage does not.
+        - text: such outlets depend mainly on customers who are unlikely to return
+          reason: belongs to Raghunathan's argument, and is a reason not to franchise.
+        - text: franchisees know more than the company does about local tastes
+          reason: gives a plausible reason that is never mentioned.
+        - text: few salaried managers are willing to live far from headquarters
+          reason: substitutes recruitment for supervision.
+      solution: The first paragraph says that the standard explanation "concerns supervision." Companies keep the outlets that are cheap to visit and franchise the others.
+    - id: reviews
+      topicId: rc-inference
+      difficulty: 1
+      stem: The prediction in the last paragraph depends on the idea that online reviews have which of the following effects?
+      key:
+        text: They increase the share of the cost of poor service that is borne by the outlet providing it.
+        reason: explains why a highway franchisee would now behave like one with local customers.
+      distractors:
+        - text: They increase the likelihood that a given traveler will return to an outlet visited before.
+          reason: takes the remark about memory literally; the next customer is a different traveler.
+        - text: They reduce the expense that a chain incurs in monitoring the effort of its salaried managers.
+          reason: would favor company operation, the opposite of the prediction.
+        - text: They lead travelers to judge each outlet by the reputation of the chain as a whole.
+          reason: describes the old problem, which reviews of particular outlets reduce.
+        - text: They reduce the amount that a franchisee saves by serving smaller portions.
+          reason: confuses the savings, which are unchanged, with the penalty.
+      solution: Highway franchisees skimp because other outlets pay for it. Reviews of a particular outlet drive away that outlet's own future customers, so the reason for not franchising fades.
+    - id: analogous-site
+      topicId: rc-function
+      difficulty: 0.7
+      stem: Raghunathan's reasoning suggests that, in the absence of online reviews, a chain of coffee shops would have the strongest reason to operate, rather than franchise, a remote outlet located
+      key:
+        text: at a scenic landmark that few people visit more than once
+        reason: matches the highway case, in which repeat business is rare.
+      distractors:
+        - text: in a small town where it would be the only coffee shop
+          reason: depends on local residents, who can stop coming.
+        - text: in a factory whose employees buy coffee there every day
+          reason: has the most repeat business of all.
+        - text: beside a highway exit used mainly by daily commuters
+          reason: copies the highway setting but not the feature that matters.
+        - text: on a college campus where most students live for four years
+          reason: serves the same customers for years.
+      solution: Carry over the principle and not the scenery. The company should run the outlets whose customers would not return anyway, since a franchisee there loses nothing by skimping.
+- id: altarpiece-contracts
+  text: |-
+    Art historians have commonly explained the disappearance of gold backgrounds from fifteenth-century altarpieces in the city of Varenza as a consequence of painters' growing interest in naturalism: a flat sheet of gold cannot be made to look like a receding landscape. Lucan Desrosiers, working from contracts rather than pictures, proposes that the initiative lay with purchasers. Early contracts stipulate the weight of gold and the grade of blue pigment to be used; later ones say little of materials but insist that the principal figures be painted by the master's own hand. As commercial fortunes multiplied, Desrosiers argues, gold ceased to distinguish the old families who commissioned altarpieces from anyone else with money. The skill of a celebrated master, by contrast, was in fixed supply, and recognizing it required an education that could not be quickly bought.
+
+    The argument is ingenious, and the shift in the contracts is beyond dispute. But a contract records what one party fears the other may fail to do, which is not necessarily what that party values most. Early in the century, when a master worked with one or two assistants, his participation could be taken for granted, while the opportunity to adulterate costly materials was considerable. By its end, the leading masters ran shops of twenty and accepted commissions in several cities at once, and the painters' guild had begun to assay pigments and gold leaf itself. Purchasers whose tastes had not changed at all would have had reason to rewrite their contracts in just the way Desrosiers describes.
+
+    This does not restore the older explanation, which never made clear why purchasers should have paid for painters' experiments. And the gold did, after all, disappear. Desrosiers might yet secure his case by showing that the old families abandoned it first, and that they did so while newly rich purchasers were still demanding it. His contracts name the purchasers; he has so far sorted them only by date.
+  questions:
+    - id: purpose
+      topicId: rc-main-idea
+      difficulty: 1.2
+      stem: The author's primary purpose in the passage is to
+      key:
+        text: argue that the evidence offered for a hypothesis does not yet establish it
+        reason: fits both the rival reading of the contracts and the suggested further test.
+      distractors:
+        - text: defend a traditional explanation against a challenge based on new documents
+          reason: is excluded by "This does not restore the older explanation."
+        - text: show that the tastes of a group of purchasers remained constant over a century
+          reason: mistakes a supposition made for argument's sake for the author's thesis.
+        - text: propose that changes in workshops caused a change in the style of altarpieces
+          reason: applies to the paintings a cause that the author applies only to the contracts.
+        - text: question whether a scholar has accurately reported the contents of his sources
+          reason: conflicts with calling the shift in the contracts "beyond dispute."
+      solution: The author accepts Desrosiers's facts, shows that they have another explanation, and says how he "might yet secure his case." The verdict is unproved rather than false.
+    - id: skill-distinguishes
+      topicId: rc-detail
+      difficulty: 0.8
+      stem: According to the passage, Desrosiers holds that a master's skill appealed to Varenza's old families in part because
+      key:
+        text: the ability to appreciate it was not readily acquired by the newly wealthy
+        reason: paraphrases "an education that could not be quickly bought."
+      distractors:
+        - text: it cost less than the gold and pigments that they could no longer easily afford
+          reason: supposes that the old families had grown poor, which is not claimed.
+        - text: it was more difficult to counterfeit than costly materials were
+          reason: borrows the concern with adulteration from the author's reply.
+        - text: it made possible the convincing depiction of receding landscapes
+          reason: belongs to the older explanation.
+        - text: its quality was guaranteed by the inspections of the painters' guild
+          reason: misapplies the guild's assays, which tested materials.
+      solution: "The first paragraph ends with Desrosiers's two reasons: skill was in fixed supply, and recognizing it took an education. Keep his view apart from the other two in the passage."
+    - id: early-silence
+      topicId: rc-inference
+      difficulty: 2.1
+      stem: The author would be most likely to agree with which of the following statements about the early contracts?
+      key:
+        text: Their silence about who was to paint the figures is compatible with purchasers' having cared greatly about the matter.
+        reason: applies the principle that contracts omit what can be taken for granted.
+      distractors:
+        - text: Their attention to the weight of gold shows that purchasers then valued materials more highly than they valued skill.
+          reason: is Desrosiers's inference, which the author challenges.
+        - text: Their provisions about materials were seldom enforced until the painters' guild began to assay pigments and gold leaf.
+          reason: makes a claim about enforcement for which the passage gives no basis.
+        - text: They were drawn up mainly for old families, whereas the later ones were drawn up mainly for newly rich purchasers.
+          reason: asserts what no one knows, since the contracts have not been sorted by purchaser.
+        - text: They are a less reliable guide to the preferences of purchasers than the contracts from the end of the century are.
+          reason: ranks the two sets, although the author's caution applies equally to both.
+      solution: A contract records fears, not values. Early purchasers had no reason to fear that the master would delegate, so they would not have mentioned it however much his hand mattered to them.
+    - id: guild-assay
+      topicId: rc-function
+      difficulty: 1.8
+      stem: The author mentions that the painters' guild had begun to assay pigments and gold leaf most likely in order to
+      key:
+        text: suggest why later purchasers could omit certain stipulations without having lost interest in what those stipulations protected
+        reason: gives a reason other than taste for the contracts' silence about materials.
+      distractors:
+        - text: indicate that the adulteration of costly materials had become more widespread as the leading workshops grew in size
+          reason: infers a growth in fraud, whereas the point is that purchasers had less to fear.
+        - text: explain why later purchasers began to insist that the principal figures be painted by the master himself
+          reason: matches the detail with the wrong half of the change; large shops explain that clause.
+        - text: provide evidence that painters rather than purchasers took the initiative in abandoning gold backgrounds
+          reason: enlists the detail for the older explanation, which the author does not revive.
+        - text: identify a body of records that Desrosiers could use to determine which purchasers gave up gold first
+          reason: confuses the assays with the contracts named in the last paragraph.
+      solution: The contracts changed in two ways, and the author offers a cause for each. Large shops explain the new clause about the master's hand; the guild's testing explains the dropped clauses about materials.

@@ -1,4 +1,4 @@
-- id: bakery-second-oven
+- id: cafe-dinner-service
   difficulty: -1.3
   stem: |-
     The owner of the Linden Street Cafe is considering whether to begin serving dinner. **She should not do so.** Nearly all of the cafe's customers work in the surrounding office buildings, and **those buildings are empty by six o'clock in the evening.** Moreover, two nearby restaurants that tried staying open for dinner last year gave up within a few months for lack of customers.
@@ -38,7 +38,7 @@
     - text: questioning whether anyone had explored the coast by 1740
       reason: widens his doubt about Tolland into a doubt about everyone.
   solution: Ingrid explains the map's detail by exploration. Mateo adds a new fact, errors shared with an older chart, that is better explained by copying.
-- id: freight-rail-rates
+- id: cardboard-shipments
   difficulty: 0.5
   stem: |-
     **Shipments of cardboard boxes in Estria fell sharply last quarter.** Because most manufactured goods are packed in such boxes, several commentators have concluded that the country's manufacturing output is shrinking. That conclusion is premature. Fearing a strike at the paper mills, **manufacturers had built up unusually large stocks of boxes in the preceding quarter,** and they may merely have been using up those stocks.

@@ -1,4 +1,4 @@
-- id: ice-rink-hot-summer
+- id: pool-hot-summer
   difficulty: -1.9
   stem: |-
     The town of Belmar has one public swimming pool, which is outdoors. Attendance at the pool is usually highest in the summers with the hottest weather. Last summer was the hottest in twenty years, the price of admission was unchanged, and the town's population was as large as ever. Nevertheless, total attendance at the pool last summer was the lowest on record.
@@ -55,7 +55,7 @@
     - text: A tonka tree that has been struck once is likely to be struck again within a decade.
       reason: adds more damage and no advantage.
   solution: Surviving lightning is one thing; profiting from it is another. The answer must give a struck tonka tree an advantage over an unstruck one, such as freedom from plants that take its light.
-- id: law-firm-fixed-fees
+- id: time-per-tax-return
   difficulty: 1.3
   stem: |-
     The accounting firm Pruitt & Vale adopted software that cut by a third the staff time needed to prepare a tax return of any given complexity. The software worked as promised, and the staff used it on every return. The firm's employees and its standards of review stayed the same. In the following year, however, the average amount of staff time that the firm spent per return was greater than it had been before.
@@ -74,7 +74,7 @@
     - text: Several competing firms adopted the same software that year and reported similar savings in staff time.
       reason: confirms that the software works and leaves the higher average unexplained.
   solution: Each kind of return takes less time, yet the average rose. That can happen only if the mix shifted toward the kinds that take longest.
-- id: quarry-royalty-output
+- id: gold-price-and-output
   difficulty: 2
   stem: |-
     A mining company ordinarily extracts more metal when the price of the metal rises. The Kestrel gold mine, whose mill always runs at its full capacity of 5,000 tons of ore a day, is managed so as to yield the greatest total profit over the life of the mine. Yet whenever the price of gold has risen and has been expected to stay high, the mine's monthly output of gold has fallen.

@@ -17,7 +17,7 @@
     - text: questions the motives of the residents who oppose the spending
       reason: describes an attack that she never makes.
   solution: Compare the people asked with the people in the conclusion. She asked visitors to the dog park and drew a conclusion about the whole town.
-- id: goat-feed-seaweed
+- id: goat-feed
   difficulty: -0.5
   stem: |-
     A dairy farmer in Valcourt plans to replace a tenth of her goats' usual feed with dried brewery grain, which costs half as much per kilogram. Trials have shown that goats readily eat the mixture, consume the same total weight of feed as before, and remain healthy. Since feed is her largest expense, she concludes that the change will increase the profit she makes from selling milk.
@@ -36,7 +36,7 @@
     - text: Whether her second-largest expense is labor or the upkeep of her buildings
       reason: ranks costs that the change would leave as they are.
   solution: Profit is revenue less cost. The argument establishes that cost will fall and takes for granted that revenue will hold. If milk output drops, the saving could vanish.
-- id: chess-club-necessary
+- id: foreign-office-partners
   difficulty: 0.4
   stem: |-
     Recruiter: Every one of the twelve people who have become partners at this firm in the past decade spent at least two years in one of our foreign offices. Evidently the firm does not make anyone a partner without such experience. So now that Ms. Adeyemi has completed three years in our Lisbon office, she can be confident of being made a partner.

@@ -1,4 +1,4 @@
-- id: clinic-phone-queue
+- id: reserve-second-gate
   difficulty: -1.6
   stem: |-
     Visitors to the Alder Falls nature reserve often wait half an hour at the entrance, where a single attendant sells tickets. To shorten the wait, the reserve plans to sell tickets through its website and to open a second gate, at which visitors who have bought tickets online can scan them and enter immediately. Online tickets will cost the same as those sold by the attendant.
@@ -17,7 +17,7 @@
     - text: The reserve's trails are most crowded on weekends in spring and autumn.
       reason: says when people come, not whether they will buy online.
   solution: A second gate shortens the line only if visitors use it. The best support is evidence that many of them will buy their tickets online.
-- id: pallet-deposit-brick
+- id: marked-railway-cable
   difficulty: -0.5
   stem: |-
     Thieves have repeatedly stolen copper cable from beside the tracks of the Varden Railway and sold it to scrap dealers. To stop the thefts, the railway plans to replace its cable with cable whose plastic covering is printed with the railway's name. Scrap dealers in the region, who face heavy fines for buying stolen goods, have all agreed to refuse any cable so marked.
@@ -55,7 +55,7 @@
     - text: Whether frosts in the valley are more common in February than in March
       reason: concerns months in which the trees are not in blossom either way.
   solution: 'Hold on to the exact aim: more fruit. The delay avoids frost, but blossoms must also be pollinated. If the pollinators have gone by then, the plan exchanges an occasional loss for a yearly one.'
-- id: bug-bounty-internal
+- id: budget-carryover
   difficulty: 1.3
   stem: |-
     The managers of Tavistock Engineering's divisions routinely spend whatever remains of their annual budgets on unneeded equipment in the final month, because unspent funds revert to headquarters at the end of the year. To eliminate this waste, the company's president plans to let each division carry its unspent funds into the following year and use them whenever it chooses.

@@ -1,4 +1,4 @@
-- id: hardware-paint-mixer
+- id: paint-counter-video
   difficulty: -1.7
   stem: |-
     In April, Brandt's Hardware began playing a video about home decorating on a screen beside its paint counter. Over the next three months, the store sold 40 percent more paint than it had sold in the three months before the screen was installed. The owner concludes that the video persuaded customers to buy paint, and she intends to install similar screens in other departments.
@@ -17,7 +17,7 @@
     - text: Paint accounts for less than a tenth of the store's total annual revenue.
       reason: measures the importance of paint without explaining the increase.
   solution: The owner compares spring with winter and credits the video for the difference. If the seasons always differ by that much, nothing is left for the video to explain.
-- id: referee-red-uniforms
+- id: black-uniforms
   difficulty: -0.6
   stem: |-
     In the Tessaly amateur soccer league, teams that wear black uniforms were penalized for fouls about 25 percent more often last season than were teams that wear other colors. The same referees officiated at the games of all the teams. A sportswriter concludes that the league's referees judge players more harshly when those players are dressed in black.
@@ -55,7 +55,7 @@
     - text: A settlement beside a distant river was occupied until A.D. 1200.
       reason: shows that a place with water lasted longer, which fits the conclusion.
   solution: The argument assumes that the inhabitants still relied on the well in A.D. 900. If it had been a rubbish pit since 700, they had some other supply, such as stored rain, and the falling groundwater took nothing from them.
-- id: toll-free-returns-defects
+- id: headphone-returns
   difficulty: 1.3
   stem: |-
     Halvorsen Audio makes the same model of headphones at two factories and sells it with a one-year warranty. Of the units made at the Eastfield factory, 4 percent are returned as defective under the warranty; of those made at the Westbrook factory, only 2 percent are. Inspection confirms that virtually all the returned units are indeed defective. Clearly, Eastfield turns out a higher proportion of defective units than Westbrook does.
@@ -74,7 +74,7 @@
     - text: Eastfield's assembly equipment is considerably newer than the equipment that is used to make the model at Westbrook.
       reason: does not show that Eastfield's output is better or account for its higher return rate.
   solution: Returns stand in for defects. The comparison fails only if the owners of one factory's defective units are less likely to return them. Underreporting in general is not enough; it has to be uneven.
-- id: mediators-first-offer
+- id: naming-a-price-first
   difficulty: 2.1
   stem: |-
     In a study of several thousand sales of small businesses, sellers who named a price before the buyer did obtained, on average, 12 percent more relative to the appraised value of the business than did sellers who waited for the buyer's offer. The two groups of sellers were alike in experience, and their businesses were alike in size and profitability. Thus an owner who hopes to sell a business can expect a better financial result by naming a price first.

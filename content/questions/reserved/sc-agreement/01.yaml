@@ -110,7 +110,7 @@
     - text: erode the returns earned by their members are
       reason: assigns the members to the managers and gives "extent" a plural verb.
   solution: 'Three clauses are nested, and their verbs arrive from the inside out: the fund pays, the fees erode, the extent is. Pair each verb with its own subject before comparing choices.'
-- id: sequence-of-floods
+- id: two-chronologies
   difficulty: 2.2
   stem: Neither of the two chronologies proposed for the dynasty, each of which <u>rest on king lists that were compiled centuries after the events they record, account</u> for the eclipse described in the newly translated tablet.
   key:

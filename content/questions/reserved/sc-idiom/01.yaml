@@ -1,4 +1,4 @@
-- id: forbid-to-park
+- id: vacant-lot-ordinance
   difficulty: -1.6
   stem: A new ordinance <u>requires that owners of vacant lots to clear</u> them of weeds and rubbish at least twice a year or pay the city to do the work.
   key:

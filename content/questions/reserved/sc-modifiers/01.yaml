@@ -14,7 +14,7 @@
     - text: it was possible to carry the glass lamps across the mountains
       reason: gives the opening phrase only an empty "it" to describe.
   solution: Ask what was packed in straw. An opening phrase of this kind describes the subject of the main clause, so the subject must be the lamps.
-- id: cookbook-that-sold
+- id: chef-who-opened
   difficulty: -0.8
   stem: The chef Amara Diallo, <u>who opened her first restaurant in a converted garage, now employs</u> more than four hundred people in six cities and runs a school for young cooks.
   key:
@@ -46,7 +46,7 @@
     - text: students who had been hollowed from a single oak uncovered a remarkably well-preserved canoe
       reason: attaches the description of the canoe to the students.
   solution: Two modifiers need homes. "Working" must be followed by the people who worked, and the clause about the oak must stand next to "canoe."
-- id: salt-on-roads-which
+- id: rate-cut-which
   difficulty: 0.2
   stem: The central bank unexpectedly lowered interest rates in March, <u>which weakened the currency and made</u> the country's exports cheaper in nearly all of its principal markets.
   key:
@@ -78,7 +78,7 @@
     - text: Having trained as a chemist, the papers for Ruth Okafor's photographs were coated by herself, giving
       reason: has the papers train as a chemist and misuses "herself."
   solution: A possessive such as "Okafor's" cannot be what an opening modifier describes; the subject there is "photographs." The person herself must be the subject.
-- id: treaty-signed-by
+- id: emigrant-letters
   difficulty: 1.2
   stem: The archive holds some three thousand letters from emigrants, <u>most of them written in a dialect that few scholars can now read and none of them</u> previously available to the public.
   key:
@@ -94,7 +94,7 @@
     - text: mostly written in a dialect that few scholars can now read it and none of them
       reason: adds "it" to a clause whose object is already "that."
   solution: After a comma, "most of them written" and "most of which were written" are both correct. Mixing them gives either a comma splice or a clause with no verb.
-- id: only-after-dark
+- id: scroll-display
   difficulty: 1.6
   stem: Because the pigment fades in daylight, <u>the museum displays the scroll for only two weeks a year, keeping it at other times in a sealed case, where it is</u> protected from both light and damp.
   key:

@@ -46,7 +46,7 @@
     - text: so much as helping them to identify
       reason: changes the connector but still mismatches "to punish" and "helping."
   solution: In "not X but Y," X and Y take the same form. X is "to punish," so Y must be another infinitive.
-- id: octopus-report-that
+- id: charity-audit-findings
   difficulty: 0.3
   stem: The auditors reported that the charity had overstated its donations, that its directors had met only once in three years, <u>and its records of spending being incomplete</u>.
   key:
@@ -110,7 +110,7 @@
     - text: that, once spoken throughout the highlands, now surviving in only three villages, and whose
       reason: leaves "that" with no verb.
   solution: 'Work backward from "and whose," which needs an earlier relative clause to match. Within that clause, "but" must join like forms: "was once spoken" and "now survives." One may be passive and the other active.'
-- id: has-and-continues
+- id: dam-neither-designed
   difficulty: 2.1
   stem: The commission concluded that the dam <u>neither had been designed to withstand so large a flood nor maintained well enough to do so, and that its owners</u> had known of both failings.
   key:

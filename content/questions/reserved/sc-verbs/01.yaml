@@ -78,7 +78,7 @@
     - text: will have worked on it for a year and sent
       reason: uses the future perfect, although "discovered" is past.
   solution: '"By the time" with a past verb sets a deadline in the past. Whatever had gone on or been completed before that deadline takes the past perfect.'
-- id: had-the-courier
+- id: had-the-surveyors
   difficulty: 1.1
   stem: <u>If the surveyors would have allowed for the pull of the nearby mountains on their plumb lines, the border would lie</u> nearly a mile south of where it does today.
   key:

@@ -16,11 +16,6 @@ export const MAX_MEDIA_LINKS = 200;
 
 export const getLessonTopicId = ({ topicId }) => topicId ?? SKILLS_TOPIC_ID;
 
-/** Returns the distinct values of `field`, such as `mediaId`, in the steps of `lessons`. */
-export function listStepValues(lessons, field) {
-  return [...new Set(lessons.flatMap(({ steps }) => steps.flatMap((step) => step[field] ?? [])))];
-}
-
 /**
  * Returns the step at which a lesson opens, counted from 1 as the learner sees it. A lesson that was
  * played to its end starts again. The result is in range even if the lesson has been shortened.

@@ -1,5 +1,6 @@
 // The part of the course that is stored on this phone.
 import { indexBy } from '@ascentile/rules/collections';
+import { SKILLS_TOPIC_ID } from '@ascentile/rules/curriculum';
 import { formatPlaceholders } from './database.js';
 import { readDocument, writeDocument } from './documents.js';
 
@@ -7,6 +8,11 @@ import { readDocument, writeDocument } from './documents.js';
 export const readCatalog = (sql) => readDocument(sql, 'catalog');
 
 export const writeCatalog = (sql, catalog) => writeDocument(sql, 'catalog', catalog);
+
+/** Returns the catalog's topics followed by the exam-skills lessons, which are stored like one. */
+export function listStorableTopics({ topics, skills }) {
+  return [...topics, { id: SKILLS_TOPIC_ID, name: 'Exam skills', ...skills }];
+}
 
 /** Stores questions so that they can be shown, without offering them in their topics' sets. */
 export async function saveQuestions(sql, { questions, passages }) {
@@ -39,6 +45,21 @@ export async function saveTopic(sql, topicId, content) {
   await sql.upsert('stored_topics', [{ topicId, version: content.version }]);
 }
 
+/** Deletes a topic's text, except `keptQuestionIds` and the questions in the learner's records. */
+export async function deleteTopic(sql, topicId, keptQuestionIds) {
+  await sql.run('DELETE FROM stored_topics WHERE topicId = ?', [topicId]);
+  await sql.run('DELETE FROM lessons WHERE topicId = ?', [topicId]);
+  await sql.run(
+    `DELETE FROM questions WHERE topicId = ? AND id NOT IN ${formatPlaceholders(keptQuestionIds)}
+       AND id NOT IN (SELECT questionId FROM latest_attempts UNION SELECT questionId FROM flags)`,
+    [topicId, ...keptQuestionIds],
+  );
+  await sql.run('UPDATE questions SET inPool = 0 WHERE topicId = ?', [topicId]);
+  await sql.run(
+    'DELETE FROM passages WHERE id NOT IN (SELECT passageId FROM questions WHERE passageId IS NOT NULL)',
+  );
+}
+
 /** Returns the stored version of each stored topic, by topic id. */
 export async function readTopicVersions(sql) {
   const rows = await sql.all('SELECT topicId, version FROM stored_topics');
@@ -69,5 +90,18 @@ export function listCandidates(sql, topicId) {
      LEFT JOIN latest_attempts ON questionId = id
      WHERE questions.topicId = ? AND inPool = 1`,
     [topicId],
+  );
+}
+
+export async function readLesson(sql, lessonId) {
+  const row = await sql.get('SELECT body FROM lessons WHERE id = ?', [lessonId]);
+  return row && JSON.parse(row.body);
+}
+
+/** Returns `{ topicId, kind, mediaId }` for each image and video step of the stored lessons. */
+export function listMediaSteps(sql) {
+  return sql.all(
+    `SELECT topicId, step.value ->> 'kind' AS kind, step.value ->> 'mediaId' AS mediaId
+     FROM lessons, json_each(body, '$.steps') step WHERE mediaId IS NOT NULL`,
   );
 }

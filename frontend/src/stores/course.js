@@ -2,6 +2,7 @@
 import { chunk } from '@ascentile/rules/collections';
 import { MAX_SYNC_ROWS } from '@ascentile/rules/sync';
 import {
+  listStorableTopics,
   readCatalog,
   readQuestions,
   readTopicVersions,
@@ -9,8 +10,10 @@ import {
   saveTopic,
   writeCatalog,
 } from '../offline/content.js';
+import { createQuestionReports } from './questionReports.js';
 
-export function createCourse({ api, database, lifecycle }) {
+export function createCourse(account) {
+  const { api, database, lifecycle } = account;
   const pendingDownloads = new Map();
 
   async function refreshCatalog() {
@@ -30,7 +33,7 @@ export function createCourse({ api, database, lifecycle }) {
   /** Stores the text and figures of a topic, unless its current version is stored already. */
   async function storeTopic(topicId) {
     const isCurrent = await database.read(async (sql) => {
-      const topic = (await readCatalog(sql)).topics.find(({ id }) => id === topicId);
+      const topic = listStorableTopics(await readCatalog(sql)).find(({ id }) => id === topicId);
       return (await readTopicVersions(sql)).get(topicId) === topic?.version;
     });
     if (isCurrent) return;
@@ -57,5 +60,5 @@ export function createCourse({ api, database, lifecycle }) {
 
   lifecycle.onCatchUp(refreshCatalog);
 
-  return { storeTopic, ensureTopic, ensureSeenQuestions };
+  return { storeTopic, ensureTopic, ensureSeenQuestions, reports: createQuestionReports(account) };
 }

@@ -1,0 +1,71 @@
+import {
+  Button,
+  ErrorNotice,
+  IconButton,
+  ProgressBar,
+  Row,
+  Tag,
+} from '../../../../components/ui/index.js';
+import { createStyles } from '../../../../styles/theme.js';
+import { RADIUS, SECTION_TONES, SIZE } from '../../../../styles/tokens.js';
+import { StackScreen } from '../../../common/StackScreen.js';
+import { AskTutorButton } from '../../messages/AskTutorButton.js';
+
+/** The screen around one step. `mainAction` holds Button props that replace those of Next. */
+export function StepFrame({
+  details: { lesson, topic },
+  player,
+  mainAction,
+  children,
+  ...screenProps
+}) {
+  const styles = useStyles();
+  const { stepIndex, stepCount } = player;
+  const footer = (
+    <>
+      <ErrorNotice error={player.error} />
+      <Row>
+        <IconButton
+          icon="arrow-back"
+          size={20}
+          color="brand"
+          label="Previous step"
+          disabled={stepIndex === 1}
+          onPress={player.goBack}
+          style={styles.previous}
+        />
+        <AskTutorButton lessonId={lesson.id} stepIndex={stepIndex} />
+        <Button
+          label={stepIndex === stepCount ? 'Finish' : 'Next'}
+          fill
+          onPress={player.goForward}
+          {...mainAction}
+        />
+      </Row>
+    </>
+  );
+  return (
+    <StackScreen
+      title={`Step ${stepIndex} of ${stepCount}`}
+      closable
+      plain
+      subheader={<ProgressBar thin label="Lesson progress" share={stepIndex / stepCount} />}
+      footer={footer}
+      {...screenProps}
+    >
+      <Row>
+        <Tag label={lesson.title} tone={SECTION_TONES[topic?.section]} icon="book-outline" />
+      </Row>
+      {children}
+    </StackScreen>
+  );
+}
+
+const useStyles = createStyles((colors) => ({
+  previous: {
+    width: SIZE.button,
+    height: SIZE.button,
+    borderRadius: RADIUS.pill,
+    backgroundColor: colors.brandTint,
+  },
+}));

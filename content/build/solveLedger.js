@@ -1,6 +1,7 @@
-// The record of blind solves: one file for each topic under content/solves/, keyed by question id.
+// The record of blind solves: one file under content/solves/ for each topic and one for Integrated
+// Reasoning, keyed by question id.
 // An entry is "<fingerprint> <first verdict> <latest verdict>"; a verdict is agreed or disputed.
-import { existsSync, readFileSync, writeFileSync } from 'node:fs';
+import { existsSync, mkdirSync, readFileSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
 import { groupBy } from '@ascentile/rules/collections';
 import { CONTENT_DIRECTORY, hashText } from './sources.js';
@@ -22,6 +23,7 @@ export function writeLedger(name, ledger) {
   const entries = [...ledger]
     .map(([id, entry]) => [id, `${entry.fingerprint} ${entry.firstVerdict} ${entry.verdict}`])
     .sort();
+  mkdirSync(path.dirname(getLedgerPath(name)), { recursive: true });
   writeFileSync(getLedgerPath(name), `${JSON.stringify(Object.fromEntries(entries), null, 2)}\n`);
 }
 
@@ -36,6 +38,17 @@ export function listSolveItems({ questions, passages }) {
     const question = variants[hashText(`solve ${familyId}`) % variants.length];
     const passage = passages.find(({ id }) => id === question.passageId);
     return { question, passage, fingerprint: getFingerprint(question, passage) };
+  });
+}
+
+/** Every Integrated Reasoning item must be solved blind. Its `parts` hold the key. */
+export function listReasoningSolveItems(items) {
+  return items.map((question) => {
+    const { exhibits, stem, parts } = question;
+    return {
+      question,
+      fingerprint: hashText(JSON.stringify([exhibits, stem, parts])).toString(36),
+    };
   });
 }
 

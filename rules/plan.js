@@ -43,11 +43,15 @@ export function rankWeakTopics(topics) {
   );
 }
 
+/** Returns the first unfinished lesson of `topic` whose level the learner is not already above. */
+export const findNextLesson = ({ lessons, ability }) =>
+  lessons.find(({ level }) => ability <= level + LESSON_SKIP_MARGIN);
+
 function createSource(topic) {
   return {
     ...topic,
     questionMinutes: QUESTION_TYPES[topic.type].studyMinutes,
-    lesson: topic.lessons.find(({ level }) => topic.ability <= level + LESSON_SKIP_MARGIN),
+    lesson: findNextLesson(topic),
   };
 }
 
@@ -80,6 +84,7 @@ function listKeepSharpSources(topics) {
     topics,
     ({ availableCount }) => availableCount === 0,
     ({ theta }) => theta,
+    ({ order }) => order,
   );
   return ranked.map((topic) => createSource({ ...topic, availableCount: Infinity, lessons: [] }));
 }

@@ -17,7 +17,9 @@ export function createSession(adapters) {
     restoreError: null,
     account: null,
     wasRevoked: false,
+    wasDeleted: false,
   }));
+  let closePromise = null;
   const clock = createClock(adapters.clock);
   const { accounts } = createApi({
     ...adapters,
@@ -28,14 +30,23 @@ export function createSession(adapters) {
   const openUserDatabase = async (userId) =>
     openDatabase(await databases.open(getDatabaseName(userId)));
 
-  /** Forgets the token. The database stays, so unsent work uploads at the next sign-in. */
-  async function endSession(account, { wasRevoked }) {
-    if (store.getState().account !== account) return;
-    account.lifecycle.stop();
-    store.setState({ account: null, wasRevoked });
+  async function closeAccount(account) {
     await tokenStore.clear();
     await account.database.close();
     await account.notifications.cancelAll();
+  }
+
+  /**
+   * Forgets the token, and resolves once `account` is closed, whichever call began that. The
+   * database stays, so unsent work uploads at the next sign-in.
+   */
+  function endSession(account, { wasRevoked }) {
+    if (store.getState().account === account) {
+      account.lifecycle.stop();
+      store.setState({ account: null, wasRevoked, wasDeleted: false });
+      closePromise = closeAccount(account);
+    }
+    return closePromise;
   }
 
   async function openAccount(options) {
@@ -91,6 +102,17 @@ export function createSession(adapters) {
     await waitAtMost(account.api.accounts.signOut(), REVOKE_WAIT_MS);
   }
 
+  /** Erases the account on the server and then on this phone. Without a connection, erases nothing. */
+  async function deleteAccount() {
+    const { account } = store.getState();
+    await account.api.accounts.deleteMe();
+    // A background call may have met a 401 and ended the session already.
+    await endSession(account, { wasRevoked: false });
+    await databases.remove(getDatabaseName(account.userId));
+    await account.downloads.removeAllFiles();
+    store.setState({ wasRevoked: false, wasDeleted: true });
+  }
+
   return {
     store,
     adapters,
@@ -100,5 +122,6 @@ export function createSession(adapters) {
     signIn,
     acceptGrant,
     signOut,
+    deleteAccount,
   };
 }

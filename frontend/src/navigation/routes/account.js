@@ -1,7 +1,13 @@
-import { AccountScreen } from '../../screens/common/AccountScreen.js';
-import { PaywallScreen } from '../../screens/learner/PaywallScreen.js';
+import { AccountScreen } from '../../screens/learner/account/AccountScreen.js';
+import { EditGoalScreen } from '../../screens/learner/account/EditGoalScreen.js';
+import { PaywallScreen } from '../../screens/learner/paywall/PaywallScreen.js';
+import { TutorAccountScreen } from '../../screens/tutor/account/TutorAccountScreen.js';
 
 export const accountRoutes = {
-  common: [{ name: 'Account', component: AccountScreen }],
-  learner: [{ name: 'Paywall', component: PaywallScreen }],
+  learner: [
+    { name: 'Account', component: AccountScreen },
+    { name: 'EditGoal', component: EditGoalScreen },
+    { name: 'Paywall', component: PaywallScreen },
+  ],
+  tutor: [{ name: 'Account', component: TutorAccountScreen }],
 };

@@ -1,0 +1,49 @@
+import { Button, Card, Row, Tag, Text } from '../../../components/ui/index.js';
+import { useIdentity } from '../../../hooks/useAccount.js';
+import { usePaywall } from '../../../hooks/usePaywall.js';
+import { StackScreen } from '../../common/StackScreen.js';
+import { ExamFormatNotice } from '../onboarding/ExamFormatNotice.js';
+import { Benefits } from './Benefits.js';
+import { Checkout } from './Checkout.js';
+import { explainPaywall } from './paywallText.js';
+
+function PaywallHero({ tag, title, message }) {
+  return (
+    <Card hero>
+      <Row>
+        <Tag tone="accent" label={tag} />
+      </Row>
+      <Text role="heading" aria-level={2} variant="title" color="onHero">
+        {title}
+      </Text>
+      <Text color="heroMuted">{message}</Text>
+    </Card>
+  );
+}
+
+/** `reason` is a result of findAccessDenial, or absent when the learner came here to subscribe. */
+export function PaywallScreen({ route }) {
+  const { profile } = useIdentity();
+  const paywall = usePaywall();
+  const { subscription, activate } = paywall;
+
+  return (
+    <StackScreen
+      title="Subscription"
+      closable
+      footer={<Checkout {...paywall} isPaymentDue={profile.pastDueSince !== null} />}
+    >
+      <PaywallHero {...explainPaywall(route.params?.reason, profile)} />
+      <Benefits />
+      <ExamFormatNotice />
+      {subscription.isAvailable && (
+        <Button
+          label="Restore a purchase"
+          variant="quiet"
+          disabled={activate.isBusy}
+          onPress={() => activate.run(subscription.restore)}
+        />
+      )}
+    </StackScreen>
+  );
+}

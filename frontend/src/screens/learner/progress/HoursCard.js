@@ -1,0 +1,81 @@
+import { StyleSheet } from 'react-native';
+import { BarChart } from '../../../components/charts/BarChart.js';
+import { ChartPager } from '../../../components/charts/ChartPager.js';
+import { Card, Column, QueryView, Row, SectionTitle, Text } from '../../../components/ui/index.js';
+import { useStudyWeek } from '../../../hooks/useStudyWeek.js';
+import { formatDateKey } from '../../../utils/dates.js';
+import { formatCount } from '../../../utils/format.js';
+import { formatHours } from './progressText.js';
+
+const CHART_HEIGHT = 80;
+// Keeps the plan's line below the top of the chart.
+const MIN_SCALE_FACTOR = 1.05;
+
+const describeDay = ({ date, minutes }) =>
+  `${formatDateKey(date, 'EEEE')}: ${formatCount(minutes, 'minute')}`;
+
+function DayBars({ days, minutesPerDay }) {
+  const scaleMinutes = Math.max(
+    MIN_SCALE_FACTOR * minutesPerDay,
+    ...days.map(({ minutes }) => minutes),
+  );
+  const bars = days.map(({ minutes }) => ({
+    share: minutes / scaleMinutes,
+    color: minutes > 0 ? 'brand' : 'line',
+  }));
+  return (
+    <Column gap="xs">
+      <Text variant="caption" color="muted" align="right">
+        plan: {minutesPerDay} min a day
+      </Text>
+      <BarChart
+        label={days.map(describeDay).join('. ')}
+        bars={bars}
+        referenceShare={minutesPerDay / scaleMinutes}
+        height={CHART_HEIGHT}
+      />
+      <Row aria-hidden style={styles.labels}>
+        {days.map(({ date }) => (
+          <Text
+            key={date}
+            variant="caption"
+            color="muted"
+            align="center"
+            maxFontSizeMultiplier={1.3}
+            style={styles.label}
+          >
+            {formatDateKey(date, 'EEE')}
+          </Text>
+        ))}
+      </Row>
+    </Column>
+  );
+}
+
+export function HoursCard({ currentWeekStart, profile: { daysPerWeek, minutesPerDay } }) {
+  const { query, showPrevious, showNext } = useStudyWeek(currentWeekStart);
+  const describeWeek = ([{ date }]) =>
+    date === currentWeekStart ? 'This week' : `Week of ${formatDateKey(date, 'd MMMM')}`;
+
+  return (
+    <Card>
+      <SectionTitle title="Hours against plan" />
+      <QueryView query={query}>
+        {({ days, minutes }) => (
+          <>
+            <DayBars days={days} minutesPerDay={minutesPerDay} />
+            <ChartPager
+              noun="week"
+              title={describeWeek(days)}
+              subtitle={`${formatHours(minutes)} h of ${formatHours(daysPerWeek * minutesPerDay)} h planned`}
+              onPrevious={showPrevious}
+              onNext={showNext}
+            />
+          </>
+        )}
+      </QueryView>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({ labels: { gap: 0 }, label: { flex: 1 } });

@@ -1,0 +1,52 @@
+import { formatCount } from '../../../utils/format.js';
+import { getTopicLook } from '../../../utils/topics.js';
+import { formatMastery } from './progressText.js';
+
+const STEP_DESCRIBERS = {
+  diagnostic: ({ questionCount }) => ({
+    icon: 'compass-outline',
+    tone: 'notice',
+    title: 'Finish your diagnostic',
+    subtitle: `${formatCount(questionCount, 'question')} left`,
+  }),
+  practice: ({ topic }) => ({
+    ...getTopicLook(topic),
+    title: `Practise: ${topic.name}`,
+    subtitle:
+      topic.attempts > 0
+        ? `Your weakest topic, at ${formatMastery(topic)}`
+        : 'You have not tried this topic yet',
+  }),
+  test: () => ({
+    icon: 'timer-outline',
+    tone: 'verbal',
+    title: 'Take a practice test',
+    subtitle: 'Check your score against the clock',
+  }),
+  mistakes: ({ questionCount }) => ({
+    icon: 'refresh-outline',
+    tone: 'notice',
+    title: 'Review your mistakes',
+    subtitle: `${formatCount(questionCount, 'recent question')} to put right`,
+  }),
+  lesson: ({ topic, lesson }) => ({
+    ...getTopicLook(topic),
+    icon: 'book-outline',
+    title: `Lesson: ${lesson.title}`,
+    subtitle: `${topic.name} · ${lesson.estMinutes} min`,
+  }),
+  tutor: () => ({
+    icon: 'people-outline',
+    tone: 'verbal',
+    title: 'Talk strategy with a tutor',
+    subtitle: 'Plan the way to your target',
+  }),
+  plan: () => ({
+    icon: 'today-outline',
+    title: 'Open today’s plan',
+    subtitle: 'Sized to the time you have',
+  }),
+};
+
+/** Returns the ListRow props for a step of suggestNextSteps. */
+export const describeStep = (step) => STEP_DESCRIBERS[step.kind](step);

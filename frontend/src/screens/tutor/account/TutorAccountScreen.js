@@ -1,0 +1,36 @@
+import { useState } from 'react';
+import { ListCard } from '../../../components/lists/ListCard.js';
+import { ListRow } from '../../../components/lists/ListRow.js';
+import { SectionTitle } from '../../../components/ui/index.js';
+import { useIdentity } from '../../../hooks/useAccount.js';
+import { ConnectionBanner } from '../../common/ConnectionBanner.js';
+import { NotificationsRow } from '../../common/NotificationsRow.js';
+import { ProfileRow } from '../../common/ProfileRow.js';
+import { SignOutButton } from '../../common/SignOutButton.js';
+import { StackScreen } from '../../common/StackScreen.js';
+import { NameSheet } from './NameSheet.js';
+
+export function TutorAccountScreen() {
+  const { timezone } = useIdentity().user;
+  const [isEditingName, setIsEditingName] = useState(false);
+
+  return (
+    <StackScreen title="Account" subheader={<ConnectionBanner />}>
+      <ListCard>
+        <ProfileRow onEdit={() => setIsEditingName(true)} />
+        <ListRow
+          icon="globe-outline"
+          tone="verbal"
+          title="Time zone of your hours"
+          subtitle={timezone.replaceAll('_', ' ')}
+        />
+      </ListCard>
+      <SectionTitle title="On this phone" />
+      <ListCard>
+        <NotificationsRow subtitle="Reminders before your sessions" />
+      </ListCard>
+      <SignOutButton />
+      {isEditingName && <NameSheet onClose={() => setIsEditingName(false)} />}
+    </StackScreen>
+  );
+}

@@ -1,0 +1,137 @@
+import { json } from 'node:stream/consumers';
+import { TRIAL_MS } from '@ascentile/rules/access';
+import { expect, test } from './support/fixtures.js';
+import { openSampleLearner } from './support/history.js';
+import { answerQuestions, completeAllLessons, openToday } from './support/practice.js';
+
+async function openAccount(device, server, profile) {
+  const learner = await server.createLearner(profile);
+  await openToday(device, learner);
+  await device.tap('Account');
+  return learner;
+}
+
+test('expire, subscribe, carry on: a set that the trial’s end cut short resumes', async ({
+  device,
+  server,
+}) => {
+  const learner = await server.createLearner();
+  await completeAllLessons(learner);
+  await openToday(device, learner);
+  await device.expectText('Ready offline');
+  await device.tap('Start');
+  await answerQuestions(device, 1);
+  await device.tap('Close');
+
+  await device.setOffline(true);
+  server.clock.advance(TRIAL_MS);
+  await device.page.clock.setSystemTime(server.clock.now());
+  await device.tap(/1 of \d+ answered/);
+  await device.expectText('Needs a connection');
+  await device.checkScreen('paywall-offline');
+
+  await device.setOffline(false);
+  await device.expectText('$49.00 every month');
+  await device.checkScreen('paywall');
+  await device.tap('Subscribe');
+  await device.expectText(/Question 2 of/);
+});
+
+test('a 403 opens the paywall, and checkout resumes the refused action', async ({
+  device,
+  server,
+}) => {
+  const learner = await server.createLearner();
+  await device.signIn(learner.email);
+  await device.page.route(
+    `${server.url}/diagnostic`,
+    async (route) => {
+      await server.models.LearnerProfile.update(
+        { subscriptionStatus: 'expired' },
+        { where: { userId: learner.id } },
+      );
+      await route.continue();
+    },
+    { times: 1 },
+  );
+
+  await device.tap('Start');
+  await device.tap('Subscribe');
+  await device.expectText('Question 1 of 20');
+});
+
+test('Account follows a subscription through all five statuses', async ({ device, server }) => {
+  await openAccount(device, server);
+  await device.expectText('Free trial');
+  await device.checkScreen('account');
+
+  await device.tap('Subscribe');
+  await device.expectText('$49.00 every month');
+  await device.tap('Subscribe');
+  await device.expectText(/Renews on \d+ \w+ \d{4}/);
+
+  await device.tap('Manage subscription');
+  await device.tap('Fail the renewal payment');
+  await device.expectText('Your renewal did not go through');
+  await device.checkScreen('account-past-due');
+
+  await device.tap('Update payment');
+  await device.tap('Cancel at the end of the period');
+  await device.expectText('It will not renew');
+
+  await device.tap('Manage subscription');
+  await device.tap('Refund and end now');
+  await expect(device.getByRole('heading', 'Access ended')).toBeVisible();
+});
+
+test('the name, the goal and the exam switch can be edited', async ({ device, server }) => {
+  const learner = await openAccount(device, server);
+  await device.tap(/^Goal: 700/);
+  await device.fill('Your name', 'Alexandra Morgan-Whitfield');
+  await device.tap('Increase target score');
+  await device.tap('Today’s exam only', 'switch');
+  await device.checkScreen('edit-goal');
+
+  await device.tap('Back');
+  await device.tap('Keep editing');
+  await device.tap('Save');
+  await expect(device.getByRole('button', /^Goal: 710/)).toBeVisible();
+  expect((await learner.get('/me')).body).toMatchObject({
+    user: { displayName: 'Alexandra Morgan-Whitfield' },
+    profile: { targetScore: 710, currentExamOnly: true },
+  });
+});
+
+test('a learner whose access has ended exports their data and deletes the account', async ({
+  device,
+  server,
+}) => {
+  await openSampleLearner(device, server, 'expired@example.com');
+  await device.tap('Account');
+  const downloadEvent = device.page.waitForEvent('download');
+  await device.tap(/^Export my data/);
+  const records = await json(await (await downloadEvent).createReadStream());
+  expect(records.attempts).toHaveLength(await server.models.Attempt.count());
+
+  await device.tap(/^Delete account/);
+  await device.checkScreen('account-delete');
+  await device.tap('Delete for good');
+  await device.expectText('have been deleted');
+  expect(await server.models.User.count()).toBe(0);
+});
+
+test('a tutor’s name and notification switch survive a restart', async ({ device, server }) => {
+  await device.signIn((await server.createTutor({ timezone: 'America/New_York' })).email);
+  await device.tap('Account');
+  await device.tap('Notifications', 'switch');
+  await device.tap(/Edit your name$/);
+  await device.fill('Your name', 'Samantha Carter');
+  await device.tap('Save');
+  await expect(device.getByRole('button', 'Save')).toBeHidden();
+
+  await device.restart();
+  await device.tap('Account');
+  await device.expectText('Samantha Carter');
+  await expect(device.getByRole('switch', 'Notifications')).toBeChecked();
+  await device.checkScreen('tutor-account');
+});

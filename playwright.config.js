@@ -1,5 +1,5 @@
 import { defineConfig } from '@playwright/test';
-import { getLaunchOptions } from './test/support/chromium.js';
+import { getLaunchOptions } from './content/renderer/chromium.js';
 
 export default defineConfig({
   testDir: 'test/browser',

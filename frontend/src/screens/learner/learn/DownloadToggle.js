@@ -2,7 +2,6 @@ import { useState } from 'react';
 import { Toggle } from '../../../components/forms/Toggle.js';
 import { useAccount } from '../../../hooks/useAccount.js';
 import { useGatedAction } from '../../../hooks/useGatedAction.js';
-import { getFullTopicName } from './curriculumText.js';
 import { RemoveDownloadsSheet } from './RemoveDownloadsSheet.js';
 
 const ICONS = { saved: 'checkmark', downloading: 'stop' };
@@ -22,7 +21,7 @@ export function DownloadToggle({ topic, download: { status } }) {
   return (
     <>
       <Toggle
-        label={`Download ${getFullTopicName(topic)}`}
+        label={`Download ${topic.name}`}
         value={status === 'saved' || status === 'downloading'}
         icon={ICONS[status] ?? 'arrow-down'}
         aria-busy={status === 'downloading'}

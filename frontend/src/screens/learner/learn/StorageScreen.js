@@ -19,7 +19,6 @@ import { formatCount, joinDetails } from '../../../utils/format.js';
 import { getTopicLook } from '../../../utils/topics.js';
 import { StackScreen } from '../../common/StackScreen.js';
 import { openTab } from '../../common/tabs.js';
-import { getFullTopicName } from './curriculumText.js';
 import { RemoveDownloadsSheet } from './RemoveDownloadsSheet.js';
 
 const SKILLS_LOOK = { icon: 'school-outline', tone: 'notice' };
@@ -52,7 +51,7 @@ function DownloadList({ topics, onRemove }) {
                 icon="trash-outline"
                 size={20}
                 color="wrong"
-                label={`Remove ${getFullTopicName(topic)}`}
+                label={`Remove ${topic.name}`}
                 onPress={() => onRemove([topic])}
               />
             }

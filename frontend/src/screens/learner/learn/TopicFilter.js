@@ -2,18 +2,10 @@ import { ScrollView, StyleSheet } from 'react-native';
 import { Chip } from '../../../components/forms/Chip.js';
 import { SIZE, SPACE } from '../../../styles/tokens.js';
 import { joinDetails } from '../../../utils/format.js';
-import { getFullTopicName } from './curriculumText.js';
 
 /** A row of chips for the topics of the mistake log. A null `topicId` stands for all of them. */
 export function TopicFilter({ topics, totalCount, topicId, onSelect }) {
-  const isNameShared = (topic) =>
-    topics.some((other) => other !== topic && other.name === topic.name);
-  const options = [
-    { id: null, name: 'All', mistakeCount: totalCount },
-    ...topics.map((topic) =>
-      isNameShared(topic) ? { ...topic, name: getFullTopicName(topic) } : topic,
-    ),
-  ];
+  const options = [{ id: null, name: 'All', mistakeCount: totalCount }, ...topics];
   return (
     <ScrollView
       horizontal
@@ -25,7 +17,7 @@ export function TopicFilter({ topics, totalCount, topicId, onSelect }) {
     >
       {options.map(({ id, name, mistakeCount }) => (
         <Chip
-          key={name}
+          key={id}
           role="radio"
           label={joinDetails(name, mistakeCount)}
           selected={id === topicId}

@@ -1,11 +1,6 @@
 import { getMasteryShare } from '@ascentile/rules/mastery';
-import { QUESTION_TYPES } from '@ascentile/rules/questionTypes';
 import { formatByteSize } from '../../../utils/byteSize.js';
 import { formatCount, formatPercent } from '../../../utils/format.js';
-
-/** Problem Solving and Data Sufficiency have topics of the same name. Exam skills has no type. */
-export const getFullTopicName = ({ name, type }) =>
-  type ? `${name} (${QUESTION_TYPES[type].name})` : name;
 
 /** The starting theta says nothing about the learner, so an untried topic shows an empty bar. */
 export const getShownMastery = (topic) => (topic.attempts > 0 ? getMasteryShare(topic) : 0);

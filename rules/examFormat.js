@@ -70,4 +70,6 @@ export const EXAM_SECTIONS = [
   },
 ];
 
+export const QUESTION_SECTIONS = EXAM_SECTIONS.filter(({ kind }) => kind !== 'essay');
+
 export const getSection = (sectionId) => EXAM_SECTIONS.find(({ id }) => id === sectionId);

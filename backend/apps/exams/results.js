@@ -1,0 +1,61 @@
+// A learner's own test records. None of this is paywalled.
+import { isLive } from '@ascentile/rules/examClock';
+import { QUESTION_SECTIONS } from '@ascentile/rules/examFormat';
+import { createConflictError } from '../../server/errors.js';
+import { getEssay } from '../essays/service.js';
+import { refreshTest, sweepTests } from './changes.js';
+import { attachQuestions } from './pool.js';
+import { convertDates, listItems } from './rows.js';
+import { serializeReviewItem, serializeSummary } from './views.js';
+
+const MAX_LISTED_TESTS = 100;
+
+async function listSummaries({ models }, userId, limit) {
+  const rows = await models.PracticeTest.findAll({
+    attributes: { exclude: ['essayPrompt', 'essayBody'] },
+    where: { userId },
+    order: [['startedAt', 'DESC']],
+    limit,
+    raw: true,
+  });
+  return rows.map((row) => serializeSummary(convertDates(row)));
+}
+
+export async function listTests(context, userId) {
+  await sweepTests(context, { userId });
+  return listSummaries(context, userId, MAX_LISTED_TESTS);
+}
+
+/** Adds the essay's status and score, which a tutor supplies after the test has ended. */
+export async function getTest(context, userId, testId) {
+  const test = await refreshTest(context, userId, testId);
+  const essay = test.essayId && (await getEssay(context, test.essayId));
+  return { ...test, essayStatus: essay?.status ?? null, essayScore: essay?.score ?? null };
+}
+
+/** Returns every question that the test showed, with its key and explanation. */
+export async function reviewTest(context, userId, testId) {
+  const test = await refreshTest(context, userId, testId);
+  if (isLive(test))
+    throw createConflictError('test_not_ended', 'You can review a test once it has ended.');
+  await context.models.PracticeTest.update(
+    { reviewedAt: context.clock.now() },
+    { where: { id: testId } },
+  );
+  const items = [];
+  for (const section of QUESTION_SECTIONS) {
+    const sectionItems = await listItems(context, { testId, sectionId: section.id });
+    items.push(...(await attachQuestions(context, section, sectionItems)));
+  }
+  return { test, items: items.map(serializeReviewItem) };
+}
+
+/** A live test's answers are left out, because they say which were right. */
+export async function exportUserData(context, userId) {
+  const practiceTests = [];
+  for (const test of await listSummaries(context, userId)) {
+    const items = isLive(test) ? [] : await listItems(context, { testId: test.id });
+    practiceTests.push({ ...test, answers: items.map(serializeReviewItem) });
+  }
+  return { practiceTests };
+}

@@ -1,4 +1,4 @@
-import { formatFraction, mean } from '@ascentile/content/authoring';
+import { formatCount, formatFraction, mean } from '@ascentile/content/authoring';
 
 export default {
   difficulty: 0.9,
@@ -11,7 +11,7 @@ export default {
     const chance = a / (a + b);
     const size = c + d + 1;
     return {
-      stem: `One bag holds ${a} red and ${b} white marbles, and a second bag holds ${c} red and ${d} white marbles. A marble chosen at random from the first bag is put into the second. If a marble is then drawn at random from the second bag, what is the probability that it is red?`,
+      stem: `One bag holds ${formatCount(a, 'red marble')} and ${formatCount(b, 'white marble')}, and a second bag holds ${formatCount(c, 'red marble')} and ${formatCount(d, 'white marble')}. A marble chosen at random from the first bag is put into the second. If a marble is then drawn at random from the second bag, what is the probability that it is red?`,
       answer: (c + chance) / size,
       format: formatFraction,
       solution: `Split on the marble moved. It is red with probability ${formatFraction(chance)}, making the chance of a red draw ${c + 1}/${size}; otherwise that chance is ${c}/${size}. The total is ${formatFraction(chance)} × ${c + 1}/${size} + ${formatFraction(1 - chance)} × ${c}/${size} = ${formatFraction((c + chance) / size)}.`,

@@ -17,7 +17,6 @@ export default {
         [choices * 72, 'requires the first three digits to be different.'],
         [choices * 81, 'does not allow 0 as an inner digit.'],
         [choices * 10, 'forgets to choose the middle digit.'],
-        [900, 'counts all five-digit palindromes.'],
       ],
     };
   },

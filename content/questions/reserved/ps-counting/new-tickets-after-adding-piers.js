@@ -18,8 +18,6 @@ export default {
         [extra / 2, 'uses one ticket for both directions.'],
         [2 * piers * added, 'leaves out trips between two new piers.'],
         [added * (total - 1), 'counts only trips that start at a new pier.'],
-        [2 * added * (total - 1), 'counts each trip between two new piers twice.'],
-        [total * (total - 1), 'includes the tickets already printed.'],
         [piers * added, 'counts only trips from an old pier to a new one.'],
       ],
     };

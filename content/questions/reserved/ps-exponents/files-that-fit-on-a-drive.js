@@ -24,10 +24,6 @@ export default {
         'divides by the number of drives instead of multiplying.',
       ],
       [createPower(drive / file), 'divides the exponents and counts only one drive.'],
-      [
-        createPower(drive - file + 2 ** countExponent),
-        'adds the number of drives itself to the exponent.',
-      ],
     ],
   }),
   verify: ({ drive, file, countExponent }) =>

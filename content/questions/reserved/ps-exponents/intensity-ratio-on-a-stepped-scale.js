@@ -18,11 +18,9 @@ export default {
           factor * steps,
           'multiplies the factor by the number of increases instead of raising it to that power.',
         ],
-        [factor ** (steps + 1), 'counts the starting setting as an increase.'],
         [factor * (high - low), 'multiplies the change in the setting by the factor.'],
         [high - low, 'is only the change in the setting.'],
         [steps, 'is the number of increases.'],
-        [factor ** (high / step), 'compares with a setting of 0.'],
       ],
     };
   },

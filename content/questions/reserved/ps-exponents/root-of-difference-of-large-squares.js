@@ -4,7 +4,7 @@ export default {
   difficulty: -0.2,
   variants: [
     { large: 85, small: 77 },
-    { large: 65, small: 56 },
+    { large: 58, small: 42 },
     { large: 73, small: 55 },
   ],
   build({ large, small }) {

@@ -15,7 +15,6 @@ export default {
         [excess / 9, 'moves the point only one place and then reports the cost.'],
         [excess - amount, 'subtracts the correct cost from the error instead of adding it.'],
         [10 * amount, 'finds the cost but moves its point only one place.'],
-        [(excess * 10) / 9, 'takes the entry to be 10 times the cost.'],
       ],
     };
   },

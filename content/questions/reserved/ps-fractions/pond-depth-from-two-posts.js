@@ -10,7 +10,7 @@ export default {
   difficulty: 0.9,
   variants: [
     { first: 3, second: 5, total: 330 },
-    { first: 4, second: 7, total: 300 },
+    { first: 4, second: 7, total: 450 },
     { first: 3, second: 4, total: 204 },
   ],
   build({ first, second, total }) {

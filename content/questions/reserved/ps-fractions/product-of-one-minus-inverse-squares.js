@@ -20,7 +20,6 @@ export default {
         [(first - 1) / first, 'cancels the factor that survives at the end of the list.'],
         [falling ** 2, 'treats 1 − 1/k² as the square of 1 − 1/k.'],
         [(last + 1) / (2 * last), 'starts the list at k = 2.'],
-        [1 - 1 / first ** 2, 'is only the first number in the list.'],
       ],
     };
   },

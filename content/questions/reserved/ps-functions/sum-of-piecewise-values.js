@@ -18,7 +18,6 @@ export default {
         [oddValue + 3 * even - 1, 'uses the rule for odd numbers on both inputs.'],
         [odd / 2 + 3 * even - 1, 'applies each rule to the wrong input.'],
         [oddValue + even, 'forgets to halve the even input.'],
-        [(odd + even) / 2, 'uses the rule for even numbers on both inputs.'],
       ],
     };
   },

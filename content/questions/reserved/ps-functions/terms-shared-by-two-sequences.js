@@ -21,10 +21,6 @@ export default {
           Math.floor(span / (small * large)) + 1,
           'spaces the shared numbers by the product of the two differences.',
         ],
-        [
-          Math.floor((large * (terms - 1)) / period) + 1,
-          'continues to the end of the faster sequence, after the slower one has stopped.',
-        ],
         [1, 'counts a number only if it has the same position in both sequences.'],
         [
           Math.floor(terms / period),

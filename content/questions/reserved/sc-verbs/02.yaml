@@ -1,0 +1,128 @@
+- id: board-chose
+  difficulty: -1.4
+  stem: Last Tuesday the board of directors met for nearly six hours, reviewed three competing offers for the company, and <u>chooses the one that has came</u> from its own employees.
+  key:
+    text: chose the one that had come
+    reason: continues the past narrative and places the offer before the choice.
+  distractors:
+    - original: true
+      reason: shifts to the present and uses "came" as a participle.
+    - text: chose the one that had came
+      reason: uses "came" where the participle "come" is needed.
+    - text: has chosen the one that came
+      reason: uses the present perfect with "Last Tuesday."
+    - text: chosen the one that came
+      reason: uses a participle with no helping verb.
+  solution: The verbs "met" and "reviewed" set the tense, so the third is "chose." After "had," the form of "come" is "come."
+- id: will-have-when
+  difficulty: -0.7
+  stem: As soon as the paint on the hull <u>will dry, the crew lowered</u> the restored schooner into the harbor, where it will remain on view until the end of next summer.
+  key:
+    text: has dried, the crew will lower
+    reason: uses a present form in the time clause and the future in the main clause.
+  distractors:
+    - original: true
+      reason: puts "will" in the time clause and a past tense in the main clause.
+    - text: will dry, the crew will lower
+      reason: keeps "will" after "As soon as."
+    - text: dried, the crew will lower
+      reason: pairs a past time clause with a future result.
+    - text: had dried, the crew lowers
+      reason: pairs the past perfect with the present.
+  solution: A clause beginning with "as soon as," "when," or "after" uses the present or present perfect for future time. Only the main clause takes "will."
+- id: treasurer-admitted
+  difficulty: -0.2
+  stem: Questioned by reporters on Friday, the former treasurer admitted that he <u>has destroyed the ledgers several weeks before the auditors ask</u> to see them.
+  key:
+    text: had destroyed the ledgers several weeks before the auditors asked
+    reason: puts the destruction before both the request and the admission.
+  distractors:
+    - original: true
+      reason: uses present forms for events that preceded a past admission.
+    - text: has destroyed the ledgers several weeks before the auditors asked
+      reason: uses the present perfect with a definite past time.
+    - text: had destroyed the ledgers several weeks before the auditors ask
+      reason: leaves the auditors' request in the present.
+    - text: destroys the ledgers several weeks before the auditors had asked
+      reason: puts the earliest event in the present tense.
+  solution: 'Order the events: he destroyed the ledgers, the auditors asked, he admitted it. All are past, and the earliest takes the past perfect.'
+- id: stipulates-that
+  difficulty: 0.3
+  stem: The donor's will stipulates that the garden <u>remains open to the public without charge and that no building is</u> ever erected on the land, on pain of forfeiture to her heirs.
+  key:
+    text: remain open to the public without charge and that no building be
+    reason: states both requirements in the subjunctive.
+  distractors:
+    - original: true
+      reason: states the two requirements as though they were facts.
+    - text: remain open to the public without charge and that no building was
+      reason: shifts to the past indicative in the second requirement.
+    - text: is to remain open to the public without charge and no building being
+      reason: leaves the second requirement without a finite verb.
+    - text: to remain open to the public without charge and no building to be
+      reason: uses infinitives after "that."
+  solution: 'A will that "stipulates" something, with a penalty attached, is issuing a command. Each "that" clause takes the bare verb: "remain" and "be."'
+- id: were-the-moon
+  difficulty: 0.7
+  stem: If the Earth <u>was to have no large moon, the tilt of its axis will vary</u> far more than it does, and the climate would be much less stable.
+  key:
+    text: had no large moon, the tilt of its axis would vary
+    reason: pairs an unreal present condition with "would."
+  distractors:
+    - original: true
+      reason: uses "was to have" for an unreal state and follows it with "will."
+    - text: would have no large moon, the tilt of its axis would vary
+      reason: puts "would" in the condition.
+    - text: has no large moon, the tilt of its axis would vary
+      reason: treats a condition known to be false as an open one.
+    - text: were without a large moon, the tilt of its axis had varied
+      reason: has a correct condition but no "would" in the result.
+  solution: The Earth does have a moon, so the condition is contrary to fact. It takes a past form, and the result takes "would," matching "would be" later in the sentence.
+- id: until-recently-assumed
+  difficulty: 0.9
+  stem: Until a fisherman hauled up a living specimen in 1974, zoologists <u>had assumed that the species had been</u> extinct for several million years.
+  key:
+    original: true
+    reason: uses the past perfect for a belief that ended in 1974 and for the long period preceding it.
+  distractors:
+    - text: have assumed that the species had been
+      reason: carries to the present a belief that ended in 1974.
+    - text: had assumed that the species has been
+      reason: uses a present form for the content of an abandoned belief.
+    - text: were assuming that the species is
+      reason: cannot combine "is" with "for several million years."
+    - text: had assumed the species as having been
+      reason: uses the unidiomatic "assumed as."
+  solution: Two past perfects in one sentence are correct when each has a job. The assuming ran up to 1974, and the supposed extinction ran up to the time of the assuming.
+- id: would-have-been-lost
+  difficulty: 1.4
+  stem: The composer's early songs, which <u>would be lost in the fire of 1908 if a pupil did not copy them, are</u> now performed more often than any of his symphonies.
+  key:
+    text: would have been lost in the fire of 1908 had a pupil not copied them, are
+    reason: uses the forms for an unreal past condition and its past result.
+  distractors:
+    - original: true
+      reason: uses the forms for an unreal present, although the fire was in 1908.
+    - text: would have been lost in the fire of 1908 if a pupil has not copied them, are
+      reason: puts the condition in the present perfect.
+    - text: had been lost in the fire of 1908 if a pupil would not have copied them, are
+      reason: exchanges the forms of the condition and the result.
+    - text: would have been lost in the fire of 1908 had a pupil not copied them, being
+      reason: has the right conditional but no main verb.
+  solution: Both the copying and the escape from the fire are past, so the pattern is "would have been lost had a pupil not copied." The main clause then returns to the present with "are."
+- id: opera-house-reopens
+  difficulty: 1.9
+  stem: <u>Being closed for repairs since the earthquake, the opera house will be dark for six years by the time it will reopen</u> next autumn with a new production.
+  key:
+    text: Closed for repairs since the earthquake, the opera house will have been dark for six years by the time it reopens
+    reason: uses the future perfect for the completed span and the present in the time clause.
+  distractors:
+    - original: true
+      reason: uses a simple future for a span that ends at the reopening and puts "will" in the time clause.
+    - text: Closed for repairs since the earthquake, the opera house has been dark for six years by the time it reopens
+      reason: measures up to the present a span that ends next autumn.
+    - text: Having been closed for repairs since the earthquake, the opera house will have been dark for six years when it will reopen
+      reason: has the future perfect but keeps "will" in the time clause.
+    - text: The opera house was closed for repairs since the earthquake and will have been dark for six years by the time it reopens
+      reason: uses a simple past with "since."
+  solution: Three time signals each demand a form. "Since" rules out the simple past, "for six years by the time" requires the future perfect, and the time clause itself takes the present.

@@ -15,7 +15,6 @@ export default {
       [first + second - third, 'reverses only the last jump.'],
       [second + third - first, 'reverses only the first jump.'],
       [first + second + third, 'is the greatest possible distance.'],
-      [0, 'assumes that the jumps can cancel exactly.'],
       [first, 'assumes that the distance cannot be less than the shortest jump.'],
     ],
   }),

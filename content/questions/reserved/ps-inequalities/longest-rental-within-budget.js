@@ -5,7 +5,7 @@ export default {
   variants: [
     { first: 14, later: 4, budget: 45 },
     { first: 20, later: 6, budget: 70 },
-    { first: 18, later: 5, budget: 62 },
+    { first: 18, later: 5, budget: 72 },
   ],
   build({ first, later, budget }) {
     const extra = Math.floor((budget - first) / later);

@@ -18,7 +18,6 @@ export default {
       distractors: [
         [small * least + left, 'is the least possible number of campers.'],
         [(small * left) / gap + left, 'fills the remaining cabin completely.'],
-        [large * most, 'is the capacity of the cabins when all are full.'],
         [small * most, 'leaves out the campers who have no cabin under the first plan.'],
         [most, 'is the greatest number of cabins.'],
       ],

@@ -1,0 +1,128 @@
+- id: station-design
+  difficulty: -1.5
+  stem: The architect's design for the new railway station has been praised for being inexpensive, attractive, and <u>it is easy to maintain</u>, even by those who had wanted to preserve the old building.
+  key:
+    text: easy to maintain
+    reason: adds a third adjective to the list.
+  distractors:
+    - original: true
+      reason: ends a list of adjectives with a clause.
+    - text: maintaining it is easy
+      reason: substitutes a different clause.
+    - text: ease of maintenance
+      reason: uses a noun, which cannot follow "being" as the adjectives do.
+    - text: to be easily maintained
+      reason: uses an infinitive in a list of adjectives.
+  solution: 'Each item must fit after "being": being inexpensive, being attractive, being easy to maintain. Test each choice in that frame.'
+- id: either-repay-or
+  difficulty: -1
+  stem: Under the terms of the scholarship, graduates must either teach in a rural school for three years <u>or they must be repaying</u> the full cost of their training.
+  key:
+    text: or repay
+    reason: matches "teach" with another bare verb.
+  distractors:
+    - original: true
+      reason: follows "either teach" with a whole clause.
+    - text: or repaying
+      reason: pairs a bare verb with an "-ing" form.
+    - text: and repay
+      reason: pairs "either" with "and."
+    - text: or else to repay
+      reason: adds "to," which cannot follow "must."
+  solution: '"Must" stands before "either," so it serves both halves. What follows "or" should have the same form as "teach."'
+- id: mangroves-not-only
+  difficulty: -0.5
+  stem: Mangrove forests not only shelter the young of many commercially valuable fish <u>and also they protect coastal villages from</u> the full force of tropical storms.
+  key:
+    text: but also protect the villages along the coast from
+    reason: completes "not only shelter" with "but also protect."
+  distractors:
+    - original: true
+      reason: answers "not only" with "and" and adds a new subject.
+    - text: but also protecting coastal villages from
+      reason: pairs "shelter" with an "-ing" form.
+    - text: but also coastal villages are protected from
+      reason: pairs a verb with a passive clause.
+    - text: as well as protect coastal villages from
+      reason: answers "not only" with "as well as."
+  solution: '"Not only" is followed by the verb "shelter," so "but also" should be followed by a verb of the same form.'
+- id: who-paid-and-how
+  difficulty: 0
+  stem: The new disclosure law requires every political advertisement to state who paid for it, how much it cost, and <u>whether any candidate approved it</u>.
+  key:
+    original: true
+    reason: supplies a third indirect question in the same form as the first two.
+  distractors:
+    - text: did any candidate approve it
+      reason: uses the word order of a direct question.
+    - text: any candidate's approving of it or not
+      reason: ends a series of clauses with an awkward noun phrase.
+    - text: it must say whether any candidate approved it
+      reason: puts an independent clause into a list of things to be stated.
+    - text: whether or not being approved by any candidate
+      reason: has no subject or finite verb after "whether."
+  solution: 'The advertisement must state three things, each expressed as a question word followed by a clause: who paid, how much it cost, whether anyone approved.'
+- id: from-and-from
+  difficulty: 0.4
+  stem: The novelist drew her plots less from her own experience, which was uneventful, <u>than she listened to the stories of</u> the patients in her father's waiting room.
+  key:
+    text: than from the stories that she heard told by
+    reason: answers "less from" with "than from."
+  distractors:
+    - original: true
+      reason: sets a clause about listening against a phrase naming a source.
+    - text: but from the stories that were told by
+      reason: answers "less" with "but."
+    - text: than listening to the stories of
+      reason: omits the preposition that would match "from."
+    - text: as from the stories that she heard from
+      reason: answers "less" with "as."
+  solution: 'Skip the aside about her experience and the frame is plain: less from X than from Y. Both the word "than" and the second "from" are needed.'
+- id: hired-to-and-to
+  difficulty: 0.8
+  stem: The consultants advised the hospital to centralize its purchasing, which was then divided among nine departments, <u>that it should renegotiate its largest contracts, and selling</u> two underused buildings.
+  key:
+    text: to renegotiate its largest contracts, and to sell
+    reason: continues the series with two more infinitives.
+  distractors:
+    - original: true
+      reason: follows an infinitive with a clause and then an "-ing" form.
+    - text: renegotiate its largest contracts, and to sell
+      reason: drops "to" from the second item and restores it in the third.
+    - text: renegotiated its largest contracts, and sold
+      reason: has the consultants themselves sell the buildings, changing advice into action.
+    - text: to renegotiate its largest contracts, and that it sell
+      reason: ends a series of infinitives with a clause.
+  solution: The advice has three parts, and the first is "to centralize." In a series of infinitives, "to" appears either once at the start or before every item.
+- id: valued-as-and-for
+  difficulty: 1.4
+  stem: Amber was prized in the ancient world <u>not only as an ornament but it was also supposed to cure fevers, and was traded</u> over distances of more than a thousand miles.
+  key:
+    text: not only as an ornament but also as a supposed cure for fevers, and it was traded
+    reason: pairs two "as" phrases and then begins a new clause.
+  distractors:
+    - original: true
+      reason: pairs the phrase "as an ornament" with a full clause.
+    - text: as not only an ornament but also as a supposed cure for fevers, and it was traded
+      reason: places the first "as" outside the pair and repeats it inside.
+    - text: not only as an ornament but also supposed to cure fevers, and it was traded
+      reason: pairs an "as" phrase with a participle.
+    - text: not only as an ornament but also as a supposed cure for fevers, and trading
+      reason: has a correct pair but joins "trading" to "was prized."
+  solution: Cover everything before "not only" and compare what follows each marker. Both halves must complete "was prized," so both begin with "as." The remark about trade is a separate statement.
+- id: argued-not-that
+  difficulty: 2
+  stem: The defense argued <u>not that the engineer had been unaware of the crack but that, having reported it twice and been ignored, she</u> had done all that her position allowed.
+  key:
+    original: true
+    reason: pairs two "that" clauses and lets "having" govern both "reported" and "been ignored."
+  distractors:
+    - text: not that the engineer had been unaware of the crack but, having reported it twice and been ignored, she
+      reason: omits the second "that."
+    - text: that the engineer had not been unaware of the crack but that, having reported it twice and ignored, she
+      reason: drops "been," so that "ignored" becomes active and lacks an object.
+    - text: not that the engineer had been unaware of the crack but that, having reported it twice and was ignored, she
+      reason: joins the finite "was ignored" to a participle.
+    - text: not for the engineer's being unaware of the crack but that, reporting it twice and being ignored, she
+      reason: pairs a prepositional phrase with a clause.
+  solution: 'There is one parallel pair inside another: "not that ... but that," and "having reported ... and [having] been ignored." The second sounds odd, but an active and a passive participle can share "having."'

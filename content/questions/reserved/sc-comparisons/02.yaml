@@ -1,0 +1,128 @@
+- id: fewer-passengers
+  difficulty: -1.4
+  stem: Although the new tram carries <u>less passengers than the old one did, it makes the trip more quicker</u> and so can run more often during the morning rush.
+  key:
+    text: fewer passengers than the old one did, it makes the trip more quickly
+    reason: uses "fewer" for a countable noun and a correct comparative adverb.
+  distractors:
+    - original: true
+      reason: uses "less" for people and doubles the comparative.
+    - text: less passengers than the old one did, it makes the trip more quickly
+      reason: corrects the adverb but keeps "less."
+    - text: fewer passengers as the old one did, it makes the trip faster
+      reason: follows "fewer" with "as."
+    - text: fewer passengers than the old one, it makes the trip more faster
+      reason: adds "more" to a word that is already comparative.
+  solution: Passengers can be counted, so the word is "fewer." A comparative is formed with "more" or with "-er," never with both.
+- id: five-routes
+  difficulty: -1
+  stem: Of the five routes that the surveyors considered for the pipeline, the one through the northern pass is <u>the shorter but also the more expensive</u> to build.
+  key:
+    text: the shortest but also the most expensive
+    reason: uses superlatives for a comparison among five.
+  distractors:
+    - original: true
+      reason: uses the forms for comparing two things.
+    - text: the shortest but also the more expensive
+      reason: corrects only the first adjective.
+    - text: the shorter but also the most expensive
+      reason: corrects only the second adjective.
+    - text: the most short but also the costliest
+      reason: forms the superlative of "short" incorrectly.
+  solution: Count the things compared. Two take "-er" or "more"; three or more take "-est" or "most." The sentence begins with five routes.
+- id: sand-rat-kidneys
+  difficulty: -0.5
+  stem: <u>Like many other desert animals, the kidneys of the sand rat are</u> so efficient that the animal can live for months without drinking any water.
+  key:
+    text: Like those of many other desert animals, the kidneys of the sand rat are
+    reason: compares kidneys with kidneys.
+  distractors:
+    - original: true
+      reason: compares kidneys with animals.
+    - text: Like that of many other desert animals, the kidneys of the sand rat are
+      reason: uses the singular "that" for "kidneys."
+    - text: As many other desert animals, the sand rat's kidneys are
+      reason: uses "As" with a noun and still compares kidneys with animals.
+    - text: Like many other desert animals, the sand rat's kidneys are
+      reason: looks different, but the subject is still "kidneys."
+  solution: The subject is "kidneys," so the opening phrase must refer to kidneys too. "Those of" does this without repeating the noun.
+- id: as-old-as
+  difficulty: 0
+  stem: The wooden spears found in the lignite mine are <u>at least as old, and probably older than, any</u> other hunting weapons yet discovered on the continent.
+  key:
+    text: at least as old as, and probably older than, any
+    reason: completes each comparison with its own connecting word.
+  distractors:
+    - original: true
+      reason: omits the second "as," leaving "as old ... any."
+    - text: at least so old, and probably older than, any
+      reason: uses "so" and still omits "as."
+    - text: at least as old as, and probably older, than any
+      reason: puts "than" outside the commas, so that the main sentence reads "as old as than."
+    - text: at least as old as, and probably the oldest of, any
+      reason: makes the spears one of the "other" weapons.
+  solution: 'Remove the words between the commas and read what remains. It must be complete: "at least as old as any other hunting weapons."'
+- id: spend-more-on
+  difficulty: 0.4
+  stem: The average household in the province now spends more on telephone and internet service <u>than electricity and heating combined</u>, according to the latest survey of consumers.
+  key:
+    text: than it does on electricity and heating combined
+    reason: compares spending on one thing with spending on others.
+  distractors:
+    - original: true
+      reason: omits "on," so that electricity and heating seem to do the spending.
+    - text: than that of electricity and heating combined
+      reason: includes a "that" with nothing to refer to.
+    - text: as it does on electricity and heating combined
+      reason: follows "more" with "as."
+    - text: than they do on electricity and heating combined
+      reason: uses "they" for the singular "household."
+  solution: The contrast is between two objects of spending. Repeating "on" makes that clear, and any pronoun must agree with "household."
+- id: elected-judges
+  difficulty: 0.8
+  stem: <u>Unlike Norvia, where judges are appointed for life, Estmark's judges</u> must stand for election every six years, a requirement that critics say makes them reluctant to issue unpopular rulings.
+  key:
+    text: Whereas judges in Norvia are appointed for life, those in Estmark
+    reason: contrasts two clauses, each about judges.
+  distractors:
+    - original: true
+      reason: contrasts a country with judges.
+    - text: Unlike Norvia's judges, who are appointed for life, Estmark
+      reason: contrasts judges with a country and has the country stand for election.
+    - text: Unlike the appointment of judges for life in Norvia, Estmark's judges
+      reason: contrasts a practice with people.
+    - text: Whereas judges being appointed for life in Norvia, those in Estmark
+      reason: gives the "Whereas" clause no finite verb.
+  solution: '"Unlike" needs two nouns of the same kind. When no choice with "unlike" provides them, look for one that recasts the contrast as two complete clauses.'
+- id: three-times-what
+  difficulty: 1.3
+  stem: By the end of the boom, an acre of land near the harbor was selling for <u>six times more than the price of it was</u> only a decade earlier.
+  key:
+    text: six times what it had cost
+    reason: compares the price with the earlier price and puts the earlier one in the past perfect.
+  distractors:
+    - original: true
+      reason: is wordy and uses the clumsy "the price of it was."
+    - text: six times as much than it had cost
+      reason: follows "as much" with "than."
+    - text: six times that of its cost
+      reason: adds a "that of" that has no antecedent.
+    - text: a price six times as high as it has been
+      reason: uses the present perfect with "a decade earlier."
+  solution: 'A multiple can be followed directly by a "what" clause: six times what it had cost. The earlier of two past times takes the past perfect.'
+- id: as-with-so-with
+  difficulty: 1.9
+  stem: Much as a river deposits its heaviest stones first and carries fine silt the farthest, <u>so a volcanic plume drops its coarsest fragments near the vent and its finest ash</u> hundreds of miles away.
+  key:
+    original: true
+    reason: answers the "as" clause with a "so" clause of matching structure.
+  distractors:
+    - text: so a volcanic plume, dropping its coarsest fragments near the vent and its finest ash
+      reason: leaves the main clause without a verb.
+    - text: and a volcanic plume likewise drops its coarsest fragments near the vent and its finest ash
+      reason: joins a subordinate clause to the main clause with "and."
+    - text: so too with a volcanic plume's coarsest fragments near the vent and its finest ash
+      reason: answers a clause with a verbless phrase.
+    - text: so does a volcanic plume drop their coarsest fragments near the vent and their finest ash
+      reason: uses "their" for the singular "plume."
+  solution: An analogy between two processes takes the form "as X does this, so Y does that." Both halves must be complete clauses, with no other conjunction between them.

@@ -4,7 +4,7 @@ export default {
   difficulty: 2.2,
   variants: [
     { p: 3, q: 4, limit: 120 },
-    { p: 3, q: 5, limit: 150 },
+    { p: 3, q: 5, limit: 210 },
     { p: 4, q: 5, limit: 240 },
   ],
   build({ p, q, limit }) {

@@ -1,0 +1,128 @@
+- id: festival-depends-on
+  difficulty: -1.8
+  stem: The success of the outdoor festival, which draws visitors from across the region, <u>depends largely of the weather and to</u> the willingness of local residents to serve as volunteers.
+  key:
+    text: depends largely on the weather and on
+    reason: uses "on" for both things on which success depends.
+  distractors:
+    - original: true
+      reason: uses two prepositions that "depends" does not take.
+    - text: depends largely on the weather and to
+      reason: corrects only the first preposition.
+    - text: is largely dependent of the weather and
+      reason: follows "dependent" with "of."
+    - text: depending largely on the weather and on
+      reason: leaves the sentence without a main verb.
+  solution: The idiom is "depend on," and it governs both objects. The sentence also needs a finite verb for its subject, "success."
+- id: discouraged-from
+  difficulty: -1.1
+  stem: High fences and frequent patrols have done little to <u>discourage tourists to climb</u> the ancient walls, parts of which are now in danger of collapse.
+  key:
+    text: discourage tourists from climbing
+    reason: uses the idiom "discourage someone from doing."
+  distractors:
+    - original: true
+      reason: borrows the infinitive that follows "encourage."
+    - text: discourage tourists against climbing
+      reason: uses the wrong preposition.
+    - text: discourage that tourists climb
+      reason: gives "discourage" a "that" clause, which it does not take.
+    - text: discouraging tourists from climbing
+      reason: puts an "-ing" form after "done little to."
+  solution: One encourages a person to do something but discourages a person from doing it. After "done little to," the verb keeps its base form.
+- id: frozen-vaccine
+  difficulty: -0.6
+  stem: <u>Despite the vaccine must be kept frozen, but</u> health workers have managed to deliver it to villages that lie several days' walk from the nearest road.
+  key:
+    text: Even though the vaccine must be kept frozen,
+    reason: introduces a clause of contrast with a single conjunction.
+  distractors:
+    - original: true
+      reason: puts a clause after "Despite" and adds a second word of contrast.
+    - text: Despite the vaccine must be kept frozen,
+      reason: still uses the preposition "Despite" before a clause.
+    - text: Although the vaccine must be kept frozen, yet
+      reason: marks the contrast twice.
+    - text: Because the vaccine must be kept frozen,
+      reason: presents an obstacle as the cause of the success.
+  solution: '"Despite" takes a noun, whereas "although" and "even though" take a clause. One word of contrast is enough.'
+- id: originally-first
+  difficulty: -0.1
+  stem: The custom of ringing the town's bells at dusk <u>first originated as a means for to guide</u> travelers across the surrounding marshes, which have long since been drained.
+  key:
+    text: originated as a means of guiding
+    reason: states the origin once and uses "a means of."
+  distractors:
+    - original: true
+      reason: adds a redundant "first" and the ungrammatical "for to."
+    - text: originally began as a means of guiding
+      reason: repeats the idea of beginning.
+    - text: originated as a means of guidance to guide
+      reason: repeats the idea of guiding.
+    - text: originated like a means to guide
+      reason: uses "like," which says that the custom merely resembled such a means.
+  solution: '"Originate" already means "first arise," so "first" adds nothing. A thing''s role is introduced by "as," and the idiom is "a means of doing."'
+- id: question-whether
+  difficulty: 0.4
+  stem: The trustees have not yet decided <u>if they should rebuild the theater or to be selling</u> the site, which has tripled in value since the fire.
+  key:
+    text: whether to rebuild the theater or to sell
+    reason: uses "whether" for alternatives and gives them the same form.
+  distractors:
+    - original: true
+      reason: uses "if" for a choice and pairs a clause with an infinitive.
+    - text: whether they should rebuild the theater or selling
+      reason: pairs "rebuild" with "selling."
+    - text: as to whether to rebuild the theater or the sale of
+      reason: adds a needless "as to" and pairs a verb with a noun.
+    - text: between rebuilding the theater or selling
+      reason: pairs "between" with "or."
+  solution: A decision between alternatives is introduced by "whether," and the alternatives should match. "Between" would need "and."
+- id: object-to-taking
+  difficulty: 0.8
+  stem: The mayor's critics concede that crime has fallen but <u>object to her taking credit for a decline that began</u> three years before she was elected.
+  key:
+    original: true
+    reason: uses "object to" with a gerund and "credit for" with a noun.
+  distractors:
+    - text: object that she takes credit of a decline that began
+      reason: uses "credit of" for "credit for."
+    - text: object to her to take credit for a decline beginning
+      reason: follows "object to her" with an infinitive.
+    - text: have an objection against her taking credit for a decline that has begun
+      reason: uses the wrong preposition and a present perfect with a past date.
+    - text: objecting to her taking credit for a decline that began
+      reason: pairs "objecting" with "concede."
+  solution: In "object to," the word "to" is a preposition, so an "-ing" form follows. The verb must also match "concede," to which "but" joins it.
+- id: too-few-to
+  difficulty: 1.3
+  stem: The surviving fragments of the poem are <u>too few, and their order too uncertain, so that scholars cannot reconstruct</u> its plot with any confidence.
+  key:
+    text: too few, and their order is too uncertain, for scholars to reconstruct
+    reason: completes "too" with "for ... to."
+  distractors:
+    - original: true
+      reason: completes "too" with "so that."
+    - text: so few, and their order so uncertain, for scholars to reconstruct
+      reason: completes "so" with an infinitive instead of with "that."
+    - text: too few, and their order too uncertain, that scholars can reconstruct
+      reason: pairs "too" with "that" and loses the negative meaning.
+    - text: few enough, and their order so uncertain, as to not reconstruct
+      reason: mixes two patterns and has the fragments do the reconstructing.
+  solution: 'There are two patterns for a result: "too X for someone to do" and "so X that someone cannot do." The interruption makes it easy to begin one and finish the other.'
+- id: risk-that-failure
+  difficulty: 1.8
+  stem: The regulation is aimed at <u>reducing the risk that a bank's failure will spread to other banks, rather than at preventing such failures altogether, which regulators consider it</u> impossible.
+  key:
+    text: reducing the risk that a bank's failure will spread to other banks rather than at preventing failures altogether, a goal that regulators consider
+    reason: keeps "aimed at" parallel and names what is considered impossible.
+  distractors:
+    - original: true
+      reason: gives "consider" two objects, "which" and "it."
+    - text: reducing the risk of a bank's failure to spread to other banks rather than at preventing failures altogether, a goal that regulators consider
+      reason: uses "failure to spread," which means that something does not spread.
+    - text: reducing the risk that a bank's failure will spread to other banks rather than to prevent failures altogether, a goal that regulators consider
+      reason: switches from "aimed at reducing" to an infinitive.
+    - text: reducing the risk for a bank's failure spreading to other banks instead of preventing failures altogether, considered by regulators as being
+      reason: uses the unidiomatic "risk for" and "considered as being."
+  solution: 'Several idioms are tested at once: "aimed at doing," "the risk that," and "consider something impossible." Watch for a rewording that is grammatical but reverses the sense, as "failure to spread" does.'

@@ -4,7 +4,7 @@ export default {
   difficulty: -1.4,
   variants: [
     { added: 60, percent: 20 },
-    { added: 90, percent: 15 },
+    { added: 80, percent: 10 },
     { added: 120, percent: 30 },
   ],
   build({ added, percent }) {

@@ -19,7 +19,6 @@ export default {
       [(120 * reach) / (slow + fast), 'averages the speeds instead of adding them.'],
       [(60 * reach) / fast, 'lets only the faster ranger move.'],
       [(60 * reach) / slow, 'lets only the slower ranger move.'],
-      [(30 * reach) / fast, 'stops when the faster ranger has covered half of the range.'],
     ],
   }),
   verify: ({ slow, fast, reach }) =>

@@ -19,7 +19,6 @@ export default {
         [length * scale - length, 'is the increase in length, not the new length.'],
         [scale, 'is the scale factor.'],
         [enlarged - width, 'is the increase in width.'],
-        [length * scale + length, 'treats the new length as an increase and adds the old one.'],
       ],
     };
   },

@@ -1,9 +1,9 @@
 export default {
   difficulty: 0.3,
   variants: [
-    { hour: 2, minute: 40 },
+    { hour: 3, minute: 40 },
     { hour: 1, minute: 30 },
-    { hour: 4, minute: 50 },
+    { hour: 6, minute: 50 },
   ],
   build({ hour, minute }) {
     const angle = 5.5 * minute - 30 * hour;
@@ -16,7 +16,6 @@ export default {
         [360 - angle, 'is the larger angle between the hands.'],
         [6.5 * minute - 30 * hour, 'moves the hour hand backward as the minutes pass.'],
         [6 * minute, 'measures the minute hand from 12 instead of from the hour hand.'],
-        [6 * minute - 30 * (hour + 1), `moves the hour hand all the way to the ${hour + 1}.`],
       ],
     };
   },

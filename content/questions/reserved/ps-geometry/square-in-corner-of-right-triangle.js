@@ -4,7 +4,7 @@ export default {
   difficulty: 1.3,
   variants: [
     { base: 15, height: 10 },
-    { base: 28, height: 21 },
+    { base: 24, height: 12 },
     { base: 30, height: 20 },
   ],
   build({ base, height }) {

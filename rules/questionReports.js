@@ -3,10 +3,10 @@ import { countCodePoints } from './text.js';
 export const MAX_REPORT_NOTE_LENGTH = 500;
 
 export const REPORT_REASONS = {
-  wrong_answer: 'The answer is wrong',
-  unclear_question: 'The question is unclear',
-  unclear_explanation: 'The explanation is unclear',
-  display: 'A typo or display fault',
+  wrong_answer: 'Wrong answer',
+  unclear_question: 'Unclear question',
+  unclear_explanation: 'Unclear explanation',
+  display: 'Typo or layout',
   other: 'Something else',
 };
 

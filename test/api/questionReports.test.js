@@ -39,7 +39,7 @@ test('the command lists a report under its question, on one line', async () => {
   await learner.put(REPORT_PATH, REPORT);
   assert.match(
     await runListCommand(),
-    /^sums\.0: What is 1 \+ 2\?\n +[\d-]{10} +The answer is wrong +'It is 4\.\\nSurely\.'\n$/,
+    /^sums\.0: What is 1 \+ 2\?\n +[\d-]{10} +Wrong answer +'It is 4\.\\nSurely\.'\n$/,
   );
 });
 

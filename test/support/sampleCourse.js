@@ -76,7 +76,10 @@ export const SKILLS_LESSON = {
   topicId: null,
   title: 'Pacing',
   estMinutes: 10,
-  steps: [createVideoStep(VIDEO), { kind: 'check', question: QUESTION_TEXT }],
+  steps: [
+    createVideoStep(VIDEO),
+    { kind: 'check', question: { ...QUESTION_TEXT, choices: ['1', '2', '3'] } },
+  ],
 };
 
 const TABLES = {

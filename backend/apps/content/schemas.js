@@ -62,6 +62,14 @@ export const mediaIdSchema = z
   .string()
   .regex(/^\w[\w.-]{0,150}\.\w{2,5}$/, 'Must be a file name with an extension.');
 
+// Unlike a bank question, a lesson's own check may have fewer than five choices.
+const checkQuestionSchema = questionTextSchema
+  .extend({ choices: z.array(requiredTextSchema).min(2).max(5) })
+  .refine(({ choices, correctIndex }) => correctIndex < choices.length, {
+    path: ['correctIndex'],
+    error: 'Must be the index of a choice.',
+  });
+
 const stepFields = { title: textSchema.default(''), graphics: graphicsSchema };
 const mediaStepFields = {
   ...stepFields,
@@ -88,7 +96,7 @@ const stepSchema = z.discriminatedUnion('kind', [
     .object({
       kind: z.literal('check'),
       questionId: idSchema.optional(),
-      question: questionTextSchema.optional(),
+      question: checkQuestionSchema.optional(),
     })
     .refine(({ questionId, question }) => questionId || question, 'Needs questionId or question.'),
 ]);

@@ -33,8 +33,10 @@ export function TopicRow({ topic }) {
           onPress={() => navigation.navigate('Topic', { topicId: topic.id })}
           style={styles.summary}
         >
-          <Row gap="xs" justify="space-between" wrap>
-            <Text weight="semibold">{topic.name}</Text>
+          <Row gap="xs" wrap>
+            <Text weight="semibold" style={styles.name}>
+              {topic.name}
+            </Text>
             <Standing topic={topic} />
           </Row>
           <Column aria-hidden>
@@ -58,4 +60,6 @@ export function TopicRow({ topic }) {
 const styles = StyleSheet.create({
   row: { paddingVertical: SPACE.md },
   summary: { flex: 1, gap: 6 },
+  // A tag that would leave the name less than this width moves below it.
+  name: { flexGrow: 1, flexBasis: 130 },
 });

@@ -6,6 +6,7 @@ import { formatCount, formatPercent } from '../../../utils/format.js';
 export const getShownMastery = (topic) => (topic.attempts > 0 ? getMasteryShare(topic) : 0);
 
 export function describeLessons(lessons) {
+  if (lessons.length === 0) return 'Practice only';
   const completedCount = lessons.filter(({ progress }) => progress?.completed).length;
   const total = formatCount(lessons.length, 'lesson');
   return completedCount > 0 ? `${completedCount} of ${total}` : total;

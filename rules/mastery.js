@@ -1,7 +1,7 @@
 import { clamp, groupBy, sortBy } from './collections.js';
 
 const LEARNING_RATE = 0.3;
-const THETA_LIMIT = 3;
+export const THETA_LIMIT = 3;
 export const KNOWN_THETA = 1.5;
 export const KNOWN_ATTEMPT_COUNT = 12;
 

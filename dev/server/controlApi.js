@@ -13,6 +13,7 @@ import express from 'express';
 import { z } from 'zod';
 import { TEST_LOGINS } from '../seed/index.js';
 import { createBillingRouter } from './localBilling.js';
+import { createRoomRouter } from './placeholderVideoCall.js';
 
 const SHOWN_MAIL_COUNT = 3;
 
@@ -55,6 +56,7 @@ export function createControlApi(context, allowedOrigins = []) {
   });
 
   app.use(createBillingRouter(context));
+  app.use(createRoomRouter());
 
   app.use((error, request, response, _next) => {
     const apiError = toApiError(error, context.logger);

@@ -16,7 +16,7 @@
       reason: divides up a cost that would disappear entirely, however it is divided.
     - text: The clinic could sell its washing machines for a substantial sum.
       reason: would add to the saving, but the argument works without it.
-  solution: 'The offer is $1,500 a month cheaper, but it comes with a new task: delivery and collection. The argument must assume that this task costs less than the difference.'
+  solution: 'The offer is $1,500 a month cheaper, but it comes with a new task: delivery and collection. The argument must assume that this task costs less than the difference. If transport cost $2,000 a month, for example, the clinic would pay $9,500 in all, and the conclusion would be false.'
 - id: choir-audition-recordings
   difficulty: -0.6
   stem: |-
@@ -24,7 +24,7 @@
 
     The director's conclusion relies on which of the following assumptions?
   key:
-    text: The increase was not simply the result of a new effort to publicize the choir in the distant provinces.
+    text: The increase in applications was not simply the result of a new effort to publicize the choir in the distant provinces.
     reason: excludes a rival cause that would produce the very same regional pattern.
   distractors:
     - text: A recording reveals a singer's ability as reliably as a live audition does.
@@ -35,7 +35,7 @@
       reason: concerns acceptances, whereas the conclusion concerns applications.
     - text: The cost of traveling to the capital did not rise significantly during the past year.
       reason: need not hold; dearer travel would make the new rule matter even more.
-  solution: The director moves from timing to cause. Such an argument assumes that nothing else that changed this year explains the result. If publicity alone drew the new applicants, the rule gets no credit.
+  solution: The director moves from timing to cause. Such an argument assumes that nothing else that changed this year explains the result. If publicity alone drew the new applicants, the rule gets no credit. The steady figure for the capital excludes a nationwide surge of interest, but not a cause confined to the provinces.
 - id: elevator-cable-records
   difficulty: 0.4
   stem: |-

@@ -5,7 +5,7 @@
 
     The argument assumes which of the following?
   key:
-    text: Some of the hikers who lose their way do so when it is dark.
+    text: At least some of the hikers who lose their way on the trail do so after the sun has set.
     reason: is needed, since reflectors offer no help in daylight.
   distractors:
     - text: Reflectors are cheaper to install than electric lamps would be.
@@ -16,7 +16,7 @@
       reason: ranks trails, while the conclusion concerns a change on one of them.
     - text: Poor marking is the only reason that hikers ever need to be rescued.
       reason: is too strong; the number could decline even if other causes remained.
-  solution: 'The remedy works after sunset, but we are never told when hikers get lost. Deny the key: if all of them go astray in daylight, the reflectors change nothing.'
+  solution: 'The remedy works after sunset, but we are never told when hikers get lost. Deny the key: if all of them go astray in daylight, the reflectors change nothing. Notice how little the key claims. A required assumption is often modest, because the argument needs only some hikers to be helped.'
 - id: auction-catalog-mailing
   difficulty: 0
   stem: |-
@@ -35,7 +35,7 @@
       reason: demands more than is needed; equal or merely adequate pictures might serve.
     - text: Other auction houses have not already stopped mailing catalogs to their own clients.
       reason: could be false without any harm to the argument.
-  solution: The evidence shows how people submit bids, not how they learn of the items. If the catalog is what sends clients to the website, ending it would cost sales.
+  solution: The evidence shows how people submit bids, not how they learn of the items. If the catalog is what sends clients to the website, ending it would cost sales. A catalog has two jobs, advertising the sale and supplying a form. The argument shows only that the second is obsolete.
 - id: tide-pool-trampling
   difficulty: 0.6
   stem: |-
@@ -54,9 +54,9 @@
       reason: compares species, although the argument concerns sea stars alone.
     - text: Visitors would remove sea stars from the pools if wardens were not present to stop them.
       reason: speculates about a situation that does not exist.
-  solution: The argument eliminates one way of doing harm and concludes that another must be responsible. It assumes that there is no third way, such as removing the animals' food.
+  solution: The argument eliminates one way of doing harm and concludes that another must be responsible. It assumes that there is no third way, such as removing the animals' food. Deny the key, and the sea stars could be scarce even though no visitor had ever stepped on one.
 - id: upholsterers-piece-rate
-  difficulty: 0.8
+  difficulty: 1
   stem: |-
     A furniture factory found that its upholsterers, who were paid by the hour, completed an average of eight chairs a day. It then began paying them by the chair, and a year later its upholsterers were completing an average of ten chairs a day, with no change in tools, designs, or quality. Evidently, payment by the chair has induced at least some upholsterers to work faster than they did when they were paid by the hour.
 
@@ -73,7 +73,7 @@
       reason: supplies one possible motive, but the argument needs none in particular.
     - text: The factory employs at least as many upholsterers now as it did before the change in pay.
       reason: is unnecessary, since the staff could be smaller and its members faster too.
-  solution: An average can rise because people change or because the people are different. If slow upholsterers quit and naturally quick ones took their places, nobody need have sped up.
+  solution: An average can rise because people change or because the people are different. If slow upholsterers quit and naturally quick ones took their places, nobody need have sped up. Picture two workers making six and ten chairs. Replace the first with another who makes ten, and the average rises from eight to ten.
 - id: sealed-bid-leak
   difficulty: 1.7
   stem: |-
@@ -81,7 +81,7 @@
 
     The argument depends on assuming which of the following?
   key:
-    text: Dray did not obtain its information from the rival firms themselves.
+    text: Dray did not learn of its rivals' bids in advance from people working for the rival firms themselves.
     reason: excludes a source that requires no access to the safe.
   distractors:
     - text: The clerk has received some payment or other benefit from Dray Construction.

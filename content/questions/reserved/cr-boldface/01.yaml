@@ -16,7 +16,7 @@
       reason: treats the author's own advice as an opposing view.
     - text: The first is a position that the argument opposes; the second is evidence cited by those who hold it.
       reason: invents an opponent; both statements are the author's.
-  solution: Put "because" between the two portions. "She should not serve dinner because the buildings are empty by six" makes sense, so the first is the conclusion and the second is support.
+  solution: 'Put "because" between the two portions. "She should not serve dinner because the buildings are empty by six" makes sense, so the first is the conclusion and the second is support. The reverse order makes no sense: the buildings are not empty because of the advice. Words such as "should" often mark a conclusion, wherever it is placed.'
 - id: map-errors-dialogue
   difficulty: -0.5
   stem: |-
@@ -37,7 +37,7 @@
       reason: alleges circularity, which he never does.
     - text: questioning whether anyone had explored the coast by 1740
       reason: widens his doubt about Tolland into a doubt about everyone.
-  solution: Ingrid explains the map's detail by exploration. Mateo adds a new fact, errors shared with an older chart, that is better explained by copying.
+  solution: Ingrid explains the map's detail by exploration. Mateo adds a new fact, errors shared with an older chart, that is better explained by copying. Two accurate maps would agree simply by being accurate, but two maps agree on imaginary islands only if they have a common source. He accepts her evidence and reinterprets it.
 - id: cardboard-shipments
   difficulty: 0.5
   stem: |-

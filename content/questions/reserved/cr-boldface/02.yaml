@@ -16,7 +16,7 @@
       reason: reverses the author's position on both portions.
     - text: The first is an observation that the argument explains; the second is the explanation offered.
       reason: treats the scorching as a fact, though the author denies it.
-  solution: '"Many gardeners believe" introduces someone else''s view, and the next sentence rejects it. The research result is the reason for rejecting it.'
+  solution: '"Many gardeners believe" introduces someone else''s view, and the next sentence rejects it. The research result is the reason for rejecting it. Find the conclusion first: it is "This belief is mistaken," which is not in boldface. Any choice that calls either portion the conclusion can go.'
 - id: reply-cost-per-use
   difficulty: -0.1
   stem: |-
@@ -37,7 +37,7 @@
       reason: takes her example as a real proposal.
     - text: Implying that Haas has a personal interest in the sale
       reason: alleges an attack on motives that is absent.
-  solution: 'Haas relies on a general rule: do not keep what is rarely used. Imani finds another case that the rule covers and in which its verdict is plainly unacceptable.'
+  solution: 'Haas relies on a general rule: do not keep what is rarely used. Imani finds another case that the rule covers and in which its verdict is plainly unacceptable. The fire engine is worth keeping because it is vital when needed, however seldom. She leaves Haas to see that the same may be true of the snowplow.'
 - id: thicker-bottles
   difficulty: 0.3
   stem: |-
@@ -56,7 +56,7 @@
       reason: treats background as the conclusion, which comes in the last sentence.
     - text: The first describes a strategy that the argument opposes; the second is the ground for opposing it.
       reason: mistakes the goal for the strategy, which is in the next sentence.
-  solution: Keep the end apart from the means. The first portion is what the company wants; the second is a fact that counts against one way of getting it.
+  solution: Keep the end apart from the means. The first portion is what the company wants; the second is a fact that counts against one way of getting it. The author shares the goal, as the closing advice about padding shows.
 - id: street-market-decline
   difficulty: 0.8
   stem: |-

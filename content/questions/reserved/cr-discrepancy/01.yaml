@@ -16,7 +16,7 @@
       reason: describes the users but identifies nothing that changed.
     - text: The summer before last was slightly cooler than average.
       reason: gives a reason for attendance to rise last summer, not to fall.
-  solution: Heat should have brought more swimmers, and neither price nor population kept them away. Look for something else that was different last summer and would reduce the total.
+  solution: Heat should have brought more swimmers, and neither price nor population kept them away. Look for something else that was different last summer and would reduce the total. Total attendance is swimmers per day multiplied by days open. The facts given bear on the first factor and leave the second free to change.
 - id: thicker-phone-glass
   difficulty: -0.5
   stem: |-
@@ -35,7 +35,7 @@
       reason: names a limit that the old glass shared, so it cannot explain an increase.
     - text: Several of Quillon's competitors have begun to use the same glass in their own phones.
       reason: concerns other companies' phones.
-  solution: The glass is stronger in the laboratory, so something outside the laboratory must have changed for the worse. The answer must explain a higher proportion, not merely show that cracks remain possible.
+  solution: The glass is stronger in the laboratory, so something outside the laboratory must have changed for the worse. The answer must explain a higher proportion, not merely show that cracks remain possible. Stronger glass without a case can be more fragile, in practice, than weaker glass with one.
 - id: tall-trees-lightning
   difficulty: 0.5
   stem: |-
@@ -54,7 +54,7 @@
       reason: applies to struck and unstruck trees alike.
     - text: A tonka tree that has been struck once is likely to be struck again within a decade.
       reason: adds more damage and no advantage.
-  solution: Surviving lightning is one thing; profiting from it is another. The answer must give a struck tonka tree an advantage over an unstruck one, such as freedom from plants that take its light.
+  solution: Surviving lightning is one thing; profiting from it is another. The answer must give a struck tonka tree an advantage over an unstruck one, such as freedom from plants that take its light. Check which two groups the finding compares before you look at the choices.
 - id: time-per-tax-return
   difficulty: 1.3
   stem: |-

@@ -5,7 +5,7 @@
 
     Which of the following, if true, best explains the increase in profit?
   key:
-    text: The cinema earns a large profit on the snacks that most patrons buy.
+    text: Most of the cinema's patrons buy snacks and drinks, on which the cinema makes a large profit.
     reason: identifies other income that grows with attendance.
   distractors:
     - text: The cinema shows the same films on Tuesdays as on other evenings of the week.
@@ -16,7 +16,7 @@
       reason: would, if anything, draw customers away.
     - text: The cinema has had to assign an additional usher to Tuesday evenings.
       reason: adds a cost and deepens the puzzle.
-  solution: Ticket revenue fell and costs did not, so profit can have risen only through some other revenue. Twice as many patrons buy about twice as many snacks.
+  solution: Ticket revenue fell and costs did not, so profit can have risen only through some other revenue. Twice as many patrons buy about twice as many snacks. The passage speaks of revenue from tickets in one sentence and of total profit in the next. That change of terms shows where the explanation lies.
 - id: plover-cages
   difficulty: -0.2
   stem: |-
@@ -24,7 +24,7 @@
 
     Which of the following, if true, most helps to explain the faster decline?
   key:
-    text: Falcons have learned to wait near the cages and seize adult plovers as they emerge.
+    text: Falcons on Harne Beach have learned to wait near the cages and seize the adult plovers as they walk out.
     reason: gives the cages a cost that can outweigh the additional chicks.
   distractors:
     - text: Foxes on Harne Beach now feed mainly on rabbits and on the eggs of other birds.
@@ -35,7 +35,7 @@
       reason: describes a loss that uncaged nests suffer too.
     - text: The wardens remove each cage soon after the chicks have left the nest.
       reason: leaves the chicks no worse off than those on other beaches.
-  solution: The answer must make Harne Beach worse than beaches without cages, despite better hatching. A cage that advertises the parents' location to another predator does that.
+  solution: The answer must make Harne Beach worse than beaches without cages, despite better hatching. A cage that advertises the parents' location to another predator does that. A population depends on the survival of adults as well as on hatching, and the evidence of success covers hatching alone.
 - id: renovation-advice
   difficulty: 0.4
   stem: |-
@@ -54,9 +54,9 @@
       reason: is already allowed for, since the premium exceeds the cost.
     - text: Most sellers in Wexcombe follow whatever advice their agents give them about a sale.
       reason: makes the advice more effective and its absence more puzzling.
-  solution: 'Renovation benefits the seller, and seemingly the agent too. Look for a way in which their interests differ: the agent gains only if the sale occurs while the contract lasts.'
+  solution: 'Renovation benefits the seller, and seemingly the agent too. Look for a way in which their interests differ: the agent gains only if the sale occurs while the contract lasts. A small percentage of the premium is little reward for risking the percentage on the whole price.'
 - id: older-drivers-per-mile
-  difficulty: 0.8
+  difficulty: 1.1
   stem: |-
     Per mile driven, Kelland's drivers over the age of seventy-five have nearly twice as many collisions as its middle-aged drivers do. Yet when researchers compared the two groups on city streets, the older drivers had no more collisions per mile than the middle-aged ones, and the same was true when they compared them on highways, the only other kind of road in Kelland.
 

@@ -16,7 +16,7 @@
       reason: describes a causal error, but no causal claim is made.
     - text: questions the motives of the residents who oppose the spending
       reason: describes an attack that she never makes.
-  solution: Compare the people asked with the people in the conclusion. She asked visitors to the dog park and drew a conclusion about the whole town.
+  solution: Compare the people asked with the people in the conclusion. She asked visitors to the dog park and drew a conclusion about the whole town. Residents who own no dog, and who might oppose the spending, had almost no chance of being interviewed, however many Saturdays she spent there.
 - id: goat-feed
   difficulty: -0.5
   stem: |-
@@ -35,7 +35,7 @@
       reason: concerns animals that play no part in the plan.
     - text: Whether her second-largest expense is labor or the upkeep of her buildings
       reason: ranks costs that the change would leave as they are.
-  solution: Profit is revenue less cost. The argument establishes that cost will fall and takes for granted that revenue will hold. If milk output drops, the saving could vanish.
+  solution: 'Profit is revenue less cost. The argument establishes that cost will fall and takes for granted that revenue will hold. If milk output drops, the saving could vanish. Try both answers to the question: yes means that profit rises, and no means that it may fall. A useful question swings the conclusion in this way.'
 - id: foreign-office-partners
   difficulty: 0.4
   stem: |-
@@ -54,7 +54,7 @@
       reason: reverses the direction; the policy is inferred from twelve cases and applied to one.
     - text: takes for granted that experience abroad makes a person a more effective partner
       reason: concerns the merit of the policy, whereas the argument merely predicts its outcome.
-  solution: Even if all partners served abroad, many people who served abroad may never have become partners. Meeting a requirement keeps Ms. Adeyemi eligible and no more.
+  solution: Even if all partners served abroad, many people who served abroad may never have become partners. Meeting a requirement keeps Ms. Adeyemi eligible and no more. To justify confidence, the recruiter would need to know what share of those who served abroad were promoted.
 - id: warbler-survey-hearing
   difficulty: 1.2
   stem: |-

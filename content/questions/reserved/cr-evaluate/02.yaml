@@ -16,7 +16,7 @@
       reason: describes the opposite inference, from whole to parts.
     - text: fails to explain how the best speaker at each school was identified
       reason: asks for detail about a premise rather than exposing the faulty step.
-  solution: Grant that all four are outstanding. They may still work badly together, since what is true of each part need not be true of the whole.
+  solution: Grant that all four are outstanding. They may still work badly together, since what is true of each part need not be true of the whole. Four speakers who have never met might repeat one another's points or compete for the leading role. The coach offers no evidence about such matters.
 - id: trout-catch-effort
   difficulty: 0
   stem: |-
@@ -24,7 +24,7 @@
 
     Which of the following would it be most useful to establish in order to evaluate the office's conclusion?
   key:
-    text: Whether the total time spent fishing the river rose this year
+    text: Whether anglers spent more time fishing the river this year than before the stocking
     reason: tests whether the larger catch reflects more effort rather than easier fishing.
   distractors:
     - text: Whether the stocked trout were raised in a hatchery near the river
@@ -35,7 +35,7 @@
       reason: is unnecessary, since the conclusion covers trout of both kinds.
     - text: Whether the fees paid by anglers covered the cost of the stocking
       reason: evaluates the program's finances and not this conclusion.
-  solution: '"Easier to catch" is a rate: fish per hour. The evidence is a total. If news of the stocking drew 30 percent more fishing, the rate has not changed.'
+  solution: '"Easier to catch" is a rate: fish per hour. The evidence is a total. If news of the stocking drew 30 percent more fishing, the rate has not changed. Test both answers. If effort stayed level, each hour yielded more trout and the conclusion gains support; if effort rose enough, it loses all support.'
 - id: patrols-and-lighting
   difficulty: 0.3
   stem: |-
@@ -54,7 +54,7 @@
       reason: raises other benefits, which do not affect the count of burglaries.
     - text: crimes other than burglary may have increased in Northgate
       reason: goes outside a conclusion that is limited to burglaries.
-  solution: The evidence gives percentages and the conclusion compares numbers. Half of 40 burglaries is 20, while a fifth of 400 is 80.
+  solution: The evidence gives percentages and the conclusion compares numbers. Half of 40 burglaries is 20, while a fifth of 400 is 80. On those figures the lighting prevented four times as many. The words "Even granting" tell you that objections about causation are off the table.
 - id: novel-cover-test
   difficulty: 0.8
   stem: |-
@@ -73,7 +73,7 @@
       reason: concerns a preference that has no stated effect on sales.
     - text: Did the two advertisements together cost more than the publisher usually spends on testing?
       reason: concerns the cost of the test, not its meaning.
-  solution: The test measures first attraction, but sales come mostly from recommendations. A cover that draws the wrong readers would win clicks and then produce disappointed buyers.
+  solution: 'The test measures first attraction, but sales come mostly from recommendations. A cover that draws the wrong readers would win clicks and then produce disappointed buyers. The aside about recommendations is the clue: it names a step that the experiment did not measure.'
 - id: spare-pumps
   difficulty: 1.7
   stem: |-

@@ -16,7 +16,7 @@
       reason: infers quantities from a schedule; the gas kiln might be very large.
     - text: The gas kiln costs more to run than the electric kiln.
       reason: guesses at the reason for the schedule.
-  solution: Chain the rules. Porcelain means the gas kiln, and the gas kiln means Friday. A piece fired only on Tuesday therefore cannot be porcelain.
+  solution: Chain the rules. Porcelain means the gas kiln, and the gas kiln means Friday. A piece fired only on Tuesday therefore cannot be porcelain. Stop there. Knowing what the vase is not does not tell you what it is, since the studio might also work in stoneware or some other clay.
 - id: cut-flowers-ethylene
   difficulty: -0.7
   stem: |-
@@ -35,7 +35,7 @@
       reason: compares sums about which there is no information.
     - text: Chrysanthemums generally last longer than carnations when no ethylene is present.
       reason: extends the comparison to conditions that are not described.
-  solution: Both flowers will be exposed to ethylene, and only one is sensitive to it. Choose the statement that says this much and adds nothing about money or other conditions.
+  solution: Both flowers will be exposed to ethylene, and only one is sensitive to it. Choose the statement that says this much and adds nothing about money or other conditions. The words "even at low temperatures" and "unventilated" are there to close off the two obvious escapes.
 - id: postal-parcels-letters
   difficulty: 0.5
   stem: |-
@@ -54,7 +54,7 @@
       reason: requires information about costs, and none is given.
     - text: Some customers now send as parcels items that they once sent as letters.
       reason: offers a possible explanation that the figures do not require.
-  solution: 'Try 100 items: 90 letters and 10 parcels. Now there are 90 items, 20 of them parcels, so letters have dropped from 90 to 70. When one part grows while the whole shrinks, the other part must shrink faster than the whole.'
+  solution: 'Try 100 items: 90 letters and 10 parcels. Now there are 90 items, 20 of them parcels, so letters have dropped from 90 to 70. When one part grows while the whole shrinks, the other part must shrink faster than the whole. Here the fall is about 22 percent.'
 - id: cave-painting-crust
   difficulty: 1.2
   stem: |-

@@ -16,7 +16,7 @@
       reason: concerns the sizes of the groups, which are not given.
     - text: Lending audio guides without charge would make the galleries more crowded.
       reason: assumes that the guides cause longer visits and predicts the result of an untried policy.
-  solution: Put the two comparisons together. One group spends twice as long looking and looks at fewer things, so its time per work must be greater.
+  solution: Put the two comparisons together. One group spends twice as long looking and looks at fewer things, so its time per work must be greater. For example, 120 minutes spread over 20 works is six minutes each, while 60 minutes spread over 30 works is two minutes each.
 - id: reservoir-two-sources
   difficulty: 0
   stem: |-
@@ -35,7 +35,7 @@
       reason: overlooks that there might be iron in amounts too small to taste.
     - text: The river was higher than it had been on the previous day.
       reason: compares Monday with a day about which nothing is known.
-  solution: Well water always causes the taste, so no taste means no well water. Repairs only sometimes cause it, so its absence proves nothing about them.
+  solution: Well water always causes the taste, so no taste means no well water. Repairs only sometimes cause it, so its absence proves nothing about them. Only a rule stated without exception can be run backward from a missing effect to a missing cause. Compare "always contains" with "can also be produced."
 - id: commemorative-stamps
   difficulty: 0.4
   stem: |-
@@ -54,9 +54,9 @@
       reason: conflicts with their careful storage.
     - text: collectors a century from now will have little interest in Valdorian stamps of any period
       reason: extends a point about one issue to all of them.
-  solution: The old stamps are valuable because nobody saved them. The new ones are being saved by everybody, which removes the very condition that created the value.
+  solution: The old stamps are valuable because nobody saved them. The new ones are being saved by everybody, which removes the very condition that created the value. The remark that the postal service prints as many as it can sell removes the other possible source of scarcity, a limited issue.
 - id: tree-line-seedlings
-  difficulty: 0.8
+  difficulty: 1.1
   stem: |-
     On Mount Ferrin, mature spruces can survive at any elevation up to 2,400 meters, and they live for as long as five centuries. Spruce seedlings, however, can become established above 2,100 meters only during a run of at least ten consecutive unusually warm summers. Spruces on the mountain grow only from seed. Between 2,100 and 2,300 meters there are many spruces, and all are either about 80 or about 300 years old.
 

@@ -16,7 +16,7 @@
       reason: suggests that many will not buy in advance, which hurts the plan.
     - text: The reserve's trails are most crowded on weekends in spring and autumn.
       reason: says when people come, not whether they will buy online.
-  solution: A second gate shortens the line only if visitors use it. The best support is evidence that many of them will buy their tickets online.
+  solution: A second gate shortens the line only if visitors use it. The best support is evidence that many of them will buy their tickets online. Every visitor who does so also leaves the attendant's line, so even those who still buy at the entrance will wait less.
 - id: marked-railway-cable
   difficulty: -0.5
   stem: |-
@@ -35,7 +35,7 @@
       reason: concerns another victim, whose losses the plan is not meant to stop.
     - text: Scrap dealers obtain most of their copper from demolished buildings.
       reason: describes the dealers' other supplies, not whether they can recognize stolen cable.
-  solution: The plan works only if stolen cable still carries the name when it reaches a dealer. Look for the fact that breaks that link.
+  solution: The plan works only if stolen cable still carries the name when it reaches a dealer. Look for the fact that breaks that link. The dealers may keep their promise perfectly and still buy the railway's copper, since bare wire carries no name. The thieves' incentive is then unchanged.
 - id: orchard-bloom-delay
   difficulty: 0.5
   stem: |-
@@ -54,7 +54,7 @@
       reason: concerns crops outside the plan.
     - text: Whether frosts in the valley are more common in February than in March
       reason: concerns months in which the trees are not in blossom either way.
-  solution: 'Hold on to the exact aim: more fruit. The delay avoids frost, but blossoms must also be pollinated. If the pollinators have gone by then, the plan exchanges an occasional loss for a yearly one.'
+  solution: 'Hold on to the exact aim: more fruit. The delay avoids frost, but blossoms must also be pollinated. If the pollinators have gone by then, the plan exchanges an occasional loss for a yearly one. Questions about price and cost would matter if the aim were profit.'
 - id: budget-carryover
   difficulty: 1.3
   stem: |-

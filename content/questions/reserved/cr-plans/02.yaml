@@ -16,7 +16,7 @@
       reason: gives teenagers a reason to borrow them.
     - text: The posters will be designed by a member of the library's staff.
       reason: has no evident bearing on their effect.
-  solution: The plan needs teenagers to learn of the books, and its only publicity is inside the building. It fails if they never go in.
+  solution: "The plan needs teenagers to learn of the books, and its only publicity is inside the building. It fails if they never go in. List the steps that must occur: teenagers hear of the novels, want them, and borrow them. The novels' popularity secures the second step but not the first."
 - id: moved-shipping-lane
   difficulty: -0.2
   stem: |-
@@ -35,7 +35,7 @@
       reason: concerns the detection of strikes rather than their prevention.
     - text: Ships' captains are likely to make up for the longer route by traveling faster as they approach the port.
       reason: introduces a new danger to the whales.
-  solution: Moving the lane helps only if the whales do not move too. A reason to think that the feeding band is fixed secures the plan's main assumption.
+  solution: Moving the lane helps only if the whales do not move too. A reason to think that the feeding band is fixed secures the plan's main assumption. Crossing a narrow band at a right angle then replaces forty miles of danger with a very short stretch.
 - id: unsold-drills
   difficulty: 0.4
   stem: |-
@@ -43,7 +43,7 @@
 
     Which of the following plans would best serve the manufacturer's aims?
   key:
-    text: Offering to take back unsold drills for a full refund
+    text: Offering stores a full refund on any drills that remain unsold when a model is replaced
     reason: removes the stores' risk at little cost and leaves the price of drills that sell untouched.
   distractors:
     - text: Giving a substantial discount on orders above a certain size
@@ -54,7 +54,7 @@
       reason: makes each unsold drill a greater loss to the store.
     - text: Enlarging its factory so that more drills can be produced
       reason: addresses supply, although the obstacle is the stores' unwillingness to order.
-  solution: Find the cause and respect the constraint. Stores fear leftovers, and the manufacturer will not cut its price. Because drills are cheap to make, it can afford to absorb the leftovers itself.
+  solution: Find the cause and respect the constraint. Stores fear leftovers, and the manufacturer will not cut its price. Because drills are cheap to make, it can afford to absorb the leftovers itself. A returned drill costs the manufacturer only what it cost to make, whereas a sale lost to an empty shelf costs its whole margin.
 - id: cataract-wait
   difficulty: 0.8
   stem: |-
@@ -73,7 +73,7 @@
       reason: concerns cost, whereas the goal is a shorter wait.
     - text: The wait at the clinic is longer than that at other clinics in the region.
       reason: makes a comparison on which the plan does not rely.
-  solution: The plan treats surgeons' time as the limit on operations. If operating rooms are already used to the full and no more can be had, the freed surgeons will have nowhere to operate.
+  solution: The plan treats surgeons' time as the limit on operations. If operating rooms are already used to the full and no more can be had, the freed surgeons will have nowhere to operate. Deny the key, and the number of operations cannot rise, so the wait stays at five months.
 - id: cartel-leniency
   difficulty: 1.7
   stem: |-

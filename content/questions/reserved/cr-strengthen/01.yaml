@@ -16,7 +16,7 @@
       reason: describes other centers without showing what harmed these lanes.
     - text: Customers have complained that the warping makes it hard to bowl accurately.
       reason: gives a result of the damage, not its cause.
-  solution: 'So far the manager has only a sequence: first the shutdowns, then the warping. The best support shows how the one could produce the other.'
+  solution: 'So far the manager has only a sequence: first the shutdowns, then the warping. The best support shows how the one could produce the other. Damp air that swells wood completes the chain: the system goes off, moisture builds up overnight, and the lanes lose their shape.'
 - id: snail-shell-crabs
   difficulty: -0.5
   stem: |-
@@ -35,7 +35,7 @@
       reason: allows time for genetic change, which if anything helps the rival view.
     - text: Snails with thick shells grow more slowly and produce fewer eggs than snails with thin shells do.
       reason: names a cost of thickness without showing how the thickness arises.
-  solution: Both explanations involve crabs, so look for a fact on which they disagree. Inherited thickness would persist when crabs are absent; a response to crabs would not.
+  solution: Both explanations involve crabs, so look for a fact on which they disagree. Inherited thickness would persist when crabs are absent; a response to crabs would not. Raising today's snails without crabs is therefore the deciding test.
 - id: invoice-due-date
   difficulty: 0.3
   stem: |-
@@ -54,7 +54,7 @@
       reason: describes the remaining late payments without explaining the drop.
     - text: Other printers in the region also saw late payments decline last year.
       reason: points toward business conditions, the rival explanation.
-  solution: "The stimulus names the rival cause: customers had more money. If that were the reason, they would have paid everyone more promptly. Improvement on Okoro's invoices alone points to something about those invoices."
+  solution: "The stimulus names the rival cause: customers had more money. If that were the reason, they would have paid everyone more promptly. Improvement on Okoro's invoices alone points to something about those invoices. The other suppliers serve as a control group: same customers, same economy, no new wording."
 - id: hillfort-seasonal-pigs
   difficulty: 1.2
   stem: |-

@@ -16,7 +16,7 @@
       reason: reports a difference in timing that is not linked to pollination or shape.
     - text: Insects damage the leaves of many of the plants in her outdoor fields.
       reason: concerns leaves outdoors and says nothing about fruit indoors.
-  solution: The strongest support for a suspected cause is to change that one thing and see the effect vanish. Hand pollination does so while everything else about the greenhouse stays the same.
+  solution: The strongest support for a suspected cause is to change that one thing and see the effect vanish. Hand pollination does so while everything else about the greenhouse stays the same. Comparing the greenhouse with the fields could not do this, because they differ in heat and humidity as well as in insects.
 - id: telephone-interpreters
   difficulty: -0.1
   stem: |-
@@ -35,7 +35,7 @@
       reason: identifies a saving of money, not of time.
     - text: The number of different languages spoken by the office's applicants has grown in recent years.
       reason: suggests a need for the service without showing that it had any effect.
-  solution: If the office had simply become faster, all applicants would have benefited. An improvement confined to those who use interpreters points to the change in interpretation.
+  solution: "If the office had simply become faster, all applicants would have benefited. An improvement confined to those who use interpreters points to the change in interpretation. Fluent speakers are the control group: they share the office's staff and procedures but have no use for the new service."
 - id: stone-anchors-route
   difficulty: 0.4
   stem: |-

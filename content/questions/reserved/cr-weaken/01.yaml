@@ -5,7 +5,7 @@
 
     Which of the following, if true, most seriously weakens the owner's conclusion?
   key:
-    text: The store's paint sales rise by about 40 percent every spring.
+    text: In most years, the store sells about 40 percent more paint in the spring than in the winter.
     reason: shows that the same increase would have been expected without the video.
   distractors:
     - text: The screen cost more to install than the owner had originally planned to spend.
@@ -16,7 +16,7 @@
       reason: suggests that the video did influence buyers.
     - text: Paint accounts for less than a tenth of the store's total annual revenue.
       reason: measures the importance of paint without explaining the increase.
-  solution: The owner compares spring with winter and credits the video for the difference. If the seasons always differ by that much, nothing is left for the video to explain.
+  solution: The owner compares spring with winter and credits the video for the difference. If the seasons always differ by that much, nothing is left for the video to explain. Whenever evidence compares a period before a change with a period after it, ask what else distinguishes the two periods.
 - id: black-uniforms
   difficulty: -0.6
   stem: |-
@@ -35,7 +35,7 @@
       reason: concerns the number of teams, not the rate at which they are penalized.
     - text: Players on the teams that wear black complain about the referees' decisions more often than other players do.
       reason: is what one would expect if the bias were real.
-  solution: More penalties may mean harsher judging or rougher play. Evidence that the gap survives when nobody can see the colors points to the play.
+  solution: More penalties may mean harsher judging or rougher play. Evidence that the gap survives when nobody can see the colors points to the play. The conclusion is about the referees' judgment, so a fact showing that their calls were accurate strikes directly at it.
 - id: well-depth-abandonment
   difficulty: 0.5
   stem: |-
@@ -54,7 +54,7 @@
       reason: suggests an orderly departure, which suits a gradual loss of water.
     - text: A settlement beside a distant river was occupied until A.D. 1200.
       reason: shows that a place with water lasted longer, which fits the conclusion.
-  solution: The argument assumes that the inhabitants still relied on the well in A.D. 900. If it had been a rubbish pit since 700, they had some other supply, such as stored rain, and the falling groundwater took nothing from them.
+  solution: The argument assumes that the inhabitants still relied on the well in A.D. 900. If it had been a rubbish pit since 700, they had some other supply, such as stored rain, and the falling groundwater took nothing from them. A cause cannot explain an event if the supposed victims no longer depended on it.
 - id: headphone-returns
   difficulty: 1.3
   stem: |-

@@ -5,7 +5,7 @@
 
     Which of the following, if true, most weakens the manager's conclusion about the audience?
   key:
-    text: The new host asks listeners to send text messages rather than call.
+    text: Unlike the previous host, the new host asks listeners to send text messages rather than telephone.
     reason: explains the drop in calls without any loss of listeners.
   distractors:
     - text: The previous host has said that he has no wish to come out of retirement.
@@ -16,7 +16,7 @@
       reason: offers a reason why the audience may really have shrunk.
     - text: Those who still telephone the program mostly praise the new host.
       reason: reports the views of those who remain, not how many have left.
-  solution: The manager uses calls as a measure of listeners. The measure fails if something else has made listeners less likely to call.
+  solution: The manager uses calls as a measure of listeners. The measure fails if something else has made listeners less likely to call. If listeners now send texts, the same audience would produce far fewer calls. Keep to the conclusion about the audience, and ignore the plan to rehire.
 - id: boardwalk-planks
   difficulty: -0.1
   stem: |-
@@ -35,7 +35,7 @@
       reason: leaves the present comparison as it is.
     - text: The town's budget for the current year is smaller than its budget for last year was.
       reason: concerns the short run, while the claim is about the long run.
-  solution: The argument assumes that rot is what ends a plank's life. If storms destroy the planks sooner, the town would pay double and replace them just as often.
+  solution: The argument assumes that rot is what ends a plank's life. If storms destroy the planks sooner, the town would pay double and replace them just as often. Over forty years the town would buy about four sets of planks either way, so resistance to rot would save it nothing.
 - id: fossil-droppings
   difficulty: 0.4
   stem: |-
@@ -54,9 +54,9 @@
       reason: suggests a close relationship between them, which fits the conclusion.
     - text: Some of the fossilized droppings contain many more seeds than others do.
       reason: reports variation that would be expected on any diet.
-  solution: Droppings record what survives digestion, which may not be most of what was eaten. Hard seeds would dominate even if fruit were a small part of the diet.
+  solution: Droppings record what survives digestion, which may not be most of what was eaten. Hard seeds would dominate even if fruit were a small part of the diet. The clue is the phrase "that can be identified," which leaves room for a great deal of food that cannot be.
 - id: sales-aptitude-test
-  difficulty: 0.8
+  difficulty: 1.5
   stem: |-
     At Meridian Insurance, applicants for sales positions take an aptitude test, and only those who score well or who have outstanding records in previous sales jobs are hired. A review has found that, among current salespeople, those with low test scores sell just as much as those with high scores. The personnel director concludes that the test reveals nothing about how well an applicant would sell.
 

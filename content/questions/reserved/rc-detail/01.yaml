@@ -22,13 +22,13 @@
           reason: overstates a passing mention; the analysts were partly right.
         - text: compare the profits earned on spare parts with those earned on new machines
           reason: reduces the passage to the first of three reasons.
-      solution: The three paragraphs present a policy, the reasons it paid, and a limit on the lesson. The right answer has room for both the success and the limit.
+      solution: The three paragraphs present a policy, the reasons it paid, and a limit on the lesson. The right answer has room for both the success and the limit. The opening of the last paragraph, "It does not follow that every manufacturer should do the same," shows that the author is analyzing a case and is not campaigning for easier repairs.
     - id: chief-reason
       topicId: rc-detail
       difficulty: -1.5
       stem: According to the passage, which of the following contributed most to the rise in Norrland's profits?
       key:
-        text: Sales to customers who were new to the brand
+        text: Sales to customers new to the brand
         reason: matches the reason that the author calls "the most important."
       distractors:
         - text: The high margin earned on spare parts
@@ -39,13 +39,13 @@
           reason: invents a fee that the passage does not mention.
         - text: More frequent purchases by existing owners
           reason: contradicts the statement that owners keep their machines longer.
-      solution: The second paragraph lists three reasons and ranks them for you. Go to the words "The most important reason" and read on.
+      solution: The second paragraph lists three reasons and ranks them for you. Go to the words "The most important reason" and read on. The sentence says that Norrland "has attracted new buyers," especially owners of rental apartments who switched brands. Two other choices are true according to the passage, but the question asks which factor contributed most.
     - id: warranty-visits
       topicId: rc-inference
       difficulty: -0.6
       stem: The passage suggests which of the following about repairs made under Norrland's warranties?
       key:
-        text: Sending an owner a part costs Norrland less than sending a technician to install it.
+        text: They cost Norrland less when no technician is sent.
         reason: must be so if owners' installing their own parts is what lowers warranty spending.
       distractors:
         - text: They are needed less often now than they were before the machines were redesigned.
@@ -54,26 +54,26 @@
           reason: makes a comparison that the passage does not offer.
         - text: Owners who choose to install a part themselves must pay for the part.
           reason: contradicts the description of the part as free.
-        - text: Norrland no longer employs technicians to carry them out.
+        - text: They are no longer made by technicians.
           reason: goes too far; customers may still wait for a technician.
-      solution: Warranty costs fell "since" many customers install the free part themselves. That explanation works only if a part alone is cheaper for the company than a part and a visit.
+      solution: Warranty costs fell "since" many customers install the free part themselves. That explanation works only if a part alone is cheaper for the company than a part and a visit. The company supplies the part in either case, so the saving must come from the technician's visit that is avoided. Nothing is said about how often machines fail or who makes the most claims.
     - id: six-percent
       topicId: rc-function
       difficulty: -0.5
       stem: The author mentions that Norrland began with six percent of its market most likely in order to
       key:
-        text: identify a circumstance that helped the policy to succeed
+        text: identify a condition of the policy's success
         reason: fits the point that a small firm has little to lose and much to win.
       distractors:
         - text: suggest that the company's earlier machines were of poor quality
           reason: guesses at a cause of the small share, which the author does not discuss.
-        - text: show how rapidly the company's sales have grown
+        - text: show how rapidly its sales have grown
           reason: would require a later figure for comparison, and none is given.
         - text: explain why the analysts paid little attention to the company
           reason: conflicts with the analysts' having made predictions about it.
         - text: question whether the company's profits have really risen
           reason: doubts a fact that the author asserts.
-      solution: The figure supports the paragraph's first sentence, that not every manufacturer should copy Norrland. Its small share was a special condition of its success.
+      solution: 'The figure supports the paragraph''s first sentence, that not every manufacturer should copy Norrland. Its small share was a special condition of its success. The rest of the sentence spells out why the share matters: Norrland had "few replacement sales to lose and many customers to win." A dominant company, the author adds, would be in the opposite position.'
 - id: singing-dunes
   text: |-
     Certain sand dunes, when sand slides down their steep faces, emit a low, steady hum that can be heard miles away. Only a few dozen such dunes are known, and they perform only when their surface sand is very dry. Each has a characteristic pitch, and it is the origin of this pitch that has divided physicists.
@@ -100,13 +100,13 @@
           reason: reverses the numbers; there is one phenomenon and there are two explanations.
         - text: A dispute is summarized, its history is traced, and an experiment that could settle it is proposed.
           reason: speaks of a proposed experiment, but the one described has been performed.
-      solution: 'Label the paragraphs: the hum, the layer theory, the grain theory with evidence, and a verdict. The verdict gives pitch to the grains and suggests that loudness may belong to the layer.'
+      solution: 'Label the paragraphs: the hum, the layer theory, the grain theory with evidence, and a verdict. The verdict gives pitch to the grains and suggests that loudness may belong to the layer. Check a description part by part, since one wrong part is enough to eliminate it. The final sentence keeps the first theory alive.'
     - id: lab-difference
       topicId: rc-detail
       difficulty: -0.2
       stem: According to the passage, the sounds that Marchetti produced with sand from the first two dunes differed from the sounds of the dunes themselves in that the laboratory sounds
       key:
-        text: ended as soon as the sand came to rest
+        text: ended when the sand came to rest
         reason: restates "died away the moment the sand stopped moving."
       distractors:
         - text: were noticeably higher in pitch
@@ -117,10 +117,10 @@
           reason: reports a test that the passage does not mention.
         - text: could be heard only after the sand was sieved
           reason: applies to these samples a step taken with the third.
-      solution: 'The last paragraph names two differences: the laboratory tones were faint, and they stopped when the sand did. One of these appears among the choices.'
+      solution: 'The last paragraph names two differences: the laboratory tones were faint, and they stopped when the sand did. One of these appears among the choices. A dune, by contrast, "may go on sounding for a minute afterward." Pitch is the respect in which laboratory and dune agreed, and the details about sieving belong to a third dune that the question excludes.'
     - id: seasonal-pitch
       topicId: rc-inference
-      difficulty: 0.9
+      difficulty: 1.1
       stem: It can be inferred that the first group of researchers, but not the second, would expect which of the following?
       key:
         text: A dune's pitch will fall if a long drought causes its sand to dry to a greater depth.
@@ -134,24 +134,24 @@
           reason: is what the grain theory implies.
         - text: A dune will hum most loudly just after rain has moistened its surface.
           reason: contradicts the fact, accepted by both groups, that the surface must be dry.
-      solution: The first group ties pitch to the thickness of the dry layer; the second ties it to grain size. Find a change in thickness alone, and check the direction.
+      solution: The first group ties pitch to the thickness of the dry layer; the second ties it to grain size. Find a change in thickness alone, and check the direction. Drying to a greater depth makes the dry layer thicker, like a longer organ pipe, so the note should fall. The grains stay the same.
     - id: sieved-sand
       topicId: rc-function
       difficulty: 0.6
       stem: The author most likely describes the result of sieving the sand from the third dune in order to
       key:
-        text: provide further evidence that the notes emitted depend on the sizes of the grains
+        text: add to the evidence that pitch depends on the size of the grains
         reason: fits a result in which mixed sizes give many notes and one size gives one.
       distractors:
         - text: explain why so few of the world's dunes are capable of producing any sound
           reason: concerns silence, whereas the unsieved sand does make a sound.
-        - text: point out an exception that the second group's hypothesis cannot explain
+        - text: point out an exception to the second group's hypothesis
           reason: reverses the result, which the hypothesis predicts.
         - text: suggest that handling the sand had altered the results for the other two samples
           reason: raises a doubt that the author does not express.
         - text: show why laboratory tones are fainter than the sounds of natural dunes
           reason: attaches the detail to loudness, though it concerns pitch.
-      solution: Sieving changes one thing, the range of grain sizes, and the jumble becomes a single tone. The detail belongs to the evidence introduced by "In support of this view."
+      solution: Sieving changes one thing, the range of grain sizes, and the jumble becomes a single tone. The detail belongs to the evidence introduced by "In support of this view." If each size of grain yields its own note, then a mixture should sound like a jumble and a sorted sample like one note, as happened.
 - id: widows-workshops
   text: |-
     That widows ran perhaps a tenth of the craft workshops in seventeenth-century Brevia has been cited as evidence that its guilds, though they barred women from apprenticeship, were in practice hospitable to female enterprise. The figure is accurate, but it is derived from tax rolls, each of which records a single moment, and it cannot distinguish a few women with long careers from many with short ones. By linking successive rolls to parish registers, Odile Ferrant has shown that the second description is nearer the truth. Most widows gave up their shops within two years, typically upon a son's admission as a master or upon their own remarriage to a journeyman, who thereby obtained a mastership without paying the usual fee. Ferrant concludes that the widow's right was a device for conveying a shop from one man to another, and that the guilds tolerated it because it spared them the expense of supporting masters' dependents.
@@ -174,13 +174,13 @@
           reason: asserts a difference in rules that is never reported.
         - text: reconciling two sets of records that give conflicting impressions of how many workshops widows ran
           reason: treats the records as conflicting, though Ferrant simply links them.
-      solution: 'The author supports Ferrant on the guilds'' purpose ("gains force") and then turns: "Yet the purpose of an institution is one thing and the uses made of it another."'
+      solution: 'The author supports Ferrant on the guilds'' purpose ("gains force") and then turns: "Yet the purpose of an institution is one thing and the uses made of it another." The final sentence completes the turn by suggesting that widows did not necessarily see themselves as caretakers.'
     - id: journeyman-benefit
       topicId: rc-detail
       difficulty: 0.6
       stem: The passage states that a journeyman who married a master's widow gained which of the following advantages?
       key:
-        text: Exemption from a charge ordinarily paid by new masters
+        text: Exemption from a customary charge
         reason: restates "obtained a mastership without paying the usual fee."
       distractors:
         - text: Precedence over her sons in applying for admission as a master
@@ -191,7 +191,7 @@
           reason: reverses the point that the guilds were spared such expense.
         - text: Relief from the taxes levied on her workshop
           reason: borrows the tax rolls, which are only a source of evidence.
-      solution: Find "remarriage to a journeyman" in the first paragraph. The clause that follows names one benefit, a mastership without the fee.
+      solution: Find "remarriage to a journeyman" in the first paragraph. The clause that follows names one benefit, a mastership without the fee. The right answer replaces "without paying the usual fee" with "exemption from a charge." The other choices borrow real words from the passage, such as sons, dependents, and taxes, and attach them to claims that it never makes.
     - id: long-tenure-labor
       topicId: rc-inference
       difficulty: 1.9
@@ -208,7 +208,7 @@
           reason: reverses the logic, since a long career spans more rolls.
         - text: earned more from the shop than her husband had earned from it during his lifetime
           reason: makes a comparison for which there is no evidence.
-      solution: 'Combine two statements: a widow could not take new apprentices, and her workforce shrank "unless she could afford journeymen''s wages." This is why wealth explains how some were able to continue.'
+      solution: 'Combine two statements: a widow could not take new apprentices, and her workforce shrank "unless she could afford journeymen''s wages." This is why wealth explains how some were able to continue. Once the inherited apprentices had left, hiring was the only way to replace them.'
     - id: adult-sons
       topicId: rc-function
       difficulty: 2
@@ -225,4 +225,4 @@
           reason: attributes to the guilds a policy that is not described.
         - text: suggest that the shops listed under these widows' names were actually being managed by men
           reason: offers a reading that would undercut the author's own point.
-      solution: A caretaker would stay for ten years only if the heir were not ready. By noting that heirs were ready, the author shows that these women stayed by choice.
+      solution: A caretaker would stay for ten years only if the heir were not ready. By noting that heirs were ready, the author shows that these women stayed by choice. The phrase "even with a successor at hand" in the last sentence puts the observation to exactly this use.

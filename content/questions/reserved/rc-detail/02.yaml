@@ -22,13 +22,13 @@
           reason: draws on the last paragraph and adds a threat.
         - text: New Doubts About the Wood Frog's Tolerance of Cold
           reason: suggests a controversy that the passage lacks.
-      solution: The second paragraph explains how the frog survives, and the third explains why that is useful. A good title includes both.
+      solution: The second paragraph explains how the frog survives, and the third explains why that is useful. A good title includes both. A title question is a main-idea question in another form. Reject any title that fits only one sentence, and any that adds something, such as a threat or a dispute, that the passage does not contain.
     - id: glucose-trigger
       topicId: rc-detail
       difficulty: -1.7
       stem: According to the passage, the wood frog's liver begins to release glucose when
       key:
-        text: ice comes into contact with the skin
+        text: ice first touches the frog's skin
         reason: restates "as soon as ice touches the frog's skin."
       distractors:
         - text: the heart has stopped beating
@@ -39,7 +39,7 @@
           reason: mentions a seasonal cue that the passage does not.
         - text: the first mild days of spring arrive
           reason: gives the time of thawing.
-      solution: Find "liver" in the second paragraph. The same sentence begins with the event that sets it working.
+      solution: Find "liver" in the second paragraph. The same sentence begins with the event that sets it working. The words "as soon as" mark the trigger. The other events listed occur at some point in the frog's year, or are prevented from occurring, but the passage links none of them to the release of glucose.
     - id: lake-frogs
       topicId: rc-inference
       difficulty: -0.5
@@ -56,7 +56,7 @@
           reason: supposes a competition that is not mentioned.
         - text: the pools lie too far from the lakes for them to reach
           reason: introduces distance, about which nothing is said.
-      solution: Lake frogs are still under ice when wood frogs begin to breed, and only tadpoles with an early start mature before the pools vanish. Put those two facts together.
+      solution: Lake frogs are still under ice when wood frogs begin to breed, and only tadpoles with an early start mature before the pools vanish. Put those two facts together. The passage never discusses these frogs' breeding directly. It presents an early start as the wood frog's advantage, which implies that frogs without one would run out of time by midsummer.
     - id: two-ways
       topicId: rc-function
       difficulty: -0.7
@@ -73,7 +73,7 @@
           reason: makes a recommendation foreign to the passage.
         - text: cast doubt on reports that the frog's heart stops
           reason: questions a fact that the author states plainly.
-      solution: The two dangers are followed at once by two defenses. The author lists the first pair so that the reader can understand the second.
+      solution: The two dangers are followed at once by two defenses. The author lists the first pair so that the reader can understand the second. The match is exact. Proteins keep ice from forming inside the cells, which answers the first danger, and glucose keeps water from being drawn out of them, which answers the second.
 - id: cooperative-creameries
   text: |-
     In the 1880s, dairy farmers in the kingdom of Jutmark began to form cooperative creameries, jointly owned by those who supplied the milk. Within twenty years the cooperatives had displaced nearly all of the privately owned creameries. In nearby Erland, whose farmers sold butter to the same foreign markets and had access to the same machinery, cooperatives spread slowly and often failed. Contemporaries attributed the contrast to national character, praising the Jutmarkers as better educated and more inclined to trust one another.
@@ -98,7 +98,7 @@
           reason: reverses Dalgaard's relation to those opinions.
         - text: a comparison of the foreign markets in which two countries sold their butter
           reason: names something that the two countries had in common.
-      solution: The first paragraph ends with the old explanation, and the second begins "Dalgaard looks instead." The rest develops her alternative.
+      solution: The first paragraph ends with the old explanation, and the second begins "Dalgaard looks instead." The rest develops her alternative. National character is a cultural explanation. Dalgaard replaces it with two circumstances, the density of herds and the rulings of courts, and the last sentence returns to the contemporaries in order to reject their view.
     - id: members-obligation
       topicId: rc-detail
       difficulty: -0.4
@@ -115,10 +115,10 @@
           reason: invents a duty from the mention of carting.
         - text: accept a lower price than private buyers paid
           reason: describes something that might occur but is not a stated requirement.
-      solution: 'The second paragraph says how cooperatives overcame the danger of withheld supply: by binding members to deliver all of their milk for ten years.'
+      solution: 'The second paragraph says how cooperatives overcame the danger of withheld supply: by binding members to deliver all of their milk for ten years. "A fixed period" in the answer stands for those ten years. The figure of four hundred animals is nearby in the text, but it describes the total that a separator needed, not any one member''s herd.'
     - id: enforced-contracts
       topicId: rc-inference
-      difficulty: 0.9
+      difficulty: 1
       stem: Dalgaard's argument suggests that if Erland's courts had enforced delivery contracts, cooperatives in Erland would most likely have
       key:
         text: lasted longer but remained confined to a few districts
@@ -132,13 +132,13 @@
           reason: adopts the contemporaries' view, which Dalgaard rejects.
         - text: been able to collect milk from much greater distances
           reason: confuses a legal obstacle with a physical one.
-      solution: Dalgaard gives two causes for two facts. Sparse herds explain where cooperatives were founded, and the courts explain why they failed. Changing the courts alters only the second.
+      solution: Dalgaard gives two causes for two facts. Sparse herds explain where cooperatives were founded, and the courts explain why they failed. Changing the courts alters only the second. The decisive sentence is "no contract could help where there were too few cows." Most of Erland would have remained unsuitable under any law.
     - id: dense-districts
       topicId: rc-function
       difficulty: 0.6
       stem: The finding about the "few Erlandish districts" serves in the passage chiefly to
       key:
-        text: show that Erland's farmers acted as Jutmark's did when their circumstances were alike
+        text: show that the two countries' farmers acted alike in like conditions
         reason: explains why the finding counts against national character.
       distractors:
         - text: identify the places in which Erland's farmers were best educated
@@ -149,7 +149,7 @@
           reason: offers to explain a fact that is simply stated.
         - text: suggest that private creameries were more profitable in Erland than in Jutmark
           reason: makes a comparison of profits that is absent.
-      solution: If character were the cause, Erlanders would have lagged everywhere. Where they had as many cows, they did not lag, so the cows are the better explanation.
+      solution: "If character were the cause, Erlanders would have lagged everywhere. Where they had as many cows, they did not lag, so the cows are the better explanation. These districts work as a natural experiment: nationality differs from Jutmark's while the density of herds is the same, and the founding dates follow the herds."
 - id: mantle-hotspots
   text: |-
     Chains of volcanic islands that grow steadily older in one direction have long been attributed to plumes of hot rock rising from deep in the Earth's mantle. As a plate of the crust slides over a plume, volcanoes form and are carried away in succession. If plumes are stationary, such chains record the past motions of plates, and geologists have used them for that purpose for decades. A sharp bend in one great Pacific chain, dated to about 47 million years ago, was accordingly taken to mark an abrupt turn by the Pacific plate, from a northward to a northwestward course.
@@ -191,7 +191,7 @@
           reason: confuses the latitude that they record with their present position.
         - text: contain weaker magnetic traces than continental rocks do
           reason: garbles the remark about traces on the continents.
-      solution: 'Translate the date into the passage''s terms: these are "the volcanoes younger than the bend." Then trace "do so" back to "record the same latitude."'
+      solution: 'Translate the date into the passage''s terms: these are "the volcanoes younger than the bend." Then trace "do so" back to "record the same latitude." The latitude that a volcano records is the one at which its lava cooled, so equal readings mean that these volcanoes formed at about the same latitude.'
     - id: lavas-silent
       topicId: rc-inference
       difficulty: 2.2
@@ -225,4 +225,4 @@
           reason: confuses the test with the earlier explanation of the method.
         - text: point out a weakness in the evidence that the plume drifted south
           reason: reverses their effect, which is to strengthen that evidence.
-      solution: The sentence has the form "One could preserve a fixed plume by supposing X, but." The continental rocks are the reason that X fails.
+      solution: The sentence has the form "One could preserve a fixed plume by supposing X, but." The continental rocks are the reason that X fails. If the whole mantle had shifted, rocks everywhere would show it. They do not show enough, so the changing latitudes must reflect movement of the plume itself.

@@ -24,7 +24,7 @@
           reason: builds on two examples that are never compared.
         - text: Evidence that cash prizes make people work more quickly
           reason: misreports the prize, which was for accuracy and had no effect.
-      solution: The passage names an error, explains it, tests the explanation, and ends with advice. Only one choice describes that whole course.
+      solution: The passage names an error, explains it, tests the explanation, and ends with advice. Only one choice describes that whole course. The error is underestimating how long tasks take, and the remedy is to consult the record of similar tasks. The experiment and the prize are evidence along the way and are too narrow to be the subject.
     - id: past-delays
       topicId: rc-detail
       difficulty: -1.2
@@ -41,7 +41,7 @@
           reason: offers a plausible reason that the passage does not give.
         - text: seldom undertake the same kind of task more than once
           reason: contradicts the mention of similar past projects.
-      solution: Look for "past delay" in the second paragraph. Each had its own cause, so people dismiss it as an accident.
+      solution: Look for "past delay" in the second paragraph. Each had its own cause, so people dismiss it as an accident. The first paragraph has already said that people know their projects have run late, so the trouble is not memory. They remember the delays and explain each one away as a special case.
     - id: colleagues
       topicId: rc-inference
       difficulty: -0.3
@@ -58,7 +58,7 @@
           reason: goes beyond the data; the colleagues did not predict their own work.
         - text: Workers deliberately give early completion dates in order to please their employers.
           reason: is the idea that the cash prize counts against.
-      solution: Compare what each group knew with how well it did. The colleagues had only past records and were much more accurate than the workers who knew the assignment.
+      solution: Compare what each group knew with how well it did. The colleagues had only past records and were much more accurate than the workers who knew the assignment. An error of one day against an error of four shows that the details were not needed. The experiment involved only office workers and only one prediction from each, so broader comparisons go beyond it.
     - id: cash-prize
       topicId: rc-function
       difficulty: -0.5
@@ -75,7 +75,7 @@
           reason: misassigns the prize, which was offered to the workers.
         - text: suggest that they cared more about money than about speed
           reason: draws a conclusion that the unchanged error does not support.
-      solution: The sentence states its own point. If workers were knowingly boasting, a reward for accuracy would have changed their answers; it did not, so the error seems sincere.
+      solution: The sentence states its own point. If workers were knowingly boasting, a reward for accuracy would have changed their answers; it did not, so the error seems sincere. Researchers often add a condition in order to eliminate a rival explanation. With boasting excluded, Brandvold's own account, that people leave interruptions out of their plans, is left standing.
 - id: highway-franchises
   text: |-
     When a company licenses its brand to franchisees, it usually keeps some outlets under its own management. The standard explanation of which outlets it keeps concerns supervision. A salaried manager has less reason to work hard than a franchisee, who pockets an outlet's profits, and so must be watched more closely; companies therefore operate the outlets that are cheap to visit, near headquarters or clustered in cities, and franchise the remote ones.
@@ -89,7 +89,7 @@
       difficulty: 0.3
       stem: The primary purpose of the passage as a whole is to
       key:
-        text: present an explanation for a finding that a standard account does not predict
+        text: explain a finding that a standard account does not predict
         reason: describes the highway exception and Raghunathan's treatment of it.
       distractors:
         - text: argue that a standard account is contradicted by most of the available evidence
@@ -98,9 +98,9 @@
           reason: turns an analysis into advice that is never given.
         - text: trace the effect of online reviews on the quality of highway restaurants
           reason: treats a closing prediction as the subject.
-        - text: contrast the ways in which two scholars interpret the same study
+        - text: contrast two scholars' interpretations of a study
           reason: requires a second interpreter of the study, and there is none.
-      solution: The pivot is "fits most of the evidence, but not all." What follows explains the exception and draws out its implications.
+      solution: 'The pivot is "fits most of the evidence, but not all." What follows explains the exception and draws out its implications. The author keeps the standard account and adds to it: the last paragraph treats too little effort and too much economizing as two dangers to be weighed. Nothing is overthrown, and no advice is given.'
     - id: standard-account
       topicId: rc-detail
       difficulty: -0.1
@@ -117,13 +117,13 @@
           reason: gives a plausible reason that is never mentioned.
         - text: few salaried managers are willing to live far from headquarters
           reason: substitutes recruitment for supervision.
-      solution: The first paragraph says that the standard explanation "concerns supervision." Companies keep the outlets that are cheap to visit and franchise the others.
+      solution: The first paragraph says that the standard explanation "concerns supervision." Companies keep the outlets that are cheap to visit and franchise the others. A franchisee keeps the profits and so works hard without being watched, which is most valuable where watching is costly. The question specifies the standard explanation, so anything from the second paragraph is out of bounds.
     - id: reviews
       topicId: rc-inference
       difficulty: 1
       stem: The prediction in the last paragraph depends on the idea that online reviews have which of the following effects?
       key:
-        text: They increase the share of the cost of poor service that is borne by the outlet providing it.
+        text: They make an outlet bear more of the cost of its own poor service.
         reason: explains why a highway franchisee would now behave like one with local customers.
       distractors:
         - text: They increase the likelihood that a given traveler will return to an outlet visited before.
@@ -134,7 +134,7 @@
           reason: describes the old problem, which reviews of particular outlets reduce.
         - text: They reduce the amount that a franchisee saves by serving smaller portions.
           reason: confuses the savings, which are unchanged, with the penalty.
-      solution: Highway franchisees skimp because other outlets pay for it. Reviews of a particular outlet drive away that outlet's own future customers, so the reason for not franchising fades.
+      solution: "Highway franchisees skimp because other outlets pay for it. Reviews of a particular outlet drive away that outlet's own future customers, so the reason for not franchising fades. A bad review does what a local customer's memory does: it makes skimping costly to the outlet that skimps."
     - id: analogous-site
       topicId: rc-function
       difficulty: 0.7
@@ -151,7 +151,7 @@
           reason: copies the highway setting but not the feature that matters.
         - text: on a college campus where most students live for four years
           reason: serves the same customers for years.
-      solution: Carry over the principle and not the scenery. The company should run the outlets whose customers would not return anyway, since a franchisee there loses nothing by skimping.
+      solution: Carry over the principle and not the scenery. The company should run the outlets whose customers would not return anyway, since a franchisee there loses nothing by skimping. For each site, ask whether a disappointed customer could punish the outlet by staying away. Commuters, employees, students, and townspeople all could. A tourist who was never coming back cannot.
 - id: altarpiece-contracts
   text: |-
     Art historians have commonly explained the disappearance of gold backgrounds from fifteenth-century altarpieces in the city of Varenza as a consequence of painters' growing interest in naturalism: a flat sheet of gold cannot be made to look like a receding landscape. Lucan Desrosiers, working from contracts rather than pictures, proposes that the initiative lay with purchasers. Early contracts stipulate the weight of gold and the grade of blue pigment to be used; later ones say little of materials but insist that the principal figures be painted by the master's own hand. As commercial fortunes multiplied, Desrosiers argues, gold ceased to distinguish the old families who commissioned altarpieces from anyone else with money. The skill of a celebrated master, by contrast, was in fixed supply, and recognizing it required an education that could not be quickly bought.
@@ -176,7 +176,7 @@
           reason: applies to the paintings a cause that the author applies only to the contracts.
         - text: question whether a scholar has accurately reported the contents of his sources
           reason: conflicts with calling the shift in the contracts "beyond dispute."
-      solution: The author accepts Desrosiers's facts, shows that they have another explanation, and says how he "might yet secure his case." The verdict is unproved rather than false.
+      solution: The author accepts Desrosiers's facts, shows that they have another explanation, and says how he "might yet secure his case." The verdict is unproved rather than false. Sorting the contracts by purchaser is the step that could supply the missing proof.
     - id: skill-distinguishes
       topicId: rc-detail
       difficulty: 0.8
@@ -193,7 +193,7 @@
           reason: belongs to the older explanation.
         - text: its quality was guaranteed by the inspections of the painters' guild
           reason: misapplies the guild's assays, which tested materials.
-      solution: "The first paragraph ends with Desrosiers's two reasons: skill was in fixed supply, and recognizing it took an education. Keep his view apart from the other two in the passage."
+      solution: "The first paragraph ends with Desrosiers's two reasons: skill was in fixed supply, and recognizing it took an education. Keep his view apart from the other two in the passage. The families wanted something that money alone could not obtain, since gold had ceased to set them apart from the newly rich."
     - id: early-silence
       topicId: rc-inference
       difficulty: 2.1

@@ -24,7 +24,7 @@
           reason: conflicts with the measurements cited.
         - text: disapproving, because cities have made them compulsory
           reason: invents an objection to the requirement.
-      solution: The author calls the benefits well established, plays down one objection, and takes another seriously. That is approval with a reservation.
+      solution: The author calls the benefits well established, plays down one objection, and takes another seriously. That is approval with a reservation. Attitude is shown by the author's own evaluative words. Here they are "well established," "the penalty turns out to be small," and "should therefore be treated with caution." The answer must agree with all three.
     - id: blackouts
       topicId: rc-detail
       difficulty: -1.3
@@ -41,7 +41,7 @@
           reason: reverses their effect in winter.
         - text: reflect daylight into buildings and so reduce lighting
           reason: introduces lighting, which is never discussed.
-      solution: 'Find "blackouts" and read the "because" clause in the same sentence: the savings come on the hottest afternoons, at the peak of demand.'
+      solution: 'Find "blackouts" and read the "because" clause in the same sentence: the savings come on the hottest afternoons, at the peak of demand. Blackouts threaten when demand is greatest, and that is just when white roofs cut the use of air conditioning most. A choice may sound sensible, but "according to the passage" requires a reason that is actually stated.'
     - id: owners-washing
       topicId: rc-inference
       difficulty: -0.4
@@ -58,7 +58,7 @@
           reason: would exchange one white surface for another.
         - text: choose a dark roof for a warehouse in a hot climate
           reason: runs against the savings reported.
-      solution: The last paragraph compares the cost of washing with the electricity saved and finds that the cost is often greater. An owner who counts only money would skip it.
+      solution: 'The last paragraph compares the cost of washing with the electricity saved and finds that the cost is often greater. An owner who counts only money would skip it. This is why the author warns against estimates based on new roofs: although the lost reflectivity could be restored, in practice many owners will have no financial reason to restore it.'
     - id: snow
       topicId: rc-function
       difficulty: -1
@@ -75,7 +75,7 @@
           reason: puts the detail on the wrong side.
         - text: show why cities are warmer than the countryside
           reason: returns to the first paragraph, where snow plays no part.
-      solution: '"Moreover" shows that the sentence continues the previous point. Under snow, a dark roof absorbs no more sunlight than a white one, so little is lost by choosing white.'
+      solution: '"Moreover" shows that the sentence continues the previous point. Under snow, a dark roof absorbs no more sunlight than a white one, so little is lost by choosing white. The paragraph''s claim is that "the penalty turns out to be small." Short days, a low sun, clouds, and snow are four reasons for that one claim, and each has the same function.'
 - id: modular-products
   text: |-
     When a product is modular, its components connect through standard interfaces, so that each can be redesigned without altering the others. Management scholars have generally celebrated this arrangement. It allows a manufacturer to buy components from whichever specialists make them best and to dismiss the engineers who once designed them in-house. The firm's organization comes to mirror its product: independent parts, independent suppliers.
@@ -100,7 +100,7 @@
           reason: conflicts with the statement that no supplier understood the whole.
         - text: A firm's organization should mirror the design of its product as closely as possible.
           reason: gives the view that the study qualifies.
-      solution: The key phrase is that the best firms "knew more than they made." The last paragraph confines the advice to certain fields, so the answer should not be universal.
+      solution: The key phrase is that the best firms "knew more than they made." The last paragraph confines the advice to certain fields, so the answer should not be universal. The first paragraph gives the accepted view, that firms may shed their engineers. The study opposes only that last step and leaves contracting out unchallenged.
     - id: rivals
       topicId: rc-detail
       difficulty: -0.1
@@ -117,7 +117,7 @@
           reason: describes the other firms, at a later time.
         - text: tried to redraw the interfaces in their products
           reason: names what they later proved unable to do.
-      solution: The second paragraph says that for years the retained knowledge looked like waste, and gives the rivals' lower costs as the reason.
+      solution: The second paragraph says that for years the retained knowledge looked like waste, and gives the rivals' lower costs as the reason. The question specifies the time before digital electronics. In that period the firms without specialists appeared to be doing better; their weakness emerged only when the system had to be redesigned.
     - id: uneven-rates
       topicId: rc-inference
       difficulty: 0.8
@@ -134,7 +134,7 @@
           reason: reverses the meaning of maturity.
         - text: more beneficial to firms that only assemble than to firms with broad expertise
           reason: makes a comparison that he does not draw.
-      solution: The danger comes from uneven progress, not from speed. The last paragraph says that interfaces may last when technologies advance at a similar and predictable pace.
+      solution: The danger comes from uneven progress, not from speed. The last paragraph says that interfaces may last when technologies advance at a similar and predictable pace. Interfaces must be redrawn when one component gets far ahead of the rest. If all advance together, none gets ahead, however fast they move.
     - id: application
       topicId: rc-function
       difficulty: 0.7
@@ -151,7 +151,7 @@
           reason: is a case of similar and predictable progress.
         - text: wristwatches, whose sales rise and fall sharply with changes in fashion
           reason: involves unstable demand rather than unstable technology.
-      solution: 'Extract the condition: one component advances so far ahead of the others that the interfaces must be redrawn. Only one product meets it.'
+      solution: 'Extract the condition: one component advances so far ahead of the others that the interfaces must be redrawn. Only one product meets it. The batteries play the part that digital electronics played in engine controls. Computers are the trap: they change quickly, but Osei expressly exempts technologies that advance at a similar and predictable pace.'
 - id: famine-prices
   text: |-
     It is natural to suppose that a famine signifies a shortage of food, and that where grain prices have not risen sharply, no famine can be under way. Administrators in the colonial province of Marhat relied on just this reasoning in 1896, when, noting that grain in the upland districts cost scarcely more than usual, they declined to open relief works there. Mortality in the uplands proved to be the highest in the province. Later critics have assumed that the price reports must have been falsified, or else that officials ignored what the reports plainly showed.
@@ -193,13 +193,13 @@
           reason: reverses the direction of the trade.
         - text: Their grain prices were lower than those in the uplands.
           reason: reverses the comparison; grain moved to where it was dear.
-      solution: 'One sentence in the second paragraph describes the coast: a slightly poor harvest, intact incomes, and vigorous bidding.'
+      solution: 'One sentence in the second paragraph describes the coast: a slightly poor harvest, intact incomes, and vigorous bidding. The contrast with the uplands is the point. People on the coast had lost little food and none of their money, so they could outbid people who had lost both, and the grain moved toward them.'
     - id: earlier-famine
       topicId: rc-inference
       difficulty: 2
       stem: The passage suggests that grain prices gave timely warning of the earlier famine because, in that famine,
       key:
-        text: the event that reduced the supply of food did not also deprive people of their earnings
+        text: the loss of food did not also deprive people of their earnings
         reason: fits artisans, whose incomes did not depend on the lost grain.
       distractors:
         - text: the loss of food was considerably greater than the loss that occurred in the uplands
@@ -210,7 +210,7 @@
           reason: would reduce their bidding and so hold prices down.
         - text: merchants were able to bring in grain quickly from regions that had been spared
           reason: would have kept prices from rising.
-      solution: Prices rise only when hungry people have money. Upland cultivators lost crop and income together. The author specifies that the earlier victims were artisans to show that they could still bid.
+      solution: Prices rise only when hungry people have money. Upland cultivators lost crop and income together. The author specifies that the earlier victims were artisans to show that they could still bid. With less grain and undiminished demand, prices had to rise.
     - id: railway
       topicId: rc-function
       difficulty: 1.7

@@ -11,7 +11,7 @@
       difficulty: -1.2
       stem: Which of the following best expresses the main idea of the passage?
       key:
-        text: Carts fell out of use in a region because camels offered a more economical way to move goods.
+        text: Carts fell out of use in a region because camels moved goods more cheaply.
         reason: states the explanation that the whole passage develops.
       distractors:
         - text: The cities of a region changed in form because their builders wanted protection from sun and wind.
@@ -22,13 +22,13 @@
           reason: turns one cost of carts into a failure of trade that is never claimed.
         - text: European travelers were the first to recognize the advantages of the camel.
           reason: misreports the travelers, who misunderstood what they saw.
-      solution: 'The thesis ends the first paragraph: the wheel was set aside for sound economic reasons. The second paragraph gives the reasons, and the third a consequence.'
+      solution: 'The thesis ends the first paragraph: the wheel was set aside for sound economic reasons. The second paragraph gives the reasons, and the third a consequence. Passages often state an old view only to replace it. Here the travelers'' belief that the wheel was forgotten comes first, and the words "Historians now believe" mark the view that the author goes on to support.'
     - id: saddle
       topicId: rc-detail
       difficulty: -1.6
       stem: According to the passage, camels came into general use for carrying freight only after
       key:
-        text: a new kind of saddle was invented
+        text: a rigid saddle was invented
         reason: matches the last sentence of the second paragraph.
       distractors:
         - text: the Roman roads fell into disrepair
@@ -39,7 +39,7 @@
           reason: mentions a decline that appears nowhere.
         - text: farmers learned to raise water with wheels
           reason: borrows an unrelated detail from the last paragraph.
-      solution: The question repeats the passage's words "only after." Find them in the second paragraph, where they introduce the rigid saddle.
+      solution: The question repeats the passage's words "only after." Find them in the second paragraph, where they introduce the rigid saddle. The author stresses that camels had long had their other advantages, so none of those can explain the timing. The saddle, which spread a heavy load evenly, was the one thing that changed.
     - id: labor-cost
       topicId: rc-inference
       difficulty: -0.7
@@ -56,13 +56,13 @@
           reason: reverses the passage, in which carts need roads.
         - text: be unable to enter older towns
           reason: has no support, since wide streets would not hinder a camel.
-      solution: The second paragraph says that one driver could manage six camels, whereas each cart needed its own. Apply those figures to the merchant.
+      solution: The second paragraph says that one driver could manage six camels, whereas each cart needed its own. Apply those figures to the merchant. A valid inference can be this small a step from the text. Three of the other choices reverse advantages listed in the same paragraph, concerning speed, food, and roads, so rereading it eliminates them together.
     - id: potters
       topicId: rc-function
       difficulty: -0.8
       stem: The author mentions potters and farmers in the last paragraph most likely in order to
       key:
-        text: give evidence against the view that the wheel had been forgotten
+        text: show that the wheel had not been forgotten
         reason: supports the sentence just before and answers the travelers.
       distractors:
         - text: identify the groups that suffered most from the disappearance of carts
@@ -71,9 +71,9 @@
           reason: mistakes users of wheels for shippers of freight.
         - text: suggest that rural people were slow to accept new methods
           reason: reads a criticism into a neutral example.
-        - text: explain why wood had become scarce in the region
+        - text: explain why wood had become scarce
           reason: connects two details that the author keeps apart.
-      solution: An example serves the claim that it follows. Here the claim is "Knowledge of the wheel was never lost," and potters and farmers are people who kept using wheels.
+      solution: An example serves the claim that it follows. Here the claim is "Knowledge of the wheel was never lost," and potters and farmers are people who kept using wheels. That claim in turn answers the European travelers of the first paragraph, who thought that the technology had been forgotten. People who use wheels daily have plainly given up carts by choice.
 - id: rehired-managers
   text: |-
     Many employers prefer to fill vacancies with people who once worked for them and left. Such "returners," managers reason, are known quantities: they need little training, and having seen the alternatives, they should be less likely to leave again. A study by Tomas Ekwueme of some thirty thousand store managers at a retail chain offers only partial support for this reasoning.
@@ -87,7 +87,7 @@
       difficulty: 0
       stem: The author of the passage is primarily concerned with doing which of the following?
       key:
-        text: Reporting a study of a hiring practice and suggesting a limit to the reach of its conclusion
+        text: Reporting a study of a hiring practice and suggesting a limit to its conclusion
         reason: covers the findings and the final paragraph's reservation.
       distractors:
         - text: Describing a hiring practice and arguing that the study most often cited in its favor was badly designed
@@ -98,7 +98,7 @@
           reason: treats the author's speculation about laboratories as a second study.
         - text: Recommending a method by which retail chains could retain more of their managers
           reason: offers advice on retention that the passage does not contain.
-      solution: Two paragraphs report Ekwueme's study. The third accepts it for retail and doubts that it applies everywhere. Choose the answer with both parts.
+      solution: Two paragraphs report Ekwueme's study. The third accepts it for retail and doubts that it applies everywhere. Choose the answer with both parts. The words "may be sound" and "less clearly applicable" set the tone. The author finds no fault with the research itself, only with extending its advice to other kinds of workplace.
     - id: third-year
       topicId: rc-detail
       difficulty: -0.2
@@ -115,7 +115,7 @@
           reason: supplies a cause that the passage never states.
         - text: the returners' former colleagues had moved to other stores
           reason: borrows a condition from the discussion of other organizations.
-      solution: 'The sentence after "overtaken them" gives the reason directly: returners performed as before, and newcomers continued to improve.'
+      solution: 'The sentence after "overtaken them" gives the reason directly: returners performed as before, and newcomers continued to improve. One group can overtake another because it rises or because the other falls. The passage expressly excludes the second possibility, and it offers no reason for the newcomers'' improvement, so do not supply one.'
     - id: turnover-lab
       topicId: rc-inference
       difficulty: 0.9
@@ -132,24 +132,24 @@
           reason: links two examples that are merely listed together.
         - text: about as short-lived as the advantage that was observed at the retail chain
           reason: is the generalization that the author questions.
-      solution: In a laboratory the advantage consists of knowing the people. The last clause adds that it holds only while those people are still there.
+      solution: In a laboratory the advantage consists of knowing the people. The last clause adds that it holds only while those people are still there. "Provided that" introduces a condition, and an inference question often asks what happens when a condition fails. Knowing whom to ask is worth little once those people have gone.
     - id: same-reasons
       topicId: rc-function
       difficulty: 0.5
       stem: The finding that returners "were more likely than newcomers to quit" functions in the passage as
       key:
-        text: evidence against one of the expectations that lead managers to favor rehiring
+        text: evidence against one of managers' reasons for rehiring
         reason: answers the belief that returners should be less likely to leave again.
       distractors:
         - text: an explanation of the high ratings that returners received in their first year
           reason: connects two findings that are independent.
         - text: the author's main reason for doubting that the study applies outside retailing
           reason: confuses a result of the study with the author's reservation about it.
-        - text: support for the view that former employees need little training
+        - text: support for the view that they need little training
           reason: concerns the other half of the managers' reasoning.
         - text: a concession that Ekwueme makes to critics of his conclusion
           reason: invents critics; the finding supports his conclusion.
-      solution: The first paragraph lists what managers expect and promises "only partial support." The first-year ratings are the part supported; the quitting is a part contradicted.
+      solution: The first paragraph lists what managers expect and promises "only partial support." The first-year ratings are the part supported; the quitting is a part contradicted. Managers suppose that people who have seen the alternatives will stay. The study found the opposite, and it adds that returners left for the same reasons as before.
 - id: silverling-growth
   text: |-
     Because the chemical reactions that sustain life run faster when warm, one might expect a fish species' northern populations to grow more slowly than its southern ones. In the coastal silverling, however, fish at the two ends of a thousand-mile range reach nearly the same size by their first autumn, although the northern growing season is less than half as long. Such uniformity was long read as showing that the populations were genetically alike and that growth was somehow insensitive to climate. Rearing experiments have overturned both inferences. Raised side by side with unlimited food, northern fish outgrow southern fish at every temperature tested, and fish of either origin grow faster in warmer water. In the wild, inherited and environmental differences run in opposite directions and very nearly cancel.
@@ -177,7 +177,7 @@
       solution: 'The passage makes two moves: apparent sameness hides genetic difference, and the difference exists because fast growth has a cost as well as a benefit. The main point includes both.'
     - id: rearing-result
       topicId: rc-detail
-      difficulty: 0.8
+      difficulty: 1
       stem: According to the passage, the rearing experiments established which of the following about southern silverlings?
       key:
         text: They grow faster in warm water than they do in cold water.
@@ -191,7 +191,7 @@
           reason: makes a comparison that the experiments did not test.
         - text: They supply oxygen to their tissues more efficiently than northern fish do.
           reason: misreads Roos's later work, which concerns how oxygen is divided.
-      solution: 'One sentence reports two results: northern fish outgrow southern ones at each temperature, and both kinds grow faster when warm. The second applies to southern fish.'
+      solution: 'One sentence reports two results: northern fish outgrow southern ones at each temperature, and both kinds grow faster when warm. The second applies to southern fish. The phrase "of either origin" is easy to pass over, but it makes the statement true of both populations. Do not assume that southern fish must have the advantage in warm water.'
     - id: transplant
       topicId: rc-inference
       difficulty: 1.9
@@ -214,12 +214,12 @@
       difficulty: 1.6
       stem: The author points out that the populations "interbreed where they meet" primarily in order to
       key:
-        text: dismiss an explanation of slow southern growth that would not require it to have any benefit
+        text: dismiss one possible explanation of the slower growth of southern fish
         reason: removes the possibility that southern fish simply lack the genes, so that a cost must be sought.
       distractors:
         - text: account for the long-standing belief that the northern and southern populations are genetically alike
           reason: gives the wrong source for that belief, which rested on similar size.
-        - text: suggest that the difference between the populations is likely to disappear over time
+        - text: suggest that their differences are likely to disappear over time
           reason: makes a forecast that the author does not make.
         - text: question whether the fish used in the rearing experiments were of purely northern origin
           reason: raises a doubt about experiments that the author trusts.

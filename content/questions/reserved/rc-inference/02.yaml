@@ -22,7 +22,7 @@
           reason: enlarges a detail of the first day.
         - text: argue that the usefulness of a product has no effect on its sales
           reason: overstates the lesson, which is that usefulness is not always enough.
-      solution: Two paragraphs tell a story, and the third says what it shows. The purpose is the lesson, with the story as its example.
+      solution: Two paragraphs tell a story, and the third says what it shows. The purpose is the lesson, with the story as its example. The words "draw a general lesson" signal the move from example to point. That point is limited to products used in public, so a choice that dismisses usefulness altogether says more than the author does.
     - id: what-voss-noticed
       topicId: rc-detail
       difficulty: -1.6
@@ -39,7 +39,7 @@
           reason: misuses the fact that the elderly were the first to take carts.
         - text: tended to imitate the behavior of other shoppers
           reason: gives the idea behind his remedy, not his reason for the carts.
-      solution: The words "He had noticed" in the first paragraph introduce the observation that led to the carts.
+      solution: The words "He had noticed" in the first paragraph introduce the observation that led to the carts. Keep the order of events straight. The heavy baskets came before the carts and prompted them; the remarks about baby carriages, the elderly users, and the hired shoppers all came afterward.
     - id: why-signs-failed
       topicId: rc-inference
       difficulty: -0.4
@@ -56,7 +56,7 @@
           reason: supposes a shortage, although carts stood unused.
         - text: revealed that he hoped customers would spend more
           reason: attributes to the signs a message that is not reported.
-      solution: Customers refused the carts for fear of seeming weak or of seeming to push a baby carriage. Signs about usefulness answered an objection that nobody had.
+      solution: 'Customers refused the carts for fear of seeming weak or of seeming to push a baby carriage. Signs about usefulness answered an objection that nobody had. The last paragraph supplies the principle: when a product is used in public, people consider what it says about them, and "further explanation accomplishes little." The signs were just such an explanation.'
     - id: similar-tactic
       topicId: rc-function
       difficulty: -0.2
@@ -73,7 +73,7 @@
           reason: relies on price, which played no part in the story.
         - text: A maker of luggage adds wheels to its suitcases to make them easier to move.
           reason: resembles the invention and not the way it was promoted.
-      solution: 'State the method in general terms: hire ordinary-looking people to be seen using the product. Then find the same method in another setting.'
+      solution: 'State the method in general terms: hire ordinary-looking people to be seen using the product. Then find the same method in another setting. Helmets, like carts, are useful, are worn where others can see, and may be refused out of embarrassment. The question asks about the method that succeeded, so a match with the signs does not count.'
 - id: moving-and-school
   text: |-
     Sociologists who study residential mobility have repeatedly found that children who frequently change homes do worse in school than children who stay put, and some have urged policies to discourage families from moving. The association is not in doubt. But families that move frequently are also more likely to have suffered a divorce or the loss of a job, and these events might harm children whether or not a move followed.
@@ -98,7 +98,7 @@
           reason: expands one explanation of one result.
         - text: a disagreement about the accuracy of standardized tests
           reason: introduces a dispute that is absent.
-      solution: The first paragraph asks whether moving itself harms children, the second reports a test, and the third weighs it.
+      solution: The first paragraph asks whether moving itself harms children, the second reports a test, and the third weighs it. Army families matter only because their moves are not prompted by private troubles. The author accepts from the start that movers do worse in school; the open question is whether the moving is to blame.
     - id: favorable-conditions
       topicId: rc-detail
       difficulty: -0.5
@@ -115,7 +115,7 @@
           reason: is listed among the favorable conditions.
         - text: They bring children to schools used to new students.
           reason: is the last of the favorable conditions.
-      solution: "Check off the four that appear: one in the second paragraph and three in a single sentence of the third. The remaining choice uses the passage's words to make a claim that it does not make."
+      solution: "Check off the four that appear: one in the second paragraph and three in a single sentence of the third. The remaining choice uses the passage's words to make a claim that it does not make. In an EXCEPT question the answer need not be contradicted; it need only be absent. Oyelaran compares summer moves with moves during the school year, but never says which kind is more frequent."
     - id: common-schedule
       topicId: rc-inference
       difficulty: 0.7
@@ -132,7 +132,7 @@
           reason: might still meet a different order of topics.
         - text: had parents who were told of the transfer well in advance
           reason: would have notice but the same gap in instruction.
-      solution: She blames units missed when two schools teach them in different months. Remove that difference and the decline should shrink.
+      solution: She blames units missed when two schools teach them in different months. Remove that difference and the decline should shrink. If both schools teach fractions in the same month, a child who moves between them picks up where he or she left off. Distance, notice, and reading ability play no part in her account.
     - id: schedule-unrelated
       topicId: rc-function
       difficulty: 0.6
@@ -149,7 +149,7 @@
           reason: attaches the remark to the exception rather than to the design.
         - text: show that army families seldom experience divorce
           reason: mistakes independence from such events for their absence.
-      solution: Earlier studies could not separate moving from the troubles that prompt it. Moves ordered for unrelated reasons make the separation possible.
+      solution: Earlier studies could not separate moving from the troubles that prompt it. Moves ordered for unrelated reasons make the separation possible. The paragraph opens with its purpose, "To isolate the effect of moving itself," and this detail explains how the choice of army families achieves it.
 - id: oral-formulas
   text: |-
     Scholars once took the repeated phrases of the Karsian heroic poems, in which dawn is always "gray-mantled" and every ship "well-benched," for signs of a primitive taste. Fieldwork among living singers in the twentieth century suggested a better explanation: a poet who composes while performing needs a stock of ready-made phrases that fit the meter. Since transcripts of such performances proved dense with formulas, and the works of literate poets comparatively free of them, it seemed that one could determine how any ancient poem had been composed simply by counting. By this test the Karsian poems were declared to be records of oral performance, and therefore witnesses to a tradition older than the arrival of writing and of the foreign clergy who brought it.
@@ -174,7 +174,7 @@
           reason: misplaces the fault, which lies in an inference from the fieldwork.
         - text: tracing the influence of Latin literature on the style of a native poetic tradition
           reason: reverses the direction; the translations adopted the native style.
-      solution: The paragraphs give a test, Marwick's objection to it, and a careful statement of what follows. The author's own contribution is that last step.
+      solution: The paragraphs give a test, Marwick's objection to it, and a careful statement of what follows. The author's own contribution is that last step. She showed that formulas do not prove oral composition. She did not show that the poems were written, and the author insists on the difference.
     - id: translations
       topicId: rc-detail
       difficulty: 0.9
@@ -191,7 +191,7 @@
           reason: applies to them a description of other cultures.
         - text: They were dictated by singers in the course of performance.
           reason: conflicts with their being made with the original on the desk.
-      solution: 'The first sentence of the second paragraph makes two points about the translations: they were produced in writing, and they are just as formulaic.'
+      solution: 'The first sentence of the second paragraph makes two points about the translations: they were produced in writing, and they are just as formulaic. "As formulaic as" and "no less heavily" express the same comparison. This fact is the heart of Marwick''s objection, since it shows that a written work can pass the supposed test of oral composition.'
     - id: few-formulas
       topicId: rc-inference
       difficulty: 2.4
@@ -225,4 +225,4 @@
           reason: gives writers a motive other than the stated one, their audience's expectations.
         - text: restore confidence in the poems as sources for early customs
           reason: contradicts the sentence that follows.
-      solution: The remark follows "since" and supports the statement that an oral tradition existed. The next sentence then separates the age of the style from the age of any poem.
+      solution: The remark follows "since" and supports the statement that an oral tradition existed. The next sentence then separates the age of the style from the age of any poem. A tool shows who first needed it, not who last used it.

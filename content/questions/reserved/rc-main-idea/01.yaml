@@ -22,7 +22,7 @@
           reason: enlarges one sentence of background into the subject.
         - text: Questioning a recent account of the structure of a bird's feathers
           reason: reverses the author's attitude, since the account is accepted.
-      solution: The first paragraph ends by asking how the chicks drink, and the rest of the passage answers. When a passage poses a question, its purpose is usually to answer it.
+      solution: The first paragraph ends by asking how the chicks drink, and the rest of the passage answers. When a passage poses a question, its purpose is usually to answer it. The breeder and the doubting specialists appear only as stages in reaching that answer. Test a choice by asking whether every paragraph contributes to it; a choice that fits a single sentence is too narrow.
     - id: wet-filaments
       topicId: rc-detail
       difficulty: -1.8
@@ -31,24 +31,24 @@
         text: uncoiling to form a thick mat
         reason: restates "unwind and stand upright, forming a dense mat."
       distractors:
-        - text: winding into tight coils
+        - text: winding themselves into tight coils
           reason: describes the filaments when they are dry.
         - text: shedding the water from their surface
           reason: describes feathers in general, as the skeptics thought of them.
-        - text: separating from the feathers
+        - text: separating from the rest of the feather
           reason: mentions something that the passage never reports.
-        - text: releasing a protective oil
+        - text: releasing a thin film of protective oil
           reason: introduces an oil that appears nowhere in the passage.
-      solution: Find "When wetted" in the third paragraph and match the rest of that sentence. Take care not to pick up the previous sentence, which describes dry feathers.
+      solution: Find "When wetted" in the third paragraph and match the rest of that sentence. Take care not to pick up the previous sentence, which describes dry feathers. The passage gives two states of the same filaments, coiled when dry and unwound when wet. The right answer changes the wording, with "uncoiling" for "unwind" and "thick" for "dense," but adds nothing.
     - id: nearer-nest
       topicId: rc-inference
       difficulty: -0.7
       stem: The passage suggests that sandgrouse chicks in a nest very close to a water hole would be more likely than other sandgrouse chicks to
       key:
-        text: be discovered by an animal that preys on them
+        text: be discovered by a predator
         reason: follows from the statement that distant nests protect chicks from predators at water holes.
       distractors:
-        - text: learn to fly before they are two months old
+        - text: learn to fly early
           reason: links the age of flight to the nest's location, which the passage does not do.
         - text: receive their water from the female rather than the male
           reason: has no support; the female's feathers hold little water wherever she nests.
@@ -56,13 +56,13 @@
           reason: describes behavior that is never mentioned.
         - text: lose part of their water supply to evaporation
           reason: reverses the logic, since a shorter flight means less evaporation.
-      solution: 'The first paragraph gives the benefit of nesting far from water: safety from the predators that gather there. A nest close to water would lose that benefit.'
+      solution: 'The first paragraph gives the benefit of nesting far from water: safety from the predators that gather there. A nest close to water would lose that benefit. An inference of this kind simply reverses a stated relationship: if distance protects the chicks, nearness exposes them. It needs no new facts about how the parents behave or how fast the young develop.'
     - id: pressed-feathers
       topicId: rc-function
       difficulty: -0.4
       stem: The author mentions that the male presses his belly feathers against his body in flight most likely in order to
       key:
-        text: show why one of the specialists' objections to the breeder's report was mistaken
+        text: answer one of the specialists' objections to the report
         reason: connects the detail with the earlier claim that the water would evaporate.
       distractors:
         - text: explain how the male is able to fly as far as twenty miles without resting
@@ -71,9 +71,9 @@
           reason: credits the breeder with an observation that he is not said to have made.
         - text: indicate how the chicks are able to draw moisture from the feathers
           reason: concerns what happens at the nest, not in flight.
-        - text: suggest a reason that the female ordinarily stays with the chicks
+        - text: suggest why the female stays with the chicks
           reason: points to a fact that the passage links with her lack of filaments.
-      solution: "The specialists had two objections: feathers shed water, and water would evaporate. The filaments answer the first, and the feathers' position in flight answers the second."
+      solution: 'The specialists had two objections: feathers shed water, and water would evaporate. The filaments answer the first, and the feathers'' position in flight answers the second. The clue is the phrase "where little moving air can reach them," which echoes the "long flight through hot, dry air" of the second paragraph. The next sentence then reports how much water survives.'
 - id: standard-sizes-clothing
   text: |-
     Historians of business have often credited the sewing machine with creating the ready-made clothing industry. Before the machine came into use in the 1850s, the story goes, garments were made one at a time for particular wearers; afterward, cheap stitching made it profitable to produce them in advance for strangers. The account books of clothiers in the port of Halsworth, recently analyzed by Miriam Achterberg, suggest a different sequence.
@@ -98,33 +98,33 @@
           reason: claims a better fit, whereas sized garments fit only tolerably.
         - text: Military demand was more important than civilian demand in persuading clothiers to adopt standard sizes.
           reason: attaches military orders to sizes, which had come decades earlier.
-      solution: 'The first paragraph announces "a different sequence." The rest supplies it: measurement and sizes came first, then a large industry, and only then the machine.'
+      solution: 'The first paragraph announces "a different sequence." The rest supplies it: measurement and sizes came first, then a large industry, and only then the machine. The closing words, "rather than the reverse," confirm that the dispute is about which came first, the industry or the machine. A main idea should express that reversal and not a side issue such as prices.'
     - id: why-machines
       topicId: rc-detail
       difficulty: -0.3
       stem: According to the passage, most of Halsworth's clothiers acquired sewing machines when
       key:
-        text: there were too few hand sewers to fill the orders received
+        text: hand sewers could no longer fill their orders
         reason: paraphrases "military orders ... outran the supply of seamstresses."
       distractors:
         - text: printed tables of bodily proportions first became available
           reason: names a development that came decades earlier.
         - text: manufacturers began to offer the machines at lower prices
           reason: misapplies the remark about lower prices, which concerns clothing.
-        - text: military buyers began to insist on machine-sewn seams
+        - text: military buyers required machine seams
           reason: keeps the military but invents a requirement.
         - text: their output first reached tens of thousands of garments a year
           reason: describes 1835, when everything was sewn by hand.
-      solution: The third paragraph says that most bought machines "only when" military orders exceeded what the available seamstresses could sew. Look for that shortage in other words.
+      solution: The third paragraph says that most bought machines "only when" military orders exceeded what the available seamstresses could sew. Look for that shortage in other words. Until then, hand labor was so cheap that a machine was not worth buying. The military matters only because of the size of its orders, so a choice that mentions it can still be wrong.
     - id: notched-strips
       topicId: rc-inference
       difficulty: 0.7
       stem: It can be inferred from the passage that the notched strips of paper used by traditional tailors
       key:
-        text: did little to reveal how the dimensions of one customer were related to those of others
+        text: did little to reveal the regular ways in which customers' dimensions varied
         reason: follows, since regularities were noticed only once numbered tapes allowed comparison.
       distractors:
-        - text: produced garments that fit less well than those cut from tables of proportions
+        - text: produced a poorer fit than tables of proportions did
           reason: has no support; a strip recorded the wearer's own dimensions.
         - text: recorded the size of the chest but not the other dimensions of the body
           reason: confuses the strips with the later method of estimating from the chest.
@@ -132,16 +132,16 @@
           reason: conflicts with those firms' use of sizes by 1835.
         - text: were too costly to be used in making garments for any but the wealthiest of a tailor's customers
           reason: introduces cost, which is not the drawback described.
-      solution: The tape measure "allowed measurements to be compared," and tailors then saw patterns. The implied contrast is that the older strips kept such patterns hidden.
+      solution: The tape measure "allowed measurements to be compared," and tailors then saw patterns. The implied contrast is that the older strips kept such patterns hidden. The passage also says that a strip was "meaningless for any other customer." It served its one wearer well enough; its weakness was that it carried no numbers to set beside anyone else's.
     - id: all-by-hand
       topicId: rc-function
       difficulty: 0.4
       stem: The author notes that the coats and trousers produced in 1835 were "all sewn by hand" primarily in order to
       key:
-        text: show that a supposed cause of the industry's rise was absent when the rise occurred
+        text: show that the industry arose before its supposed cause did
         reason: explains how the detail undercuts the usual story.
       distractors:
-        - text: emphasize the high quality of the earliest ready-made garments
+        - text: emphasize the quality of early ready-made garments
           reason: imports a modern association of handwork with quality.
         - text: suggest that Halsworth's firms were slower than firms elsewhere to adopt new methods of production
           reason: makes a comparison with other towns that the passage never offers.
@@ -149,7 +149,7 @@
           reason: links the range of sizes to sewing, though sizes were a matter of cutting.
         - text: cast doubt on the production figures recorded in the clothiers' account books
           reason: has the author question the evidence on which the passage relies.
-      solution: The usual account says that machines made mass production possible. Mass production without any machines is the key evidence against it.
+      solution: The usual account says that machines made mass production possible. Mass production without any machines is the key evidence against it. Attend to the dates. The machine came into use in the 1850s, and the firms were making tens of thousands of garments by 1835. An effect cannot precede its cause by twenty years.
 - id: precedent-and-settlement
   text: |-
     It is tempting to judge whether a body of law favors plaintiffs or defendants by counting who wins at trial. Yet the great majority of disputes are settled beforehand, and those that remain are no random sample. Because trials are costly, parties who agree about the likely verdict will both do better by settling. They are most apt to disagree when a case lies close to the line dividing liability from its absence. On one influential model, therefore, plaintiffs should win about half of all trials wherever that line is drawn: a change in the law that favors plaintiffs will alter the terms of settlements, and alter which cases are close, while leaving the rate of victory much as it was.
@@ -174,7 +174,7 @@
           reason: ignores both the test that the author proposes and the lesson that the author keeps.
         - text: It explains why most disputes are settled, but it understates how much the law favors defendants.
           reason: attributes to the author a view on whom the law favors, which the author says trials cannot show.
-      solution: 'The last paragraph holds the verdict, in two parts: the defense risks making the model untestable, yet the caution about counting trial wins survives. The answer needs both.'
+      solution: 'The last paragraph holds the verdict, in two parts: the defense risks making the model untestable, yet the caution about counting trial wins survives. The answer needs both. The proposal to study changes in stakes shows that the author thinks the model can be tested.'
     - id: change-in-law
       topicId: rc-detail
       difficulty: 1
@@ -191,7 +191,7 @@
           reason: is the very thing that a change in the law moves.
         - text: The likelihood that a plaintiff with a given set of facts would win
           reason: confuses the overall rate with the prospects of a particular case, which improve.
-      solution: The paragraph's last sentence lists two things that change and one that does not. If plaintiffs' share of wins is steady, so is defendants' share.
+      solution: The paragraph's last sentence lists two things that change and one that does not. If plaintiffs' share of wins is steady, so is defendants' share. Every trial that plaintiffs do not win is won by defendants, so the answer is the passage's statement seen from the other side.
     - id: published-settlements
       topicId: rc-inference
       difficulty: 2.4
@@ -208,7 +208,7 @@
           reason: confuses a change in stakes with a change in the law.
         - text: A smaller share of patients' claims would go to trial.
           reason: points the wrong way, since a trial now offers the only chance of escaping the harm.
-      solution: Patients now win rarely because physicians buy their way out of risky cases to protect their reputations. If settling harms reputation too, more of those risky cases will be tried, and patients will win a good many of them.
+      solution: Patients now win rarely because physicians buy their way out of risky cases to protect their reputations. If settling harms reputation too, more of those risky cases will be tried, and patients will win a good many of them. The author offers this change as a test because it alters the stakes while leaving the law alone.
     - id: no-part-of-gain
       topicId: rc-function
       difficulty: 1.6
@@ -225,4 +225,4 @@
           reason: borrows a point that is made only in the next paragraph, for another purpose.
         - text: support the contention that the law governing medical cases favors defendants
           reason: draws the very inference from trial outcomes that the passage warns against.
-      solution: The previous sentence says that the model predicts an even split "only when the parties have equal amounts at stake." A loss to one side that the other does not receive is what makes stakes unequal.
+      solution: The previous sentence says that the model predicts an even split "only when the parties have equal amounts at stake." A loss to one side that the other does not receive is what makes stakes unequal. Damages pass from one party to the other and so matter equally to both; reputation does not.

@@ -22,7 +22,7 @@
           reason: raises a subject broader than timekeeping and never discussed.
         - text: How did towns determine the moment at which noon occurred?
           reason: is answered in the first sentence and then left behind.
-      solution: 'The passage is a history in three steps: town time, company time, and zones. The right question is the one that needs all three paragraphs for its answer.'
+      solution: 'The passage is a history in three steps: town time, company time, and zones. The right question is the one that needs all three paragraphs for its answer. Newspapers, safety, and the government each appear briefly as parts of that history. A choice can mention something that is really in the passage and still be far too narrow to describe the whole.'
     - id: company-time
       topicId: rc-detail
       difficulty: -1.9
@@ -39,7 +39,7 @@
           reason: conflicts with the three different clocks in one station.
         - text: the zone assigned to it by the government
           reason: refers to zones, which did not yet exist.
-      solution: The second paragraph says that each railroad adopted one time for its whole line and tells which time that usually was.
+      solution: 'The second paragraph says that each railroad adopted one time for its whole line and tells which time that usually was. "Headquarters" in the passage becomes "main offices" in the answer. The date in the question matters: the zones came in 1883, so look at the paragraph that describes the period before them.'
     - id: law-of-1918
       topicId: rc-inference
       difficulty: -0.8
@@ -56,7 +56,7 @@
           reason: reports a reaction that is never mentioned.
         - text: It increased the number of zones in the country.
           reason: has no support; the law made the existing zones official.
-      solution: The last sentence says that the law confirmed what most people had long been doing. A law of that kind alters little.
+      solution: The last sentence says that the law confirmed what most people had long been doing. A law of that kind alters little. Most communities had reset their clocks within months of the railroads' agreement, thirty-five years earlier. Any practical benefit of the zones therefore dates from 1883 and cannot be credited to the law.
     - id: three-clocks
       topicId: rc-function
       difficulty: -0.9
@@ -73,7 +73,7 @@
           reason: connects the example with a later event.
         - text: indicate how large the busiest stations had become
           reason: mistakes the point for one about size.
-      solution: 'Read the sentence before the example: "But this solution created a new problem." The three clocks show what that problem was.'
+      solution: 'Read the sentence before the example: "But this solution created a new problem." The three clocks show what that problem was. Giving each company one time solved the problem along a single line but not where lines met. The example prepares for the third paragraph, in which the companies agree on common zones.'
 - id: seedling-enemies
   text: |-
     Ecologists have long been puzzled that a single hectare of tropical forest can hold several hundred species of trees. Since all trees need much the same things, the best competitor might be expected to crowd out the rest. One proposed explanation is that each species is held in check by its own specialized enemies. Insects and fungi that attack a given species accumulate around its adult trees and destroy the seedlings that sprout nearby, leaving the space to other species. The commoner a tree becomes, the fewer safe sites remain for its offspring, so that rarity is itself an advantage.
@@ -98,7 +98,7 @@
           reason: promotes the alternative that the experiment counts against.
         - text: The use of chemicals to control fungi and insects poses a threat to the diversity of tropical forests.
           reason: mistakes a research method for the subject.
-      solution: The passage moves from a hypothesis to a test to an assessment. The assessment is favorable but limited, and the summary must be both.
+      solution: 'The passage moves from a hypothesis to a test to an assessment. The assessment is favorable but limited, and the summary must be both. Keep two questions apart: what maintains diversity in this forest, and why the tropics have more of it. The experiment addresses only the first.'
     - id: insecticide
       topicId: rc-detail
       difficulty: -0.3
@@ -115,10 +115,10 @@
           reason: concerns adults, whose response is not described.
         - text: Rare species gained an advantage.
           reason: conflicts with the unchanged variety.
-      solution: 'The last sentence of the second paragraph gives two facts about the insecticide: numbers rose and variety stayed the same.'
+      solution: 'The last sentence of the second paragraph gives two facts about the insecticide: numbers rose and variety stayed the same. The experiment had two chemical treatments with different results, and the main risk is mixing them up. Fungicide reduced the variety of seedlings; insecticide raised their number. Check which one the question names before choosing.'
     - id: insects-general
       topicId: rc-inference
-      difficulty: 0.9
+      difficulty: 1.3
       stem: Carbajal's results most strongly suggest that, in the forest she studied, the insects that kill seedlings
       key:
         text: do not bear much more heavily on common species than on rare ones
@@ -132,7 +132,7 @@
           reason: would make variety rise when insects were removed.
         - text: have little influence on the number of seedlings that survive
           reason: contradicts the large rise in survival.
-      solution: Enemies maintain variety by striking hardest at whatever is common. Insects kill many seedlings, yet removing them leaves variety unchanged, so their damage must be spread fairly evenly.
+      solution: 'Enemies maintain variety by striking hardest at whatever is common. Insects kill many seedlings, yet removing them leaves variety unchanged, so their damage must be spread fairly evenly. Contrast the fungi: removing them did reduce variety, which shows that they had been holding the common species back.'
     - id: identical-needs
       topicId: rc-function
       difficulty: 0.5
@@ -149,7 +149,7 @@
           reason: doubts a pattern that the author calls confirmed.
         - text: introduce the explanation that the author considers most likely
           reason: mistakes a rival that is tested and set aside for the author's view.
-      solution: The sentence begins "But that pattern would also arise if." It shows that the existing evidence had two readings, which is why an experiment was needed.
+      solution: The sentence begins "But that pattern would also arise if." It shows that the existing evidence had two readings, which is why an experiment was needed. The next sentence confirms the purpose with "To separate these possibilities." Since fungicide removed the harm of being near one's own kind, competition was not its cause.
 - id: process-accountability
   text: |-
     Organizations that wish to improve their decisions are commonly advised to hold managers accountable for them. Experimental research has refined this advice by distinguishing accountability for outcomes from accountability for process, under which people are judged by how well they can justify the way a decision was reached. The verdict has generally favored the latter. Subjects who expect to defend their methods weigh more of the available evidence and are less inclined to persist in failing projects, whereas those judged on results, knowing that luck may undo them, grow anxious and inconsistent.
@@ -174,10 +174,10 @@
           reason: denies a difference on which the whole passage rests.
         - text: managers make better decisions when they are not required to answer for them
           reason: proposes an option that is never considered.
-      solution: The author accepts the research but notices a hidden feature of its tasks and shows that the result changes when the feature is removed. That limits a finding without reversing it.
+      solution: The author accepts the research but notices a hidden feature of its tasks and shows that the result changes when the feature is removed. That limits a finding without reversing it. The warning against a "hasty" conclusion in the last paragraph shows that the author is not changing sides.
     - id: earlier-subjects
       topicId: rc-detail
-      difficulty: 0.7
+      difficulty: 1.1
       stem: According to the passage, the research described in the first paragraph found that subjects accountable for process, as compared with those accountable for outcomes, were
       key:
         text: more willing to give up on projects that were going badly
@@ -191,7 +191,7 @@
           reason: mentions errors that those tasks did not contain.
         - text: less consistent in the weight that they gave to evidence
           reason: assigns to them the inconsistency of those judged on results.
-      solution: Stay in the first paragraph. The later finding, that these subjects cling to a formula, sounds like the opposite and is the trap.
+      solution: Stay in the first paragraph. The later finding, that these subjects cling to a formula, sounds like the opposite and is the trap. To be less inclined to persist is to be more willing to give up. The paragraph credits these subjects with that and with weighing more evidence.
     - id: stable-setting
       topicId: rc-inference
       difficulty: 1.8
@@ -208,13 +208,13 @@
           reason: overlooks the role of luck in results.
         - text: lead them to perform well at first but less well as time went on
           reason: borrows the pattern shown by the other group in a changing task.
-      solution: The benefit of judging by results is that people abandon methods that have stopped working. Where methods never stop working, only the drawbacks remain.
+      solution: The benefit of judging by results is that people abandon methods that have stopped working. Where methods never stop working, only the drawbacks remain. "Stable settings" in the last paragraph is the passage's term for the business that the question describes.
     - id: questionnaires
       topicId: rc-function
       difficulty: 2.2
       stem: The author mentions the subjects' responses to private questionnaires most likely in order to
       key:
-        text: indicate that their slowness lay in acting on what they saw rather than in seeing it
+        text: indicate that they were slow to act rather than slow to notice
         reason: supports the claim that the problem is one of incentive, as with the loan officer.
       distractors:
         - text: suggest that their reports of their own reasoning should not be taken at face value
@@ -225,4 +225,4 @@
           reason: attaches the detail to the period before the formula failed.
         - text: show that the formula lost its validity too gradually for the change to be detected
           reason: contradicts their having reported its failures.
-      solution: Subjects might have kept the formula because they did not notice its failure or because dropping it was hard to defend. The questionnaires eliminate the first reading and leave the author's.
+      solution: Subjects might have kept the formula because they did not notice its failure or because dropping it was hard to defend. The questionnaires eliminate the first reading and leave the author's. They knew as early as anyone and carried on regardless.

@@ -13,7 +13,7 @@
       reason: leaves "collection" without a main verb.
     - text: have now been put on display at the city museum, filling
       reason: uses the plural "have" with a singular subject.
-  solution: 'Strip away the phrases between subject and verb: "A collection ... is." The nouns inside "of ceremonial masks" and the long modifier after it cannot be the subject.'
+  solution: 'Strip away the phrases between subject and verb: "A collection ... is." The nouns inside "of ceremonial masks" and the long modifier after it cannot be the subject. A collection contains many things but is itself one thing. Having chosen the singular verb, keep the later pronoun consistent with it: the collection is on display, and it fills three galleries.'
 - id: airline-its-pilots
   difficulty: -1
   stem: Although the regional airline has doubled the size of <u>their fleet since 2019, they have</u> not yet hired enough mechanics to keep all of the new aircraft in service during the summer season.
@@ -29,7 +29,7 @@
       reason: corrects the second pronoun but leaves "their."
     - text: its fleet since 2019, but it has
       reason: adds "but" to a sentence that begins with "Although," leaving no main clause.
-  solution: 'The part that is not underlined settles the number: "the airline has." Every pronoun that stands for the airline must therefore be singular.'
+  solution: 'The part that is not underlined settles the number: "the airline has." Every pronoun that stands for the airline must therefore be singular. A company is singular in American usage, however many people work for it. Check each pronoun separately, since a choice may correct one of them and leave the other as it was.'
 - id: beneath-the-plaza
   difficulty: -0.4
   stem: Beneath the paving stones of the cathedral square <u>lie the foundations of a Roman bathhouse, whose existence was</u> unsuspected until workers began digging a trench for a new gas line.
@@ -45,7 +45,7 @@
       reason: keeps the singular "lies" with "foundations."
     - text: there is the foundations of a Roman bathhouse, its existence
       reason: pairs "is" with "foundations"; "there" does not change the subject.
-  solution: 'A sentence that opens with a phrase of place often puts its subject after the verb. Turn it around: "The foundations lie beneath the paving stones."'
+  solution: 'A sentence that opens with a phrase of place often puts its subject after the verb. Turn it around: "The foundations lie beneath the paving stones." Neither "square," before the verb, nor "bathhouse," after it, is the subject; each is the object of "of." The second verb has a subject of its own, the singular "existence," and is also correct.'
 - id: sap-and-its-sugars
   difficulty: 0.1
   stem: The sap of the desert spurges, unlike that of most cacti, <u>contain compounds so irritating that grazing animals quickly learn to leave the plants</u> alone, even in seasons when little else is green.
@@ -61,7 +61,7 @@
       reason: keeps the plural verb for "sap."
     - text: contains compounds so irritating that they quickly learn to leave the plants
       reason: leaves "they" with no noun that could do the learning.
-  solution: The subject is "sap," as "that of" confirms, so the verb is "contains." Then check the second clause, which needs a stated subject and a verb that agrees with it.
+  solution: The subject is "sap," as "that of" confirms, so the verb is "contains." Then check the second clause, which needs a stated subject and a verb that agrees with it. Two plural nouns stand between the subject and its verb in order to mislead the ear. Reading "The sap ... contains" without the intervening words makes the agreement easy to hear.
 - id: tolls-as-well-as
   difficulty: 0.6
   stem: The rising cost of diesel fuel, as well as the tolls recently imposed on the coastal highways, <u>have persuaded many a small trucking firm to sell their</u> older vehicles and lease more efficient ones.
@@ -77,7 +77,7 @@
       reason: uses "its" for the plural "firms."
     - text: are persuading many a small trucking firm to sell its
       reason: has a consistent pronoun but a plural verb for "cost."
-  solution: Only "and" makes a compound subject. A phrase beginning with "as well as" is an aside, so the subject remains the singular "cost." Then match the pronoun to the firms.
+  solution: Only "and" makes a compound subject. A phrase beginning with "as well as" is an aside, so the subject remains the singular "cost." Then match the pronoun to the firms. The expression "many a firm" is plural in sense but singular in grammar, and would need "its." The plainer "many firms" takes "their." A correct choice must get both the verb and this pair right.
 - id: variety-of-wheat-that
   difficulty: 1.1
   stem: Among the traits that make the wild grass attractive to wheat breeders <u>are its tolerance of soils that contain too much boron for most commercial varieties to grow in them</u>.
@@ -93,7 +93,7 @@
       reason: is more concise but keeps the plural verb for one trait.
     - text: is its tolerance of soils that contains more boron than most commercial varieties can bear
       reason: gives "soils that" the singular verb "contains."
-  solution: '"Among the traits ..." is a prepositional phrase and cannot be the subject. The subject follows the verb, and only one trait is named: "Its tolerance is among the traits."'
+  solution: '"Among the traits ..." is a prepositional phrase and cannot be the subject. The subject follows the verb, and only one trait is named: "Its tolerance is among the traits." The verb would be plural only if two traits followed, such as tolerance and hardiness. The closing words of the original, "to grow in them," add nothing and can be dropped.'
 - id: extent-to-which
   difficulty: 1.6
   stem: The extent to which the fees that a pension fund pays its outside managers <u>erode the returns earned by its members is</u> seldom apparent from the statements that the members receive each year.
@@ -109,7 +109,7 @@
       reason: gives each of the two verbs the number that the other needs.
     - text: erode the returns earned by their members are
       reason: assigns the members to the managers and gives "extent" a plural verb.
-  solution: 'Three clauses are nested, and their verbs arrive from the inside out: the fund pays, the fees erode, the extent is. Pair each verb with its own subject before comparing choices.'
+  solution: 'Three clauses are nested, and their verbs arrive from the inside out: the fund pays, the fees erode, the extent is. Pair each verb with its own subject before comparing choices. The words "that a pension fund pays its outside managers" merely say which fees are meant. Without them the sentence reads, "The extent to which the fees erode the returns is seldom apparent."'
 - id: two-chronologies
   difficulty: 2.2
   stem: Neither of the two chronologies proposed for the dynasty, each of which <u>rest on king lists that were compiled centuries after the events they record, account</u> for the eclipse described in the newly translated tablet.
@@ -125,4 +125,4 @@
       reason: corrects the main verb but matches "rest" to "which" rather than to "each."
     - text: rests on king lists that was compiled centuries after the events it records, accounts
       reason: carries the singular into the clause about the plural "lists."
-  solution: There are three subjects. "Neither" takes "accounts"; "each of which" takes "rests"; and "lists" takes "were" and "they." The plural "chronologies" is the object of a preposition and governs no verb.
+  solution: 'There are three subjects. "Neither" takes "accounts"; "each of which" takes "rests"; and "lists" takes "were" and "they." The plural "chronologies" is the object of a preposition and governs no verb. The main verb comes more than twenty words after its subject. Remove everything between the commas and the frame is easy to judge: "Neither of the two chronologies accounts for the eclipse."'

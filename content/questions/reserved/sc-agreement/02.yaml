@@ -13,7 +13,7 @@
       reason: corrects the pronoun but keeps the singular verb.
     - text: has warned gardeners of damage to young plants if it is
       reason: uses the singular "has" with "instructions."
-  solution: The subject is the plural "instructions," however many singular nouns follow it. The thing applied is the fertilizer, so the last pronoun must be singular.
+  solution: The subject is the plural "instructions," however many singular nouns follow it. The thing applied is the fertilizer, so the last pronoun must be singular. Substitute a noun for each pronoun to test it. In the original, the nearest plural for "they" is "plants," which gives the absurd "if the plants are applied in hot, dry weather."
 - id: heat-and-drought
   difficulty: -1.1
   stem: Prolonged heat and a shortage of water for irrigation <u>has reduced this year's almond crop, which are</u> now expected to be the smallest in more than a decade.
@@ -29,7 +29,7 @@
       reason: says that the heat and the shortage are expected to be the smallest.
     - text: is reducing this year's almond crop, which is
       reason: changes the tense but keeps a singular verb.
-  solution: 'Two different things joined by "and" make a plural subject: heat and a shortage "have reduced." The clause after the comma describes the singular "crop."'
+  solution: 'Two different things joined by "and" make a plural subject: heat and a shortage "have reduced." The clause after the comma describes the singular "crop." The singular nouns "water" and "irrigation" just before the verb are objects of prepositions and do not count. A verb after "which" takes its number from the noun that "which" stands for.'
 - id: captain-nor-pilots
   difficulty: -0.6
   stem: Neither the ship's captain nor the two harbor pilots who were on the bridge that night <u>was able to explain why the vessel had left their</u> assigned channel.
@@ -45,7 +45,7 @@
       reason: changes the tense and keeps a singular verb.
     - text: being able to explain why the vessel had left its
       reason: leaves the sentence with no main verb.
-  solution: With "neither ... nor," the verb agrees with the nearer subject. That is "the two harbor pilots," so the verb is plural.
+  solution: With "neither ... nor," the verb agrees with the nearer subject. That is "the two harbor pilots," so the verb is plural. Had the order been reversed, as in "neither the pilots nor the captain," the verb would be "was." The channel was assigned to the vessel, so the possessive that follows should be singular.
 - id: mapping-the-caves
   difficulty: -0.1
   stem: Mapping the flooded passages that connect the peninsula's hundreds of sinkholes <u>require divers to carry all of their air with them and have</u> taken more than thirty years so far.
@@ -61,7 +61,7 @@
       reason: corrects the second verb but not the first.
     - text: requires that divers carry all of its air and has
       reason: uses "its" for the plural "divers."
-  solution: 'An "-ing" phrase used as a subject is singular, whatever plurals it contains. Here it governs two verbs: mapping "requires" and "has taken."'
+  solution: 'An "-ing" phrase used as a subject is singular, whatever plurals it contains. Here it governs two verbs: mapping "requires" and "has taken." The second verb is the easier one to miss. Ask what has taken more than thirty years: it is the mapping, not the divers, so the verb after "and" must be singular too.'
 - id: merged-museums
   difficulty: 0.4
   stem: When the two museums merged with the university's research institutes, <u>they lost their right to sell works from their collections, which was resented by their curators</u>.
@@ -77,9 +77,9 @@
       reason: adds a vague "this" and a "them" that could mean anyone.
     - text: the museums lost the right to sell works from their collections, which were resented by their curators
       reason: makes the verb agree with "collections" and so says that the collections were resented.
-  solution: When two plural nouns compete for a pronoun, repeat the noun. To refer to an event, supply a noun for it, such as "a loss," instead of "which" or "this."
+  solution: When two plural nouns compete for a pronoun, repeat the noun. To refer to an event, supply a noun for it, such as "a loss," instead of "which" or "this." Only the museums have works to sell, but a reader should not have to work that out. Once "the museums" is the subject of the main clause, each later "their" points clearly to it.
 - id: two-thirds-of-electricity
-  difficulty: 0.8
+  difficulty: 1
   stem: Nearly two-thirds of the electricity that the island's hotels and restaurants consume <u>comes from diesel generators, most of which are</u> more than thirty years old.
   key:
     original: true
@@ -93,7 +93,7 @@
       reason: has an acceptable ending but a plural main verb.
     - text: comes from diesel generators, most of them are
       reason: joins two complete clauses with a comma.
-  solution: Fractions and words such as "most" take their number from the noun after "of." Two-thirds of the electricity "comes"; most of the generators "are."
+  solution: Fractions and words such as "most" take their number from the noun after "of." Two-thirds of the electricity "comes"; most of the generators "are." The plural "hotels and restaurants" belongs to the inner clause and already has its verb, "consume." Two verbs side by side, "consume comes," may sound odd, but each has its own subject.
 - id: accompanying-the-rise
   difficulty: 1.3
   stem: <u>Accompanying the rise in the number of households that own two or more cars have been a decline in bus ridership, which have</u> forced several of the region's transit agencies to cut service.
@@ -109,7 +109,7 @@
       reason: still matches the main verb to "cars" or "households."
     - text: The rise in the number of households that own two or more cars have been accompanied by lower bus ridership, which has
       reason: restores normal order but gives "rise" a plural verb.
-  solution: 'The opening phrase is not the subject. Reverse the sentence: "A decline has been accompanying the rise." Inside that phrase, "that own" describes "households."'
+  solution: 'The opening phrase is not the subject. Reverse the sentence: "A decline has been accompanying the rise." Inside that phrase, "that own" describes "households." The final clause needs checking as well. What forced the agencies to cut service is the decline in ridership, which is singular, so the verb there must also be "has."'
 - id: tortoise-like-others
   difficulty: 1.8
   stem: The giant tortoise, like the other large reptiles that once roamed the archipelago, <u>were prized by sailors because they could survive for months without food, a trait that were</u> nearly to prove the species' undoing.
@@ -125,4 +125,4 @@
       reason: treats the "like" phrase as part of the subject.
     - text: was prized by sailors, who could survive for months without food, a trait that was
       reason: is grammatical but gives the trait to the sailors.
-  solution: A phrase beginning with "like" does not make a subject plural. Once the verb is "was," the pronoun must be singular too, and the meaning requires the tortoise to be the one that survives.
+  solution: A phrase beginning with "like" does not make a subject plural. Once the verb is "was," the pronoun must be singular too, and the meaning requires the tortoise to be the one that survives. Correcting the verbs alone is the trap. With a singular subject, "they" is left to refer to the sailors, and the sentence then explains their taste for tortoise by their own endurance.

@@ -13,7 +13,7 @@
       reason: compares the right things but pairs "as much" with "than."
     - text: compared with what is in the milk of cows
       reason: never supplies the "as" that "as much" requires.
-  solution: Check the frame and then the things compared. "As much" is completed by "as," and camels' milk must be set against cows' milk, not against cows.
+  solution: Check the frame and then the things compared. "As much" is completed by "as," and camels' milk must be set against cows' milk, not against cows. "Than" goes only with a comparative such as "more" or "less." The closing "does" stands for "contains," so the full thought is that one milk contains three times as much as the other milk contains.
 - id: unlike-paper-maps
   difficulty: -0.9
   stem: <u>Unlike a printed atlas, which is out of date almost as soon as it appears, a digital map</u> can be corrected within hours of the opening of a new road.
@@ -29,7 +29,7 @@
       reason: adds "with," so that a phrase is contrasted with a noun.
     - text: While a printed atlas, which is out of date almost as soon as it appears, a digital map
       reason: opens a "While" clause and gives it no verb.
-  solution: '"Unlike" takes a noun, and that noun is compared with the subject of the main clause. The two must be things of the same kind.'
+  solution: '"Unlike" takes a noun, and that noun is compared with the subject of the main clause. The two must be things of the same kind. Skip the "which" clause and the frame is "Unlike a printed atlas, a digital map can be corrected." The subject must also suit the verb that follows the underline, and only a map can be corrected.'
 - id: population-of-port
   difficulty: -0.3
   stem: By 1880 the population of the mining town, swollen by three successive discoveries of silver, was <u>larger than the provincial capital</u>, a city founded two centuries earlier.
@@ -45,7 +45,7 @@
       reason: omits the second "as" and still compares a population with a city.
     - text: more large as that of the provincial capital
       reason: forms the comparative wrongly and follows it with "as."
-  solution: The subject is "population," not "town." The other side of the comparison needs "that of" to stand for the capital's population.
+  solution: The subject is "population," not "town." The other side of the comparison needs "that of" to stand for the capital's population. The long phrase about silver encourages the reader to think that the town is the subject. "That" replaces a singular noun and "those" a plural one, so the singular "population" calls for "that."
 - id: as-do-bats
   difficulty: 0.3
   stem: <u>Like bats do, the oilbirds of South America find their way</u> through dark caves by making rapid clicks and listening for the echoes from the walls.
@@ -61,7 +61,7 @@
       reason: includes a "that" with nothing to stand for.
     - text: As bats do, the way of South American oilbirds is found
       reason: leaves "do" with no active verb to echo and compares bats with a way.
-  solution: '"Like" takes a noun; "as" takes a clause. "Like bats" and "As bats do" would both serve, provided that the oilbirds are the subject that follows.'
+  solution: '"Like" takes a noun; "as" takes a clause. "Like bats" and "As bats do" would both serve, provided that the oilbirds are the subject that follows. Before a bare noun, "as" means "in the role of," as in "she works as a nurse." That is why simply deleting the verb from "As bats do" changes the meaning.'
 - id: costs-less-to
   difficulty: 0.7
   stem: In many coastal cities it now costs less to produce a gallon of drinking water by purifying wastewater <u>than the removal of salt from seawater</u>, chiefly because less energy is required.
@@ -77,7 +77,7 @@
       reason: compares a method with seawater itself.
     - text: rather than by removing salt from seawater
       reason: uses "rather than," leaving "less" without its "than."
-  solution: Two ways of producing water are compared. The first is expressed as "by purifying," so the second should be "than by removing."
+  solution: 'Two ways of producing water are compared. The first is expressed as "by purifying," so the second should be "than by removing." Supply the omitted words to test the comparison: it costs less to produce water by purifying than [it costs to produce water] by removing salt. Only a "by" phrase fits that gap.'
 - id: more-species-than
   difficulty: 1.2
   stem: A single reserve in the cloud forest, though smaller than many city parks, shelters more species of orchid <u>than are found in all of Europe</u>, and botanists add to the list every year.
@@ -93,7 +93,7 @@
       reason: follows "more" with "as."
     - text: than they are found in all of Europe
       reason: inserts a subject into a clause whose subject is already understood.
-  solution: In "more species than are found," the subject of "are found" is understood to be "species." The clause sounds incomplete but is standard, and its verb must be plural.
+  solution: In "more species than are found," the subject of "are found" is understood to be "species." The clause sounds incomplete but is standard, and its verb must be plural. Compare the familiar "more guests came than were invited," in which no one would insert "they." Because the original compares like with like and uses "than" after "more," nothing needs to change.
 - id: rate-faster-than
   difficulty: 1.6
   stem: Wages in the country's shipyards rose faster during the three years of the war <u>than the entire preceding half century, and nearly as fast as munitions plants</u>.
@@ -109,7 +109,7 @@
       reason: repairs the second comparison but says that the half century rose.
     - text: than they had during the entire preceding half century, and nearly as fast as that of munitions plants
       reason: uses the singular "that" for "wages."
-  solution: There are two comparisons, each with its own point of contrast. The first contrasts times and needs "during"; the second contrasts two sets of wages and needs "those in."
+  solution: There are two comparisons, each with its own point of contrast. The first contrasts times and needs "during"; the second contrasts two sets of wages and needs "those in." Fill in the omitted verb after each comparison. "Faster than the half century rose" and "as fast as munitions plants rose" are both nonsense, so a choice must repair the two together.
 - id: no-less-a-product
   difficulty: 2.2
   stem: The grasslands of the high plateau, long taken for untouched wilderness, are <u>no less a product of human activity than are the terraced fields below them</u>, having been burned by herders every spring for millennia.
@@ -125,4 +125,4 @@
       reason: is parallel in form but says that the fields helped to produce the grasslands.
     - text: no less a product of human activity than that of the terraced fields below it
       reason: adds a "that of" with no logical referent and uses "it" where the grasslands are meant.
-  solution: The meaning is that grasslands and fields are equally made by people. "No less ... than are the fields" compares the two subjects. A choice can be perfectly parallel and still compare the wrong things.
+  solution: The meaning is that grasslands and fields are equally made by people. "No less ... than are the fields" compares the two subjects. A choice can be perfectly parallel and still compare the wrong things. Placing "are" before its subject is optional but correct, and it is common when the subject is long. "No less" still contains the comparative "less," so it takes "than" even though it expresses equality.

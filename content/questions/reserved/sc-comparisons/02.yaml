@@ -13,7 +13,7 @@
       reason: follows "fewer" with "as."
     - text: fewer passengers than the old one, it makes the trip more faster
       reason: adds "more" to a word that is already comparative.
-  solution: Passengers can be counted, so the word is "fewer." A comparative is formed with "more" or with "-er," never with both.
+  solution: Passengers can be counted, so the word is "fewer." A comparative is formed with "more" or with "-er," never with both. "Less" is for quantities that are not counted, such as less traffic or less time. The last word describes how the tram makes the trip, so either "more quickly" or "faster" alone would do.
 - id: five-routes
   difficulty: -1
   stem: Of the five routes that the surveyors considered for the pipeline, the one through the northern pass is <u>the shorter but also the more expensive</u> to build.
@@ -29,7 +29,7 @@
       reason: corrects only the second adjective.
     - text: the most short but also the costliest
       reason: forms the superlative of "short" incorrectly.
-  solution: Count the things compared. Two take "-er" or "more"; three or more take "-est" or "most." The sentence begins with five routes.
+  solution: Count the things compared. Two take "-er" or "more"; three or more take "-est" or "most." The sentence begins with five routes. The phrase "Of the five routes" governs both adjectives, so both must be superlative. A short adjective adds "-est," as in "shortest," while a long one takes "most," as in "most expensive."
 - id: sand-rat-kidneys
   difficulty: -0.5
   stem: <u>Like many other desert animals, the kidneys of the sand rat are</u> so efficient that the animal can live for months without drinking any water.
@@ -45,7 +45,7 @@
       reason: uses "As" with a noun and still compares kidneys with animals.
     - text: Like many other desert animals, the sand rat's kidneys are
       reason: looks different, but the subject is still "kidneys."
-  solution: The subject is "kidneys," so the opening phrase must refer to kidneys too. "Those of" does this without repeating the noun.
+  solution: The subject is "kidneys," so the opening phrase must refer to kidneys too. "Those of" does this without repeating the noun. Changing "the kidneys of the sand rat" to "the sand rat's kidneys" puts the animal's name first but does not make it the subject. A possessive only describes the noun that follows it.
 - id: as-old-as
   difficulty: 0
   stem: The wooden spears found in the lignite mine are <u>at least as old, and probably older than, any</u> other hunting weapons yet discovered on the continent.
@@ -61,7 +61,7 @@
       reason: puts "than" outside the commas, so that the main sentence reads "as old as than."
     - text: at least as old as, and probably the oldest of, any
       reason: makes the spears one of the "other" weapons.
-  solution: 'Remove the words between the commas and read what remains. It must be complete: "at least as old as any other hunting weapons."'
+  solution: 'Remove the words between the commas and read what remains. It must be complete: "at least as old as any other hunting weapons." Two comparisons share the one ending "any other hunting weapons," and each needs its own link to it: "as old as" and "older than." The word "than" cannot do the work of both.'
 - id: spend-more-on
   difficulty: 0.4
   stem: The average household in the province now spends more on telephone and internet service <u>than electricity and heating combined</u>, according to the latest survey of consumers.
@@ -77,7 +77,7 @@
       reason: follows "more" with "as."
     - text: than they do on electricity and heating combined
       reason: uses "they" for the singular "household."
-  solution: The contrast is between two objects of spending. Repeating "on" makes that clear, and any pronoun must agree with "household."
+  solution: The contrast is between two objects of spending. Repeating "on" makes that clear, and any pronoun must agree with "household." Expand the original and it says that the household spends more than electricity and heating spend. In the correct version, "it does" stands for "the household spends," and only the object of "on" changes.
 - id: elected-judges
   difficulty: 0.8
   stem: <u>Unlike Norvia, where judges are appointed for life, Estmark's judges</u> must stand for election every six years, a requirement that critics say makes them reluctant to issue unpopular rulings.
@@ -93,7 +93,7 @@
       reason: contrasts a practice with people.
     - text: Whereas judges being appointed for life in Norvia, those in Estmark
       reason: gives the "Whereas" clause no finite verb.
-  solution: '"Unlike" needs two nouns of the same kind. When no choice with "unlike" provides them, look for one that recasts the contrast as two complete clauses.'
+  solution: '"Unlike" needs two nouns of the same kind. When no choice with "unlike" provides them, look for one that recasts the contrast as two complete clauses. The clause "where judges are appointed" mentions judges, but the noun that follows "Unlike" is still Norvia. In the correct choice, "those" stands for "judges" and is a fit subject for "must stand for election."'
 - id: three-times-what
   difficulty: 1.3
   stem: By the end of the boom, an acre of land near the harbor was selling for <u>six times more than the price of it was</u> only a decade earlier.
@@ -109,7 +109,7 @@
       reason: adds a "that of" that has no antecedent.
     - text: a price six times as high as it has been
       reason: uses the present perfect with "a decade earlier."
-  solution: 'A multiple can be followed directly by a "what" clause: six times what it had cost. The earlier of two past times takes the past perfect.'
+  solution: 'A multiple can be followed directly by a "what" clause: six times what it had cost. The earlier of two past times takes the past perfect. "What it had cost" means "the amount that it had cost," so the sentence sets one sum against another. "Six times as much as it had cost" would also be correct, but no choice offers it.'
 - id: as-with-so-with
   difficulty: 1.9
   stem: Much as a river deposits its heaviest stones first and carries fine silt the farthest, <u>so a volcanic plume drops its coarsest fragments near the vent and its finest ash</u> hundreds of miles away.
@@ -125,4 +125,4 @@
       reason: answers a clause with a verbless phrase.
     - text: so does a volcanic plume drop their coarsest fragments near the vent and their finest ash
       reason: uses "their" for the singular "plume."
-  solution: An analogy between two processes takes the form "as X does this, so Y does that." Both halves must be complete clauses, with no other conjunction between them.
+  solution: An analogy between two processes takes the form "as X does this, so Y does that." Both halves must be complete clauses, with no other conjunction between them. "Much as" works here like "just as." The verb "drops" has two objects, the coarse fragments and the fine ash, each with its own destination, and need not be repeated for the second.

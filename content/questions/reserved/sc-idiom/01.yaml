@@ -13,7 +13,7 @@
       reason: strings together prepositions that "require" does not take.
     - text: makes a requirement for owners of vacant lots of clearing
       reason: is wordy and does not match the later verb "pay."
-  solution: '"Require" has two patterns: "requires owners to clear" and "requires that owners clear." The original starts one and finishes the other.'
+  solution: '"Require" has two patterns: "requires owners to clear" and "requires that owners clear." The original starts one and finishes the other. Either pattern would be correct if carried through, so look for the one choice that does so. The later verb confirms it: owners are required to clear the lots or [to] pay the city.'
 - id: so-shallow-that
   difficulty: -0.8
   stem: In late summer the river becomes <u>so shallow that barges must</u> unload half of their cargo onto trucks before they can pass the sandbars below the town.
@@ -29,7 +29,7 @@
       reason: uses "as" where a result calls for "so."
     - text: shallow to such a degree as barges must
       reason: is wordy and follows "such a degree" with "as" instead of "that."
-  solution: A degree and its result are joined by "so ... that." "Too" takes an infinitive, and "as" begins a comparison.
+  solution: A degree and its result are joined by "so ... that." "Too" takes an infinitive, and "as" begins a comparison. The same idea could be expressed as "too shallow for barges to pass," but the two patterns cannot be mixed. Since the verb "unload" follows the underline, a clause ending in "must" fits it exactly.
 - id: comma-splice-vanilla
   difficulty: -0.3
   stem: Vanilla orchids grown outside their native range have no natural <u>pollinators, therefore each flower must be pollinated</u> by hand on the one morning when it is open.
@@ -45,7 +45,7 @@
       reason: signals a contrast where the second fact results from the first.
     - text: pollinators, because each flower must be pollinated
       reason: reverses the cause and the effect.
-  solution: 'Two complete clauses need a conjunction or a semicolon between them. Among the grammatical choices, pick the one with the right logic: the lack of pollinators is the cause.'
+  solution: 'Two complete clauses need a conjunction or a semicolon between them. Among the grammatical choices, pick the one with the right logic: the lack of pollinators is the cause. Words such as "therefore" and "however" are adverbs. They can follow a semicolon, but they cannot hold two clauses together after a comma, and what follows a semicolon must be a complete sentence.'
 - id: decline-fell
   difficulty: 0.2
   stem: After the new tunnel opened, <u>the amount of time needed to drive between the two valleys decreased by a drop of more than half</u>, and weekend tourism began to flourish.
@@ -61,7 +61,7 @@
       reason: uses "among" for a route that links two places.
     - text: there was more than half of a decrease in the time for driving between the two valleys
       reason: speaks of half of a decrease rather than a decrease of half.
-  solution: A verb such as "fell" or "decreased" already expresses the direction of a change. Follow it with the amount alone, and keep "between" for two places.
+  solution: A verb such as "fell" or "decreased" already expresses the direction of a change. Follow it with the amount alone, and keep "between" for two places. A quick test for redundancy is to delete the suspect words and see whether anything is lost. "Decreased by more than half" says everything that "decreased by a drop of more than half" does.
 - id: consider-hailed
   difficulty: 0.7
   stem: Although the composer's contemporaries <u>dismissed her last quartet to be the work of a failing mind, it is now widely thought of being</u> her finest achievement.
@@ -77,7 +77,7 @@
       reason: uses "considered" correctly but keeps "dismissed to be."
     - text: dismissed her last quartet as the work of a failing mind, but it is now widely considered
       reason: has both idioms right but adds "but" after "Although."
-  solution: 'Check each verb''s partner: one dismisses something "as," and a thing is "thought to be," "thought of as," or simply "considered." Then make sure that a main clause remains.'
+  solution: 'Check each verb''s partner: one dismisses something "as," and a thing is "thought to be," "thought of as," or simply "considered." Then make sure that a main clause remains. The opening "Although" is outside the underline and already supplies the contrast. Adding "but" would make both halves of the sentence dependent, so even a choice with perfect idioms can fail.'
 - id: threat-of-extinction
   difficulty: 1.2
   stem: The island's parrots, <u>whose numbers had dwindled to fewer than fifty by 1990, owe their survival to</u> a schoolteacher who persuaded farmers to leave dead trees standing as nesting sites.
@@ -93,7 +93,7 @@
       reason: drops a full clause between the subject and its verb.
     - text: whose numbers had dwindled to fewer than fifty by 1990, are owed their survival by
       reason: reverses the debt, so that the teacher owes the parrots.
-  solution: 'Check the skeleton first: "The parrots ... owe their survival to a schoolteacher." The material between the commas must be a modifier, and the idiom must keep the debt running the right way.'
+  solution: 'Check the skeleton first: "The parrots ... owe their survival to a schoolteacher." The material between the commas must be a modifier, and the idiom must keep the debt running the right way. "Dwindle" already means to grow smaller, so it needs no "down." The past perfect is right with "by 1990," and the present "owe" is right because the parrots survive today.'
 - id: not-because-but
   difficulty: 1.7
   stem: <u>Just because a drug lowers cholesterol does not mean that it prevents</u> heart attacks, as regulators learned when several promising compounds failed in large clinical trials.
@@ -109,7 +109,7 @@
       reason: says that the drug, rather than the fact, "does not mean" something.
     - text: The lowering of cholesterol by a drug does not mean them preventing
       reason: uses "them" with no plural antecedent.
-  solution: '"Does not mean" needs a subject that names a fact. A clause beginning with "That" does this, stiff though it sounds; "Just because" is common in speech but cannot serve as a subject in formal writing.'
+  solution: '"Does not mean" needs a subject that names a fact. A clause beginning with "That" does this, stiff though it sounds; "Just because" is common in speech but cannot serve as a subject in formal writing. Read the opening as short for "The fact that a drug lowers cholesterol." The sentence denies that one fact proves another; it does not claim that one fact causes the other to be false.'
 - id: such-was-demand
   difficulty: 2.3
   stem: <u>So great was the demand for the first pocket calculators, and so few the factories able to make their chips, that</u> some retailers had waiting lists six months long.
@@ -125,4 +125,4 @@
       reason: uses "its" for the plural "calculators."
     - text: So great was the demand for the first pocket calculators, with so few factories able to make their chips, as
       reason: completes "So great" with "as" before a full clause.
-  solution: 'An unusual order is not an error. "So great was X, and so few [were] Y, that Z" is a standard pattern. Eliminate the others on firm grounds: a missing "that," a missing verb, or a pronoun of the wrong number.'
+  solution: 'An unusual order is not an error. "So great was X, and so few [were] Y, that Z" is a standard pattern. Eliminate the others on firm grounds: a missing "that," a missing verb, or a pronoun of the wrong number. In ordinary order the sentence would read, "The demand was so great, and the factories were so few, that some retailers had waiting lists." Both causes lead to the single result introduced by "that."'

@@ -13,7 +13,7 @@
       reason: follows "dependent" with "of."
     - text: depending largely on the weather and on
       reason: leaves the sentence without a main verb.
-  solution: The idiom is "depend on," and it governs both objects. The sentence also needs a finite verb for its subject, "success."
+  solution: 'The idiom is "depend on," and it governs both objects. The sentence also needs a finite verb for its subject, "success." Read the verb with each object separately: success depends on the weather, and success depends on the willingness of residents. The adjective takes the same preposition, "dependent on," so changing to it does not help.'
 - id: discouraged-from
   difficulty: -1.1
   stem: High fences and frequent patrols have done little to <u>discourage tourists to climb</u> the ancient walls, parts of which are now in danger of collapse.
@@ -29,7 +29,7 @@
       reason: gives "discourage" a "that" clause, which it does not take.
     - text: discouraging tourists from climbing
       reason: puts an "-ing" form after "done little to."
-  solution: One encourages a person to do something but discourages a person from doing it. After "done little to," the verb keeps its base form.
+  solution: 'One encourages a person to do something but discourages a person from doing it. After "done little to," the verb keeps its base form. Several verbs of hindering follow the same pattern, including "prevent," "deter," and "keep": each takes an object, then "from," then an "-ing" form. Verbs of urging, such as "persuade," take the infinitive.'
 - id: frozen-vaccine
   difficulty: -0.6
   stem: <u>Despite the vaccine must be kept frozen, but</u> health workers have managed to deliver it to villages that lie several days' walk from the nearest road.
@@ -45,7 +45,7 @@
       reason: marks the contrast twice.
     - text: Because the vaccine must be kept frozen,
       reason: presents an obstacle as the cause of the success.
-  solution: '"Despite" takes a noun, whereas "although" and "even though" take a clause. One word of contrast is enough.'
+  solution: '"Despite" takes a noun, whereas "although" and "even though" take a clause. One word of contrast is enough. The need to keep the vaccine frozen makes delivery harder, so the logic calls for contrast and not for cause. "Despite the need to keep the vaccine frozen" would also be correct, but it is not offered.'
 - id: originally-first
   difficulty: -0.1
   stem: The custom of ringing the town's bells at dusk <u>first originated as a means for to guide</u> travelers across the surrounding marshes, which have long since been drained.
@@ -61,7 +61,7 @@
       reason: repeats the idea of guiding.
     - text: originated like a means to guide
       reason: uses "like," which says that the custom merely resembled such a means.
-  solution: '"Originate" already means "first arise," so "first" adds nothing. A thing''s role is introduced by "as," and the idiom is "a means of doing."'
+  solution: '"Originate" already means "first arise," so "first" adds nothing. A thing''s role is introduced by "as," and the idiom is "a means of doing." Each wrong choice that fixes the grammar introduces another fault, so read them all the way through. Pairs such as "originally began" and "guidance to guide" say one thing twice and are errors on this exam.'
 - id: question-whether
   difficulty: 0.4
   stem: The trustees have not yet decided <u>if they should rebuild the theater or to be selling</u> the site, which has tripled in value since the fire.
@@ -77,7 +77,7 @@
       reason: adds a needless "as to" and pairs a verb with a noun.
     - text: between rebuilding the theater or selling
       reason: pairs "between" with "or."
-  solution: A decision between alternatives is introduced by "whether," and the alternatives should match. "Between" would need "and."
+  solution: A decision between alternatives is introduced by "whether," and the alternatives should match. "Between" would need "and." Formal English keeps "if" for conditions, as in "if they sell, they will profit." Here there is no condition, only two courses of action, to rebuild and to sell, between which the trustees must choose.
 - id: object-to-taking
   difficulty: 0.8
   stem: The mayor's critics concede that crime has fallen but <u>object to her taking credit for a decline that began</u> three years before she was elected.
@@ -93,7 +93,7 @@
       reason: uses the wrong preposition and a present perfect with a past date.
     - text: objecting to her taking credit for a decline that began
       reason: pairs "objecting" with "concede."
-  solution: In "object to," the word "to" is a preposition, so an "-ing" form follows. The verb must also match "concede," to which "but" joins it.
+  solution: In "object to," the word "to" is a preposition, so an "-ing" form follows. The verb must also match "concede," to which "but" joins it. "Her taking" is a possessive with a gerund, like "her decision," and names the act to which the critics object. The simple past "began" suits the definite time given at the end of the sentence.
 - id: too-few-to
   difficulty: 1.3
   stem: The surviving fragments of the poem are <u>too few, and their order too uncertain, so that scholars cannot reconstruct</u> its plot with any confidence.
@@ -109,7 +109,7 @@
       reason: pairs "too" with "that" and loses the negative meaning.
     - text: few enough, and their order so uncertain, as to not reconstruct
       reason: mixes two patterns and has the fragments do the reconstructing.
-  solution: 'There are two patterns for a result: "too X for someone to do" and "so X that someone cannot do." The interruption makes it easy to begin one and finish the other.'
+  solution: 'There are two patterns for a result: "too X for someone to do" and "so X that someone cannot do." The interruption makes it easy to begin one and finish the other. Remove the words between the commas and read what is left. "Too few so that scholars cannot" is plainly wrong, while "too few for scholars to reconstruct" already carries the negative meaning without any "not."'
 - id: risk-that-failure
   difficulty: 1.8
   stem: The regulation is aimed at <u>reducing the risk that a bank's failure will spread to other banks, rather than at preventing such failures altogether, which regulators consider it</u> impossible.
@@ -125,4 +125,4 @@
       reason: switches from "aimed at reducing" to an infinitive.
     - text: reducing the risk for a bank's failure spreading to other banks instead of preventing failures altogether, considered by regulators as being
       reason: uses the unidiomatic "risk for" and "considered as being."
-  solution: 'Several idioms are tested at once: "aimed at doing," "the risk that," and "consider something impossible." Watch for a rewording that is grammatical but reverses the sense, as "failure to spread" does.'
+  solution: 'Several idioms are tested at once: "aimed at doing," "the risk that," and "consider something impossible." Watch for a rewording that is grammatical but reverses the sense, as "failure to spread" does. In a relative clause, "which" or "that" already serves as the object, so no "it" may follow the verb. Adding "a goal" makes clear that preventing failures, not the failures themselves, is considered impossible.'

@@ -13,7 +13,7 @@
       reason: rearranges the words but still packs the merchants.
     - text: it was possible to carry the glass lamps across the mountains
       reason: gives the opening phrase only an empty "it" to describe.
-  solution: Ask what was packed in straw. An opening phrase of this kind describes the subject of the main clause, so the subject must be the lamps.
+  solution: Ask what was packed in straw. An opening phrase of this kind describes the subject of the main clause, so the subject must be the lamps. Making the lamps the subject requires the passive "were carried." The passive voice is not an error, and it is often the only way to put the right noun after an opening modifier.
 - id: chef-who-opened
   difficulty: -0.8
   stem: The chef Amara Diallo, <u>who opened her first restaurant in a converted garage, now employs</u> more than four hundred people in six cities and runs a school for young cooks.
@@ -29,7 +29,7 @@
       reason: makes the opening of her first restaurant simultaneous with her present success.
     - text: she opened her first restaurant in a converted garage, and now employs
       reason: inserts a second subject where a modifier is needed.
-  solution: 'The words between the commas should describe the chef, and the sentence should be complete without them: "The chef ... now employs ... and runs."'
+  solution: 'The words between the commas should describe the chef, and the sentence should be complete without them: "The chef ... now employs ... and runs." The words "and runs" at the end are not underlined, so an earlier present-tense verb must be there for them to join. Within the modifier, a person takes "who," and a past event takes "opened."'
 - id: remarkably-preserved
   difficulty: -0.3
   stem: Working in a peat bog last summer, <u>a remarkable well-preserved canoe was uncovered by students that had been hollowed from a single oak</u> some four thousand years ago.
@@ -45,7 +45,7 @@
       reason: says that the students hollowed the canoe four thousand years ago.
     - text: students who had been hollowed from a single oak uncovered a remarkably well-preserved canoe
       reason: attaches the description of the canoe to the students.
-  solution: Two modifiers need homes. "Working" must be followed by the people who worked, and the clause about the oak must stand next to "canoe."
+  solution: Two modifiers need homes. "Working" must be followed by the people who worked, and the clause about the oak must stand next to "canoe." A smaller point confirms the choice. The preservation is what is remarkable, so the adverb "remarkably" is wanted. The date at the end must also attach to the hollowing, not to anything that the students did.
 - id: rate-cut-which
   difficulty: 0.2
   stem: The central bank unexpectedly lowered interest rates in March, <u>which weakened the currency and made</u> the country's exports cheaper in nearly all of its principal markets.
@@ -61,7 +61,7 @@
       reason: pairs the verb "weakened" with the participle "making."
     - text: which weakened the currency, making
       reason: changes the second verb but leaves "which" without a noun to refer to.
-  solution: In formal written English "which" refers to a noun, not to a whole clause. To comment on an action, use a participle or a summarizing noun such as "a move."
+  solution: 'In formal written English "which" refers to a noun, not to a whole clause. To comment on an action, use a participle or a summarizing noun such as "a move." What weakened the currency was the lowering of rates, and the original has no noun that names it. Once "a move" supplies one, the two verbs after "that" must match: weakened and made.'
 - id: trained-as-a-chemist
   difficulty: 0.7
   stem: <u>Trained as a chemist, Ruth Okafor's photographs were printed on papers that she coated herself, giving</u> them a range of tones that commercial materials could not match.
@@ -77,7 +77,7 @@
       reason: piles up modifiers and never reaches a main verb.
     - text: Having trained as a chemist, the papers for Ruth Okafor's photographs were coated by herself, giving
       reason: has the papers train as a chemist and misuses "herself."
-  solution: A possessive such as "Okafor's" cannot be what an opening modifier describes; the subject there is "photographs." The person herself must be the subject.
+  solution: A possessive such as "Okafor's" cannot be what an opening modifier describes; the subject there is "photographs." The person herself must be the subject. The same repair gives "she" and "herself" a proper noun to refer to. Check that the repaired sentence still has a main verb, here "printed," and that "them" can point to the photographs.
 - id: emigrant-letters
   difficulty: 1.2
   stem: The archive holds some three thousand letters from emigrants, <u>most of them written in a dialect that few scholars can now read and none of them</u> previously available to the public.
@@ -93,7 +93,7 @@
       reason: uses "whom," which makes the emigrants the things written.
     - text: mostly written in a dialect that few scholars can now read it and none of them
       reason: adds "it" to a clause whose object is already "that."
-  solution: After a comma, "most of them written" and "most of which were written" are both correct. Mixing them gives either a comma splice or a clause with no verb.
+  solution: After a comma, "most of them written" and "most of which were written" are both correct. Mixing them gives either a comma splice or a clause with no verb. The test is whether the words after the comma could stand alone as a sentence. If they could, they need a conjunction. "Most of them written in a dialect" could not, so the comma is enough.
 - id: scroll-display
   difficulty: 1.6
   stem: Because the pigment fades in daylight, <u>the museum displays the scroll for only two weeks a year, keeping it at other times in a sealed case, where it is</u> protected from both light and damp.
@@ -109,7 +109,7 @@
       reason: strands "kept" and makes the museum the thing protected.
     - text: the museum displays the scroll for only two weeks a year, which it keeps at other times in a sealed case, being
       reason: separates "which" from "scroll" and attaches "being protected" to the museum.
-  solution: Test each modifier against its target. "Only" should limit "two weeks," a participle after a comma needs a subject that can perform it, and a relative word should follow its noun.
+  solution: 'Test each modifier against its target. "Only" should limit "two weeks," a participle after a comma needs a subject that can perform it, and a relative word should follow its noun. The opening clause supplies the logic: fading is a reason to keep the display short. Making the main clause passive removes the museum, and with it the only noun capable of keeping anything.'
 - id: once-dismissed-as
   difficulty: 2.2
   stem: <u>Long dismissed as a copyist's invention, the discovery of a harbor at the very spot described in the chronicle has led historians to reconsider its account of a naval siege.</u>
@@ -125,4 +125,4 @@
       reason: places "long dismissed" well but has the account discover the harbor.
     - text: The chronicle's account of a naval siege, long dismissed as a copyist's invention, which the discovery of a harbor at the very spot it describes has now led historians to reconsider.
       reason: puts every verb inside a modifier, leaving "account" with no predicate.
-  solution: The original sounds smooth because a discovery could be dismissed, but a copyist cannot have invented a modern discovery. Decide from the meaning what was dismissed, then reject choices that cure this fault by creating another.
+  solution: The original sounds smooth because a discovery could be dismissed, but a copyist cannot have invented a modern discovery. Decide from the meaning what was dismissed, then reject choices that cure this fault by creating another. When a whole sentence is underlined, expect its parts to be rearranged. Here the modifier moves to the end, next to the account of the siege, and "that work's" replaces a vague "its."

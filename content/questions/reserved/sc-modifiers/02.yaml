@@ -13,7 +13,7 @@
       reason: has the gate both take fright and gallop.
     - text: Frightening the fireworks, the horses knocked down the gate and
       reason: has the horses frighten the fireworks.
-  solution: The horses were frightened, knocked down the gate, and galloped. Making them the subject lets all three ideas attach to the right noun.
+  solution: The horses were frightened, knocked down the gate, and galloped. Making them the subject lets all three ideas attach to the right noun. Read each choice through to the end of the sentence. The words "then galloped" follow the underline, so a choice ending in "the gate, which" merely moves the error from the beginning to the middle.
 - id: sold-to-collector
   difficulty: -1
   stem: The auction house sold <u>a desk to a collector with carved legs and six secret drawers</u> for nearly three times the price that its experts had predicted.
@@ -29,7 +29,7 @@
       reason: states outright that the collector had the drawers.
     - text: with carved legs and six secret drawers a desk to a collector
       reason: attaches the phrase to the act of selling.
-  solution: A descriptive phrase attaches to the nearest suitable noun. The legs and drawers belong to the desk, so they must come right after it.
+  solution: A descriptive phrase attaches to the nearest suitable noun. The legs and drawers belong to the desk, so they must come right after it. "Sold a collector a desk" means the same as "sold a desk to a collector." Using that order moves the buyer out of the way and leaves nothing between the desk and its description.
 - id: relatively-cheap
   difficulty: -0.5
   stem: Because the new sensors are <u>comparative cheap and can be installed quick</u>, even small farms have begun using them to monitor the temperature of stored grain.
@@ -45,7 +45,7 @@
       reason: leaves "comparative" modifying an adjective.
     - text: comparatively cheaply and installed quickly
       reason: uses the adverb "cheaply" to describe the sensors.
-  solution: Adjectives describe nouns, and adverbs describe verbs and adjectives. The sensors are "cheap"; they are "comparatively" so; and they are installed "quickly."
+  solution: Adjectives describe nouns, and adverbs describe verbs and adjectives. The sensors are "cheap"; they are "comparatively" so; and they are installed "quickly." To choose a form, ask what the word is describing. It is not the sensors that are comparative, but their cheapness; and it is the installing, not the sensors, that is quick.
 - id: era-in-which
   difficulty: 0
   stem: The historian's latest book examines the 1840s, <u>a decade where cheap postage, recently introduced by the government, transformed</u> the way that ordinary families kept in touch.
@@ -61,7 +61,7 @@
       reason: leaves the "when" clause without a verb.
     - text: a decade which cheap postage, recently introduced by the government, transformed
       reason: makes "decade" the object of "transformed," which already has one.
-  solution: '"Where" is for places. A period takes "when" or "in which," and the clause that follows needs its own subject and verb.'
+  solution: '"Where" is for places. A period takes "when" or "in which," and the clause that follows needs its own subject and verb. Since both "when" and "in which" are acceptable, that difference decides nothing. Look instead at what the government introduced, which must be the postage, and at whether "transformed" survives as a verb.'
 - id: by-comparing-coins
   difficulty: 0.4
   stem: <u>By comparing the wear on thousands of coins, it has been estimated by economists</u> how quickly money changed hands in the towns of the late empire.
@@ -77,7 +77,7 @@
       reason: compares the economists with the wear.
     - text: Comparing the wear on thousands of coins, an estimate has been made of
       reason: has an estimate do the comparing.
-  solution: '"By comparing" implies someone who compares, and that someone must be the subject of the main clause. A mention in a "by" phrase or a possessive does not count.'
+  solution: '"By comparing" implies someone who compares, and that someone must be the subject of the main clause. A mention in a "by" phrase or a possessive does not count. Put the subject in front of the phrase as a test. "Economists, by comparing the wear" makes sense, whereas "estimates, by comparing the wear" does not. "Compared with" changes the meaning altogether.'
 - id: portable-furnace
   difficulty: 0.8
   stem: The company has patented <u>a furnace for melting scrap aluminum that is small enough to fit on a truck, allowing it to be driven</u> from one demolition site to the next.
@@ -93,7 +93,7 @@
       reason: attaches "being small enough" to the company.
     - text: a furnace, small enough for melting scrap aluminum to fit on a truck, driven
       reason: garbles what the furnace is small enough to do.
-  solution: When a noun has two modifiers and the second could attach to the wrong word, move one in front of the noun. Then only the furnace can be what is small and what is carried.
+  solution: When a noun has two modifiers and the second could attach to the wrong word, move one in front of the noun. Then only the furnace can be what is small and what is carried. In the original, a reader meets "scrap aluminum that is small enough to fit on a truck" and naturally takes the scrap to be small. "So small that" also states the result more directly.
 - id: resulting-from-thaw
   difficulty: 1.3
   stem: The permafrost beneath the northern highway has begun to thaw, <u>which buckles the pavement and forcing engineers to rebuild sections completed only recently</u>.
@@ -109,7 +109,7 @@
       reason: is parallel but still uses "which" to refer to a verb.
     - text: buckling the pavement and forcing engineers, completed only recently, to rebuild sections
       reason: says that the engineers were recently completed.
-  solution: A result of an entire clause is expressed by a comma and an "-ing" form. "Which" needs a noun before it, and "thaw" here is a verb.
+  solution: 'A result of an entire clause is expressed by a comma and an "-ing" form. "Which" needs a noun before it, and "thaw" here is a verb. There are two results, joined by "and," so they need the same form: buckling and forcing. Making the verbs match while keeping "which" cures only one of the original''s two faults.'
 - id: although-written-for
   difficulty: 1.8
   stem: <u>Although intended for sailors and containing little but tables of tides, farmers bought the almanac in such numbers</u> that its publisher added a section on planting.
@@ -125,4 +125,4 @@
       reason: leaves the sentence with no main clause.
     - text: Intended for sailors, although it contained little but tables of tides, so many farmers bought the almanac
       reason: misplaces the contrast and still attaches "Intended" to the farmers.
-  solution: A clause such as "Although intended for sailors" borrows its subject from the main clause, which must therefore begin with the almanac. A past and a present participle may be paired, so that is not the fault.
+  solution: A clause such as "Although intended for sailors" borrows its subject from the main clause, which must therefore begin with the almanac. A past and a present participle may be paired, so that is not the fault. The word "that" after the underline also needs an earlier "so" or "such." Every choice supplies one, so the decision rests on the subject and on whether a main clause is left.

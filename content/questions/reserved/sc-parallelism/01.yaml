@@ -13,7 +13,7 @@
       reason: uses a plain verb that matches neither "repairing" nor "watching."
     - text: visitors' questions are answered
       reason: ends the list with a passive clause.
-  solution: Items in a list take the same form. The first two are "repairing" and "watching," so the third must be "answering."
+  solution: 'Items in a list take the same form. The first two are "repairing" and "watching," so the third must be "answering." Read the lead-in with each item separately: they spend their time repairing, spend their time watching, spend their time answering. Any choice that cannot follow "spend their time" directly breaks the list.'
 - id: both-lighter-and
   difficulty: -0.9
   stem: Engineers chose the new alloy for the bicycle's frame both because it resists corrosion <u>and because it can be welded</u> with the equipment that the factory already owns.
@@ -29,7 +29,7 @@
       reason: pairs "both" with "but also."
     - text: and for being able to weld
       reason: matches a clause with a phrase and has the alloy do the welding.
-  solution: '"Both" must be answered by "and," and what follows each word must have the same form: both because X and because Y.'
+  solution: '"Both" must be answered by "and," and what follows each word must have the same form: both because X and because Y. The first half is outside the underline and cannot change, so it dictates the second. "As well as" and "but also" are good English elsewhere, but neither can serve as the partner of "both."'
 - id: not-to-punish
   difficulty: -0.3
   stem: The purpose of the surprise inspections, according to the health commissioner, is not to punish restaurant owners <u>but helping them in identifying</u> hazards before any customer becomes ill.
@@ -45,7 +45,7 @@
       reason: loses the contrast that "not" sets up.
     - text: so much as helping them to identify
       reason: changes the connector but still mismatches "to punish" and "helping."
-  solution: In "not X but Y," X and Y take the same form. X is "to punish," so Y must be another infinitive.
+  solution: 'In "not X but Y," X and Y take the same form. X is "to punish," so Y must be another infinitive. Each half should be able to follow "The purpose is" by itself: the purpose is not to punish; the purpose is to help. The sentence rejects one aim in favor of another, so the connector must express contrast.'
 - id: charity-audit-findings
   difficulty: 0.3
   stem: The auditors reported that the charity had overstated its donations, that its directors had met only once in three years, <u>and its records of spending being incomplete</u>.
@@ -61,9 +61,9 @@
       reason: repeats "that" but omits the verb.
     - text: its spending records were incomplete
       reason: drops both the "and" that closes the series and the "that" that marks its items.
-  solution: The auditors reported three things, and the first two begin with "that." The last needs "and," "that," and a complete clause.
+  solution: The auditors reported three things, and the first two begin with "that." The last needs "and," "that," and a complete clause. Repeating "that" shows that each statement is something the auditors reported and not the writer's own remark. Once it has appeared before the second item, it cannot be left off the third.
 - id: glacier-advanced
-  difficulty: 0.7
+  difficulty: 1.2
   stem: In a single decade the glacier advanced nearly two miles, <u>burying pastures, damming a river, and then it retreated</u> just as rapidly, leaving behind a lake that still supplies the valley with water.
   key:
     text: burying pastures and damming a river, and then retreated
@@ -77,7 +77,7 @@
       reason: joins a past-tense verb to a participle.
     - text: burying pastures and dammed a river, then retreating
       reason: mismatches the two effects and demotes the second main action.
-  solution: There are two levels. The glacier "advanced ... and then retreated"; while advancing it was "burying ... and damming." Each pair needs its own "and."
+  solution: There are two levels. The glacier "advanced ... and then retreated"; while advancing it was "burying ... and damming." Each pair needs its own "and." Do not force every verb into a single list. Burying and damming were consequences of the advance, whereas the retreat was a separate event, as "just as rapidly" confirms by looking back to "advanced."
 - id: as-much-to-as-to
   difficulty: 1.2
   stem: The success of the first mail-order seed companies was due <u>not so much to the quality of their seeds as to the railroads, which delivered orders quickly, and to</u> the postal service, which carried catalogs cheaply.
@@ -93,7 +93,7 @@
       reason: matches a prepositional phrase with a clause.
     - text: not to the quality of their seeds so much as to the railroads, which delivered orders quickly, and because of
       reason: ends with "because of," which cannot follow "was due."
-  solution: 'The frame is "not so much X as Y." X begins with "to," so both parts of Y should as well: to the railroads and to the postal service.'
+  solution: 'The frame is "not so much X as Y." X begins with "to," so both parts of Y should as well: to the railroads and to the postal service. The "which" clauses are asides and can be skipped. What remains is "due not so much to the quality as to the railroads and to the postal service," in which every part fits after "due."'
 - id: language-spoken-by
   difficulty: 1.7
   stem: Linguists are hurrying to record Teshic, a language <u>once spoken throughout the highlands but that now survives in only three villages and whose</u> grammar resembles that of no other in the region.
@@ -109,7 +109,7 @@
       reason: pairs "was spoken" with "surviving."
     - text: that, once spoken throughout the highlands, now surviving in only three villages, and whose
       reason: leaves "that" with no verb.
-  solution: 'Work backward from "and whose," which needs an earlier relative clause to match. Within that clause, "but" must join like forms: "was once spoken" and "now survives." One may be passive and the other active.'
+  solution: 'Work backward from "and whose," which needs an earlier relative clause to match. Within that clause, "but" must join like forms: "was once spoken" and "now survives." One may be passive and the other active. The finished structure is "a language that ... and whose ...," with both clauses describing the language. The shorter opening "once spoken" is tempting, but it leaves the later parts with nothing to match.'
 - id: dam-neither-designed
   difficulty: 2.1
   stem: The commission concluded that the dam <u>neither had been designed to withstand so large a flood nor maintained well enough to do so, and that its owners</u> had known of both failings.
@@ -125,4 +125,4 @@
       reason: pairs the infinitive "to withstand" with the participle "maintained."
     - text: had been neither designed to withstand so large a flood or maintained well enough to do it, and its owners
       reason: pairs "neither" with "or" and drops the "that" of the second finding.
-  solution: Whatever stands before "neither" is shared by both halves, and what follows "neither" must match what follows "nor." Only "had been neither designed ... nor maintained" passes both tests.
+  solution: 'Whatever stands before "neither" is shared by both halves, and what follows "neither" must match what follows "nor." Only "had been neither designed ... nor maintained" passes both tests. Expand the original to see the fault: the dam "had been designed" and the dam "maintained." The second half turns active, as though the dam had maintained something. The commission''s second finding also needs its own "that."'

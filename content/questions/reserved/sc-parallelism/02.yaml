@@ -13,7 +13,7 @@
       reason: uses a noun, which cannot follow "being" as the adjectives do.
     - text: to be easily maintained
       reason: uses an infinitive in a list of adjectives.
-  solution: 'Each item must fit after "being": being inexpensive, being attractive, being easy to maintain. Test each choice in that frame.'
+  solution: 'Each item must fit after "being": being inexpensive, being attractive, being easy to maintain. Test each choice in that frame. The items need not be the same length. "Easy to maintain" is three words, but it is built on an adjective and describes the design, just as "inexpensive" and "attractive" do.'
 - id: either-repay-or
   difficulty: -1
   stem: Under the terms of the scholarship, graduates must either teach in a rural school for three years <u>or they must be repaying</u> the full cost of their training.
@@ -29,7 +29,7 @@
       reason: pairs "either" with "and."
     - text: or else to repay
       reason: adds "to," which cannot follow "must."
-  solution: '"Must" stands before "either," so it serves both halves. What follows "or" should have the same form as "teach."'
+  solution: '"Must" stands before "either," so it serves both halves. What follows "or" should have the same form as "teach." Expand the sentence to check it: graduates must teach, or graduates must repay. Repeating the subject and "must" after "or" would be correct only if "either" came before "graduates" as well.'
 - id: mangroves-not-only
   difficulty: -0.5
   stem: Mangrove forests not only shelter the young of many commercially valuable fish <u>and also they protect coastal villages from</u> the full force of tropical storms.
@@ -45,7 +45,7 @@
       reason: pairs a verb with a passive clause.
     - text: as well as protect coastal villages from
       reason: answers "not only" with "as well as."
-  solution: '"Not only" is followed by the verb "shelter," so "but also" should be followed by a verb of the same form.'
+  solution: '"Not only" is followed by the verb "shelter," so "but also" should be followed by a verb of the same form. The subject, "Mangrove forests," stands before the pair and is shared by both verbs, so it should not be repeated as "they" or replaced by a new subject in the second half.'
 - id: who-paid-and-how
   difficulty: 0
   stem: The new disclosure law requires every political advertisement to state who paid for it, how much it cost, and <u>whether any candidate approved it</u>.
@@ -61,7 +61,7 @@
       reason: puts an independent clause into a list of things to be stated.
     - text: whether or not being approved by any candidate
       reason: has no subject or finite verb after "whether."
-  solution: 'The advertisement must state three things, each expressed as a question word followed by a clause: who paid, how much it cost, whether anyone approved.'
+  solution: 'The advertisement must state three things, each expressed as a question word followed by a clause: who paid, how much it cost, whether anyone approved. An indirect question keeps the word order of a statement, and one that expects yes or no begins with "whether." Each item should read smoothly after "to state," as all three do in the original.'
 - id: from-and-from
   difficulty: 0.4
   stem: The novelist drew her plots less from her own experience, which was uneventful, <u>than she listened to the stories of</u> the patients in her father's waiting room.
@@ -77,7 +77,7 @@
       reason: omits the preposition that would match "from."
     - text: as from the stories that she heard from
       reason: answers "less" with "as."
-  solution: 'Skip the aside about her experience and the frame is plain: less from X than from Y. Both the word "than" and the second "from" are needed.'
+  solution: 'Skip the aside about her experience and the frame is plain: less from X than from Y. Both the word "than" and the second "from" are needed. The sentence weighs two sources of plots against each other. Each should be able to follow "drew her plots": she drew them from experience, and she drew them from stories. She cannot have drawn them "she listened."'
 - id: hired-to-and-to
   difficulty: 0.8
   stem: The consultants advised the hospital to centralize its purchasing, which was then divided among nine departments, <u>that it should renegotiate its largest contracts, and selling</u> two underused buildings.
@@ -89,11 +89,11 @@
       reason: follows an infinitive with a clause and then an "-ing" form.
     - text: renegotiate its largest contracts, and to sell
       reason: drops "to" from the second item and restores it in the third.
-    - text: renegotiated its largest contracts, and sold
-      reason: has the consultants themselves sell the buildings, changing advice into action.
+    - text: renegotiating its largest contracts, and sell
+      reason: puts an "-ing" form in the middle of a series of infinitives.
     - text: to renegotiate its largest contracts, and that it sell
       reason: ends a series of infinitives with a clause.
-  solution: The advice has three parts, and the first is "to centralize." In a series of infinitives, "to" appears either once at the start or before every item.
+  solution: The advice has three parts, and the first is "to centralize." In a series of infinitives, "to" appears either once at the start or before every item. The clause about nine departments interrupts the list and makes its pattern easy to forget. Skip it, and read each item after "advised the hospital." After so long an interruption, repeating "to" is the clearer course.
 - id: valued-as-and-for
   difficulty: 1.4
   stem: Amber was prized in the ancient world <u>not only as an ornament but it was also supposed to cure fevers, and was traded</u> over distances of more than a thousand miles.
@@ -109,7 +109,7 @@
       reason: pairs an "as" phrase with a participle.
     - text: not only as an ornament but also as a supposed cure for fevers, and trading
       reason: has a correct pair but joins "trading" to "was prized."
-  solution: Cover everything before "not only" and compare what follows each marker. Both halves must complete "was prized," so both begin with "as." The remark about trade is a separate statement.
+  solution: Cover everything before "not only" and compare what follows each marker. Both halves must complete "was prized," so both begin with "as." The remark about trade is a separate statement. A preposition may stand once before the pair, as in "as not only X but also Y," or twice inside it. It may not stand once outside and once inside.
 - id: argued-not-that
   difficulty: 2
   stem: The defense argued <u>not that the engineer had been unaware of the crack but that, having reported it twice and been ignored, she</u> had done all that her position allowed.
@@ -125,4 +125,4 @@
       reason: joins the finite "was ignored" to a participle.
     - text: not for the engineer's being unaware of the crack but that, reporting it twice and being ignored, she
       reason: pairs a prepositional phrase with a clause.
-  solution: 'There is one parallel pair inside another: "not that ... but that," and "having reported ... and [having] been ignored." The second sounds odd, but an active and a passive participle can share "having."'
+  solution: 'There is one parallel pair inside another: "not that ... but that," and "having reported ... and [having] been ignored." The second sounds odd, but an active and a passive participle can share "having." Remove the phrase between the commas to see the outer pair: the defense argued not that she had been unaware but that she had done all she could. Both halves are objects of "argued."'

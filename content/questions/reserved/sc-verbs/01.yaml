@@ -13,7 +13,7 @@
       reason: puts the first verb in the present.
     - text: will travel to the summit by mule, carrying
       reason: uses the future for something that happened long ago.
-  solution: The date and the verb "opened" place the sentence in a finished past. Both things that the astronomers did then need the simple past.
+  solution: The date and the verb "opened" place the sentence in a finished past. Both things that the astronomers did then need the simple past. The present perfect, "have traveled," connects an action with the present and cannot be used with a finished date. Two verbs joined by "and" that describe the same occasion should share one tense.
 - id: if-the-harvest-fails
   difficulty: -0.9
   stem: Agricultural economists warn that if the monsoon arrives late again next year, the price of rice <u>will rise sharply and the government will have</u> to release grain from its reserves.
@@ -29,7 +29,7 @@
       reason: reports as complete a rise that depends on a future event.
     - text: would have risen sharply and the government would have had
       reason: uses the form for a past event that never happened.
-  solution: 'A real possibility in the future takes the present tense after "if" and "will" in the result: if it arrives late, prices will rise.'
+  solution: 'A real possibility in the future takes the present tense after "if" and "will" in the result: if it arrives late, prices will rise. "Would" belongs with a condition in the past tense, as in "if it arrived late, prices would rise." Since "arrives" is not underlined, the results have to be fitted to it.'
 - id: ever-since-the-canal
   difficulty: -0.4
   stem: Ever since a shipping canal joined the two seas in 1911, fish from the warmer one <u>are migrating northward, displacing</u> native species along hundreds of miles of coastline.
@@ -45,7 +45,7 @@
       reason: uses the past perfect with no later past event to precede.
     - text: migrate northward and have displaced
       reason: puts the first verb in the simple present, which "Ever since" does not allow.
-  solution: '"Ever since" names a starting point and carries the action up to now. The main verb must be in the present perfect.'
+  solution: '"Ever since" names a starting point and carries the action up to now. The main verb must be in the present perfect. The simple past "joined" is right for the starting event, which happened once. The migration is still going on, and the participle "displacing" properly adds its result without needing a tense of its own.'
 - id: judge-ordered-that
   difficulty: 0.2
   stem: Finding that the landlord had ignored repeated warnings from inspectors, the judge ordered that the building's wiring <u>is replaced and that the tenants are</u> housed elsewhere at the landlord's expense in the meantime.
@@ -61,7 +61,7 @@
       reason: uses infinitives, which cannot follow "ordered that."
     - text: was replaced and the tenants
       reason: reports the work as a past fact instead of as a command.
-  solution: A verb of command followed by "that" takes the bare form of the verb, here "be." The rule covers every clause that the command governs.
+  solution: A verb of command followed by "that" takes the bare form of the verb, here "be." The rule covers every clause that the command governs. The judge is not reporting that the wiring is replaced; she is requiring it. "Ordered the wiring to be replaced" would also be correct, but the word "that" outside the underline excludes this pattern.
 - id: translator-had-finished
   difficulty: 0.6
   stem: By the time the publisher discovered that two chapters were missing from the manuscript, the translator <u>has worked on it for a year and has sent</u> most of her version to the printer.
@@ -77,7 +77,7 @@
       reason: fails to show that the year of work preceded the discovery.
     - text: will have worked on it for a year and sent
       reason: uses the future perfect, although "discovered" is past.
-  solution: '"By the time" with a past verb sets a deadline in the past. Whatever had gone on or been completed before that deadline takes the past perfect.'
+  solution: '"By the time" with a past verb sets a deadline in the past. Whatever had gone on or been completed before that deadline takes the past perfect. The phrase "for a year" measures time up to the discovery, so it needs a perfect form. Because the discovery is itself past, that form must use "had" rather than "has."'
 - id: had-the-surveyors
   difficulty: 1.1
   stem: <u>If the surveyors would have allowed for the pull of the nearby mountains on their plumb lines, the border would lie</u> nearly a mile south of where it does today.
@@ -93,7 +93,7 @@
       reason: follows an unreal condition with "will."
     - text: Should the surveyors have allowed for the pull of the nearby mountains on their plumb lines, the border lay
       reason: uses "Should," which marks an open possibility, and a simple past for a present result.
-  solution: The condition is contrary to past fact, so it needs "had allowed," with or without "if." The result holds today, so it needs "would" and the base form of "lie."
+  solution: The condition is contrary to past fact, so it needs "had allowed," with or without "if." The result holds today, so it needs "would" and the base form of "lie." "Had the surveyors allowed" is simply a formal equivalent of "If the surveyors had allowed." A condition and its result may refer to different times, and here "today" shows that they do.
 - id: comet-would-return
   difficulty: 1.6
   stem: In a pamphlet of 1771, a provincial schoolmaster argued that the comet then visible <u>had appeared twice before and would return</u> in 1843, a prediction that he did not live to see confirmed.
@@ -109,7 +109,7 @@
       reason: treats the return of 1843 as earlier than the pamphlet.
     - text: having appeared twice before, and would return
       reason: leaves "and" joining a participle to a finite verb.
-  solution: Everything is reported from 1771. What was already past for the schoolmaster takes the past perfect, and what was still future for him takes "would."
+  solution: 'Everything is reported from 1771. What was already past for the schoolmaster takes the past perfect, and what was still future for him takes "would." Recover his own words: "The comet has appeared twice and will return." Reporting them after the past verb "argued" moves each tense one step back, from "has" to "had" and from "will" to "would."'
 - id: appears-to-have-been
   difficulty: 2.1
   stem: Now a ruin standing two miles from the sea, the tower <u>appears to be built as a lighthouse before silt from the river had filled the bay that it has overlooked</u> in Roman times.
@@ -125,4 +125,4 @@
       reason: repairs the infinitive but keeps a present perfect with a finished period.
     - text: appears as having been built as a lighthouse before silt from the river filled the bay that it overlooks
       reason: uses the unidiomatic "appears as having" and a present tense for Roman times.
-  solution: 'The tower appears now to have been built then: an action earlier than the main verb needs the perfect infinitive. Read past the underline as well, since "in Roman times" demands a simple past.'
+  solution: 'The tower appears now to have been built then: an action earlier than the main verb needs the perfect infinitive. Read past the underline as well, since "in Roman times" demands a simple past. No past perfect is needed for the silting, since "before" already gives the order of events. The tower no longer overlooks any bay, which is why neither "overlooks" nor "has overlooked" can stand.'

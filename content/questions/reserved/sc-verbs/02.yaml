@@ -13,7 +13,7 @@
       reason: uses the present perfect with "Last Tuesday."
     - text: chosen the one that came
       reason: uses a participle with no helping verb.
-  solution: The verbs "met" and "reviewed" set the tense, so the third is "chose." After "had," the form of "come" is "come."
+  solution: 'The verbs "met" and "reviewed" set the tense, so the third is "chose." After "had," the form of "come" is "come." Both verbs are irregular: choose, chose, chosen; come, came, come. The second form stands alone as the past tense, while the third needs a helping verb such as "has" or "had."'
 - id: will-have-when
   difficulty: -0.7
   stem: As soon as the paint on the hull <u>will dry, the crew lowered</u> the restored schooner into the harbor, where it will remain on view until the end of next summer.
@@ -29,7 +29,7 @@
       reason: pairs a past time clause with a future result.
     - text: had dried, the crew lowers
       reason: pairs the past perfect with the present.
-  solution: A clause beginning with "as soon as," "when," or "after" uses the present or present perfect for future time. Only the main clause takes "will."
+  solution: A clause beginning with "as soon as," "when," or "after" uses the present or present perfect for future time. Only the main clause takes "will." The closing words, "will remain on view," show that the launch is still to come. "Has dried" does not refer to the past here; it marks the drying as complete before the lowering begins.
 - id: treasurer-admitted
   difficulty: -0.2
   stem: Questioned by reporters on Friday, the former treasurer admitted that he <u>has destroyed the ledgers several weeks before the auditors ask</u> to see them.
@@ -45,7 +45,7 @@
       reason: leaves the auditors' request in the present.
     - text: destroys the ledgers several weeks before the auditors had asked
       reason: puts the earliest event in the present tense.
-  solution: 'Order the events: he destroyed the ledgers, the auditors asked, he admitted it. All are past, and the earliest takes the past perfect.'
+  solution: 'Order the events: he destroyed the ledgers, the auditors asked, he admitted it. All are past, and the earliest takes the past perfect. The verb "admitted" is not underlined, so it fixes the viewpoint on Friday. Nothing that had already happened by then can be put in the present or the present perfect.'
 - id: stipulates-that
   difficulty: 0.3
   stem: The donor's will stipulates that the garden <u>remains open to the public without charge and that no building is</u> ever erected on the land, on pain of forfeiture to her heirs.
@@ -61,7 +61,7 @@
       reason: leaves the second requirement without a finite verb.
     - text: to remain open to the public without charge and no building to be
       reason: uses infinitives after "that."
-  solution: 'A will that "stipulates" something, with a penalty attached, is issuing a command. Each "that" clause takes the bare verb: "remain" and "be."'
+  solution: 'A will that "stipulates" something, with a penalty attached, is issuing a command. Each "that" clause takes the bare verb: "remain" and "be." The subjunctive is visible in the missing "-s" of "remain" and in the use of "be" for "is." Check both halves, since a choice may begin correctly and then slip into another form.'
 - id: were-the-moon
   difficulty: 0.7
   stem: If the Earth <u>was to have no large moon, the tilt of its axis will vary</u> far more than it does, and the climate would be much less stable.
@@ -77,9 +77,9 @@
       reason: treats a condition known to be false as an open one.
     - text: were without a large moon, the tilt of its axis had varied
       reason: has a correct condition but no "would" in the result.
-  solution: The Earth does have a moon, so the condition is contrary to fact. It takes a past form, and the result takes "would," matching "would be" later in the sentence.
+  solution: The Earth does have a moon, so the condition is contrary to fact. It takes a past form, and the result takes "would," matching "would be" later in the sentence. The past form in such a condition signals unreality, not past time. Either "had no large moon" or "were without a large moon" would serve, so the verb of the result decides between those choices.
 - id: until-recently-assumed
-  difficulty: 0.9
+  difficulty: 1.1
   stem: Until a fisherman hauled up a living specimen in 1974, zoologists <u>had assumed that the species had been</u> extinct for several million years.
   key:
     original: true
@@ -93,7 +93,7 @@
       reason: cannot combine "is" with "for several million years."
     - text: had assumed the species as having been
       reason: uses the unidiomatic "assumed as."
-  solution: Two past perfects in one sentence are correct when each has a job. The assuming ran up to 1974, and the supposed extinction ran up to the time of the assuming.
+  solution: Two past perfects in one sentence are correct when each has a job. The assuming ran up to 1974, and the supposed extinction ran up to the time of the assuming. The zoologists stopped believing this once the specimen was caught, so any form that reaches the present is wrong. Do not reject a choice merely because "had" appears in it twice.
 - id: would-have-been-lost
   difficulty: 1.4
   stem: The composer's early songs, which <u>would be lost in the fire of 1908 if a pupil did not copy them, are</u> now performed more often than any of his symphonies.
@@ -109,7 +109,7 @@
       reason: exchanges the forms of the condition and the result.
     - text: would have been lost in the fire of 1908 had a pupil not copied them, being
       reason: has the right conditional but no main verb.
-  solution: Both the copying and the escape from the fire are past, so the pattern is "would have been lost had a pupil not copied." The main clause then returns to the present with "are."
+  solution: Both the copying and the escape from the fire are past, so the pattern is "would have been lost had a pupil not copied." The main clause then returns to the present with "are." The songs were not in fact lost, because a pupil did copy them. "Had a pupil not copied" is the inverted form of "if a pupil had not copied," and "would" never belongs in that half.
 - id: opera-house-reopens
   difficulty: 1.9
   stem: <u>Being closed for repairs since the earthquake, the opera house will be dark for six years by the time it will reopen</u> next autumn with a new production.
@@ -125,4 +125,4 @@
       reason: has the future perfect but keeps "will" in the time clause.
     - text: The opera house was closed for repairs since the earthquake and will have been dark for six years by the time it reopens
       reason: uses a simple past with "since."
-  solution: Three time signals each demand a form. "Since" rules out the simple past, "for six years by the time" requires the future perfect, and the time clause itself takes the present.
+  solution: Three time signals each demand a form. "Since" rules out the simple past, "for six years by the time" requires the future perfect, and the time clause itself takes the present. The six years will be complete only next autumn, so the sentence must look back from that future date. "Being" adds nothing to the opening phrase, which works with the participle "Closed" alone.

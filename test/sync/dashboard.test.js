@@ -43,7 +43,7 @@ test('the projection averages every topic, attempted or not', async (testContext
 });
 
 test('the weekly change is measured from where last week ended', async (testContext) => {
-  const phone = await openLearnerPhone(testContext);
+  const phone = await openLearnerPhone(testContext, { subscriptionStatus: 'active' });
   await phone.practise('ps-fractions', 40, { correct: false });
   const lastWeek = (await getDashboard(phone)).projection;
 

@@ -1,6 +1,6 @@
 // The figures and suggestions of the Progress screen. A `topic` here is merged with its mastery.
-import { indexBy, sortBy, sumBy } from './collections.js';
-import { sortAttempts, updateTheta } from './mastery.js';
+import { clamp, indexBy, sortBy, sumBy } from './collections.js';
+import { sortAttempts, THETA_LIMIT, updateTheta } from './mastery.js';
 import { findNextLesson, rankWeakTopics } from './plan.js';
 import { projectScore } from './projection.js';
 import { QUESTION_TYPES } from './questionTypes.js';
@@ -46,7 +46,7 @@ function revertTheta(theta, { difficulty, correct }) {
   for (let iteration = 0; iteration < INVERSION_ITERATION_COUNT; iteration++) {
     previous += theta - updateTheta(previous, difficulty, correct);
   }
-  return previous;
+  return clamp(previous, -THETA_LIMIT, THETA_LIMIT);
 }
 
 /**

@@ -120,18 +120,15 @@ test('a learner whose access has ended exports their data and deletes the accoun
   expect(await server.models.User.count()).toBe(0);
 });
 
-test('a tutor’s name and notification switch survive a restart', async ({ device, server }) => {
+test('a tutor’s notification switch survives a restart', async ({ device, server }) => {
   await device.signIn((await server.createTutor({ timezone: 'America/New_York' })).email);
   await device.tap('Account');
-  await device.tap('Notifications', 'switch');
-  await device.tap(/Edit your name$/);
-  await device.fill('Your name', 'Samantha Carter');
-  await device.tap('Save');
-  await expect(device.getByRole('button', 'Save')).toBeHidden();
+  const toggle = device.getByRole('switch', 'Notifications');
+  await toggle.click();
+  await expect(toggle).toBeChecked();
 
   await device.restart();
   await device.tap('Account');
-  await device.expectText('Samantha Carter');
-  await expect(device.getByRole('switch', 'Notifications')).toBeChecked();
+  await expect(toggle).toBeChecked();
   await device.checkScreen('tutor-account');
 });

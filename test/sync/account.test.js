@@ -2,10 +2,12 @@ import assert from 'node:assert/strict';
 import { after, mock, test } from 'node:test';
 import { findAccessDenial, PAST_DUE_GRACE_MS } from '@ascentile/rules/access';
 import { openPhone } from '../support/phone.js';
+import { importSampleCourse, LESSON } from '../support/sampleCourse.js';
 import { startServer } from '../support/server.js';
 
 const server = await startServer();
 after(server.close);
+await importSampleCourse(server);
 
 /** The phone's half of the server's local store. */
 function createBilling(overrides) {
@@ -84,6 +86,14 @@ test('deleting the account removes its token and database from the phone', async
   assert.equal(phone.adapters.databases.files.size, 0);
 });
 
+test('deleting the account removes its downloaded media', async (testContext) => {
+  const { phone } = await openLearnerPhone(testContext);
+  await phone.account.downloads.download(LESSON.topicId);
+  assert.notEqual(phone.adapters.fileStore.files.size, 0);
+  await phone.session.deleteAccount();
+  assert.equal(phone.adapters.fileStore.files.size, 0);
+});
+
 test('deletion still clears the phone when a background call meets the 401 first', async (testContext) => {
   const { phone } = await openLearnerPhone(testContext);
   phone.conditions.interceptRequest = async (send, { method }) => {
@@ -98,7 +108,7 @@ test('deletion still clears the phone when a background call meets the 401 first
 
 test('deletion without a connection erases nothing', async (testContext) => {
   const { phone } = await openLearnerPhone(testContext);
-  await phone.practise('ps-fractions', 2);
+  await phone.practise(LESSON.topicId, 2);
   phone.setOffline(true);
   await assert.rejects(phone.session.deleteAccount(), { code: 'offline' });
   assert.equal((await phone.query('SELECT id FROM attempts')).length, 2);

@@ -9,7 +9,6 @@ export function ProfileRow({ onEdit }) {
       leading={<Avatar name={displayName} />}
       title={displayName}
       subtitle={email}
-      aria-label={`${displayName}, ${email}. Edit your name`}
       onPress={onEdit}
     />
   );

@@ -1,10 +1,12 @@
 import { getEffectiveStatus } from '@ascentile/rules/access';
 import { MINUTE_MS } from '@ascentile/rules/time';
 import { useNavigation } from '@react-navigation/native';
+import { StyleSheet } from 'react-native';
 import { Button, Card, ErrorNotice, Row, Tag, Text } from '../../../components/ui/index.js';
 import { useAccount, useIdentity } from '../../../hooks/useAccount.js';
 import { useAction } from '../../../hooks/useAction.js';
 import { useNow } from '../../../hooks/useNow.js';
+import { SPACE } from '../../../styles/tokens.js';
 import { describeSubscription } from './subscriptionText.js';
 
 export function SubscriptionCard() {
@@ -29,7 +31,9 @@ export function SubscriptionCard() {
           </Text>
           {tag && <Tag tone="accent" label={tag} />}
         </Row>
-        <Text color="heroMuted">{message}</Text>
+        <Text color="heroMuted" style={styles.message}>
+          {message}
+        </Text>
         {!hasSubscription && <Button label="Subscribe" variant="hero" onPress={openPaywall} />}
         {hasSubscription && subscription.isAvailable && (
           <Button
@@ -44,3 +48,5 @@ export function SubscriptionCard() {
     </>
   );
 }
+
+const styles = StyleSheet.create({ message: { marginBottom: SPACE.xs } });

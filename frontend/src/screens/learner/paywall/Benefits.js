@@ -9,7 +9,7 @@ export function Benefits() {
     <ListCard>
       <ListRow
         icon="compass-outline"
-        title="Your plan and the whole course"
+        title="Your plan, every day"
         subtitle={
           size &&
           joinDetails(
@@ -33,7 +33,7 @@ export function Benefits() {
       <ListRow
         icon="chatbubbles-outline"
         tone="right"
-        title="Feedback when you need it"
+        title="Personal feedback"
         subtitle="Graded essays and tutor replies"
       />
     </ListCard>

@@ -2,7 +2,7 @@ import { DENIAL_MESSAGES } from '@ascentile/rules/access';
 
 const INVITATION = {
   tag: 'Full access',
-  title: 'Keep going to test day',
+  title: 'Keep climbing',
   message: 'Subscribe to carry on after your trial, with more tests and tutor sessions.',
 };
 

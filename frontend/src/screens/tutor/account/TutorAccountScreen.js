@@ -1,4 +1,3 @@
-import { useState } from 'react';
 import { ListCard } from '../../../components/lists/ListCard.js';
 import { ListRow } from '../../../components/lists/ListRow.js';
 import { SectionTitle } from '../../../components/ui/index.js';
@@ -8,21 +7,21 @@ import { NotificationsRow } from '../../common/NotificationsRow.js';
 import { ProfileRow } from '../../common/ProfileRow.js';
 import { SignOutButton } from '../../common/SignOutButton.js';
 import { StackScreen } from '../../common/StackScreen.js';
-import { NameSheet } from './NameSheet.js';
 
-export function TutorAccountScreen() {
+export function TutorAccountScreen({ navigation }) {
   const { timezone } = useIdentity().user;
-  const [isEditingName, setIsEditingName] = useState(false);
+  const openEditor = () => navigation.navigate('TutorProfile');
 
   return (
     <StackScreen title="Account" subheader={<ConnectionBanner />}>
       <ListCard>
-        <ProfileRow onEdit={() => setIsEditingName(true)} />
+        <ProfileRow onEdit={openEditor} />
         <ListRow
           icon="globe-outline"
           tone="verbal"
           title="Time zone of your hours"
           subtitle={timezone.replaceAll('_', ' ')}
+          onPress={openEditor}
         />
       </ListCard>
       <SectionTitle title="On this phone" />
@@ -30,7 +29,6 @@ export function TutorAccountScreen() {
         <NotificationsRow subtitle="Reminders before your sessions" />
       </ListCard>
       <SignOutButton />
-      {isEditingName && <NameSheet onClose={() => setIsEditingName(false)} />}
     </StackScreen>
   );
 }

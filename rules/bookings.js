@@ -1,7 +1,7 @@
 // The life of a booking. Each `find…Refusal` returns a key of REFUSAL_MESSAGES, or null.
 import { sortBy } from './collections.js';
 import { countCodePoints } from './text.js';
-import { DAY_MS, HOUR_MS, MINUTE_MS, toEpochMs } from './time.js';
+import { DAY_MS, getLocalDateKey, HOUR_MS, MINUTE_MS, toEpochMs } from './time.js';
 
 export const SESSION_KINDS = {
   strategy: { name: 'Strategy', minutes: 30 },
@@ -56,6 +56,14 @@ export const listUpcomingBookings = (bookings, now) =>
     getStartTime,
   );
 
+/** Returns the sessions on `date` in the device's zone, in order, without the cancelled ones. */
+export function listDayBookings(bookings, date) {
+  const dayBookings = bookings.filter(
+    ({ status, startsAt }) => status !== 'cancelled' && getLocalDateKey(startsAt) === date,
+  );
+  return sortBy(dayBookings, getStartTime);
+}
+
 export function findCancellationRefusal(booking, role, now) {
   if (!isUpcoming(booking, now)) return 'not_booked';
   return role === 'learner' && now > getCancellationDeadline(booking) ? 'too_late_to_cancel' : null;
@@ -82,6 +90,9 @@ export function findSettlement(booking, now, { hasVideo }) {
 /** Whether the tutor of `booking` may read its learner's brief. */
 export const isBriefAvailable = (booking, now) =>
   booking.status !== 'cancelled' && now < getFollowUpDeadline(booking);
+
+export const hasFollowUp = ({ tutorNotes, focusTopicIds }) =>
+  tutorNotes !== '' || focusTopicIds.length > 0;
 
 export function findFollowUpRefusal(booking, now) {
   if (booking.status === 'cancelled') return 'not_booked';

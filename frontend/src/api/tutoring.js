@@ -1,1 +1,17 @@
-export const createTutoringApi = () => ({});
+export const createTutoringApi = (client) => ({
+  getDirectory: () => client.get('/slots'),
+  getAgenda: () => client.get('/bookings'),
+  getHistory: (cursor) => client.get('/bookings/history', { params: { cursor } }),
+  getBooking: (id) => client.get(`/bookings/${id}`),
+  bookSlot: (input) => client.post('/bookings', input),
+  cancelBooking: (id, reason) => client.post(`/bookings/${id}/cancel`, { reason }),
+  rescheduleBooking: (id, input) => client.post(`/bookings/${id}/reschedule`, input),
+  joinCall: (id) => client.post(`/bookings/${id}/join`),
+  rateBooking: (id, rating) => client.put(`/bookings/${id}/rating`, { rating }),
+  getBrief: (id) => client.get(`/bookings/${id}/brief`),
+  saveFollowUp: (id, followUp) => client.put(`/bookings/${id}/follow-up`, followUp),
+  getAvailability: () => client.get('/tutor/availability'),
+  saveAvailability: (availability) => client.put('/tutor/availability', availability),
+  getProfile: () => client.get('/tutor/profile'),
+  saveProfile: (profile) => client.put('/tutor/profile', profile),
+});

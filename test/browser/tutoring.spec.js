@@ -1,0 +1,293 @@
+import { DENIAL_MESSAGES } from '@ascentile/rules/access';
+import { getStartTime } from '@ascentile/rules/bookings';
+import { MINUTE_MS } from '@ascentile/rules/time';
+import { createAttempt, getWrongIndex, listQuestions } from '../support/study.js';
+import {
+  createBookableTutor,
+  createBookedPair,
+  listSlots,
+  START_TIME,
+} from '../support/tutoring.js';
+import { expect, test } from './support/fixtures.js';
+import { completeAllLessons, openToday } from './support/practice.js';
+
+const MEDIA_PERMISSIONS = ['camera', 'microphone'];
+
+const QUANT_PROFILE = {
+  displayName: 'Helen Marsh',
+  timezone: 'UTC',
+  credentials: 'GMAT 770, MSc Mathematics',
+  bio: 'We start from your own wrong answers and find the one habit behind them.',
+  yearsTeaching: 8,
+  specialities: ['PS', 'DS'],
+};
+
+test.beforeEach(({ server }) => server.clock.set(START_TIME));
+
+/** Sets the server's clock. The `devices` learn the new time when they return to the foreground. */
+async function setClock(server, instant, devices) {
+  server.clock.set(instant);
+  for (const device of devices) await device.setBackground(false);
+}
+
+async function createLearnerWithMiss(server) {
+  const learner = await server.createLearner();
+  const [question] = await listQuestions(server, 'ps-rates');
+  const attempt = createAttempt(server, question, { chosenIndex: getWrongIndex(question) });
+  await learner.post('/sync', { attempts: [attempt] });
+  return learner;
+}
+
+test('acceptance 5, trial booking limit: no academic session, and one strategy session', async ({
+  device,
+  server,
+}) => {
+  await createBookableTutor(server, { displayName: 'Aaron Bell' });
+  await (await createBookableTutor(server)).put('/tutor/profile', QUANT_PROFILE);
+  await openToday(device, await createLearnerWithMiss(server));
+  await device.tap('Tutors', 'tab');
+  await device.expectText('Teaches your weak topic: Rates and work');
+  await device.checkScreen('tutors');
+
+  await device.tap('Academic · 60 min', 'tab');
+  await device.tap('18:00 with Helen Marsh');
+  await device.expectText(DENIAL_MESSAGES.subscribers_only);
+  await device.tap('Close');
+
+  await device.tap('Strategy · 30 min', 'tab');
+  await device.tap('15:00 with Helen Marsh');
+  await device.expectText('With less than 12 hours to go, this session cannot be cancelled');
+  await device.checkScreen('booking-confirm');
+  await device.tap('Book session');
+  await device.expectText('You are booked');
+  await device.checkScreen('booking-done');
+  await device.tap('Done');
+
+  await device.tap(/^Helen Marsh/);
+  await device.expectText(QUANT_PROFILE.bio);
+  await device.checkScreen('tutor-details');
+  await device.tap('Book Today, 15:30');
+  await device.expectText(DENIAL_MESSAGES.trial_session_used);
+  expect(await server.models.Booking.count()).toBe(1);
+});
+
+test('acceptance 11, cancellation refund: a strategy session can be booked again', async ({
+  device,
+  server,
+}) => {
+  const { learner, path } = await createBookedPair(server, { hoursAhead: 20 });
+  await openToday(device, learner);
+  await device.tap(/^Tomorrow, 05:00/);
+  await device.expectText('You can cancel or move it until Mon 1 Mar, 17:00');
+  await device.checkScreen('session');
+
+  await device.tap('Cancel session');
+  await device.tap('Yes, cancel it');
+  await device.expectText('You cancelled this session.');
+  await device.checkScreen('session-cancelled');
+  expect((await learner.get(path)).body.booking.status).toBe('cancelled');
+
+  await device.tap('Back');
+  await device.tap(/^Book a tutor/);
+  await device.tap('15:00 with Sam Carter');
+  await device.tap('Book session');
+  await device.expectText('You are booked');
+});
+
+test('a learner who loses a slot while rescheduling picks another and keeps the note', async ({
+  device,
+  server,
+}) => {
+  const { learner, tutor } = await createBookedPair(server);
+  await openToday(device, learner);
+  await device.tap(/^Tomorrow, 05:00/);
+  await device.tap('Reschedule');
+  await device.checkScreen('reschedule');
+  await device.tap('15:00 with Sam Carter');
+  await device.fill('Note for your tutor (optional)', 'Pacing in Quant');
+
+  const [contestedSlot] = await listSlots(tutor);
+  await (await server.createLearner()).post('/bookings', { slotId: contestedSlot.id });
+  await device.tap('Move session');
+  await device.tap('Choose another time');
+  await expect(device.getByRole('button', '15:00 with Sam Carter')).toBeHidden();
+
+  await device.tap('15:30 with Sam Carter');
+  await device.tap('Move session');
+  await device.tap('Done');
+  await expect(device.getByRole('heading', 'Session')).toBeVisible();
+  await device.expectText('15:30–16:00');
+  await device.expectText('Pacing in Quant');
+});
+
+test('offline, booking needs a connection and booked sessions stay readable', async ({
+  device,
+  server,
+}) => {
+  const { learner } = await createBookedPair(server, { note: 'Pacing in Quant' });
+  await openToday(device, learner);
+  await device.expectText('Tomorrow, 05:00');
+  await device.blockApi();
+  await device.restart();
+
+  await device.tap('Tutors', 'tab');
+  await device.expectText('Needs a connection');
+  await device.checkScreen('tutors-offline');
+  await device.tap('My sessions');
+  await device.tap('Past', 'tab');
+  await device.checkScreen('sessions-empty');
+  await device.tap('See upcoming sessions');
+  await device.checkScreen('sessions-offline');
+  await device.tap(/^Tomorrow, 05:00/);
+  await device.expectText('Pacing in Quant');
+});
+
+test('Join appears by itself, and a denied camera leads to an audio-only call', async ({
+  openDevice,
+  server,
+}) => {
+  const { learner, booking } = await createBookedPair(server, { hoursAhead: 6 });
+  server.clock.set(getStartTime(booking) - 10 * MINUTE_MS);
+  const device = await openDevice({ permissions: ['microphone'] });
+  await openToday(device, learner);
+  await device.expectText(/Starts in \d+ min/);
+  await expect(device.getByRole('button', 'Join')).toBeHidden();
+
+  server.clock.advance(5 * MINUTE_MS);
+  await device.page.clock.setSystemTime(Date.now() + 5 * MINUTE_MS);
+  await device.tap('Join');
+  await expect(device.getByRole('button', 'Open settings')).toBeVisible();
+  await device.checkScreen('call-permission');
+  await device.tap('Join with audio only');
+  await device.expectText('Waiting for Sam Carter');
+  await expect(device.getByRole('img', 'Your camera is off')).toBeVisible();
+  await device.checkScreen('call-waiting');
+});
+
+test('a tutor edits their profile, takes a day off and cancels its session', async ({
+  device,
+  server,
+}) => {
+  const { learner, tutor, path } = await createBookedPair(server);
+  await device.signIn(tutor.email);
+  await device.tap('Availability', 'tab');
+  await device.tap(/^Your profile/);
+  await device.fill('Credentials', 'GMAT 770');
+  await device.tap('Back');
+  await device.tap('Keep editing');
+  await device.checkScreen('tutor-profile');
+  await device.tap('Save profile');
+
+  await device.tap('Add a day off');
+  await device.tap('2 March 2027');
+  await device.tap('Take this day off');
+  await device.expectText('1 booked session is outside your hours');
+  await device.checkScreen('availability-day-off');
+
+  await device.tap('Today', 'tab');
+  await device.tap('Week');
+  await device.checkScreen('agenda');
+  await device.tap(/^05:00 · Alex Morgan/);
+  await device.tap('Cancel session');
+  await device.fill('Reason', 'I am travelling that day.');
+  await device.tap('Yes, cancel it');
+  await device.expectText('You cancelled this session.');
+  expect((await learner.get(path)).body.booking.cancelReason).toBe('I am travelling that day.');
+  expect((await learner.get('/slots')).body.tutors[0].credentials).toBe('GMAT 770');
+});
+
+test('two people publish, book, join, follow up, and the focus topic enters the plan', async ({
+  openDevice,
+  server,
+}) => {
+  const tutorDevice = await openDevice({
+    permissions: MEDIA_PERMISSIONS,
+    timezoneId: 'Europe/London',
+  });
+  const learnerDevice = await openDevice({
+    permissions: MEDIA_PERMISSIONS,
+    timezoneId: 'America/New_York',
+  });
+  const devices = [tutorDevice, learnerDevice];
+
+  await test.step('the tutor publishes hours in London', async () => {
+    await tutorDevice.signIn((await server.createTutor({ timezone: 'Europe/London' })).email);
+    await tutorDevice.tap('Publish your hours');
+    await tutorDevice.checkScreen('availability-empty');
+    await tutorDevice.tap('Add hours');
+    await tutorDevice.tap('Mon', 'checkbox');
+    await tutorDevice.tap('From 18:30', 'radio');
+    await tutorDevice.checkScreen('availability-editor');
+    await tutorDevice.tap('Publish hours');
+    await tutorDevice.expectText('16 open times');
+    await tutorDevice.checkScreen('availability');
+    await tutorDevice.tap('Today', 'tab');
+  });
+
+  await test.step('the learner books in New York', async () => {
+    const learner = await createLearnerWithMiss(server);
+    await completeAllLessons(learner);
+    await openToday(learnerDevice, learner);
+    await learnerDevice.tap('Tutors', 'tab');
+    await learnerDevice.tap('13:30 with Sam Carter');
+    await learnerDevice.fill('Note for your tutor (optional)', 'I run out of time in Quant.');
+    await learnerDevice.tap('Book session');
+    await learnerDevice.tap('View session');
+    await tutorDevice.expectText('New booking');
+    await tutorDevice.tap('Dismiss');
+  });
+
+  await test.step('the tutor reads the brief', async () => {
+    await setClock(server, '2027-03-01T18:26:00Z', devices);
+    await tutorDevice.expectText('Weakest: Rates and work');
+    await tutorDevice.checkScreen('tutor-today');
+    await tutorDevice.tap('Read brief');
+    await tutorDevice.expectText('I run out of time in Quant.');
+    await tutorDevice.checkScreen('brief');
+    await tutorDevice.tap(/^Rates and work/);
+    await tutorDevice.expectText(/The answer is [A-E]/);
+    await tutorDevice.tap('Close');
+  });
+
+  await test.step('both join, and the learner leaves and rejoins', async () => {
+    for (const device of devices) await device.tap('Join');
+    await learnerDevice.expectText('Sam Carter is here');
+    await learnerDevice.tap('Mute');
+    await tutorDevice.expectText('Alex Morgan is here · muted');
+    await learnerDevice.checkScreen('call');
+    await learnerDevice.tap('Leave');
+    await tutorDevice.expectText('Waiting for Alex Morgan');
+    await learnerDevice.checkScreen('call-left');
+    await learnerDevice.tap('Rejoin');
+    await tutorDevice.expectText('Alex Morgan is here');
+  });
+
+  await test.step('the tutor sends notes, and the learner rates the session', async () => {
+    await setClock(server, '2027-03-01T19:00:00Z', devices);
+    await learnerDevice.expectText('Time is up');
+    for (const device of devices) await device.tap('Leave');
+    await learnerDevice.tap('Done');
+    await tutorDevice.tap('Write notes');
+    await tutorDevice.fill('Notes for Alex Morgan', 'Guess and move on after three minutes.');
+    await tutorDevice.tap('Add a focus topic');
+    await tutorDevice.tap(/^Judge a plan/);
+    await tutorDevice.checkScreen('follow-up');
+    await tutorDevice.tap('Send to learner');
+    await learnerDevice.expectText('Guess and move on after three minutes.');
+    await learnerDevice.tap('Dismiss');
+    await learnerDevice.tap('5 stars', 'radio');
+    await learnerDevice.expectText('Thanks for your rating');
+    await learnerDevice.checkScreen('session-completed');
+  });
+
+  await test.step('the next plan holds the focus topic', async () => {
+    await learnerDevice.tap('Back');
+    await learnerDevice.expectText('1 rating');
+    await learnerDevice.tap('Today', 'tab');
+    await setClock(server, '2027-03-02T13:00:00Z', [learnerDevice]);
+    await expect(
+      learnerDevice.getByRole('button', /^Judge a plan, .*from your tutor/),
+    ).toBeVisible();
+    await learnerDevice.checkScreen('today-focus-topic');
+  });
+});

@@ -2,8 +2,11 @@ import { createAdapter } from '@socket.io/postgres-adapter';
 import pg from 'pg';
 import { CONNECTION_TIMEOUT_MS, resolveDatabaseUrl } from './database.js';
 
-/** Returns the socket.io `adapter` that relays events between processes, and its own `pool`. */
-export function createSocketAdapter({ settings, logger }) {
+/**
+ * Returns the socket.io `adapter` that relays events between processes, and its own `pool`.
+ * `onConnectionLost` means that events from other processes may have been missed.
+ */
+export function createSocketAdapter({ settings, logger, onConnectionLost }) {
   const logError = (error) => logger.warn({ err: error }, 'socket adapter lost its connection');
   const pool = new pg.Pool({
     connectionString: resolveDatabaseUrl(settings.databaseUrl),
@@ -21,7 +24,9 @@ export function createSocketAdapter({ settings, logger }) {
   pool.on('connect', (client) => {
     client.on('error', logError);
     client.on('end', () => {
-      if (checkedOutClients.has(client)) client.release(true);
+      if (!checkedOutClients.has(client)) return;
+      client.release(true);
+      onConnectionLost();
     });
   });
 

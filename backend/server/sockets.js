@@ -1,7 +1,23 @@
 import { authenticate } from '../apps/accounts/service.js';
 import { listDomainParts } from './domains.js';
-import { toApiError } from './errors.js';
+import { ApiError, toApiError } from './errors.js';
 import { getRoleRoom, getSessionRoom, getUserRoom } from './realtime.js';
+
+const MAX_PENDING_EVENTS = 250;
+
+const BUSY_REPLY = new ApiError(429, 'rate_limited', 'Too many messages at once.').toJSON();
+
+/** Returns the function that runs one socket's events in the order of their arrival. */
+function createEventQueue() {
+  let lastReply = Promise.resolve();
+  let pendingCount = 0;
+  return function enqueue(handle) {
+    if (pendingCount >= MAX_PENDING_EVENTS) return BUSY_REPLY;
+    pendingCount++;
+    lastReply = lastReply.then(handle).finally(() => pendingCount--);
+    return lastReply;
+  };
+}
 
 /** Authenticates each handshake and routes client events to the domains' handlers. */
 export function acceptSockets(context) {
@@ -24,6 +40,7 @@ export function acceptSockets(context) {
   io.use(async (socket, next) => {
     try {
       const { user, tokenHash } = await authenticateSocket(socket);
+      socket.data.tokenHash = tokenHash;
       socket.data.rooms = [getUserRoom(user.id), getRoleRoom(user.role), getSessionRoom(tokenHash)];
       next();
     } catch (error) {
@@ -32,11 +49,12 @@ export function acceptSockets(context) {
   });
 
   io.on('connection', (socket) => {
+    const enqueue = createEventQueue();
     socket.join(socket.data.rooms);
     for (const [event, handler] of handlers) {
       socket.on(event, async (...args) => {
         const acknowledge = typeof args.at(-1) === 'function' ? args.pop() : null;
-        const reply = await handleEvent(socket, handler, args[0]);
+        const reply = await enqueue(() => handleEvent(socket, handler, args[0]));
         acknowledge?.(reply);
       });
     }

@@ -37,5 +37,10 @@ const promptSchema = z.object({
 
 /** @type {import('../content/pack.js').PackTable[]} */
 export const packTables = [
-  { fileName: 'essay-prompts.jsonl', model: 'EssayPrompt', schema: promptSchema, optional: true },
+  {
+    fileName: 'essay-prompts.jsonl',
+    model: 'EssayPrompt',
+    schema: promptSchema,
+    skipIfAbsent: true,
+  },
 ];

@@ -1,1 +1,12 @@
-export const messaging = {};
+import { defineModels } from './models.js';
+import { exportUserData } from './queries.js';
+import { createRouter } from './routes.js';
+import { createSocketHandlers, disconnectEndedSessions } from './sockets.js';
+
+export const messaging = {
+  defineModels,
+  createRouter,
+  createSocketHandlers,
+  exportUserData,
+  sweep: disconnectEndedSessions,
+};

@@ -47,7 +47,7 @@ function WordCount({ body }) {
  * Fills a `plain` Screen that has `scroll={false}`. The field scrolls by itself, which keeps the caret
  * above the keyboard. `prompt` is `{ text }`; an `error` is shown in place of the word count.
  */
-export function EssayEditor({ prompt, body, onChangeBody, error }) {
+export function EssayEditor({ prompt, body, onChangeBody, error, readOnly }) {
   const styles = useStyles();
   const colors = useColors();
   const [isPromptOpen, setIsPromptOpen] = useState(body === '');
@@ -67,6 +67,7 @@ export function EssayEditor({ prompt, body, onChangeBody, error }) {
         placeholderTextColor={colors.muted}
         maxFontSizeMultiplier={MAX_FONT_SCALE}
         multiline
+        readOnly={readOnly}
         value={body}
         onChangeText={onChangeBody}
         onFocus={() => setIsPromptOpen(false)}

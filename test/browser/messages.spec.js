@@ -4,7 +4,8 @@ import { expectAboveKeyboard } from './support/keyboard.js';
 import { findLesson, openTopic, tapRow } from './support/lessons.js';
 import { answerQuestion, completeAllLessons, openToday } from './support/practice.js';
 
-const QUESTION = 'Why do we “add the rates” and <b>not</b> the **times**? 🤔';
+const QUESTION = 'With two pumps, why do we add the rates and not the times?';
+const PASTED_TEXT = 'Is “x < 5” <b>always</b> **true**? <img src=x> 为什么 🤔';
 const REPLY =
   'Two pumps together must be faster than either alone, so adding times cannot be right.';
 
@@ -66,7 +67,7 @@ test('acceptance 8, ask a tutor: a message from step 3 reaches the inbox and is 
   await expect(device.getByRole('heading', /^Step 3 of/)).toBeVisible();
 });
 
-test('a tutor sees the question and the answer that the learner asked about', async ({
+test('a tutor sees the message as typed, with its question and the learner’s answer', async ({
   device,
   openDevice,
   server,
@@ -77,10 +78,11 @@ test('a tutor sees the question and the answer that the learner asked about', as
   await device.tap('Start');
   await answerQuestion(device, 'B');
   await device.tap('Ask a tutor');
-  await sendMessage(device, 'Is there a faster way?');
+  await sendMessage(device, PASTED_TEXT);
 
   const tutor = await openInbox(openDevice, server);
   await tutor.tap(/^Alex Morgan/);
+  await tutor.expectText(PASTED_TEXT);
   await tutor.tap(/^Question · /);
   await expect(tutor.getByRole('radio', /^B: /)).toBeChecked();
   await tutor.checkScreen('thread-subject-question');
@@ -131,7 +133,7 @@ test('an unread reply is counted until it is opened, and its thread can be resol
   await device.tap('Messages, 1 unread');
   await device.checkScreen('messages');
   await device.tap(/^General question/);
-  await device.tap('Mark as resolved');
+  await device.tap('Resolve');
   await device.tap('Yes, it is resolved');
   await device.expectText('Resolved. A new message opens it again.');
   await device.tap('Back');

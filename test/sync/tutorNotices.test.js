@@ -155,6 +155,20 @@ describe('a returned essay', () => {
   });
 });
 
+test('a phone follows a server that was restored to before its latest message', async (t) => {
+  const { learner, threadId, sendReply, sendFollowUp } = await startThread(t);
+  const backup = await server.models.Thread.findByPk(threadId, { raw: true });
+  await sendFollowUp();
+  const phone = await openPhone(t, server, learner);
+  await server.models.Message.destroy({ where: { threadId, position: 2 } });
+  await server.models.Thread.update(backup, { where: { id: threadId } });
+  await phone.account.queue.catchUp();
+
+  await sendReply();
+  await phone.account.queue.catchUp();
+  assert.deepEqual(await listShownBodies(phone, threadId), ['Why?', 'Because.']);
+});
+
 test('a phone whose token is revoked loses its socket and signs out', async (t) => {
   const learner = await server.createLearner();
   const phone = await openRunningPhone(t, server, learner);

@@ -50,8 +50,12 @@ export async function markThreadRead(context, user, threadId, requestedCount) {
     const field = user.role === 'learner' ? 'learnerReadCount' : 'tutorReadCount';
     return { [field]: clamp(requestedCount, readCount, receivedCount) };
   });
-  emitToSide(context, user.role, 'thread.updated', { thread });
-  return serializeThread(thread, user.role);
+  const serialized = serializeThread(thread, user.role);
+  // Announcing a count that was not accepted would prompt the phone to report it again.
+  if (serialized.readCount === requestedCount) {
+    emitToSide(context, user.role, 'thread.updated', { thread });
+  }
+  return serialized;
 }
 
 export async function closeThread(context, user, threadId) {

@@ -5,7 +5,8 @@ import { useAction } from './useAction.js';
 import { useGatedAction } from './useGatedAction.js';
 
 /** Returns the action that opens the lesson step or question that a thread is about. */
-export function useOpenSubject({ id: threadId, title, lessonId, stepIndex, questionId }) {
+export function useOpenSubject(thread) {
+  const { id: threadId, title, lessonId, stepIndex, questionId, lastMessageAt } = thread;
   const navigation = useNavigation();
   const { database, role } = useAccount();
 
@@ -20,5 +21,7 @@ export function useOpenSubject({ id: threadId, title, lessonId, stepIndex, quest
     else navigation.navigate('ThreadSubject', { threadId, title, stepIndex });
   });
 
+  // A thread with no messages was opened from its subject, which is the screen beneath it.
+  if (!lastMessageAt) return { run: navigation.goBack };
   return role === 'learner' && lessonId ? openLesson : openReadOnly;
 }

@@ -21,6 +21,8 @@ export async function saveEssay(sql, essay) {
   await sql.upsert('essays', [{ id, promptId, status, createdAt, readAt, changeId, body }]);
 }
 
+export const clearEssays = (sql) => sql.run('DELETE FROM essays');
+
 export async function readEssay(sql, essayId) {
   const row = await sql.get('SELECT body, isSeen FROM essays WHERE id = ?', [essayId]);
   return row && toEssay(row);

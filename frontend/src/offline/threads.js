@@ -60,6 +60,16 @@ export async function saveMessages(sql, threadId, messages) {
   await advanceStoredCount(sql, threadId);
 }
 
+/** Forgets all that came from the server. Unsent messages and their threads stay. */
+export async function clearThreads(sql) {
+  await sql.run('DELETE FROM messages');
+  await sql.run('DELETE FROM threads WHERE id NOT IN (SELECT threadId FROM message_outbox)');
+  await sql.run(
+    `UPDATE threads SET changeId = 0, messageCount = 0, receivedCount = 0, readCount = 0,
+       storedCount = 0, seenCount = 0, notifiedCount = 0`,
+  );
+}
+
 /** Has no effect while some of the thread's messages are not on the phone. */
 export const markThreadSeen = (sql, threadId) =>
   sql.run(

@@ -2,6 +2,7 @@
 import { MAX_SCORE } from '@ascentile/rules/essays';
 import { pullChangeFeed } from '../offline/changeFeed.js';
 import {
+  clearEssays,
   listUnreadGrades,
   markEssayNotified,
   markEssaySeen,
@@ -61,6 +62,7 @@ export function createEssays(account) {
       cursorKey: 'essayCursor',
       fetchPage: api.essays.listChangedEssays,
       savePage: saveEssayList,
+      clearRows: clearEssays,
     });
     for (const essay of await database.read(listUnreadGrades)) await settleUnreadGrade(essay);
   });

@@ -1,6 +1,7 @@
 // Keeps the phone's threads level with the server's, and raises a notice for what is unread.
 import { pullChangeFeed } from '../offline/changeFeed.js';
 import {
+  clearThreads,
   listIncompleteThreads,
   listThreadsToNotify,
   listThreadsToReport,
@@ -121,6 +122,7 @@ export function createThreadSync(account) {
       cursorKey: 'threadCursor',
       fetchPage: api.messaging.listChangedThreads,
       savePage: saveThreadList,
+      clearRows: clearThreads,
     });
   }
 

@@ -4,7 +4,7 @@ import { Chip } from './Chip.js';
 /** `options` are `{ value, label }`. */
 export function FilterChips({ label, options, value, onChange }) {
   return (
-    <Row role="radiogroup" aria-label={label} gap="xs" wrap>
+    <Row role="radiogroup" aria-label={label} wrap>
       {options.map((option) => (
         <Chip
           key={option.value}

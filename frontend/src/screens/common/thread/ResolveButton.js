@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { ConfirmSheet, IconButton } from '../../../components/ui/index.js';
+import { Button, ConfirmSheet } from '../../../components/ui/index.js';
 import { useAccount } from '../../../hooks/useAccount.js';
 import { useAction } from '../../../hooks/useAction.js';
 
@@ -13,11 +13,7 @@ export function ResolveButton({ thread: { id, messageCount, status, isUnavailabl
   if (!messageCount || status === 'closed' || isUnavailable) return null;
   return (
     <>
-      <IconButton
-        icon="checkmark-done-outline"
-        label="Mark as resolved"
-        onPress={() => setIsConfirming(true)}
-      />
+      <Button label="Resolve" variant="quiet" onPress={() => setIsConfirming(true)} />
       {isConfirming && (
         <ConfirmSheet
           title="Is this resolved?"

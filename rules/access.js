@@ -1,5 +1,5 @@
 // What a learner may do, as a function of the profile and `now`, so it holds offline too.
-import { DAY_MS, toEpochMs } from './time.js';
+import { DAY_MS, HOUR_MS, toEpochMs } from './time.js';
 
 export const TRIAL_MS = 7 * DAY_MS;
 export const PAST_DUE_GRACE_MS = 3 * DAY_MS;
@@ -24,8 +24,11 @@ export function getEffectiveStatus(profile, now) {
   return now < getAccessEnd(profile) ? profile.subscriptionStatus : 'expired';
 }
 
-export const countAccessDaysLeft = (profile, now) =>
-  Math.ceil((getAccessEnd(profile) - now) / DAY_MS);
+/** Rounds to hours first, so that a `now` slightly behind the server's does not add a day. */
+export function countAccessDaysLeft(profile, now) {
+  const hoursLeft = Math.round((getAccessEnd(profile) - now) / HOUR_MS);
+  return Math.max(1, Math.ceil(hoursLeft / 24));
+}
 
 /**
  * Returns why `action` needs a subscription, or null when it is allowed.

@@ -73,6 +73,7 @@ test('Account follows a subscription through all five statuses', async ({ device
   await device.tap('Manage subscription');
   await device.tap('Fail the renewal payment');
   await device.expectText('Your renewal did not go through');
+  await device.expectText(/^3 days left$/);
   await device.checkScreen('account-past-due');
 
   await device.tap('Update payment');

@@ -77,4 +77,4 @@ export function MasteryCard({ topics, defaultTopic }) {
 }
 
 // Mastery stops short of 100%, so the legend can overlap the top of the chart.
-const styles = StyleSheet.create({ legend: { marginBottom: -SPACE.md } });
+const styles = StyleSheet.create({ legend: { marginBottom: -SPACE.lg } });

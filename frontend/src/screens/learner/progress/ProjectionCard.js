@@ -39,17 +39,28 @@ function ScoreRange({ low, high }) {
 }
 
 function PooledRange({ range, attemptCount }) {
+  return (
+    <Column>
+      <Text variant="small" color="muted">
+        Your {formatCount(attemptCount, 'answer')} point to <ScoreRange {...range} />.
+      </Text>
+      <Text variant="small" color="muted">
+        That is <ScoreRange {...getCurrentScaleRange(range.low, range.high)} /> on today’s exam.
+      </Text>
+    </Column>
+  );
+}
+
+function ExplainedTitle() {
   const [isExplaining, setIsExplaining] = useState(false);
   return (
-    <Row gap="xs">
-      <Column fill>
-        <Text variant="small" color="muted">
-          Your {formatCount(attemptCount, 'answer')} point to <ScoreRange {...range} />, which is{' '}
-          <ScoreRange {...getCurrentScaleRange(range.low, range.high)} /> on today’s exam.
-        </Text>
-      </Column>
+    <Row>
+      <Text variant="small" color="muted">
+        Projected score
+      </Text>
       <IconButton
         icon="information-circle-outline"
+        size={20}
         color="brand"
         label="About these scores"
         onPress={() => setIsExplaining(true)}
@@ -87,9 +98,7 @@ export function ProjectionCard({ projection, attemptCount, targetScore }) {
     <Card style={styles.card}>
       <Column>
         <Row justify="space-between" wrap>
-          <Text variant="small" color="muted">
-            Projected score
-          </Text>
+          <ExplainedTitle />
           <WeekChange points={weekChange} />
         </Row>
         <Row align="baseline" wrap style={styles.scoreRow}>
@@ -112,5 +121,6 @@ export function ProjectionCard({ projection, attemptCount, targetScore }) {
 const styles = StyleSheet.create({
   card: { gap: SPACE.sm },
   scoreRow: { rowGap: 0 },
-  infoButton: { marginRight: -SPACE.md },
+  // The negative margin keeps a full-size touch target from spreading the layout.
+  infoButton: { margin: -SPACE.md },
 });

@@ -1,6 +1,6 @@
-import { formatCount } from '../../../utils/format.js';
+import { formatCount, joinDetails } from '../../../utils/format.js';
 import { getTopicLook } from '../../../utils/topics.js';
-import { formatMastery } from './progressText.js';
+import { describeMastery } from './progressText.js';
 
 const STEP_DESCRIBERS = {
   diagnostic: ({ questionCount }) => ({
@@ -11,11 +11,8 @@ const STEP_DESCRIBERS = {
   }),
   practice: ({ topic }) => ({
     ...getTopicLook(topic),
-    title: `Practise: ${topic.name}`,
-    subtitle:
-      topic.attempts > 0
-        ? `Your weakest topic, at ${formatMastery(topic)}`
-        : 'You have not tried this topic yet',
+    title: topic.attempts > 0 ? 'Practise your weakest topic' : 'Practise a new topic',
+    subtitle: joinDetails(topic.name, describeMastery(topic)),
   }),
   test: () => ({
     icon: 'timer-outline',
@@ -32,8 +29,8 @@ const STEP_DESCRIBERS = {
   lesson: ({ topic, lesson }) => ({
     ...getTopicLook(topic),
     icon: 'book-outline',
-    title: `Lesson: ${lesson.title}`,
-    subtitle: `${topic.name} · ${lesson.estMinutes} min`,
+    title: 'Take your next lesson',
+    subtitle: joinDetails(lesson.title, `${lesson.estMinutes} min`),
   }),
   tutor: () => ({
     icon: 'people-outline',

@@ -19,14 +19,14 @@ export function TutorAccountScreen({ navigation }) {
         <ListRow
           icon="globe-outline"
           tone="verbal"
-          title="Time zone of your hours"
+          title="Time zone"
           subtitle={timezone.replaceAll('_', ' ')}
           onPress={openEditor}
         />
       </ListCard>
       <SectionTitle title="On this phone" />
       <ListCard>
-        <NotificationsRow subtitle="Reminders before your sessions" />
+        <NotificationsRow subtitle="Session reminders" />
       </ListCard>
       <SignOutButton />
     </StackScreen>

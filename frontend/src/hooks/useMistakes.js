@@ -1,25 +1,10 @@
 import { keepPreviousData, useQuery } from '@tanstack/react-query';
 import { useState } from 'react';
-import { countMistakes, listMistakes, listMistakeTopics } from '../offline/mistakes.js';
+import { countMistakes, readMistakeLog } from '../offline/mistakes.js';
 import { useAccount } from './useAccount.js';
 import { useLocalQuery } from './useQueries.js';
 
 const PAGE_SIZE = 30;
-
-async function readMistakeLog(sql, filter) {
-  const topics = await listMistakeTopics(sql);
-  // Once a topic's last mistake is put right, the filter falls back to all topics.
-  const topic = topics.find(({ id }) => id === filter.topicId);
-  const topicId = topic?.id ?? null;
-  const { mistakeCount: totalCount } = await countMistakes(sql);
-  return {
-    topics,
-    topicId,
-    totalCount,
-    matchCount: topic?.mistakeCount ?? totalCount,
-    mistakes: await listMistakes(sql, { topicId, limit: filter.limit }),
-  };
-}
 
 export const useMistakeCounts = () => useLocalQuery(['mistakeCounts'], countMistakes);
 

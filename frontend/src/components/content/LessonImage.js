@@ -13,7 +13,7 @@ export function LessonImage({ step: { mediaId, alt, width, height }, uri, onErro
         accessible
         accessibilityLabel={alt}
         // A signed URL differs on every request, so it cannot be the cache key.
-        source={{ uri, cacheKey: mediaId }}
+        source={uri && { uri, cacheKey: mediaId }}
         contentFit="contain"
         onError={onError}
         style={[styles.image, { aspectRatio: width / height }]}

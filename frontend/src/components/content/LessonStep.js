@@ -8,10 +8,10 @@ import { RichText } from './RichText.js';
 
 const TextBody = ({ step }) => <RichText text={step.text} graphics={step.graphics} />;
 
-function ImageBody({ step, mediaUri, mediaFallback, onMediaError }) {
+function ImageBody({ step, mediaUri, isMediaPending, mediaFallback, onMediaError }) {
   return (
     <>
-      {mediaUri ? (
+      {mediaUri || isMediaPending ? (
         <LessonImage step={step} uri={mediaUri} onError={onMediaError} />
       ) : (
         <>
@@ -29,10 +29,18 @@ function ImageBody({ step, mediaUri, mediaFallback, onMediaError }) {
   );
 }
 
-function VideoBody({ step, mediaUri, mediaFallback, onMediaError, VideoPlayer, isCovered }) {
+function VideoBody({
+  step,
+  mediaUri,
+  isMediaPending,
+  mediaFallback,
+  onMediaError,
+  VideoPlayer,
+  isCovered,
+}) {
   const [isTranscriptOpen, setIsTranscriptOpen] = useState(false);
   const transcript = <RichText text={step.transcript} graphics={step.graphics} />;
-  if (!mediaUri || !VideoPlayer) {
+  if (!VideoPlayer || !(mediaUri || isMediaPending)) {
     return (
       <>
         {mediaFallback}
@@ -76,7 +84,8 @@ const BODIES = { text: TextBody, image: ImageBody, video: VideoBody, check: Chec
 
 /**
  * One step of a lesson, read-only. A check shows `step.question` with its answer. Without a
- * `mediaUri`, an image or video is replaced by `mediaFallback` and its description or transcript.
+ * `mediaUri`, an image or video is replaced by `mediaFallback` and its description or transcript,
+ * unless `isMediaPending` reserves its space.
  */
 export function LessonStep({ step, ...mediaProps }) {
   const Body = BODIES[step.kind];

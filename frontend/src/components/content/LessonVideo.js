@@ -4,6 +4,7 @@ import { createStyles } from '../../styles/theme.js';
 import { RADIUS } from '../../styles/tokens.js';
 import { formatSeconds } from '../../utils/format.js';
 import { SegmentedControl } from '../forms/SegmentedControl.js';
+import { LoadingState } from '../ui/index.js';
 
 const RATE_OPTIONS = [0.75, 1, 1.25, 1.5, 2].map((value) => ({ value, label: `${value}×` }));
 
@@ -11,7 +12,12 @@ const RATE_OPTIONS = [0.75, 1, 1.25, 1.5, 2].map((value) => ({ value, label: `${
 const MAX_WINDOW_HEIGHT_SHARE = 0.56;
 
 /** Other props go to `VideoPlayer`. */
-export function LessonVideo({ step: { width, height, seconds }, VideoPlayer, ...playerProps }) {
+export function LessonVideo({
+  step: { width, height, seconds },
+  uri,
+  VideoPlayer,
+  ...playerProps
+}) {
   const styles = useStyles();
   const [rate, setRate] = useState(1);
   const aspectRatio = width / height;
@@ -23,7 +29,11 @@ export function LessonVideo({ step: { width, height, seconds }, VideoPlayer, ...
         aria-label={`Video without sound, ${formatSeconds(seconds)}`}
         style={[styles.frame, { aspectRatio, maxWidth }]}
       >
-        <VideoPlayer rate={rate} onRateChange={setRate} {...playerProps} />
+        {uri ? (
+          <VideoPlayer uri={uri} rate={rate} onRateChange={setRate} {...playerProps} />
+        ) : (
+          <LoadingState />
+        )}
       </View>
       <SegmentedControl
         label="Playback speed"

@@ -6,5 +6,6 @@ export const downloadsMigration = `
     questionId TEXT PRIMARY KEY, reason TEXT NOT NULL, note TEXT NOT NULL, synced INTEGER NOT NULL
   );
 
-  CREATE INDEX latest_attempts_wrong ON latest_attempts (questionId) WHERE correct = 0;
+  CREATE INDEX latest_attempts_wrong ON latest_attempts (topicId, answeredAt, questionId, attemptId)
+    WHERE correct = 0;
 `;

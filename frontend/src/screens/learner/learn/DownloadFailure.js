@@ -1,5 +1,9 @@
+import { RequestError } from '../../../api/client.js';
 import { Notice } from '../../../components/ui/index.js';
 import { describeError } from '../../../utils/errors.js';
+
+const TRANSFER_FAILURE =
+  'The download was interrupted. Check your signal and free space, and try again.';
 
 /** Says why a download toggle went off by itself. Renders nothing otherwise. */
 export function DownloadFailure({ download: { status, error } }) {
@@ -12,14 +16,15 @@ export function DownloadFailure({ download: { status, error } }) {
     );
   }
   if (status !== 'failed') return null;
-  const { title, message, ...look } = describeError(error);
+  const message = error instanceof RequestError ? describeError(error).message : TRANSFER_FAILURE;
   return (
     <Notice
       role="alert"
       aria-live="polite"
+      tone="wrong"
+      icon="alert-circle-outline"
       title="Not downloaded"
-      message={`${title}. ${message}`}
-      {...look}
+      message={message}
     />
   );
 }

@@ -6,7 +6,7 @@ import { joinDetails } from '../../../utils/format.js';
 
 function describeProgress(progress) {
   if (!progress) return null;
-  return progress.completed ? 'finished' : `continue from step ${progress.stepIndex}`;
+  return progress.completed ? 'finished' : `at step ${progress.stepIndex}`;
 }
 
 function LessonNumber({ number, tone, isCompleted }) {

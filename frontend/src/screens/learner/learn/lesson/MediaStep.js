@@ -1,12 +1,11 @@
 import { useIsFocused } from '@react-navigation/native';
 import { isOfflineError } from '../../../../api/client.js';
 import { LessonStep } from '../../../../components/content/LessonStep.js';
-import { Button, LoadingState, Notice } from '../../../../components/ui/index.js';
+import { Button, Notice } from '../../../../components/ui/index.js';
 import { useMediaUri } from '../../../../hooks/useMediaUri.js';
 import { useSession } from '../../../../hooks/useSession.js';
 
-function MediaFallback({ noun, media: { isPending, error, retry } }) {
-  if (isPending) return <LoadingState />;
+function MediaFallback({ noun, media: { error, retry } }) {
   return (
     <>
       {isOfflineError(error) ? (
@@ -31,6 +30,7 @@ export function MediaStep({ step }) {
     <LessonStep
       step={step}
       mediaUri={media.uri}
+      isMediaPending={media.isPending}
       mediaFallback={
         <MediaFallback noun={step.kind === 'video' ? 'video' : 'picture'} media={media} />
       }

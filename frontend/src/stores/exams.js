@@ -1,1 +1,53 @@
-export const createExams = () => ({});
+// Practice tests: their history, and the one that this phone is taking.
+import { isLive, MAX_PAUSE_MINUTES } from '@ascentile/rules/examClock';
+import { MINUTE_MS, toEpochMs } from '@ascentile/rules/time';
+import { saveTestSummary, writeTestHistory } from '../offline/exams.js';
+import { createLiveTest } from './liveTest.js';
+import { createTestSync } from './testSync.js';
+
+const PAUSE_WARNING_ID = 'test-pause';
+const PAUSE_WARNING_MINUTES = 2;
+
+export function createExams(account) {
+  const { api, clock, database, lifecycle, notifications, queue } = account;
+
+  function updatePauseWarning({ id, pauseEndsAt }) {
+    const warnAt = pauseEndsAt && toEpochMs(pauseEndsAt) - PAUSE_WARNING_MINUTES * MINUTE_MS;
+    if (!warnAt || warnAt <= clock.now()) return account.adapters.notifier.cancel(PAUSE_WARNING_ID);
+    return notifications.schedule('test_pause', warnAt, {
+      id: PAUSE_WARNING_ID,
+      title: `${PAUSE_WARNING_MINUTES} minutes left to resume your test`,
+      body: `A pause of more than ${MAX_PAUSE_MINUTES} minutes ends it without a score.`,
+      target: { screen: 'Test', params: { testId: id } },
+    });
+  }
+
+  async function handleStatusChange(test) {
+    await database.write((sql) => saveTestSummary(sql, test));
+    // An ended test has produced attempts and an essay.
+    if (!isLive(test)) queue.catchUp();
+    await updatePauseWarning(test);
+  }
+
+  const testSync = createTestSync(account, handleStatusChange);
+
+  /** Returns the new test, or the learner's live one if there is one. */
+  async function startTest() {
+    const { test } = await testSync.runAfterOutbox(api.exams.startTest);
+    await handleStatusChange(test);
+    // The profile now shows the trial's test as used.
+    queue.catchUp();
+    return test;
+  }
+
+  function refreshHistory() {
+    return testSync.runAfterOutbox(async () => {
+      const { tests } = await api.exams.listTests();
+      await database.write((sql) => writeTestHistory(sql, tests));
+    });
+  }
+
+  lifecycle.onCatchUp(refreshHistory);
+
+  return { startTest, liveTest: createLiveTest(account, testSync) };
+}

@@ -1,0 +1,32 @@
+import { indexBy } from '@ascentile/rules/collections';
+import { useEffect } from 'react';
+import { readCatalog } from '../offline/content.js';
+import { readTestHistory } from '../offline/exams.js';
+import { useAccount } from './useAccount.js';
+import { useLocalQuery, useServerQuery } from './useQueries.js';
+
+/** Queries the learner's tests, newest first. Works offline. */
+export const useTestHistory = () => useLocalQuery(['testHistory'], readTestHistory);
+
+/** Queries an ended test. Offline it has its stored scores, without the essay's. */
+export function useTestResult(testId) {
+  const { realtime } = useAccount();
+  const stored = useTestHistory().data?.find(({ id, endedAt }) => id === testId && endedAt);
+  const { data, error, refetch } = useServerQuery(['test', testId], (api) =>
+    api.exams.getTest(testId),
+  );
+  useEffect(() => realtime.subscribe('essay.returned', () => refetch()), [realtime, refetch]);
+  return { data: data?.test ?? stored, error, refetch };
+}
+
+/** Queries `{ test, items }` for an ended test, which no longer changes. */
+export const useTestReview = (testId) =>
+  useServerQuery(['testReview', testId], (api) => api.exams.getReview(testId), {
+    staleTime: Infinity,
+  });
+
+/** Returns the topics that name a review's questions. The map is empty until they are read. */
+export function useTopicsById() {
+  const { data: catalog } = useLocalQuery(['testReviewCatalog'], readCatalog);
+  return indexBy(catalog?.topics ?? [], ({ id }) => id);
+}

@@ -1,0 +1,69 @@
+import { ListCard } from '../../../components/lists/ListCard.js';
+import { Button, EmptyState, QueryView, Row, Text } from '../../../components/ui/index.js';
+import { useTestResult } from '../../../hooks/useTests.js';
+import { StackScreen } from '../../common/StackScreen.js';
+import { openTab } from '../../common/tabs.js';
+import { ScoreSummary } from './ScoreSummary.js';
+import { TestEssayRow } from './TestEssayRow.js';
+import { ABANDON_REASONS } from './testText.js';
+
+function FinishedResult({ test }) {
+  return (
+    <>
+      <ScoreSummary test={test} />
+      <ListCard>
+        <TestEssayRow test={test} />
+      </ListCard>
+      <Text variant="small" color="muted">
+        These scores are estimates from one sitting, not official results. The total comes from
+        Quant and Verbal alone.
+      </Text>
+    </>
+  );
+}
+
+function AbandonedResult({ test }) {
+  return (
+    <>
+      <EmptyState
+        icon="stop-circle-outline"
+        tone="notice"
+        title="This test was abandoned"
+        message={`${ABANDON_REASONS[test.abandonReason]} It has no score, but you can review every question that you reached.`}
+      />
+      {test.essayId && (
+        <ListCard>
+          <TestEssayRow test={test} />
+        </ListCard>
+      )}
+    </>
+  );
+}
+
+export function TestResultScreen({ route, navigation }) {
+  const { testId } = route.params;
+  const footer = (
+    <Row gap="md">
+      <Button
+        label="See progress"
+        variant="outline"
+        fill
+        onPress={() => openTab(navigation, 'Progress')}
+      />
+      <Button label="Review" fill onPress={() => navigation.navigate('TestReview', { testId })} />
+    </Row>
+  );
+  return (
+    <StackScreen title="Your result" closable footer={footer}>
+      <QueryView query={useTestResult(testId)}>
+        {(test) =>
+          test.status === 'finished' ? (
+            <FinishedResult test={test} />
+          ) : (
+            <AbandonedResult test={test} />
+          )
+        }
+      </QueryView>
+    </StackScreen>
+  );
+}

@@ -1,0 +1,111 @@
+// Keeps the phone's copy of a live test in step with the server. Calls go one at a time, and a leave
+// always goes first, so that nothing sent later can hide how long the learner was away.
+import { isLive } from '@ascentile/rules/examClock';
+import { toIsoString } from '@ascentile/rules/time';
+import { Mutex } from 'async-mutex';
+import { createStore } from 'zustand/vanilla';
+import { readTestOutbox, writeTestOutbox } from '../offline/exams.js';
+
+const EMPTY_OUTBOX = { leave: null, answer: null, essayBody: null };
+
+export function createTestSync({ api: { exams: api }, clock, createId, database }, onStatusChange) {
+  const store = createStore(() => ({
+    testId: null,
+    test: null,
+    isOpen: false,
+    appState: 'active',
+    error: null,
+    ...EMPTY_OUTBOX,
+  }));
+  const { getState, setState } = store;
+  const mutex = new Mutex();
+  const storeError = (error) => setState({ error });
+
+  const createLeave = () => ({ pauseId: createId(), leftAt: toIsoString(clock.now()) });
+
+  /** Whether the test's clock is running on this phone's screen. */
+  function isRunning() {
+    const { isOpen, test, leave } = getState();
+    return isOpen && test?.status === 'in_progress' && !leave;
+  }
+
+  /**
+   * While the test runs, the stored copy holds a leave dated now. If the app is killed without
+   * warning, the next start finds that leave and reports it. A failed write does not stop the test.
+   */
+  function saveOutbox() {
+    const writeOutbox = (sql) => {
+      const { testId, leave, answer, essayBody } = getState();
+      const storedLeave = isRunning() ? createLeave() : leave;
+      return writeTestOutbox(sql, { testId, leave: storedLeave, answer, essayBody });
+    };
+    return database.write(writeOutbox).catch(storeError);
+  }
+
+  /** Stores the server's `test`. `sentField` names the outbox entry that the server has dealt with. */
+  async function receiveTest({ test }, sentField) {
+    const previousStatus = getState().test?.status;
+    setState({
+      test,
+      error: null,
+      ...(sentField && { [sentField]: null }),
+      ...(!isLive(test) && EMPTY_OUTBOX),
+    });
+    await saveOutbox();
+    if (test.status !== previousStatus) await onStatusChange(test);
+  }
+
+  async function sendEntry(field, sendValue) {
+    const { testId, [field]: value } = getState();
+    if (value === null) return;
+    // After a lost reply or a deadline, the server has moved on and the entry is obsolete.
+    const reply = await sendValue(testId, value).catch((error) => {
+      if (error.code === 'out_of_turn') return api.getTest(testId);
+      if (error.code === 'not_found') setState(EMPTY_OUTBOX);
+      throw error;
+    });
+    await receiveTest(reply, getState()[field] === value ? field : null);
+  }
+
+  async function sendOutbox() {
+    await sendEntry('leave', api.pauseTest);
+    if (getState().test?.status !== 'in_progress') return;
+    await sendEntry('answer', api.sendAnswer);
+    await sendEntry('essayBody', (testId, body) => api.saveEssay(testId, { body }));
+  }
+
+  function runAfterOutbox(task) {
+    return mutex.runExclusive(async () => {
+      await sendOutbox();
+      return task();
+    });
+  }
+
+  /** Sends the outbox, then `sendRequest(testId)`, and stores the test in its reply. */
+  const callServer = (sendRequest) =>
+    runAfterOutbox(async () => receiveTest(await sendRequest(getState().testId)));
+
+  function selectTest(testId) {
+    return mutex.runExclusive(() => {
+      if (getState().testId !== testId) setState({ testId, test: null, ...EMPTY_OUTBOX });
+    });
+  }
+
+  mutex
+    .runExclusive(async () => setState({ ...(await database.read(readTestOutbox)) }))
+    .catch(storeError);
+
+  return {
+    store,
+    callServer,
+    createLeave,
+    isRunning,
+    isSending: () => mutex.isLocked(),
+    runAfterOutbox,
+    saveOutbox,
+    selectTest,
+    /** These two never reject: see `error` in the store. */
+    flushOutbox: () => mutex.runExclusive(sendOutbox).catch(storeError),
+    refreshTest: () => callServer(api.getTest).catch(storeError),
+  };
+}

@@ -1,0 +1,174 @@
+import assert from 'node:assert/strict';
+import { after, before, test } from 'node:test';
+import { HOUR_MS, MINUTE_MS } from '@ascentile/rules/time';
+import { readTestHistory } from '../../frontend/src/offline/exams.js';
+import { startTaker } from '../support/exams.js';
+import { createPhone } from '../support/phone.js';
+import { startServer } from '../support/server.js';
+import { waitUntil } from '../support/waitUntil.js';
+
+let server;
+
+before(async () => {
+  server = await startServer();
+});
+
+after(() => server.close());
+
+/** Returns a phone that shows a test in `sectionId`, and a taker that reads the server's copy. */
+async function openSitting(testContext, sectionId = 'essay') {
+  const learner = await server.createLearner();
+  const taker = await startTaker(server, learner);
+  if (sectionId !== 'essay') await taker.reachSection(sectionId);
+  const phone = createPhone(server);
+  await phone.signIn(learner);
+  const getLiveTest = () => phone.account.exams.liveTest;
+  let closeScreen;
+
+  async function openScreen() {
+    closeScreen = getLiveTest().openTest(taker.test.id);
+    await waitUntil(() => getLiveTest().store.getState().test);
+    await getLiveTest().refreshTest();
+  }
+
+  testContext.after(async () => {
+    closeScreen();
+    await phone.account.queue.catchUp();
+    await phone.close();
+  });
+  await openScreen();
+
+  return {
+    phone,
+    taker,
+    getLiveTest,
+    closeScreen: () => closeScreen(),
+    async emitAppStates(...states) {
+      for (const state of states) phone.adapters.appState.emit(state);
+      await getLiveTest().refreshTest();
+    },
+    /** Restarts the app `delayMs` after it was killed. */
+    async restartAfter(delayMs) {
+      closeScreen();
+      server.clock.advance(delayMs);
+      await server.sweep();
+      await phone.restart();
+      phone.setOffline(false);
+      await phone.account.queue.catchUp();
+    },
+    openScreen,
+  };
+}
+
+async function readPauseState(taker) {
+  const { status, pauseUsed } = await taker.refreshTest();
+  return { status, pauseUsed };
+}
+
+test('going inactive and back uses no pause', async (testContext) => {
+  const { taker, emitAppStates } = await openSitting(testContext);
+  await emitAppStates('active', 'inactive', 'active');
+  assert.deepEqual(await readPauseState(taker), { status: 'in_progress', pauseUsed: false });
+});
+
+test('going inactive and then to the background uses exactly one pause', async (testContext) => {
+  const { taker, emitAppStates } = await openSitting(testContext);
+  await emitAppStates('active', 'inactive', 'background');
+  assert.deepEqual(await readPauseState(taker), { status: 'paused', pauseUsed: true });
+});
+
+test('backgrounding while paused is not a second pause', async (testContext) => {
+  const { taker, emitAppStates, getLiveTest } = await openSitting(testContext);
+  await emitAppStates('background', 'active');
+  await emitAppStates('background', 'active');
+  await getLiveTest().resumeTest();
+  assert.equal((await taker.refreshTest()).status, 'in_progress');
+});
+
+test('a phone that is not showing the test does not pause it', async (testContext) => {
+  const { taker, emitAppStates, closeScreen } = await openSitting(testContext);
+  closeScreen();
+  await emitAppStates('background');
+  assert.equal((await taker.refreshTest()).pauseUsed, false);
+});
+
+test('the warning that a pause is ending is cancelled on resume', async (testContext) => {
+  const { phone, emitAppStates, getLiveTest } = await openSitting(testContext);
+  const { scheduled } = phone.adapters.notifier;
+  await emitAppStates('background', 'active');
+  assert.ok(scheduled.has('test-pause'));
+  await getLiveTest().resumeTest();
+  assert.ok(!scheduled.has('test-pause'));
+});
+
+test('a second leave that was never sent abandons the test after a restart', async (testContext) => {
+  const { phone, taker, emitAppStates, getLiveTest, restartAfter } = await openSitting(testContext);
+  await emitAppStates('background', 'active');
+  await getLiveTest().resumeTest();
+  phone.setOffline(true);
+  await emitAppStates('background');
+  await restartAfter(MINUTE_MS);
+  assert.equal((await taker.refreshTest()).abandonReason, 'second_pause');
+});
+
+test('an app that is killed without warning uses the pause', async (testContext) => {
+  const { taker, restartAfter } = await openSitting(testContext);
+  await restartAfter(3 * MINUTE_MS);
+  assert.deepEqual(await readPauseState(taker), { status: 'paused', pauseUsed: true });
+});
+
+for (const [label, delayMs] of [
+  ['nine minutes', 9 * MINUTE_MS],
+  ['five hours', 5 * HOUR_MS],
+]) {
+  test(`an app that stays killed for ${label} abandons the test`, async (testContext) => {
+    const { taker, restartAfter } = await openSitting(testContext);
+    await restartAfter(delayMs);
+    const { abandonReason, totalScore } = await taker.refreshTest();
+    assert.deepEqual([abandonReason, totalScore], ['pause_too_long', null]);
+  });
+}
+
+test('an answer whose reply is lost is retried and counts once', async (testContext) => {
+  const { phone, taker, getLiveTest } = await openSitting(testContext, 'ir');
+  phone.conditions.interceptRequest = async (send) => {
+    await send();
+    throw new Error('the reply was dropped');
+  };
+  await getLiveTest().submitAnswer(await taker.createAnswer());
+  phone.conditions.interceptRequest = null;
+  await getLiveTest().refreshTest();
+  const state = getLiveTest().store.getState();
+  assert.deepEqual([state.test.question.number, state.answer, state.error], [2, null, null]);
+});
+
+test('essay text typed offline survives a restart', async (testContext) => {
+  const { phone, taker, emitAppStates, getLiveTest, restartAfter, openScreen } =
+    await openSitting(testContext);
+  phone.setOffline(true);
+  getLiveTest().editEssay('Typed with no signal.');
+  await emitAppStates('background');
+  await restartAfter(MINUTE_MS);
+  await openScreen();
+  await getLiveTest().resumeTest();
+  await getLiveTest().refreshTest();
+  assert.equal((await taker.refreshTest()).essayDraft.body, 'Typed with no signal.');
+});
+
+test('an ended test is in the history that the phone stores', async (testContext) => {
+  const { phone, getLiveTest } = await openSitting(testContext);
+  await getLiveTest().quitTest();
+  const history = await phone.account.database.read(readTestHistory);
+  assert.deepEqual(
+    history.map(({ status }) => status),
+    ['abandoned'],
+  );
+});
+
+test('the open question is not written to the phone’s database', async (testContext) => {
+  const { phone } = await openSitting(testContext, 'ir');
+  assert.deepEqual(
+    await phone.query(`SELECT key FROM documents WHERE value LIKE '%"exhibits"%'`),
+    [],
+  );
+});

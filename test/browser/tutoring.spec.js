@@ -24,10 +24,14 @@ const QUANT_PROFILE = {
 
 test.beforeEach(({ server }) => server.clock.set(START_TIME));
 
-/** Sets the server's clock. The `devices` learn the new time when they return to the foreground. */
-async function setClock(server, instant, devices) {
-  server.clock.set(instant);
-  for (const device of devices) await device.setBackground(false);
+/** Moves the clocks of the server and the `devices` on to `instant`, then foregrounds the devices. */
+async function advanceClocks(server, instant, devices) {
+  const durationMs = Date.parse(instant) - server.clock.now();
+  server.clock.advance(durationMs);
+  for (const { page, setBackground } of devices) {
+    await page.clock.setSystemTime((await page.evaluate(() => Date.now())) + durationMs);
+    await setBackground(false);
+  }
 }
 
 async function createLearnerWithMiss(server) {
@@ -49,12 +53,12 @@ test('acceptance 5, trial booking limit: no academic session, and one strategy s
   await device.expectText('Teaches your weak topic: Rates and work');
   await device.checkScreen('tutors');
 
-  await device.tap('Academic · 60 min', 'tab');
+  await device.tap('Academic', 'tab');
   await device.tap('18:00 with Helen Marsh');
   await device.expectText(DENIAL_MESSAGES.subscribers_only);
   await device.tap('Close');
 
-  await device.tap('Strategy · 30 min', 'tab');
+  await device.tap('Strategy', 'tab');
   await device.tap('15:00 with Helen Marsh');
   await device.expectText('With less than 12 hours to go, this session cannot be cancelled');
   await device.checkScreen('booking-confirm');
@@ -164,6 +168,23 @@ test('Join appears by itself, and a denied camera leads to an audio-only call', 
   await device.checkScreen('call-waiting');
 });
 
+test.describe('on a server without a video provider', () => {
+  test.use({ serverOptions: { standIns: { videoCall: null } } });
+
+  test('the confirm sheet and Join say that video is not set up', async ({ device, server }) => {
+    server.clock.set('2027-03-01T14:56:00Z');
+    await createBookableTutor(server);
+    await openToday(device, await server.createLearner());
+    await device.tap('Tutors', 'tab');
+    await device.tap('15:00 with Sam Carter');
+    await device.expectText('Video is not set up');
+    await device.tap('Book session');
+    await device.tap('View session');
+    await device.tap('Join');
+    await expect(device.getByRole('heading', 'Video is not set up')).toBeVisible();
+  });
+});
+
 test('a tutor edits their profile, takes a day off and cancels its session', async ({
   device,
   server,
@@ -181,7 +202,7 @@ test('a tutor edits their profile, takes a day off and cancels its session', asy
   await device.tap('Add a day off');
   await device.tap('2 March 2027');
   await device.tap('Take this day off');
-  await device.expectText('1 booked session is outside your hours');
+  await device.expectText('1 session is still booked outside your hours');
   await device.checkScreen('availability-day-off');
 
   await device.tap('Today', 'tab');
@@ -235,11 +256,18 @@ test('two people publish, book, join, follow up, and the focus topic enters the 
     await learnerDevice.tap('View session');
     await tutorDevice.expectText('New booking');
     await tutorDevice.tap('Dismiss');
+    await tutorDevice.expectText('Weakest: Rates and work');
+  });
+
+  await test.step('both are reminded', async () => {
+    await advanceClocks(server, '2027-03-01T18:26:00Z', devices);
+    for (const device of devices) {
+      await device.expectText('Your session starts in 15 minutes');
+      await device.tap('Dismiss');
+    }
   });
 
   await test.step('the tutor reads the brief', async () => {
-    await setClock(server, '2027-03-01T18:26:00Z', devices);
-    await tutorDevice.expectText('Weakest: Rates and work');
     await tutorDevice.checkScreen('tutor-today');
     await tutorDevice.tap('Read brief');
     await tutorDevice.expectText('I run out of time in Quant.');
@@ -263,7 +291,7 @@ test('two people publish, book, join, follow up, and the focus topic enters the 
   });
 
   await test.step('the tutor sends notes, and the learner rates the session', async () => {
-    await setClock(server, '2027-03-01T19:00:00Z', devices);
+    await advanceClocks(server, '2027-03-01T19:00:00Z', devices);
     await learnerDevice.expectText('Time is up');
     for (const device of devices) await device.tap('Leave');
     await learnerDevice.tap('Done');
@@ -284,7 +312,7 @@ test('two people publish, book, join, follow up, and the focus topic enters the 
     await learnerDevice.tap('Back');
     await learnerDevice.expectText('1 rating');
     await learnerDevice.tap('Today', 'tab');
-    await setClock(server, '2027-03-02T13:00:00Z', [learnerDevice]);
+    await advanceClocks(server, '2027-03-02T13:00:00Z', [learnerDevice]);
     await expect(
       learnerDevice.getByRole('button', /^Judge a plan, .*from your tutor/),
     ).toBeVisible();

@@ -9,10 +9,10 @@ const HEARTBEAT_INTERVAL_MS = 1000;
 function RemoteVideo() {
   return (
     <Column fill align="center" gap="sm" style={styles.picture}>
-      <Icon name="person" size={120} color="heroMuted" />
       <Text variant="caption" color="heroMuted" align="center">
         Placeholder room: no sound or picture
       </Text>
+      <Icon name="person" size={120} color="heroMuted" />
     </Column>
   );
 }

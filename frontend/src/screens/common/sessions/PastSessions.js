@@ -18,7 +18,7 @@ export function PastSessions({ agenda, now, onShowUpcoming }) {
     <EmptyState
       icon="time-outline"
       title="No past sessions"
-      message="Finished sessions and their notes are kept here."
+      message="Once a session is over, you will find it here with its notes."
       actionLabel="See upcoming sessions"
       onAction={onShowUpcoming}
     />

@@ -1,5 +1,6 @@
 import { getEffectiveStatus } from '@ascentile/rules/access';
 import { useIsFocused, useNavigation } from '@react-navigation/native';
+import { StyleSheet } from 'react-native';
 import { TextField } from '../../../components/forms/TextField.js';
 import { Avatar } from '../../../components/ui/Avatar.js';
 import {
@@ -15,6 +16,7 @@ import {
 import { useAccount, useIdentity } from '../../../hooks/useAccount.js';
 import { useAgendaTime } from '../../../hooks/useAgenda.js';
 import { useBookingForm } from '../../../hooks/useBookingForm.js';
+import { SIZE } from '../../../styles/tokens.js';
 import { formatTimeRange, getSessionTitle } from '../../../utils/bookings.js';
 import { formatDay } from '../../../utils/dates.js';
 import { DetailLine } from './DetailLine.js';
@@ -34,10 +36,20 @@ const RESCHEDULE_LABELS = {
 // After these errors, confirming the same slot again cannot succeed.
 const SLOT_ERROR_CODES = ['slot_taken', 'already_booked', 'not_found'];
 
+// The note comes first, so that it stays in view above the keyboard.
 function BookingFields({ form, slot, hasVideo, now }) {
   const isTrial = getEffectiveStatus(useIdentity().profile, now) === 'trialing';
   return (
     <>
+      <TextField
+        label="Note for your tutor (optional)"
+        placeholder="What would you like to cover?"
+        multiline
+        inputStyle={styles.note}
+        value={form.note}
+        onChangeText={form.setNote}
+        error={form.noteError}
+      />
       {!hasVideo && (
         <Notice
           title="Video is not set up"
@@ -49,14 +61,6 @@ function BookingFields({ form, slot, hasVideo, now }) {
           <DetailLine icon="gift-outline" text="This is the session included in your trial." />
         )}
       </SessionRules>
-      <TextField
-        label="Note for your tutor (optional)"
-        placeholder="What would you like to cover?"
-        multiline
-        value={form.note}
-        onChangeText={form.setNote}
-        error={form.noteError}
-      />
     </>
   );
 }
@@ -139,3 +143,5 @@ export function BookingSheet(props) {
     </Sheet>
   );
 }
+
+const styles = StyleSheet.create({ note: { maxHeight: 2 * SIZE.button } });

@@ -7,11 +7,10 @@ import { SectionTitle, Text } from '../../../components/ui/index.js';
 import { useIdentity } from '../../../hooks/useAccount.js';
 import { useNow } from '../../../hooks/useNow.js';
 import { useSlotSelection } from '../../../hooks/useSlotSelection.js';
-import { formatKind } from '../../../utils/bookings.js';
 import { TabScreen } from '../../common/TabScreen.js';
 import { BookingSheet } from './BookingSheet.js';
 import { TutorList } from './TutorList.js';
-import { KIND_DESCRIPTIONS } from './tutorText.js';
+import { describeKind } from './tutorText.js';
 
 function describeAllowance(profile, kind, now) {
   const denial = findAccessDenial(profile, kind, now);
@@ -23,9 +22,9 @@ function describeAllowance(profile, kind, now) {
 function KindPicker({ kind, onChange }) {
   const { profile } = useIdentity();
   const now = useNow(MINUTE_MS);
-  const options = Object.keys(SESSION_KINDS).map((value) => ({
+  const options = Object.entries(SESSION_KINDS).map(([value, { name }]) => ({
     value,
-    label: formatKind(value),
+    label: name,
     icon: findAccessDenial(profile, value, now) && 'lock-closed',
   }));
   return (
@@ -37,7 +36,7 @@ function KindPicker({ kind, onChange }) {
         onChange={onChange}
       />
       <Text variant="small" color="muted">
-        {KIND_DESCRIPTIONS[kind]} {describeAllowance(profile, kind, now)}
+        {describeKind(kind)} {describeAllowance(profile, kind, now)}
       </Text>
     </>
   );

@@ -1,11 +1,15 @@
+import { SESSION_KINDS } from '@ascentile/rules/bookings';
 import { SECTION_NAMES } from '@ascentile/rules/questionTypes';
 import { SPECIALITIES } from '@ascentile/rules/tutors';
 import { formatCount, joinDetails } from '../../../utils/format.js';
 
-export const KIND_DESCRIPTIONS = {
-  strategy: 'Plan your way to your target: what to study, pacing and test day.',
-  academic: 'Work through a hard topic with a tutor, question by question.',
+const KIND_PURPOSES = {
+  strategy: 'to plan what to study, your pacing and test day',
+  academic: 'to work through a hard topic, question by question',
 };
+
+export const describeKind = (kind) =>
+  `${SESSION_KINDS[kind].minutes} minutes ${KIND_PURPOSES[kind]}.`;
 
 /** Gives, for example, "Quant · 8 years teaching". */
 export function describeExperience({ specialities, yearsTeaching }) {

@@ -14,8 +14,7 @@ function OutsideHoursNotice({ count }) {
   return (
     <Notice
       role="alert"
-      title={`${formatCount(count, 'booked session is', 'booked sessions are')} outside your hours`}
-      message="Bookings stay in place. To cancel one, open it in your agenda."
+      message={`${formatCount(count, 'session is', 'sessions are')} still booked outside your hours.`}
     />
   );
 }

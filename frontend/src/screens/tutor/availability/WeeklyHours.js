@@ -55,8 +55,7 @@ export function WeeklyHours({ availability: { weekly, timezone, openSlotCount },
     <>
       <SectionTitle title="Weekly hours" />
       <Text variant="small" color="muted">
-        Times in {formatTimeZone(timezone)} · {formatCount(openSlotCount, 'open time')} in the next
-        four weeks
+        Times in {formatTimeZone(timezone)} · {formatCount(openSlotCount, 'open time')} to book
       </Text>
       <ListCard>
         {WEEKDAYS.map((weekday) => (
@@ -74,7 +73,7 @@ export function WeeklyHours({ availability: { weekly, timezone, openSlotCount },
 
 const styles = StyleSheet.create({
   row: { minHeight: SIZE.touch, paddingVertical: SPACE.sm },
-  weekday: { minWidth: 36 },
+  weekday: { minWidth: 40 },
   ranges: { flex: 1 },
   range: {
     minHeight: SIZE.touch,

@@ -5,33 +5,40 @@ import { useState } from 'react';
 import { FlatList } from 'react-native';
 import { CONTENT_STYLE } from '../../../components/navigation/Screen.js';
 import { Column, IconButton, Row, Text } from '../../../components/ui/index.js';
+import { createStyles } from '../../../styles/theme.js';
+import { RADIUS, SPACE } from '../../../styles/tokens.js';
 import { formatDateKey } from '../../../utils/dates.js';
-import { formatCount } from '../../../utils/format.js';
 import { BookingCard } from '../../common/sessions/BookingCard.js';
 import { SessionsFrame } from '../../common/sessions/SessionsFrame.js';
 
 const WEEK_DAYS = 7;
 
 function AgendaDay({ date, bookings, now }) {
+  const styles = useStyles();
+  const isToday = date === getLocalDateKey(now);
   return (
-    <Column gap="sm">
-      <Row justify="space-between" wrap>
-        <Text
-          role="heading"
-          aria-level={2}
-          weight="bold"
-          color={bookings.length > 0 ? 'text' : 'muted'}
-        >
-          {formatDateKey(date, 'EEEE d MMM')}
+    <Row gap="md" align="flex-start">
+      <Column accessible role="heading" aria-level={2} align="center" style={styles.date}>
+        <Text variant="caption" color={isToday ? 'brand' : 'muted'}>
+          {isToday ? 'Today' : formatDateKey(date, 'EEE')}
         </Text>
-        <Text variant="small" color="muted">
-          {bookings.length > 0 ? formatCount(bookings.length, 'session') : 'Nothing booked'}
+        <Text variant="heading" color={isToday ? 'brand' : 'text'}>
+          {formatDateKey(date, 'd')}
         </Text>
-      </Row>
-      {bookings.map((booking) => (
-        <BookingCard key={booking.id} booking={booking} now={now} hideDay />
-      ))}
-    </Column>
+      </Column>
+      <Column fill gap="sm">
+        {bookings.map((booking) => (
+          <BookingCard key={booking.id} booking={booking} now={now} hideDay />
+        ))}
+        {bookings.length === 0 && (
+          <Column style={styles.emptyDay}>
+            <Text variant="small" color="muted">
+              Nothing booked
+            </Text>
+          </Column>
+        )}
+      </Column>
+    </Row>
   );
 }
 
@@ -74,3 +81,13 @@ function WeekAgenda({ bookings, now }) {
 }
 
 export const AgendaScreen = () => <SessionsFrame title="Agenda" UpcomingSessions={WeekAgenda} />;
+
+const useStyles = createStyles((colors) => ({
+  date: { minWidth: 36, paddingTop: SPACE.xs },
+  emptyDay: {
+    padding: SPACE.md,
+    borderWidth: 1,
+    borderColor: colors.line,
+    borderRadius: RADIUS.card,
+  },
+}));

@@ -1,4 +1,5 @@
 import { useState } from 'react';
+import { countUnsentMessages } from '../offline/messageOutbox.js';
 import { countOutbox } from '../offline/outbox.js';
 import { waitAtMost } from '../utils/promises.js';
 import { useAccount } from './useAccount.js';
@@ -16,7 +17,8 @@ export function useSignOut() {
   const request = useAction(async () => {
     await waitAtMost(queue.sync(), SYNC_WAIT_MS);
     const counts = await database.read(countOutbox);
-    if (counts.unsentCount > 0) setUnsent(counts);
+    const unsentMessageCount = await database.read(countUnsentMessages);
+    if (counts.unsentCount + unsentMessageCount > 0) setUnsent({ ...counts, unsentMessageCount });
     else await session.signOut();
   });
 

@@ -38,6 +38,7 @@
 /**
  * @typedef {object} RealtimeSocket The part of a socket.io client that the app uses.
  * @property {boolean} connected
+ * @property {boolean} active Whether it will reconnect by itself.
  * @property {() => void} connect
  * @property {() => void} disconnect
  * @property {(event: string, listener: Function) => void} on

@@ -2,11 +2,12 @@ import { Button, ConfirmSheet, ErrorNotice } from '../../components/ui/index.js'
 import { useSignOut } from '../../hooks/useSignOut.js';
 import { formatCount } from '../../utils/format.js';
 
-function describeUnsent({ unsentCount, unsentAnswerCount }) {
-  const work =
-    unsentAnswerCount > 0
-      ? formatCount(unsentAnswerCount, 'answer')
-      : formatCount(unsentCount, 'change');
+function describeUnsent({ unsentCount, unsentAnswerCount, unsentMessageCount }) {
+  const parts = [
+    unsentAnswerCount > 0 && formatCount(unsentAnswerCount, 'answer'),
+    unsentMessageCount > 0 && formatCount(unsentMessageCount, 'message'),
+  ];
+  const work = parts.filter(Boolean).join(' and ') || formatCount(unsentCount, 'change');
   return `This phone holds ${work} that we could not send. If you sign out, your other devices will be without that work until you sign in here again.`;
 }
 

@@ -14,6 +14,7 @@ import { TabScreen } from '../../common/TabScreen.js';
 import { PlanProgress } from './PlanProgress.js';
 import { TaskList } from './TaskList.js';
 import { TodayHero } from './TodayHero.js';
+import { LiveTestCard } from '../exam/LiveTestCard.js';
 import { NextSession } from '../tutors/NextSession.js';
 import { Reminders } from './Reminders.js';
 
@@ -87,6 +88,7 @@ export function TodayScreen({ navigation }) {
   const openTask = useOpenTask();
   return (
     <TabScreen>
+      <LiveTestCard />
       <QueryView query={today.query}>
         {(day) => (
           <>

@@ -77,7 +77,7 @@
 
     Which of the following is an assumption required by the marketing director's argument?
   key:
-    text: 'Those who join for the gift will not nearly all cancel at once.'
+    text: 'Some who join for the gift will stay for more than a few weeks.'
     reason: 'keeps the new customers from being wholly unlike the present ones.'
   distractors:
     - text: 'Current subscribers will not learn that new customers are being offered a gift.'
@@ -91,7 +91,7 @@
   solution: >-
     The $280 figure comes from people who joined without a gift, and people who need a gift
     to join may behave differently. The argument does not require them to be just as loyal,
-    only loyal enough to repay $100. If almost all take the gift and leave, they will not
+    only loyal enough to repay $100. If they all take the gift and leave, they will not
     be.
 
 - id: seed-bank-safe

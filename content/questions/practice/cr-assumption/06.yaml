@@ -268,7 +268,7 @@
 
     The argument depends on which of the following assumptions?
   key:
-    text: 'The trucks on the road are not nearly all serving places along it.'
+    text: "A sizable share of the road's trucks have no stops to make along it."
     reason: 'ensures that a good share of them could use the tunnel.'
   distractors:
     - text: 'The villagers do not depend on truck drivers for much of their income.'

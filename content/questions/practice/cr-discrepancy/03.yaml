@@ -236,13 +236,13 @@
     up. When the older generations die, there will be almost no one to replace them.
 
 - id: auction-low-start
-  difficulty: 1.4
+  difficulty: 0.9
   stem: |
     An online dealer auctions used cameras, setting a minimum opening bid for each. Bidders are known to treat a high opening bid as a sign that an item is valuable, and in surveys they estimate a camera's worth to be greater when its opening bid is higher. Yet when the dealer auctioned many identical cameras, those with low opening bids ended up selling for more than those with high ones.
 
     Which of the following, if true, most helps to explain the outcome of the auctions?
   key:
-    text: 'People who have once bid on an item become reluctant to lose it.'
+    text: 'A low start draws more bidders, who then grow reluctant to lose.'
     reason: 'turns the many early bidders drawn by a low start into determined rivals.'
   distractors:
     - text: 'Some of the cameras with high opening bids attracted no bids and were not sold.'

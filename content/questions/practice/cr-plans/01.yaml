@@ -125,7 +125,7 @@
 
     Which of the following, if true, gives the strongest reason to doubt that the plan will work as the officials expect?
   key:
-    text: Trucking firms bill port fees to cargo owners, who set delivery times and would pay far more than $60 a load to staff warehouses at night.
+    text: Trucking firms bill port fees to cargo owners, who set delivery times and would have to spend far more than $60 a load to staff warehouses at night.
     reason: shows that the fee lands on people for whom paying it is cheaper than switching.
   distractors:
     - text: Trucking firms pay their drivers by the hour, including the hours that the drivers spend waiting in line at the gates of the port.

@@ -105,7 +105,7 @@
 
     Which of the following, if true, provides the best reason to expect the owner's plan to achieve her goal?
   key:
-    text: Dray's profits from a price cut only when it wins over shoppers from Voltmart, who do not switch stores when prices are equal.
+    text: A price cut benefits Dray's only when it wins over Voltmart's shoppers, who do not switch stores when prices are equal.
     reason: means that instant matching removes Dray's whole reason for cutting prices.
   distractors:
     - text: Shoppers who see a promise to match prices generally assume that the store making it has lower costs than its competitors have.

@@ -45,8 +45,8 @@
 
     The company's plan assumes which of the following?
   key:
-    text: Employees will not nearly all pick the same starting time.
-    reason: is required; if they did, the crowd would be as large as ever.
+    text: Employees will differ in the starting times that they choose.
+    reason: is required; if they all chose alike, the crowd would be as large as ever.
   distractors:
     - text: Employees will accomplish more if they can choose their own hours.
       reason: concerns productivity, which is not the goal of the plan.
@@ -56,7 +56,7 @@
       reason: concerns an alternative and not whether this plan will work.
     - text: Employees who work on the lower floors will begin to use the stairs.
       reason: describes a different remedy on which the plan does not rely.
-  solution: The waits are caused by everyone's arriving at once. Permitting different starting times helps only if people actually use the freedom to arrive at different times. Negate the assumption, so that nearly all still choose the same hour, and the plan accomplishes nothing.
+  solution: The waits are caused by everyone's arriving at once. Permitting different starting times helps only if people actually use the freedom to arrive at different times. Negate the assumption, so that all still choose the same hour, and the plan accomplishes nothing.
 
 - id: old-pine-logging-ban
   difficulty: 1.5

@@ -76,7 +76,7 @@
 
     Which of the following, if true, most strengthens the historian's argument?
   key:
-    text: 'New coins normally reached the valley within a year of minting, which continued for decades.'
+    text: 'Minting went on for decades after 613, and new coins normally reached the valley quickly.'
     reason: 'shows that hoards still in use after 613 would hold later coins.'
   distractors:
     - text: 'Several of the hoards include coins that were minted more than a century before the newest ones.'

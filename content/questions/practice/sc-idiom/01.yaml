@@ -241,22 +241,22 @@
 - id: distinguish-between
   difficulty: 1.1
   stem: >-
-    Even experienced buyers find it difficult to distinguish <u>between pearls grown in fresh water from those grown in the sea without the aid of</u> laboratory instruments.
+    Without the aid of laboratory instruments, even experienced buyers find it difficult to distinguish <u>between pearls grown in fresh water from those grown in the sea</u>.
   key:
-    text: pearls grown in fresh water from those grown in the sea without the aid of
+    text: pearls grown in fresh water from those grown in the sea
     reason: >-
-      uses "distinguish X from Y" and "the aid of."
+      uses "distinguish X from Y" and the plural "those" for "pearls."
   distractors:
     - original: true
       reason: >-
         blends two idioms into "between X from Y."
-    - text: between pearls grown in fresh water and those grown in the sea without the aid from
+    - text: between pearls grown in fresh water and that which is grown in the sea
       reason: >-
-        gets "between X and Y" right but writes "the aid from" for the fixed phrase "the aid of."
-    - text: between pearls grown in fresh water or in the sea without the aid of
+        gets "between X and Y" right but uses the singular "that which is" for the plural "pearls."
+    - text: between pearls grown in fresh water or in the sea
       reason: >-
         pairs "between" with "or" and names only one group of pearls.
-    - text: pearls grown in fresh water from that grown in the sea unaided by
+    - text: pearls grown in fresh water from that grown in the sea
       reason: >-
         uses the singular "that" for the plural "pearls."
   solution: >-

@@ -95,9 +95,9 @@
     The words "his name" show that the opening phrase describes a person, so that person must be the subject. Watch the comma in the remaining choices: "framework supporting" would describe the framework, but "framework, supporting" describes the subject's action.
 
 - id: comma-ing-not-result
-  difficulty: 1.6
+  difficulty: 0.9
   stem: >-
-    The Vessel Street foundry cast its first church bell in <u>1791, closing two centuries later and becoming</u> a museum after the last member of the founding family retired.
+    The Vessel Street foundry cast its first church bell in <u>1791, thereby closing two centuries later and becoming</u> a museum after the last member of the founding family retired.
   key:
     text: '1791; two centuries later it closed, becoming'
     reason: >-
@@ -105,7 +105,7 @@
   distractors:
     - original: true
       reason: >-
-        uses a comma plus "closing," as though the closing accompanied or resulted from the casting of the first bell.
+        uses "thereby closing," as though the closing resulted from the casting of the first bell.
     - text: '1791, closing two centuries later and became'
       reason: >-
         keeps the faulty participle and joins it to a finite verb.

@@ -97,7 +97,7 @@
 - id: not-all
   difficulty: 1.1
   stem: >-
-    Although a few of the bank's branches have been profitable for years, <u>all of them are not, and the directors plan to close only those</u> that have lost money since they opened.
+    Although most of the bank's branches have been profitable for years, <u>all of them are not, and the directors plan to close only those</u> that have lost money since they opened.
   key:
     text: not all of them have been, and the directors plan to close those
     reason: >-
@@ -111,12 +111,12 @@
         matches the verb to the opening clause but still negates it for all the branches.
     - text: none of them are, and the directors plan to close only those
       reason: >-
-        states outright that no branch is profitable, although a few are.
+        states outright that no branch is profitable, although most are.
     - text: all of them are not, and only the directors plan to close those
       reason: >-
         keeps the misplaced "not" and makes "only" limit who is planning.
   solution: >-
-    "Not" is a modifier, and its position changes the meaning. "All are not profitable" makes a claim about every branch, whereas "not all are profitable" leaves room for exceptions. The opening clause says that there are exceptions.
+    "Not" is a modifier, and its position changes the meaning. "All are not profitable" makes a claim about every branch, whereas "not all are profitable" leaves room for exceptions. The opening clause says that most branches are profitable, so only the second fits.
 
 - id: frustrated-by
   difficulty: -0.6

@@ -58,9 +58,9 @@
     - original: true
       reason: >-
         pairs a "so that" clause with a "for" phrase.
-    - text: and to allow young salmon to reach
+    - text: and young salmon to be able to reach
       reason: >-
-        states a sensible purpose, but as an infinitive joined to a clause.
+        gives the salmon an infinitive where "so that" requires a clause.
     - text: and allowing young salmon to reach
       reason: >-
         joins a participle to a clause.

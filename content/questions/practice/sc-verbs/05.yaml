@@ -49,26 +49,26 @@
 - id: proposal-that-noun
   difficulty: 0.7
   stem: >-
-    The faculty has rejected a proposal that the university <u>require every student to study abroad and pay</u> the cost of travel for those who cannot afford it.
+    The faculty has rejected a proposal that the university <u>close its overseas campus and spend</u> the savings on scholarships for students from low-income families.
   key:
     original: true
     reason: >-
-      uses the bare verbs "require" and "pay" for the two things proposed.
+      uses the bare verbs "close" and "spend" for the two things proposed.
   distractors:
-    - text: requires that every student studies abroad and pays
+    - text: closes its overseas campus and spends
       reason: >-
-        uses ordinary present verbs and makes each student pay for the others.
-    - text: requires every student to study abroad and that it pays
+        uses ordinary present verbs where the subjunctive is needed.
+    - text: close its overseas campus and that it spends
       reason: >-
-        uses "-s" forms for actions that are only proposed.
-    - text: would require that every student studies abroad and paying
+        shifts to the "-s" form for a second action that is also only proposed.
+    - text: would close its overseas campus and spending
       reason: >-
-        uses "would" in place of the subjunctive and leaves "paying" unmatched.
-    - text: is to require that every student studies abroad and pays
+        uses "would" in place of the subjunctive and leaves "spending" unmatched.
+    - text: is to close its overseas campus and spends
       reason: >-
-        replaces the subjunctive with "is to" and omits it again after "require that."
+        replaces the subjunctive with "is to" and then shifts to "spends."
   solution: >-
-    Nouns such as "proposal," "demand," and "requirement" take the subjunctive just as their verbs do. In "a proposal that the university require," the clause gives the content of the proposal. Do not confuse it with "a proposal that requires," in which the proposal is the subject.
+    Nouns such as "proposal," "demand," and "requirement" take the subjunctive just as their verbs do. In "a proposal that the university close," the clause gives the content of the proposal. Do not confuse it with "a proposal that closes a campus," in which the proposal is the subject.
 
 - id: but-for
   difficulty: 1.5

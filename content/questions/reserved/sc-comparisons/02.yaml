@@ -16,20 +16,20 @@
   solution: Passengers can be counted, so the word is "fewer." A comparative is formed with "more" or with "-er," never with both. "Less" is for quantities that are not counted, such as less traffic or less time. The last word describes how the tram makes the trip, so either "more quickly" or "faster" alone would do.
 - id: five-routes
   difficulty: -1
-  stem: Of the five routes that the surveyors considered for the pipeline, the one through the northern pass is <u>the shorter but also the more expensive</u> to build.
+  stem: The airline flies five routes to the islands, and because of a contract to carry mail, <u>the more profitable of them is the one with the fewer</u> passengers.
   key:
-    text: the shortest but also the most expensive
+    text: the most profitable of them is the one with the fewest
     reason: uses superlatives for a comparison among five.
   distractors:
     - original: true
       reason: uses the forms for comparing two things.
-    - text: the shortest but also the more expensive
+    - text: the most profitable of them is the one with the fewer
       reason: corrects only the first adjective.
-    - text: the shorter but also the most expensive
+    - text: the more profitable one is the one with the fewest
       reason: corrects only the second adjective.
-    - text: the most short but also the costliest
-      reason: forms the superlative of "short" incorrectly.
-  solution: Count the things compared. Two take "-er" or "more"; three or more take "-est" or "most." The sentence begins with five routes. The phrase "Of the five routes" governs both adjectives, so both must be superlative. A short adjective adds "-est," as in "shortest," while a long one takes "most," as in "most expensive."
+    - text: the most profitable one is the one with the less
+      reason: uses "less," which is not a superlative and does not suit things that are counted.
+  solution: Count the things compared. Two take "-er" or "more"; three or more take "-est" or "most." The sentence begins with five routes. Both comparisons single out one of the five, so both must be superlative. A short adjective adds "-est," as in "fewest," while a long one takes "most," as in "most profitable."
 - id: sand-rat-kidneys
   difficulty: -0.5
   stem: <u>Like many other desert animals, the kidneys of the sand rat are</u> so efficient that the animal can live for months without drinking any water.

@@ -1,3 +1,5 @@
+CREATE INDEX ON questions (type) WHERE reserved AND NOT retired;
+
 CREATE TABLE reasoning_items (
   id text PRIMARY KEY,
   type text NOT NULL CHECK (type IN ('MSR', 'TA', 'GI', 'TPA')),

@@ -35,10 +35,10 @@ async function answerSection(device, server, { id, slots }) {
   await device.tap('Start now');
   for (const [index, { type }] of slots.entries()) {
     await device.getByRole('heading', `Question ${index + 1} of ${slots.length}`).waitFor();
-    await chooseOptions(device, type);
     const isFirstOfType = slots.findIndex((slot) => slot.type === type) === index;
     if (isFirstOfType && (id === 'ir' || type === 'RC'))
       await device.checkScreen(`test-question-${type.toLowerCase()}`);
+    await chooseOptions(device, type);
     server.clock.advance((30 + ((index * 37) % 110)) * SECOND_MS);
     await device.tap('Confirm');
   }
@@ -98,6 +98,7 @@ test('acceptance 4, trial test limit: a second test opens the paywall', async ({
   await device.tap('Exam', 'tab');
   await device.tap(/Quant \d+ · Verbal \d+/);
   await device.expectText('Sent to a tutor for grading');
+  await device.expectText(/^\d+(st|nd|rd|th)$/);
   await device.checkScreen('test-result');
   await device.tap('Close');
   await device.checkScreen('exam');
@@ -137,6 +138,7 @@ test('an answer confirmed without a connection is sent when it returns', async (
   server.clock.advance(26 * MINUTE_MS);
   await openToday(device, learner);
   await device.tap('Exam', 'tab');
+  await device.expectText('Practice test in progress');
   await device.checkScreen('exam-live');
   await device.tap('Back to your test');
   await device.tap(/^Sort by /);

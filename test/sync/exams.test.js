@@ -142,6 +142,13 @@ test('an answer whose reply is lost is retried and counts once', async (testCont
   assert.deepEqual([state.test.question.number, state.answer, state.error], [2, null, null]);
 });
 
+test('finishing an essay that the server has already closed moves on', async (testContext) => {
+  const { taker, getLiveTest } = await openSitting(testContext);
+  await taker.callRoute('put', '/essay', { body: 'Sent once.', isFinal: true });
+  await getLiveTest().finishEssay('Sent once.');
+  assert.equal(getLiveTest().store.getState().test.sectionId, 'ir');
+});
+
 test('essay text typed offline survives a restart', async (testContext) => {
   const { phone, taker, emitAppStates, getLiveTest, restartAfter, openScreen } =
     await openSitting(testContext);

@@ -1,5 +1,6 @@
 import { indexBy } from '@ascentile/rules/collections';
-import { useEffect } from 'react';
+import { useFocusEffect } from '@react-navigation/native';
+import { useCallback, useEffect } from 'react';
 import { readCatalog } from '../offline/content.js';
 import { readTestHistory } from '../offline/exams.js';
 import { useAccount } from './useAccount.js';
@@ -7,6 +8,18 @@ import { useLocalQuery, useServerQuery } from './useQueries.js';
 
 /** Queries the learner's tests, newest first. Works offline. */
 export const useTestHistory = () => useLocalQuery(['testHistory'], readTestHistory);
+
+/** Like useTestHistory, but also asks the server on focus, for a test begun on another device. */
+export function useFreshTestHistory() {
+  const { exams } = useAccount();
+  useFocusEffect(
+    useCallback(() => {
+      // The stored history stays on screen, and the next catch-up retries.
+      exams.refreshHistory().catch(() => {});
+    }, [exams]),
+  );
+  return useTestHistory();
+}
 
 /** Queries an ended test. Offline it has its stored scores, without the essay's. */
 export function useTestResult(testId) {

@@ -49,5 +49,5 @@ export function createExams(account) {
 
   lifecycle.onCatchUp(refreshHistory);
 
-  return { startTest, liveTest: createLiveTest(account, testSync) };
+  return { startTest, refreshHistory, liveTest: createLiveTest(account, testSync) };
 }

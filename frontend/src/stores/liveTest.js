@@ -25,9 +25,10 @@ export function createLiveTest({ adapters, api: { exams: api }, clock }, testSyn
   }
 
   function syncIfDue() {
-    const { test } = store.getState();
+    const { test, error } = store.getState();
     if (testSync.isSending() || (test && !isLive(test))) return;
-    if (!test || clock.now() >= getNextDeadline(test)) refreshTest();
+    // A call that failed here may still have changed the test on the server.
+    if (!test || error || clock.now() >= getNextDeadline(test)) refreshTest();
     else flushOutbox();
   }
 

@@ -55,15 +55,22 @@ export function createTestSync({ api: { exams: api }, clock, createId, database 
     if (test.status !== previousStatus) await onStatusChange(test);
   }
 
-  async function sendEntry(field, sendValue) {
-    const { testId, [field]: value } = getState();
-    if (value === null) return;
-    // After a lost reply or a deadline, the server has moved on and the entry is obsolete.
-    const reply = await sendValue(testId, value).catch((error) => {
+  /** After a lost reply or a deadline the server has moved on, and its current test is returned. */
+  async function fetchReply(sendRequest) {
+    const { testId } = getState();
+    try {
+      return await sendRequest(testId);
+    } catch (error) {
       if (error.code === 'out_of_turn') return api.getTest(testId);
-      if (error.code === 'not_found') setState(EMPTY_OUTBOX);
+      setState({ error, ...(error.code === 'not_found' && EMPTY_OUTBOX) });
       throw error;
-    });
+    }
+  }
+
+  async function sendEntry(field, sendValue) {
+    const value = getState()[field];
+    if (value === null) return;
+    const reply = await fetchReply((testId) => sendValue(testId, value));
     await receiveTest(reply, getState()[field] === value ? field : null);
   }
 
@@ -83,7 +90,7 @@ export function createTestSync({ api: { exams: api }, clock, createId, database 
 
   /** Sends the outbox, then `sendRequest(testId)`, and stores the test in its reply. */
   const callServer = (sendRequest) =>
-    runAfterOutbox(async () => receiveTest(await sendRequest(getState().testId)));
+    runAfterOutbox(async () => receiveTest(await fetchReply(sendRequest)));
 
   function selectTest(testId) {
     return mutex.runExclusive(() => {

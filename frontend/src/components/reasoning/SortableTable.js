@@ -6,7 +6,7 @@ import { MAX_FONT_SCALE, RADIUS, SIZE } from '../../styles/tokens.js';
 import { Column, Icon, Text, Touchable } from '../ui/index.js';
 import { formatExhibitValue } from './exhibitText.js';
 
-const HEADING_CHARACTER_WIDTH = 7;
+const HEADING_CHARACTER_WIDTH = 7.5;
 const CELL_CHARACTER_WIDTH = 9;
 const CELL_PADDING = 6;
 

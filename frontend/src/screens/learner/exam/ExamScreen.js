@@ -1,6 +1,6 @@
 import { isLive } from '@ascentile/rules/examClock';
 import { QueryView } from '../../../components/ui/index.js';
-import { useTestHistory } from '../../../hooks/useTests.js';
+import { useFreshTestHistory } from '../../../hooks/useTests.js';
 import { TabScreen } from '../../common/TabScreen.js';
 import { EssaysSection } from '../essays/EssaysSection.js';
 import { LiveTestCard } from './LiveTestCard.js';
@@ -10,7 +10,7 @@ import { TestHistory } from './TestHistory.js';
 export function ExamScreen() {
   return (
     <TabScreen>
-      <QueryView query={useTestHistory()}>
+      <QueryView query={useFreshTestHistory()}>
         {(tests) => (
           <>
             {tests.some(isLive) ? <LiveTestCard /> : <StartTestCard />}

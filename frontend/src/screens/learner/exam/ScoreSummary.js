@@ -1,6 +1,7 @@
 import { getCurrentScaleRange } from '@ascentile/rules/concordance';
 import { getSection } from '@ascentile/rules/examFormat';
 import { getPercentile } from '@ascentile/rules/scoring';
+import { enUS } from 'date-fns/locale/en-US';
 import {
   Card,
   Column,
@@ -80,7 +81,7 @@ export function ScoreSummary({ test }) {
       <Row align="stretch">
         <StatTile
           icon="podium-outline"
-          value={getPercentile(test.totalScore)}
+          value={enUS.localize.ordinalNumber(getPercentile(test.totalScore))}
           caption="percentile"
         />
         <StatTile

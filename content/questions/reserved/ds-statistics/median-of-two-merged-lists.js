@@ -21,7 +21,7 @@ export default {
       reason: 'At least two numbers in X and three in Y exceed 10, which makes five.',
     },
     least: {
-      text: 'The least number in Y is 12.',
+      text: 'The least of the 5 numbers in Y is 12.',
       holds: ({ y }) => y[0] === 12,
       reason: 'All five numbers in Y exceed 10, whatever X holds.',
     },

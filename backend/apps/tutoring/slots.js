@@ -10,10 +10,13 @@ const FROM_OPEN_SLOTS = `
       AND tstzrange(booking.starts_at, booking.ends_at)
         && tstzrange(slot.starts_at, slot.starts_at + make_interval(mins => slot.minutes)))`;
 
+// One JSON value, which is cheaper to parse than thousands of rows.
 const SELECT_OPEN_SLOTS = `
-  SELECT id, tutor_id AS "tutorId", to_iso_string(starts_at) AS "startsAt", minutes, kind,
-    false AS booked
-  ${FROM_OPEN_SLOTS} ORDER BY starts_at, tutor_id`;
+  SELECT coalesce(json_agg(open_slot), '[]') AS slots FROM (
+    SELECT id, tutor_id AS "tutorId", to_iso_string(starts_at) AS "startsAt", minutes, kind,
+      false AS booked
+    ${FROM_OPEN_SLOTS} ORDER BY starts_at, tutor_id
+  ) open_slot`;
 
 // A slot that is still offered keeps its id, so a learner who is about to confirm it can.
 const REPLACE_SLOTS = `
@@ -32,7 +35,10 @@ function selectWithinHorizon({ database, clock }, sql, bind, transaction) {
   return selectRows(database, sql, { ...bind, now: toIsoString(now), horizon }, transaction);
 }
 
-export const listOpenSlots = (context) => selectWithinHorizon(context, SELECT_OPEN_SLOTS);
+export async function listOpenSlots(context) {
+  const [{ slots }] = await selectWithinHorizon(context, SELECT_OPEN_SLOTS);
+  return slots;
+}
 
 export async function countOpenSlots(context, tutorId) {
   const sql = `SELECT count(*)::integer ${FROM_OPEN_SLOTS} AND tutor_id = $tutorId`;

@@ -1,18 +1,30 @@
 import { useEventListener } from 'expo';
 import { useVideoPlayer, VideoView } from 'expo-video';
-import { useEffect } from 'react';
+import { useEffect, useImperativeHandle } from 'react';
 import { StyleSheet } from 'react-native';
 
 const FULLSCREEN_OPTIONS = { enable: true };
+const END_TOLERANCE_SECONDS = 0.1;
 
 // Lesson videos are silent, so they must not interrupt the learner's music.
 function configurePlayer(player) {
   player.audioMixingMode = 'mixWithOthers';
 }
 
+// At the end of a video, the phones' players ignore play() until they are rewound.
+function startPlayback(player) {
+  if (player.currentTime >= player.duration - END_TOLERANCE_SECONDS) player.currentTime = 0;
+  player.play();
+}
+
 /** @type {import('../ports/media.js').VideoPlayer} */
-export function ExpoVideoPlayer({ uri, rate, onRateChange, isCovered, onError }) {
+export function ExpoVideoPlayer({ ref, uri, rate, onRateChange, onPlayingChange, onError }) {
   const player = useVideoPlayer(uri, configurePlayer);
+  useImperativeHandle(ref, () => ({
+    play: () => startPlayback(player),
+    pause: () => player.pause(),
+  }));
+  useEventListener(player, 'playingChange', ({ isPlaying }) => onPlayingChange(isPlaying));
   useEventListener(player, 'playbackRateChange', ({ playbackRate }) => onRateChange(playbackRate));
   useEventListener(player, 'statusChange', ({ status }) => status === 'error' && onError?.());
 
@@ -20,10 +32,6 @@ export function ExpoVideoPlayer({ uri, rate, onRateChange, isCovered, onError })
   useEffect(() => {
     if (player.playbackRate !== rate) player.playbackRate = rate;
   }, [player, rate]);
-
-  useEffect(() => {
-    if (isCovered) player.pause();
-  }, [player, isCovered]);
 
   return (
     <VideoView

@@ -19,10 +19,11 @@
  * @typedef {import('react').ComponentType<VideoPlayerProps>} VideoPlayer Fills its parent.
  *
  * @typedef {object} VideoPlayerProps
+ * @property {import('react').Ref<{ play(): void, pause(): void }>} ref
  * @property {string} uri
  * @property {number} rate The playback speed; 1 is normal.
  * @property {(rate: number) => void} onRateChange The platform's own controls can change it too.
- * @property {boolean} [isCovered] Playback pauses when this becomes true.
+ * @property {(isPlaying: boolean) => void} onPlayingChange
  * @property {() => void} [onError]
  */
 export {};

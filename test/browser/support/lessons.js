@@ -33,10 +33,11 @@ export async function openTopic(device, topic) {
   await expect(device.getByRole('heading', topic.name)).toBeVisible();
 }
 
-export async function expectVideoToPlay({ page }) {
-  const video = page.locator('video');
-  await video.evaluate((element) => element.play());
+export async function expectVideoToPlay(device) {
+  const video = device.page.locator('video');
+  await device.tap('Play');
   await expect.poll(() => video.evaluate(({ currentTime }) => currentTime)).toBeGreaterThan(0);
+  await device.tap('Pause');
 }
 
 async function expectImageToLoad(device, { alt }) {

@@ -1,27 +1,35 @@
-import { useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import { createStyles } from '../../styles/theme.js';
 import { RADIUS } from '../../styles/tokens.js';
 import { formatSeconds } from '../../utils/format.js';
 import { SegmentedControl } from '../forms/SegmentedControl.js';
-import { LoadingState } from '../ui/index.js';
+import { Column, IconButton, LoadingState, Row } from '../ui/index.js';
 
-const RATE_OPTIONS = [0.75, 1, 1.25, 1.5, 2].map((value) => ({ value, label: `${value}×` }));
+const RATE_OPTIONS = [0.75, 1, 1.5, 2].map((value) => ({ value, label: `${value}×` }));
 
-// Leaves room for the title above the video and the speed control below it.
-const MAX_WINDOW_HEIGHT_SHARE = 0.56;
+// Leaves room for the title above the video and the controls below it.
+const MAX_WINDOW_HEIGHT_SHARE = 0.54;
 
-/** Other props go to `VideoPlayer`. */
+/** Playback pauses when `isCovered` becomes true. */
 export function LessonVideo({
   step: { width, height, seconds },
   uri,
   VideoPlayer,
-  ...playerProps
+  isCovered,
+  onError,
 }) {
   const styles = useStyles();
+  const playerRef = useRef(null);
+  const [isPlaying, setIsPlaying] = useState(false);
   const [rate, setRate] = useState(1);
   const aspectRatio = width / height;
   const maxWidth = useWindowDimensions().height * MAX_WINDOW_HEIGHT_SHARE * aspectRatio;
+
+  useEffect(() => {
+    if (isCovered) playerRef.current?.pause();
+  }, [isCovered]);
+
   return (
     <>
       <View
@@ -30,17 +38,38 @@ export function LessonVideo({
         style={[styles.frame, { aspectRatio, maxWidth }]}
       >
         {uri ? (
-          <VideoPlayer uri={uri} rate={rate} onRateChange={setRate} {...playerProps} />
+          <VideoPlayer
+            ref={playerRef}
+            uri={uri}
+            rate={rate}
+            onRateChange={setRate}
+            onPlayingChange={setIsPlaying}
+            onError={onError}
+          />
         ) : (
           <LoadingState />
         )}
       </View>
-      <SegmentedControl
-        label="Playback speed"
-        options={RATE_OPTIONS}
-        value={rate}
-        onChange={setRate}
-      />
+      <Row>
+        {/* The platform's controls hide during playback, and a learner pauses often. */}
+        <IconButton
+          icon={isPlaying ? 'pause' : 'play'}
+          label={isPlaying ? 'Pause' : 'Play'}
+          size={20}
+          color="onBrand"
+          disabled={!uri}
+          onPress={() => (isPlaying ? playerRef.current.pause() : playerRef.current.play())}
+          style={styles.playButton}
+        />
+        <Column fill>
+          <SegmentedControl
+            label="Playback speed"
+            options={RATE_OPTIONS}
+            value={rate}
+            onChange={setRate}
+          />
+        </Column>
+      </Row>
     </>
   );
 }
@@ -55,4 +84,5 @@ const useStyles = createStyles((colors) => ({
     borderRadius: RADIUS.card,
     backgroundColor: colors.page,
   },
+  playButton: { borderRadius: RADIUS.pill, backgroundColor: colors.brand },
 }));

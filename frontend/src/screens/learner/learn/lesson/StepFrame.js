@@ -34,7 +34,7 @@ export function StepFrame({
           onPress={player.goBack}
           style={styles.previous}
         />
-        <AskTutorButton lessonId={lesson.id} stepIndex={stepIndex} />
+        <AskTutorButton lessonId={lesson.id} stepIndex={stepIndex} fill />
         <Button
           label={stepIndex === stepCount ? 'Finish' : 'Next'}
           fill

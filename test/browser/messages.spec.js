@@ -100,8 +100,7 @@ test('messages written offline survive a restart and are sent in order', async (
   await sendMessage(device, 'How many practice tests should I take?');
   await sendMessage(device, 'My test is in nine weeks.');
   await device.fill('Message', 'A half-written thought');
-  await expectAboveKeyboard(device, [
-    device.getByRole('textbox', 'Message'),
+  await expectAboveKeyboard(device, device.getByRole('textbox', 'Message'), [
     device.getByRole('button', 'Send'),
   ]);
   await device.checkScreen('thread-offline');

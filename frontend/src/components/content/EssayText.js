@@ -2,14 +2,10 @@ import { formatCount } from '../../utils/format.js';
 import { Card, SectionTitle, Text } from '../ui/index.js';
 import { EssayPrompt } from './EssayPrompt.js';
 
-/** An essay's argument, then its text under `title`. */
+/** An essay's text under `title`, then the argument that it answers. */
 export function EssayText({ essay: { prompt, body, wordCount }, title }) {
   return (
     <>
-      <SectionTitle title="The argument" />
-      <Card>
-        <EssayPrompt text={prompt} />
-      </Card>
       <SectionTitle title={title} />
       <Card>
         {body !== '' && (
@@ -20,6 +16,10 @@ export function EssayText({ essay: { prompt, body, wordCount }, title }) {
         <Text variant="small" color="muted">
           {formatCount(wordCount, 'word')}
         </Text>
+      </Card>
+      <SectionTitle title="The argument" />
+      <Card>
+        <EssayPrompt text={prompt} />
       </Card>
     </>
   );

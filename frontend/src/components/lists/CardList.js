@@ -1,13 +1,19 @@
 import { FlatList } from 'react-native';
 import { CONTENT_STYLE } from '../navigation/Screen.js';
-import { Column, ErrorNotice, QueryView } from '../ui/index.js';
+import { Column, ErrorNotice, ErrorState, LoadingState } from '../ui/index.js';
+
+// Unlike QueryView, this puts the error first: a list that was empty earlier may not be now.
+function Placeholder({ query, empty }) {
+  if (query.error) return <ErrorState error={query.error} onRetry={query.refetch} />;
+  return query.data === undefined ? <LoadingState /> : empty;
+}
 
 /**
  * A virtualised list of `items` from `query`, for a Screen with `scroll={false}`. `header` stays
  * while it loads, and `empty` is shown once it has loaded no items.
  */
 export function CardList({ query, items = [], renderCard, header, empty, onEndReached }) {
-  const refreshError = query.data && query.error;
+  const refreshError = items.length > 0 ? query.error : null;
   return (
     <FlatList
       data={items}
@@ -21,7 +27,7 @@ export function CardList({ query, items = [], renderCard, header, empty, onEndRe
           </Column>
         ) : null
       }
-      ListEmptyComponent={<QueryView query={query}>{() => !refreshError && empty}</QueryView>}
+      ListEmptyComponent={<Placeholder query={query} empty={empty} />}
       onEndReached={onEndReached}
       contentContainerStyle={CONTENT_STYLE}
     />

@@ -13,12 +13,13 @@ export function GradeForm({ form: { values, errors, setValue } }) {
       />
       <TextField
         label="Feedback"
-        hint="What worked, and what held the score back. Saved as you type."
+        placeholder="What worked, and what held the score back?"
+        hint="Saved on this phone as you type."
         multiline
         value={values.feedback}
         error={errors.feedback}
         onChangeText={(text) => setValue('feedback', text)}
-        inputStyle={styles.feedback}
+        inputStyle={styles.field}
       />
       <TextField
         label="Tips"
@@ -27,14 +28,11 @@ export function GradeForm({ form: { values, errors, setValue } }) {
         value={values.tips}
         error={errors.tips}
         onChangeText={(text) => setValue('tips', text)}
-        inputStyle={styles.tips}
+        inputStyle={styles.field}
       />
     </>
   );
 }
 
 // A field of fixed height scrolls by itself, which keeps the caret above the keyboard.
-const styles = StyleSheet.create({
-  feedback: { height: 3 * SIZE.button },
-  tips: { height: 2.5 * SIZE.button },
-});
+const styles = StyleSheet.create({ field: { height: 2.5 * SIZE.button } });

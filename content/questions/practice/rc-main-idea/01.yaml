@@ -10,17 +10,17 @@
       difficulty: 0.2
       stem: Which of the following most accurately states the main point of the passage as a whole?
       key:
-        text: Because losing elite status can leave customers less loyal than if they had never held it, firms should confer it cautiously.
+        text: Because taking elite status away drives customers off, firms should be slow to grant it.
         reason: joins the finding of the second paragraph to the advice of the third.
       distractors:
-        - text: Because elite privileges cost more to provide than the bookings they generate, firms should replace them with free nights.
-          reason: misplaces the cost, which lies in demotion, and extends to everyone a reward meant for one-year spenders.
-        - text: Customers who barely qualify for elite status differ little from customers who barely fail to qualify for it.
-          reason: describes only the starting point of the study, whose result is that the groups came to differ.
-        - text: Firms could keep most of their demoted customers by announcing the loss of status more tactfully.
-          reason: builds a remedy on the mention of a form letter; the author proposes no change of wording.
-        - text: Elite status does more to attract new customers than to retain a firm's best ones.
-          reason: makes a comparison that the passage never draws, since attracting new customers is not discussed.
+        - text: Because elite status mostly rewards spending that would have occurred anyway, firms overrate its effect.
+          reason: faults the program for wasted rewards, whereas the study concerns the harm of withdrawing them.
+        - text: Because customers who barely miss elite status feel slighted, firms should apply thresholds flexibly.
+          reason: gives the sense of insult to those who missed status; it was the demoted who felt it.
+        - text: Customers resent the loss of elite status less than the impersonal way in which firms announce it.
+          reason: builds a thesis on the form letter, though the author's remedy has nothing to do with tact.
+        - text: Because customers come to see elite status as their due, renewing it is wiser than withdrawing it.
+          reason: starts from the interviews but ends with the remedy that the third paragraph rejects.
       solution: 'Follow the three steps: managers think demotion harmless, a study shows that it drives customers away, and the author advises granting status sparingly. The main point must hold both the harm and the advice.'
     - id: second-paragraph
       difficulty: -0.6
@@ -29,30 +29,30 @@
         text: A comparison is described, its result is reported, and a reason for the result is given.
         reason: matches the two groups of guests, the gap in bookings and the interviews.
       distractors:
-        - text: Two studies are summarized, their results are contrasted, and the more recent one is endorsed.
-          reason: mistakes two groups of guests for two studies with differing results.
+        - text: Two studies are summarized, their results are contrasted, and the difference is explained.
+          reason: mistakes two groups of guests within one study for two separate studies.
         - text: A finding is reported, an objection to it is raised, and the objection is answered.
           reason: treats the interviews as an objection, though they explain the finding.
-        - text: A policy is described, its history is traced, and its repeal is predicted.
-          reason: promises a history and a forecast, and the paragraph offers neither.
-        - text: A term is defined, and two examples of its misuse are examined.
-          reason: finds a definition where there is only a report of research.
+        - text: A result is reported, an explanation is proposed, and interviews that cast doubt on it are cited.
+          reason: turns the interviews against an explanation, when they are what supplies it.
+        - text: A comparison is described, a flaw in it is noted, and a better one is proposed.
+          reason: begins correctly, but the author finds no flaw in Orsenne's comparison.
       solution: Label each part of the paragraph. Orsenne compares two similar groups; the demoted group later books less; "Interviews indicated why" then introduces the cause. That is comparison, result and explanation, in that order.
     - id: renewal-attitude
       difficulty: 0.4
       stem: The author's attitude toward the practice of "quietly renewing" customers' status is best described as
       key:
-        text: critical, because the practice avoids one problem by creating another
+        text: critical, because the practice makes status worth less
         reason: captures both "spares feelings" and the damage done to the best customers.
       distractors:
-        - text: disapproving, because the practice conceals a firm's rules from its customers
-          reason: has the right direction but a ground, secrecy, about which the author never complains.
-        - text: doubtful, because the practice is unlikely to prevent customers from feeling slighted
-          reason: denies the one merit that the author grants, that it spares feelings.
-        - text: favorable, because the practice rewards a firm's best customers
-          reason: 'reverses the effect: the best customers are the ones who lose.'
-        - text: undecided, because the practice has not been studied
-          reason: overlooks the author's plain verdict that another course is more promising.
+        - text: uneasy, because the practice merely postpones a disappointment
+          reason: supplies an objection that the author never makes; the complaint is about crowding.
+        - text: doubtful, because the practice is unlikely to spare anyone's feelings
+          reason: denies the one merit that the author grants to the practice.
+        - text: tolerant, because the practice costs less than the harm that it averts
+          reason: strikes the wrong balance, since the author turns to a "more promising course."
+        - text: skeptical, because an unannounced favor earns no gratitude
+          reason: seizes on "quietly," though the author's objection has nothing to do with secrecy.
       solution: 'The verdict is in one sentence: renewal "spares feelings, but only by" crowding the program until status is worth little to the best customers. When several choices are negative, choose by the reason attached to the attitude.'
     - id: first-paragraph
       difficulty: -0.9
@@ -63,12 +63,12 @@
       distractors:
         - text: state a principle on which the author's later reasoning relies
           reason: gives the author a view that belongs to the managers.
-        - text: recount the origins of a practice that has since been abandoned
-          reason: invents a history; the practice is described as common today.
-        - text: distinguish two industries that are afterward examined separately
-          reason: misreads the mention of hotels and airlines, which are treated as alike.
-        - text: summarize the results of the research that follows
-          reason: cannot be right, since the research points the opposite way.
+        - text: pose a puzzle that later evidence helps to resolve
+          reason: finds a puzzle where the managers see nothing that needs explaining.
+        - text: describe a dilemma that managers have long recognized
+          reason: conflicts with the statement that managers regard the withdrawal as harmless.
+        - text: make a prediction that is afterward borne out
+          reason: reverses the outcome, since the hotel's records "suggest otherwise."
       solution: '"Managers tend to regard" marks a view as someone else''s, and the next paragraph opens with "suggest otherwise." The first paragraph therefore supplies the assumption that the passage goes on to test and reject.'
 - id: mast-seeding
   text: |-
@@ -84,33 +84,33 @@
       difficulty: 0.3
       stem: Considered as a whole, the passage is primarily concerned with doing which of the following?
       key:
-        text: Arguing that two supposedly rival explanations are complementary
+        text: Arguing that a phenomenon requires both of two explanations
         reason: states the point of the last paragraph, toward which the others build.
       distractors:
-        - text: Defending an established explanation by discrediting a newer one
-          reason: goes too far, since the author keeps the second account as the machinery of masting.
+        - text: Arguing that a simple mechanism makes an older explanation unnecessary
+          reason: states the view of "some modelers," which the last paragraph rejects.
         - text: Showing that two explanations rest on the same mistaken assumption
           reason: finds a shared error, whereas the author accepts both accounts.
-        - text: Proposing an experiment that could decide between two explanations
-          reason: assumes that a choice must be made, which the author denies.
-        - text: Describing a phenomenon for which no plausible explanation yet exists
-          reason: ignores the two explanations that the author finds sound.
+        - text: Explaining why the evidence cannot yet decide between two explanations
+          reason: assumes that one must win, whereas the author says that they answer different questions.
+        - text: Suggesting that an apparent adaptation is only a side effect
+          reason: denies the advantage that, according to the author, has preserved masting.
       solution: 'The opening hints that the rivalry is needless ("a surprising amount of energy"), and the last paragraph says why: one account tells how masting happens, the other why it pays. The purpose is to reconcile them.'
     - id: modelers-attitude
       difficulty: 1.2
       stem: The author would most likely characterize the announcement made by "some modelers" as
       key:
-        text: a conclusion that claims more than their results, though sound, can establish
+        text: an unwarranted inference from results that are themselves sound
         reason: separates the models, which the author accepts, from the inference drawn from them.
       distractors:
         - text: a reasonable inference from models whose rules are unfortunately not realistic
           reason: 'reverses the judgment: the author faults the inference and not the rules.'
-        - text: a bold conjecture that later observations of forests have tended to confirm
-          reason: supplies a confirmation that the passage never reports.
-        - text: an overdue correction of an idea that had little evidence behind it
-          reason: conflicts with the evidence that the author cites for the role of seed eaters.
-        - text: a restatement in new terms of what botanists already believed
-          reason: misses that the announcement rejects what many botanists believed.
+        - text: a correct conclusion, though one reached for the wrong reasons
+          reason: has the author agree that seed eaters are superfluous, which the last paragraph denies.
+        - text: a useful corrective to an idea that had been accepted on little evidence
+          reason: overlooks the evidence for the first answer, which the author retains.
+        - text: a plausible conjecture that awaits testing in the field
+          reason: treats the trouble as a lack of data, when the author finds an error of logic.
       solution: Keep the models apart from the announcement. The author grants that the models "show how synchrony arises" but adds that they "do not show why" trees exhaust themselves. Calling seed eaters superfluous thus outruns a valid result.
     - id: middle-paragraphs
       difficulty: 1.5
@@ -121,28 +121,28 @@
       distractors:
         - text: deals with trees that are in step with their neighbors, whereas the third introduces trees that are not
           reason: overlooks that both paragraphs discuss a tree that is out of step.
-        - text: presents the author's own research, whereas the third presents research that was conducted by others
-          reason: credits the author with evidence attributed to the idea's "advocates."
+        - text: describes the mechanism behind a pattern, whereas the third describes the advantage that it confers
+          reason: swaps the paragraphs; the second gives the advantage and the third the machinery.
         - text: begins with evidence and ends with an idea, whereas the third proceeds in the reverse order
           reason: misreads the order; each paragraph states its idea before its support.
-        - text: raises an objection to an idea, whereas the third replies to that objection
-          reason: turns two parallel summaries into an objection and a reply.
+        - text: presents an idea without comment, whereas the third presents an idea and then disputes it
+          reason: moves the author's criticism into the third paragraph, though it begins only in the fourth.
       solution: The paragraphs share a plan, an idea followed by its support, so look at the kind of support. The second cites what happens to real seeds; the third cites what computer models produce.
     - id: title
       difficulty: -0.7
       stem: Which of the following would be the most appropriate title for the passage as a whole?
       key:
-        text: 'Feast and Famine: How and Why Trees Produce Seed in Unison'
+        text: Why Do Trees Bear Seed in Unison?
         reason: names the phenomenon and covers all the discussion of it.
       distractors:
-        - text: 'Weevils and Rodents: A Growing Threat to Oak Forests'
-          reason: turns one paragraph's seed eaters into a danger that is never said to be growing.
-        - text: 'Carried on the Wind: How Beeches Are Pollinated'
-          reason: promotes a supporting detail of the third paragraph to the subject.
-        - text: 'Forecasting the Harvest: Computers in Forestry'
-          reason: gives the models a practical use that the passage does not mention.
-        - text: 'Running on Empty: Why Old Trees Stop Fruiting'
-          reason: concerns aging, though the lean years described are temporary and unrelated to age.
+        - text: 'Starving the Enemy: A Theory of Seed Crops Overturned'
+          reason: announces the defeat of an explanation that the author keeps.
+        - text: How Weather Keeps a Forest in Step
+          reason: names a cause of synchrony that neither answer in the passage invokes.
+        - text: 'Feast and Famine: How Seed Eaters Survive the Lean Years'
+          reason: makes the animals the subject, when they matter only as a pressure on trees.
+        - text: What Models Cannot Tell Us About the Next Seed Crop
+          reason: suggests a passage on forecasting, though the models are used only to explain.
       solution: A title must fit every paragraph. Each one deals with explaining masting, the alternation of lean years with huge synchronized crops. Titles drawn from seed eaters, pollination or computers each fit a few sentences at most.
 - id: cocoa-migrants
   text: |-
@@ -159,14 +159,14 @@
         text: show that the people who built an industry were misjudged by officials
         reason: covers the official picture and both of the corrections that follow.
       distractors:
-        - text: explain how a government program succeeded in establishing a new industry
-          reason: accepts the credit that the officials gave themselves.
-        - text: account for the replacement of two older export crops by a newer one
-          reason: builds on the mention of palm oil and rubber, whose fate is not discussed.
-        - text: assess the damage done to a region's forests by the growth of an industry
-          reason: introduces an environmental concern that the author does not raise.
-        - text: identify the reasons for which several foreign companies failed
-          reason: takes one part of the last paragraph for the whole passage.
+        - text: explain how a government program succeeded in a way that its designers had not intended
+          reason: credits the officials' seedlings with a success that the passage assigns to migrant investors.
+        - text: argue that an industry thought to be new grew out of traditional farming
+          reason: conflicts with a pattern of farms "found nowhere in the region's traditional agriculture."
+        - text: suggest that official figures understated the growth of an industry
+          reason: faults the officials' export figures, when only their picture of the growers is faulted.
+        - text: explain why an industry's pioneers gained little from its success
+          reason: describes a misfortune never reported; the growers put their proceeds into more land.
       solution: The first paragraph gives the officials' picture of growers who lacked commercial sense. The second answers it with evidence of their enterprise, and the third, beginning "Officials also," answers a further criticism. What unites the paragraphs is the contrast between what officials said about the growers and what the growers really were.
     - id: officials-tone
       difficulty: 0.7
@@ -175,14 +175,14 @@
         text: quietly ironic
         reason: fits the placing of a complaint beside the very fact that refutes it.
       distractors:
-        - text: frankly puzzled
-          reason: takes the remark as real perplexity, though the author is scoring a point.
-        - text: mildly apologetic
-          reason: would require the author to be excusing someone, and no excuse is offered.
-        - text: openly indignant
-          reason: overstates a sentence that works through restraint and shows no anger.
-        - text: duly appreciative
-          reason: hears praise for careful record keeping in a remark about inconsistency.
+        - text: genuinely puzzled
+          reason: supposes that the author cannot explain the contradiction, which is pointed out on purpose.
+        - text: scrupulously fair
+          reason: reads the clause as credit for the officials' diligence, when it exposes their blindness.
+        - text: gently regretful
+          reason: hears sorrow in the author's voice, though it is the officials who "lamented."
+        - text: mildly defensive
+          reason: has the author excuse officials whom the rest of the passage corrects.
       solution: '"Even as" joins two things that do not belong together. The officials complained that growers had no head for business while recording the world''s largest cocoa exports. The author makes no comment and lets the contradiction speak for itself. Exposing an absurdity by simply setting out the facts is a form of irony.'
     - id: second-paragraph
       difficulty: 0.1
@@ -191,28 +191,28 @@
         text: An unusual observation is reported, and then the history uncovered by following it up.
         reason: moves from the strip-shaped farms to what the descendants revealed.
       distractors:
-        - text: A historical theory is stated, and then the observation that forced its abandonment.
-          reason: reverses the order, and nothing that Lindgate proposes is abandoned.
-        - text: The recollections of witnesses are summarized, and then their reliability is questioned.
-          reason: adds a doubt about the descendants that the author never expresses.
-        - text: Two systems of farming are described, and then the advantages of each are weighed.
-          reason: inflates a passing reference to traditional agriculture into a comparison.
-        - text: A dispute over land is recounted, and then the terms on which it was settled.
-          reason: turns the purchase and division of land into a quarrel.
+        - text: A traditional practice is described, and then the way that newcomers adapted it.
+          reason: calls the strips traditional, though they appear nowhere in traditional agriculture.
+        - text: An oral tradition is summarized, and then the physical evidence later found to confirm it.
+          reason: reverses the order; Lindgate saw the strips first and asked about them afterward.
+        - text: A puzzling pattern is noted, and then two explanations of it are weighed.
+          reason: begins correctly, but only one explanation of the strips is offered.
+        - text: A historian's account is outlined, and then a fact that it leaves unexplained.
+          reason: looks for a gap in Lindgate's account, which the author accepts entirely.
       solution: 'The paragraph starts with something that Lindgate noticed, farms laid out in strips found nowhere else. She then asked about it, and the remaining sentences tell what she learned: who the growers were, how they bought land and how they invested. The movement is from a clue to the story behind it.'
     - id: last-paragraph
       difficulty: 1.3
       stem: Which of the following best expresses the central point of the final paragraph of the passage?
       key:
-        text: Methods that looked careless made good use of the resource that was most costly.
+        text: The growers' methods made good use of labor.
         reason: captures the contrast between cheap land and expensive labor.
       distractors:
-        - text: Methods that looked careless obtained larger harvests from a given area of land.
-          reason: uses the wrong measure, since the plantations produced more per acre.
-        - text: Methods brought from abroad left trees more vulnerable to the region's diseases.
-          reason: supplies a biological cause for a failure that the author explains by costs.
-        - text: Growers would have adopted better methods if they had been shown how to do so.
-          reason: assumes that the European methods were better, which the paragraph denies.
-        - text: Plantations failed because local laborers refused to work for foreign owners.
-          reason: changes the high price of labor into a refusal to work.
+        - text: The growers gave up some yield in return for lower risk.
+          reason: names a trade-off other than the one described, which is between land and labor.
+        - text: The growers' untidy plots resisted disease.
+          reason: invents a hidden benefit; the growers simply abandoned plots that became diseased.
+        - text: The plantations' methods were ill suited to the local soil.
+          reason: blames the soil, although the plantations produced more cocoa per acre.
+        - text: The growers' methods made the most of scarce land.
+          reason: picks the wrong resource, since acres were cheap and plantations used them better.
       solution: 'The paragraph concedes that European methods yielded more per acre, then turns on "But": land was cheap and labor was dear, so output per day of work was what counted. By that measure the untidy farms were the more efficient. The point depends on seeing that there are two kinds of productivity and that only one mattered here.'

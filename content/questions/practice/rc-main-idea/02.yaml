@@ -15,10 +15,10 @@
       distractors:
         - text: A reform is explained, a defect in it is documented, and a return to the earlier practice is recommended.
           reason: is right until its last step, which gives Eberline's recommendation in place of the author's.
-        - text: Two reforms are described, evidence on each is weighed, and a compromise that combines them is outlined.
-          reason: treats the final proposal as a blend, though it is a new disclosure rule.
-        - text: A practice is criticized, the criticism is shown to rest on faulty data, and the practice is reaffirmed.
-          reason: has the author reject Eberline's data, which the author accepts.
+        - text: A rule is described, two opposing criticisms of it are reported, and both are traced to one assumption.
+          reason: looks for opposing criticisms, though the author and Eberline agree about the defect.
+        - text: A practice is criticized, the evidence against it is reinterpreted, and a qualified defense of it is offered.
+          reason: has the author defend the annual test, when Eberline's evidence is accepted as it stands.
         - text: A problem is identified, two possible causes are considered, and one of them is judged the more important.
           reason: mistakes two competing remedies for two competing causes.
       solution: "Give each paragraph a label: why the annual test replaced installments; how the test fails; what to do about it. The last paragraph has two parts, doubt about Eberline's remedy and the author's own. Check each choice through to its final clause, where the closest wrong choice breaks down."
@@ -29,12 +29,12 @@
         text: acceptance, since the author draws a conclusion directly from them
         reason: fits the sentence beginning "Investors, in short," which sums up the findings as fact.
       distractors:
-        - text: suspicion, since they depend on forecasts supplied by managers
-          reason: transfers to the research a weakness that belongs to the annual test.
-        - text: surprise, since they conflict with what is known of managers' motives
-          reason: reverses matters; the findings are just what those motives would lead one to expect.
-        - text: impatience, since they merely repeat what other researchers have shown
-          reason: misapplies the jibe about stale news, which is aimed at write-downs.
+        - text: reserve, since they depend on forecasts that managers supplied
+          reason: confuses the findings with the annual test, which is what depends on forecasts.
+        - text: interest, though the author doubts that they reveal managers' motives
+          reason: adds a doubt, whereas the author readily connects the timing with blame.
+        - text: respect, though the author thinks that an earlier era tells against them
+          reason: applies to the findings a point that is made only against the proposal.
         - text: caution, since they are confined to firms with new chief executives
           reason: takes one of the findings for a limit on the sample.
       solution: Eberline appears twice. His findings, in the second paragraph, are reported without any hedge and then summed up in the author's own voice. The doubt ("Perhaps they would; but") comes later and concerns only what he proposes. Do not let it color the earlier paragraph.
@@ -42,15 +42,15 @@
       difficulty: 0.9
       stem: In saying that investors "are being solemnly informed of what they were the first to know," the author adopts a tone that is
       key:
-        text: sardonic, mocking an announcement that has become an empty formality
+        text: sardonic, mocking an announcement that is of no use
         reason: catches the contrast between the gravity of the announcement and its uselessness.
       distractors:
-        - text: alarmed, warning that investors are being led into heavy losses
-          reason: cannot fit, since investors who already know the truth are not being misled.
-        - text: admiring, praising the care with which companies disclose bad news
-          reason: takes "solemnly" as praise when it is ridicule.
-        - text: accusatory, hinting that investors have obtained information improperly
-          reason: invents wrongdoing; a falling share price implies no leak.
+        - text: wry, suggesting that investors know less than they suppose
+          reason: aims the humor at investors, who really did know first.
+        - text: reassuring, implying that a delay in disclosure needs no remedy
+          reason: takes comfort from a delay that the author goes on to propose curing.
+        - text: skeptical, questioning a researcher's reading of the data
+          reason: treats a summary of Eberline's findings as a challenge to them.
         - text: resigned, conceding that timely disclosure is impossible
           reason: implies that the author has given up, though nothing in the sentence says that delay is unavoidable.
       solution: To tell people "solemnly" something they already know is absurd, and the author chooses the word to make it sound so. The share price fell two years earlier, so the write-down is ceremony and not news. Humor with a critical edge is sardonic.
@@ -61,14 +61,14 @@
         text: Explaining why one accounting procedure gave way to another
         reason: covers the arbitrary installments and the test that "therefore" replaced them.
       distractors:
-        - text: Arguing that companies often pay too much for other companies
-          reason: anticipates the extravagant bids of the last paragraph; the first passes no judgment on prices.
-        - text: Listing the kinds of assets that accountants are unable to identify
-          reason: enlarges a passing mention of reputation and workforce.
-        - text: Criticizing analysts for disregarding an important expense
-          reason: adds blame, although the author agrees that the charge was arbitrary.
-        - text: Describing a dispute between managers and standard setters
-          reason: reports a quarrel that appears nowhere in the paragraph.
+        - text: Showing how an arbitrary rule served a useful purpose
+          reason: finds a merit in the installments, which analysts "routinely ignored."
+        - text: Contrasting the intent of an accounting rule with its actual effects
+          reason: describes the second paragraph, where the annual test is shown to disappoint.
+        - text: Explaining why a kind of asset tends to lose its value
+          reason: expects an account of why goodwill decays, which the paragraph never gives.
+        - text: Identifying an assumption shared by two accounting procedures
+          reason: looks for common ground, whereas the paragraph tells how the procedures differ.
       solution: After defining goodwill, the paragraph describes the old method, says what was wrong with it and, with "therefore," introduces the new method. It is background that accounts for a change of rule. The author's own criticism does not begin until the second paragraph.
 - id: lunar-swirls
   text: |-
@@ -84,33 +84,33 @@
       difficulty: 1.2
       stem: Which of the following statements best expresses the main idea of the passage about lunar swirls?
       key:
-        text: The origin of swirls remains unsettled, and settling it probably calls for evidence of a different kind.
+        text: The origin of swirls is unlikely to be learned without sampling the soil beneath them.
         reason: covers both the standoff among the hypotheses and the closing call for a core.
       distractors:
-        - text: Recent measurements have shown that swirls are areas that magnetic fields have protected from solar particles.
-          reason: states the press's conclusion, which the author goes on to resist.
-        - text: The leading explanation of swirls has been refuted, leaving two others that deserve more attention.
-          reason: overstates the objections; shielding has a difficulty but remains one of three candidates.
-        - text: Swirls are probably produced by three distinct processes that operate at different depths in the soil.
-          reason: merges three rival hypotheses into one account that no one proposes.
-        - text: Observation from orbit has contributed less to knowledge of the Moon than landers have.
-          reason: widens a point about one puzzle into a verdict on all lunar research.
+        - text: Although magnetic shielding explains why swirls are bright, the source of the magnetism is unknown.
+          reason: treats shielding as established, which is the press's view and not the author's.
+        - text: A finding that was thought to confirm one explanation of swirls in fact favors a rival.
+          reason: goes too far, since the hydroxyl result is said to favor no hypothesis.
+        - text: Three seemingly rival accounts of swirls may describe stages of one process.
+          reason: merges hypotheses that, a few centimeters down, predict incompatible things.
+        - text: Progress in explaining swirls depends less on new data than on sharper predictions from existing theories.
+          reason: reverses the need; the predictions are already distinct, and the data are lacking.
       solution: The author lists three hypotheses, shows that the hydroxyl result does not choose among them, and ends by saying what would. No hypothesis is endorsed or eliminated. The main idea is therefore that the question is open and needs evidence from below the surface.
     - id: hydroxyl-attitude
       difficulty: 1
       stem: The author regards the discovery that swirls are poor in hydroxyl as which of the following?
       key:
-        text: Genuine, but less decisive than it has been made out to be
+        text: Compatible with more than one hypothesis
         reason: matches the author's acceptance of the result and doubt about the press's use of it.
       distractors:
-        - text: Intriguing, but probably a product of faulty instruments
-          reason: questions the measurement, which the author says the instruments "have shown."
-        - text: Unexpected, since none of the hypotheses had predicted it
-          reason: contradicts the remark that it is certainly what shielding predicts.
-        - text: Important, chiefly because it rules out a role for comets
-          reason: ignores the point that scoured ground would also lack hydroxyl.
-        - text: Well established, but hard to reconcile with magnetic shielding
-          reason: confuses the hydroxyl result with the separate problem of meteorites.
+        - text: Suggestive, but in need of independent confirmation
+          reason: doubts the measurement itself, whereas the author doubts only what it proves.
+        - text: More significant than the press has recognized
+          reason: reverses the complaint, which is that the press made too much of it.
+        - text: Useful in ruling out one hypothesis, though not in proving another
+          reason: eliminates a hypothesis, though neither scouring nor dust is excluded.
+        - text: Hard to reconcile with magnetic shielding
+          reason: contradicts "certainly what that hypothesis predicts"; the difficulty for shielding is meteorites.
       solution: Separate the finding from its interpretation. The author never doubts that swirls lack hydroxyl and agrees that shielding predicts this. The "But" that follows shows that the other hypotheses might predict it too, so the claim that the mystery is solved is premature.
     - id: second-paragraph
       difficulty: -1
@@ -119,30 +119,30 @@
         text: Summarizing several proposals without evaluating them
         reason: fits three explanations that are each stated and left unjudged.
       distractors:
-        - text: Ranking several proposals from the least to the most plausible
-          reason: reads "first," "second" and "third" as a ranking, though they only number the list.
+        - text: Noting a weakness in each of several proposals
+          reason: anticipates criticism, of which there is none until the third paragraph.
         - text: Showing how each of several proposals grew out of the one before
           reason: supplies a line of descent that the paragraph does not trace.
-        - text: Stating a proposal and then answering two objections to it
-          reason: mistakes the second and third explanations for objections.
-        - text: Reporting the experiments that led to a proposal
-          reason: refers to experiments, and the paragraph describes none.
+        - text: Setting aside two proposals in order to develop a third
+          reason: mistakes the extra sentence given to shielding for a preference.
+        - text: Identifying an assumption that several proposals share
+          reason: looks for common ground, though the paragraph only states how the proposals differ.
       solution: The paragraph announces "Three explanations" and gives a sentence or two to each, using neutral phrases such as "according to" and "holds that." No word praises or faults any of them. The weighing of evidence is left for later.
     - id: source
       difficulty: 0.1
       stem: Judging by its content and manner, the passage is most likely an excerpt from which of the following?
       key:
-        text: An essay assessing the state of a research question for readers who are not specialists
+        text: An essay on the state of a research question, written for general readers
         reason: suits a piece that explains basic terms and also weighs the evidence.
       distractors:
-        - text: A news report announcing that a long-standing scientific mystery has been solved
-          reason: describes the coverage from which the author keeps a distance.
-        - text: A technical paper presenting the author's own measurements of lunar soil
-          reason: would contain methods and data, and would hardly need to explain hydroxyl.
-        - text: An engineering manual describing how a lander is to collect samples
-          reason: builds on the last sentence, which gives no instructions.
-        - text: A historical account of how early astronomers mapped the Moon
-          reason: has no basis, since the passage mentions no early astronomers or maps.
+        - text: A magazine article telling general readers how an old puzzle came to be solved
+          reason: fits the level but takes the side of the press, whose verdict the author disputes.
+        - text: A scientist's reply to critics of a hypothesis that the scientist had proposed
+          reason: needs an author committed to one hypothesis, and this author backs none.
+        - text: A review of a popular book that overstates a recent discovery
+          reason: builds on one remark about the press; no book is ever mentioned.
+        - text: An introductory textbook's summary of what is agreed about the lunar surface
+          reason: expects settled knowledge, whereas the passage argues about an open question.
       solution: Look at both level and aim. The comparison with cream in coffee and the gloss on hydroxyl point to general readers. The author reports no research of his or her own but judges the work of others. That combination is typical of a critical essay.
 - id: spelling-reform
   text: |-
@@ -156,17 +156,17 @@
       difficulty: 1.4
       stem: Which of the following most accurately expresses the central claim that the author makes in the passage?
       key:
-        text: Making English spelling phonetic would involve a trade-off rather than a pure gain.
+        text: Making English spelling phonetic would help some readers at the expense of others.
         reason: states the conclusion that reform would move costs from beginners to experts.
       distractors:
-        - text: English spelling should be left as it is because the needs of experts outweigh those of beginners.
-          reason: settles a debate that the author only frames, and ignores the fossils that the author would remove.
+        - text: English spelling, for all its faults, should be kept, since readers are experts for longer than they are beginners.
+          reason: turns a weighing of interests into a verdict that the author never gives.
         - text: English spelling is less of an obstacle to children than reformers have generally supposed.
           reason: denies a cost that the author expressly concedes.
-        - text: The irregularities of English spelling are mostly the result of errors by scholars.
-          reason: generalizes from one example offered as a concession.
-        - text: A phonetic spelling of English is impractical because its speakers' accents differ.
-          reason: elevates one supporting point of the second paragraph into the thesis.
+        - text: Spellings that appear arbitrary are valuable chiefly as a record of the history of words.
+          reason: substitutes history for meaning; the author would gladly remove mere fossils.
+        - text: Reformers and defenders of English spelling share a mistaken view of what writing is for.
+          reason: extends to the defenders a premise that is attributed only to the reformers.
       solution: The author grants that the spelling burdens children, shows that it helps skilled readers, and concludes that reform "would transfer costs" and "should be debated as such." That stops short of opposing reform. The trap is the choice that turns a weighing of interests into a verdict.
     - id: enthusiasts
       difficulty: -0.5
@@ -175,14 +175,14 @@
         text: plain disagreement, backed by a counterexample
         reason: fits "None of this justifies the claim" and the example of the word "island."
       distractors:
-        - text: reluctant agreement, prompted by recent experiments
-          reason: reverses the author's statement that the evidence does not justify the claim.
+        - text: qualified agreement, prompted by recent experiments
+          reason: supposes that Prakash's work supports the claim, but "None of this justifies" it.
         - text: suspended judgment, pending further research
           reason: misses that the author has already reached a verdict.
-        - text: warm approval, tempered by a minor doubt
-          reason: treats hundreds of useless spellings as a quibble within an endorsement.
-        - text: moral outrage, aroused by the harm to children
-          reason: is far too heated for a calm correction that does not mention children.
+        - text: sympathy, tempered by concern for beginners
+          reason: softens a flat rejection, which rests on useless letters and not on beginners.
+        - text: doubt, based on the variety of accents
+          reason: uses against the spelling a point that the author counts in its favor.
       solution: The enthusiasts say that English spelling is nearly perfect. The author answers that nothing justifies this claim and at once cites a letter that records only a mistake. Having just praised some features of the spelling, the author is marking where the praise ends.
     - id: second-paragraph
       difficulty: 0.4
@@ -191,28 +191,28 @@
         text: a series of specific examples, supplemented by a reference to research
         reason: describes the sets of words and then Prakash's experiments.
       distractors:
-        - text: a detailed account of one experiment, followed by a list of its limitations
-          reason: overstates a one-sentence mention, to which no limitations are attached.
+        - text: a summary of an experiment, followed by examples drawn from its results
+          reason: reverses the order and the weight; the examples come first and stand alone.
         - text: a history of several words, tracing how their pronunciation has changed
           reason: mistakes comparisons among present-day words for a history.
-        - text: an extended analogy between English and two other languages
-          reason: reaches back to Finnish and Italian, which appear only in the first paragraph.
-        - text: testimony gathered from readers in three different cities
-          reason: turns three illustrative place names into witnesses.
+        - text: a comparison with other languages, supported by data on young readers
+          reason: describes the first paragraph, where Finnish and Italian appear.
+        - text: a set of apparent counterexamples, each of which is then explained away
+          reason: treats the sets of words as difficulties, when they directly support the assertion.
       solution: 'The paragraph asserts that spelling can record more than sound, then offers case after case: related words, the past-tense ending, words that sound alike. One sentence adds experimental support. The question asks for the method, so name the kinds of support and ignore their content.'
     - id: first-paragraph
       difficulty: 1.6
       stem: Which of the following best describes what the author does in the first paragraph of the passage?
       key:
-        text: Exposes an assumption underlying a position while granting that the position responds to a real problem
+        text: States the premise of a position and agrees with one of its supporters' complaints
         reason: covers both the seldom-stated premise and the admission that children pay.
       distractors:
         - text: Adopts a standard for judging writing systems and demonstrates that English falls short of that standard
           reason: misses the distancing in "By that standard"; the standard is the reformers' own.
-        - text: Summarizes a position and then presents comparative evidence that tends to undermine it
-          reason: misreads the Finnish and Italian figures, which support the reformers.
-        - text: Accuses the supporters of a position of concealing a premise that they know to be false
-          reason: turns "so natural that it is seldom stated" into deliberate concealment.
+        - text: Grants that a position is appealing while citing comparative evidence that tends to undermine it
+          reason: misreads the Finnish and Italian evidence, which supports the reformers' complaint.
+        - text: Accepts the goal of a proposal while questioning whether the problem is as serious as claimed
+          reason: reverses the author's stance, which accepts the problem and withholds assent from the goal.
         - text: Distinguishes two versions of a position and indicates which is easier to defend
           reason: finds two versions where the paragraph describes one.
       solution: The paragraph makes two moves. It names the premise on which reform proposals rest, without accepting it, and it concedes that "the reformers are right" about the cost to children. The tempting error is to suppose that an author who applies a standard has adopted it.

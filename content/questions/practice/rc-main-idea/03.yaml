@@ -10,17 +10,17 @@
       difficulty: 0
       stem: The passage as a whole is chiefly concerned with doing which of the following?
       key:
-        text: Challenging a technological explanation of an artistic development and offering a commercial one
+        text: Attributing an artistic development to a change in the market and not to an invention
         reason: covers both the case against the tube and the turn to buyers and dealers.
       distractors:
         - text: Showing that an artistic movement began several decades earlier than is usually supposed
-          reason: misuses the early sketches; the author distinguishes their makers from the Impressionists.
+          reason: counts the early sketchers as Impressionists, though the author distinguishes the two groups.
         - text: Explaining why painters were slow to adopt an invention that later proved valuable
           reason: invents a delay, since painters did buy tubes and merely used them indoors.
-        - text: Describing how an invention changed the relations between painters and their dealers
-          reason: links two things that the author treats as rival explanations.
-        - text: Arguing that a group of celebrated painters was less skilled than its predecessors
-          reason: converts a question of causes into a ranking of talent.
+        - text: Arguing that an invention influenced art indirectly, by altering the tastes of buyers rather than the habits of painters
+          reason: links the tube to the new buyers, a connection that the passage never makes.
+        - text: Questioning the reliability of artists' recollections as evidence of their working methods
+          reason: enlarges a passing remark about one elderly painter into the subject.
       solution: "The first paragraph reports that the paint tube is credited with Impressionism, the second objects, and the third proposes that the real change lay in the market. The final sentence sums up the contrast: dealers' ledgers against the records of the patent office."
     - id: second-paragraph
       difficulty: 1.8
@@ -33,42 +33,42 @@
           reason: takes "has the dates against it" to mean that the dates are wrong, though the author relies on them.
         - text: It shows that a supposed effect preceded its supposed cause, and then concludes that the effect in fact gave rise to the cause.
           reason: starts well, but the author never says that outdoor painting led to the tube.
-        - text: It offers one piece of evidence against a causal claim, and then balances it with another that favors the claim.
-          reason: misreads the second point, which also tells against the claim.
-        - text: It questions the memory of a witness to an event, and then cites documents that contradict that witness.
-          reason: imports the elderly painter, whose memory this paragraph does not discuss.
+        - text: It concedes that a supposed cause was necessary for an effect, and then denies that the cause was sufficient to produce that effect.
+          reason: gets the second step right, but the early sketches show that tubes were not necessary.
+        - text: It shows that a supposed cause and its effect arose together, and then traces both to a third development.
+          reason: has the two coincide, when the paragraph stresses the decades between them.
       solution: The paragraph makes two points. Painters worked rapidly outdoors before there were tubes, so the tube was not necessary. Tubes then existed for thirty years while most painting stayed conventional, so the tube was not sufficient. Translate each abstract choice back into these facts.
     - id: tube-attitude
       difficulty: 0.5
       stem: Which of the following best describes the author's own estimate of the collapsible paint tube?
       key:
-        text: It was a real but minor convenience.
+        text: It made outdoor work easier.
         reason: fits the concession that it made a day in the fields "less troublesome."
       distractors:
-        - text: It was no better than what it replaced.
-          reason: ignores the author's admission that it doubtless saved trouble.
-        - text: It was an unfortunate spur to conventional work.
-          reason: blames the tube for pictures that it merely failed to change.
+        - text: It mattered more to dealers than to painters.
+          reason: joins the tube to the dealers, who belong to a separate explanation.
+        - text: It encouraged conventional work.
+          reason: turns the fact that buyers painted conventionally into an effect of the tube.
         - text: It was essential, though not enough by itself.
           reason: sounds moderate, but painters had worked outdoors without it.
-        - text: It was ingenious and has been unjustly forgotten.
-          reason: reverses the complaint, which is that the tube gets too much credit.
+        - text: Its influence was profound but delayed.
+          reason: reads the thirty-year gap as a delay, when it is offered as evidence against influence.
       solution: 'The author''s only direct assessment comes near the end: the tube "doubtless made a day in the fields less troublesome." That concedes some usefulness and no more. It is neither a denial of all value nor an admission that the tube was needed.'
     - id: story-tone
       difficulty: 1.3
       stem: In the last sentence of the first paragraph ("The story has . . . old age"), the author's manner is best described as
       key:
-        text: outwardly complimentary, while hinting that the story is believed for weak reasons
+        text: faintly mocking, implying that the story is believed for weak reasons
         reason: notices that charm and an old man's recollection are poor credentials.
       distractors:
-        - text: sincerely respectful, acknowledging that the story rests on firsthand evidence
-          reason: overlooks the undercutting effect of "reminiscing in old age."
-        - text: openly scornful, charging that the story was invented to deceive the public
-          reason: is too strong, since no one is accused of dishonesty.
-        - text: strictly neutral, listing the evidence on each side of a scholarly controversy
-          reason: finds two sides in a sentence that lists only what the story has in its favor.
-        - text: wistful, regretting that the story's last witnesses can no longer be questioned about it
-          reason: attributes to the author a nostalgia that belongs, if to anyone, to the painter.
+        - text: conciliatory, conceding that part of the story rests on solid evidence
+          reason: takes an old man's reminiscence for evidence that the author respects.
+        - text: politely suspicious, hinting that a painter promoted the story out of self-interest
+          reason: finds a motive where the author suggests only the unreliability of late memories.
+        - text: cautious, indicating that the story can be neither proved nor disproved
+          reason: suspends judgment, though the next line says that the dates are against it.
+        - text: rueful, admitting a reluctance to give up so attractive a story
+          reason: assumes that the author feels the appeal, which is noted only to explain the story's popularity.
       solution: 'Ask what the sentence actually credits the story with: the "appeal" of a neat explanation, and the word of one painter long after the event. Neither is good evidence, as the author knows. It is faint praise, which sets up the next line, "It also has the dates against it."'
 - id: talent-hoarding
   text: |-
@@ -84,17 +84,17 @@
       difficulty: 0.3
       stem: Which of the following best states the primary purpose of the passage as a whole?
       key:
-        text: To present evidence that a suspected practice occurs and to indicate why it matters
+        text: To show that a practice occurs and that it does harm
         reason: covers the prediction of hoarding, Szabo's test and the closing account of its cost.
       distractors:
-        - text: To recommend a change in the way that large firms reward their departmental managers
-          reason: names a natural next step that the author never takes.
-        - text: To weigh the advantages and disadvantages of rotating managers among posts
-          reason: mistakes Szabo's research device for the subject of the passage.
-        - text: To question whether a study has really detected the practice that it claims to detect
-          reason: takes the doubts of the third paragraph as the author's, though they are answered.
-        - text: To advise ambitious employees on when to apply for promotion
-          reason: draws a personal tip from a passage addressed to no such audience.
+        - text: To trace a problem to its source and propose a remedy
+          reason: adds a remedy, though the passage ends without recommending anything.
+        - text: To identify an unintended cost of a common personnel policy of rotation
+          reason: blames rotation, which only makes the hoarding visible by interrupting it.
+        - text: To offer another reading of a study's results
+          reason: mistakes objections that the author answers for the author's own view.
+        - text: To argue that a seemingly selfish practice benefits firms
+          reason: adopts the idea that managers screen out weak candidates, which the evidence refutes.
       solution: The passage explains why managers might hoard talent, reports a study showing that they do, defends the study and states the harm. It diagnoses without prescribing. When a passage describes a problem, be wary of a choice that says it recommends a solution.
     - id: third-paragraph
       difficulty: 0.6
@@ -105,12 +105,12 @@
       distractors:
         - text: It identifies two weaknesses in the study reported there and narrows the study's conclusion accordingly.
           reason: treats the suspicions as upheld, when both are dismissed.
-        - text: It describes two further studies that reproduced the result reported there at other firms.
-          reason: invents other firms; nothing indicates a new setting.
+        - text: It accepts the result reported there but questions the researcher's explanation of it.
+          reason: sets the author against Szabo, whose explanation the paragraph defends.
         - text: It offers two explanations of the result reported there and argues that both are partly correct.
           reason: has the author accept explanations that the evidence rules out.
-        - text: It draws two practical lessons from the study reported there.
-          reason: finds advice in a paragraph that contains only objections and replies.
+        - text: It rules out one objection to the study reported there and leaves a second unresolved.
+          reason: misses the last sentence, in which the applicants' performance answers the second objection.
       solution: '"One might suspect" introduces objections that the author means to answer, and "But" begins the answers. The illness cases dispose of the anxiety reading, and the applicants'' later performance disposes of the idea that they were marginal. The result of the second paragraph is left stronger.'
     - id: managers-attitude
       difficulty: 1.2
@@ -119,30 +119,30 @@
         text: unsurprised, since their conduct follows from the way they are rewarded
         reason: fits "It would be remarkable if managers did not" respond in this way.
       distractors:
-        - text: indignant, since their conduct betrays subordinates who have trusted them
-          reason: supplies a moral condemnation that the author avoids, despite noting the harm.
-        - text: astonished, since their conduct runs counter to their firms' stated policy
-          reason: misreads "remarkable," which describes the absence of hoarding.
-        - text: approving, since their conduct holds back candidates who are not yet ready
-          reason: adopts a suspicion that the third paragraph refutes.
-        - text: puzzled, since their conduct damages the results of their own units
-          reason: gets the incentive backward, because hoarding helps the manager's unit.
+        - text: forgiving, since they are largely unaware of what they are doing
+          reason: supplies an excuse never offered; the managers are responding to their rewards.
+        - text: critical, since they exploit a system designed to reward cooperation
+          reason: misdescribes the system, which rewards each manager for her own unit's results.
+        - text: sympathetic, since they can best judge whether a subordinate is ready to advance
+          reason: accepts a defense that the applicants' later performance refutes.
+        - text: guarded, since their conduct cannot be distinguished from honest appraisal
+          reason: stops at the difficulty of observing hoarding, which Szabo overcame.
       solution: The first paragraph lays out the manager's incentives and concludes that it "would be remarkable if managers did not" hoard. The double negative means that hoarding is only to be expected. The author thinks the practice costly but traces it to the system and not to bad character.
     - id: last-paragraph
       difficulty: 1
       stem: Which of the following most accurately states the point made in the final paragraph of the passage?
       key:
-        text: Hoarding lowers the quality of the candidates for high positions, besides delaying individual careers.
+        text: Hoarding weakens the field of candidates for senior posts, besides delaying careers.
         reason: keeps both halves of the "not only" construction and stresses the harm to the firm.
       distractors:
-        - text: Hoarding harms the firm as a whole but does not appreciably harm the individuals who are concealed.
-          reason: reads "not only" as "not," dropping a cost that the author acknowledges.
-        - text: Hoarding is most common among the managers who occupy a firm's most senior posts.
-          reason: moves "senior posts" from the jobs being filled to the people who hoard.
-        - text: Hoarding drives a firm's most capable employees to seek advancement at other firms.
-          reason: is plausible, but the pool loses its best members through concealment and not resignation.
-        - text: Hoarding leaves senior posts vacant for longer than they should be.
-          reason: transfers the waiting from the employees to the posts.
+        - text: Hoarding is costly to the firm, even though the individuals concealed lose little by it.
+          reason: reads "not only" as "not," and so denies the cost to individuals.
+        - text: Hoarding perpetuates itself, since the managers who practice it are the likeliest to advance.
+          reason: concerns the promotion of the hoarders, which the paragraph never discusses.
+        - text: Hoarding not only delays promotions but also drives the ablest employees to other firms.
+          reason: has the best people leave the firm, when they are only kept out of the pool.
+        - text: Hoarding does its greatest harm by weakening employees' reasons to excel.
+          reason: names a plausible cost, but the paragraph's concern is selection and not effort.
       solution: 'The paragraph says that the cost is "not only" that individuals wait. The further cost is selective: managers hide their best people, so those who remain visible for senior jobs are a weaker group. The right choice must keep the first cost while adding the second.'
 - id: fertility-timing
   text: |-
@@ -158,17 +158,17 @@
       difficulty: 0.7
       stem: Which of the following best summarizes the main idea of the passage as a whole?
       key:
-        text: A widely cited statistic, though it has its uses, can mislead those who take it as a measure of family size.
-        reason: holds both the warning and the closing concession.
+        text: The total fertility rate does not measure what it is commonly taken to measure.
+        reason: states the opening correction, to which the last sentence returns.
       distractors:
-        - text: A widely cited statistic is so distorted by the timing of births that governments should stop relying on it.
-          reason: ignores the last paragraph, which defends the rate for planning.
-        - text: The tendency of women to postpone childbearing has been the main cause of a long decline in the size of families.
-          reason: confuses the annual rate with family size, which postponement need not alter.
-        - text: Government payments to parents have less influence on the number of births than officials like to claim.
-          reason: raises a side remark about Valdria to the level of a thesis.
-        - text: Demographers have yet to devise a way of determining how many children women actually have.
-          reason: overlooks completed family size, which does just that, though late.
+        - text: Completed family size, though slow to emerge, is a better guide for planners than the total fertility rate.
+          reason: contradicts the last paragraph, where planners need the births of a given year.
+        - text: Women who postpone childbearing tend to end with smaller families than they had intended.
+          reason: has postponement shrink families, whereas the passage shows it lowering only the annual rate.
+        - text: Childbirth bonuses alter the timing of births rather than their eventual number.
+          reason: makes a thesis of one example, and gives the bonus an effect never claimed for it.
+        - text: The total fertility rate reflects family size well when it is rising but not when it is falling.
+          reason: exempts the recovery, which was just as misleading as the fall.
       solution: The first paragraph says that the fertility rate is not what people think, the middle two show how it can diverge from family size, and the last grants that it "answers a legitimate question." The main idea is a caution about interpreting the figure and not a call to discard it.
     - id: middle-paragraphs
       difficulty: -0.5
@@ -177,44 +177,44 @@
         text: The second explains an effect through an imaginary case, and the third reports an actual instance of it.
         reason: follows the signals "Imagine" and "Something of the kind occurred."
       distractors:
-        - text: The second makes a prediction about a country, and the third shows that the prediction failed.
-          reason: sets the paragraphs in conflict, though Valdria bears out the reasoning.
+        - text: The second presents a simplified model, and the third shows what the model leaves out.
+          reason: expects a complication, but Valdria behaves much as the model says.
         - text: The second describes a problem, and the third describes a policy by which it was solved.
           reason: accepts the ministers' claim for their bonus, which the author does not.
-        - text: The second reports data from one country, and the third reports contrasting data from another.
-          reason: treats an invented country as a source of data, and finds a contrast where there is a likeness.
-        - text: The second states the author's view, and the third states the view of the author's critics.
-          reason: mistakes commentators and ministers for people replying to the author.
+        - text: The second reports a puzzling trend, and the third weighs two explanations that have been offered for it.
+          reason: takes an imagined country for data, and a trend already explained for a puzzle.
+        - text: The second explains why a rate may fall, and the third introduces a different cause to explain its recovery.
+          reason: accepts the ministers' story; the second paragraph already explains both fall and recovery.
       solution: The opening words of each paragraph give the structure away. "Imagine a country" begins a thought experiment showing how postponement moves the rate. "Something of the kind occurred" then introduces a country in which the same pattern was observed.
     - id: valdria-tone
       difficulty: 1.1
       stem: The author's treatment of the Valdrian commentators and ministers is best described as which of the following?
       key:
-        text: Gently mocking of both, for reacting to a change that was largely illusory
+        text: Mocking of both, for making much of a change that was largely illusory
         reason: fits the contrast between their drama and a family size that "drifted placidly."
       distractors:
-        - text: Sympathetic to the commentators, but skeptical of the ministers' motives
-          reason: spares the commentators, whose prophecy of extinction is equally ridiculed.
-        - text: Critical of the commentators, but appreciative of the ministers' policy
-          reason: takes the ministers' self-congratulation as the author's opinion.
-        - text: Sharply hostile to both, for publishing figures that they knew to be false
-          reason: alleges deceit, whereas the figures were accurate and only misread.
-        - text: Carefully impartial, since the evidence does not show which group was right
-          reason: assumes that one group was right, when the evidence undercuts both.
+        - text: Indulgent toward both, since better figures were not available to them at the time
+          reason: supplies an excuse that the author, who deflates both groups, never offers.
+        - text: Amused by the commentators' alarm, but respectful of the ministers' policy
+          reason: spares the ministers, whose bonus is given no credit for the recovery.
+        - text: Reproachful of both, for overlooking a slower but more serious decline
+          reason: treats as grave a change that the author says "drifted placidly."
+        - text: Wry about the ministers' boast, but inclined to share the commentators' concern
+          reason: sides with prophets of extinction whom the steady family size refutes.
       solution: Listen to the word choice. Commentators "prophesied national extinction," ministers took credit, and "meanwhile" real family size "drifted placidly." The calm last sentence deflates both groups at once. The author is amused at a shared mistake and accuses no one of lying.
     - id: last-paragraph
       difficulty: 0.4
       stem: The final paragraph of the passage is developed chiefly in which of the following ways?
       key:
-        text: A question that a reader might naturally ask is posed and then answered.
+        text: An alternative is suggested, and its drawback is explained.
         reason: describes "Why not rely on completed family size, then?" and the reply.
       distractors:
-        - text: A conclusion reached earlier is withdrawn in the light of new evidence.
-          reason: mistakes a concession for a retraction; the last sentence repeats the earlier point.
-        - text: A question is raised and then left open as a subject for future research.
-          reason: misses that the answer begins in the very next word, "Because."
-        - text: Two measures are shown to give the same result over a long enough period.
-          reason: makes a claim of equivalence that the paragraph does not contain.
-        - text: A new measure is proposed to replace two that have been found wanting.
-          reason: looks for a third measure, and none is offered.
+        - text: An objection is raised, and an earlier claim is withdrawn.
+          reason: mistakes a concession about the rate's uses for a retraction.
+        - text: A question is posed, and two possible answers are left in balance.
+          reason: notices the question but misses the single firm answer beginning "Because."
+        - text: Two measures are compared, and their disagreement is shown to be temporary.
+          reason: concerns whether the measures converge, whereas the paragraph concerns when each can be known.
+        - text: A difficulty is admitted, and a way of correcting for it is outlined.
+          reason: expects an adjusted rate, but no correction is ever proposed.
       solution: "Having shown the annual rate's defect, the author anticipates the obvious response, to use completed family size. The paragraph voices that response as a question and answers it: the better measure comes too late for planning. Nothing said earlier is taken back."

@@ -13,14 +13,14 @@
         text: Layered rocks preserve much less of the past than their appearance suggests.
         reason: states the claim that the compilation supports and the last paragraph applies.
       distractors:
-        - text: Sediment accumulates much more rapidly today than it did in the distant past.
-          reason: misreads the rates, which vary with the length of the interval and not with its age.
-        - text: Methods of dating layered rocks are less accurate than geologists have assumed.
-          reason: blames the dates, although the argument takes them to be correct.
-        - text: Storms and floods were more frequent on ancient coasts than they are on modern ones.
-          reason: accepts an impression that the author warns may be an illusion.
-        - text: Species that seem to have appeared abruptly are now known to have evolved gradually.
-          reason: hardens one possible consequence into a fact and makes it the subject.
+        - text: The completeness of a rock record depends chiefly on the setting in which it formed.
+          reason: picks the factor that the compilation shows to matter less.
+        - text: Gaps in layered rocks, though long, interrupt an otherwise continuous record.
+          reason: states the old assumption that the second paragraph makes "hard to sustain."
+        - text: Rare, violent events have shaped the history of life more than gradual change has.
+          reason: takes the record at face value, which is the error that the author warns against.
+        - text: The gaps in layered rocks can reveal as much as the layers do.
+          reason: makes evidence of the gaps, most of which leave "no visible mark."
       solution: The first paragraph gives the old assumption, a nearly complete record. The second shows that unseen pauses occur at every scale, and the third draws out what follows. Everything turns on the record's being mostly gaps. Species and storms are illustrations of that point, so choices about them are too narrow.
     - id: second-paragraph
       difficulty: 1
@@ -29,14 +29,14 @@
         text: An odd pattern in a body of measurements is described, and something unseen is inferred in order to account for it.
         reason: matches the dependence of rate on interval and the invisible pauses deduced from it.
       distractors:
-        - text: An odd pattern in a body of measurements is described, and the measurements are dismissed as having been carelessly made.
-          reason: has the author reject data that are in fact trusted and explained.
-        - text: A hypothesis about something unseen is proposed, and an experiment that was designed to test it is then recounted in detail.
-          reason: reverses the order, since the data come first, and no experiment is run.
+        - text: An odd pattern in a body of measurements is described, and it is traced to errors in the way that the oldest samples were dated.
+          reason: blames the dating, whereas the author accepts the measurements and infers pauses.
+        - text: A prediction is derived from a new hypothesis, and a body of measurements is then gathered in order to test it.
+          reason: reverses the order, since the pauses are inferred only after the data are described.
         - text: Measurements from three settings are compared, and the differences among the settings are traced to a single cause.
           reason: stresses the settings, which the paragraph says matter comparatively little.
-        - text: Two methods of calculating a quantity are contrasted, and the simpler of them is recommended.
-          reason: finds two methods where one calculation is applied to different intervals.
+        - text: Two explanations of a discrepancy are developed, and a further observation is cited in order to decide between them.
+          reason: counts two explanations where the author allows "the only plausible" one.
       solution: 'The paragraph begins with data: the longer the interval, the lower the rate. "Sediment cannot know how long it is being watched" marks this as puzzling. The author then reasons to "the only plausible explanation," pauses that mostly leave no visible mark. The movement is from an observed pattern to a hidden cause.'
     - id: evidence-attitude
       difficulty: 0.6
@@ -45,12 +45,12 @@
         text: trusting of what they show but wary of taking it as typical
         reason: joins "what they record really happened" to the warning about unusual occasions.
       distractors:
-        - text: doubtful that the events they seem to record actually took place
-          reason: contradicts the author's assurance that what they record really happened.
-        - text: confident where rivers are concerned but skeptical where coasts are
-          reason: draws a line between settings that the author treats alike.
-        - text: hopeful that better techniques will recover the intervals they omit
-          reason: adds an optimism about future methods that is nowhere expressed.
+        - text: confident about long intervals but doubtful about short ones
+          reason: draws a line that the author does not; longer intervals contain longer pauses.
+        - text: trusting where no erosion is visible but wary where it is
+          reason: relies on visible gaps, though most pauses leave no mark.
+        - text: troubled by their gaps but hopeful that other sites can fill them
+          reason: adds a hope of completing the record that is never expressed.
         - text: accepting of their use by geologists but not of their use by paleontologists
           reason: turns a caution offered to paleontologists into a ban on their using rocks.
       solution: The last two sentences hold the attitude. The rocks are not useless, because what they record is real; but they resemble photographs taken "mostly on unusual occasions." The author thus accepts each piece of evidence while warning that the pieces are an unrepresentative sample. Look for the choice with both halves.
@@ -61,14 +61,14 @@
         text: The last replaces a comparison made in the first with a more fitting one.
         reason: traces the move from a continuous book to an album of photographs.
       distractors:
-        - text: The last supplies a specific example of a general rule stated in the first.
-          reason: mistakes a second figure of speech for an example of the first.
-        - text: The last gives a direct answer to a question that is posed in the first.
-          reason: requires an opening question, and the first sentence asks none.
-        - text: The last repeats, in different words, a comparison introduced in the first.
-          reason: misses that the final image is offered in contrast to a continuous narrative.
-        - text: The last makes a prediction on the basis of a discovery reported in the first.
-          reason: finds a forecast and a discovery in two sentences that contain neither.
+        - text: The last concedes an exception to a rule that is stated in the first.
+          reason: finds a rule and an exception where there are two competing images.
+        - text: The last resolves a paradox that is presented in the first.
+          reason: sees a paradox in an opening sentence that offers only a simple likeness.
+        - text: The last reaffirms, on new grounds, a comparison introduced in the first.
+          reason: misses "less like a diary," which gives up the image of a book.
+        - text: The last states literally what the first expresses through a comparison.
+          reason: overlooks that the album is another comparison, and one with a contrary point.
       solution: The passage opens by likening a cliff to a book that tells a continuous story. It closes by saying that rocks are "less like a diary than like an album of photographs." The author returns to the opening image in order to correct it, a common way of rounding off an argument.
 - id: school-fadeout
   text: |-
@@ -85,46 +85,46 @@
         text: A two-part puzzle is presented, and each part is then taken up in turn.
         reason: matches the disappearance and the return, which get a paragraph each.
       distractors:
-        - text: A policy is described, and arguments for and against funding it are weighed.
-          reason: enlarges the legislators' question, which the passage does not go on to debate.
-        - text: Two sets of findings are contrasted, and one of them is shown to be unreliable.
-          reason: has the author discard a finding, though both are accepted as needing explanation.
-        - text: A theory is stated, and two kinds of evidence that support it are then reviewed.
-          reason: starts from a theory, whereas the passage starts from facts that lack one.
-        - text: A program's failure is documented, and two ways of improving it are proposed.
-          reason: mistakes explanations for reforms and ignores the program's long-run success.
+        - text: A policy is challenged, and a qualified case for keeping it is made.
+          reason: follows up the legislators' question, though the author never argues about funding.
+        - text: Two findings are contrasted, and one is traced to a flaw in method.
+          reason: discards a finding, whereas the author accepts both and seeks to explain them.
+        - text: Two puzzling results are reported, and a single cause of both is proposed.
+          reason: unites results to which the author gives separate explanations.
+        - text: A usual explanation is stated, and a rival is then shown to be right.
+          reason: fits only the last paragraph, and overstates a proposal that is "so far untested."
       solution: 'The first paragraph ends with a road map: any account "must explain both the disappearance and the return." The second paragraph begins "The disappearance," and the third begins "The return." When an author announces a plan and the paragraph openings follow it, the organization can be read from those sentences alone.'
     - id: traits-attitude
       difficulty: 1.7
       stem: The author's attitude toward the explanation that appeals to "persistence and self-control" is best described as
       key:
-        text: unconvinced, because the evidence offered for the explanation often presupposes that it is right
+        text: unconvinced, because the case made for it is often circular
         reason: identifies the circularity of citing adult success to prove the supposed cause of adult success.
       distractors:
-        - text: dismissive, because the traits in question cannot be measured by any direct means
-          reason: overstates the attitude and ignores the direct measurements that the author cites.
-        - text: skeptical, because the traits in question seem to have little bearing on adult life
-          reason: gives the right attitude for the wrong reason; the doubt is whether preschool changes the traits lastingly.
-        - text: favorable, because it accounts for a benefit that achievement tests are unable to detect
-          reason: reports why others like the explanation and overlooks the author's "but."
-        - text: receptive, because studies that assess the traits directly have tended to bear it out
-          reason: reverses those studies, in which the differences shrank over time.
+        - text: doubtful, because it invokes traits that cannot be directly measured
+          reason: overlooks the researchers who have measured the traits directly.
+        - text: cautious, because the traits may be a cause of enrollment rather than a result
+          reason: raises a problem of selection that the author never mentions.
+        - text: dissatisfied, because it fails to say why test scores converge
+          reason: demands an account of the disappearance, when the traits are meant to explain the return.
+        - text: receptive, although it has yet to be put to any test
+          reason: transfers to this explanation the author's verdict on Oyelaran's proposal.
       solution: '"This may be right, but" signals doubt short of rejection. Two grounds follow. The evidence is often "just the adult success that it is meant to explain," which is reasoning in a circle, and direct measures show the traits fading. Three choices are negative, so the stated reason must decide among them.'
     - id: second-paragraph
       difficulty: 0.7
       stem: Which of the following best expresses the main point of the second paragraph of the passage?
       key:
-        text: The gap closes because other children gain, not because participants lose ground.
+        text: The gap closes because the other children learn the same skills.
         reason: states the contrast on which the paragraph turns at "Rather."
       distractors:
-        - text: Teachers are to blame for neglecting the pupils who arrive at school best prepared.
-          reason: adds blame, although the author says that teachers act "reasonably enough."
-        - text: Skills that are learned at a very early age are especially likely to be forgotten later.
-          reason: accepts the implication of the word "fadeout," which the paragraph denies.
-        - text: Preschools should devote less of their time to counting and to letter recognition.
-          reason: draws a recommendation that the paragraph does not make.
-        - text: Tests given to nine-year-olds conceal a lead in basic skills that participants still hold.
-          reason: treats the closing of the gap as an illusion, when the others really do catch up.
+        - text: The gap closes because participants go on to weaker schools.
+          reason: supplies a familiar explanation, but the quality of later schools is never compared.
+        - text: Early skills fade not because they are trivial but because they go unused.
+          reason: accepts that skills fade, though participants' scores "show no such loss."
+        - text: Teachers are mistaken in giving most of their attention to pupils who are behind.
+          reason: criticizes a practice that the author says is followed "reasonably enough."
+        - text: The gap only seems to close, since later tests measure different skills.
+          reason: calls the closing an illusion, whereas the other children really do catch up.
       solution: The paragraph corrects a misleading word. "Fadeout" suggests forgetting, but participants' scores show no loss; "rather, the other children catch up." The last sentence merely explains why they do. The main point of a paragraph is usually the claim that its other sentences support, and here that is the catching up.
     - id: oyelaran-attitude
       difficulty: 0.9
@@ -133,14 +133,14 @@
         text: It deserves attention because evidence could show whether it is wrong.
         reason: reflects the praise of the proposal as testable though untested.
       distractors:
-        - text: It has been confirmed by comparisons among different school systems.
-          reason: treats a prediction about school systems as a result already obtained.
-        - text: It is implausible because it posits no lasting change in the children themselves.
-          reason: turns the proposal's distinctive feature into an objection that the author does not raise.
-        - text: It is ingenious but would be nearly impossible to put to a practical test.
-          reason: contradicts the one merit that the author names.
-        - text: It is valuable chiefly because it shows that schools should postpone sorting pupils.
-          reason: converts a way of checking the proposal into advice for schools.
+        - text: It fits the existing comparisons of school systems better than its rival does.
+          reason: treats the closing prediction as a comparison that has already been made.
+        - text: It explains why the advantage vanishes but not why it returns.
+          reason: has it backward, since the proposal is offered to explain the return.
+        - text: It is appealing, but it rests on the very outcomes that it is meant to explain.
+          reason: transfers to her proposal the objection made to the appeal to traits.
+        - text: It is best seen as a supplement to the usual explanation.
+          reason: misses "instead"; her proposal dispenses with any lasting change in the child.
       solution: 'The author''s whole verdict is the last sentence: the proposal is "so far untested, but it has the merit of being testable." That is interest without endorsement. The clause after the colon says what should be found if she is right, and the word "should" there expresses a prediction, not a finding or a recommendation.'
 - id: company-stores
   text: |-
@@ -157,46 +157,46 @@
         text: Assessing the strengths and limits of a historical study
         reason: covers the praise of the second paragraph and the criticism of the third.
       distractors:
-        - text: Tracing the rise and decline of a commercial institution
-          reason: promises a chronology of the stores that the passage does not give.
-        - text: Reporting the author's own research in company archives
-          reason: credits the author with work that was done by Ishikawa.
-        - text: Reconciling the conclusions of two economic historians
-          reason: needs a second historian, and only one is discussed.
-        - text: Explaining how unions won public sympathy for coal miners
-          reason: builds on a claim of Ishikawa's that the author rejects.
+        - text: Explaining how an institution acquired an undeserved reputation
+          reason: adopts Ishikawa's view, though the author thinks that the resentment had real grounds.
+        - text: Defending a surprising historical study against its critics
+          reason: casts the author as a defender, when the author is the only critic in sight.
+        - text: Reconciling two historians' readings of the same records
+          reason: needs a second historian, and Ishikawa is the only one discussed.
+        - text: Questioning the accuracy of the figures in a new study
+          reason: misplaces the criticism, since the figures are "unlikely to be superseded."
       solution: The passage reads as a book review. It introduces Ishikawa's book, reports and praises its findings on prices, and then, at "however," objects to one of its conclusions. The subject throughout is the quality of the book. The stores themselves are discussed only as a means of judging it.
     - id: prices-attitude
       difficulty: -0.2
       stem: The author's attitude toward Ishikawa's work on the prices charged by company stores is best described as
       key:
-        text: admiration without significant reservation
+        text: admiration for both his evidence and his reasoning
         reason: fits "persuasive" and "unlikely to be superseded."
       distractors:
         - text: acceptance tempered by doubts about his sample
           reason: invents a worry about the forty firms that the author never voices.
-        - text: surprise verging on outright disbelief
-          reason: gives the author the surprise predicted for readers, and adds a disbelief that is absent.
+        - text: agreement with his figures but not with his explanation
+          reason: overlooks the statement that his explanation "is persuasive."
         - text: respect for his effort but distrust of his figures
           reason: is half right; the author says that he has "established" what the stores cost.
-        - text: indifference to a matter of little importance
-          reason: ignores the author's remark that the work is "no small achievement."
+        - text: approval of a careful but unsurprising result
+          reason: contradicts the remark that his results "will surprise many readers."
       solution: "The question is limited to the work on prices. There the author's words are all favorable: the explanation is persuasive and the chapters are unlikely to be superseded. The later criticism concerns a different matter, what Ishikawa infers about the miners' complaints. A mixed attitude is not always the safe answer."
     - id: third-paragraph
       difficulty: 1.4
       stem: Which of the following best states the main point of the final paragraph of the passage?
       key:
-        text: Miners had real grievances against the stores of a kind that Ishikawa's sources could not record.
+        text: Miners resented the stores mainly for the power that the stores held over them.
         reason: captures the claim that account books miss the stores' power over miners.
       distractors:
-        - text: The stores' account books were altered to conceal the amounts that miners were really charged.
-          reason: alleges falsification, whereas the author accepts the books as far as they go.
+        - text: The stores' listed prices understate what miners paid, since credit carried hidden charges.
+          reason: takes "the whole bill" literally, though the author accepts the account of money costs.
         - text: Companies punished miners through the stores much more often than Ishikawa acknowledges.
           reason: stresses frequency, though the author allows that the power was seldom used.
-        - text: Union organizers persuaded miners to resent practices that they had previously accepted.
-          reason: resembles Ishikawa's view, which the early letters refute.
-        - text: Miners' letters are a more reliable guide to the stores' prices than company records are.
-          reason: misuses the letters, which are valued for what they say about matters other than price.
+        - text: Union organizers did not invent the miners' complaints about prices but did exaggerate them.
+          reason: offers a compromise about organizers, whereas the author says that price was not the main complaint.
+        - text: The stores kept their prices moderate chiefly because companies feared provoking strikes.
+          reason: invents a motive; the author accepts that miners' mobility held prices down.
       solution: Ishikawa infers from fair prices that the complaints were empty. The author replies that miners objected mainly to the stores' power over them, which ledgers do not show. "A power may be resented even when it is seldom used" makes clear that the point is about the kind of grievance and not about how often abuse occurred.
     - id: second-paragraph
       difficulty: 0.2
@@ -207,8 +207,8 @@
       distractors:
         - text: It reports findings that refute one charge in that sentence but confirm the other.
           reason: overlooks either the finding on prices or the finding that few miners owed much.
-        - text: It identifies the people with whom the charges mentioned in that sentence originated.
-          reason: anticipates the union organizers, who appear only in the third paragraph.
+        - text: It explains how the charges in that sentence came to be so widely believed.
+          reason: describes a matter that arises only in the third paragraph.
         - text: It shows that the charges in that sentence hold for remote stores but not for others.
           reason: misreads the remark about remote camps, which explains a small difference in prices.
         - text: It accepts the charges in that sentence but argues that high wages made up for the harm.

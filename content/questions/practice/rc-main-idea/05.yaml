@@ -12,33 +12,33 @@
       difficulty: 1
       stem: Which of the following most accurately expresses the main point that the author makes in the passage?
       key:
-        text: Firms should weigh the benefit of keeping resources busy against the delays that doing so creates.
+        text: Firms should count the cost of delay when deciding how busy to keep their resources.
         reason: states the conclusion for which the account of queues prepares.
       distractors:
-        - text: Firms should hold the utilization of their employees and equipment to no more than about 80 percent.
-          reason: turns an illustrative figure into a rule, though the author says that long queues are sometimes right.
+        - text: Spare capacity, though it looks like waste, repays its cost wherever the flow of work is irregular.
+          reason: ignores the warning that long queues may be right where equipment is costly.
         - text: Firms can shorten delays more cheaply by making their work regular than by adding to their capacity.
           reason: compares two remedies, and the passage never proposes reducing variability.
-        - text: Methods that were devised for managing factories are poorly suited to the development of new products.
-          reason: nearly reverses the author's view that developers should learn what factories know.
-        - text: Accountants should record unfinished designs on the balance sheet just as they record unfinished goods.
-          reason: makes a proposal out of a remark explaining why one backlog goes unnoticed.
+        - text: Methods devised for managing factories are poorly suited to product development.
+          reason: reverses the point, which is that developers should learn what factories know.
+        - text: Delays that firms attribute to heavy workloads are more often due to poor scheduling.
+          reason: denies the link between workload and waiting that the passage establishes.
       solution: 'The passage explains why high utilization causes long waits and why this is easy to overlook, and then says what to do: set "the cost of waiting against the cost of idleness." The author prescribes no particular level of utilization. A choice more specific than the author''s own advice is wrong even if it sounds practical.'
     - id: laboratory-head
       difficulty: 1.5
       stem: The author's remark that the head of the testing laboratory is "doing it well" is best understood as conveying
       key:
-        text: criticism directed at the goal she has been given rather than at her
+        text: criticism of the goal that she has been given
         reason: fits a manager who succeeds at exactly what the firm has mistakenly asked for.
       distractors:
-        - text: sarcasm about her failure to keep her technicians fully occupied
-          reason: misreads the facts, since at 98 percent she has met that goal.
-        - text: admiration for a practice that other managers would be wise to copy
-          reason: takes the praise at face value and ignores the six-week waits.
-        - text: suspicion that the figure she reports has been inflated to impress her superiors
-          reason: questions a number that the author treats as accurate.
-        - text: sympathy for her efforts to shorten delays with too small a staff
-          reason: credits her with a concern about delays that she is not shown to have.
+        - text: irony about her skill at making a poor record look good
+          reason: suggests a misleading report, though her technicians really are as busy as she says.
+        - text: a concession that long queues are sometimes the right choice
+          reason: borrows a later point that applies where delay is cheap, as it is not here.
+        - text: reproach for putting her own unit ahead of her instructions
+          reason: has her defy the firm, when she does "exactly what she has been asked."
+        - text: sympathy for her efforts to shorten delays
+          reason: credits her with fighting delays, which no one has asked her to measure.
       solution: 'The sentence follows a picture of costly delay, so it cannot be simple praise. Yet it stresses that she does "exactly what she has been asked to do." The author is shifting the blame from the person to the target: a competent manager produces a bad result because the firm measures the wrong thing.'
     - id: second-paragraph
       difficulty: -0.5
@@ -47,14 +47,14 @@
         text: Explaining why an effect occurs and indicating how large it can be
         reason: covers the reasoning about backlogs and the figures that follow.
       distractors:
-        - text: Comparing the performance of two departments at an actual company
-          reason: treats two hypothetical departments as a case study.
-        - text: Presenting statistics that cast doubt on the author's earlier reasoning
-          reason: sets the figures against the author, whom they support.
-        - text: Describing the steps by which a manager can eliminate a backlog
-          reason: looks for instructions in a paragraph that only explains.
-        - text: Identifying the reasons that work tends to arrive at irregular intervals
-          reason: mistakes the paragraph's starting assumption for the thing it explains.
+        - text: Showing why two similar departments were managed differently
+          reason: takes two hypothetical departments, which illustrate a mechanism, for a study of management.
+        - text: Stating a general rule and identifying an exception to it
+          reason: looks for an exception, but the figures simply illustrate the rule.
+        - text: Describing a problem and explaining why it so often goes unnoticed
+          reason: runs ahead to the third paragraph, which deals with invisible backlogs.
+        - text: Weighing two costs and locating the point at which they balance
+          reason: reads the percentages as an optimum, though they only show waits growing.
       solution: 'The paragraph first gives a mechanism: lulls cannot be stored but backlogs can, so a busy department never catches up. It then attaches numbers, showing that waits double and double again as utilization rises. Its job is to explain and quantify the link between workload and waiting; advice comes only at the end.'
     - id: last-paragraph
       difficulty: 0.5
@@ -63,12 +63,12 @@
         text: It guards against too broad a reading of them and then draws their lesson.
         reason: matches "It does not follow that" and the advice introduced by "But."
       distractors:
-        - text: It concedes that their argument fails in most of the cases that matter in practice.
-          reason: inflates a limited exception into a surrender.
-        - text: It extends their argument to an industry that they had not considered.
-          reason: finds a new industry where there is only a general condition.
-        - text: It summarizes them and then calls for further research on the subject.
-          reason: adds a call for research that the paragraph does not make.
+        - text: It raises an objection to their argument and leaves that objection unanswered.
+          reason: mistakes a limit that the author sets for an unresolved objection.
+        - text: It turns from their single example to a second that points the other way.
+          reason: treats a one-sentence qualification as a new example that opposes the argument.
+        - text: It accepts their diagnosis but doubts that firms can act on it.
+          reason: adds a pessimism at odds with the advice to set one cost against the other.
         - text: It offers a different explanation for the pattern that they describe.
           reason: supposes a rival explanation, though the earlier one is never questioned.
       solution: After three paragraphs on the harm done by high utilization, a reader might conclude that slack is always good. "It does not follow" heads off that conclusion. The paragraph then states what does follow. A qualification of this kind sharpens the author's argument and should not be mistaken for a retreat from it.
@@ -93,10 +93,10 @@
           reason: raises the bacteria, dismissed in a sentence, to the rank of a rival theory.
         - text: Argue that a supposed puzzle arose from errors in early measurements
           reason: borrows Vasseur's suspicion of her instruments, which proved unfounded.
-        - text: Warn that the loss of one group of animals is endangering an ecosystem
-          reason: introduces a threat, and the passage reports no decline in sponges.
-        - text: Compare the feeding habits of several animals that share a single habitat
-          reason: mistakes the links of one food chain for the subjects of a comparison.
+        - text: Explain why a promising solution to an old puzzle has had to be reconsidered
+          reason: inflates the closing caution about scale into a retreat from the finding.
+        - text: Show how an ecosystem's apparent benefactors in fact drain it
+          reason: reverses the role of the sponges, which return food to the reef.
       solution: The opening poses a long-standing question and promises "part of the answer." Words such as "first clue," "suspects" and "eventually traced" then mark the passage as the story of an investigation. The author is explaining how something was found out, and is neither judging a contest of theories nor sounding an alarm.
     - id: middle-structure
       difficulty: 1.1
@@ -111,24 +111,24 @@
           reason: overlooks that the second problem grows out of the first, and that no mistake was made.
         - text: A problem is solved first in the laboratory and then, with more difficulty, in the field.
           reason: imposes a contrast of settings that the paragraphs do not draw.
-        - text: A general problem is divided into two parts, one of which is set aside as insoluble.
-          reason: leaves a part unsolved, though both discrepancies are explained.
+        - text: A problem is divided into two parts, only one of which has so far been solved.
+          reason: leaves a discrepancy open, though both the sugar and the growth are accounted for.
       solution: The hinge is the sentence "This finding produced a second discrepancy." The first discrepancy, vanishing sugar, is resolved by the sponges. That answer creates a new one, since the sponges eat without growing, and the shedding of cells resolves it. The second answer builds on the first and does not overturn it.
     - id: conclusion-attitude
       difficulty: 0.6
       stem: The author's attitude toward the conclusion that sponges recycle food for the reef is best described as
       key:
-        text: convinced that the process occurs, though unsure whether its scale is the same everywhere
+        text: convinced that it happens, though unsure how widely
         reason: combines the flat statement of the conclusion with the one stated uncertainty.
       distractors:
-        - text: intrigued by the idea, though doubtful of the measurements on which it rests
-          reason: keeps alive a doubt about instruments that the repeated measurements removed.
-        - text: confident that the process explains the richness of reefs throughout the tropics
-          reason: ignores both "part of the answer" and "not yet known."
-        - text: skeptical, in view of the evidence from sponges on open reef surfaces
-          reason: lets a qualification about scale cancel the conclusion itself.
-        - text: neutral, since the author reports the claim without judging its importance
-          reason: overlooks the insistence that no serious account can omit sponges.
+        - text: persuaded that sponges take up the food, though unsure where it goes
+          reason: stops before the labeled sugar, which showed where the food goes.
+        - text: satisfied with the evidence, though doubtful that it matters much
+          reason: conflicts with the claim that no serious account can omit sponges.
+        - text: hopeful, though awaiting a check of the instruments
+          reason: revives a suspicion that Vasseur spent a season putting to rest.
+        - text: confident about large sponges, though not about small ones
+          reason: reverses the cases; the doubt concerns the massive sponges of open surfaces.
       solution: 'The last paragraph has three steps: an unhedged statement of what sponges do, an admission that the scale elsewhere "is not yet known," and a "But" that reasserts their importance. The reservation concerns how widely the finding applies, not whether it is true. Choose the answer that puts the doubt in the right place.'
     - id: title
       difficulty: -1
@@ -137,14 +137,14 @@
         text: Hidden Recyclers of the Coral Reef
         reason: points to the sponges in the crevices and to their role in returning food.
       distractors:
-        - text: Why Tropical Seas Are Poor in Nutrients
-          reason: names a background fact that the passage states but never explains.
-        - text: The Rapid Growth of Tropical Sponges
-          reason: contradicts the finding that the sponges scarcely grew.
-        - text: 'Bacteria: The Base of the Reef Food Chain'
-          reason: features organisms that proved to consume only a small share.
-        - text: New Techniques for Counting Marine Animals
-          reason: builds on a closing aside about surveys, for which no technique is described.
+        - text: 'Sponges and Corals: Rivals in a Marine Desert'
+          reason: makes competitors of animals that the passage shows passing food along.
+        - text: How Sponges Grow on So Little
+          reason: reverses the puzzle, which is that sponges absorb much and scarcely grow.
+        - text: The Unseen Bacteria That Feed the Reef
+          reason: features "the obvious suspects," which proved to consume only a small share.
+        - text: "The Reef's Missing Sugar: A Case Still Unsolved"
+          reason: leaves open a loss that was traced to the sponges.
       solution: A good title names the passage's subject and what is said about it. The subject is sponges that live out of sight beneath the reef, and the point is that they turn dissolved sugar back into food for other animals. Test each title by asking whether all four paragraphs would belong under it.
 - id: king-lists
   text: |-
@@ -161,14 +161,14 @@
         text: Three successive approaches to a type of source are described, and the latest is favored.
         reason: follows the passage from trust through skepticism to critical use.
       distractors:
-        - text: Three types of source are compared, and the oldest is shown to be the most dependable.
-          reason: counts three sources where there are three ways of treating one.
-        - text: A method is described, objections to it are raised, and the original method is vindicated.
-          reason: has the author return to counting and multiplying, which is never revived.
-        - text: The history of a kingdom is narrated from its foundation through the colonial period.
-          reason: mistakes the running example for the subject, which is historical method.
-        - text: Two opposing views of a source are presented, and the choice between them is left open.
-          reason: omits the third approach and the author's rejection of both earlier views.
+        - text: Three kinds of source are compared, and each is found to correct the others' errors.
+          reason: counts three sources, when there are three ways of treating one source.
+        - text: A method is described, objections to it are raised, and its original result is confirmed by other means.
+          reason: has the early date vindicated, though only fourteen of the kings prove secure.
+        - text: A general theory is stated, and one kingdom is shown to be an exception to it.
+          reason: makes an exception of Buhara, which illustrates every stage of the discussion.
+        - text: Two opposing views of a source are presented, and their common origin is traced.
+          reason: omits the recent work that moves beyond both views, and traces an origin never given.
       solution: 'Time markers carry the structure: "once seemed," "A later generation," "recent work." Each introduces a way of using king lists, first literal trust, then wholesale doubt, then testing. The author calls the first two hasty and presents the third approvingly. Buhara recurs only to illustrate each stage.'
     - id: skeptics-attitude
       difficulty: 1.3
@@ -179,12 +179,12 @@
       distractors:
         - text: Their criticisms were unfair, although their general conclusion has proved correct.
           reason: reverses the author's judgments of the two parts of their work.
-        - text: Their findings hold for Buhara but have been wrongly extended to other kingdoms.
-          reason: locates the error in geography, though the author salvages the Buharan list itself.
-        - text: Their work was distorted by a wish to win the favor of colonial officials.
-          reason: transfers to the scholars a motive that belonged to the Buharan court.
-        - text: Their work added little to what earlier historians had already understood.
-          reason: is at odds with the statement that they demolished the earlier calculations.
+        - text: Their findings hold for one kingdom but not for most others.
+          reason: limits the findings to Buhara, which is offered as an instance of general habits.
+        - text: They were right about omissions from the lists but wrong about additions.
+          reason: splits findings that the author accepts whole; inserted kings are taken for granted.
+        - text: They exposed one bias in the lists but remained too trusting in other ways.
+          reason: faults them for too much trust, when some of them had too little.
       solution: Reporting verbs reveal attitude. These scholars "demolished" the calculations and "showed" how lists are altered, words that an author uses only of claims he or she accepts. What the author rejects is the further step taken by "some," that the lists reveal nothing about the past. The view is agreement on the facts and dissent from the inference.
     - id: third-paragraph
       difficulty: 1.6
@@ -195,12 +195,12 @@
       distractors:
         - text: A list becomes useful to historians once its spurious names have been found and discarded.
           reason: stops short of the last sentence, which treats those names as evidence and "not as refuse."
-        - text: Tombs and clan traditions are better guides to the past than lists are and should replace them.
-          reason: turns checks upon the lists into substitutes for them.
-        - text: The lists kept by neighboring courts are less likely to have been altered than a kingdom's own.
-          reason: misreads the point about agreement between courts, neither of which is called more honest.
-        - text: Reciters altered their lists far less extensively than skeptical scholars had alleged.
-          reason: is not claimed; only fourteen of thirty-one names are found secure.
+        - text: A list can establish the order in which kings ruled, though not the dates of their reigns.
+          reason: draws a contrast between order and dates that the paragraph does not discuss.
+        - text: A list reveals more about the politics of its reciters than about the kings that it names.
+          reason: stays close to the skeptics' conclusion, which the paragraph calls hasty.
+        - text: Agreement between lists is more likely to reflect borrowing than accurate memory.
+          reason: reverses the use made of neighboring courts, whose agreement counts as confirmation.
       solution: The paragraph makes two claims. Alterations can be detected, leaving a secure core; and the altered parts are "evidence of another kind." The most tempting wrong choice captures the first claim and contradicts the second. When asked for a paragraph's point, read through to its last sentence before settling.
     - id: second-paragraph
       difficulty: -0.6
@@ -209,12 +209,12 @@
         text: Listing several kinds of distortion and then citing a particular case
         reason: matches the reciters' three habits and the nine names added in Buhara.
       distractors:
-        - text: Quoting several court officials and then pointing out their disagreements
-          reason: refers to quotations, and the paragraph contains none.
-        - text: Proposing a corrected date and then defending it against objections
-          reason: expects a new date for the kingdom, which is never offered.
-        - text: Defining a technical term and then tracing changes in its meaning
-          reason: describes a definition that the paragraph does not provide.
-        - text: Narrating a war between two kingdoms and then explaining its outcome
-          reason: turns a competition for official favor into a war.
+        - text: Comparing two versions of a text and then judging which is the older
+          reason: notices the two transcriptions, but their order is never in question.
+        - text: Examining one case in detail and then deriving several rules from it
+          reason: reverses the order, since the general habits come before the Buharan case.
+        - text: Reporting a series of criticisms and then answering each
+          reason: expects replies, of which there are none in this paragraph.
+        - text: Describing a discrepancy and then weighing several possible motives for it
+          reason: multiplies motives; only the wish to impress colonial officials is suggested.
       solution: 'After its opening claim, the paragraph gives a series of things that reciters do: dropping rulers, turning brothers into sons and absorbing foreign kings. It then moves from the general to the particular with "The Buharan list itself," which grew by nine names. The pattern is a list followed by an example.'

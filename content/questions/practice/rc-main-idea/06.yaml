@@ -12,31 +12,31 @@
       difficulty: 0.2
       stem: The passage as a whole is primarily concerned with doing which of the following?
       key:
-        text: Accounting for the failure of organizations to profit from a certain kind of warning
+        text: Explaining why organizations fail to learn from a certain kind of incident
         reason: answers the question posed at the end of the first paragraph.
       distractors:
-        - text: Describing the design of a system that encourages employees to report their errors
-          reason: centers on the customary cure, which gets two sentences and is set aside.
-        - text: Disputing the belief that near misses and actual accidents spring from the same causes
-          reason: challenges a premise that the author states as fact and never withdraws.
-        - text: Recommending a procedure by which managers can evaluate project leaders more fairly
-          reason: mistakes an experimental task for the topic, and no procedure is recommended.
-        - text: Reconstructing the sequence of events that led to a particular industrial disaster
-          reason: expects a single case, whereas disasters are discussed only in general.
+        - text: Showing how a reform meant to improve safety has made matters worse
+          reason: blames anonymous reporting, which the author finds insufficient but not harmful.
+        - text: Questioning whether minor incidents and disasters have the same causes
+          reason: disputes a premise that the author states and never doubts.
+        - text: Accounting for employees' reluctance to disclose their errors
+          reason: pursues the customary answer, though the incidents had mostly been reported.
+        - text: Arguing that warnings seem clear only in hindsight
+          reason: excuses the organizations, whereas the author says that they misread evidence already before them.
       solution: When a first paragraph ends in a question, the purpose of the passage is usually to answer it. Here the question is why organizations learn nothing from near misses. The author considers one answer, fear, and prefers another, that lucky escapes are read as successes. The passage explains the problem and stops without proposing any remedy.
     - id: customary-answer
       difficulty: 1.1
       stem: Which of the following best describes the author's treatment of "the customary answer" in the second paragraph?
       key:
-        text: The author argues that it does not fit the cases that need explaining.
+        text: The author argues that it does not fit most of the cases studied.
         reason: reflects the finding that incidents preceding disasters had in fact been reported.
       distractors:
-        - text: The author denies that the cure it suggests has any effect on employees' behavior.
-          reason: overlooks the concession that anonymous systems "do multiply reports."
-        - text: The author accepts it as a diagnosis but proposes a stronger cure than the usual one.
-          reason: has the author agree that concealment is the problem, which is just what is disputed.
-        - text: The author contends that it was devised by managers in order to shift blame to employees.
-          reason: attributes a motive to its proponents that the passage never suggests.
+        - text: The author grants its diagnosis but denies that its cure changes behavior.
+          reason: reverses the concession; the author agrees that anonymous systems "do multiply reports."
+        - text: The author contends that it mistakes an effect for a cause.
+          reason: alleges reversed causation, when the objection is that little was concealed at all.
+        - text: The author suggests that it was once true but is now outdated.
+          reason: introduces a change over time that the paragraph never describes.
         - text: The author shows that it applies to major disasters but not to minor accidents.
           reason: gets the evidence backward, since disasters are where it fails.
       solution: The customary answer says that near misses are hidden out of fear. The author replies that in most of the disasters studied they had been "reported, discussed, and filed." Fear may exist, and anonymity may produce more reports, but concealment cannot explain a failure to learn from incidents that were never concealed.
@@ -47,14 +47,14 @@
         text: A description of a study, followed by its results and an interpretation of them
         reason: follows the three groups, their ratings and the closing explanation.
       distractors:
-        - text: A description of three projects, followed by a ranking of the people who led them
-          reason: mistakes three versions of one story for three actual projects.
-        - text: A statement of a theory, followed by a list of objections to it
-          reason: finds objections in a paragraph that only supports Adeyemi.
-        - text: A summary of two experiments, followed by an attempt to reconcile their findings
-          reason: requires conflicting findings, and only one set is reported.
-        - text: An account of an accident, followed by the conclusions of an inquiry
-          reason: treats an invented scenario as a real event that was investigated.
+        - text: A comparison of three actual projects, followed by a lesson drawn from them
+          reason: mistakes three versions of one story, told to managers, for real projects.
+        - text: A prediction, followed by an experiment that failed to bear it out
+          reason: has the experiment disappoint Adeyemi, when it shows just what he claims.
+        - text: A summary of two studies, followed by an attempt to reconcile them
+          reason: needs conflicting findings, and the paragraph reports only one set of results.
+        - text: A surprising finding, followed by two competing interpretations of it
+          reason: counts two interpretations where only one, mistaking luck for robustness, is given.
       solution: 'The paragraph opens with "Adeyemi''s experiments" and then proceeds as research summaries usually do. It says what participants were asked and how they were divided, reports how the groups responded, and ends by saying what the response means: the managers mistook luck for robustness. The project itself is only a story told to participants.'
     - id: closing-tone
       difficulty: 0.4
@@ -63,14 +63,14 @@
         text: ominous
         reason: suits a sentence that points toward a disaster without naming it.
       distractors:
-        - text: reassuring
-          reason: adopts the false confidence that the author has just exposed.
-        - text: bewildered
-          reason: implies that the author cannot explain the pattern, which has just been explained.
-        - text: contemptuous
-          reason: requires scorn for the people involved, and the sentence expresses none.
-        - text: playful
-          reason: mistakes the echo of the experiment's weather for a joke.
+        - text: wistful
+          reason: hears longing for the past in a sentence that looks ahead to disaster.
+        - text: tentative
+          reason: misses the certainty of "until the day," which treats failure as a matter of time.
+        - text: conciliatory
+          reason: finds a peace offering, though the sentence concedes nothing to anyone.
+        - text: perplexed
+          reason: suggests a remaining puzzle, when the author has just explained the pattern.
       solution: In the experiment, a chance shift in the weather was all that saved the project. "Until the day the weather does not shift" therefore means until the luck runs out and a real disaster occurs. The author leaves that outcome unspoken and treats it as a matter of time, which gives the ending a tone of foreboding.
 - id: window-glass
   text: |-
@@ -84,17 +84,17 @@
       difficulty: 0.8
       stem: Which of the following best expresses the main idea of the passage as a whole?
       key:
-        text: A mistaken belief about glass stems from, and distracts from, a real scientific puzzle.
+        text: A false belief about glass has its source in a feature of the material that is still not understood.
         reason: unites the refutation, the source of the error and the open question.
       distractors:
-        - text: The unevenness of old windowpanes is due to the way they were made and installed.
-          reason: is true but covers only the first of three paragraphs.
-        - text: Physicists remain divided over whether old glass flows perceptibly at room temperature.
-          reason: misplaces the dispute, which concerns why glass is rigid and not whether it is.
-        - text: A belief about glass that was long dismissed as legend has turned out to be largely correct.
-          reason: exaggerates "something true"; the belief itself is called flatly false.
-        - text: The rigidity of glass is due to a kind of atomic order that instruments cannot yet detect.
-          reason: adopts one side of a debate that the author leaves open.
+        - text: A popular claim about glass, though supported by faulty evidence, is correct in principle.
+          reason: rescues a claim that the author calls "false, and not narrowly so."
+        - text: Efforts to refute a legend about glass led physicists to an unexpected discovery.
+          reason: makes the refutation the source of the physics, a sequence never described.
+        - text: A long dispute over the nature of glass turns on definitions rather than on facts.
+          reason: treats as verbal a disagreement about what really happens among the atoms.
+        - text: Glass, long thought to lack any order, owes its rigidity to order of a subtle kind.
+          reason: adopts one side of a question that the author says is undecided.
       solution: The first paragraph refutes the legend, but the passage does not stop there. The second explains the truth from which the error grew, and the third presents the unsolved problem that the legend obscures. A main idea has to span all three. A choice that merely debunks the legend is accurate and too narrow.
     - id: believers-attitude
       difficulty: 0.5
@@ -103,10 +103,10 @@
         text: indulgent
         reason: matches the remark that such a person "may be forgiven."
       distractors:
-        - text: exasperated
-          reason: carries over the bluntness of the first paragraph, which is aimed at the claim itself.
-        - text: deferential
-          reason: would require the author to think that these people know best.
+        - text: impatient
+          reason: carries over the first paragraph's severity, which is aimed at the belief and not the believers.
+        - text: approving
+          reason: confuses excusing a mistake with endorsing the conclusion, which remains false.
         - text: wary
           reason: suggests distrust of their motives, which is never expressed.
         - text: mystified
@@ -116,33 +116,33 @@
       difficulty: 1.3
       stem: In the first paragraph, the author makes a case by doing each of the following EXCEPT
       key:
-        text: citing reference works whose authority supports the author's position
-        reason: is not done; the encyclopedias and textbooks are cited as repeating the error.
+        text: citing measurements that show an alleged irregularity to be absent
+        reason: is not done; the author agrees that the panes are uneven and disputes only the cause.
       distractors:
-        - text: reporting an estimate that is derived from laboratory measurements
-          reason: describes the calculation extrapolated from high temperatures.
-        - text: pointing to older objects in which a supposed effect ought to be greater
-          reason: describes the Roman vessels, which have had longer to sag.
-        - text: mentioning objects in which even a very small change would be easy to notice
-          reason: describes the telescope lenses, which slight distortion would ruin.
-        - text: supplying another explanation for the observation that prompted a claim
-          reason: describes the account of hand-spun disks and glaziers' habits.
-      solution: Match each choice to a sentence. The paragraph offers a calculation, two kinds of counterexample and an alternative explanation. It also mentions encyclopedias and textbooks, which makes that choice look safe, but they appear on the other side, as evidence of how widely the false claim has spread. Ask what a detail is used for.
+        - text: extending laboratory results to conditions unlike those tested
+          reason: is done when scientists extrapolate from high temperatures to room temperature.
+        - text: appealing to objects older than those in dispute
+          reason: is done with the Roman vessels, which are a thousand years older than any cathedral.
+        - text: noting that some delicate instruments remain undistorted
+          reason: is done with the antique telescope lenses, which have kept their shapes.
+        - text: describing a habit of certain craftsmen
+          reason: is done with the glaziers, who often set the heavy edge of a pane down.
+      solution: Match each choice to a sentence. The paragraph offers a calculation, two kinds of counterexample and an alternative explanation. It never denies the observation behind the legend. "The panes are uneven," the author says, and then gives a different reason. Disputing an explanation is not the same as disputing the fact explained.
     - id: physicists-stance
       difficulty: -0.5
       stem: Which of the following best describes the author's stance toward the two groups of physicists mentioned in the final paragraph?
       key:
-        text: The author reports both of their views without favoring either one.
+        text: The author reports both of their views without favoring either.
         reason: fits the parallel summary and the remark that the matter is undecided.
       distractors:
-        - text: The author favors the group that appeals to a hidden kind of order.
-          reason: reads a preference into the mere order in which the views are listed.
-        - text: The author favors the group that appeals to an atomic traffic jam.
-          reason: takes a vivid figure of speech as an endorsement.
-        - text: The author believes that both have been pursuing an unimportant question.
-          reason: conflicts with the author's evident fascination with the question.
-        - text: The author suspects that their disagreement is merely a verbal one.
-          reason: proposes a reconciliation at which the passage never hints.
+        - text: The author leans toward the view that assumes less.
+          reason: supplies a preference for the simpler account that no word in the paragraph expresses.
+        - text: The author suggests that each has found part of the answer.
+          reason: combines two views that the author presents as unresolved alternatives.
+        - text: The author regrets that both have neglected a deeper question.
+          reason: redirects at the physicists a regret that is aimed at tour guides.
+        - text: The author suspects that their dispute is largely verbal.
+          reason: dismisses a real disagreement over whether order spreads through cooling glass.
       solution: The two views are given in one balanced sentence, "Some physicists hold . . . others," with no evaluative word attached to either. The author then says that half a century of work "has not decided the matter." The regret in the last sentence is directed at tour guides and has no bearing on the physicists.
 - id: urban-graveyard
   text: |-
@@ -158,31 +158,31 @@
       difficulty: 0.6
       stem: Which of the following best describes the author's primary purpose in the passage?
       key:
-        text: To outline a scholarly disagreement over how a pattern in certain records should be interpreted
+        text: To summarize the positions taken in a dispute about the populations of early cities
         reason: covers the thesis, Thorvald's challenge and the exchange that followed.
       distractors:
-        - text: To argue that a long-accepted thesis has been overturned by a more careful study of certain records
-          reason: gives the author Thorvald's side, though the dispute is left unsettled.
-        - text: To defend a long-accepted thesis against a challenge that is based on an unrepresentative case
-          reason: gives the author the critics' side, which is only reported.
-        - text: To explain why people continued to move to cities in spite of the dangers of living there
-          reason: raises a question about migrants' motives that the passage does not address.
-        - text: To show that certain records were kept too carelessly to be of value to demographers
-          reason: blames the keeping of the registers, whose accuracy no one questions.
+        - text: To argue that a pattern long blamed on disease was a product of migration
+          reason: gives the author Thorvald's thesis, which is reported but never endorsed.
+        - text: To caution against generalizing about cities from one untypical town
+          reason: gives the author the critics' objection, which is only one move in the debate.
+        - text: To propose a way of reconciling two readings of the same urban records
+          reason: expects a synthesis, but the author leaves the remaining dispute unsettled.
+        - text: To recount how a new method ended a long debate among demographers
+          reason: overlooks the last paragraph, in which the decisive study has not been done.
       solution: 'Notice who is speaking. Every contested claim is attributed: "demographers drew," "Thorvald has proposed," "Her critics reply," "supporters answer." The author adds only what both sides accept and what would settle the rest. When the author never takes a side, the purpose is to describe a debate, and choices beginning "argue" or "defend" fail.'
     - id: second-paragraph
       difficulty: 1.7
       stem: Which of the following best describes how the view presented in the second paragraph is related to the view presented in the first?
       key:
-        text: It accepts the same observation but treats the supposed remedy for it as its source.
+        text: It accepts the same observation but gives newcomers a different role in relation to it.
         reason: matches the turn from migrants as remedy for the deficit to migrants as its cause.
       distractors:
-        - text: It disputes the observation by showing that many urban baptisms were never recorded.
-          reason: misreads the point about migrants, whose baptisms took place elsewhere; the deficit is real.
+        - text: It attributes the observation to differences in how carefully two registers were kept.
+          reason: supposes faulty records, whereas migrants were rightly absent from the baptismal register.
         - text: It reaches the same conclusion but bases it on marriage rates rather than on death rates.
           reason: overlooks that Thorvald denies the conclusion that cities would have dwindled away.
-        - text: It accepts that cities were deadly but holds that newcomers brought the diseases with them.
-          reason: makes migrants a cause in the wrong way, since her argument is about births and not infection.
+        - text: It accepts that cities were deadly but locates the danger in newcomers' diseases.
+          reason: misreads "cause"; Thorvald's account turns on late marriage and not on infection.
         - text: It narrows the earlier conclusion so that it applies to small towns but not to capitals.
           reason: borrows, and reverses, a distinction drawn by her critics in the next paragraph.
       solution: 'The link is in two adjoining sentences: migrants "were the remedy for the deficit," and Thorvald proposes "that they were instead its cause." She agrees that burials exceeded baptisms and changes the migrants'' role in that fact. They added deaths to the registers while adding few births. Nothing in her account involves disease or faulty records.'
@@ -193,14 +193,14 @@
         text: Two objections are reported, and a response to one of them is noted.
         reason: matches the critics' two points and the supporters' answer about infant deaths.
       distractors:
-        - text: Two objections are reported, and each of them is shown to be unfounded.
-          reason: overlooks that the point about servants goes unanswered and that nothing is proved.
-        - text: An objection is reported, and two examples supporting it are supplied.
-          reason: counts the supporters' answer as if it helped the critics.
-        - text: Two positions are described, and a compromise between them is proposed.
-          reason: finds a compromise in a paragraph that ends in disagreement.
-        - text: A question is raised, and three possible answers are listed.
-          reason: needs an opening question, which the paragraph lacks.
+        - text: An objection is reported, and two separate responses to it are noted.
+          reason: miscounts, since "They add" introduces a second objection and not a response.
+        - text: Two objections are reported, and they are shown to conflict with each other.
+          reason: sets the objections against each other, though they come from the same side and agree.
+        - text: A finding is conceded, and a later study limiting its scope is described.
+          reason: looks for a later study, but the critics offer only arguments.
+        - text: Two objections are reported, and a thesis is revised to meet them.
+          reason: has Thorvald's side give ground, when her supporters simply answer back.
       solution: The three sentences begin "Her critics reply," "They add" and "Thorvald's supporters answer." That gives two objections and one response. The response concerns infant mortality in the capitals, so it addresses only the first objection. Counting the moves in this way quickly eliminates choices with the wrong number of parts.
     - id: prospects
       difficulty: 1
@@ -209,12 +209,12 @@
         text: guarded, because the evidence that is needed has proved very hard to assemble
         reason: reflects the statement that mobility has so far defeated attempts to trace families.
       distractors:
-        - text: optimistic, because a study of families in a major capital is nearly complete
-          reason: reports progress, whereas the attempts so far have failed.
-        - text: pessimistic, because the parties cannot agree on even the most basic point
-          reason: contradicts the sentence beginning "Both parties now accept."
-        - text: dismissive, because no conceivable evidence could bear on such a question
-          reason: ignores that the author names the evidence that would settle it.
-        - text: satisfied, because the parties have resolved the last of their differences
-          reason: overlooks the words "the remaining dispute."
+        - text: hopeful, because the parties have begun to pool their records
+          reason: invents a collaboration; the parties share only one point of principle.
+        - text: doubtful, because the parties differ over what would count as proof
+          reason: misplaces the obstacle, since the author names the study that would settle the matter.
+        - text: cautious, because the registers of the capitals have largely been lost
+          reason: blames missing registers, when the difficulty is that people moved between parishes.
+        - text: skeptical, because a result from one capital would not hold for others
+          reason: questions the value of a study that the author says would be decisive.
       solution: The author says that a certain kind of study would settle the matter, "but" that people's movement between parishes "has so far defeated" attempts to carry it out. The obstacle is practical, and "so far" leaves room for hope. That is a cautious outlook, distinct both from confidence and from the claim that the question is unanswerable.

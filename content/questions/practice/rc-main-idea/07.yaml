@@ -12,17 +12,17 @@
       difficulty: 1.5
       stem: The author's primary purpose in the passage as a whole is to do which of the following?
       key:
-        text: Use an extended example to criticize a common way of writing history
+        text: Argue that dates of invention are a poor guide to the technology of a period
         reason: fits the general claim that opens and closes the passage, with ships as the case.
       distractors:
-        - text: Explain why one maritime technology eventually prevailed over another
-          reason: stays within the example and stresses the victory, whereas the author stresses the long overlap.
-        - text: Defend a group of business owners against a charge of conservatism
-          reason: gives the work of the second paragraph alone.
-        - text: Compare the effects of steam power on sea transport and on land transport
-          reason: treats a one-sentence parallel about railways as half of the passage.
-        - text: Correct the date that textbooks assign to an important invention
-          reason: misses that the author accepts the date and questions its significance.
+        - text: Show how competition can provoke the improvement of an aging technology
+          reason: credits rivalry with gains that the passage attributes to help from steam.
+        - text: Explain why businesses tend to adopt inventions later than they should
+          reason: assumes undue delay, though the owners chose much as a modern analyst would.
+        - text: Identify an exception to the usual pattern of technological change
+          reason: conflicts with the last paragraph, which begins "The case is not unusual."
+        - text: Contend that an earlier era was more modern than is supposed
+          reason: reverses the complaint, which is that histories make the past look too modern.
       solution: Most of the words concern ships, but look at the frame. The first sentence faults histories organized by dates of invention, and the last paragraph says "The case is not unusual" and tells us to ask what people were using. When a passage begins and ends with a general claim, the material between is an illustration of it.
     - id: owners-attitude
       difficulty: -0.2
@@ -31,30 +31,30 @@
         text: making sound commercial decisions
         reason: matches the remark that a modern analyst would have done much the same.
       distractors:
-        - text: admirably loyal to an old tradition
-          reason: keeps the idea of conservatism and merely makes it a virtue.
+        - text: right, though for sentimental reasons
+          reason: supplies a motive of attachment, when the owners acted on the figures.
         - text: prudent at first but later stubborn
           reason: conflicts with the statement that they chose well "at each date."
-        - text: poorly informed about engine costs
-          reason: is at odds with their acting as an analyst with the figures would.
-        - text: too short of capital to buy steamers
-          reason: overlooks the fact that many owned both kinds of ship.
+        - text: understandably wary of unproven engines
+          reason: offers a milder form of the conservatism that the author rejects as an explanation.
+        - text: constrained by a lack of capital
+          reason: is at odds with the statement that many owned both kinds of ship.
       solution: '"It is tempting to" introduces a view that the author will reject, here that the owners were conservative. The author answers that steamers were uneconomical on long routes and that owners divided the trades just as "a modern analyst with the same figures would." That is unqualified approval of their business judgment, with no appeal to sentiment.'
     - id: third-paragraph
       difficulty: 0.3
       stem: Which of the following best states the main point of the third paragraph of the passage?
       key:
-        text: Sail and steam each made the other more useful than it would have been alone.
+        text: The use of steam helped sailing ships, and the use of sail helped steamers.
         reason: restates the closing sentence and covers the examples in both directions.
       distractors:
-        - text: Sailing ships survived only by adopting the equipment of their steam-powered rivals.
-          reason: covers the winches but omits what sail did for steam, and adds "only."
-        - text: Competition from steamers forced the builders of sailing ships to improve their designs.
-          reason: credits rivalry for improvements that the paragraph credits to assistance.
-        - text: Steamers depended on sailing ships for the fuel that they needed in distant waters.
-          reason: is one of the paragraph's examples and not its point.
-        - text: Steam power was of greater value inside harbors than it was on the open sea.
-          reason: makes a ranking that the paragraph does not attempt.
+        - text: By supplying steamers with coal, sailing ships hastened their own decline.
+          reason: draws an irony that the paragraph does not; each technology "enlarged the field of the other."
+        - text: Competition from steamers spurred the improvement of sailing ships.
+          reason: credits competition, whereas the larger ships were made possible by steam tugs and winches.
+        - text: Steam owed more to sail than sail owed to steam.
+          reason: ranks two debts that the paragraph presents as mutual and does not compare.
+        - text: Sail and steam coexisted because each kept to its own trades.
+          reason: recalls the second paragraph, and misses the active help that the third describes.
       solution: 'The paragraph''s first and last sentences state its point: the two were not simply rivals, and "each technology enlarged the field of the other." Between them come examples running both ways, tugs and winches helping sail, and coal carriers helping steam. A choice that reports help in only one direction is too narrow.'
     - id: paragraph-relation
       difficulty: 1.2
@@ -69,8 +69,8 @@
           reason: makes tugs and winches examples of the owners' dividing the trades, which they are not.
         - text: The second describes the earlier phase of a development, and the third describes the later phase.
           reason: imposes a sequence on two paragraphs that cover the same decades.
-        - text: Each presents the view of a different group of historians about the same situation.
-          reason: attributes to others two arguments that are the author's own.
+        - text: The second concedes a point to the textbooks, and the third limits that concession.
+          reason: finds a concession in a paragraph that explains why sail outlasted the textbooks' date.
       solution: Compare the openings. "It is tempting to put this down to" introduces one natural assumption, which is then denied. "Nor were the two simply rivals" denies a second. "Nor" joins parallel negative points, so the paragraphs stand side by side; the third neither opposes the second nor illustrates it.
 - id: search-advertising
   text: |-
@@ -84,33 +84,33 @@
       difficulty: 1.1
       stem: Which of the following most accurately states the main idea of the passage about search advertising?
       key:
-        text: A standard measure can greatly overstate the return on search advertising, and those placed to expose this have little reason to do so.
+        text: The usual measure of search advertising can overstate its return, and those who could check the measure have little reason to do so.
         reason: joins the flaw shown in the second paragraph to the incentives described in the third.
       distractors:
-        - text: Search advertising seldom pays for itself, and retailers would do better to return to the older forms of advertising that it displaced.
-          reason: generalizes from one firm and adds advice about older media that is never given.
-        - text: The true return on search advertising cannot be determined, because no one can know what customers would otherwise have done.
-          reason: ignores the experiment, which determined just that.
-        - text: Search engines and agencies have cooperated to conceal from their clients the true return on search advertising.
-          reason: alleges a conspiracy that the author expressly says is unnecessary.
-        - text: Search advertising is most profitable when it is directed at people who have not bought from the advertiser before.
-          reason: promotes one detail of the Quillon results to the main idea.
+        - text: Search advertising is often overvalued because the experiments needed to measure its effect are too difficult for most advertisers.
+          reason: gives the wrong obstacle, since such experiments are "neither difficult nor new."
+        - text: Although search advertising yields few immediate sales, the usual measure overlooks its value in retaining customers.
+          reason: finds a hidden benefit among existing customers, for whom the advertisements did not pay.
+        - text: Advertisers who know that search advertising adds little to sales go on buying it for fear of losing ground to their rivals.
+          reason: has advertisers know the truth, when they find the inflated number plausible.
+        - text: Experiments have begun to displace click counts as a measure of search advertising, despite resistance from agencies.
+          reason: reports a change in practice that, according to the author, has not occurred.
       solution: The passage has two findings. The usual calculation credits advertisements with sales that would have happened anyway, and the experiments that would reveal this are rarely run because nobody involved gains from them. The main idea needs both. Choices that say advertising never works, or cannot be measured, go beyond or against the evidence given.
     - id: decimal-places
       difficulty: 1.4
       stem: In light of the passage as a whole, the phrase "calculated to two decimal places" conveys an attitude of
       key:
-        text: irony toward a precision that is mistaken for accuracy
+        text: irony about a figure that deserves little trust
         reason: fits an exact-looking figure that proves to be wrong twentyfold.
       distractors:
-        - text: respect for the rigor that new data have made possible
-          reason: takes the phrase at face value, though the next paragraph demolishes the figure.
-        - text: impatience with details too technical to interest managers
-          reason: locates the fault in tedium, when the fault is that the number misleads.
-        - text: concern that small errors of rounding may accumulate
-          reason: worries about arithmetic, whereas the error lies in an assumption.
-        - text: nostalgia for a time when advertisers relied on intuition
-          reason: supposes a fondness for the old uncertainty that the author never shows.
+        - text: respect for a rigor that firms later abandoned
+          reason: takes the phrase as praise, though the calculation was flawed from the start.
+        - text: impatience with detail that obscures a sound result
+          reason: supposes that the result is sound, when it is wrong twentyfold.
+        - text: suspicion that a figure is designed to deceive
+          reason: alleges deceit, although "No one in this chain need be dishonest."
+        - text: amusement at care lavished on trivial sums
+          reason: locates the joke in the size of the sums and not in the false assumption.
       solution: 'Read the phrase again after finishing the passage. The return so exactly calculated turns out to be twelve dollars on paper and sixty cents in fact. The author mentions the decimal places to set up that fall: the figure looks scientific while resting on a false assumption. "Was supposed to" in the first sentence gives early notice of the irony.'
     - id: second-paragraph
       difficulty: 0
@@ -121,10 +121,10 @@
       distractors:
         - text: An experiment is described, a flaw in its design is identified, and its results are reinterpreted.
           reason: places the flaw in the experiment, which is the thing that exposes the flaw.
-        - text: A company's difficulties are described, their cause is identified, and the company's recovery is recounted.
-          reason: turns a deliberate test into a story of decline and recovery.
-        - text: An assumption is identified, evidence for and against it is weighed, and the assumption is cautiously upheld.
-          reason: ends wrongly, since the assumption fails for most customers.
+        - text: A surprising result is reported, two explanations of it are considered, and one is eliminated.
+          reason: starts with the result, which comes last, and adds a rival explanation.
+        - text: An assumption is identified, an exception to it is noted, and the assumption is otherwise upheld.
+          reason: reverses rule and exception; the advertisements paid only among new customers.
         - text: Two groups of customers are defined, their habits are compared, and a strategy for each is proposed.
           reason: expands the last sentence into the whole and adds a proposal.
       solution: Take the sentences in order. The first names what the calculation assumes. The second, beginning "But," explains why that is unlikely. The rest report Quillon's experiment, in which sales barely fell without the advertisements. The closing exception for new customers limits the result slightly but does not rescue the assumption.
@@ -135,14 +135,14 @@
         text: understandably incurious
         reason: captures a person with good reason not to question a plausible figure.
       distractors:
-        - text: deliberately deceptive
-          reason: is excluded by "No one in this chain need be dishonest."
-        - text: technically incompetent
-          reason: implies that she could not run a test, though such tests are called easy and her motive is the issue.
+        - text: knowingly evasive
+          reason: conflicts with the statement that no one in the chain need be dishonest.
+        - text: overawed by technical experts
+          reason: explains her inaction by deference, when the author explains it by her interests.
         - text: privately skeptical
           reason: conflicts with the statement that each party finds the number plausible.
-        - text: unfairly blamed by her agency
-          reason: invents an accusation that no one in the passage makes.
+        - text: well-meaning but powerless
+          reason: denies her the ability to run a test that she simply has no wish to run.
       solution: 'The author explains that testing would invite the director "to prove that she has been wasting money for years," and adds that no dishonesty is needed: she finds the number plausible and has other things to do. She neither lies nor doubts. She just does not look, and the author thinks it easy to see why.'
 - id: red-leaves
   text: |-
@@ -161,10 +161,10 @@
         text: A puzzle is posed, two answers are presented, and the way in which both have been investigated is faulted.
         reason: covers all four paragraphs, including the closing complaint about method.
       distractors:
-        - text: A puzzle is posed, two answers are presented, and the two are combined into a single, fuller explanation.
-          reason: expects a synthesis, but the author never says that both answers are right.
-        - text: A puzzle is posed, two answers are presented, and evidence that contradicts each of them is then introduced.
-          reason: misreads the ending, which says that contradicting evidence is almost absent.
+        - text: A trait is described, two functions are proposed for it, and one is argued to have evolved from the other.
+          reason: links the two functions in a history that the author never suggests.
+        - text: A hypothesis is stated, laboratory and field tests of it are compared, and their disagreement is explained.
+          reason: treats the two schools as testing one hypothesis, when each tests its own.
         - text: Two puzzles are posed, an answer to each is presented, and the second answer is judged the less convincing.
           reason: counts yellow as a puzzle and has the author rank the answers.
         - text: A traditional answer to a puzzle is presented, and the research that led to its replacement is summarized.
@@ -174,17 +174,17 @@
       difficulty: 1
       stem: The author's reference to "such diligence" in the last sentence of the passage expresses
       key:
-        text: frustration with effort that is not directed at the deciding issue
+        text: frustration with work that cannot decide the issue
         reason: fits hard work that will leave the question "exactly where it stands."
       distractors:
-        - text: confidence that patient work will in time produce an answer
-          reason: reverses the sentence's prediction that nothing will change.
-        - text: suspicion that researchers have suppressed unwelcome results
-          reason: turns a failure to take certain measurements into concealment.
-        - text: admiration for researchers who persist with an insoluble problem
-          reason: hears praise in a barbed word and assumes that the problem cannot be solved.
-        - text: regret that so much labor has been spent on a trivial question
-          reason: faults the question, which the author treats as worth answering.
+        - text: respect for care that has been poorly rewarded
+          reason: takes the compliment at face value, though the author blames the researchers' methods.
+        - text: amusement at the zeal with which rivals attack each other
+          reason: imagines a quarrel, whereas the two schools largely ignore each other.
+        - text: sympathy for those who study an insoluble problem
+          reason: calls the problem insoluble, when the right measurements have just not been taken.
+        - text: doubt that the question merits so much labor
+          reason: faults the choice of subject, though the author's complaint is about method.
       solution: '"Diligence" is normally a compliment, but see what is predicted of it: twenty more years "will leave the question exactly where it stands." The author grants that the researchers work hard and objects that the work cannot distinguish between the hypotheses. The complaint concerns their method and not their honesty or their choice of subject.'
     - id: parallel
       difficulty: -0.5
@@ -195,26 +195,26 @@
       distractors:
         - text: states a hypothesis, notes a weakness in it, and suggests a modification
           reason: adds criticism, which neither paragraph contains.
-        - text: describes an experiment, reports its outcome, and calls for its repetition
-          reason: begins in the wrong place and ends with a call that is never made.
-        - text: summarizes one school's objections to the hypothesis favored by the other school
-          reason: imagines an exchange, although neither school is shown addressing the other.
-        - text: traces a hypothesis from its first proposal to its general acceptance
-          reason: offers a history, and neither hypothesis is generally accepted.
+        - text: begins with an observation, rules out one cause of it, and proposes another
+          reason: looks for an eliminated cause, and neither paragraph rules anything out.
+        - text: presents one school's view by way of its objections to the other's
+          reason: has the schools criticize each other, which neither paragraph reports.
+        - text: derives a prediction from a hypothesis and notes that it remains untested
+          reason: overlooks the two supporting findings with which each paragraph ends.
       solution: Each paragraph opens with what a school "holds," spends a sentence or two on why the idea makes sense, and closes with two supporting observations. Neither contains a "but" or any other signal of objection. The author deliberately presents the two in the same form and saves all comment for the final paragraph.
     - id: first-paragraph
       difficulty: -0.1
       stem: The first paragraph of the passage is chiefly concerned with establishing which of the following?
       key:
-        text: That red coloring, unlike yellow, calls for a special explanation
+        text: That red coloring probably serves some purpose
         reason: is the point of contrasting unmasked pigments with newly made ones.
       distractors:
-        - text: That red leaves are of greater benefit to a tree than yellow leaves
-          reason: compares benefits, when the paragraph only presumes that red has some.
-        - text: That botanists have misunderstood the process by which leaves turn yellow
-          reason: finds an error in a matter that is said to need little explanation.
-        - text: That trees waste resources on leaves that they are about to discard
-          reason: draws the opposite of the author's inference that the tree gains something.
-        - text: That the loss of chlorophyll is the cause of both red and yellow coloring
-          reason: erases the very distinction that the paragraph draws.
+        - text: That red coloring, like yellow, is present long before it can be seen
+          reason: extends to red what is true only of yellow; anthocyanins are newly made.
+        - text: That yellow coloring is less well understood than it seems
+          reason: contradicts the opening claim that yellow "needs little explanation."
+        - text: That red coloring costs less than was thought
+          reason: plays down the expense, which is the author's reason for expecting a benefit.
+        - text: That autumn coloring may be a mere by-product of a leaf's decay
+          reason: fits yellow alone, whereas the paragraph insists that "Red is another matter."
       solution: 'The paragraph is built on a contrast: yellow "needs little explanation," but "Red is another matter." Because red pigment is made at a cost just before the leaf falls, it presumably serves some purpose. The paragraph thus shows that there is a question to be answered, without yet suggesting what the answer is.'

@@ -12,17 +12,17 @@
       difficulty: 1.3
       stem: The author's primary purpose in the passage as a whole is to do which of the following?
       key:
-        text: Argue that a much-criticized accounting practice is defensible when it is properly applied
+        text: Defend an accounting practice, while identifying one way in which it can be misapplied
         reason: covers the reasons for allocating overhead and the closing correction.
       distractors:
-        - text: Warn that a common accounting practice leads firms to abandon profitable products
-          reason: gives the moral of the opening story, which the author goes on to dispute.
-        - text: Explain why managers have been slow to learn of an important economic principle
-          reason: assumes that managers are ignorant, whereas the author thinks that they may be right.
-        - text: Propose a method for calculating precisely the value of a lost opportunity
-          reason: concerns a calculation that the author calls nearly impossible.
-        - text: Recount how one manufacturer recovered from a series of poor decisions
-          reason: treats an imaginary firm as real and supplies a recovery.
+        - text: Show how a series of individually reasonable decisions can ruin a firm
+          reason: takes the purpose from the opening story, which turns out to be the economists' tale.
+        - text: Explain why a discredited practice persists despite the harm that it does
+          reason: assumes that the practice is discredited, when the author thinks its critics missed something.
+        - text: Argue that two rival methods of costing rest on the same mistaken assumption
+          reason: rejects both methods, whereas the author keeps the allocation of overhead.
+        - text: Suggest that managers' actual decisions differ from those they report
+          reason: doubts the surveys, whose results the author accepts and tries to justify.
       solution: The opening story seems to condemn overhead allocation, but it turns out to be the economists' story. The author's own voice begins with "it is worth asking whether the refuters have missed something," and the conclusion is that the error "lay not in allocating overhead" but in how it was done. Do not take a passage's purpose from its first paragraph.
     - id: first-paragraph
       difficulty: -0.9
@@ -31,30 +31,30 @@
         text: Tracing the consequences of a procedure through a hypothetical case
         reason: fits the imagined pump maker and its successive decisions.
       distractors:
-        - text: Summarizing the findings of a survey of manufacturers
-          reason: refers to surveys, which are not mentioned until the second paragraph.
-        - text: Contrasting the policies of a successful firm and a failed one
-          reason: requires two firms, and only one is described.
-        - text: Quoting the opinions of experts on both sides of an issue
-          reason: looks for quotations and opinions in a plain narrative.
-        - text: Stating a general rule and then listing the exceptions to it
-          reason: reverses the approach, since no rule is stated in this paragraph.
+        - text: Working backward from an actual failure to its cause
+          reason: treats an imagined firm as real, and reverses the order of the telling.
+        - text: Applying two accounting methods to the same set of figures
+          reason: needs a second method, which does not appear until later paragraphs.
+        - text: Explaining a technical idea through an everyday analogy
+          reason: mistakes a direct example of overhead accounting for a comparison with something else.
+        - text: Stating a principle and then illustrating it
+          reason: puts the principle first, though the moral is held back until the next paragraph.
       solution: The word "Consider" invites the reader to imagine a case, and the firm is given no name or date. The paragraph then follows what happens step by step as overhead is divided among fewer and fewer models. It is a made-up illustration, and the general lesson is held back until the next paragraph.
     - id: economists-attitude
       difficulty: 1
       stem: The author would most likely describe the "moral" that economists draw from the story as
       key:
-        text: harder to apply than it seems, since decisions change more costs than they appear to
+        text: apt to mislead, since decisions change more costs than they appear to
         reason: reflects the points about creeping overhead and lost opportunities.
       distractors:
-        - text: valid in competitive industries, though not in those where firms face little competition
-          reason: misuses the mention of competition, which is a reason to respect managers' practice.
-        - text: correct when first stated, but made obsolete by a century of change in manufacturing
-          reason: supplies a historical change on which the author does not rely.
-        - text: harmful in practice, since it has led most managers to expand their product lines recklessly
-          reason: forgets that most managers have declined to follow it.
-        - text: so obviously true that it is surprising anyone should need to repeat it
-          reason: gives the economists' view of their moral and not the author's.
+        - text: sound for a long series of decisions, though not for any single one
+          reason: reverses the point; it is over twenty added models that the advice fails.
+        - text: once correct, but outdated by changes in manufacturing
+          reason: blames the passage of time, though the author's objections have always applied.
+        - text: more widely followed by managers than they care to admit
+          reason: contradicts the statement that managers have "declined to listen."
+        - text: too cautious, since it discourages firms from adding products
+          reason: points the wrong way, since a firm that follows it accepts too many products.
       solution: The moral is to ignore costs that a decision will not change. The author does not call this illogical but replies that "Few costs are as fixed as they look" and that using capacity has a hidden cost. The advice misleads because it is so hard to tell which costs a decision really affects.
     - id: last-paragraph
       difficulty: 0.2
@@ -63,14 +63,14 @@
         text: It returns to the opening example and diagnoses it anew.
         reason: matches "The pump maker's error, then" and the fresh account of that error.
       distractors:
-        - text: It introduces a second example that contradicts the first.
-          reason: overlooks that the pump maker is the same firm as before.
-        - text: It raises an objection that the author is unable to answer.
-          reason: finds an open problem in a paragraph that offers a solution.
-        - text: It restates the lesson that was given in the second paragraph.
-          reason: confuses the author's conclusion with the economists' moral, from which it departs.
-        - text: It predicts how the practice under discussion will develop.
-          reason: mistakes a statement of what would have happened for a forecast.
+        - text: It concedes a case in which the economists' moral is the right one.
+          reason: has the author yield, but the error "lay not in allocating overhead."
+        - text: It shows that the opening example could not really occur.
+          reason: dismisses the example, which the author treats as a real kind of mistake.
+        - text: It extends the third paragraph's reasoning to a new case.
+          reason: overlooks that the pump maker is the firm with which the passage began.
+        - text: It notes a cost of the remedy proposed earlier.
+          reason: assumes an earlier remedy, whereas the author's remedy first appears here.
       solution: The word "then" shows that a conclusion is being drawn, and "The pump maker" takes the reader back to the first paragraph. The author now places that firm's mistake somewhere other than where the economists placed it. The passage thus ends where it began, with the same case seen in a different way.
 - id: small-schools
   text: |-
@@ -86,33 +86,33 @@
       difficulty: 0.5
       stem: Which of the following most accurately states the main point of the passage as a whole?
       key:
-        text: Judgments about schools that are based on test scores go wrong unless the effect of chance on those scores is taken into account.
+        text: Schools will be misjudged by their test scores unless allowance is made for the part that chance plays in those scores.
         reason: covers the foundation's mistake, the reward systems and the advice.
       distractors:
-        - text: Small schools, despite their reputation for attending to every child, educate pupils less well than large schools do.
-          reason: replaces one unwarranted claim about size with its opposite.
-        - text: Test scores are so heavily affected by chance that they cannot reveal real differences in the quality of schools.
-          reason: states the very implication that the last paragraph disowns.
-        - text: Governments improve schools more effectively by supervising the weak ones than by honoring the strong ones.
-          reason: takes at face value a pattern that the author attributes to chance.
-        - text: Private foundations should test their reforms on a small scale before they commit large sums to them.
-          reason: draws from the opening story a lesson that the author does not draw.
+        - text: Small schools magnify the effects of both good and bad teaching, and so are found at both ends of most rankings.
+          reason: explains the extremes by teaching, when the author explains them by small samples.
+        - text: Annual changes in a school's test scores, though imperfect, are a fairer measure of its quality than the scores themselves.
+          reason: prefers a figure that the author says is noisier than the scores.
+        - text: Rewards for high test scores tend to defeat their own purpose by making successful schools complacent.
+          reason: accepts an explanation that the author mocks; honored schools slip by chance.
+        - text: Rankings based on test scores reveal more about the pupils whom schools admit than about how well schools teach.
+          reason: states a familiar criticism of rankings, but admissions are never discussed.
       solution: The passage gives two cases, the small-schools program and the annual reward systems, and links them with "The same arithmetic." What they share is that random variation in scores was mistaken for real differences. The last paragraph says how to allow for it. The main point is the common lesson and not either case.
     - id: never-lack
       difficulty: 1.8
       stem: In stating that a certain kind of system "will never lack evidence that it is working," the author is being
       key:
-        text: ironic, since the evidence would appear even if the system accomplished nothing
+        text: ironic, since the evidence proves nothing about the system
         reason: sees that chance alone makes low scorers improve.
       distractors:
-        - text: conciliatory, since the evidence shows that the system has at least one real merit
-          reason: reads the sentence as a concession, though the improvement has just been put down to chance.
-        - text: accusatory, since the evidence has been fabricated by the system's supervisors
-          reason: alleges fraud, when the author's point is that honest figures mislead.
-        - text: cautious, since the evidence is plentiful but comes only from primary schools
-          reason: finds a reservation about the sample that the author does not express.
-        - text: optimistic, since the evidence will grow stronger as more years are pooled
-          reason: borrows the later proposal, which would remove this spurious evidence.
+        - text: fair-minded, since supervision helps even if honors do not
+          reason: credits supervision with improvements that chance alone would produce.
+        - text: cynical, since officials choose which results to publish
+          reason: alleges selective reporting, though honestly reported scores would create the same illusion.
+        - text: critical, since schools raise scores by teaching to the test
+          reason: supplies a different source of false gains from the one described, which is chance.
+        - text: rueful, since the system's real successes go unnoticed
+          reason: assumes real successes, whereas the supervisors are congratulated for illusory ones.
       solution: On its face the sentence is praise. In context, schools are put under supervision after an unlucky year, so they tend to improve whatever the supervisors do. The system is thus guaranteed to look effective, and evidence that is guaranteed in advance proves nothing. The author says one thing in order to convey nearly the opposite.
     - id: second-paragraph
       difficulty: -0.5
@@ -123,12 +123,12 @@
       distractors:
         - text: It denies the accuracy of an observation that is reported in the first.
           reason: goes too far, since small schools really were overrepresented at the top.
-        - text: It provides further support for an explanation that is offered in the first.
-          reason: reverses the relation; the paragraph undercuts that explanation.
-        - text: It describes the successor to a program that is discussed in the first.
-          reason: looks for a new program, and none is mentioned.
-        - text: It blames poor management for a failure that is recounted in the first.
-          reason: faults the running of the program, when the fault lay in the reasoning behind it.
+        - text: It identifies a drawback that offsets an advantage described in the first.
+          reason: treats low scores as a real drawback of smallness, when both extremes are due to chance.
+        - text: It limits to the very smallest schools a conclusion drawn in the first.
+          reason: keeps part of the foundation's conclusion, though size may have no effect at all.
+        - text: It explains why a sound idea described in the first was badly executed.
+          reason: calls the idea sound, whereas the paragraph removes the evidence for it.
       solution: The first paragraph reports a fact, that many top schools are small, and the foundation's explanation of it. The second keeps the fact, adds that many bottom schools are small too, and explains both by the way small averages fluctuate. Distinguish between disputing an observation and disputing what it is taken to show.
     - id: last-paragraph
       difficulty: -0.7
@@ -137,14 +137,14 @@
         text: recommending changes in practice
         reason: fits the three things that the author says should be done with scores.
       distractors:
-        - text: retracting an earlier criticism
-          reason: mistakes a clarification of the argument's limits for a withdrawal.
-        - text: presenting newly gathered data
-          reason: looks for findings in a paragraph that contains none.
-        - text: complaining of the dullness of reports
-          reason: misses that the author regards dull rankings as a good sign.
-        - text: proposing the abolition of rankings
-          reason: conflicts with the description of how rankings should be constructed.
+        - text: conceding a flaw in the argument
+          reason: mistakes a statement of what the argument does not imply for an admission of error.
+        - text: explaining why a reform has stalled
+          reason: treats a proposal that the author is just making as one already tried.
+        - text: weighing accuracy against cost
+          reason: looks for a trade-off, but the cost of pooling results is never raised.
+        - text: questioning the value of tests
+          reason: ignores the opening assurance that tests can detect differences among schools.
       solution: 'After one sentence saying what the argument does not imply, the paragraph says what it does imply, using "should" twice: pool results over several years and publish margins of error. "Should" is the mark of a recommendation. The closing remarks describe what rankings would look like if the advice were taken.'
 - id: dark-earth
   text: |-
@@ -160,17 +160,17 @@
       difficulty: 1.2
       stem: Which of the following best expresses the main idea of the passage about the Amazon?
       key:
-        text: Neither of two sweeping images of the region's past does justice to its variety.
+        text: Parts of the region were densely settled, but no single picture of its past holds for the whole of it.
         reason: covers the rejection of both the old view and the new myth.
       distractors:
-        - text: The discovery of a fertile soil has shown that the region was densely settled throughout.
-          reason: extends to the whole basin what is established only for parts, as the new myth does.
-        - text: Recent evidence from the uplands has restored an older view of the region's past.
-          reason: overlooks that the author still calls the older view untenable.
-        - text: The region's early inhabitants created a fertile soil by accident rather than by design.
-          reason: overstates a supporting point, since design has been shown in a few places.
-        - text: The reports of early explorers deserve more trust than archaeologists have given them.
-          reason: draws a general rule from a detail of the first two paragraphs.
+        - text: The region's seemingly untouched forest is in large part the creation of its early inhabitants.
+          reason: states the "new myth" that the third paragraph takes apart.
+        - text: An older view of the region's past, though based on faulty reasoning, has proved largely correct.
+          reason: revives a position that the author calls untenable.
+        - text: The region's fertile soils were more likely a cause of dense settlement than a result of it.
+          reason: reverses the relation, since the soils are "unmistakably of human origin."
+        - text: The region's past suggests that intensive farming need not be at odds with conservation.
+          reason: draws one of the outsiders' lessons that the last paragraph warns against.
       solution: The passage turns twice. It overturns the picture of an empty forest, then objects to the opposite picture of a vast garden, and finally says that both treat a huge region "as though it were a single place." A choice that stops after the first turn, or takes the second as a return to the start, misses the whole.
     - id: settlement-attitude
       difficulty: 0.4
@@ -201,22 +201,22 @@
           reason: has the claims conflict with each other, when each conflicts with the evidence.
         - text: A claim is advanced by the author, and two objections to it are then acknowledged.
           reason: misses the phrase "we are told," which marks the claims as other people's.
-        - text: Two kinds of site are described, and a method of telling them apart is proposed.
-          reason: notices rivers and uplands but invents a method.
+        - text: A popular account is summarized, and one half of it is endorsed while the other is rejected.
+          reason: spares half of the myth, though both its extent and its engineers are disputed.
       solution: 'The myth has two parts: the whole forest was a garden, and the soil was made on purpose. The sentence beginning "But" answers the first with the limited extent of the patches. The sentence beginning "And" answers the second with their location under houses. The replies come in the same order as the claims.'
     - id: last-sentence
       difficulty: 1.4
       stem: The final sentence of the passage ("The people . . . illustrate either") is best described as
       key:
-        text: a pointed reproach to those who enlist the past in support of their own causes
+        text: a reproach to those who use the past to support their own causes
         reason: fits the preceding remark about lessons that outsiders wish to draw.
       distractors:
-        - text: a regretful admission that the region's inhabitants left too few records to be understood
-          reason: turns a comment on modern motives into one on missing evidence.
-        - text: a mild criticism of the region's inhabitants for their indifference to conservation
-          reason: aims the criticism at the very people whom the sentence defends.
-        - text: a hopeful suggestion that two opposing lessons may both prove to be true
-          reason: reverses "either," which sets both lessons aside.
-        - text: a neutral observation about the duties recognized in an ancient society
-          reason: takes "obligation" literally, as though it referred to the inhabitants' own customs.
+        - text: an admission that the inhabitants' intentions cannot be known
+          reason: turns a remark about modern motives into one about gaps in the evidence.
+        - text: a defense of the inhabitants against a charge of wastefulness
+          reason: answers an accusation that no one in the passage has made.
+        - text: a suggestion that each of two lessons holds part of the truth
+          reason: keeps both lessons, when the sentence declines to draw either.
+        - text: a plea that local people be consulted by researchers
+          reason: concerns the living, whereas the sentence speaks of people long dead.
       solution: Of course people long ago had no duty to prove modern theories; by saying something so obvious, the author implies that others have been acting as if they did. The target is the "outsiders" of the previous sentence, who favor whichever picture teaches the lesson that they like. It is a rebuke delivered through understatement.

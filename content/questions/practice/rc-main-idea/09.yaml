@@ -15,14 +15,14 @@
         text: Describing a pattern among languages and supporting an explanation of that pattern
         reason: covers the finding, the account of adult learning and the evidence for it.
       distractors:
-        - text: Defending a traditional doctrine about languages against a recent challenge
-          reason: takes the wrong side, since the author abandons the doctrine.
-        - text: Comparing the methods by which children and adults are taught languages
-          reason: turns one step of the explanation into a discussion of teaching.
-        - text: Urging that the languages of small communities be protected from change
-          reason: adds an appeal for preservation that the author never makes.
-        - text: Tracing the spread of one language through conquest and trade
-          reason: expects the history of a particular language, and none is named.
+        - text: Showing how simplicity in one part of a language is offset in another
+          reason: states the old doctrine, which measurement has failed to support.
+        - text: Questioning whether the complexity of languages can be meaningfully compared
+          reason: doubts the measurements on which the author's whole argument relies.
+        - text: Arguing that an apparent pattern among languages is due to biased sampling
+          reason: explains away a pattern that the author accepts as real.
+        - text: Reconciling two accounts of why languages change at different rates
+          reason: needs two accounts, and only the one about adult learners is developed.
       solution: 'The first paragraph reports a pattern: small, isolated communities have the most elaborate word endings. The second proposes a reason, the third tests it, and the fourth sums up. The passage is thus an explanation of a finding. The old doctrine serves only as a way into the subject and is not mentioned again.'
     - id: doctrine-attitude
       difficulty: 0.7
@@ -33,8 +33,8 @@
       distractors:
         - text: convinced of its truth but troubled by the uses made of it
           reason: reverses both halves of the author's judgment.
-        - text: scornful of it as an expression of prejudice against small communities
-          reason: confuses the doctrine with the notion that it was framed to combat.
+        - text: willing to apply it to grammar but not to vocabulary
+          reason: draws a line never drawn; it is in grammar that the doctrine fails.
         - text: respectful of the data behind it but doubtful of their relevance today
           reason: credits it with data, though it never rested on measurement.
         - text: undecided about it until complexity can be reliably measured
@@ -53,20 +53,20 @@
           reason: presents a test of the account as the history of its origin.
         - text: It describes exceptions to the account given there and argues that they are unimportant.
           reason: finds exceptions in examples that all agree with the account.
-        - text: It applies the account given there to a subject other than language.
-          reason: is wrong on its face, since the paragraph remains about languages.
+        - text: It presents two bodies of evidence that point to different verdicts on the account given there.
+          reason: sets the related languages against Moravec's data, though they "tell the same story."
       solution: '"If this is right" refers back to the adult-learner explanation and introduces something that should follow from it: the proportion of adult learners should matter more than the number of speakers. "And so it appears" announces that the data agree. This is the standard form of testing a hypothesis, and nothing in it is revised.'
     - id: second-paragraph
       difficulty: -0.8
       stem: Which of the following best states the main point of the second paragraph of the passage?
       key:
-        text: A language tends to be simplified when many people learn it as adults.
+        text: A language tends to be simplified when many of its speakers learn it as adults.
         reason: states the mechanism that the whole paragraph develops.
       distractors:
-        - text: Children learn regular verbs more quickly than they learn irregular ones.
-          reason: makes a comparison that the paragraph does not contain.
-        - text: Conquerors deliberately simplify their languages for the peoples they rule.
-          reason: makes the change a policy of rulers, when it is the unplanned work of learners.
+        - text: A language grows irregular as it absorbs words from conquered peoples.
+          reason: has conquest add irregularity, when the paragraph says that it prunes it.
+        - text: A language is made more regular chiefly by the errors of young children.
+          reason: gives children the adults' role; children absorb irregularities without effort.
         - text: Children restore to a language the features that their parents have dropped.
           reason: contradicts the statement that children inherit the streamlined result.
         - text: A language must already be simple if it is to spread by means of trade.
@@ -84,17 +84,17 @@
       difficulty: 1.1
       stem: Which of the following most accurately expresses the main idea of the passage as a whole?
       key:
-        text: Because a painting's original appearance cannot be recovered, restoration involves choices that ought to be acknowledged.
+        text: Because a painting's original appearance is beyond recovery, a restoration should be presented as an interpretation.
         reason: joins the argument about aging paint to the call for frankness.
       distractors:
-        - text: Because cleaning exposes imbalances of color that old varnish conceals, famous paintings are best left uncleaned.
-          reason: sides with the critics, though the author says that the varnished picture is not the original either.
-        - text: Because chemical analysis cannot distinguish glazes from dirt, restorers should be guided by painters' treatises.
-          reason: adopts one party's argument from a quarrel that the author thinks misconceived.
-        - text: Because paints age at different rates, restorers should repaint the areas in which colors have changed the most.
-          reason: starts from the author's premise but adds a remedy that is never suggested.
-        - text: Because tastes change from one generation to the next, no restoration can be judged better than any other.
-          reason: gives a reason and a conclusion that are both absent from the passage.
+        - text: Because old varnish disguises the uneven aging of paints, it often preserves an artist's intent better than cleaning does.
+          reason: sides with the critics, but the artist "never saw that amber twilight either."
+        - text: Because neither chemistry nor old treatises alone can reveal an artist's intent, restorers need to draw on both.
+          reason: assumes that the intended picture can be recovered, which the author denies.
+        - text: Because any cleaning may later be judged a mistake, restorers should make only changes that can be undone.
+          reason: offers a rule of reversibility that the author never proposes.
+        - text: Objections to cleaning reveal more about viewers' attachment to the familiar than about any harm done.
+          reason: sides with the restorers, whereas the author faults an assumption of both parties.
       solution: The author describes a quarrel, denies an assumption made by both sides, and concludes with "then" that a restorer is an interpreter who should be presented as one. Each choice has a reason and a conclusion, so check both halves. Several begin with something from the passage and end with advice that the author does not give.
     - id: second-paragraph
       difficulty: 0.6
@@ -103,14 +103,14 @@
         text: It challenges a premise shared by the two sides of a dispute.
         reason: matches "Both parties assume" and the "But" that follows.
       distractors:
-        - text: It supplies evidence that settles a dispute in favor of one side.
-          reason: misses that the paragraph ends by telling against both sides.
+        - text: It shows that one side's evidence better supports the other side.
+          reason: hands the victory to one party, though the facts about aging undermine both.
         - text: It traces a dispute to the two sides' reliance on different sources.
           reason: recalls the analyses and treatises, which belong to the first paragraph.
-        - text: It proposes a procedure that would satisfy both sides of a dispute.
-          reason: mistakes the imagined "flawless cleaning" for a proposal.
-        - text: It illustrates a dispute with the history of a particular painting.
-          reason: treats general remarks about pigments as a single case.
+        - text: It separates a factual question in a dispute from a moral one.
+          reason: looks for a distinction that is not drawn; the paragraph is wholly about what survives.
+        - text: It explains why a dispute arises over some paintings only.
+          reason: limits a quarrel that is said to break out whenever a famous painting is cleaned.
       solution: 'The paragraph''s first words, "Both parties assume," show that the author is stepping outside the quarrel. The facts about aging paint then show that the assumption is false. The ending is evenhanded: the artist saw neither the cleaned picture nor the varnished one. So the paragraph undermines both positions at once.'
     - id: disapproval
       difficulty: 0.3
@@ -121,10 +121,10 @@
       distractors:
         - text: The willingness of restorers to sacrifice one quality for another
           reason: is the thing of which the author says "There is nothing disreputable."
-        - text: The use of solvents that are strong enough to remove tinted glazes
-          reason: is the critics' complaint, which the author only reports.
-        - text: The performance of old musical scores on modern instruments
-          reason: is a neutral comparison and not a target of criticism.
+        - text: The confidence that restorers place in chemical analysis
+          reason: takes up the critics' complaint, which the author reports without endorsing.
+        - text: The preference of critics for the muted tones of old varnish
+          reason: names a taste that the author explains but does not condemn.
         - text: The readiness of each generation to redo the work of the last
           reason: is something that the author would like to encourage.
       solution: Look for evaluative words in the author's own voice. In the last paragraph the author says that there is "nothing disreputable" in the restorer's choosing, and then, "What is objectionable is the museum label that presents her decision as a discovery." Complaints in the first paragraph belong to the critics and should not be credited to the author.
@@ -135,14 +135,14 @@
         text: detached, presenting the exchange as a familiar ritual
         reason: fits "Whenever," "the same quarrel" and the matched moves of each side.
       distractors:
-        - text: partisan, presenting the restorers' evidence as the more scientific
-          reason: reads a preference into "chemical analyses," which are at once matched by the treatises.
-        - text: anxious, presenting the loss of original glazes as an urgent danger
-          reason: gives the author the feelings of the critics.
-        - text: suspenseful, presenting the dispute as being close to a resolution
-          reason: conflicts with the statement that the quarrel recurs every time.
-        - text: accusatory, presenting both sides as knowingly misusing evidence
-          reason: finds bad faith where the author suggests only repetition.
+        - text: subtly partial, giving the restorers the better evidence
+          reason: finds a tilt in sentences that match each side's move with the other's.
+        - text: concerned, stressing that the damage is irreversible
+          reason: adopts the critics' alarm, which the author merely reports.
+        - text: respectful, treating each round as an advance in knowledge
+          reason: sees progress in what the author calls "the same quarrel."
+        - text: tentative, admitting a lack of technical expertise
+          reason: supplies a modest disclaimer that the author never makes.
       solution: 'The paragraph begins "Whenever a famous painting is cleaned, the same quarrel breaks out," and continues in the habitual present tense with mirrored clauses: the restorers produce this, the critics produce that. The effect is of a script that the author has watched many times from outside. Neither side is favored, and neither is accused of dishonesty.'
 - id: hot-jupiters
   text: |-
@@ -158,17 +158,17 @@
       difficulty: 1
       stem: Which of the following best states the main point of the passage as a whole?
       key:
-        text: Ideas about which planets are typical have repeatedly been shaped by the limits of observation.
+        text: Astronomers have tended to assume that the planets they could detect were typical of planets in general.
         reason: states the lesson that the author draws from each stage of the story.
       distractors:
-        - text: The solar system has been shown to be highly unusual among the planetary systems of Sun-like stars.
-          reason: repeats a fashionable claim that the author treats as premature.
-        - text: Giant planets found close to their stars must have formed farther out and then spiraled inward.
-          reason: raises a single sentence of the second paragraph to the main point.
-        - text: The commonest planets are now known to be intermediate in size between Earth and Neptune.
-          reason: states as known the very claim about which the author urges caution.
-        - text: Theories of planet formation have advanced more quickly than the instruments needed to test them.
-          reason: contrasts theory with instruments, whereas the passage shows theory trailing after each observation.
+        - text: Each advance in detection has strengthened the case that the solar system is unusual.
+          reason: accepts the fashionable opinion, though twins of our planets were simply hard to detect.
+        - text: A theory of planet formation has survived surprising discoveries by allowing for migration.
+          reason: enlarges one sentence of the second paragraph into the point of the whole.
+        - text: By correcting for the biases of early searches, astronomers have identified the typical planet.
+          reason: endorses the latest claim, to which the author says only "Perhaps."
+        - text: Astronomers' theories have repeatedly led them to overlook planets that they could have seen.
+          reason: blames preconceptions for what the passage blames on the limits of instruments.
       solution: 'The passage tells of three pictures of the typical system, each based on what could be seen at the time. The last sentence gives the moral: "Twice astronomers have mistaken what they were able to see for what there is." When a passage narrates several episodes, the main point is what they have in common.'
     - id: one-system
       difficulty: 0.5
@@ -177,30 +177,30 @@
         text: wry
         reason: fits a compliment that is deflated at the last moment.
       distractors:
-        - text: reverent
-          reason: takes "beautifully" seriously and ignores the twist that follows.
-        - text: bitter
-          reason: implies a personal grievance, of which there is no sign.
-        - text: defensive
-          reason: would require the author to be protecting the theory from attack.
-        - text: mournful
-          reason: finds sadness in a remark that is meant to amuse.
+        - text: apologetic
+          reason: has the author excuse the theorists, when the words gently expose them.
+        - text: wistful
+          reason: hears regret for a simpler time in what is really a joke.
+        - text: awed
+          reason: takes "beautifully" at face value and misses the deflation that follows.
+        - text: stern
+          reason: finds open rebuke in a point that is made lightly and indirectly.
       solution: 'The sentence begins as high praise: the theory "accounted beautifully for every system then known." The last five words reveal that this meant a single system, the one that the theory was built to fit. Setting up a grand claim and quietly puncturing it is dry humor. Nothing suggests anger or sorrow.'
     - id: latest-claim
       difficulty: -0.2
       stem: The author's attitude toward the most recent claim that the typical planetary system has been identified is best described as
       key:
-        text: reserved, though the author allows that the claim may be correct
+        text: reserved, since smaller planets may have gone undetected
         reason: combines "Perhaps it has" with the warning that follows.
       distractors:
-        - text: enthusiastic, since the claim rests on surveys that were corrected for bias
-          reason: ignores the "however" with which the author answers the claim.
-        - text: dismissive, since the claim has already been disproved by newer instruments
-          reason: reports a disproof that has not occurred.
-        - text: puzzled, since no theory can explain how such planets might have formed
-          reason: raises a theoretical difficulty that the passage does not mention.
-        - text: disappointed, since the claim implies that Earth-like planets are rare
-          reason: attributes to the author a wish about the outcome.
+        - text: largely persuaded, since the surveys were corrected for bias
+          reason: overlooks the warning, introduced by "however," that a limit of detection remains.
+        - text: doubtful, since the surveys covered too few stars
+          reason: gives the wrong ground; the concern is the size of the planets and not of the sample.
+        - text: cautious, since no theory predicts such planets
+          reason: rests the doubt on theory, which the last paragraph never mentions.
+        - text: wary, since the planets may be mere instrument noise
+          reason: doubts that the planets exist, when the author doubts only that they are typical.
       solution: 'The author responds to the claim in two steps: "Perhaps it has," and then, "however," these planets are about the smallest that instruments can readily find. Smaller planets might be commoner and simply unseen. The author thus neither accepts nor rejects the claim but gives a reason to wait.'
     - id: third-paragraph
       difficulty: 0.1
@@ -209,12 +209,12 @@
         text: It explains why the discoveries described there gave a misleading impression.
         reason: matches the account of a method that favored massive, close planets.
       distractors:
-        - text: It argues that the planets described there do not in fact exist.
-          reason: confuses being rare with being unreal.
+        - text: It suggests that the signals described there had another source.
+          reason: questions the discoveries, which were genuine though unrepresentative.
         - text: It answers the question about Jupiter's history that is raised there.
           reason: mentions Jupiter only as something hard to detect, not to explain why it stayed put.
-        - text: It presents additional evidence for the fashionable opinion reported there.
-          reason: reverses the effect of the paragraph, which undercuts that opinion.
-        - text: It exposes a mathematical error in the theory of migration outlined there.
-          reason: aims at the theory, whereas the paragraph concerns the searches.
+        - text: It offers a sounder basis for the opinion reported there.
+          reason: supports the view that our system is a freak, when the paragraph undercuts it.
+        - text: It reports a test of the theory that is outlined there.
+          reason: treats the surveys as a test of migration, which the paragraph does not discuss.
       solution: The second paragraph says that hot Jupiters filled the early catalog and made our system seem a freak. The third, opening with "But," shows that the search method was most sensitive to just such planets and that they are really rare. The discoveries were genuine; what was wrong was the impression of how common they are.

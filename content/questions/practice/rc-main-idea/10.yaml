@@ -14,17 +14,17 @@
       difficulty: 0.1
       stem: Which of the following most accurately states the main point of the passage about returned goods?
       key:
-        text: Because penalties can drive away good customers, a retailer should ask why goods are coming back before imposing any.
+        text: A retailer should find out why its goods are coming back before it penalizes the customers who return them.
         reason: states the advice of the first paragraph, which the rest supports.
       distractors:
-        - text: Because returns are so costly, a retailer should close the accounts of the customers who make the most of them.
-          reason: endorses the crude rule against which the author warns.
-        - text: Because frequent returners are profitable, a retailer should accept returns from every customer without restriction.
-          reason: ignores the abusers, whom the author would turn away.
-        - text: Because most returns result from inaccurate descriptions, a retailer should first improve its catalog.
-          reason: claims that one kind is the most common, which the passage does not say.
-        - text: Because clothing must be tried on, it cannot be sold as profitably online as it can in stores.
-          reason: makes a comparison with stores that the author never draws.
+        - text: A retailer does better to close the accounts of its most frequent returners than to charge everyone a fee.
+          reason: recommends the crude rule that cannot tell good shoppers from abusers.
+        - text: Although some customers abuse free returns, trying to exclude them costs more than tolerating them.
+          reason: conflicts with the advice that abusers "can be shown the door without regret."
+        - text: Most returns that retailers blame on their customers originate in the retailers' own mistakes.
+          reason: makes one of three kinds the majority, though the passage says only "Some."
+        - text: A modest fee discourages careless ordering without driving away valuable customers.
+          reason: defends the uniform fee that the last paragraph belittles.
       solution: 'The thesis closes the first paragraph: before penalizing returns, a retailer should "ask why its goods are coming back, for returns are of at least three kinds." Each kind then receives a different treatment: fix the product, welcome the customer or dismiss the customer. Any choice that prescribes one treatment for all misses the point.'
     - id: organization
       difficulty: -1
@@ -33,46 +33,46 @@
         text: sorting a phenomenon into categories
         reason: fits the three kinds of return, one to a paragraph.
       distractors:
-        - text: narrating events in the order of their occurrence
-          reason: mistakes a list of types for a sequence in time.
-        - text: refuting a series of objections to a proposal
-          reason: finds objections where there are only kinds of return.
-        - text: comparing the policies of three competing firms
-          reason: counts three firms, though no firm is described.
-        - text: following one customer through a transaction
-          reason: merges several illustrative customers into one.
+        - text: tracing a problem through successive stages
+          reason: reads three coexisting kinds of return as steps in a sequence.
+        - text: eliminating possible causes one by one
+          reason: has causes ruled out, whereas all three are accepted as real.
+        - text: ranking remedies by their cost
+          reason: looks for a ranking, but each remedy simply suits a different kind of return.
+        - text: qualifying an initial concession
+          reason: finds a concession where the paragraphs carry out an announced division.
       solution: The paragraphs open with "Some," "Others" and "The third kind." Those are the signals of a classification. Each paragraph defines one type of return, gives an example and says how to recognize it. There is no passage of time from one paragraph to the next and no opponent who is being answered.
     - id: shoppers-attitude
       difficulty: 0.4
       stem: The author's attitude toward customers who order several garments while intending to keep only one is best described as
       key:
-        text: approving, since they behave as shoppers normally do and are valuable to the seller
+        text: approving, since they are more profitable than customers who return nothing
         reason: reflects the fitting-room comparison and Teller's finding.
       distractors:
-        - text: disapproving, since they take unfair advantage of a policy meant for honest mistakes
-          reason: confuses them with the abusers of the fourth paragraph.
-        - text: resigned, since they are unprofitable but cannot be distinguished from other customers
-          reason: is wrong on both counts; they are profitable, and what they keep identifies them.
-        - text: sympathetic, since they have been misled by the seller's descriptions of its goods
-          reason: describes the customers of the second paragraph.
-        - text: alarmed, since their rate of returns has been rising more quickly than sales
-          reason: takes "look alarming" as the author's view, when it is an appearance being corrected.
+        - text: tolerant, since the losses they cause are repaid in goodwill
+          reason: assumes losses, though they keep more merchandise "net of all costs."
+        - text: resigned, since they cannot be told apart from customers who cheat
+          reason: overlooks the stated difference, that abusers keep almost nothing.
+        - text: sympathetic, since unreliable sizing leaves them little choice
+          reason: confuses them with the first kind, whose returns are the seller's fault.
+        - text: wary, since they look better in reports than they really are
+          reason: reverses the point; they look alarming in reports and are really valuable.
       solution: The author calls this behavior "a form of shopping," likens it to using a fitting room and reports that such customers keep more merchandise than those who return nothing. They only "look alarming," and the "but" that follows corrects the impression. The author sees nothing to forgive or to put up with.
     - id: last-sentence
       difficulty: 1.5
       stem: The final sentence of the passage ("It will certainly . . . reduced sales") is best characterized as
       key:
-        text: an apparent concession that actually belittles a policy
+        text: a dismissal of a policy's one evident benefit
         reason: sees that the admitted benefit is one that any harmful measure would share.
       distractors:
-        - text: a sincere admission that a policy has an important advantage
-          reason: stops at "certainly" and misses the force of the second clause.
-        - text: a cautious prediction that a policy's benefits will exceed its costs
-          reason: finds a favorable balance in a sentence that implies the opposite.
-        - text: a practical suggestion that retailers should try to sell fewer goods
-          reason: takes a mocking comparison as advice.
-        - text: an impartial summary of the arguments for and against a policy
-          reason: overlooks that the author has been arguing against the fee throughout.
+        - text: a concession that softens an earlier criticism
+          reason: stops at "certainly" and misses the clause that takes the concession back.
+        - text: a warning that a policy's effect will be brief
+          reason: concerns how long the effect lasts, which the sentence does not address.
+        - text: a hint that a milder policy would work as well
+          reason: reads "any measure that reduced sales" as a serious alternative.
+        - text: a neutral statement of a trade-off
+          reason: misses the scorn in likening the fee to anything that drives customers away.
       solution: The sentence begins by granting that a fee will reduce returns. It then adds "as would any measure that reduced sales," implying that the fee works by driving customers away and that fewer returns is, taken alone, a worthless goal. The second clause takes back what the first seemed to give.
 - id: neighborhood-flows
   text: |-
@@ -88,17 +88,17 @@
       difficulty: 1.2
       stem: The author's primary purpose in the passage as a whole is to do which of the following?
       key:
-        text: Show that a report's conclusion does not follow from its evidence
+        text: Argue that a report's verdict on a district is not supported by its figures
         reason: fits the argument that figures about a place cannot support a claim about people.
       distractors:
-        - text: Demonstrate that a series of public programs achieved their goals
-          reason: is the claim that the last paragraph expressly declines to make.
-        - text: Reveal errors in the figures on which an official report was based
-          reason: conflicts with the statement that the report's figures are accurate.
-        - text: Urge that public spending be shifted from one district to another
-          reason: draws a recommendation from the Millbrook comparison that the author does not draw.
-        - text: Explain why immigrants prosper more in some districts than in others
-          reason: poses a question that the passage does not try to answer.
+        - text: Show that programs judged to be failures in fact benefited residents
+          reason: asserts what the last paragraph expressly says "does not follow."
+        - text: Explain how aid meant for a district's poor came to displace them
+          reason: treats the departures as displacement, though those who leave have doubled their earnings.
+        - text: Suggest that public spending has been aimed at the wrong district
+          reason: draws a recommendation from Millbrook that the author never makes.
+        - text: Account for the different effects of one policy in two districts
+          reason: assumes that the programs also ran in Millbrook, which is not stated.
       solution: 'The key sentence opens the second paragraph: the figures "are accurate, but they describe a place, and its conclusion is about people." The author attacks the reasoning and not the data. Nor does the author assert the opposite conclusion, that the programs worked. Showing that a claim is unproved is different from showing that it is false.'
     - id: school-remark
       difficulty: 0.6
@@ -107,10 +107,10 @@
         text: ridicule, directed at a line of reasoning
         reason: fits an analogy designed to make the report's logic look absurd.
       distractors:
-        - text: concern, prompted by the state of local education
-          reason: takes the school literally, though it is only a comparison.
-        - text: condescension, directed at the district's residents
-          reason: supposes that residents are being called childish, when the target is the report.
+        - text: optimism, prompted by what institutions can achieve
+          reason: takes the school as proof that programs work, a claim that the author avoids.
+        - text: patience, urged on those who expect quick results
+          reason: suggests that the rate will fall in time, but a school's pupils will always be children.
         - text: caution, prompted by a gap in Pereira's records
           reason: aims the remark at research that it is meant to support.
         - text: fairness, intended to give the report its due
@@ -120,17 +120,17 @@
       difficulty: 1
       stem: Which of the following best expresses the main point of the third paragraph of the passage?
       key:
-        text: Districts that look nearly identical in the city's statistics may differ greatly in their residents' prospects.
+        text: The city's statistics do not show whether the same people remain poor from one census to the next.
         reason: states what the contrast between Millbrook and Eastgate shows.
       distractors:
-        - text: Poverty is considerably more widespread in Millbrook than the city's statistics have indicated.
-          reason: questions Millbrook's rate, when the hidden fact is how long the same people stay poor.
-        - text: Millbrook has remained poor because it has received less public investment than Eastgate.
-          reason: supplies a cause, and nothing is said about spending in Millbrook.
+        - text: A stable population can conceal poverty that a transient one makes visible.
+          reason: has Millbrook's poverty go unrecorded, though its rate is nearly the same as Eastgate's.
+        - text: Districts that attract few newcomers also tend to attract little public investment.
+          reason: brings in spending on Millbrook, about which the paragraph says nothing.
         - text: The pattern that Pereira found in Eastgate is called into question by her findings elsewhere.
           reason: treats a contrasting case as a contradiction of the first.
-        - text: The term "trap" cannot properly be applied to any of the districts in the city.
-          reason: conflicts with the suggestion that Millbrook may deserve the name.
+        - text: Even a district that appears to be a trap may offer advancement to its residents' children.
+          reason: conflicts with the finding that Millbrook's poor are the earlier poor "or their children."
       solution: 'Millbrook has the same poverty rate as Eastgate, but there the same families stay poor. The paragraph ends with its point: "nothing in the statistics that the city routinely collects would distinguish it from Eastgate." Millbrook is introduced less for its own sake than to show that one figure can conceal opposite realities.'
     - id: pereira-attitude
       difficulty: -0.9
@@ -139,14 +139,14 @@
         text: confidence in its findings
         reason: matches "has shown" and the author's reliance on her results throughout.
       distractors:
-        - text: annoyance at its exaggerated claims
-          reason: overlooks the remark that she makes no claim beyond her evidence.
-        - text: doubt about its method of linking records
-          reason: invents a reservation about a method that is reported without criticism.
-        - text: surprise at its agreement with the report
-          reason: reverses matters, since her work undercuts the report.
-        - text: regret at its neglect of former residents
-          reason: transfers to her the city's failing; she did trace those who left.
+        - text: unease at its causal claims
+          reason: faults her for a claim that the author says she does not make.
+        - text: guarded interest in its method
+          reason: understates the author's reliance on what she "has shown."
+        - text: surprise at its mixed results
+          reason: treats the two districts as an inconsistency, when the contrast is the author's point.
+        - text: regret at its narrow scope
+          reason: directs at her a complaint that is made only about the city's report.
       solution: The author introduces her work with "In fact" and "has shown," and builds the whole argument on it. The caution in the last paragraph concerns what others might infer, and the author notes that Pereira herself "makes no claim" of that kind. There is no point at which the author and Pereira disagree.
 - id: plains-horses
   text: |-
@@ -165,12 +165,12 @@
         text: The consequences of adopting horses varied across the Plains according to the severity of the winters.
         reason: states the thesis that the three regional paragraphs develop.
       distractors:
-        - text: The adoption of horses did more harm than good to most of the peoples who lived on the Plains.
-          reason: passes an overall verdict that the author does not offer.
-        - text: The decline of the bison was caused by competition from horses rather than by commercial hunting.
-          reason: overstates a detail that concerns only the south.
-        - text: The trade in horses bound the peoples of the northern and southern Plains into a single economy.
-          reason: stresses unity, whereas the passage is about differences.
+        - text: The horse brought the peoples of the Plains a prosperity that everywhere undermined its own basis.
+          reason: generalizes from the south and ignores the durable middle belt.
+        - text: The peoples of the Plains who fared best were those who chose to limit the size of their herds.
+          reason: credits choice with a moderation that the climate imposed.
+        - text: Access to trade did more than climate to determine which Plains peoples gained from horses.
+          reason: reverses the author's emphasis, which falls on the winters throughout.
         - text: The mounted hunters of the Plains flourished for a shorter time than is commonly realized.
           reason: repeats the opening remark, which the passage does not go on to develop.
       solution: 'The first paragraph ends with the thesis: the experiment with horses "turned out differently according to latitude." The following paragraphs take the south, the north and the middle, and in each the winter determines the number of horses and what came of it. The striking first sentence is only a way of getting the reader''s attention.'
@@ -178,47 +178,47 @@
       difficulty: -0.5
       stem: Which of the following best describes the organization of the last three paragraphs of the passage?
       key:
-        text: Two opposite extremes are described, and then an intermediate case.
+        text: Two opposite cases are described, and then an intermediate one.
         reason: matches too many horses, too few and enough.
       distractors:
         - text: Three stages of a process are described, from the earliest to the latest.
           reason: treats three regions as three periods.
         - text: A problem is described, and then two attempts that were made to solve it.
           reason: makes the north and the middle into responses to the south's problem.
-        - text: Two theories are described, and then the evidence that decides between them.
-          reason: mistakes descriptions of places for competing theories.
-        - text: Three cases are described, from the most successful to the least successful.
-          reason: gets the order wrong, since the most durable case comes last.
+        - text: A typical case is described, and then two exceptions to it.
+          reason: makes the south the rule, though no region is presented as typical.
+        - text: Two similar cases are described, and then a contrasting one.
+          reason: overlooks the statement that in the north "the difficulty was the reverse."
       solution: 'The transitions show the plan: "On the southern Plains," "In the north the difficulty was the reverse," and "Between these zones." The south had too many horses and the north too few, while the middle belt had a workable number. The arrangement is by place and by contrast, with no sequence in time.'
     - id: leaders
       difficulty: 1.1
       stem: The author regards the usual explanation for the success of the peoples of the middle belt as
       key:
-        text: true as far as it goes, but incomplete
+        text: accurate, but incomplete
         reason: fits "they had such leaders. But they also had" good fortune.
       distractors:
-        - text: a flattering legend with no basis in fact
-          reason: ignores the author's agreement that the leaders were gifted.
-        - text: correct, and in need of no supplement
-          reason: overlooks the sentence that adds the climate.
-        - text: too ready to attribute to luck what was due to skill
-          reason: reverses the positions, since it is the author who brings in luck.
-        - text: better suited to the peoples of the south
-          reason: makes a transfer to another region that is never suggested.
+        - text: appealing, but unfounded
+          reason: ignores the author's agreement that "they had such leaders."
+        - text: a confusion of effect with cause
+          reason: makes good leaders a product of success, which the author never suggests.
+        - text: too reliant on luck
+          reason: reverses the positions, since it is the author who brings in good fortune.
+        - text: plausible, but untestable
+          reason: raises a problem of evidence, whereas the author simply adds a second cause.
       solution: The usual explanation is gifted leadership. The author responds, "and they had such leaders. But they also had the good fortune" of a moderating climate. The word "also" shows that a second cause is being added and the first is not being removed. "Usually credited" often precedes a rejection, but here it precedes a supplement.
     - id: north-paragraph
       difficulty: 0.7
       stem: The third paragraph of the passage is primarily concerned with doing which of the following?
       key:
-        text: Identifying two social consequences of a single environmental constraint
+        text: Identifying two consequences of a shortage
         reason: matches war and inequality, both traced to the winter loss of horses.
       distractors:
-        - text: Explaining how chronic warfare brought about a shortage of horses
-          reason: reverses the direction, since the shortage led to the raiding.
-        - text: Describing the methods by which horses were kept alive in winter
-          reason: expects techniques of care, and none is mentioned.
-        - text: Showing how a custom of lending preserved equality among hunters
-          reason: misreads the lending, which illustrates a new inequality.
-        - text: Weighing the benefits of owning horses against the costs of doing so
-          reason: suggests a balance, though the paragraph deals only with difficulties.
+        - text: Explaining how warfare brought about a shortage
+          reason: reverses cause and effect; winters caused the shortage, and raiding followed.
+        - text: Contrasting two societies' responses to a shortage
+          reason: divides between two societies results that are reported of the whole region.
+        - text: Showing how a custom softened the effects of inequality
+          reason: reads lending as relief, when it is offered as an instance of the new inequality.
+        - text: Noting a hidden benefit of a harsh climate
+          reason: runs ahead to the middle belt; in the north the winters brought only trouble.
       solution: The paragraph starts from one fact, that severe winters kept horses scarce, and draws two results from it. The first is constant raiding and war. The second, signaled by "also," is a division between those who owned horses and those who had to borrow. Its structure is one cause with two effects.

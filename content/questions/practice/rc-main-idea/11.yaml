@@ -12,33 +12,33 @@
       difficulty: 1.4
       stem: Which of the following most accurately expresses the main point of the passage as a whole?
       key:
-        text: The case of nacre shows that copying a natural design successfully depends on knowing why the design works.
+        text: Engineers must know why a natural design works before they can copy it successfully.
         reason: joins the history of the imitations to the lesson of the last paragraph.
       distractors:
-        - text: The case of nacre shows that natural materials are too intricate for engineers to reproduce their properties.
-          reason: ignores Berecz's success once the right features were copied.
-        - text: The case of nacre shows that imitating nature is the quickest route to the solution of an engineering problem.
-          reason: states the advocates' view, which the author disputes.
-        - text: The case of nacre shows that materials with irregularities are generally tougher than those without them.
-          reason: stretches one specific mechanism into a general law of materials.
-        - text: The case of nacre shows that progress in engineering must often await better instruments of observation.
-          reason: overlooks that the first investigators had already seen the crucial features.
+        - text: Engineers often come to understand a natural design only by first building a copy of it.
+          reason: makes imitation the route to understanding, which the last sentence says it seldom is.
+        - text: Engineers gain more by simplifying a natural design than by reproducing its details.
+          reason: recommends the very simplifying that caused the early imitations to fail.
+        - text: Natural materials owe their toughness less to their structure than to the proteins that bind them.
+          reason: credits the mortar, whereas the secret proved to be the shape of the tablets.
+        - text: Efforts to copy a natural design tend to stall until instruments can reveal its finest features.
+          reason: blames the instruments, though the first investigators had seen the bumps and ignored them.
       solution: 'All of the choices treat nacre as an example, so the question is what it exemplifies. The author says so in the last paragraph: a copyist can tell essential features from accidental ones "only if she already understands how the original works." The early imitators had seen the bumps; what they lacked was an understanding of them.'
     - id: mollusk
       difficulty: 1.2
       stem: The phrase "the sort of imperfection to be expected of a mollusk" is best understood as expressing the author's
       key:
-        text: amusement at the condescension of the first investigators
+        text: amusement at an assumption made by early investigators
         reason: sees that the author is voicing their assumption in order to expose it.
       distractors:
-        - text: agreement that living things build less precisely than engineers
-          reason: takes the investigators' attitude for the author's own.
-        - text: suspicion that the first investigators had falsified their diagrams
-          reason: turns an innocent simplification into misconduct.
-        - text: disappointment that natural nacre is not tougher than it is
-          reason: treats the features as real flaws, though they are the source of the toughness.
-        - text: surprise that shells vary so much from one animal to another
-          reason: introduces differences among animals, which are not discussed.
+        - text: admiration for a design that works in spite of its flaws
+          reason: accepts that the bumps are flaws, when they are what makes the design work.
+        - text: sympathy with investigators who had only poor specimens to study
+          reason: blames the specimens, though the waviness is normal and was plainly seen.
+        - text: impatience with those who assume that nature is perfect
+          reason: reverses the error; the investigators assumed too readily that nature was imperfect.
+        - text: caution about generalizing from a single species
+          reason: reads a methodological warning into a phrase that mimics the investigators' thinking.
       solution: 'The phrase reports how the first investigators thought: a mere mollusk could not be expected to make flat tablets. The next sentences show that the supposed imperfections are the secret of the material. By putting their reasoning so baldly just before overturning it, the author invites a smile at their expense.'
     - id: middle-relation
       difficulty: -0.5
@@ -47,14 +47,14 @@
         text: The second reports a disappointing result, and the third reveals the reason for it.
         reason: matches the weak early imitations and "what had been left out."
       distractors:
-        - text: The second describes a natural material, and the third describes a competing natural material.
-          reason: finds two natural materials, though both paragraphs concern nacre.
-        - text: The second announces a notable success, and the third lists its practical applications.
-          reason: overrates a modest gain and invents applications.
-        - text: The second presents a theory, and the third shows that it cannot be tested.
-          reason: conflicts with Berecz's experiment, which is a test.
-        - text: The second raises two questions, and the third answers one of them.
-          reason: looks for questions that the second paragraph does not pose.
+        - text: The second explains a natural structure, and the third shows that it serves a second purpose.
+          reason: finds a second purpose, but both paragraphs concern toughness alone.
+        - text: The second reports an advance, and the third identifies its hidden cost.
+          reason: misreads both, since the second ends in failure and the third in success.
+        - text: The second describes a failure, and the third argues that it was unavoidable.
+          reason: overlooks Berecz, who avoided the failure by roughening her plates.
+        - text: The second offers a hypothesis, and the third questions whether it can be tested.
+          reason: raises a doubt about testing, though the third paragraph ends with a successful test.
       solution: 'The second paragraph ends in failure: the imitations were only modestly tough and broke at a single joint. The third opens by saying that closer inspection "showed what had been left out," and explains how waviness and bumps spread the damage. The first sentence of a paragraph often states its link to the one before.'
     - id: first-paragraph
       difficulty: -1.1
@@ -63,14 +63,14 @@
         text: Indicating why a material is of interest to engineers
         reason: fits the contrast between nacre's brittle ingredient and its toughness.
       distractors:
-        - text: Describing the process by which a material is formed in shells
-          reason: expects an account of growth that the passage never gives.
-        - text: Explaining why a material has an iridescent appearance
-          reason: builds on one descriptive word that is not pursued.
-        - text: Questioning the accuracy of a measurement of toughness
-          reason: finds doubt in a figure that is reported as fact.
-        - text: Comparing the commercial uses of two minerals
-          reason: mistakes the passing comparison with chalk for a topic.
+        - text: Explaining how a material's structure gives it strength
+          reason: runs ahead to the second paragraph; the first says nothing about structure.
+        - text: Correcting a misconception about a material
+          reason: needs a mistaken belief, and the paragraph reports none.
+        - text: Illustrating a trade-off that no material escapes
+          reason: reverses the point, since nacre is envied for escaping the trade-off.
+        - text: Accounting for the long neglect of a material
+          reason: conflicts with the statement that nacre has been envied for half a century.
       solution: The paragraph presents a surprising fact, that nacre is made of a brittle mineral and yet is extremely tough, and says that engineers have long envied it. It does not yet explain anything. Its work is to introduce the subject and show why anyone would want to copy it.
 - id: street-grids
   text: |-
@@ -86,15 +86,15 @@
       difficulty: 0.4
       stem: Which of the following best states the main idea of the passage about street plans?
       key:
-        text: For all its faults, the street grid has the important merit of accommodating needs that no one can foresee.
+        text: The street grid, whatever its faults, adapts well to needs that its makers did not foresee.
         reason: states the author's defense while keeping the admitted faults.
       distractors:
-        - text: The criticisms that have commonly been made of the street grid rest on a misunderstanding of its history.
-          reason: conflicts with the statement that every one of the charges is true.
-        - text: Suburbs that were built with curving streets should be reconstructed on a grid as their populations grow older.
-          reason: proposes what the author calls nearly impossible, moving streets.
-        - text: Districts laid out in haste generally serve their first occupants better than do those that are carefully planned.
-          reason: reverses the admission that tailored districts were superior when new.
+        - text: The faults commonly blamed on the street grid are really those of the speculators who exploited it.
+          reason: excuses the grid from charges that the author says are all true.
+        - text: Neither the grid nor the tailored suburb has aged well, since streets are so hard to move.
+          reason: condemns both plans, although the gridded district adapted to four different uses.
+        - text: Street plans would serve cities longer if planners forecast future needs more carefully.
+          reason: calls for better forecasts of needs that, the author says, "no one can foresee."
         - text: The character of a district is determined less by its street plan than by the buildings that are erected in it.
           reason: plays down street plans, whose lasting importance is the author's premise.
       solution: The author admits all of the usual charges against the grid and then argues that they miss what matters most, how a plan serves later occupants. On that test the grid wins, because "any block can become anything." The defense works by adding a virtue and not by denying the faults, so reject any choice that says the critics are mistaken about them.
@@ -105,8 +105,8 @@
         text: It proposes a different standard by which to judge the things under discussion.
         reason: matches "The right question to ask of a plan is therefore."
       distractors:
-        - text: It presents evidence against the charges that are listed in the first paragraph.
-          reason: supposes that the charges are contested, though the author has accepted them.
+        - text: It identifies an assumption common to the charges listed earlier and shows them to be false.
+          reason: has the author refute charges that have just been declared true.
         - text: It concedes a weakness in the position that the author will go on to defend.
           reason: mistakes the turn toward the author's case for a concession.
         - text: It gives a specific example of a general claim made in the first paragraph.
@@ -121,14 +121,14 @@
         text: achieved a good result without having aimed at it
         reason: fits "no credit for foresight; most were simply in a hurry."
       distractors:
-        - text: understood the future needs of cities better than their critics
-          reason: grants them the foresight that the author expressly denies.
-        - text: did lasting harm through their eagerness to serve speculators
-          reason: adopts the critics' view and ignores the lasting benefit.
-        - text: were more attentive to the landscape than is usually supposed
-          reason: contradicts the admission that the grid ignores hills and streams.
-        - text: have little to teach the planners of today
-          reason: is the opposite of the passage's last sentence.
+        - text: were more farsighted than their critics allow
+          reason: credits them with the foresight that the author expressly denies them.
+        - text: served their own age better than they served ours
+          reason: reverses the argument, which finds the grid's merit in its later uses.
+        - text: had sound aims but were hurried into betraying them
+          reason: keeps their haste but invents ideals that they are never said to have held.
+        - text: have been blamed for decisions made by others
+          reason: shifts responsibility for the grids, which the author never does.
       solution: The last paragraph makes two points about the surveyors. They "deserve no credit for foresight," since they were merely hurrying, and yet planners "might learn from them." So the author values what they produced while denying that they intended its benefits. Choices that praise their wisdom or condemn their work each miss one half.
     - id: third-paragraph
       difficulty: -0.7
@@ -137,14 +137,14 @@
         text: Contrasting the ways in which two districts have fared over time
         reason: matches the gridded district and the tailored suburb nearby.
       distractors:
-        - text: Citing statistics that were gathered from a large number of cities
-          reason: refers to figures, and the paragraph gives none.
-        - text: Reporting the opinions of residents who were interviewed by a historian
-          reason: turns a description of elderly residents into testimony from them.
-        - text: Drawing an analogy between city planning and garment making
-          reason: mistakes one of the district's past uses for a comparison.
-        - text: Describing how a district's streets were repeatedly altered
-          reason: contradicts the statement that not a single street was changed.
+        - text: Comparing one district before and after its streets were redrawn
+          reason: contradicts "without the alteration of a single street."
+        - text: Showing that an apparent exception in fact fits the claim
+          reason: treats the suburb as a seeming exception, when it is a straightforward contrast.
+        - text: Tracing similar outcomes in two dissimilar districts
+          reason: notices two districts but misses that their outcomes were opposite.
+        - text: Imagining how one district would have fared under another plan
+          reason: takes the suburb for a thought experiment, though it is a real place nearby.
       solution: After claiming that in a grid "any block can become anything," the paragraph offers two cases. A gridded district passed through four different uses with no change to its streets, while a tailored suburb now suits its residents badly. The support is a pair of contrasting examples, with no statistics, interviews or analogies.
 - id: apprenticeship-decline
   text: |-
@@ -160,23 +160,23 @@
       difficulty: -0.5
       stem: The author's primary purpose in the passage about apprenticeship is to do which of the following?
       key:
-        text: Offer a better explanation than the usual one for the decline of an institution
+        text: Replace one explanation of an institution's decline with another
         reason: covers the rejection of the factory account and the argument about runaways.
       distractors:
-        - text: Argue that an institution that has disappeared ought to be revived in a modern form
-          reason: adds a proposal to what is purely a historical argument.
-        - text: Expose the harsh treatment that led young workers to flee from their masters
-          reason: supplies a motive for leaving, whereas the passage gives a financial one.
-        - text: Compare the quality of the goods made by craftsmen on two different continents
-          reason: uses the comparison with Europe for a subject that never arises.
-        - text: Question the reliability of the sources used by a historian of labor
-          reason: reverses the author's use of Okafor, whose findings are relied on.
+        - text: Show that an institution thought to have vanished survived in another form
+          reason: disputes the disappearance, which the author accepts and sets out to explain.
+        - text: Argue that an institution benefited masters more than it did their pupils
+          reason: judges the fairness of the bargain, when the issue is whether it could be enforced.
+        - text: Explain how mechanization undermined a long-established institution
+          reason: states "the usual explanation," which the author rejects in the first paragraph.
+        - text: Question the evidence for a historian's account of an institution
+          reason: sets the author against Okafor, whose findings are used as support.
       solution: 'The first paragraph states "the usual explanation" for the disappearance of apprenticeship and gives two reasons to doubt it. The second begins "A better explanation," and the rest of the passage develops it. When an author labels views in this way, the purpose is plain: to replace one account of an event with another.'
     - id: middle-paragraphs
       difficulty: 1.3
       stem: Which of the following best describes the relationship between the second paragraph and the third?
       key:
-        text: The second identifies a condition on which an arrangement depends, and the third describes what happened where it was lacking.
+        text: The second identifies something that an arrangement requires, and the third describes a place that lacked it.
         reason: matches the need to prevent early departure and America's inability to do so.
       distractors:
         - text: The second describes an arrangement from the master's point of view, and the third describes it from that of the apprentice.
@@ -192,31 +192,31 @@
       difficulty: 0.2
       stem: The author regards the American masters' decision to teach their apprentices less as
       key:
-        text: a predictable reaction to the circumstances that they faced
+        text: a predictable reaction to their circumstances
         reason: matches "Masters responded as one would expect."
       distractors:
-        - text: a shortsighted economy that was against their own interests
-          reason: implies a mistake, though fuller training would have been a loss to them.
-        - text: a spiteful attempt to punish the youths who had run away
-          reason: attributes a vengeful motive that the passage does not suggest.
-        - text: a puzzling departure from the practice of European masters
-          reason: cannot be right, since the author has just explained the departure.
-        - text: an admirable effort to prepare boys for work in factories
-          reason: credits them with a purpose that they are never said to have had.
+        - text: individually tempting but ultimately self-defeating
+          reason: adds a judgment that masters harmed themselves, which the author never makes.
+        - text: a cause rather than a result of apprentices' flight
+          reason: reverses the order, since masters taught less in response to runaways.
+        - text: a sensible adjustment to the spread of machinery
+          reason: gives the wrong stimulus; training decayed even where machinery was absent.
+        - text: an understandable overreaction to a rare problem
+          reason: calls the response excessive, though the author finds it just what one would expect.
       solution: The author's only comment is that masters "responded as one would expect." Since apprentices could leave before repaying the cost of their training, masters taught only what could be repaid at once. The author treats this as ordinary economic behavior, and neither blames nor praises it.
     - id: last-paragraph
       difficulty: 1.7
       stem: Which of the following best describes what the author does in the final paragraph of the passage?
       key:
-        text: Suggests that what has been regarded as a cause may instead have been a consequence
+        text: Suggests that one development may have preceded and encouraged another
         reason: restates "has the sequence backward," with mechanization following the loss of skills.
       distractors:
         - text: Concedes that an explanation dismissed earlier may be correct for certain industries
           reason: reads the mention of machines as a concession, when it completes the rebuttal.
         - text: Concludes that two developments thought to be related were in fact independent of each other
           reason: stops at denying one causal link and misses that the author proposes the reverse link.
-        - text: Demonstrates with new evidence that two developments had occurred at the same time
-          reason: overstates a conjecture marked "may," and the point is that one came first.
+        - text: Proposes that two developments were both effects of a shortage of capital
+          reason: looks for a common cause, whereas the author makes one development the cause of the other.
         - text: Argues that a loss long regretted by historians was on balance beneficial to the country
           reason: adds a judgment of benefit that the author does not make.
       solution: The usual account says that factories destroyed apprenticeship. The last paragraph proposes that manufacturers turned to machines because apprenticeship had already failed and skilled workers were scarce. The two events remain connected, but cause and effect change places. "It appears" and "may have been" show that this is offered as a suggestion.

@@ -12,39 +12,39 @@
       difficulty: -0.6
       stem: The passage as a whole is primarily concerned with doing which of the following?
       key:
-        text: Evaluating several justifications that are given for a business practice
+        text: Evaluating several reasons given for a business practice
         reason: matches the three grounds, "which are not equally good."
       distractors:
-        - text: Describing the successive stages by which a business practice became common
-          reason: reads "first," "second" and "third" as stages in time.
-        - text: Exposing a business practice that is intended to deceive consumers
-          reason: builds on "without advertising the fact," though harm to consumers is never raised.
-        - text: Advising retailers on how to negotiate with their largest suppliers
-          reason: addresses the wrong party, since the advice is for manufacturers.
-        - text: Comparing the quality of store brands with that of well-known brands
-          reason: names a comparison that the passage does not undertake.
+        - text: Explaining why a once profitable business practice has ceased to pay
+          reason: supposes a decline over time, which the passage never describes.
+        - text: Revealing the unstated motive behind a business practice
+          reason: looks for a hidden motive, though the author examines only the stated ones.
+        - text: Contrasting two parties' views of a business arrangement
+          reason: needs the retailers' view, and only the manufacturers' reasons are presented.
+        - text: Answering several objections to a business practice
+          reason: reverses the plan; the three numbered points are defenses, and the author questions them.
       solution: 'The first paragraph ends by announcing the plan: executives defend the practice "on three grounds, which are not equally good." Each later paragraph states one ground and judges it. The passage is therefore an assessment of arguments, written from the manufacturer''s point of view and not from the shopper''s or the retailer''s.'
     - id: agreeable
       difficulty: 1
       stem: The author's comment "It is an agreeable thought" is best described as
       key:
-        text: dryly dismissive, implying that the belief is wishful
+        text: dismissive, implying that the belief is wishful
         reason: fits a remark followed at once by evidence that the belief is false.
       distractors:
-        - text: warmly approving, implying that cooperation benefits both sides
-          reason: takes "agreeable" to mean that the author agrees.
-        - text: cautiously hopeful, implying that the belief may yet be confirmed
-          reason: ignores that the research has been done and found nothing.
-        - text: openly resentful, implying that retailers have broken promises
-          reason: supposes promises and anger, and the passage shows neither.
-        - text: strictly neutral, implying that the evidence is mixed
-          reason: misreports evidence that points only one way.
+        - text: concessive, granting that the belief holds in the short run
+          reason: borrows the verdict on the first ground; of this benefit there was "no trace."
+        - text: charitable, suggesting that the belief does no harm
+          reason: overlooks the harm that follows, when retailers learn the manufacturer's costs.
+        - text: sarcastic, implying that executives do not really hold the belief
+          reason: questions the executives' sincerity, when the author questions only their realism.
+        - text: noncommittal, implying that the belief is untested
+          reason: ignores Ferreira's study of eleven chains, reported in the next sentence.
       solution: To call a business argument "agreeable" is to say that it is pleasant to believe, which is not to say that it is true. The next sentence reports that Ferreira "could find no trace" of the expected reward. In context the mild compliment is a way of waving the argument aside as wishful thinking.
     - id: last-paragraph
       difficulty: 0.8
       stem: Which of the following best describes the organization of the final paragraph of the passage?
       key:
-        text: An argument is endorsed, a limit is placed on it, and a case on each side of the limit is given.
+        text: An argument is accepted, a condition is attached to it, and two contrasting cases are given.
         reason: follows the approval, the "however" and the two contrasting firms.
       distractors:
         - text: An argument is stated, two counterexamples to it are described, and the argument is rejected.
@@ -60,17 +60,17 @@
       difficulty: 0.3
       stem: Which of the following best expresses the main point of the second paragraph of the passage?
       key:
-        text: A justification that is valid under temporary conditions tends to be acted on after they have passed.
+        text: Orders accepted in order to use spare capacity often outlast that spare capacity.
         reason: captures the drift from filling idle capacity to building new capacity.
       distractors:
-        - text: Manufacturers commonly underestimate the cost of the ingredients that go into store-brand products.
-          reason: puts the error in ingredient costs, when it concerns the cost of capacity.
-        - text: Manufacturers should build additional plants before they agree to accept orders for store brands.
-          reason: recommends the outcome that the author presents as a blunder.
-        - text: It is better to let a plant stand idle than to use it for goods that must be sold at a low price.
-          reason: denies what the author grants, that the gain is real while capacity is idle.
-        - text: Retailers are seldom willing to sign contracts that last for longer than a single slack year.
-          reason: conflicts with the remark that such contracts tend to become permanent.
+        - text: Orders that cover the cost of ingredients lose money even in an idle plant.
+          reason: denies what the author grants, that such orders are a gain while capacity is idle.
+        - text: Firms that expand to serve one retailer become captive to that retailer's demands.
+          reason: adds a loss of bargaining power, which this paragraph does not discuss.
+        - text: Filling idle capacity conceals the weakness of a firm's own brand.
+          reason: names a possible danger, but not the one that the author describes.
+        - text: Retailers tend to withdraw their orders just when manufacturers have come to rely on them.
+          reason: reverses the trouble, which is that the contracts become permanent.
       solution: The author accepts the capacity argument "for as long as the capacity would really have been idle." The trouble, introduced by "But," is that the contracts outlast the slack period, so that a firm ends up building a plant for low-priced business. The point concerns a sound reason that expires without anyone's noticing.
 - id: fishery-old-females
   text: |-
@@ -84,17 +84,17 @@
       difficulty: 0.1
       stem: Which of the following most accurately states the main point of the passage about fisheries?
       key:
-        text: Old females contribute more to a stock than their weight suggests, and fishing regulations should protect them.
+        text: Old females contribute more to a stock than their weight suggests, and regulations should protect them.
         reason: joins the evidence of the second paragraph to the demand of the third.
       distractors:
-        - text: Minimum size limits have failed to protect young fish, and they should be replaced by maximum size limits.
-          reason: misstates the failure and the remedy, since a maximum is to be added to the minimum.
-        - text: Fish stocks fluctuate mainly because the supply of plankton varies, and regulation can do little to steady them.
-          reason: draws a fatalistic conclusion that the author's proposals contradict.
-        - text: Managers have overestimated the total weight of mature females, and they should adopt better methods of counting.
-          reason: faults the estimate of weight, when the fault lies in relying on weight at all.
-        - text: Deepwater species are more vulnerable than others, and the waters that they inhabit should be closed.
-          reason: enlarges one case in the last paragraph into the main point.
+        - text: Minimum size limits, though well intended, favor slow-growing fish and should give way to maximum limits.
+          reason: would replace a limit that the author would keep, for a reason never given.
+        - text: Fluctuations commonly blamed on fishing are better explained by shifts in the timing of plankton.
+          reason: acquits fishing, although fished stocks fluctuate far more than unfished ones.
+        - text: Total weight is a sound measure of a stock's health, but the officially safe level has been set too low.
+          reason: keeps the very measure that the second paragraph attacks on three counts.
+        - text: The age of spawning fish may matter more than their number, but it is too soon to change the rules.
+          reason: joins the managers who "plead that more study is needed," whom the author rebukes.
       solution: The passage attacks the assumption that a ton of small fish equals a ton of large ones, shows three ways in which older females matter more, and calls for rules that let some fish grow old. The main point includes both the finding and the recommendation. Check each half of a two-part choice against the text.
     - id: second-paragraph
       difficulty: -0.5
@@ -103,12 +103,12 @@
         text: Three objections to an assumption are presented, with the weightiest placed last.
         reason: follows "to begin with," "also" and "Most important."
       distractors:
-        - text: Three species are compared, with the most seriously endangered discussed first.
-          reason: mistakes the examples for the topic, and only two kinds of fish are named.
+        - text: An assumption is shown to hold for one species but to fail for two others.
+          reason: treats the species as separate tests, though the assumption holds for none mentioned.
         - text: Two objections to an assumption are presented and are then answered by a third finding.
           reason: treats the point about timing as a reply, though it is another objection.
-        - text: The stages in the life of a fish are described in the order in which they occur.
-          reason: notices eggs and larvae but misses that the paragraph is an argument.
+        - text: Three explanations of a finding are considered, and all but the last are rejected.
+          reason: mistakes "Most important" for a rejection of the first two points, which stand.
         - text: A single experiment is described, and three conclusions are drawn from it.
           reason: credits all three points to Strand, who supplies just one.
       solution: The signposts give the structure. The assumption is wrong "to begin with" about numbers, wrong "also" about quality and, "most important," it ignores timing. These are three separate criticisms of one assumption, all on the same side, and the author tells you which counts most. The species are mentioned only as illustrations.
@@ -116,31 +116,31 @@
       difficulty: 0
       stem: The author's tone in the final paragraph of the passage is best described as
       key:
-        text: urgent and insistent
+        text: insistent
         reason: fits "little excuse," "should" and the rebuke to those who would wait.
       distractors:
-        - text: tentative and questioning
-          reason: describes the managers who want more study and not the author.
-        - text: detached and descriptive
-          reason: ignores the recommendations and the blame that the paragraph contains.
-        - text: bitter and despairing
-          reason: overlooks that the author believes specific remedies will work.
-        - text: calm and reassuring
-          reason: conflicts with the warning about how long old fish take to replace.
+        - text: tentative
+          reason: does not fit "little excuse" or the dismissal of pleas for more study.
+        - text: detached
+          reason: overlooks the author's open demand that the regulations be changed.
+        - text: resigned
+          reason: implies that nothing can be done, though two remedies are urged.
+        - text: conciliatory
+          reason: finds sympathy for managers in a paragraph that denies them any excuse.
       solution: The paragraph says that the findings "leave little excuse for present practice," states what "should" be done and warns managers against waiting for more study. That is the language of someone pressing for action now. It is critical, but an author who offers remedies has not despaired.
     - id: first-paragraph
       difficulty: 1.1
       stem: Which of the following best describes how the author treats the "convention" in the first paragraph, considered by itself?
       key:
-        text: The author states what it presupposes and notes its influence, without yet passing judgment on it.
+        text: The author states what it presupposes and names a rule that is based on it.
         reason: matches "assumes" and "underlies," with the verdict held for the next paragraph.
       distractors:
         - text: The author traces it to an early regulation and explains why that regulation was first adopted.
           reason: reverses the relation, since the convention underlies the regulation.
         - text: The author identifies its central assumption and cites evidence that the assumption is false.
           reason: imports the evidence, which does not begin until the second paragraph.
-        - text: The author praises it for sparing young fish while regretting that it is hard to enforce.
-          reason: finds praise in a neutral description and adds a point about enforcement.
+        - text: The author grants that it was once useful while suggesting that it has become outdated.
+          reason: supplies both a compliment and a criticism, and the paragraph contains neither.
         - text: The author contrasts it with a newer method that some fishery managers have begun to use.
           reason: refers to a rival method that the paragraph does not mention.
       solution: The question confines you to the first paragraph. There the author describes the convention, says what it "assumes" and observes that it "underlies" the minimum size limit. A practiced reader expects criticism to follow, but none has yet been made. Do not let your knowledge of later paragraphs leak into a question about this one.
@@ -158,15 +158,15 @@
       difficulty: 1.3
       stem: Which of the following best states the main idea of the passage as a whole?
       key:
-        text: Regional accents have been consolidated rather than erased, and by personal contact rather than by broadcasting.
+        text: Regional accents have merged into fewer but increasingly distinct forms as a result of personal contact.
         reason: covers both what has happened to accents and why.
       distractors:
         - text: Broadcasting has eliminated the dialects of rural areas but has had little effect on the accents of large cities.
           reason: accepts broadcasting as the cause of the rural losses, which the third paragraph denies.
-        - text: City dwellers have deliberately altered their accents in order to resist the influence of the broadcast standard.
-          reason: supplies a motive of resistance that the passage never suggests.
-        - text: Linguists disagree about whether regional accents are becoming more diverse or less so, and the evidence is inconclusive.
-          reason: turns two compatible measurements into a dispute.
+        - text: Broadcasting has sharpened regional accents rather than erased them, by giving speakers a standard to resist.
+          reason: makes television the cause of a divergence with which it merely coincided.
+        - text: Schools and commuting have brought about the uniformity of speech that broadcasting was expected to produce.
+          reason: has the right causes but the wrong result, since city accents are moving apart.
         - text: The vocabulary of a language changes more rapidly than its pronunciation, because new words spread through the media.
           reason: raises a supporting contrast to the level of the main idea.
       solution: 'The passage corrects a prediction in two respects. Accents have not vanished: many small dialects have merged into a few large ones, which are diverging. And the force at work is conversation, through schools and commuting, and not the media. The most tempting wrong choice gets the cities right but leaves broadcasting responsible for the villages.'
@@ -174,27 +174,27 @@
       difficulty: -0.9
       stem: In the context of the passage as a whole, the first paragraph serves mainly to
       key:
-        text: introduce a common belief that the author goes on to correct
+        text: introduce a belief that the author goes on to correct
         reason: fits a prediction "widely assumed to have come true" and then tested.
       distractors:
-        - text: state the thesis that the remaining paragraphs will support
-          reason: mistakes other people's reasoning for the author's.
-        - text: summarize the early history of radio and television broadcasting
-          reason: inflates a single mention of the invention of radio.
-        - text: express regret at the disappearance of traditional ways of speaking
-          reason: finds an emotion in what is a neutral statement of fact.
-        - text: describe the method used in a study of regional speech
-          reason: anticipates the recordings of the second paragraph.
+        - text: report a prediction that later evidence confirms on unexpected grounds
+          reason: has the prediction come true, though large regional accents are flourishing.
+        - text: distinguish two claims that are commonly confused
+          reason: expects a distinction, but the paragraph only reports one line of reasoning.
+        - text: describe a loss that the author goes on to show never occurred
+          reason: denies the loss of rural dialects, which "have indeed disappeared."
+        - text: pose a question that the author finally leaves open
+          reason: confuses the opening prediction, which is refuted, with the closing question about video.
       solution: Phrases such as "It has been predicted," "the reasoning goes" and "is widely assumed" hold the idea at arm's length and show that it is not the author's. The next paragraph begins "Recordings tell a more interesting story." The opening thus sets up the view against which the rest of the passage argues.
     - id: third-paragraph
       difficulty: 0.9
       stem: Which of the following best describes the way in which the third paragraph is developed?
       key:
-        text: A question left open by the preceding discussion is answered, and two seemingly opposed descriptions are reconciled.
+        text: A question is posed and answered, and two descriptions of the outcome are then both accepted.
         reason: matches the cause of the rural losses and "Both will be right."
       distractors:
-        - text: A question is raised about the reliability of a study, and two observers are cited in the study's defense.
-          reason: misreads the opening question and treats imaginary observers as witnesses.
+        - text: An exception to a theory is acknowledged, and two observers' attempts to explain it are found wanting.
+          reason: rejects the two observers, of whom the author says, "Both will be right."
         - text: Two possible answers to a question are considered, and one of them is shown to fit the evidence better.
           reason: takes the bus and the road, or the two observers, as rivals, though neither pair is.
         - text: A conclusion reached in the preceding discussion is withdrawn, and a more modest one is put in its place.
@@ -209,12 +209,12 @@
         text: approval, since similar predictions have fared badly
         reason: matches "Given the record of such forecasts, her reticence seems wise."
       distractors:
-        - text: impatience, since her own data make the answer obvious
-          reason: has the author demand an answer, when the author commends her for withholding one.
-        - text: surprise, since she has made bold predictions in the past
-          reason: attributes the earlier forecasts to her, though they were made by others.
-        - text: suspicion, since the answer might undermine her theory
-          reason: suggests a self-serving motive at which the author never hints.
-        - text: indifference, since the question is a trivial one
-          reason: ignores that the author raises the question and comments on her response.
+        - text: mild regret, since her theory implies a clear answer
+          reason: has the author wish for a forecast, though her reticence "seems wise."
+        - text: approval, since the technology is too new to have been studied
+          reason: has the right attitude but a ground that the author does not give.
+        - text: understanding, since the question lies outside her field
+          reason: excuses her on a false ground; accents and conversation are her subject.
+        - text: surprise, since video so closely resembles broadcasting
+          reason: overlooks the remark that video, "unlike broadcasting," involves an exchange.
       solution: 'The last sentence gives the attitude and its ground together: "Given the record of such forecasts, her reticence seems wise." The record in question is the failed prediction about radio with which the passage began. To call someone''s silence wise is to approve of it.'

@@ -14,31 +14,31 @@
         text: Explaining how a desert bird supplies its young with water
         reason: covers the question in the first paragraph and the answer in the other two.
       distractors:
-        - text: Comparing the behavior of captive birds with that of wild birds
-          reason: builds on two details; the behavior proved to be the same in both settings.
-        - text: Arguing that specialists should pay more attention to amateurs
-          reason: draws a moral that the author never states.
-        - text: Describing the ways in which desert birds avoid their predators
-          reason: enlarges one sentence of background into the subject.
-        - text: Questioning a recent account of the structure of a bird's feathers
-          reason: reverses the author's attitude, since the account is accepted.
+        - text: Showing how captivity alters the behavior of a desert bird
+          reason: finds a difference where the behavior proved to be the same in both settings.
+        - text: Weighing two rival accounts of how chicks survive in the desert
+          reason: needs a second account, but the doubting specialists offered none of their own.
+        - text: Tracing how a desert bird's unusual feathers evolved
+          reason: expects an evolutionary history, when the passage tells only how the feathers work.
+        - text: Explaining why a long-accepted report came to be doubted
+          reason: reverses the story, in which a long-doubted report came to be accepted.
       solution: The first paragraph ends by asking how the chicks drink, and the rest of the passage answers. When a passage poses a question, its purpose is usually to answer it. The breeder and the doubting specialists appear only as stages in reaching that answer. Test a choice by asking whether every paragraph contributes to it; a choice that fits a single sentence is too narrow.
     - id: wet-filaments
       topicId: rc-detail
       difficulty: -1.8
       stem: According to the passage, the filaments on a male sandgrouse's belly feathers respond to being wetted by
       key:
-        text: uncoiling to form a thick mat
+        text: straightening to form a thick layer
         reason: restates "unwind and stand upright, forming a dense mat."
       distractors:
-        - text: winding themselves into tight coils
-          reason: describes the filaments when they are dry.
-        - text: shedding the water from their surface
-          reason: describes feathers in general, as the skeptics thought of them.
-        - text: separating from the rest of the feather
-          reason: mentions something that the passage never reports.
-        - text: releasing a thin film of protective oil
-          reason: introduces an oil that appears nowhere in the passage.
+        - text: curling tightly around droplets
+          reason: describes coiling, which is the state of the filaments when they are dry.
+        - text: lying flat against the bird's skin
+          reason: confuses the filaments, which stand upright, with feathers pressed down in flight.
+        - text: swelling as their hollow cores fill
+          reason: takes the sponge comparison too far; no hollow cores are mentioned.
+        - text: locking together to form a waterproof cover
+          reason: has the filaments seal water out, when their mat soaks it up.
       solution: Find "When wetted" in the third paragraph and match the rest of that sentence. Take care not to pick up the previous sentence, which describes dry feathers. The passage gives two states of the same filaments, coiled when dry and unwound when wet. The right answer changes the wording, with "uncoiling" for "unwind" and "thick" for "dense," but adds nothing.
     - id: nearer-nest
       topicId: rc-inference
@@ -48,14 +48,14 @@
         text: be discovered by a predator
         reason: follows from the statement that distant nests protect chicks from predators at water holes.
       distractors:
-        - text: learn to fly early
-          reason: links the age of flight to the nest's location, which the passage does not do.
+        - text: face competition for seeds
+          reason: assumes that food is scarcer near water, which the passage never suggests.
         - text: receive their water from the female rather than the male
           reason: has no support; the female's feathers hold little water wherever she nests.
         - text: be left alone while both parents search for seeds
           reason: describes behavior that is never mentioned.
-        - text: lose part of their water supply to evaporation
-          reason: reverses the logic, since a shorter flight means less evaporation.
+        - text: drink for themselves before they can fly
+          reason: guesses at behavior that the passage never describes for any chicks.
       solution: 'The first paragraph gives the benefit of nesting far from water: safety from the predators that gather there. A nest close to water would lose that benefit. An inference of this kind simply reverses a stated relationship: if distance protects the chicks, nearness exposes them. It needs no new facts about how the parents behave or how fast the young develop.'
     - id: pressed-feathers
       topicId: rc-function
@@ -65,8 +65,8 @@
         text: answer one of the specialists' objections to the report
         reason: connects the detail with the earlier claim that the water would evaporate.
       distractors:
-        - text: explain how the male is able to fly as far as twenty miles without resting
-          reason: treats a way of saving water as a way of saving effort.
+        - text: concede that the specialists were right to think that feathers shed water
+          reason: attaches the detail to the wrong objection, and makes a reply into a concession.
         - text: identify a behavior that the breeder had observed in captive birds
           reason: credits the breeder with an observation that he is not said to have made.
         - text: indicate how the chicks are able to draw moisture from the feathers
@@ -87,16 +87,16 @@
       difficulty: 0.1
       stem: Which of the following best states the main idea of the passage?
       key:
-        text: Research on one town indicates that large-scale production of clothing arose from new methods of sizing before sewing was mechanized.
+        text: Large-scale production of clothing arose from new methods of sizing before sewing was mechanized.
         reason: states both the revised sequence and the cause that Achterberg proposes.
       distractors:
-        - text: Research on one town indicates that the sewing machine did less to lower the price of ready-made clothing than historians have generally supposed.
+        - text: The sewing machine did less to lower the price of ready-made clothing than historians have generally supposed.
           reason: shifts the dispute to prices, an effect that Achterberg accepts.
         - text: The low wages paid to seamstresses delayed the growth of the ready-made clothing industry until the 1860s.
           reason: confuses a delay in buying machines with a delay in the industry's growth.
-        - text: The tape measure enabled tailors to make garments that fit better than those made by traditional methods.
-          reason: claims a better fit, whereas sized garments fit only tolerably.
-        - text: Military demand was more important than civilian demand in persuading clothiers to adopt standard sizes.
+        - text: The sewing machine could not transform the clothing trade until cutting had also been mechanized.
+          reason: invents cutting machinery; what changed in cutting was the use of tables of proportions.
+        - text: Standard sizes, usually credited to civilian clothiers, originated in the need to supply armies.
           reason: attaches military orders to sizes, which had come decades earlier.
       solution: 'The first paragraph announces "a different sequence." The rest supplies it: measurement and sizes came first, then a large industry, and only then the machine. The closing words, "rather than the reverse," confirm that the dispute is about which came first, the industry or the machine. A main idea should express that reversal and not a side issue such as prices.'
     - id: why-machines
@@ -109,19 +109,19 @@
       distractors:
         - text: printed tables of bodily proportions first became available
           reason: names a development that came decades earlier.
-        - text: manufacturers began to offer the machines at lower prices
-          reason: misapplies the remark about lower prices, which concerns clothing.
-        - text: military buyers required machine seams
-          reason: keeps the military but invents a requirement.
-        - text: their output first reached tens of thousands of garments a year
-          reason: describes 1835, when everything was sewn by hand.
+        - text: competitors using machines began to undercut their prices
+          reason: misapplies the remark about lower prices, which came only eventually.
+        - text: military buyers demanded uniform seams
+          reason: keeps the military but invents a requirement about how seams were sewn.
+        - text: the seamstresses whom they employed won higher wages
+          reason: turns a shortage of seamstresses into a raise that is never reported.
       solution: The third paragraph says that most bought machines "only when" military orders exceeded what the available seamstresses could sew. Look for that shortage in other words. Until then, hand labor was so cheap that a machine was not worth buying. The military matters only because of the size of its orders, so a choice that mentions it can still be wrong.
     - id: notched-strips
       topicId: rc-inference
       difficulty: 0.7
       stem: It can be inferred from the passage that the notched strips of paper used by traditional tailors
       key:
-        text: did little to reveal the regular ways in which customers' dimensions varied
+        text: did little to reveal patterns in customers' measurements
         reason: follows, since regularities were noticed only once numbered tapes allowed comparison.
       distractors:
         - text: produced a poorer fit than tables of proportions did
@@ -130,99 +130,99 @@
           reason: confuses the strips with the later method of estimating from the chest.
         - text: remained in use in Halsworth's larger firms until the arrival of the sewing machine
           reason: conflicts with those firms' use of sizes by 1835.
-        - text: were too costly to be used in making garments for any but the wealthiest of a tailor's customers
-          reason: introduces cost, which is not the drawback described.
+        - text: were marked in codes meant to keep a tailor's methods from his rivals
+          reason: reads secrecy into "meaningless for any other customer," which implies none.
       solution: The tape measure "allowed measurements to be compared," and tailors then saw patterns. The implied contrast is that the older strips kept such patterns hidden. The passage also says that a strip was "meaningless for any other customer." It served its one wearer well enough; its weakness was that it carried no numbers to set beside anyone else's.
     - id: all-by-hand
       topicId: rc-function
       difficulty: 0.4
       stem: The author notes that the coats and trousers produced in 1835 were "all sewn by hand" primarily in order to
       key:
-        text: show that the industry arose before its supposed cause did
+        text: challenge a view about the origin of an industry
         reason: explains how the detail undercuts the usual story.
       distractors:
-        - text: emphasize the quality of early ready-made garments
-          reason: imports a modern association of handwork with quality.
+        - text: explain why early ready-made garments fit only tolerably
+          reason: links fit to sewing, though fit depended on the tables used in cutting.
         - text: suggest that Halsworth's firms were slower than firms elsewhere to adopt new methods of production
           reason: makes a comparison with other towns that the passage never offers.
         - text: explain why the firms were able to offer garments in no more than a few sizes
           reason: links the range of sizes to sewing, though sizes were a matter of cutting.
-        - text: cast doubt on the production figures recorded in the clothiers' account books
-          reason: has the author question the evidence on which the passage relies.
+        - text: identify the bottleneck that was holding back an industry
+          reason: treats hand sewing as a constraint in 1835, when such labor was cheap and ample.
       solution: The usual account says that machines made mass production possible. Mass production without any machines is the key evidence against it. Attend to the dates. The machine came into use in the 1850s, and the firms were making tens of thousands of garments by 1835. An effect cannot precede its cause by twenty years.
-- id: precedent-and-settlement
+- id: eclipses-and-day-length
   text: |-
-    It is tempting to judge whether a body of law favors plaintiffs or defendants by counting who wins at trial. Yet the great majority of disputes are settled beforehand, and those that remain are no random sample. Because trials are costly, parties who agree about the likely verdict will both do better by settling. They are most apt to disagree when a case lies close to the line dividing liability from its absence. On one influential model, therefore, plaintiffs should win about half of all trials wherever that line is drawn: a change in the law that favors plaintiffs will alter the terms of settlements, and alter which cases are close, while leaving the rate of victory much as it was.
+    The tides act as a brake on the Earth's rotation, and physicists calculate that they should lengthen the day by about 2.3 milliseconds a century. So slight a change might seem undetectable in any era before atomic clocks. But its effects accumulate: over two thousand years, a planet slowing at that rate falls hours behind one turning steadily. And because the narrow shadow of a total solar eclipse lands on whichever part of the Earth has been turned toward it, a discrepancy of hours displaces the shadow by thousands of kilometers. A chronicler who recorded only that the Sun had vanished over his city thus made, unwittingly, a precise measurement.
 
-    Observed rates often depart widely from one-half, and some scholars regard this as a refutation. Patients suing physicians, for example, win fewer than a third of their trials. But the model predicts an even division only when the parties have equal amounts at stake. A physician who loses at trial forfeits reputation as well as damages, a loss that is no part of the patient's gain. Such a defendant will pay handsomely to settle any case that might well be lost, and will proceed to trial chiefly with those that are very likely to be won.
+    Such records must be handled warily. Chroniclers moved eclipses to coincide with battles and royal deaths, and they copied reports from distant cities without saying so. The first habit is the less damaging, since a total eclipse visits a given place only about once in four centuries, and one that is misdated by a few years can still be identified. The second is fatal. Astronomer Yusuf Demirel therefore admits a report only if some detail ties the observer to a particular spot, a rule that excludes many of the most carefully dated entries in official annals, which were compiled in capitals from provincial dispatches.
 
-    This defense is persuasive in the particular instance, but it carries a price. Stakes such as reputation can seldom be measured independently, and if they are simply inferred from whatever rate of victory is observed, no observation could count against the model. Its advocates would do better to seek occasions on which stakes have changed for identifiable reasons, as when a state begins publishing physicians' settlements along with the verdicts against them. Meanwhile, the model's negative lesson stands, since it requires only that settlement be selective: trial outcomes alone cannot tell us whom the law favors.
+    The reports that remain imply that the day has lengthened by only about 1.8 milliseconds a century. Some historians take the shortfall as a sign that even these reports are corrupt. Yet errors made independently in China, Babylon, and Europe should scatter, and the three sets of reports agree. More probably, something has been working against the tides. Lands near the poles, relieved of the ice sheets of the last glaciation, are still rising, drawing the planet's mass toward its axis; and a spinning body whose mass moves inward turns faster.
   questions:
-    - id: stance
+    - id: main-point
       topicId: rc-main-idea
-      difficulty: 1.4
-      stem: Which of the following best describes the author's overall assessment of the model discussed in the passage?
+      difficulty: 1.3
+      stem: Which of the following best states the main point of the passage about eclipses?
       key:
-        text: Its warning about a kind of evidence is sound, but its predictions need to be tested in a way that allows them to fail.
-        reason: joins the "negative lesson" that stands with the worry that nothing could count against the model.
+        text: Suitably screened, old reports of eclipses indicate that tides are not the only influence on the Earth's rotation.
+        reason: joins the method of the first two paragraphs to the conclusion of the third.
       distractors:
-        - text: Its predictions have been confirmed in medical cases, but it is unlikely to apply to disputes in which reputation plays no part.
-          reason: reverses matters, since the basic prediction is meant for cases with equal stakes.
-        - text: It is logically coherent, but the rates of victory observed at trial have shown its central assumption to be false.
-          reason: adopts the view of the scholars whom the second paragraph answers.
-        - text: It cannot be tested by any observation, and so no lesson about the interpretation of trial outcomes should be drawn from it.
-          reason: ignores both the test that the author proposes and the lesson that the author keeps.
-        - text: It explains why most disputes are settled, but it understates how much the law favors defendants.
-          reason: attributes to the author a view on whom the law favors, which the author says trials cannot show.
-      solution: 'The last paragraph holds the verdict, in two parts: the defense risks making the model untestable, yet the caution about counting trial wins survives. The answer needs both. The proposal to study changes in stakes shows that the author thinks the model can be tested.'
-    - id: change-in-law
+        - text: Old reports of eclipses, though imprecise, reveal that physicists have overestimated the braking force of the tides.
+          reason: faults the tidal calculation, whereas the author keeps it and adds an opposing influence.
+        - text: An apparent conflict between physics and old reports of eclipses disappears once secondhand reports are excluded.
+          reason: has screening remove the shortfall, but it is the screened reports that show it.
+        - text: Knowledge of the Earth's rotation allows historians to correct the dates that chroniclers assigned to events.
+          reason: reverses the direction of the inquiry, which uses chronicles to learn about rotation.
+        - text: Agreement among old reports of eclipses may owe more to the habit of copying than to accurate observation.
+          reason: distrusts an agreement that the author regards as independent and therefore convincing.
+      solution: The first paragraph explains why eclipse reports can measure the Earth's slowing, the second how bad reports are removed, and the third what the rest show. They show less slowing than tides would cause, and the author concludes that "something has been working against the tides."
+    - id: excluded-entries
       topicId: rc-detail
       difficulty: 1
-      stem: According to the model as it is described in the first paragraph, a change in the law that favors plaintiffs would have little effect on which of the following?
+      stem: The passage indicates that Demirel excludes many entries in official annals because those entries
       key:
-        text: The proportion of trials that end in a verdict for the defendant
-        reason: is the complement of the plaintiffs' rate of victory, which stays "much as it was."
+        text: leave it uncertain where an eclipse was seen
+        reason: follows from his rule that a detail must tie the observer to a particular spot.
       distractors:
-        - text: The amounts that defendants agree to pay in order to avoid trial
-          reason: refers to the terms of settlements, which the passage says will change.
-        - text: The kinds of cases in which the parties disagree about the likely verdict
-          reason: refers to which cases are close, which will also change.
-        - text: The location of the line that divides liability from its absence
-          reason: is the very thing that a change in the law moves.
-        - text: The likelihood that a plaintiff with a given set of facts would win
-          reason: confuses the overall rate with the prospects of a particular case, which improve.
-      solution: The paragraph's last sentence lists two things that change and one that does not. If plaintiffs' share of wins is steady, so is defendants' share. Every trial that plaintiffs do not win is won by defendants, so the answer is the passage's statement seen from the other side.
-    - id: published-settlements
+        - text: may have been redated to suit political events
+          reason: names the less damaging habit; these entries are among the most carefully dated.
+        - text: omit the hour at which an eclipse began
+          reason: demands a time of day, which the method does not need.
+        - text: do not distinguish total eclipses from partial ones
+          reason: raises a possible defect of old reports that the passage never mentions.
+        - text: may record predictions rather than observations
+          reason: doubts that anyone saw the eclipses, when the doubt is about the observer's location.
+      solution: Demirel's rule concerns place. Annals were compiled in capitals from provincial dispatches, so an entry may describe an eclipse seen far from where it was written down. Since the measurement depends on where the shadow fell, even an exact date cannot save such an entry.
+    - id: rising-ends
       topicId: rc-inference
-      difficulty: 2.4
-      stem: The passage suggests that, if the model is correct and a state began publishing physicians' settlements, making them as damaging to reputation as lost trials, which of the following would most likely occur in that state?
+      difficulty: 2
+      stem: If the author's explanation of the shortfall is correct, which of the following would most likely happen if lands near the poles stopped rising and the tides were unchanged?
       key:
-        text: Patients would win a larger share of the cases that went to trial.
-        reason: follows, because physicians would stop paying extra to keep losable cases out of court.
+        text: The day would lengthen more rapidly than it has in historical times.
+        reason: follows, because the tidal brake would no longer be partly offset.
       distractors:
-        - text: Physicians would offer larger sums to settle cases that they might lose.
-          reason: reverses the effect; a settlement that no longer protects reputation is worth less.
-        - text: Physicians would go to trial only with cases that they were nearly sure to win.
-          reason: describes the behavior that publication would weaken.
-        - text: The legal standard for finding a physician liable would shift in favor of patients.
-          reason: confuses a change in stakes with a change in the law.
-        - text: A smaller share of patients' claims would go to trial.
-          reason: points the wrong way, since a trial now offers the only chance of escaping the harm.
-      solution: Patients now win rarely because physicians buy their way out of risky cases to protect their reputations. If settling harms reputation too, more of those risky cases will be tried, and patients will win a good many of them. The author offers this change as a test because it alters the stakes while leaving the law alone.
-    - id: no-part-of-gain
+        - text: The day would go on lengthening, but more slowly than before.
+          reason: treats the rising land as a second brake, when it works against the tides.
+        - text: The day would stop growing shorter and hold to a constant length.
+          reason: supposes that the day has been shortening, though the rising land only reduces its lengthening.
+        - text: The Earth's rotation would slow by more than the tides can account for.
+          reason: overshoots, since removing the offset would bring the rate up only to the tidal figure.
+        - text: The gap between the calculated and observed rates would widen.
+          reason: points the wrong way, because the rising land is what creates the gap.
+      solution: Tides alone would add 2.3 milliseconds a century, but the day has gained only 1.8. The author credits the difference to rising land, which speeds the spin. Take that influence away and the tides act unopposed, so the rate climbs from 1.8 toward 2.3.
+    - id: four-centuries
       topicId: rc-function
-      difficulty: 1.6
-      stem: The author observes that a physician's loss of reputation is "no part of the patient's gain" primarily in order to
+      difficulty: 1.4
+      stem: The author notes that a total eclipse visits a given place "only about once in four centuries" primarily in order to
       key:
-        text: establish that a condition attached to one of the model's predictions is not met in medical cases
-        reason: shows that the stakes are unequal, so that an even division is not to be expected.
+        text: explain why one kind of distortion need not make a report useless
+        reason: fits the point that a misdated eclipse is unlikely to be confused with another.
       distractors:
-        - text: suggest that the damages awarded to patients do not fully compensate them for their injuries
-          reason: raises the fairness of awards, which is not discussed.
-        - text: explain why patients and physicians tend to disagree about the likely verdict in a case
-          reason: confuses a difference in stakes with a difference in forecasts.
-        - text: illustrate the difficulty of measuring what the parties to a dispute have at stake
-          reason: borrows a point that is made only in the next paragraph, for another purpose.
-        - text: support the contention that the law governing medical cases favors defendants
-          reason: draws the very inference from trial outcomes that the passage warns against.
-      solution: The previous sentence says that the model predicts an even split "only when the parties have equal amounts at stake." A loss to one side that the other does not receive is what makes stakes unequal. Damages pass from one party to the other and so matter equally to both; reputation does not.
+        - text: suggest why chroniclers were tempted to link eclipses with great events
+          reason: offers a motive for the habit, whereas the author is assessing the harm that it does.
+        - text: account for the small number of reports that survive a test
+          reason: attributes to rarity a loss that results from doubts about the observer's location.
+        - text: show why a claim to have witnessed an eclipse should be doubted
+          reason: makes rarity a ground for suspicion, when it is what lets a report be identified.
+        - text: indicate why a change can be detected only over long periods
+          reason: borrows from the first paragraph, where long periods matter because small effects accumulate.
+      solution: The words follow "since," so they support the claim just before them, that moving an eclipse's date is "the less damaging" habit. If a city sees one total eclipse in centuries, a report that is wrong by a few years can refer to only one event.

@@ -14,46 +14,46 @@
         text: How did local times come to be replaced by time zones?
         reason: covers the story from town clocks to official zones.
       distractors:
-        - text: Why did some newspapers distrust the railroad companies?
-          reason: concerns half of one sentence.
-        - text: How did railroads reduce the number of accidents on their lines?
-          reason: enlarges a brief mention of safety.
-        - text: Why did the government take so long to regulate the railroads?
-          reason: raises a subject broader than timekeeping and never discussed.
-        - text: How did towns determine the moment at which noon occurred?
-          reason: is answered in the first sentence and then left behind.
+        - text: Why did most towns resist the adoption of time zones?
+          reason: assumes wide resistance, though most communities reset their clocks within months.
+        - text: How did the government get the railroads to agree on time zones?
+          reason: gives the lead to a government that acted thirty-five years after the railroads.
+        - text: How were the boundaries between the time zones chosen?
+          reason: asks about boundaries, which the passage never discusses.
+        - text: Why did the first system of time zones fail?
+          reason: confuses the zones, which lasted, with the company times that they replaced.
       solution: 'The passage is a history in three steps: town time, company time, and zones. The right question is the one that needs all three paragraphs for its answer. Newspapers, safety, and the government each appear briefly as parts of that history. A choice can mention something that is really in the passage and still be far too narrow to describe the whole.'
     - id: company-time
       topicId: rc-detail
       difficulty: -1.9
       stem: According to the passage, before 1883 a railroad usually ran its trains by the time of
       key:
-        text: the city in which its main offices were located
+        text: the city in which it had its main offices
         reason: restates "the city where it had its headquarters."
       distractors:
-        - text: the town through which each train was passing
-          reason: describes the arrangement that railroads found unusable.
+        - text: the largest city that its trains served
+          reason: substitutes the largest city for the one where the company had its headquarters.
         - text: the station at the eastern end of its line
           reason: names a rule that the passage does not mention.
         - text: the largest company with which it shared a station
           reason: conflicts with the three different clocks in one station.
-        - text: the zone assigned to it by the government
-          reason: refers to zones, which did not yet exist.
+        - text: the observatory nearest the middle of its line
+          reason: introduces an observatory, which appears nowhere in the passage.
       solution: 'The second paragraph says that each railroad adopted one time for its whole line and tells which time that usually was. "Headquarters" in the passage becomes "main offices" in the answer. The date in the question matters: the zones came in 1883, so look at the paragraph that describes the period before them.'
     - id: law-of-1918
       topicId: rc-inference
       difficulty: -0.8
       stem: The passage suggests that the government's action in 1918 had which of the following results?
       key:
-        text: It changed little in the daily lives of most people.
+        text: It left most people's routines as they were.
         reason: follows from its "merely confirming" existing practice.
       distractors:
         - text: It forced the railroads to accept a less convenient system.
           reason: describes what the railroads had feared, not what happened.
         - text: It greatly reduced the number of missed connections.
           reason: credits the law with a benefit that would have come in 1883.
-        - text: It led several cities to return to keeping local time.
-          reason: reports a reaction that is never mentioned.
+        - text: It led banks and post offices to reset their clocks.
+          reason: dates to 1918 a change that most communities made within months in 1883.
         - text: It increased the number of zones in the country.
           reason: has no support; the law made the existing zones official.
       solution: The last sentence says that the law confirmed what most people had long been doing. A law of that kind alters little. Most communities had reset their clocks within months of the railroads' agreement, thirty-five years earlier. Any practical benefit of the zones therefore dates from 1883 and cannot be credited to the law.
@@ -62,17 +62,17 @@
       difficulty: -0.9
       stem: The author mentions a station that "might display three clocks" in order to
       key:
-        text: illustrate a difficulty caused by the railroads' first solution
+        text: illustrate a drawback of company times
         reason: gives an example of the "new problem" just announced.
       distractors:
-        - text: show how carefully the railroads attended to passengers' needs
-          reason: treats a source of confusion as a service.
-        - text: suggest that the clocks of the period were often unreliable
-          reason: blames the clocks, which were set differently on purpose.
+        - text: show why local time made single tracks unsafe
+          reason: goes back to the earlier problem, which company times had already solved.
+        - text: describe a device that helped passengers make connections
+          reason: presents the clocks as a help, though passengers often missed their trains.
         - text: explain why some cities refused to adopt the new zones
           reason: connects the example with a later event.
-        - text: indicate how large the busiest stations had become
-          reason: mistakes the point for one about size.
+        - text: suggest how slowly the zones took hold
+          reason: places the example after 1883, when it belongs to the period before the zones.
       solution: 'Read the sentence before the example: "But this solution created a new problem." The three clocks show what that problem was. Giving each company one time solved the problem along a single line but not where lines met. The example prepares for the third paragraph, in which the companies agree on common zones.'
 - id: seedling-enemies
   text: |-
@@ -87,58 +87,58 @@
       difficulty: 0.3
       stem: Which of the following best summarizes the passage's central point?
       key:
-        text: An experiment supports one account of how tropical tree diversity is maintained but leaves a related question open.
+        text: An experiment indicates that fungi help maintain a tropical forest's diversity, though not why the tropics are so diverse.
         reason: includes both Carbajal's result and its stated limit.
       distractors:
-        - text: An experiment has shown that fungi are the reason tropical forests contain more tree species than temperate ones.
-          reason: claims what the last paragraph says has not been shown.
-        - text: Surveys and experiments have produced conflicting evidence about the survival of seedlings near adults of their own kind.
-          reason: invents a conflict; the experiment explains the surveys.
-        - text: Competition among trees of the same species is more intense than ecologists had previously believed it to be.
-          reason: promotes the alternative that the experiment counts against.
-        - text: The use of chemicals to control fungi and insects poses a threat to the diversity of tropical forests.
-          reason: mistakes a research method for the subject.
+        - text: An experiment indicates that fungi, which thrive in warmth, are the reason that tropical forests are richer in species than others.
+          reason: claims just what the last paragraph says the results do not show.
+        - text: An experiment confirms that seedlings fare poorly near their own kind but leaves open whether enemies or competition are to blame.
+          reason: describes the surveys; the experiment was what separated the two possibilities.
+        - text: An experiment suggests that a pattern long attributed to natural enemies results from competition within species.
+          reason: reverses the outcome, since fungicide removed the harm of growing near one's own kind.
+        - text: An experiment suggests that insects and fungi maintain tropical diversity together, though neither can do so alone.
+          reason: gives insects a share, although removing them left variety unchanged.
       solution: 'The passage moves from a hypothesis to a test to an assessment. The assessment is favorable but limited, and the summary must be both. Keep two questions apart: what maintains diversity in this forest, and why the tropics have more of it. The experiment addresses only the first.'
     - id: insecticide
       topicId: rc-detail
       difficulty: -0.3
       stem: According to the passage, treating plots with insecticide had which of the following effects?
       key:
-        text: More seedlings survived.
+        text: The number of surviving seedlings rose.
         reason: matches "greatly increased the total number of seedlings that survived."
       distractors:
-        - text: Fewer species were represented.
-          reason: describes the fungicide plots.
-        - text: Fungi became more abundant.
-          reason: reports something that the passage does not.
-        - text: Adult trees produced more seeds.
-          reason: concerns adults, whose response is not described.
-        - text: Rare species gained an advantage.
-          reason: conflicts with the unchanged variety.
+        - text: The variety of seedlings declined.
+          reason: reports the effect of the fungicide; the insecticide left variety unchanged.
+        - text: Losses to fungi increased.
+          reason: supposes that fungi took the insects' place, which is not reported.
+        - text: Seedlings stopped suffering near their own kind.
+          reason: describes the plots that were treated with fungicide.
+        - text: Common species gained at the expense of rare ones.
+          reason: would mean a loss of variety, which did not occur in these plots.
       solution: 'The last sentence of the second paragraph gives two facts about the insecticide: numbers rose and variety stayed the same. The experiment had two chemical treatments with different results, and the main risk is mixing them up. Fungicide reduced the variety of seedlings; insecticide raised their number. Check which one the question names before choosing.'
     - id: insects-general
       topicId: rc-inference
       difficulty: 1.3
       stem: Carbajal's results most strongly suggest that, in the forest she studied, the insects that kill seedlings
       key:
-        text: do not bear much more heavily on common species than on rare ones
+        text: attack common and rare species at roughly similar rates
         reason: explains why removing them raised survival without reducing variety.
       distractors:
         - text: destroy fewer seedlings in a typical year than the fungi there do
           reason: compares totals, though the passage gives no total for fungi.
-        - text: are responsible for carrying fungi from adult trees to nearby seedlings
-          reason: would make the insecticide mimic the fungicide, which it did not.
-        - text: are more numerous around rare species than they are around common ones
-          reason: would make variety rise when insects were removed.
-        - text: have little influence on the number of seedlings that survive
-          reason: contradicts the large rise in survival.
+        - text: do their greatest damage close to adult trees of a seedling's own species
+          reason: assigns to insects the pattern that the experiment traced to fungi.
+        - text: specialize more narrowly than the fungi there do
+          reason: points the wrong way, since specialized enemies would have affected variety.
+        - text: affect which species survive more than how many seedlings do
+          reason: reverses the result, in which numbers changed and variety did not.
       solution: 'Enemies maintain variety by striking hardest at whatever is common. Insects kill many seedlings, yet removing them leaves variety unchanged, so their damage must be spread fairly evenly. Contrast the fungi: removing them did reduce variety, which shows that they had been holding the common species back.'
     - id: identical-needs
       topicId: rc-function
       difficulty: 0.5
       stem: The author refers to competition among members of a species primarily in order to
       key:
-        text: explain why the surveys were not sufficient to establish the hypothesis
+        text: explain why the surveys were inconclusive
         reason: identifies a second cause that would give the same survey results.
       distractors:
         - text: account for the decline in variety in the plots treated with fungicide
@@ -163,17 +163,17 @@
       difficulty: 1.5
       stem: The primary purpose of the passage is to argue that
       key:
-        text: a research finding holds under narrower conditions than has been recognized
+        text: the advantage of one form of accountability depends on the soundness of accepted methods
         reason: captures the claim that process accountability wins when the approved method is correct.
       distractors:
-        - text: a widely recommended practice should be replaced by the one it was meant to improve on
-          reason: draws the conclusion that the author calls hasty.
-        - text: laboratory experiments can reveal little about how decisions are made in organizations
-          reason: overreaches, since the author relies on Castellanos's experiment.
-        - text: two practices usually thought to be distinct have much the same effect on decisions
-          reason: denies a difference on which the whole passage rests.
-        - text: managers make better decisions when they are not required to answer for them
-          reason: proposes an option that is never considered.
+        - text: a form of accountability favored by researchers is in most settings inferior to its rival
+          reason: draws the conclusion that the last paragraph calls "hasty."
+        - text: two forms of accountability work best when each is used to offset the other's defects
+          reason: recommends a combination that the author never discusses.
+        - text: a form of accountability that improves decisions also dulls people's ability to notice change
+          reason: conflicts with the questionnaires, which show that subjects noticed just as early.
+        - text: the benefits of accountability depend less on its form than on who is judging
+          reason: dismisses the distinction on which the whole passage rests.
       solution: The author accepts the research but notices a hidden feature of its tasks and shows that the result changes when the feature is removed. That limits a finding without reversing it. The warning against a "hasty" conclusion in the last paragraph shows that the author is not changing sides.
     - id: earlier-subjects
       topicId: rc-detail
@@ -185,25 +185,25 @@
       distractors:
         - text: slower to stop using a formula that was no longer valid
           reason: reports Castellanos's later result.
-        - text: more anxious about the influence of luck on their performance
-          reason: describes the other group.
+        - text: more confident in the decisions that they reached
+          reason: turns the other group's anxiety into a finding about confidence that is not reported.
         - text: quicker to notice errors in the information that they were given
           reason: mentions errors that those tasks did not contain.
-        - text: less consistent in the weight that they gave to evidence
-          reason: assigns to them the inconsistency of those judged on results.
+        - text: more selective in the evidence that they considered
+          reason: reverses the finding that they "weigh more of the available evidence."
       solution: Stay in the first paragraph. The later finding, that these subjects cling to a formula, sounds like the opposite and is the trap. To be less inclined to persist is to be more willing to give up. The paragraph credits these subjects with that and with weighing more evidence.
     - id: stable-setting
       topicId: rc-inference
       difficulty: 1.8
       stem: The author would most likely agree that, in a business whose approved methods are sound and whose conditions do not change, judging managers by results would
       key:
-        text: impose costs without providing a compensating benefit
+        text: make their decisions worse and bring no offsetting gain
         reason: restates the remark that in stable settings its costs "purchase nothing."
       distractors:
         - text: produce decisions about as good as those produced by judging them on process
           reason: ignores the anxiety and inconsistency that the author calls real costs.
-        - text: discourage them from departing from the methods that their superiors approve
-          reason: describes the effect of judging by process.
+        - text: sacrifice some consistency in return for useful innovation
+          reason: assumes a gain, though in stable settings the costs "purchase nothing."
         - text: be the surest way to reveal which of them understand the business best
           reason: overlooks the role of luck in results.
         - text: lead them to perform well at first but less well as time went on
@@ -214,8 +214,8 @@
       difficulty: 2.2
       stem: The author mentions the subjects' responses to private questionnaires most likely in order to
       key:
-        text: indicate that they were slow to act rather than slow to notice
-        reason: supports the claim that the problem is one of incentive, as with the loan officer.
+        text: rule out one explanation of their slowness to drop the formula
+        reason: eliminates failure to notice, leaving the incentive that also binds the loan officer.
       distractors:
         - text: suggest that their reports of their own reasoning should not be taken at face value
           reason: doubts the reports, though the author relies on them.

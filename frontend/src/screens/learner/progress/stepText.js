@@ -1,6 +1,6 @@
 import { formatCount, joinDetails } from '../../../utils/format.js';
 import { getTopicLook } from '../../../utils/topics.js';
-import { describeMastery } from './progressText.js';
+import { formatMastery } from './progressText.js';
 
 const STEP_DESCRIBERS = {
   diagnostic: ({ questionCount }) => ({
@@ -12,7 +12,7 @@ const STEP_DESCRIBERS = {
   practice: ({ topic }) => ({
     ...getTopicLook(topic),
     title: topic.attempts > 0 ? 'Practise your weakest topic' : 'Practise a new topic',
-    subtitle: joinDetails(topic.name, describeMastery(topic)),
+    subtitle: topic.attempts > 0 ? `${topic.name}, at ${formatMastery(topic)}` : topic.name,
   }),
   test: () => ({
     icon: 'timer-outline',

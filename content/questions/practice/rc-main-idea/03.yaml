@@ -89,7 +89,7 @@
       distractors:
         - text: To trace a problem to its source and propose a remedy
           reason: adds a remedy, though the passage ends without recommending anything.
-        - text: To identify an unintended cost of a common personnel policy of rotation
+        - text: To identify an unintended cost of rotating managers
           reason: blames rotation, which only makes the hoarding visible by interrupting it.
         - text: To offer another reading of a study's results
           reason: mistakes objections that the author answers for the author's own view.

@@ -21,7 +21,7 @@
           reason: takes the record at face value, which is the error that the author warns against.
         - text: The gaps in layered rocks can reveal as much as the layers do.
           reason: makes evidence of the gaps, most of which leave "no visible mark."
-      solution: The first paragraph gives the old assumption, a nearly complete record. The second shows that unseen pauses occur at every scale, and the third draws out what follows. Everything turns on the record's being mostly gaps. Species and storms are illustrations of that point, so choices about them are too narrow.
+      solution: The first paragraph gives the old assumption, a nearly complete record. The second shows that unseen pauses occur at every scale, and the third draws out what follows. Everything turns on the record's being mostly gaps. Species and storms appear only as illustrations of how such a record can mislead.
     - id: second-paragraph
       difficulty: 1
       stem: Which of the following best describes the line of reasoning in the second paragraph of the passage?
@@ -109,7 +109,7 @@
           reason: demands an account of the disappearance, when the traits are meant to explain the return.
         - text: receptive, although it has yet to be put to any test
           reason: transfers to this explanation the author's verdict on Oyelaran's proposal.
-      solution: '"This may be right, but" signals doubt short of rejection. Two grounds follow. The evidence is often "just the adult success that it is meant to explain," which is reasoning in a circle, and direct measures show the traits fading. Three choices are negative, so the stated reason must decide among them.'
+      solution: '"This may be right, but" signals doubt short of rejection. Two grounds follow. The evidence is often "just the adult success that it is meant to explain," which is reasoning in a circle, and direct measures show the traits fading. Most of the choices are negative, so the stated reason must decide among them.'
     - id: second-paragraph
       difficulty: 0.7
       stem: Which of the following best expresses the main point of the second paragraph of the passage?

@@ -23,7 +23,7 @@
           reason: reverses the point, which is that developers should learn what factories know.
         - text: Delays that firms attribute to heavy workloads are more often due to poor scheduling.
           reason: denies the link between workload and waiting that the passage establishes.
-      solution: 'The passage explains why high utilization causes long waits and why this is easy to overlook, and then says what to do: set "the cost of waiting against the cost of idleness." The author prescribes no particular level of utilization. A choice more specific than the author''s own advice is wrong even if it sounds practical.'
+      solution: 'The passage explains why high utilization causes long waits and why this is easy to overlook, and then says what to do: set "the cost of waiting against the cost of idleness." The author prescribes no particular level of utilization. A choice that goes beyond the author''s own advice is wrong even if it sounds practical.'
     - id: laboratory-head
       difficulty: 1.5
       stem: The author's remark that the head of the testing laboratory is "doing it well" is best understood as conveying

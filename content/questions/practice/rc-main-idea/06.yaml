@@ -95,7 +95,7 @@
           reason: treats as verbal a disagreement about what really happens among the atoms.
         - text: Glass, long thought to lack any order, owes its rigidity to order of a subtle kind.
           reason: adopts one side of a question that the author says is undecided.
-      solution: The first paragraph refutes the legend, but the passage does not stop there. The second explains the truth from which the error grew, and the third presents the unsolved problem that the legend obscures. A main idea has to span all three. A choice that merely debunks the legend is accurate and too narrow.
+      solution: The first paragraph refutes the legend, but the passage does not stop there. The second explains the truth from which the error grew, and the third presents the unsolved problem that the legend obscures. A main idea has to span all three. It must also leave the legend false and the physicists' question open.
     - id: believers-attitude
       difficulty: 0.5
       stem: In the second paragraph, the author's attitude toward people who conclude that glass is a liquid is best described as
@@ -169,7 +169,7 @@
           reason: expects a synthesis, but the author leaves the remaining dispute unsettled.
         - text: To recount how a new method ended a long debate among demographers
           reason: overlooks the last paragraph, in which the decisive study has not been done.
-      solution: 'Notice who is speaking. Every contested claim is attributed: "demographers drew," "Thorvald has proposed," "Her critics reply," "supporters answer." The author adds only what both sides accept and what would settle the rest. When the author never takes a side, the purpose is to describe a debate, and choices beginning "argue" or "defend" fail.'
+      solution: 'Notice who is speaking. Every contested claim is attributed: "demographers drew," "Thorvald has proposed," "Her critics reply," "supporters answer." The author adds only what both sides accept and what would settle the rest. When the author never takes a side, the purpose is to describe a debate, and choices that have the author argue, caution or propose all fail.'
     - id: second-paragraph
       difficulty: 1.7
       stem: Which of the following best describes how the view presented in the second paragraph is related to the view presented in the first?

@@ -55,7 +55,7 @@
           reason: ranks two debts that the paragraph presents as mutual and does not compare.
         - text: Sail and steam coexisted because each kept to its own trades.
           reason: recalls the second paragraph, and misses the active help that the third describes.
-      solution: 'The paragraph''s first and last sentences state its point: the two were not simply rivals, and "each technology enlarged the field of the other." Between them come examples running both ways, tugs and winches helping sail, and coal carriers helping steam. A choice that reports help in only one direction is too narrow.'
+      solution: 'The paragraph''s first and last sentences state its point: the two were not simply rivals, and "each technology enlarged the field of the other." Between them come examples running both ways, tugs and winches helping sail, and coal carriers helping steam. The paragraph does not say which side gained more, only that both did.'
     - id: paragraph-relation
       difficulty: 1.2
       stem: Which of the following best describes the relationship between the second paragraph and the third paragraph?
@@ -169,7 +169,7 @@
           reason: counts yellow as a puzzle and has the author rank the answers.
         - text: A traditional answer to a puzzle is presented, and the research that led to its replacement is summarized.
           reason: puts in sequence two schools that exist side by side.
-      solution: 'The first three paragraphs are easy to label: why red, the sunscreen answer, the insect answer. Several choices get that far, so the last paragraph decides. It does not pick a winner, merge the views or refute them. It complains that each school gathers only evidence that cannot tell the hypotheses apart.'
+      solution: 'The first three paragraphs are easy to label: why red, the sunscreen answer, the insect answer. The last paragraph decides the question. It does not pick a winner, merge the views or refute them. It complains that each school gathers only evidence that cannot tell the hypotheses apart.'
     - id: diligence
       difficulty: 1
       stem: The author's reference to "such diligence" in the last sentence of the passage expresses

@@ -183,8 +183,8 @@
           reason: understates a claim that the author treats as settled.
         - text: polite skepticism
           reason: transfers to this limited claim the doubts aimed at popular accounts.
-        - text: grudging concession
-          reason: implies reluctance, though the author argues for the claim readily.
+        - text: qualified support
+          reason: looks for a hedge, but the author's reservations concern only the larger claim about the whole forest.
         - text: studied neutrality
           reason: ignores the author's statement that the opposing position is untenable.
       solution: The author's attitude depends on which claim is at issue. That the whole forest was a garden is called a myth. That "parts of the basin were densely and permanently settled" is stated without any hedge and is said to be doubted by no specialist. The question asks about the second, limited claim, so the strong answer is right.

@@ -95,7 +95,7 @@
           reason: offers a rule of reversibility that the author never proposes.
         - text: Objections to cleaning reveal more about viewers' attachment to the familiar than about any harm done.
           reason: sides with the restorers, whereas the author faults an assumption of both parties.
-      solution: The author describes a quarrel, denies an assumption made by both sides, and concludes with "then" that a restorer is an interpreter who should be presented as one. Each choice has a reason and a conclusion, so check both halves. Several begin with something from the passage and end with advice that the author does not give.
+      solution: The author describes a quarrel, denies an assumption made by both sides, and concludes with "then" that a restorer is an interpreter who should be presented as one. Most of the choices have a reason and a conclusion, so check both halves. Several begin with something from the passage and end with advice that the author does not give.
     - id: second-paragraph
       difficulty: 0.6
       stem: Which of the following best describes the role of the second paragraph in the structure of the passage?

@@ -23,7 +23,7 @@
           reason: credits the mortar, whereas the secret proved to be the shape of the tablets.
         - text: Efforts to copy a natural design tend to stall until instruments can reveal its finest features.
           reason: blames the instruments, though the first investigators had seen the bumps and ignored them.
-      solution: 'All of the choices treat nacre as an example, so the question is what it exemplifies. The author says so in the last paragraph: a copyist can tell essential features from accidental ones "only if she already understands how the original works." The early imitators had seen the bumps; what they lacked was an understanding of them.'
+      solution: 'Nacre serves as an example, so the question is what it exemplifies. The author says so in the last paragraph: a copyist can tell essential features from accidental ones "only if she already understands how the original works." The early imitators had seen the bumps; what they lacked was an understanding of them.'
     - id: mollusk
       difficulty: 1.2
       stem: The phrase "the sort of imperfection to be expected of a mollusk" is best understood as expressing the author's
@@ -183,8 +183,8 @@
           reason: divides the paragraphs by party, though each discusses both parties.
         - text: The second advances a general theory about an arrangement, and the third describes a case for which the theory cannot account.
           reason: treats America as an exception, when it is what the theory predicts.
-        - text: The second identifies a defect in an arrangement, and the third describes the legal reforms by which the defect was corrected.
-          reason: mistakes the masters' retreat from training for a legal remedy.
+        - text: The second explains why an arrangement favored one party, and the third shows how the other won reforms.
+          reason: treats flight as reform, and a bargain that was balanced over its term as one-sided.
         - text: The second describes the early form of an arrangement, and the third describes how it was carried from one continent to another.
           reason: finds a story of transmission in what is a comparison.
       solution: The second paragraph reasons that apprenticeship "could survive only where something prevented" the apprentice from leaving, and notes that Europe had such a barrier. The third shows that America had none and that masters stopped training. The different outcome confirms the theory, so the contrast between continents is not a contrast between theory and exception.

@@ -49,8 +49,8 @@
       distractors:
         - text: An argument is stated, two counterexamples to it are described, and the argument is rejected.
           reason: counts the tomato canner as a counterexample and misses the endorsement.
-        - text: An argument is endorsed, two examples that support it are given, and it is extended to other fields.
-          reason: overlooks that the second example shows where the argument fails.
+        - text: An argument is accepted, it is shown to imply the two earlier ones, and two examples of it are given.
+          reason: revives two grounds that the author has just said do not withstand examination.
         - text: Two arguments are contrasted, an example of each is given, and a compromise is recommended.
           reason: finds two arguments in a paragraph that examines one.
         - text: An argument is stated, the motives of those who make it are questioned, and judgment is withheld.

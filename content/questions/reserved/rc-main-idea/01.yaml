@@ -45,7 +45,7 @@
       difficulty: -0.7
       stem: The passage suggests that sandgrouse chicks in a nest very close to a water hole would be more likely than other sandgrouse chicks to
       key:
-        text: be discovered by a predator
+        text: be found by animals that prey on young birds
         reason: follows from the statement that distant nests protect chicks from predators at water holes.
       distractors:
         - text: face competition for seeds
@@ -138,7 +138,7 @@
       difficulty: 0.4
       stem: The author notes that the coats and trousers produced in 1835 were "all sewn by hand" primarily in order to
       key:
-        text: challenge a view about the origin of an industry
+        text: challenge a common view about how the ready-made clothing industry got its start
         reason: explains how the detail undercuts the usual story.
       distractors:
         - text: explain why early ready-made garments fit only tolerably

@@ -45,7 +45,7 @@
       difficulty: -0.8
       stem: The passage suggests that the government's action in 1918 had which of the following results?
       key:
-        text: It left most people's routines as they were.
+        text: It left the daily routines of most people much as they had been.
         reason: follows from its "merely confirming" existing practice.
       distractors:
         - text: It forced the railroads to accept a less convenient system.
@@ -138,15 +138,15 @@
       difficulty: 0.5
       stem: The author refers to competition among members of a species primarily in order to
       key:
-        text: explain why the surveys were inconclusive
+        text: explain why the findings of earlier surveys could not be regarded as conclusive
         reason: identifies a second cause that would give the same survey results.
       distractors:
         - text: account for the decline in variety in the plots treated with fungicide
           reason: assigns to competition a result attributed to the loss of fungi.
         - text: suggest a way in which temperate forests differ from tropical forests
           reason: moves the point to a comparison made only later.
-        - text: question whether seedlings really die more often near their own kind
-          reason: doubts a pattern that the author calls confirmed.
+        - text: explain why the best competitor among the trees does not crowd out the rest
+          reason: treats as the author's answer a possibility that is raised only to be tested and rejected.
         - text: introduce the explanation that the author considers most likely
           reason: mistakes a rival that is tested and set aside for the author's view.
       solution: The sentence begins "But that pattern would also arise if." It shows that the existing evidence had two readings, which is why an experiment was needed. The next sentence confirms the purpose with "To separate these possibilities." Since fungicide removed the harm of being near one's own kind, competition was not its cause.
@@ -197,7 +197,7 @@
       difficulty: 1.8
       stem: The author would most likely agree that, in a business whose approved methods are sound and whose conditions do not change, judging managers by results would
       key:
-        text: make their decisions worse and bring no offsetting gain
+        text: tend to make their decisions worse without bringing any offsetting gain
         reason: restates the remark that in stable settings its costs "purchase nothing."
       distractors:
         - text: produce decisions about as good as those produced by judging them on process
@@ -214,7 +214,7 @@
       difficulty: 2.2
       stem: The author mentions the subjects' responses to private questionnaires most likely in order to
       key:
-        text: rule out one explanation of their slowness to drop the formula
+        text: rule out one possible explanation of why some were so slow to give up the formula
         reason: eliminates failure to notice, leaving the incentive that also binds the loan officer.
       distractors:
         - text: suggest that their reports of their own reasoning should not be taken at face value
@@ -223,6 +223,6 @@
           reason: misreads "just as early" as "earlier."
         - text: explain why they outperformed the other subjects in the first stage of the task
           reason: attaches the detail to the period before the formula failed.
-        - text: show that the formula lost its validity too gradually for the change to be detected
-          reason: contradicts their having reported its failures.
+        - text: show that the two groups had begun the task with equal faith in the formula
+          reason: misstates what the questionnaires recorded, which was when subjects noticed the formula's failures.
       solution: Subjects might have kept the formula because they did not notice its failure or because dropping it was hard to defend. The questionnaires eliminate the first reading and leave the author's. They knew as early as anyone and carried on regardless.

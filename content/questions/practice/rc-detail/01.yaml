@@ -10,49 +10,49 @@
       difficulty: -0.9
       stem: According to the passage, Tolnay found that more of Halvard's record errors arose from which of the following than from theft?
       key:
-        text: The way in which purchases were scanned
+        text: The way in which cashiers rang up purchases
         reason: restates the finding that more errors originated at the checkout.
       distractors:
-        - text: The charging of incorrect amounts to customers
-          reason: conflicts with the statement that the customer pays the right amount.
+        - text: The discarding of spoiled goods without a record
+          reason: names a likely source of error in a grocery, but one that the passage never mentions.
         - text: The miscounting of goods during store audits
           reason: blames the audits, which the passage mentions as revealing errors.
         - text: The placing of goods on the wrong shelves by clerks
           reason: names a plausible cause that the passage never mentions.
-        - text: The delivery of the wrong flavors by suppliers
-          reason: borrows the flavors from the example, which involves a cashier and no supplier.
+        - text: The acceptance of deliveries without a count
+          reason: moves the errors to the loading dock, whereas Tolnay traced them to the checkout.
       solution: Find "theft" in the first paragraph and read on. Tolnay found that more errors began at the checkout, where a cashier may scan one item several times in place of several similar items.
     - id: understated-record
       difficulty: 0.3
       stem: The passage states that when a store has more of an item than its record shows, the store
       key:
-        text: reorders the item sooner than it needs to
-        reason: paraphrases "orders too early," the result of a record that understates stock.
+        text: bears an added cost for holding the item
+        reason: paraphrases the "additional storage cost" that follows from a record that understates stock.
       distractors:
-        - text: fails to place any further order for the item
-          reason: gives the result of the opposite error, a record that overstates stock.
+        - text: may go indefinitely without reordering the item
+          reason: describes the opposite error, in which the record shows more than the store has.
         - text: may be advised to stop carrying the item
           reason: belongs to the case in which the shelf is empty and the record is too high.
-        - text: lowers the item's price to clear it
-          reason: adds a markdown that appears nowhere in the passage.
-        - text: spends less on storing the item
-          reason: reverses the effect, which is a small additional storage cost.
+        - text: loses some of the item to spoilage
+          reason: assumes that extra stock spoils, though the only harm named is the cost of storage.
+        - text: underestimates demand for the item
+          reason: belongs to the overstated record, which makes an empty shelf look like lost interest.
       solution: 'Translate the question first: having more than the record shows means that the record understates the stock. For that case the second paragraph says that the store orders too early and pays a little more for storage.'
     - id: software-reading
       difficulty: -0.7
       stem: According to the passage, the forecasting software treats a period in which an item goes unsold as a sign that
       key:
-        text: shoppers have lost interest in buying the item
-        reason: repeats what the second paragraph says that the software concludes.
+        text: demand for the item has fallen
+        reason: paraphrases "a loss of interest among shoppers," which is what the software concludes.
       distractors:
         - text: the shelf holding the item has been emptied
           reason: names the true cause, which is just what the software fails to recognize.
-        - text: the item's reorder level was set too low
-          reason: uses a term from the passage, but the software draws no conclusion about it.
+        - text: the item's record is inaccurate
+          reason: states the true cause, which the software fails to recognize.
         - text: some units of the item have been stolen
           reason: brings in theft, which is mentioned only as a cause of faulty records.
-        - text: the item is due for a complete count
-          reason: confuses the software with the chain's twice-yearly counting routine.
+        - text: the item's price is too high
+          reason: supplies a diagnosis about price that the software is never said to make.
       solution: The software appears once, at the end of the second paragraph. It "interprets the absence of sales as a loss of interest among shoppers." Keep what the software concludes apart from what has really happened on the shelf.
     - id: method-limit
       difficulty: 0.6
@@ -61,14 +61,14 @@
         text: It works poorly for goods that are bought infrequently.
         reason: restates "of little help with slow sellers."
       distractors:
-        - text: It is more expensive than a complete count of each store.
-          reason: contradicts the description of the measure as cheaper.
-        - text: It takes several weeks to expose shortages of popular goods.
-          reason: attaches the "several weeks" of slow sellers to goods for which the method is quick.
-        - text: It can be carried out no more than twice a year.
-          reason: gives the schedule of the full count; the new check is made each morning.
-        - text: It draws clerks away from the checkout.
-          reason: suggests a staffing cost that the passage does not mention.
+        - text: It raises many false alarms for goods that sell quickly.
+          reason: finds fault with the method where the passage says that it works well.
+        - text: It misses shortages of goods that are displayed in two places.
+          reason: describes a possible blind spot that the passage never mentions.
+        - text: It is misled by seasonal changes in demand.
+          reason: brings in the seasons, although the spices are simply slow to sell.
+        - text: It reveals that a record is wrong but not why.
+          reason: faults the method for not finding causes, a complaint that the passage does not make.
       solution: The last two sentences give the method's strength and its weakness. It flags an improbably long gap between sales, so it tells little about items such as spices, for which long gaps are normal.
 - id: balanced-rocks
   text: |-
@@ -82,17 +82,17 @@
       difficulty: 0.2
       stem: According to the passage, a precariously balanced rock can provide geologists with which of the following?
       key:
-        text: An upper limit on the shaking that a site has undergone during a certain period
+        text: A limit on the strength of the past shaking at a site
         reason: paraphrases the "ceiling" that holds since the rock became fragile.
       distractors:
-        - text: An approximate date for the most recent strong earthquake to have affected a site
-          reason: is ruled out by the statement that a rock cannot reveal when earthquakes occurred.
-        - text: A count of the earthquakes that occurred at a site before instrumental records began
-          reason: is ruled out too, since a rock cannot show how many earthquakes there were.
-        - text: A measure of the weakest ground motion that could damage a dam or a power plant
-          reason: confuses the force that would topple the rock with the force that would harm a structure.
-        - text: An indication of the distance from a site to the nearest active fault
-          reason: borrows a distance from the last paragraph, which the rocks did not reveal.
+        - text: A minimum figure for the strength of a site's largest earthquake
+          reason: turns the ceiling into a floor; a standing rock shows only what has not happened.
+        - text: An estimate of the average interval between a site's earthquakes
+          reason: requires knowing when earthquakes occurred or how many, and a rock reveals neither.
+        - text: An indication of the direction in which the ground has moved
+          reason: credits the rocks with recording direction, which the passage never claims.
+        - text: A measure of the rate at which a fault has been slipping
+          reason: concerns the fault's activity, which is learned from trenches and not from rocks.
       solution: 'The first paragraph says what the rocks cannot do and then what they can: they "set a ceiling." A standing rock shows that shaking has stayed below a certain strength for as long as the rock has been fragile.'
     - id: several-heights
       difficulty: 1
@@ -103,26 +103,26 @@
       distractors:
         - text: quartz is distributed unevenly through the boulder
           reason: offers a believable reason that the passage does not give.
-        - text: cosmic rays cannot reach the base of an exposed boulder
-          reason: distorts the remark that the rays penetrate only a few meters of ground.
+        - text: the boulder shields its own base from cosmic rays
+          reason: offers another reason for readings to differ; the passage cites the base's later emergence.
         - text: seeping water may have removed some of the beryllium-10
           reason: links the isotope to water, which is said only to rot stone along fractures.
-        - text: the force needed to overturn the boulder varies with height
-          reason: mixes the dating procedure with the separate task of estimating fragility.
+        - text: the boulder may have shifted since it was exposed
+          reason: supposes that the boulder has moved, a possibility that the passage does not raise.
       solution: Find "several heights" and read the "because" clause. The top of a boulder can be exposed thousands of years before the bottom, and it is the freeing of the bottom that matters. The key compresses this into "uncovered gradually."
     - id: force-estimate
       difficulty: -1.1
       stem: According to the passage, the force required to topple a balanced rock is now usually determined by
       key:
-        text: making calculations from a model that is based on photographs
+        text: making calculations from images of the rock
         reason: matches the last sentence of the second paragraph.
       distractors:
         - text: pulling gently on the rock with a cable until it starts to tilt
           reason: describes the method that was "once" used.
-        - text: measuring an isotope that has built up in the rock's quartz
-          reason: gives the method for dating the rock's exposure.
-        - text: placing instruments on the ground beneath the rock
-          reason: borrows the instruments on which the map's formula was based.
+        - text: testing a scale replica on a vibrating table
+          reason: substitutes a physical model for the digital one that the passage describes.
+        - text: recording how the rock sways in small tremors
+          reason: describes a field measurement that appears nowhere in the passage.
         - text: examining similar rocks that have already fallen
           reason: describes a procedure that the passage never mentions.
       solution: The question's word "now" matters. The second paragraph ends by contrasting an older method, pulling with a cable, with the present one, calculation from a digital model assembled from photographs.
@@ -130,17 +130,17 @@
       difficulty: 1.1
       stem: According to the passage, Brandvold believes that the official hazard map is in error because it
       key:
-        text: relies on measurements made largely where the ground shakes with added strength
+        text: relies on readings from instruments that stood mostly on soft ground
         reason: restates her point about instruments on soft sediments, which amplify motion.
       distractors:
         - text: overstates the frequency with which the fault near the Sorrel Hills ruptures
           reason: names the very estimate that she does not dispute.
-        - text: draws on trenches that were dug in soft sediments rather than in granite
-          reason: splices two details; it was the instruments that stood on sediments.
-        - text: neglects the amplification of ground motion within fifteen kilometers of a fault
-          reason: would make the map predict too little shaking, whereas it predicts too much.
-        - text: assumes that the rocks became fragile less than twelve thousand years ago
-          reason: credits the map with an assumption about the rocks that it is never said to make.
+        - text: dates past ruptures from too small a number of trenches
+          reason: questions the trench evidence, which the passage calls well established.
+        - text: assumes that shaking spreads equally in all directions
+          reason: names a possible flaw in a formula, but not the one that Brandvold identifies.
+        - text: extrapolates from a century of unusually strong earthquakes
+          reason: blames the period of the records, whereas she blames where the instruments stood.
       solution: The last paragraph names one thing that Brandvold accepts, the rupture rate, and one that she blames, the shaking formula. That formula came mostly from instruments on soft sediments, where motion is amplified.
 - id: age-heaping
   text: |-
@@ -159,10 +159,10 @@
       distractors:
         - text: It is less affected by the social class of those recorded.
           reason: borrows class from Amankwah's comparison; no such advantage is claimed.
-        - text: It reveals how many years of schooling people received.
-          reason: gives the index a precision that the passage never claims.
-        - text: It can be checked against official registers of births.
-          reason: overlooks that heaping arises where births are not registered.
+        - text: It reflects a skill that could not be learned by rote.
+          reason: offers a criticism of signatures that the passage never makes.
+        - text: It reveals differences among people with no schooling.
+          reason: claims a finer sensitivity, whereas the stated advantage concerns the range of sources.
         - text: It provides information about women as well as about men.
           reason: cannot be an advantage, since brides as well as grooms signed registers.
       solution: 'Look for "practical advantage" in the first paragraph. The words after the colon give it: the index can be computed from almost any list of ages, from army rolls to tombstones.'
@@ -175,10 +175,10 @@
       distractors:
         - text: They tended to claim to be older than they really were.
           reason: gives the reason for omitting people over sixty-two.
-        - text: They had not yet had occasion to sign a marriage register.
-          reason: brings in the other measure of education, which plays no part in the calculation.
-        - text: Many of them were away serving in the army.
-          reason: turns army rolls, a source of data, into a reason for omission.
+        - text: They could recall their ages without having to calculate.
+          reason: is a sensible guess, but the passage says that parents often answered for them.
+        - text: They tended to round to even numbers instead.
+          reason: introduces a different pattern of rounding that the passage never mentions.
         - text: Their education was not yet complete.
           reason: sounds sensible but is not a reason that the passage offers.
       solution: The second paragraph gives two reasons for two groups, and the trap is to swap them. The young are omitted because parents often answered for them; the old, because they exaggerate.
@@ -186,15 +186,15 @@
       difficulty: 1.6
       stem: The passage indicates that, in the censuses Amankwah examined, the recorded ages of widows were
       key:
-        text: about as likely to be round numbers as were those of women who had not married
+        text: rounded about as often as those of women who had never married
         reason: is what it means for the married women's advantage to vanish among widows.
       distractors:
-        - text: less likely to be round numbers than were those of women with living husbands
-          reason: reverses the pattern, since wives had the less heaped ages.
+        - text: rounded more often than those of any other group of women
+          reason: goes too far; widows lost the wives' advantage but are not said to have fallen behind.
         - text: usually calculated by subtraction from the ages of their late husbands
           reason: extends to widows a procedure prescribed for wives.
-        - text: taken by earlier researchers to show that numerate women tended to marry
-          reason: confuses the widows' ages with the wives' ages on which that reading rested.
+        - text: rounded about as seldom as those of women whose husbands were living
+          reason: has widows keep the advantage that the passage says "vanished" among them.
         - text: more often exaggerated than were those of men of the same generation
           reason: applies a remark about older people to a comparison that is never made.
       solution: Unpack "the advantage vanished among widows." The advantage was that wives' ages were less heaped, or less often round, than unmarried women's. If it vanished, widows' ages were rounded about as often as those of women who had not married.
@@ -202,15 +202,15 @@
       difficulty: 0.5
       stem: According to the passage, Amankwah advises researchers who wish to compare the numeracy of men and women to
       key:
-        text: restrict their attention to individuals who were heads of households
+        text: consider only people who were heads of households
         reason: matches the recommendation in the final sentence.
       distractors:
-        - text: pair each married woman with an unmarried woman of the same generation
-          reason: describes the comparison that produced the misleading pattern.
-        - text: correct each wife's age by referring to the age that her husband reported
-          reason: resembles the census takers' procedure, which caused the problem.
-        - text: smooth away the excess of ages ending in zero or five before proceeding
-          reason: would erase the very evidence on which the index depends.
-        - text: rely on marriage registers in preference to provincial censuses
-          reason: has her abandon the censuses, when she only narrows the sample.
-      solution: 'The advice is in the last sentence: use only people who headed their own households, since they answered for themselves. The wrong choices recycle procedures that the passage assigns to other people.'
+        - text: compare wives only with their own husbands
+          reason: relies on wives' ages, the very figures that census takers often worked out by subtraction.
+        - text: consider only people whose ages appear in two successive censuses
+          reason: proposes a cross-check that Amankwah is not said to recommend.
+        - text: exclude everyone who had ever been married
+          reason: would drop husbands and widows, who could head households and answer for themselves.
+        - text: match individuals by generation and social class
+          reason: describes her comparison among women and not her advice on comparing the sexes.
+      solution: 'The advice is in the last sentence: use only people who headed their own households, since they answered for themselves. The wrong choices are precautions that a researcher might take, but she proposes none of them.'

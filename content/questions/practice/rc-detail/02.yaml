@@ -10,29 +10,29 @@
       difficulty: -0.4
       stem: According to the passage, the president of the reading was required to do which of the following?
       key:
-        text: Cover any deficit in the money raised for the lector
+        text: Cover any deficit in the lector's pay
         reason: paraphrases "make up any shortfall from his own wages."
       distractors:
         - text: Draw up a list of novels on which the workers could vote
           reason: assigns to the president a task that the lector performed.
-        - text: Provide the platform from which the lector read
-          reason: names the one contribution made by the owners.
+        - text: Keep order on the floor during readings
+          reason: suits the title of president, but is not among the duties that the passage lists.
         - text: Negotiate the lector's weekly fee with the factory's owner
           reason: involves the owner in a payment that came wholly from the workers.
-        - text: Take the lector's place when the lector was absent
-          reason: describes a duty that the passage never mentions.
+        - text: Audition candidates for lector
+          reason: gives to the president a task that the passage assigns to the workers.
       solution: "The president appears only at the end of the first paragraph, with two duties: collecting the workers' contributions and making up any shortfall himself. The passage divides tasks among owners, workers, president and lector, so check who does what before choosing."
     - id: material-choice
       difficulty: 1.1
       stem: The passage indicates that the material read in the mornings differed from that read in the afternoons in that the morning material was
       key:
-        text: chosen by the lector without being put to a vote
+        text: left to the lector's own judgment
         reason: contrasts newspapers, which he selected, with novels, on which the floor voted.
       distractors:
         - text: taken from a short list that the lector had prepared
           reason: describes the afternoon novel.
-        - text: translated in writing before the working day began
-          reason: conflicts with "translated on sight," which means at the moment of reading.
+        - text: picked by the president of the reading
+          reason: gives the choice to the president, whose stated duties concern only money.
         - text: subject to the approval of the factory's owner
           reason: gives the owners a control that they are never said to have had.
         - text: the main source of owners' complaints about radical ideas
@@ -42,7 +42,7 @@
       difficulty: 0.5
       stem: According to the passage, Quiroga believes that owners put up with the readings chiefly because the owners
       key:
-        text: needed to attract workers who could easily go elsewhere
+        text: would otherwise have had trouble recruiting rollers
         reason: restates "competition for labor" among mobile, skilled rollers.
       distractors:
         - text: were afraid that a ban would provoke the rollers to strike
@@ -51,24 +51,24 @@
           reason: adds an effect on output that the passage does not report.
         - text: bore none of the cost of the lector's weekly fee
           reason: is true of the owners but is not the reason Quiroga gives.
-        - text: doubted that the readings had any political effect
-          reason: conflicts with their complaint that the readings spread radical ideas.
+        - text: valued the readings as a way of keeping rollers from talking
+          reason: supplies a disciplinary motive that Quiroga never suggests.
       solution: 'The construction "less to X than to Y" makes Y the chief cause. Quiroga puts competition for labor above fear of strikes: rollers moved readily between shops, and a factory with no good lector could not fill its benches. A true fact that is not her reason is still wrong.'
     - id: decline-cause
       difficulty: 1
       stem: Which of the following is cited by Quiroga as having weakened the institution of the lector before 1931?
       key:
-        text: A fall in the number of workers among whom its cost was divided
+        text: A fall in the number of workers who contributed to its cost
         reason: restates "fewer rollers to share the lector's fee."
       distractors:
         - text: The installation of radios in a majority of the cigar factories
           reason: is the popular explanation, which she rejects because radios mostly came later.
         - text: The departure of skilled rollers for better-paid work making cigarettes
           reason: distorts the role of cigarettes, which reduced demand and are not said to have drawn off workers.
-        - text: The expense of equipment needed to amplify the lector's voice
-          reason: builds on "unamplified," though no equipment or expense is mentioned.
-        - text: A decline in the demand for cheap, machine-made cigars
-          reason: swaps the products; it was demand for fine cigars that fell.
+        - text: The hiring of workers who did not understand the lector's language
+          reason: names a plausible change in the workforce that Quiroga does not cite.
+        - text: A cut in piece rates that left each roller with less to spare
+          reason: has each roller grow poorer, whereas the passage says that rollers grew fewer.
       solution: 'Quiroga gives two causes in the last paragraph: cigarettes reduced the demand for fine cigars, so that fewer rollers shared the fee, and machines drowned out the voice. The key rewords the first without mentioning cigarettes, while a wrong choice mentions them and changes the fact.'
 - id: cross-docking
   text: |-
@@ -85,44 +85,44 @@
         text: Report in advance what each of their shipments contains
         reason: paraphrases "transmit the contents of each shipment before the shipment arrives."
       distractors:
-        - text: Keep a reserve of goods on hand to meet surges in demand
-          reason: turns a remark about the cross-dock's lack of a reserve into a duty of suppliers.
+        - text: Time their arrivals to match the departures of outbound trucks
+          reason: describes a sensible practice, but the stated requirement concerns information and not scheduling.
         - text: Deliver goods within a day of receiving an order
           reason: misuses "within a day," which is the time that goods spend in the terminal.
         - text: Sort their goods by store before loading them
           reason: is a plausible practice that the passage does not mention.
-        - text: Provide the labor for unloading their own trucks
-          reason: has no support; the passage does not say who unloads.
-      solution: Suppliers are mentioned just once, in the first paragraph. The method "requires suppliers to transmit the contents of each shipment before the shipment arrives." Other phrases from the same paragraph turn up in the wrong choices, attached to the wrong party.
+        - text: Ship the same quantity of a product each week
+          reason: turns the preference for steady demand into an obligation on suppliers.
+      solution: Suppliers are mentioned just once, in the first paragraph. The method "requires suppliers to transmit the contents of each shipment before the shipment arrives." The wrong choices would all help a cross-dock run smoothly, but none is stated as a requirement.
     - id: shape-drawback
       difficulty: 0.7
       stem: The passage states that, compared with a rectangular terminal, a terminal shaped like a T or an X has which of the following disadvantages?
       key:
-        text: Some especially well-located places for doors cannot be used.
+        text: Some positions near its center cannot be used for doors.
         reason: restates the loss of valuable positions at the inside corners.
       distractors:
-        - text: Its most remote doors lie farther from the center of the building.
-          reason: reverses the advantage for which these shapes are adopted.
+        - text: Freight must travel farther to reach its most remote doors.
+          reason: reverses the purpose of these shapes, which bring remote doors nearer to the center.
         - text: Forklifts are more likely to collide as they round its inside corners.
           reason: changes the vehicles; it is parked trucks that would collide.
         - text: It costs considerably more to build for each door provided.
           reason: takes "the price is paid" literally, though building costs are not discussed.
-        - text: It leaves less floor space for storing freight.
-          reason: raises storage, which a cross-dock is designed to do without.
+        - text: Traffic between its wings must pass through one crowded junction.
+          reason: borrows the congestion of the last paragraph, which came from door assignments and not shape.
       solution: '"The price is paid" signals the drawback. At the inside corners, parked trucks would get in each other''s way, so several door positions stay empty, and these are near the middle, where doors are most valuable. Watch for a choice that keeps the words but changes what collides.'
     - id: customary-rule
       difficulty: 1.2
       stem: According to the passage, the rule by which Corliss had customarily assigned its doors had the effect of
       key:
-        text: keeping the distance that freight was hauled as low as possible
+        text: shortening the distance that freight was hauled
         reason: restates that the rule "minimizes the total distance traveled."
       distractors:
-        - text: keeping the time that drivers spent on each trip as low as possible
-          reason: substitutes time for distance; the rule made drivers wait.
-        - text: drawing most of the forklifts toward the two ends of the building
-          reason: puts the crowding in the wrong place, since the busy doors were central.
-        - text: separating the busiest destinations from one another
-          reason: describes Sawa's arrangement and not the customary one.
+        - text: shortening trips for inbound freight at the expense of outbound freight
+          reason: invents a trade-off between two kinds of freight; the real one was between distance and waiting.
+        - text: leaving the most valuable doors idle for much of the day
+          reason: conflicts with the rule, which gave the central doors to the busiest destinations.
+        - text: making doors easier for drivers to find
+          reason: names a possible benefit of a fixed rule that the passage does not report.
         - text: forcing outbound trucks to wait for a door to become free
           reason: shifts the waiting from forklift drivers to trucks.
       solution: 'The passage gives the old rule two effects, one good and one bad: it minimized distance, and it caused forklift congestion. Because the rule was replaced, readers look for a bad effect, but each bad effect offered here alters the facts. The good one is stated exactly.'
@@ -130,7 +130,7 @@
       difficulty: -0.6
       stem: The passage identifies which of the following as among the most labor-intensive tasks in a conventional warehouse?
       key:
-        text: Taking goods out of storage when they have been ordered
+        text: Taking goods out of storage
         reason: is the "retrieval" named as one of the two such tasks.
       distractors:
         - text: Hauling freight from one door to another
@@ -139,8 +139,8 @@
           reason: must be done in either kind of building and is not singled out.
         - text: Checking arriving goods against suppliers' records
           reason: is a task that the passage does not mention.
-        - text: Forecasting the demand for each product
-          reason: draws on the mention of steady demand, which is not described as a task.
+        - text: Counting stock
+          reason: names a familiar warehouse chore that the passage never mentions.
       solution: 'The first paragraph says that cross-docking eliminates "the two most labor-intensive warehouse tasks, shelving and retrieval." Its first sentence explains retrieval: goods are taken from storage as stores order them. Hauling between doors belongs to the cross-dock, which the second paragraph describes.'
 - id: whale-falls
   text: |-
@@ -152,7 +152,7 @@
       difficulty: 0
       stem: According to the passage, the animals characteristic of the second stage in the consumption of a carcass settle on
       key:
-        text: nearby seafloor that has been enriched by earlier feeders
+        text: the seafloor in the area immediately around the carcass
         reason: restates "the surrounding sediment, which the scavengers' untidy feeding has enriched."
       distractors:
         - text: soft tissue that remains attached to the skeleton
@@ -161,22 +161,22 @@
           reason: moves ahead to the bones, which support the third stage.
         - text: mats of bacteria that draw their energy from sulfide
           reason: borrows third-stage bacteria, which are not linked to these animals.
-        - text: the shells of the mussels and clams that surround the carcass
-          reason: places them on animals that are mentioned only in the following stage.
+        - text: bones that scavengers have scattered
+          reason: keeps the untidy scavengers, but what they leave for these animals is enriched sediment.
       solution: The stages are marked "First," "Next" and "In the third." The sentence beginning "Next" says that worms and crustaceans colonize the sediment around the carcass, enriched by scraps from the scavengers. Each wrong choice takes its material from one of the other two stages.
     - id: juveniles
       difficulty: 0.4
       stem: The passage states that the carcasses of young whales fail to support a long third stage because their bones
       key:
-        text: fall apart too soon
+        text: disintegrate too quickly
         reason: paraphrases "crumble before such a community can be established."
       distractors:
         - text: contain too little oil
           reason: is a natural guess, since oil fuels the stage, but is not the reason given.
         - text: are swallowed by sleeper sharks
           reason: extends the sharks' feeding from soft tissue to bone.
-        - text: are too hard for bacteria to enter
-          reason: reverses the description of the bones as incompletely hardened.
+        - text: release their sulfide all at once
+          reason: offers a chemical explanation, whereas the passage says that the bones crumble.
         - text: are quickly buried in sediment
           reason: offers a fate that the passage never mentions.
       solution: "The last sentence of the first paragraph gives the reason: juveniles' bones are incompletely hardened and crumble before the community can form. Answer from that sentence and not from your own reasoning about oil, which leads to a sensible choice that the passage does not support."
@@ -184,31 +184,31 @@
       difficulty: 0.9
       stem: According to the passage, Marchetti supports her doubt about the stepping-stone proposal by pointing out that
       key:
-        text: only a small fraction of the species known from vents have been found on whale bones
+        text: few of the species known from vents have been found on whale bones
         reason: restates her figures, about a dozen out of several hundred.
       distractors:
-        - text: only a small fraction of the species found on whale bones are known from vents
-          reason: inverts the proportion; her base is the vent species, and no total is given for bones.
-        - text: the larvae of most vent species cannot drift as far as the nearest carcass
-          reason: alters a premise of the proposal, which concerns the distance between vents.
+        - text: vent species were widespread long before there were whales
+          reason: makes a historical argument that Marchetti does not; her doubt rests on a count of species.
+        - text: most carcasses lie along migration routes that are far from any vent
+          reason: concerns where carcasses fall, which the passage never discusses.
         - text: carcasses release sulfide for too short a time to sustain vent species
           reason: is an objection that she does not make.
         - text: vent mussels differ genetically from the mussels that live on bone
           reason: draws on her genetic work, which supports a separate, historical claim.
-      solution: 'Her evidence follows the colon: of several hundred vent species, only about a dozen have been collected from bones. With any proportion, note what it is a proportion of. Two choices use nearly the same words, and only one takes vent species as the whole.'
+      solution: 'Her evidence follows the colon: of several hundred vent species, only about a dozen have been collected from bones. If vent species commonly traveled by way of carcasses, many more should turn up there. Other objections to the proposal are conceivable, but this count is the only one that she offers.'
     - id: oldest-lineages
       difficulty: 1.5
       stem: The passage indicates that the earliest mussels to live on sunken wood and bone, as represented by the oldest intermediate lineages, differ from most vent mussels in
       key:
-        text: carrying their bacteria outside rather than inside their cells
+        text: carrying their bacteria on the outside of their gills
         reason: matches the contrast between the gill surface and the interior of gill cells.
       distractors:
-        - text: housing their bacteria in an organ other than the gills
-          reason: misses that both groups keep their bacteria at the gills.
+        - text: retaining the ability to filter food from the water
+          reason: suggests a difference in feeding that the passage never mentions.
         - text: relying on bacteria that consume oil rather than sulfide
           reason: contradicts the description of their bacteria as sulfide-using.
-        - text: being descended from ancestors that lived in shallow water
-          reason: names something that the two groups share.
-        - text: enclosing their bacteria in cells rather than leaving them exposed
-          reason: states the right contrast in the wrong direction.
+        - text: acquiring their bacteria from seawater rather than from their parents
+          reason: concerns how the bacteria are obtained, whereas the passage tells only where they lie.
+        - text: housing several kinds of bacteria rather than a single kind
+          reason: invents a difference in the bacteria, which are sulfide users in both groups.
       solution: The final sentence draws the contrast. In the oldest intermediate lineages the bacteria lie on the surface of the gills; in later lineages and most vent mussels they are within the gill cells. The organ and the kind of bacteria are the same, and only the location differs.

@@ -10,15 +10,15 @@
       difficulty: -0.7
       stem: According to the passage, cities originally adopted minimum parking requirements in order to do which of the following?
       key:
-        text: Reduce the congestion caused by motorists looking for a place to park
+        text: Reduce the congestion caused by motorists looking for parking
         reason: paraphrases the aim stated in the second sentence.
       distractors:
-        - text: Encourage residents to travel by car rather than by public transit
-          reason: names the aim that the passage expressly denies.
+        - text: Keep the customers of businesses from parking on residential streets
+          reason: borrows the fear that Marlow's residents expressed decades later.
         - text: Help central districts compete with suburbs where parking was free
           reason: borrows the suburban sites, which were only the source of the handbook's figures.
-        - text: Bring their building codes into line with those of neighboring cities
-          reason: confuses how cities chose their numbers with why they wanted the rules.
+        - text: Free the curbs for buses and delivery vehicles
+          reason: concerns the use of curbs, but the stated worry was drivers searching for a space.
         - text: Shift the cost of providing parking from taxpayers to private developers
           reason: is a believable motive that the passage does not give.
       solution: The second sentence has the form "not X but Y." The aim was not to encourage driving but to keep drivers who were hunting for curb space from clogging the streets. The rest of the paragraph concerns where the numbers came from, which is a different question.
@@ -26,15 +26,15 @@
       difficulty: 0.1
       stem: The passage states that, after Marlow abolished its minimums, developers of large office buildings
       key:
-        text: made little change in the amount of parking that they provided
+        text: provided roughly as much parking as they had earlier
         reason: restates "supplied about as much as before."
       distractors:
         - text: began to charge tenants for parking separately from rent
           reason: reports what most apartment builders did.
         - text: had greater difficulty in obtaining loans for their projects
           reason: twists the mention of lenders, who wanted parking but are not said to have refused loans.
-        - text: provided much less parking than the old rules had demanded
-          reason: gives the response of the apartment builders.
+        - text: leased spaces in existing garages instead of building their own
+          reason: describes a way of satisfying lenders that the passage never reports.
         - text: turned from new construction to the conversion of warehouses
           reason: joins these developers to conversions that the passage does not attribute to them.
       solution: The second paragraph reports three outcomes, for offices, apartments and old buildings. Keep them apart. Office developers, whose lenders generally insisted on ample parking, "supplied about as much as before," so for them the repeal changed almost nothing.
@@ -42,33 +42,33 @@
       difficulty: 1.3
       stem: According to the passage, which of the following was true under Marlow's old code of a building that predated the parking minimums?
       key:
-        text: It became subject to the minimums if it was put to a new purpose.
+        text: It lost its exemption if it was put to a new purpose.
         reason: is the equivalent of being exempt only while its use did not change.
       distractors:
-        - text: It became subject to the minimums if it was left vacant for a time.
-          reason: picks up "vacant" from the example, but a change of use was the trigger.
-        - text: It was exempt from the minimums provided that it covered its entire lot.
-          reason: turns the feature that made compliance impossible into a ground for exemption.
-        - text: It could not be converted to housing even if parking was added to it.
-          reason: overgeneralizes from a warehouse that had no room to add parking.
-        - text: It could be converted to a restaurant but not to apartments.
-          reason: separates two uses that the passage treats alike.
+        - text: It lost its exemption if it was substantially enlarged.
+          reason: names a trigger other than the one stated, which is a change of use.
+        - text: It was exempt only if it covered its entire lot.
+          reason: mistakes a feature of the warehouse in the example for a condition of exemption.
+        - text: It could change its use if its owner paid a fee in place of parking.
+          reason: invents a way out; the warehouse "could not legally" be converted.
+        - text: It had to meet the minimums once it had stood vacant for a year.
+          reason: seizes on "vacant," though it was conversion and not vacancy that ended the exemption.
       solution: 'The building was exempt "only so long as its use did not change." Put positively, changing the use brought the minimums into force. The warehouse is an example of the consequence: with no land left for parking, it could not comply and so could not be converted.'
     - id: meter-opposition
       difficulty: 0.2
       stem: The passage indicates that residents' resistance to parking meters declined after which of the following occurred?
       key:
-        text: The city undertook to use the revenue for improvements on the metered blocks.
+        text: The city promised to pay for improvements on the blocks where meters had been placed.
         reason: matches the agreement to spend the proceeds where they were collected.
       distractors:
         - text: The city issued permits that excused local residents from paying at the meters.
           reason: combines permits and meters, which the passage presents as alternatives.
         - text: Achebe showed that streets with meters had not been overrun by visitors' cars.
           reason: cites a real finding that is not said to have changed anyone's mind.
-        - text: The city agreed to leave parking unregulated on certain residential streets.
-          reason: presents the unregulated streets as a concession, which the passage does not do.
-        - text: The proceeds were distributed among the households of each neighborhood.
-          reason: changes spending on sidewalks and lighting into cash payments.
+        - text: The city limited the hours during which the meters operated.
+          reason: describes a concession that the city is never said to have made.
+        - text: The revenue was used to lower the price of residential permits.
+          reason: sends the proceeds to the wrong place; they went to sidewalks and lighting.
       solution: The last sentence says that opposition "subsided after the city agreed to spend the proceeds on sidewalks and lighting in the blocks where they were collected." The key generalizes sidewalks and lighting to improvements. The other choices rearrange nearby details into events that are never reported.
 - id: ice-trade
   text: |-
@@ -82,23 +82,23 @@
       difficulty: 0.3
       stem: According to the passage, ice could be shipped from Boston at low rates because
       key:
-        text: many departing ships lacked other cargo with which to fill their holds
+        text: the city had relatively little other bulky freight to send out
         reason: restates the imbalance that left outbound vessels carrying stones.
       distractors:
-        - text: ice weighed less than the stones that ships had formerly carried as ballast
-          reason: adds a comparison of weights that the passage does not make.
+        - text: it was shipped in winter, when vessels would otherwise have been idle
+          reason: explains the spare capacity by season, whereas the passage explains it by an imbalance of trade.
         - text: ships carrying lumber from Maine had space that would otherwise go unused
           reason: brings in the Maine mills, which supplied sawdust and not ships.
-        - text: the city exported a greater volume of goods than it imported
-          reason: reverses the stated balance of Boston's trade.
-        - text: the merchants who dealt in ice owned their own vessels
-          reason: conflicts with the account of shipowners who accepted ice as freight.
+        - text: it could be carried in ships too leaky for other cargo
+          reason: offers a plausible economy that the passage never mentions.
+        - text: shipowners valued it as a means of preserving other cargo
+          reason: gives ice the wrong use on board, where it took the place of ballast.
       solution: The second sentence gives the cause. Boston imported more bulky goods than it exported, so outbound ships had empty space and would otherwise have carried stones. Any paying cargo was better than that. The key states the same fact without the word "ballast."
     - id: early-losses
       difficulty: -0.6
       stem: The passage attributes the losses suffered by the early ice ventures mainly to which of the following?
       key:
-        text: A lack of storage facilities in the places to which the ice was sent
+        text: A lack of suitable buildings at the ports of arrival
         reason: restates that the ports of destination had nowhere to store the ice.
       distractors:
         - text: The melting of most of the ice during voyages that lasted for weeks
@@ -107,40 +107,40 @@
           reason: names inferior materials that are not blamed for the losses.
         - text: The high cost of cutting ice from ponds by hand
           reason: mentions a cost that later fell but is not called the chief problem.
-        - text: A shortage of customers in tropical ports
-          reason: is a likely-sounding difficulty that the passage never raises.
+        - text: The unfamiliarity of tropical customers with the uses of ice
+          reason: blames weak demand, which the passage never gives as a difficulty.
       solution: The question's "mainly" matches the passage's "chiefly." The early ventures lost money chiefly because the destination ports had nowhere to keep the ice, which melted within days of landing. Other difficulties are mentioned, but none is given as the main cause.
     - id: cutter
       difficulty: 1
       stem: According to the passage, Renwick holds that the most important benefit of the horse-drawn cutter was that it
       key:
-        text: yielded pieces that could be stowed tightly together
+        text: yielded pieces that were all of the same size and shape
         reason: restates her point about uniform blocks packed into a single mass.
       distractors:
         - text: lowered the expense of harvesting ice by about two-thirds
           reason: is a real benefit, but the one that she ranks second.
-        - text: produced larger blocks than could be cut by hand
-          reason: substitutes size for regularity; the blocks are called identical, not larger.
-        - text: made work on the surface of a pond less dangerous
-          reason: moves the danger from the ship's hold to the pond.
-        - text: left spaces between blocks that could be filled with sawdust
-          reason: reverses the advantage, which was the removal of spaces.
+        - text: allowed a pond to be harvested before a thaw could spoil it
+          reason: makes speed the benefit, which neither Renwick nor the author mentions.
+        - text: opened thicker, slower-melting ice to harvesting
+          reason: credits slower melting to thickness, when it came from the absence of air spaces.
+        - text: freed merchants from reliance on skilled labor
+          reason: offers a version of the saving in cost, which Renwick ranks below uniformity.
       solution: 'The sentence names two benefits and ranks them: the cutter cut costs, "but" Renwick argues that "its greater contribution was uniformity." The next sentence explains that identical blocks packed closely, so they melted more slowly and did not shift. The cost figure is the trap.'
     - id: northern-cities
       difficulty: 1.4
       stem: The passage indicates that which of the following was true of manufactured ice in northern cities?
       key:
-        text: It was promoted as the safer product while it was still the more expensive one.
+        text: It was advertised to households while it still cost more than natural ice.
         reason: combines the typhoid advertising with "well before they could match the harvesters' prices."
       distractors:
         - text: It won over most households only after it had become cheaper than natural ice.
           reason: makes price decisive, whereas Renwick credits the fear of disease.
-        - text: It displaced natural ice there earlier than it did in markets far from the ponds.
-          reason: reverses the order, since the distant markets fell first.
+        - text: It was bought by businesses for its reliability long before households accepted it.
+          reason: introduces business customers, of whom the passage says nothing.
         - text: It was at first distrusted because it was made from water polluted by city sewage.
           reason: attaches to manufactured ice the fear that surrounded natural ice.
-        - text: It was unavailable until half a century after ice-making machines were invented.
-          reason: misreads the half century, during which it was costlier and not absent.
+        - text: It gained its first customers when mild winters reduced the natural harvest.
+          reason: blames the weather, whereas Renwick credits sewage and the fear of typhoid.
       solution: Two facts in the last sentence must be joined. Manufacturers advertised on the fear of typhoid, which is a claim of greater safety, and they did so well before they could match the price of natural ice. So they sold it as safer while it still cost more.
 - id: gift-card-breakage
   text: |-
@@ -157,12 +157,12 @@
         text: their earnings were about to fall slightly short of expectations
         reason: paraphrases "would otherwise have narrowly missed analysts' profit forecasts."
       distractors:
-        - text: they were about to report a substantial loss for the quarter
-          reason: changes a narrow miss of a forecast into a large loss.
-        - text: their profits had narrowly exceeded what analysts had forecast
-          reason: describes the position after the removal at best, not the one that prompted it.
-        - text: the cards in question had reached their expiration dates
-          reason: overlooks that the puzzle concerned cards with no expiration date.
+        - text: their sales of new cards were too weak to offset redemptions
+          reason: ties the timing to card sales, whereas Lindqvist ties it to profit forecasts.
+        - text: a newly appointed executive wished to show an early improvement
+          reason: supplies a different motive for flattering profits from the one that was found.
+        - text: a government was about to claim the balances as abandoned property
+          reason: borrows from the second paragraph a matter that is no part of Lindqvist's finding.
         - text: analysts had begun to question the size of the liability on their books
           reason: gives the analysts a role beyond forecasting that is not mentioned.
       solution: 'The finding closes the first paragraph: the judgments came disproportionately in quarters when the retailer "would otherwise have narrowly missed" forecasts. "Otherwise" means without the breakage. So profits were just below what was expected, and the breakage made up the gap.'
@@ -170,47 +170,47 @@
       difficulty: 1.5
       stem: The passage states that, under current rules, retailers that have sufficient historical data and retailers that lack such data are alike in that both
       key:
-        text: are barred from counting as breakage any sums that they must surrender to a government
+        text: must exclude from breakage any balances owed to a government
         reason: restates the sentence beginning "Neither may recognize."
       distractors:
         - text: must wait to recognize breakage until there is little chance that a card will be redeemed
           reason: applies to both a rule that governs only retailers without data.
         - text: must recognize breakage gradually, at the pace at which their cards are actually redeemed
           reason: applies to both a rule that governs only retailers with data.
-        - text: are required to hand over the whole of their unredeemed balances as unclaimed property
-          reason: turns a rule about certain balances into a duty covering all of them.
-        - text: may record revenue at the time that a card is sold
-          reason: contradicts the opening statement that a sale creates a liability.
+        - text: must disclose breakage separately from their revenue from sales
+          reason: states a sensible rule of disclosure that the passage does not contain.
+        - text: must restore the liability if a card written off is later used
+          reason: deals with late redemption, for which the passage gives no rule.
       solution: The second paragraph gives one rule for each kind of retailer and then one for both, introduced by "Neither." That shared rule forbids recognizing breakage on balances owed to a government. It does not say that every balance is owed, only what follows for those that are.
     - id: clothing-customers
       difficulty: 0.4
       stem: According to the passage, customers who redeemed gift cards at the clothing chains Lindqvist studied were
       key:
-        text: less inclined than other shoppers to buy goods that had been marked down
+        text: less inclined than other shoppers to buy goods on sale
         reason: restates "less likely than other customers to choose discounted merchandise."
       distractors:
-        - text: likely to spend forty percent more than other shoppers spent on a visit
-          reason: changes the comparison, which is with the card's face value.
+        - text: more inclined than other shoppers to buy luxuries for themselves
+          reason: goes beyond the finding, which concerns discounts and not the kind of goods bought.
         - text: for the most part people who had not shopped at the chain before
           reason: inflates "about a fifth" into a majority.
         - text: apt to leave about a fifth of the value of their cards unspent
           reason: attaches the fraction to card value when it describes new customers.
-        - text: more likely than other shoppers to return for a second visit
-          reason: concerns repeat visits, on which the passage is silent.
-      solution: "The passage gives three facts about these customers: they spent forty percent more than the card's value, they chose discounted goods less often than others did, and a fifth were new. Check what each number is compared with, because the wrong choices keep the numbers and change the comparison."
+        - text: less likely than other shoppers to return their purchases
+          reason: concerns returned goods, which Lindqvist is not said to have studied.
+      solution: 'The passage gives three facts about these customers: they spent forty percent more than the card''s value, they chose discounted goods less often than others did, and a fifth were new. Only the second appears accurately among the choices; "a fifth" counts new customers and not unspent value.'
     - id: grocery
       difficulty: -0.5
       stem: The passage indicates that grocery stores differed from the other businesses in Lindqvist's sample in that their gift cards
       key:
-        text: generally did not lead to additional purchases
+        text: seldom led to additional purchases
         reason: follows from cards being spent on what customers would have bought in any case.
       distractors:
-        - text: were more often left unspent by their recipients
-          reason: concerns the rate of breakage, which is not compared across businesses.
-        - text: were typically used by first-time customers
-          reason: reverses the statement that regular customers spent them.
+        - text: were almost never left unspent
+          reason: may be true of groceries, but the passage compares what cards bought and not breakage.
+        - text: were typically spent over several visits
+          reason: describes a pattern of redemption that the passage never reports.
         - text: were usually sold for less than their face value
           reason: introduces a discount on cards that is never mentioned.
-        - text: produced benefits like those seen at restaurants
-          reason: groups grocery stores with the businesses to which they are the exception.
+        - text: were often bought for the buyer's own use
+          reason: turns "regular customers" into a claim about who purchased the cards.
       solution: The last sentence calls grocery stores "the exception." Elsewhere, cards brought extra spending and new customers. At grocery stores, regular customers used them for purchases that they would have made anyway, so the cards generated no extra business.

@@ -10,7 +10,7 @@
       difficulty: -0.8
       stem: According to the passage, fire promotes the germination of acacia seeds in which of the following ways?
       key:
-        text: By breaking open a covering that keeps water out
+        text: By allowing moisture to reach the interior of the seeds
         reason: paraphrases the statement that heat cracks the waterproof coat.
       distractors:
         - text: By depositing compounds that rain later carries to them
@@ -19,22 +19,22 @@
           reason: borrows the inhibitors from the last paragraph, where they are found in smoke water.
         - text: By clearing away the plants that would shade the seedlings
           reason: names a familiar effect of fire that the passage never mentions.
-        - text: By driving off the excess water that they have absorbed
-          reason: reverses the problem, since these seeds cannot absorb water until heated.
+        - text: By killing the fungi that attack them in the soil
+          reason: gives heat a role that the passage does not; it acts on the seed coat.
       solution: Acacias are named once, as an example of species with hard, waterproof seed coats. For them, "it is indeed heat that cracks the coat and admits water." Most of the passage is about smoke, so choices drawn from it sound familiar, but acacias belong to the group that responds to heat.
     - id: most-plentiful
       difficulty: 0.3
       stem: The passage states that karrikins are found in the greatest quantities in places where
       key:
-        text: vegetation has burned at less than the highest temperatures
+        text: a fire has burned slowly and at moderate heat
         reason: restates that they are destroyed by the greatest heat and abound where fire has smoldered.
       distractors:
-        - text: a fire has been hot enough to consume all of the available cellulose
-          reason: points to the conditions in which the compounds are destroyed.
+        - text: the plants burned were especially rich in cellulose
+          reason: starts from the source of karrikins, but the passage ties their quantity to temperature.
         - text: the vegetation consists of species that are adapted to frequent fire
           reason: overlooks that almost any plant material can produce them.
-        - text: a fire has occurred in autumn, shortly before the wet season
-          reason: confuses the amount of the compounds with the season when seeds are most sensitive.
+        - text: no rain has fallen since the most recent fire
+          reason: treats rain as removing karrikins, when it is mentioned as carrying them to seeds.
         - text: several decades have passed since the previous fire
           reason: takes the decades from the time that seeds may lie in the soil.
       solution: Scan for a synonym of "greatest quantities." The second paragraph says that karrikins are destroyed at the highest temperatures "and are therefore most plentiful where a fire has smoldered," that is, burned slowly at lower heat. The kind of plant burned and the season are discussed nearby but are not tied to quantity.
@@ -42,15 +42,15 @@
       difficulty: 1.2
       stem: According to the passage, Roux has demonstrated which of the following about certain plants or their seeds?
       key:
-        text: Their responsiveness to karrikins varies with the season.
+        text: Their responsiveness to karrikins varies with the time of year.
         reason: restates her finding that sensitivity rises and falls annually.
       distractors:
         - text: They produce a hormone that closely resembles karrikins.
           reason: reports what Roux "believes"; the hormone has not been identified.
         - text: Their sensitivity to karrikins increases with each year of burial.
           reason: turns a yearly cycle into a steady rise over the years.
-        - text: They are most sensitive to karrikins as the wet season is ending.
-          reason: misplaces the peak, which comes just before the wet season.
+        - text: They respond to karrikins even though their habitats rarely burn.
+          reason: is reported of lettuce, but not as something that Roux demonstrated.
         - text: They respond to karrikins only if they have first been heated.
           reason: conflicts with the statement that cold smoke is effective.
       solution: Roux appears twice, with different verbs. She "has shown" that sensitivity rises and falls annually, and she "believes" that karrikins mimic an unidentified hormone. The question asks what she has demonstrated, so only the first qualifies. A choice can come straight from the passage and still have the wrong status.
@@ -58,15 +58,15 @@
       difficulty: 1
       stem: The passage indicates that farmers have not used pure karrikins to control weeds because the pure compounds
       key:
-        text: cost too much to manufacture
+        text: cannot yet be manufactured cheaply enough
         reason: matches "the expense of synthesizing the pure compounds."
       distractors:
         - text: have erratic effects in the field
           reason: gives a drawback of crude smoke water and not of the pure compounds.
         - text: can inhibit the germination of crops
           reason: misassigns the inhibitors, which are other substances in smoke water.
-        - text: cause weed seeds to sprout all at once
-          reason: names the very effect that the farmers want.
+        - text: break down before rain reaches them
+          reason: builds on the role of rain, but the passage never says that the compounds decay in the field.
         - text: act only on plants from fire-prone habitats
           reason: is contradicted by the response of lettuce.
       solution: One sentence describes two products with different faults. The pure compounds are expensive to synthesize; crude smoke water is cheap but contains inhibitors and works erratically. The question asks about the pure compounds, so take only the first half of the sentence and treat the second half as a source of traps.
@@ -82,13 +82,13 @@
       difficulty: -0.4
       stem: According to the passage, a whistle can be understood at a great distance in part because it
       key:
-        text: is pitched higher than most of the sounds in natural surroundings
+        text: is higher in pitch than most natural sounds
         reason: restates that its frequencies lie above most natural background noise.
       distractors:
-        - text: spreads its energy across a wider range of frequencies than a shout
-          reason: reverses the description of a narrow band.
-        - text: draws on a small, special vocabulary that listeners easily recognize
-          reason: contradicts the statement that it has no vocabulary of its own.
+        - text: can be aimed more narrowly than a shout
+          reason: confuses a narrow band of frequencies with a narrow direction.
+        - text: is made up of fewer distinct sounds than speech
+          reason: names a feature that makes words harder to tell apart, not easier to hear.
         - text: is reflected by mountain slopes rather than absorbed by them
           reason: builds an acoustic claim on the mere mention of mountains.
         - text: can be sustained on one breath for longer than a shout can
@@ -98,31 +98,31 @@
       difficulty: 1.1
       stem: The passage indicates that whistlers of a tonal language differ from whistlers of a nontonal language in that the former
       key:
-        text: convey little about which vowels a word contains
+        text: convey little information about the vowels within words
         reason: restates that they discard most information about vowels.
       distractors:
         - text: use high and low pitches to stand for different vowels
           reason: describes whistlers of languages that are not tonal.
-        - text: are able to produce more than one pitch at a time
-          reason: conflicts with the limit that applies to every whistle.
+        - text: can be understood without keeping to familiar topics
+          reason: exempts them from a limit that applies "in either case."
         - text: must cope with many words that sound alike when whistled
           reason: names a difficulty that arises "in either case."
-        - text: rely on variations in pitch to carry their meaning
-          reason: is true of both groups, who differ in what the pitch represents.
+        - text: mark consonants by glides and interruptions
+          reason: describes what the passage reports of whistlers of nontonal languages.
       solution: Both groups vary pitch, and both lose distinctions among words. The difference lies in what the pitch stands for. Whistlers of tonal languages use it for the tones and so "discard most information about vowels"; the others use it for the vowels. In a question about a difference, eliminate whatever is shared.
     - id: compensate
       difficulty: 0
       stem: The passage mentions which of the following as a way in which whistlers reduce the risk of being misunderstood?
       key:
-        text: Choosing longer expressions in preference to short ones
+        text: Using longer expressions in place of short ones
         reason: is one of the two ways in which whistlers are said to compensate.
       distractors:
         - text: Repeating each sentence until it is acknowledged
           reason: is a sensible tactic that the passage does not report.
-        - text: Adding gestures when the listener is within sight
-          reason: builds on the remark that herders could see each other; no gestures are mentioned.
-        - text: Shouting the words that are hardest to whistle
-          reason: mixes two methods that the passage only compares.
+        - text: Substituting agreed signals for easily confused words
+          reason: implies a code with its own vocabulary, which whistled speech is said not to be.
+        - text: Exaggerating the differences in pitch between vowels
+          reason: builds on the account of vowels, but no such exaggeration is mentioned.
         - text: Pausing briefly between one word and the next
           reason: distorts the "interruptions," which represent consonants.
       solution: 'The second paragraph ends by noting that many words become indistinguishable and that whistlers "compensate" in two ways: they keep to predictable topics and prefer longer expressions. Only the second appears among the choices. The rest are things that whistlers might do, but the question asks what the passage mentions.'
@@ -135,10 +135,10 @@
       distractors:
         - text: can understand whistled sentences but can seldom produce them
           reason: describes villagers born after herding ended, before the courses created new whistlers.
-        - text: use their fingers in a different way than their grandparents did
-          reason: misses that the pupils tend not to use their fingers at all.
-        - text: give up the practice once they have acquired mobile telephones
-          reason: brings in telephones, which are mentioned only to date the decline.
+        - text: can be understood by one another but not by their grandparents
+          reason: invents a barrier between generations; the stated difference is in range.
+        - text: follow the spelling of words rather than their local pronunciation
+          reason: names a possible effect of the classroom that Idowu does not report.
         - text: have a smaller whistled vocabulary than herders once had
           reason: names a shortcoming that Idowu does not report.
       solution: 'The last paragraph describes three groups: the old herders, a middle generation that understands but seldom whistles, and the pupils. The pupils do whistle, but "with the lips alone," which carries a fraction as far as the finger methods. The strongest trap gives a true description of the middle group.'
@@ -154,61 +154,61 @@
       difficulty: -0.9
       stem: 'The passage mentions each of the following as a characteristic of the hillside location at Huanay EXCEPT:'
       key:
-        text: It was easy to defend.
-        reason: is never stated; the barracks are in the town, and defense is not discussed.
+        text: It was shaded from the sun.
+        reason: is never stated; the air was cooler, but shade is not mentioned.
       distractors:
-        - text: It was well drained.
-          reason: is listed among the site's advantages as "good drainage."
-        - text: It was exposed to steady winds.
-          reason: appears in the same list of advantages.
-        - text: It had relatively cool air.
-          reason: is the third of the advantages listed.
-        - text: It was inconvenient for deliveries.
-          reason: is stated in the remark that every load had to be carried uphill.
-      solution: 'In an EXCEPT question, find the four choices that are in the passage. The last sentence of the first paragraph supplies them all: one drawback, the uphill carry, and three advantages, drainage, winds and cooler air. A hillside might well be defensible, but the passage does not say so.'
+        - text: It shed water readily.
+          reason: is mentioned, in the statement that the site offered good drainage.
+        - text: It was exposed to wind.
+          reason: is mentioned; steady winds are listed among the site's advantages.
+        - text: It overlooked the town.
+          reason: is mentioned, since the storehouses stood on a hillside above the town.
+        - text: It was awkward for deliveries.
+          reason: is mentioned, since every load had to be carried uphill.
+      solution: 'In an EXCEPT question, find the four choices that are in the passage. The end of the first paragraph supplies them all: the position above the town, the uphill carry, the drainage and the winds. A cool hillside might well be shaded, but the passage does not say so.'
     - id: rectangular
       difficulty: 0.4
       stem: According to the passage, the rectangular storehouses at Huanay differed from the circular ones in that the rectangular storehouses
       key:
-        text: held food that was not packed in jars
-        reason: follows from their containing no pottery, with potatoes layered in straw.
+        text: were found to contain no pottery
+        reason: repeats a stated fact; their potatoes were layered with straw and not kept in jars.
       distractors:
         - text: stood on the rows nearest to the town
           reason: gives the position of the circular buildings, on the lowest rows.
-        - text: were kept cold enough to freeze their contents
-          reason: contradicts "without freezing the tubers."
-        - text: had ducts that were left open during the day
-          reason: reverses the schedule, since the ducts were opened at night.
-        - text: were roofed with straw rather than with stone
-          reason: moves the straw from the packing to the roof, which is not described.
-      solution: The second paragraph contrasts the two shapes in position, contents and equipment. Circular buildings were low on the hill and held maize in jars; rectangular ones were higher, "contained no pottery," and held potatoes in straw. Three wrong choices take a real feature of the rectangular buildings and alter one word of it.
+        - text: held potatoes that had been dried
+          reason: alters one detail, since the potatoes stored there were fresh.
+        - text: were ventilated through their roofs
+          reason: moves the ducts, which pierced the stone floors.
+        - text: had thicker walls to keep out heat
+          reason: offers a means of cooling other than the ducts that the passage describes.
+      solution: The second paragraph contrasts the two shapes in position, contents and equipment. Circular buildings were low on the hill and held maize in jars; rectangular ones were higher, "contained no pottery," and held fresh potatoes in straw. The wrong choices take a real feature of the rectangular buildings and alter it.
     - id: spacing
       difficulty: -1.2
       stem: According to the passage, Ferreyra believes that the storehouses were built some distance from one another in order to
       key:
-        text: keep a fire in one from reaching the others
+        text: limit the damage that a fire could do
         reason: restates "a precaution against the spread of fire."
       distractors:
         - text: allow cool air to circulate freely among them
           reason: is a reasonable guess from the talk of cooling but is not her interpretation.
-        - text: leave room for laborers to pass with their loads
-          reason: invents a purpose from the mention of carrying loads uphill.
+        - text: keep pests from spreading among them
+          reason: has the right idea of containment but the wrong danger, which was fire.
         - text: separate the goods supplied by different villages
           reason: suggests a sorting by village that the passage never describes.
-        - text: make them look more numerous from the town below
-          reason: proposes a motive of display that does not appear in the passage.
+        - text: let rainwater drain away
+          reason: borrows drainage from the description of the site, where it does not concern spacing.
       solution: The spacing is mentioned in the last sentence of the second paragraph. The buildings stood several meters apart, which Ferreyra "interprets as a precaution against the spread of fire." The sentences just before concern temperature, so a choice about air is tempting, but they explain the ducts and not the spacing.
     - id: famine-evidence
       difficulty: 1
       stem: Ferreyra's doubt that the stores at Huanay were used for famine relief is based, according to the passage, on
       key:
-        text: the places in which remains of the state's containers have been found
+        text: the locations in which fragments of certain jars have been found
         reason: matches jar fragments that are scarce in the villages and concentrated in the town.
       distractors:
-        - text: the small quantity of food that the storehouses were able to hold
-          reason: raises capacity, about which she makes no argument.
-        - text: the length of time that separated the Spanish chroniclers from the events
-          reason: notes that they wrote after the conquest, but she is not said to rely on this.
+        - text: the short time for which most of the stored food could be kept
+          reason: reasons from the fresh potatoes, an argument that Ferreyra does not make.
+        - text: signs of malnutrition in skeletons from the surrounding villages
+          reason: names evidence that would be relevant but is never mentioned.
         - text: signs that the surrounding villages had built large storehouses of their own
           reason: misstates the villagers' safeguard, which was scattered plots.
         - text: evidence that harvests in the region rarely failed during the period of Inca rule

@@ -10,7 +10,7 @@
       difficulty: 0.2
       stem: According to the passage, attempts to produce cochineal on plantations were unsuccessful because
       key:
-        text: the insects needed a degree of care that hired laborers seldom gave them
+        text: paid workers were not careful enough in tending the insects
         reason: restates that laborers who could not be checked seldom took the necessary pains.
       distractors:
         - text: the insects attracted more predators when they were raised in large numbers
@@ -19,14 +19,14 @@
           reason: turns the need to shelter insects into a claim about plantation climate.
         - text: landowners were able to earn greater profits by planting sugar
           reason: uses sugar, which appears only as a contrast in how it was produced.
-        - text: Indigenous households refused to disclose their methods
-          reason: alleges a secrecy that the passage does not report.
+        - text: households could undersell estates by relying on unpaid family labor
+          reason: locates the households' advantage in the cost of labor, when it lay in its quality.
       solution: The last sentence of the first paragraph gives the cause. The insects had to be protected one by one, and hired laborers, "whose diligence could not easily be checked, seldom took the necessary pains." The problem was the quality of the labor. Predators and rain threatened all growers and explain only why care was needed.
     - id: magistrates
       difficulty: 1
       stem: According to the passage, Sandoval holds that magistrates had which of the following advantages over private merchants?
       key:
-        text: They could enforce repayment at lower cost.
+        text: They could enforce repayment of advances at lower cost.
         reason: paraphrases "could collect debts more cheaply."
       distractors:
         - text: They could compel households to accept advances.
@@ -35,14 +35,14 @@
           reason: misuses the word "interest," which refers to what the producers in effect paid.
         - text: They could judge better which households were risky.
           reason: offers an advantage in information that he does not claim.
-        - text: They could sell dye at more than the market price.
-          reason: confuses selling above the market with buying below it.
+        - text: They could draw on tax receipts to fund advances.
+          reason: gives them a source of capital that Sandoval never mentions.
       solution: Sandoval says that magistrates dominated the business because their judicial powers let them "collect debts more cheaply than private merchants could." He sees their power at work in recovering loans and not in imposing them. The idea of compulsion appears in the same paragraph, but it belongs to the historians against whom he is arguing.
     - id: monopoly
       difficulty: -0.7
       stem: The passage indicates that Spain's efforts to preserve its monopoly were aided by which of the following?
       key:
-        text: A widespread misunderstanding in Europe about what cochineal was
+        text: A mistaken belief among Europeans about the source of the dye
         reason: restates that many Europeans took the dried insects for a seed.
       distractors:
         - text: The inability of the live insects to survive a long ocean voyage
@@ -51,8 +51,8 @@
           reason: conflicts with the later spread of cultivation to other regions.
         - text: A royal prohibition on making cash advances to growers
           reason: names a measure that reduced output and is not tied to the monopoly.
-        - text: The disappearance of the insect dye formerly used in Europe
-          reason: assumes that the older dye vanished, which is not stated.
+        - text: The reluctance of Indigenous growers to share their methods
+          reason: attributes to the growers a secrecy that the passage never reports.
       solution: 'The third paragraph names two protections for the monopoly: a ban on exporting live insects, and "the appearance of the dried product, which many Europeans took for a seed." The question''s "aided" echoes the passage''s "helped," which introduces the second. People who thought that the dye was a seed misunderstood what it was.'
     - id: ruin
       difficulty: 0.6
@@ -67,8 +67,8 @@
           reason: cites an event that cut output but is not what he says ruined most growers.
         - text: the destruction caused by the war for independence
           reason: adds wartime damage, though independence is mentioned only as a date.
-        - text: the decline of European demand for wool and silk
-          reason: invents a fall in demand for the fabrics that the dye suited.
+        - text: the adulteration of their dye by middlemen
+          reason: supplies a cause of lost custom that appears nowhere in the passage.
       solution: 'The passage reports three setbacks: the ban on advances, new competitors and synthetic dyes. The last sentence assigns each ruin its cause. Competition from Guatemala and the Canary Islands "ruined most Mexican growers," and synthetic dyes later "ruined their competitors." Match the exact outcome in the question before picking a cause.'
 - id: metallic-glass
   text: |-
@@ -82,7 +82,7 @@
       difficulty: 0.7
       stem: The passage connects the resistance of metallic glasses to corrosion with which of the following?
       key:
-        text: The absence of the boundaries at which corrosion ordinarily tends to begin
+        text: The absence of boundaries between crystals
         reason: follows from the glass's having no crystals and so no boundaries between them.
       distractors:
         - text: The absence of the defects that allow rows of atoms to slip past one another
@@ -91,56 +91,56 @@
           reason: gives the feature that permits slow cooling.
         - text: The smoothness of a surface that has required no further machining
           reason: borrows a benefit in casting that is never tied to corrosion.
-        - text: The ability of the material to spring back after being deformed
-          reason: names a separate property that is listed in the same sentence.
+        - text: The rapid formation of a uniform protective film
+          reason: gives an explanation from chemistry that the passage does not contain.
       solution: The passage pairs each property with its own cause. Strength comes from the lack of crystal defects, while corrosion in ordinary metals "tends to begin at the boundaries between crystals," which a glass does not have. Both causes involve missing crystals, so read closely enough to keep the defects and the boundaries apart.
     - id: thicker
       difficulty: 1.2
       stem: According to the passage, metallurgists were able to produce thicker pieces of metallic glass by
       key:
-        text: devising alloys that are slow to form crystals
-        reason: restates that mixtures of differently sized atoms can be cooled slowly without crystallizing.
+        text: mixing elements whose atoms are unlike in size
+        reason: restates the recipe that lets an alloy cool slowly without crystallizing.
       distractors:
         - text: finding ways to cool molten alloys more rapidly
           reason: points the wrong way, since the advance made rapid cooling unnecessary.
-        - text: combining elements whose atoms are similar in size
-          reason: reverses the requirement that the atoms differ markedly in size.
+        - text: removing the impurities on which crystals begin to form
+          reason: describes another way to hinder crystals, but not the one that is reported.
         - text: pressing many thin ribbons into a single block
           reason: describes a method that the passage does not mention.
-        - text: allowing for shrinkage in the design of their molds
-          reason: overlooks that these alloys avoid abrupt shrinkage.
-      solution: 'Early glasses were thin because they had to be cooled extremely fast. One might expect the solution to be better cooling, but the passage says that metallurgists changed the alloy: atoms of very different sizes have "difficulty settling into any regular pattern." The key states the effect of that recipe without repeating its ingredients.'
+        - text: choosing elements that melt at unusually low temperatures
+          reason: picks the wrong property; the elements were chosen for the sizes of their atoms.
+      solution: 'Early glasses were thin because they had to be cooled extremely fast. One might expect the solution to be better cooling, but the passage says that metallurgists changed the alloy: atoms of very different sizes have "difficulty settling into any regular pattern." Such a mixture can be cooled slowly, and so in bulk.'
     - id: transformers
       difficulty: -1.3
       stem: The passage states that ribbons of metallic glass are useful in electrical transformers because the ribbons
       key:
-        text: are easily magnetized and demagnetized
+        text: readily gain and lose their magnetism
         reason: repeats the property that is said to reduce wasted energy.
       distractors:
-        - text: are about twice as strong as steel
-          reason: cites a real property that is not linked to transformers.
+        - text: resist the flow of stray electric currents
+          reason: names a way to save energy other than the one that the passage gives.
         - text: can be cast into intricate shapes
           reason: describes the later, thicker alloys and not the ribbons.
         - text: shed excess heat very quickly
           reason: confuses the way that ribbons are made with the way that they are used.
-        - text: stretch visibly before breaking
-          reason: describes ordinary metals, in contrast to metallic glasses.
+        - text: spring back after being vibrated
+          reason: adapts a property from the first paragraph that is not linked to transformers.
       solution: Transformers are mentioned once, in the second paragraph. The ribbons are used in their cores, "where the ease with which they are magnetized and demagnetized reduces wasted energy." The passage lists many virtues of metallic glass, so go back to the sentence about this use and take only the property named there.
     - id: composite
       difficulty: 1.4
       stem: According to the passage, which of the following is true of the crystals in Castellane's composite?
       key:
-        text: They limit the growth of the bands in which strain is concentrated.
-        reason: restates that they arrest each band before it can lengthen.
+        text: They cause strain to be divided among a great many bands.
+        reason: restates that, by arresting each band, they leave the strain "shared among thousands."
       distractors:
-        - text: They reduce the number of bands that form when the material is strained.
-          reason: reverses the result, which is thousands of bands in place of one.
-        - text: They make the material stronger than a glass that contains no crystals.
-          reason: contradicts the statement that the composite is somewhat less strong.
+        - text: They keep bands from forming until the strain is much greater.
+          reason: conflicts with the statement that the crystals "do not prevent bands from forming."
+        - text: They allow the material to stretch without any loss of strength.
+          reason: overlooks that the composite is "somewhat less strong than the pure glass."
         - text: They soften as they deform and so give warning that a crack is forming.
           reason: transfers to the crystals the softening that occurs in a band.
-        - text: They grow into cracks and seal them before the cracks can lengthen.
-          reason: has the crystals grow in response to damage, though they are grown beforehand.
+        - text: They absorb the heat that would otherwise soften a band.
+          reason: invents a mechanism involving heat, which the passage never mentions.
       solution: 'The passage says what the crystals do not do and then what they do: they "do not prevent bands from forming; rather, they arrest each band before it can lengthen." There are more bands as a result, each of them harmless. It is natural to assume that a cure means fewer bands or greater strength, and the passage denies both.'
 - id: suggestion-schemes
   text: |-
@@ -157,8 +157,8 @@
         text: the financial benefit of each proposal had to be estimated
         reason: restates that each proposal had to be costed by an engineer.
       distractors:
-        - text: the committee received more proposals than it could review
-          reason: conflicts with the meager number of suggestions submitted.
+        - text: the committee met only when enough proposals had accumulated
+          reason: builds on the meager yield, but the committee's schedule is never mentioned.
         - text: a full year of savings had to be recorded before any decision
           reason: misuses the "first year's savings"; decisions took five months.
         - text: colleagues often disputed who had first thought of an idea
@@ -170,29 +170,29 @@
       difficulty: 0.9
       stem: The passage indicates that Varga did not expect to find which of the following?
       key:
-        text: Employees given a prompt, explained refusal were about as likely to try again as successful ones.
+        text: Employees whose proposals were quickly refused, with reasons, were not much discouraged.
         reason: matches the finding that is introduced by "Varga was surprised."
       distractors:
-        - text: Employees whose proposals were rejected tried again more often than those whose proposals were accepted.
-          reason: overstates the finding, which is that the two groups were about equal.
+        - text: Employees who had won large awards were no more likely to try again than those who had won small ones.
+          reason: compares sizes of award, whereas the surprising comparison was between acceptance and rejection.
         - text: Employees seldom submitted ideas whose main benefit was to make their tasks less tiring.
           reason: is one of her findings, but not one that is said to have surprised her.
         - text: Employees avoided discussing their ideas with the colleagues best able to improve them.
           reason: is also reported without any mention of surprise.
-        - text: Employees were discouraged more by an outright rejection than by months of silence.
-          reason: reverses her result, since it was silence that made people give up.
+        - text: Employees submitted more ideas once they were no longer paid for them.
+          reason: reports the result of her own advice, which is not said to have surprised her.
       solution: '"Did not expect" points to "Varga was surprised." What surprised her was that rejection did little harm: those turned down promptly and with an explanation were about as likely to try again as those who succeeded. Two wrong choices are real findings of hers, so the test is not only whether a statement is true.'
     - id: unchanged
       difficulty: 1.3
       stem: According to the passage, which of the following was true at Brennock both before and after it took Varga's advice?
       key:
-        text: Expensive proposals were reviewed by a committee.
+        text: The most expensive proposals went to a central committee.
         reason: holds for the old program and for the new, in which costlier proposals "still" went there.
       distractors:
         - text: The authors of major proposals shared in the savings.
           reason: ended when individual awards were abolished, with no exception stated.
-        - text: Inexpensive changes could be approved by a supervisor.
-          reason: became true only after the reform.
+        - text: Rejected proposals were returned with an explanation.
+          reason: turns a finding about some rejections into a standing rule of both programs.
         - text: Most of the total savings came from a few large ideas.
           reason: is not stated about either period.
         - text: Most employees submitted no suggestions in a given year.
@@ -202,15 +202,15 @@
       difficulty: -0.6
       stem: According to the passage, Varga believes that small improvements have which of the following advantages over major innovations?
       key:
-        text: They are more difficult for competitors to copy.
+        text: They are less easily imitated by other companies.
         reason: restates the "further benefit" in the last sentence.
       distractors:
-        - text: They are less likely to be resisted by engineers.
-          reason: mentions engineers, who appear here only as carriers of information.
+        - text: They are more readily accepted by the workers affected.
+          reason: names a likely merit of small changes that Varga does not claim.
         - text: They can be made without buying new equipment.
           reason: may often be true but is not the advantage that she names.
-        - text: They are easily transferred between workstations.
-          reason: conflicts with the remark that each is fitted to a particular workstation.
+        - text: They are more easily reversed if they fail.
+          reason: concerns the risk of failure, which the passage never discusses.
         - text: They continue to yield savings for a greater number of years.
           reason: compares the duration of savings, which the passage does not do.
-      solution: The comparison is in the last sentence. A major innovation soon becomes known to competitors, "whereas thousands of minor adjustments, each fitted to a particular workstation, are nearly impossible to copy." Engineers, equipment and workstations all appear in that sentence, but the wrong choices use those words to make different claims.
+      solution: The comparison is in the last sentence. A major innovation soon becomes known to competitors, "whereas thousands of minor adjustments, each fitted to a particular workstation, are nearly impossible to copy." Small changes may well have other merits, but this is the only advantage over major innovations that Varga claims.

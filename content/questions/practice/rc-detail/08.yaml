@@ -10,17 +10,17 @@
       difficulty: 0
       stem: According to the passage, Ferrant found that a temporary price cut differed from sampling in that the price cut
       key:
-        text: produced a larger immediate increase in sales, which was followed by a decline
+        text: raised sales by more at first but depressed them for a time afterward
         reason: restates both halves of her finding about price cuts.
       distractors:
-        - text: produced an increase in sales that could still be seen twelve weeks later
-          reason: describes the effect of sampling.
+        - text: lowered the price that shoppers were afterward willing to pay
+          reason: gives the wrong reason for the later dip, which came from stockpiling.
         - text: had less effect on the day of the event but more effect in later months
           reason: reverses the timing of the two methods' effects.
-        - text: appealed mainly to households that did not hold loyalty cards
-          reason: concerns shoppers whom she did not follow.
-        - text: cost the manufacturer more for each additional unit sold
-          reason: compares costs, which the passage does not report.
+        - text: attracted mainly existing buyers of the brand rather than new ones
+          reason: describes who responded, which Ferrant is not said to have reported.
+        - text: drew its additional sales mostly from competing brands
+          reason: borrows a finding about the sampling of familiar foods.
       solution: The first paragraph compares the two promotions at two points in time. At first, the price cut raised sales more. Afterward, it was followed by a dip as households used up their stock, while the gain from sampling lasted at least twelve weeks. The key must get both the direction and the timing right.
     - id: fee
       difficulty: 1.4
@@ -33,40 +33,40 @@
           reason: describes familiar foods, for which the fee is charged.
         - text: bring new shoppers into the store
           reason: confuses shoppers who are new to a food with shoppers who are new to the store.
-        - text: encourage households to stockpile
-          reason: names an effect of price cuts and not of sampling.
-        - text: succeed without a paid demonstrator
-          reason: brings in staffing, which is never connected with the fee.
+        - text: raise the sales of foods served with it
+          reason: names a different spillover; the gain described goes to rival brands of the same food.
+        - text: move shoppers toward higher-priced brands
+          reason: describes switching between brands, from which the retailer "profits little."
       solution: Two steps are needed. Stores waive the fee for unfamiliar foods, and when an unfamiliar food was sampled, "rival brands gained as well." So the foods sampled free of charge are those whose promotion lifts competitors too. That suits the retailer, which gains little when shoppers simply switch from one brand to another.
     - id: sales-talk
       difficulty: 0.6
       stem: According to the passage, Ferrant concludes that demonstrators' sales talk was not responsible for same-day purchases because
       key:
-        text: demonstrators who merely greeted shoppers were just as effective as the others
+        text: demonstrators who merely greeted shoppers sold as much as the others did
         reason: restates that the effect was equally strong when they said nothing more.
       distractors:
         - text: more shoppers took samples from unattended trays than from staffed tables
           reason: is a true finding, but it concerns taking samples and is not her reason.
         - text: shoppers who bought from a demonstrator seldom bought the product again
           reason: is also reported, but it concerns later purchases.
-        - text: shoppers told her that they had felt an obligation to buy the product
-          reason: turns her own belief into testimony from shoppers.
-        - text: few shoppers stayed at a table long enough to hear what was said
-          reason: offers an observation that the passage does not contain.
+        - text: experienced demonstrators sold no more than newly hired ones did
+          reason: describes a comparison that might suggest the same thing but that she did not make.
+        - text: shoppers who bought could recall no more of the talk than those who did not
+          reason: relies on a test of memory that the passage never mentions.
       solution: 'The word "since" introduces her reason: the effect "was equally strong when they had been instructed to say nothing beyond a greeting." If silence works as well as talk, the talk is not the cause. Other true statements in the paragraph support other points, and the sense of obligation is her conjecture and not something that shoppers reported.'
     - id: methods-alike
       difficulty: -0.3
       stem: According to the passage, staffed tables and unattended trays were approximately equal in which of the following respects?
       key:
-        text: The number of regular buyers that they eventually produced
+        text: The number of shoppers whom they turned into regular buyers
         reason: matches the result after a month, in the last sentence.
       distractors:
         - text: The number of shoppers who accepted a sample from them
           reason: differs between the methods, since more shoppers took from trays.
         - text: The likelihood that a taster would buy the product that day
           reason: differs too, being much higher at staffed tables.
-        - text: The sense of obligation that they created among shoppers
-          reason: is what Ferrant thinks set the staffed tables apart.
+        - text: The share of their sales that came from rival brands
+          reason: borrows from the second paragraph, which compares products and not methods.
         - text: The amount that they cost the manufacturer to provide
           reason: is not compared anywhere in the passage.
       solution: The last paragraph compares the methods on three measures. Trays led in samples taken, staffed tables led in same-day purchases, and "after a month the two methods had produced about the same number of regular buyers." The question's "approximately equal" corresponds to "about the same," which occurs only with the third measure.
@@ -82,47 +82,47 @@
       difficulty: -0.8
       stem: According to the passage, the British standard proposed in 1841 was arrived at by
       key:
-        text: averaging the dimensions of bolts that leading workshops were already making
+        text: taking an average of the dimensions of bolts that were already in use
         reason: restates the account in the first paragraph.
       distractors:
         - text: calculating from theory the angle that would give the greatest strength
           reason: names the approach that the passage says was not taken.
         - text: adopting the pattern used by the country's largest manufacturer
           reason: replaces many workshops with a single one.
-        - text: simplifying a pattern first developed in the United States
-          reason: reverses the order, since the American standard came later.
-        - text: asking customers which bolts had needed the fewest repairs
-          reason: recombines words from the previous sentence into a survey that never occurred.
+        - text: testing sample bolts to find which pattern was the last to fail
+          reason: has the collected bolts tested for strength, when they were only measured.
+        - text: extending to all workshops a pattern required by the navy
+          reason: borrows the navy from the later account of the American standard.
       solution: The first paragraph says that the standard "was derived not from theory but from averaging the dimensions of bolts collected from leading workshops." In a "not X but Y" sentence, expect X to appear as a wrong choice and Y as the key. The standard was a compromise among existing practices.
     - id: american-merit
       difficulty: 0.2
       stem: The passage states that supporters of the American standard claimed which of the following as an advantage of it?
       key:
-        text: It demanded less skill to make.
+        text: It demanded less skill of those who made it.
         reason: paraphrases the claim that an ordinary mechanic could produce it.
       distractors:
         - text: It could withstand greater loads.
           reason: is the claim that its advocates are said not to have made.
-        - text: It could be used with British nuts.
-          reason: is not stated, and the two threads had different angles.
-        - text: Its rounded profile was slow to wear.
-          reason: gives it the British profile; the American one was flat.
-        - text: It could be cut without being checked.
-          reason: distorts the point that its angle was easy to verify.
+        - text: It required less metal for a given strength.
+          reason: is a claim about strength, which its advocates did not make.
+        - text: Its flat crests were less easily damaged.
+          reason: gives the flat profile the wrong merit; it was easier to cut.
+        - text: It resembled the threads already in use.
+          reason: fits the British standard, which was an average of existing bolts.
       solution: 'The second paragraph denies one advantage, strength, and asserts another: "an ordinary mechanic could produce it," because the angle was easy to check and a single tool could cut it. The closing remark that highly skilled machinists were scarce confirms that the advantage lay in how little skill was required.'
     - id: railroads
       difficulty: 0.5
       stem: According to the passage, the railroads had a particular interest in standard threads because
       key:
-        text: their cars often needed repair while on other companies' lines
+        text: their cars were often repaired by companies other than the owners
         reason: restates the reason given for the railroads' influence.
       distractors:
         - text: they were among the largest of the navy's own contractors
           reason: links the railroads to the navy, with which the passage contrasts them.
-        - text: they were required by law to exchange freight cars with one another
-          reason: adds a legal requirement, and the passage mentions none.
-        - text: they wanted customers to return to their own shops for repairs
-          reason: gives them the motive of manufacturers who liked the confusion.
+        - text: they had inherited mismatched equipment through mergers
+          reason: supplies a likely source of confusion that the passage never mentions.
+        - text: they wished to escape dependence on particular manufacturers
+          reason: adapts a point from the first paragraph that is not linked to the railroads.
         - text: they employed fewer skilled machinists than other industries did
           reason: applies to railroads alone a scarcity that is described as national.
       solution: The passage says that the railroads were influential "because their freight cars routinely traveled over other companies' lines and had to be repaired wherever they broke down." A car far from home needed nuts and bolts that any shop could supply. The exchange of cars is described as routine and is never said to be compulsory.
@@ -133,10 +133,10 @@
         text: slight discrepancies among the measuring instruments in different shops
         reason: restates that the shops' measuring rules differed minutely.
       distractors:
-        - text: minor errors in the dimensions that had been published for the standard
-          reason: puts the fault in the publication, which is not said to be wrong.
-        - text: differences among the regulations that the shops imposed on mechanics
-          reason: misreads "rules," which here means measuring sticks.
+        - text: ambiguities in the dimensions that had been published for the standard
+          reason: blames the published figures, whereas the shops' measuring rules were at fault.
+        - text: the continued use of old cutting tools that shops were reluctant to discard
+          reason: suggests that the standard was not really followed, though each shop made gauges to it.
         - text: the railroads' dependence on a single toolmaker for all of their gauges
           reason: names the cure as though it were the cause.
         - text: the gradual wearing down of gauges over a decade of constant use
@@ -154,13 +154,13 @@
       difficulty: 0.8
       stem: According to the passage, which of the following is true of the pension system whose records Castellanos used?
       key:
-        text: It obtains regular evidence of whether retirees who live abroad are still alive.
+        text: It requires retirees living abroad to show each year that they are alive.
         reason: restates the requirement of annual proof.
       distractors:
-        - text: It stops making payments to retirees once they have left the country for a year.
-          reason: contradicts the statement that it continues to pay those who move abroad.
-        - text: It requires retirees who move abroad to undergo a yearly medical examination.
-          reason: changes proof of being alive into an assessment of health.
+        - text: It is notified by foreign governments when a retiree dies abroad.
+          reason: has the system learn of deaths from governments, when it relies on the retirees themselves.
+        - text: It keeps paying retirees who move abroad, though at a reduced rate.
+          reason: adds a reduction in payments that the passage never mentions.
         - text: It records the reasons for which retirees decide to return home.
           reason: credits it with information that the passage does not mention.
         - text: It covers immigrant workers but does not cover refugees.
@@ -175,42 +175,42 @@
       distractors:
         - text: They made up about a fifth of all the immigrants in his data.
           reason: attaches the fraction to people, when it is a share of the advantage.
-        - text: Their omission accounted for most of the immigrants' advantage.
-          reason: overstates an effect that came to only about a fifth.
+        - text: Their omission accounted for none of the immigrants' advantage.
+          reason: overstates his verdict, since including them removed about a fifth of the advantage.
         - text: They lived about as long as immigrants who had not returned.
           reason: assumes that a small overall effect means no difference, but the effect was small because they were few.
-        - text: They were more likely than other immigrants to be smokers.
-          reason: borrows smoking from an explanation that he is not said to have tested.
+        - text: They had mostly left soon after retiring, while still healthy.
+          reason: describes the timing of their return, which he is not said to have examined.
       solution: 'Castellanos found two things: those who returned died at higher rates, and they were too few to explain much of the advantage. Because his overall verdict goes against the return explanation, it is tempting to think that he found no difference. The emphatic "did die" marks the part of that explanation which proved true.'
     - id: no-advantage
       difficulty: -0.7
       stem: The passage states that Castellanos found no advantage in length of life among immigrants who had
       key:
-        text: arrived in early childhood
+        text: arrived in their early childhood
         reason: matches the group in which the advantage "was absent."
       distractors:
         - text: come to join their relatives
           reason: names a group in which the advantage was smaller but still present.
         - text: been admitted as refugees
           reason: names a group in which the advantage is said to be found.
-        - text: traveled the greatest distances
-          reason: names a group in which the advantage was largest.
-        - text: been admitted to take up jobs
-          reason: names the other group with the largest advantage.
+        - text: come from neighboring countries
+          reason: goes beyond the finding that the advantage was largest among those from far away.
+        - text: lived in the country longest
+          reason: supposes that the advantage wears off with time, which he is not said to have found.
       solution: 'The third paragraph grades the advantage across groups: largest for distant migrants and workers, smaller for those joining relatives, and "absent among people who had been brought as young children." The question asks where there was none, so "smaller" is not enough. Only the last group fits.'
     - id: disability
       difficulty: -0.1
       stem: According to the passage, Castellanos attributes the high rate of disability among elderly immigrants to
       key:
-        text: the physically demanding kinds of work in which they were concentrated
+        text: the kinds of jobs in which they had tended to be employed
         reason: restates the cause given in the final sentence.
       distractors:
         - text: the difficulty that they have had in obtaining medical treatment
           reason: is the cause that he sets aside with "rather than."
         - text: their survival to ages at which disability is especially common
           reason: is a reasonable idea that he does not put forward.
-        - text: the poverty in which they lived before deciding to migrate
-          reason: refers to conditions before migration, which are not described.
+        - text: the lasting effects of poor nutrition in childhood
+          reason: traces the disability to early life, whereas he traces it to their occupations.
         - text: their greater willingness to report pain to researchers
           reason: treats the difference as one of reporting, which he does not suggest.
       solution: The last sentence says that he ascribes the difference "to their concentration in physically demanding occupations rather than to any lack of treatment." The first paragraph does mention that immigrants have less access to care, which makes that choice familiar, but it is exactly the explanation that he declines to give.

@@ -10,15 +10,15 @@
       difficulty: 0.3
       stem: According to the passage, meteorites accumulate on expanses of blue ice as a direct result of which of the following?
       key:
-        text: The removal by dry winds of old ice that has been forced upward by mountains
+        text: The evaporation of ice whose flow has been obstructed
         reason: restates the process that leaves the stones behind.
       distractors:
         - text: The transport of small stones across the surface of the ice by fierce winds
           reason: has the wind move the stones, when it removes the ice around them.
-        - text: The melting of coastal ice as it comes into contact with the sea
-          reason: describes where most meteorites are lost.
-        - text: The unusually high rate at which meteorites fall near the pole
-          reason: contradicts the first sentence of the passage.
+        - text: The summer melting of snow that had covered the stones
+          reason: has the cover melt, whereas dry winds remove the ice by evaporation.
+        - text: The merging of several streams of ice in a narrow valley
+          reason: describes a way to concentrate stones that the passage does not mention.
         - text: The sliding of stones from mountain slopes onto the ice below
           reason: gives the mountains a role other than blocking the flow.
       solution: Follow the sequence in the first paragraph. Ice carries buried meteorites toward the coast; where mountains block it, the ice is forced up; wind evaporates the ice; the stones remain. Both wind and mountains appear in wrong choices as well, so check what each is said to do and not merely that it is mentioned.
@@ -26,15 +26,15 @@
       difficulty: 0.4
       stem: The passage states that iron meteorites are overrepresented in museums because such meteorites
       key:
-        text: are easily told apart from ordinary rocks
+        text: differ noticeably in appearance from ordinary rocks
         reason: paraphrases "look conspicuously unlike local rocks."
       distractors:
         - text: survive longer than others in humid regions
           reason: applies the remark about climate to a difference between types that is not stated.
         - text: can be located by means of metal detectors
           reason: borrows a tool that is mentioned only for a future Antarctic search.
-        - text: are more likely than others to be seen falling
-          reason: misuses observed falls, which serve as the unbiased standard.
+        - text: are less likely to break up in the atmosphere
+          reason: concerns survival during the fall, whereas the passage concerns what people pick up.
         - text: are considered more valuable by collectors
           reason: offers a motive that the passage does not give.
       solution: 'The word "consequently" points back to the cause: outside Antarctica, "people tend to pick up meteorites that look conspicuously unlike local rocks." Irons are noticed more often, so more of them reach museums. Durability and value might also matter in the real world, but the passage names only their appearance.'
@@ -42,18 +42,18 @@
       difficulty: 1.3
       stem: The passage indicates that the proportion of iron meteorites in the Antarctic collection is
       key:
-        text: lower than the proportion among meteorites that have been observed as they fell
+        text: considerably lower than the proportion among meteorites seen to fall
         reason: matches less than one percent against about five percent.
       distractors:
         - text: about the same as the proportion among meteorites observed as they fell
           reason: reports what was expected and not what was found.
-        - text: higher than the proportion among meteorites found on other continents
-          reason: reverses the comparison, since irons are overrepresented elsewhere.
-        - text: lower than expected because searchers tend to overlook dark objects
-          reason: has the right direction but contradicts the statement that searchers collect every dark object.
-        - text: rising steadily as more of the older ice is brought to the surface
-          reason: describes a trend that the passage does not report.
-      solution: The second paragraph gives three levels. Irons are overrepresented in museums, make up about five percent of observed falls, and make up less than one percent of Antarctic finds. "It was therefore expected" introduces a prediction, and "In fact" introduces the result. A choice with the right comparison must also have no false reason attached.
+        - text: lower than that in museums but higher than that among observed falls
+          reason: gets the first comparison right, but less than one percent is below five percent.
+        - text: lower among stones from old ice than among those from young ice
+          reason: divides the collection by the age of the ice, which the passage never does.
+        - text: a better guide to the true proportion than observed falls are
+          reason: trusts the complete collecting on the ice, though most irons appear to be missing.
+      solution: The second paragraph gives three levels. Irons are overrepresented in museums, make up about five percent of observed falls, and make up less than one percent of Antarctic finds. "It was therefore expected" introduces a prediction, and "In fact" introduces the result. Take the answer from the result and not from the prediction.
     - id: iron-sinks
       difficulty: 0.9
       stem: According to Halloran's explanation, iron meteorites behave differently from stony meteorites in the ice because iron meteorites
@@ -65,8 +65,8 @@
           reason: is denied, since the two kinds absorb about equal amounts.
         - text: are heavier for their size
           reason: is true of iron in general but is not part of her explanation.
-        - text: retain warmth through the winter
-          reason: suggests storing heat, whereas her point is that iron passes it on.
+        - text: have smoother surfaces
+          reason: suggests that irons slip through the ice, though the passage has them melt their way down.
         - text: penetrate deeper when they land
           reason: places the difference at the time of the fall, which she does not discuss.
       solution: 'The third paragraph states a likeness and a difference: the two kinds "absorb about equal amounts" of sunlight, "but iron conducts it far more efficiently to its underside," melting the ice below. Common sense suggests that irons sink because they are heavy or because they soak up more sun. The passage gives neither reason.'
@@ -87,18 +87,18 @@
       distractors:
         - text: press wires that were operated during the night
           reason: names work that was done mostly by men.
-        - text: the circuits that connected the largest cities
-          reason: names the other kind of work that went mostly to men.
+        - text: large city offices where they could be supervised
+          reason: places women in the busy centers, whereas they worked in branch offices and small depots.
         - text: the same duties as men, though at lower wages
           reason: is the description that the passage says is too simple.
-        - text: schools in which they trained new operators
-          reason: turns women from the schools' pupils into their teachers.
+        - text: daytime shifts on the circuits between major cities
+          reason: assumes that only night work was closed to them, but men staffed the intercity circuits too.
       solution: The first paragraph divides the work by sex. Women went to "branch offices in hotels and to small railway depots, where traffic was light," while men staffed the busy intercity circuits and press wires. In telegraphy, traffic means messages, so light traffic is few messages. The passage expressly denies that the work was simply the same.
     - id: training
       difficulty: 0.1
       stem: The passage indicates that women were less likely than men to learn telegraphy informally because women
       key:
-        text: were not employed in the job through which such learning usually took place
+        text: were not employed by the companies to deliver messages
         reason: restates that they were not hired as messengers.
       distractors:
         - text: were required by the companies to hold a certificate from a telegraph school
@@ -107,40 +107,40 @@
           reason: assigns to the union a ban that is never mentioned.
         - text: could not find male operators who were willing to instruct them
           reason: infers a refusal from the men's hostility to the schools.
-        - text: generally entered the occupation at a later age than men did
-          reason: offers a difference in age that the passage does not state.
-      solution: Men learned informally "as messenger boys practicing after hours," and women "were not hired as messengers." The clause about messengers is placed in the sentence to explain why women went to schools instead. The key describes the messenger's job by its function without naming it, a common way of disguising a stated detail.
+        - text: worked alone in offices with no one to learn from
+          reason: builds on their later assignments, which are not given as the reason for attending schools.
+      solution: Men learned informally "as messenger boys practicing after hours," and women "were not hired as messengers." The clause about messengers is placed in the sentence to explain why women went to schools instead. The other choices are barriers that women might well have faced, but the passage names only this one.
     - id: equal-pay
       difficulty: 1.1
       stem: According to the passage, the private letters of the union's leaders show that the leaders expected equal pay to
       key:
-        text: remove employers' incentive to hire women rather than men
+        text: make employers less inclined to hire women in place of men
         reason: paraphrases "no further reason to prefer women."
       distractors:
         - text: persuade more women to take part in a future strike
           reason: is a plausible aim, but not one that the letters are said to express.
-        - text: correct an injustice that the leaders had long deplored
-          reason: attributes the conviction of which Abelard finds little evidence.
+        - text: discourage women from serving as strikebreakers
+          reason: supplies another self-interested motive, but not the one found in the letters.
         - text: force the companies to end their subsidies to the schools
           reason: links the demand to the subsidies, which the letters are not said to mention.
-        - text: open positions on the busiest circuits to qualified women
-          reason: supposes that the leaders meant to widen women's opportunities.
-      solution: The letters "argue that employers obliged to pay the same wage would have no further reason to prefer women." Since companies hired women mainly because they were cheaper, equal pay would protect men's jobs. The demand looks egalitarian, and the wrong choices trade on that appearance, but the question asks what the letters reveal.
+        - text: win the financial backing of a national federation
+          reason: borrows the federation from the account of the strike, where pay is not at issue.
+      solution: The letters "argue that employers obliged to pay the same wage would have no further reason to prefer women." Since companies hired women mainly because they were cheaper, equal pay would protect men's jobs. The leaders might have had other practical motives as well, but the question asks what the letters reveal.
     - id: rehiring
       difficulty: 1.2
       stem: According to the passage, women were less likely than men to be rehired after the 1883 strike because
       key:
-        text: substitutes for operators at their level of skill were readily found
+        text: operators at their level of skill were in plentiful supply
         reason: restates that operators of moderate speed were easy to replace.
       distractors:
         - text: a larger proportion of them had left their posts during the strike
           reason: conflicts with the statement that the proportions were about the same.
         - text: managers believed them to be more committed to the union's cause
           reason: is the explanation that the passage explicitly denies.
-        - text: the labor federation withheld the support it had promised them
-          reason: gives the reason that the strike failed, not the reason for unequal rehiring.
-        - text: the strike had obliged the companies to pay them as much as men
-          reason: assumes that the strike won its demand, though it failed.
+        - text: the branch offices where they had worked were closed
+          reason: builds on their assignments, but no closing of offices is reported.
+        - text: the union had bargained for the men's reinstatement first
+          reason: imagines a settlement favoring men, whereas the strike simply failed.
       solution: The last sentence rejects militancy as the reason and says that "operators of moderate speed were easy to replace, whereas first-class operators were not." It does not repeat the word "women," so you must recall from the first paragraph that women's assignments kept them from developing speed. They were the replaceable operators.
 - id: auditor-tenure
   text: |-
@@ -154,15 +154,15 @@
       difficulty: 1
       stem: According to the passage, Brandt regards the studies cited by opponents of compulsory rotation as uninformative because
       key:
-        text: companies that choose to change auditors are especially likely to have had problems already
+        text: companies that change auditors are especially likely to have been in trouble beforehand
         reason: restates her point about firms in difficulty or in dispute.
       distractors:
-        - text: the studies followed each new auditor for no more than the first two years of an engagement
-          reason: turns the studies' finding into a limit on their design.
+        - text: faults found early in an engagement often originated under the previous auditor
+          reason: offers a reasonable objection, but hers concerns which companies choose to change.
         - text: new auditors are more likely than their predecessors to report the faults that they discover
           reason: offers a different objection from the one that she makes.
-        - text: the studies were conducted in countries where rotation was already compulsory
-          reason: reverses the setting, since her objection concerns voluntary changes.
+        - text: faults that a long-serving auditor overlooks are unlikely ever to be recorded
+          reason: points to undetected faults, a weakness that Brandt does not raise.
         - text: companies in dispute with their auditors were left out of the studies
           reason: gets the bias backward; such companies were overrepresented.
       solution: Her reason is in the sentence after her verdict. Where changing auditors is voluntary, the companies that change "are disproportionately those already in difficulty or in dispute." Their faulty statements may therefore reflect the companies and not the new auditors. Other criticisms of the studies are conceivable, but this is the only one that she offers.
@@ -173,28 +173,28 @@
         text: worked more hours and charged lower fees
         reason: matches both of the findings about the first year.
       distractors:
-        - text: worked more hours and charged higher fees
-          reason: assumes that the extra time was billed, which the passage denies.
-        - text: worked fewer hours and charged lower fees
-          reason: is right about fees but wrong about the hours, which rose by a third.
-        - text: charged similar fees but made more errors
-          reason: contradicts both the lower fees and the absence of any decline in quality.
-        - text: charged higher fees but made fewer errors
-          reason: moves the later fee increases into the first year.
+        - text: worked more hours and issued stricter reports
+          reason: is half right, but the most rigorous audits came in an engagement's final year.
+        - text: charged lower fees and missed more errors
+          reason: is half right, but she found no decline in quality at the start.
+        - text: used more senior staff and missed fewer errors
+          reason: adds facts about staffing and improved quality that are not reported.
+        - text: charged higher fees and missed more errors
+          reason: states what opponents of rotation might predict, and both halves are contradicted.
       solution: 'Collect the facts about the start of an engagement: quality did not decline, hours were about a third higher, and the fee was lower than the departing firm''s. More work usually means a larger bill, but the passage says that new auditors "did not bill for the additional time" and made up the difference only later.'
     - id: final-year
       difficulty: 1.5
       stem: According to the passage, in explaining the rigor of their final audits, departing auditors emphasized which of the following?
       key:
-        text: The prospect that a rival firm would soon see what they had done
+        text: The expectation that their work would soon be reviewed by another firm
         reason: is "the latter consideration," the one that they stressed.
       distractors:
         - text: The freedom that came from having no reappointment to protect
           reason: is the former of the two considerations and not the one stressed.
         - text: The knowledge of the client that they had built up over nine years
           reason: is a plausible cause that the auditors are not said to have mentioned.
-        - text: The hope of being hired by the client to provide consulting services
-          reason: borrows consulting from the next paragraph, where it has another role.
+        - text: The risk of being sued over faults that came to light after they left
+          reason: turns a competitor's scrutiny into a fear of lawsuits, which is never mentioned.
         - text: The higher fees that they were able to charge late in an engagement
           reason: cites a fact that is never connected with rigor.
       solution: The sentence lists two considerations, no reappointment to protect and a competitor about to examine the work, and says that auditors stressed "the latter." That means the second. Both appear among the choices, so the question turns wholly on resolving that one word. Reread the sentence to confirm the order.
@@ -202,15 +202,15 @@
       difficulty: -0.8
       stem: The passage indicates that the authors of the rotation rule were disappointed in their hope that it would
       key:
-        text: create opportunities in the market for smaller auditing firms
+        text: increase the number of firms that audit large companies
         reason: restates the hope named in the last paragraph.
       distractors:
         - text: discourage auditing firms from selling consulting services
           reason: confuses a separate restriction with the aim of this rule.
         - text: reduce the total fees that large companies pay for audits
           reason: names a goal that is not attributed to the rule's authors.
-        - text: lead to reviews of audit files at unpredictable intervals
-          reason: describes Brandt's own alternative.
+        - text: make auditors more willing to challenge their clients
+          reason: names the usual aim of rotation, but not the hope that is said to have been disappointed.
         - text: make disputes between companies and auditors less frequent
           reason: borrows disputes from the discussion of voluntary changes.
       solution: 'The last paragraph begins by saying that the rule did not achieve everything intended, and the next sentence specifies what: its authors "had hoped that it would open the market to smaller auditing firms." Instead, large companies moved among the same four firms. No other hope is attributed to them.'

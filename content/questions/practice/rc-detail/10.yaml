@@ -10,13 +10,13 @@
       difficulty: -0.5
       stem: According to the passage, painters generally tolerated the publication of prints of their works because the prints
       key:
-        text: made them known to possible patrons in distant places
+        text: brought them to the notice of buyers in other places
         reason: restates that prints carried a painter's reputation to distant patrons.
       distractors:
         - text: earned them a fee based on the size of the copper plate
           reason: gives painters the payment that went to engravers.
-        - text: were made from drawings that they had themselves approved
-          reason: adds a right of approval that is not mentioned.
+        - text: established their claim to have invented a composition
+          reason: names a benefit of publication other than the one stated, a wider reputation.
         - text: were too crude to compete with the original paintings
           reason: offers a reason that the passage does not give.
         - text: could be issued only for a limited term of years
@@ -33,38 +33,38 @@
           reason: is the cause that the passage ranks lower.
         - text: the repeated recutting of the finest lines
           reason: names the remedy for wear as though it were the cause.
-        - text: the removal of each former owner's name
-          reason: describes an alteration that is not said to wear the plate out.
-        - text: the handling involved in frequent resale
-          reason: builds on the sale of plates, which came after they were worn.
+        - text: the corrosive action of the printer's ink
+          reason: offers a chemical cause, whereas the passage blames a mechanical one.
+        - text: the polishing needed after long storage
+          reason: describes rubbing of the wrong kind; the plate was wiped before every impression.
       solution: The second paragraph says that the damage "was done less by the press than by the wiping of the plate, by hand, before each impression." In a "less by X than by Y" construction, Y is the main cause. The press is what most readers would guess, which is why the author troubles to correct it.
     - id: privilege-limit
       difficulty: 1.2
       stem: According to the passage, a publisher who held a privilege for a print could NOT use it to prevent a rival in the same territory from
       key:
-        text: issuing a separately made engraving of the same painting
+        text: hiring an engraver to work afresh from the same painting
         reason: is what the passage says a rival remained free to do.
       distractors:
-        - text: copying the print before the term of years had expired
-          reason: is exactly what a privilege forbade.
-        - text: copying the print if its subject was a recent battle
-          reason: names a kind of print for which privileges were mainly obtained.
-        - text: selling copies of the print under the rival's own name
-          reason: is still copying, and no exception is made for a change of name.
-        - text: hiring a cheap copyist to reproduce the print line by line
-          reason: describes copying the protected engraving itself.
+        - text: issuing the same engraving in a smaller size
+          reason: describes a copy of the protected engraving, and no exception for reduced ones is mentioned.
+        - text: copying the print once its plate had worn out
+          reason: ties protection to the life of the plate, though it ran for a term of years.
+        - text: selling copies of the print that credited its first publisher
+          reason: supposes that giving credit excused copying, which the passage never suggests.
+        - text: hiring the original engraver to duplicate the print
+          reason: is still copying the particular engraving, whoever does the work.
       solution: 'The passage lists two limits on a privilege''s reach: it had no force outside the ruler''s territory, and it "protected only the particular engraving, leaving a rival free to commission a new one from the same painting." The question removes the first by specifying the same territory. All four wrong choices involve copying the print itself.'
     - id: privilege-use
       difficulty: 0.8
       stem: According to the passage, Olander found that publishers sought privileges chiefly for prints that
       key:
-        text: had only a brief period in which to find buyers
-        reason: paraphrases "sold quickly or not at all."
+        text: dealt with people and events of current interest
+        reason: covers portraits of the newly prominent and views of recent battles.
       distractors:
         - text: could be expected to sell steadily for decades
           reason: describes prints for which publishers relied on quality instead.
-        - text: had been made by the most skillful engravers
-          reason: names the alternative to a privilege.
+        - text: had been unusually expensive to engrave
+          reason: assumes that publishers protected their largest investments, but fine engraving was its own protection.
         - text: had been commissioned by a ruler or his court
           reason: confuses the source of the privilege with the source of the print.
         - text: were intended mainly for sale in other territories
@@ -82,23 +82,23 @@
       difficulty: -1.2
       stem: According to the passage, most of the newly planted trees that died in Carrow did so as a result of
       key:
-        text: a lack of water in their first summers
+        text: a shortage of water in summer
         reason: restates that most had simply dried out.
       distractors:
         - text: damage done by vandals and vehicles
           reason: is what officials blamed, but it explained few losses.
         - text: injury to their roots during delivery
           reason: misuses the mention of the soil in which they were delivered.
-        - text: the city's failure to prune them
-          reason: borrows a complaint that concerned older trees.
-        - text: the repair of neighboring sidewalks
-          reason: turns damage done by trees into damage done to them.
+        - text: salt spread on the roads in winter
+          reason: names a common hazard to street trees that the passage never mentions.
+        - text: soil too compacted for their roots
+          reason: misreads the remark about roots, which had merely not yet had time to spread.
       solution: The first paragraph gives the supposed cause and then the real one. Officials blamed vandalism and vehicles, but "most of the trees had simply dried out during their first two summers." Pruning and sidewalks come up later, in connection with older trees and residents' memories, and have nothing to do with these deaths.
     - id: unrequested
       difficulty: 1
       stem: The passage indicates that Carrow began planting trees that residents had not requested because
       key:
-        text: the streets with the fewest trees were producing few of the requests
+        text: few requests had come from the streets that had the fewest trees
         reason: follows from requests coming mostly from districts that were already leafy.
       distractors:
         - text: requested trees had survived less well in poor neighborhoods than in rich ones
@@ -107,40 +107,40 @@
           reason: alters the legal restriction, which concerned maintenance.
         - text: the total number of requests fell short of the campaign's target
           reason: makes the problem the number of requests, when it was their location.
-        - text: officials wished to teach residents about the benefits of shade
-          reason: borrows officials' later guess about refusals and makes it a motive.
+        - text: many houses were occupied by tenants who were not entitled to make requests
+          reason: offers an explanation for the lack of requests that the passage does not give.
       solution: 'The words "and so" connect the decision with its cause: "requests came mostly from districts that were already leafy," and the city wanted "to reach the barest streets." The trouble was where the requests came from and not how many there were. The opening mention of million-tree campaigns makes a numerical target tempting, but none is given for Carrow.'
     - id: refusals
       difficulty: 0.3
       stem: According to the passage, Vantongeren's interviews revealed that residents who declined trees were influenced by
       key:
-        text: their past experience of the city's failure to look after its older trees
+        text: their memory of how the city had managed its older trees
         reason: restates what the residents remembered.
       distractors:
-        - text: their doubts about whether shade would be of any benefit to them
-          reason: is what officials supposed and the interviews disproved.
+        - text: their fear that greener streets would lead to higher rents
+          reason: supplies a motive that the interviews are not said to have revealed.
         - text: their unwillingness to pay for the water that a new tree would need
           reason: names the wrong expense; the bills were for sidewalks.
         - text: their resentment that wealthier districts had been served first
           reason: suggests a grievance that the interviews are not said to show.
-        - text: their failure to receive the leaflets that the city had prepared
-          reason: has no support, since a leaflet was left at each adjacent house.
+        - text: their annoyance at not having been consulted beforehand
+          reason: builds on the unrequested planting, but the residents spoke of neglect and sidewalk bills.
       solution: The passage contrasts what officials supposed with what the interviews showed. Residents understood the benefits of trees, but they remembered that the city had not pruned or removed old trees and had billed owners for lifted sidewalks. Their refusals came from experience with the city and not from ignorance.
     - id: species-choice
       difficulty: 0.5
       stem: The passage states that allowing residents to choose among species of tree has had which of the following results?
       key:
-        text: Fewer households turn down a tree, but the trees selected tend to give little shade.
-        reason: matches both the halved refusals and the preference for small varieties.
+        text: Fewer households refuse a tree.
+        reason: restates that the change "halved the rate of refusal."
       distractors:
-        - text: More of the trees survive, but the cost of planting each one has risen by a sixth.
-          reason: misuses a figure that compares watering with replacement.
-        - text: Half of all households now request a tree, but few of them are willing to water it.
-          reason: confuses halving the refusals with winning half of the households.
-        - text: Residents water the trees more faithfully, so that fewer teenagers need to be hired.
-          reason: links two reforms that the passage reports separately.
-        - text: Sidewalks are damaged less often, because the trees selected have smaller roots.
-          reason: is a reasonable expectation that the passage does not state.
+        - text: More of the new trees survive.
+          reason: may be hoped for, but no effect of the choice on survival is reported.
+        - text: More requests come from the barest streets.
+          reason: confuses fewer refusals of offered trees with more requests for them.
+        - text: Residents water their trees more faithfully.
+          reason: assumes that choosing breeds care, though the watering is now done by hired teenagers.
+        - text: Fewer sidewalks are damaged.
+          reason: draws a conclusion from the small varieties that the passage does not state.
       solution: The last two sentences give one good result and one drawback. Offering a choice "halved the rate of refusal," but most residents choose small flowering varieties "which will never cast much shade." The sentence about teenagers and cost concerns a different measure, and its details should not be attached to this one.
 - id: die-changeovers
   text: |-
@@ -154,15 +154,15 @@
       difficulty: 0.6
       stem: According to the passage, Norhaven's managers had not fully recognized that producing parts in large batches
       key:
-        text: allowed a defect to be repeated many times before it was noticed
+        text: increased the number of pieces that a single error could spoil
         reason: restates the effect on quality of which they were "less aware."
       distractors:
         - text: created an inventory of parts that was expensive to keep in storage
           reason: names the cost that managers did know about.
         - text: caused the dies to slip out of alignment during long production runs
           reason: invents a way in which large batches might cause flaws.
-        - text: spread the time lost in a changeover across a greater number of units
-          reason: gives the very reason that they chose large batches.
+        - text: left the plant slow to respond to changes in demand
+          reason: names a familiar cost of large batches that the passage does not discuss.
         - text: exposed finished parts to damage while they were awaiting assembly
           reason: places the flaw in storage, though it was introduced at the press.
       solution: The first paragraph separates what managers knew, the storage cost, from what they were "less aware of," the effect on quality. A flaw made at the press went undiscovered until assembly, when thousands of pieces already had it. Large batches did not cause the flaws; they delayed discovery and so multiplied them.
@@ -170,27 +170,27 @@
       difficulty: -0.4
       stem: The passage states that Malhotra's films revealed which of the following about changeovers at the plant?
       key:
-        text: Much of the idle time went to tasks that could have been done while the press was still running.
+        text: Much of the time was spent on tasks that did not require the press to be stopped.
         reason: restates the finding about fetching tools and waiting for the crane.
       distractors:
         - text: Workers spent more time aligning the die than they spent on all other tasks combined.
           reason: promotes adjustment, which took only the next largest share.
-        - text: Workers deliberately slowed their pace in order to lengthen the break in production.
-          reason: attributes a motive that the films are not said to show.
+        - text: Crews on different shifts performed the same tasks in very different orders.
+          reason: describes a lack of standard procedure, which the films are not said to have shown.
         - text: The plant owned too few cranes to serve all of its presses at the same time.
           reason: infers a shortage, though the waiting was cured by rescheduling alone.
-        - text: Many of the dies had been damaged by the stamping of trial pieces.
-          reason: adds damage to a step that is described only as slow.
+        - text: The largest share of the time went to loosening and tightening bolts.
+          reason: fits the engineers' proposal, but replacing the bolts brought the smallest gain.
       solution: 'The sentence beginning "The films showed" gives the answer: for nearly half of the idle time, workers were doing things that "could have been done while the press was still running." The fault lay in when the tasks were done. That rescheduling "cost nothing" confirms that no equipment was lacking.'
     - id: engineers
       difficulty: 1.3
       stem: According to the passage, the measure that had been proposed by the plant's own engineers
       key:
-        text: saved less time than any of the other measures that Malhotra took
+        text: saved less time than did any of the other measures that Malhotra adopted
         reason: matches "with the smallest gain."
       distractors:
-        - text: was rejected by Malhotra because of the expense that it involved
-          reason: is wrong because she adopted it, though last.
+        - text: shortened one step but lengthened the adjustment that followed it
+          reason: invents a side effect; the clamps did bring a gain, though a small one.
         - text: eliminated most of the need to stamp and inspect trial pieces
           reason: describes the plates and pins, which were Malhotra's measures.
         - text: had to be completed before the dies could be given a uniform height
@@ -202,15 +202,15 @@
       difficulty: -0.2
       stem: According to the passage, the size of the batches produced at Norhaven decreased only after
       key:
-        text: the basis on which supervisors' bonuses were awarded was changed
+        text: the company changed the way in which supervisors were rewarded
         reason: restates the final sentence of the passage.
       distractors:
         - text: the time needed for a changeover fell below twenty minutes
           reason: adds a further reduction that is never reported.
-        - text: supervisors were rewarded for the number of pieces stamped
-          reason: describes the old bonus, which kept batches large.
-        - text: the assembly line reduced the number of parts it needed each day
-          reason: changes the line's needs, when what changed was the reward for meeting them.
-        - text: the plant ran out of space in which to store additional parts
-          reason: supplies an event that the passage does not mention.
+        - text: supervisors were shown what the inventory cost to store
+          reason: supposes that supervisors lacked information, when the obstacle was their bonuses.
+        - text: the assembly line began to order its parts a day at a time
+          reason: keeps the daily needs of the line but omits the change in bonuses.
+        - text: the company limited the space available for storing parts
+          reason: describes another way to force smaller batches, one that Norhaven is not said to have used.
       solution: 'Faster changeovers made small batches possible but did not bring them about: for a year, supervisors who were paid for volume simply made more parts. "Batches shrank only after the company began to base the bonuses on" supplying the assembly line. The question repeats "only after," which leads straight to that sentence.'

@@ -11,17 +11,17 @@
       difficulty: -1
       stem: The primary purpose of the passage, taken as a whole, is to
       key:
-        text: explain why an unusual policy benefited one company and note that it might not benefit others
+        text: explain why a policy benefited the particular company that adopted it
         reason: covers the reasons in the second paragraph and the caution in the third.
       distractors:
-        - text: urge the manufacturers of household appliances to make their products easier to repair
-          reason: ignores the last paragraph, which declines to give such advice.
-        - text: describe the changes in design that have made washing machines last longer
-          reason: takes one detail of the policy for the whole subject.
-        - text: criticize industry analysts for failing to foresee a change in customers' habits
-          reason: overstates a passing mention; the analysts were partly right.
-        - text: compare the profits earned on spare parts with those earned on new machines
-          reason: reduces the passage to the first of three reasons.
+        - text: argue that one company's success provides a model for its industry
+          reason: ignores the warning that not every manufacturer should do the same.
+        - text: suggest that a policy's early gains are unlikely to be sustained
+          reason: turns a caution about other firms into a forecast about Norrland.
+        - text: show that a rise in profits credited to a policy had other causes
+          reason: separates the profits from the policy, though all three reasons flow from it.
+        - text: describe how a company traded profits for customer loyalty
+          reason: assumes a sacrifice, whereas the company's profits have risen.
       solution: The three paragraphs present a policy, the reasons it paid, and a limit on the lesson. The right answer has room for both the success and the limit. The opening of the last paragraph, "It does not follow that every manufacturer should do the same," shows that the author is analyzing a case and is not campaigning for easier repairs.
     - id: chief-reason
       topicId: rc-detail
@@ -35,27 +35,27 @@
           reason: is a reason given, but not the chief one.
         - text: A reduction in the cost of honoring warranties
           reason: is the second reason, which the author ranks below new buyers.
-        - text: Fees charged for access to repair manuals
-          reason: invents a fee that the passage does not mention.
-        - text: More frequent purchases by existing owners
-          reason: contradicts the statement that owners keep their machines longer.
+        - text: Higher prices for longer-lasting machines
+          reason: supposes a price increase that the passage never mentions.
+        - text: Greater loyalty among existing owners
+          reason: credits existing owners, who in fact now wait longer before buying again.
       solution: The second paragraph lists three reasons and ranks them for you. Go to the words "The most important reason" and read on. The sentence says that Norrland "has attracted new buyers," especially owners of rental apartments who switched brands. Two other choices are true according to the passage, but the question asks which factor contributed most.
     - id: warranty-visits
       topicId: rc-inference
       difficulty: -0.6
       stem: The passage suggests which of the following about repairs made under Norrland's warranties?
       key:
-        text: They cost Norrland less when no technician is sent.
+        text: They cost the company less when owners do the work.
         reason: must be so if owners' installing their own parts is what lowers warranty spending.
       distractors:
         - text: They are needed less often now than they were before the machines were redesigned.
           reason: confuses easier repairs with fewer failures.
         - text: They are requested more often by owners of rental apartments than by other customers.
           reason: makes a comparison that the passage does not offer.
-        - text: Owners who choose to install a part themselves must pay for the part.
-          reason: contradicts the description of the part as free.
-        - text: They are no longer made by technicians.
-          reason: goes too far; customers may still wait for a technician.
+        - text: They account for most of the spare parts that the company ships.
+          reason: compares quantities of parts, about which the passage says nothing.
+        - text: They take longer when owners do the work.
+          reason: reverses the reason that owners do the work, which is to avoid waiting.
       solution: Warranty costs fell "since" many customers install the free part themselves. That explanation works only if a part alone is cheaper for the company than a part and a visit. The company supplies the part in either case, so the saving must come from the technician's visit that is avoided. Nothing is said about how often machines fail or who makes the most claims.
     - id: six-percent
       topicId: rc-function
@@ -65,14 +65,14 @@
         text: identify a condition of the policy's success
         reason: fits the point that a small firm has little to lose and much to win.
       distractors:
-        - text: suggest that the company's earlier machines were of poor quality
-          reason: guesses at a cause of the small share, which the author does not discuss.
+        - text: suggest why the company felt forced to take a risk
+          reason: offers a motive for the policy, whereas the figure explains why it paid.
         - text: show how rapidly its sales have grown
           reason: would require a later figure for comparison, and none is given.
-        - text: explain why the analysts paid little attention to the company
-          reason: conflicts with the analysts' having made predictions about it.
-        - text: question whether the company's profits have really risen
-          reason: doubts a fact that the author asserts.
+        - text: explain why rivals did not trouble to respond
+          reason: concerns the reaction of rivals, which the passage never describes.
+        - text: indicate the basis of the analysts' prediction
+          reason: links the figure to the analysts, who appear only in the previous paragraph.
       solution: 'The figure supports the paragraph''s first sentence, that not every manufacturer should copy Norrland. Its small share was a special condition of its success. The rest of the sentence spells out why the share matters: Norrland had "few replacement sales to lose and many customers to win." A dominant company, the author adds, would be in the opposite position.'
 - id: singing-dunes
   text: |-
@@ -89,11 +89,11 @@
       difficulty: 0.2
       stem: Which of the following best describes the organization of the passage?
       key:
-        text: A phenomenon is described, two explanations are presented, and one is favored while a role is left for the other.
+        text: A phenomenon is described, two explanations are presented, and each is allowed a possible part in it.
         reason: follows the passage through to its qualified ending.
       distractors:
-        - text: A phenomenon is described, two explanations are presented, and both are rejected in light of a laboratory experiment.
-          reason: misreads the experiment, which supports the second explanation.
+        - text: A phenomenon is described, two explanations are presented, and an assumption common to both is challenged.
+          reason: looks for a shared error, but the ending finds some merit in each explanation.
         - text: A theory is stated, an experiment supporting it is described, and the experiment is shown to have been flawed.
           reason: omits one theory and treats a limit on the results as a flaw.
         - text: Two phenomena are contrasted, and a single explanation is shown to account for both of them.
@@ -113,8 +113,8 @@
           reason: contradicts the finding that each sample gave its parent dune's pitch.
         - text: consisted of a jumble of different notes
           reason: describes the third dune in nature.
-        - text: occurred even when the sand was damp
-          reason: reports a test that the passage does not mention.
+        - text: took longer to build to full strength
+          reason: concerns how the sounds began, whereas the passage tells how they ended.
         - text: could be heard only after the sand was sieved
           reason: applies to these samples a step taken with the third.
       solution: 'The last paragraph names two differences: the laboratory tones were faint, and they stopped when the sand did. One of these appears among the choices. A dune, by contrast, "may go on sounding for a minute afterward." Pitch is the respect in which laboratory and dune agreed, and the details about sieving belong to a third dune that the question excludes.'
@@ -123,30 +123,30 @@
       difficulty: 1.1
       stem: It can be inferred that the first group of researchers, but not the second, would expect which of the following?
       key:
-        text: A dune's pitch will fall if a long drought causes its sand to dry to a greater depth.
+        text: A dune's pitch will fall if a drought dries its sand to a greater depth.
         reason: follows from "the thicker the layer, the lower the note," while grain size is unchanged.
       distractors:
         - text: A dune's pitch will rise if winds gradually replace its sand with finer grains.
           reason: is the prediction of the second group.
-        - text: A dune's pitch will rise if its damp layer retreats farther below the surface.
-          reason: uses the right variable but the wrong direction.
+        - text: A dune's pitch will fall if a wet year brings its damp layer nearer the surface.
+          reason: has the direction wrong, since a thinner dry layer should give a higher note.
         - text: Two dunes made of identical sand will have the same pitch whatever their structure.
           reason: is what the grain theory implies.
-        - text: A dune will hum most loudly just after rain has moistened its surface.
-          reason: contradicts the fact, accepted by both groups, that the surface must be dry.
+        - text: A dune's pitch will rise if the sand slides down its face more rapidly.
+          reason: ties pitch to the motion of the grains, which is the second group's approach.
       solution: The first group ties pitch to the thickness of the dry layer; the second ties it to grain size. Find a change in thickness alone, and check the direction. Drying to a greater depth makes the dry layer thicker, like a longer organ pipe, so the note should fall. The grains stay the same.
     - id: sieved-sand
       topicId: rc-function
       difficulty: 0.6
       stem: The author most likely describes the result of sieving the sand from the third dune in order to
       key:
-        text: add to the evidence that pitch depends on the size of the grains
+        text: add to the evidence for the second group's hypothesis
         reason: fits a result in which mixed sizes give many notes and one size gives one.
       distractors:
         - text: explain why so few of the world's dunes are capable of producing any sound
           reason: concerns silence, whereas the unsieved sand does make a sound.
-        - text: point out an exception to the second group's hypothesis
-          reason: reverses the result, which the hypothesis predicts.
+        - text: point out a case that neither group's hypothesis explains
+          reason: treats as an anomaly a result that the grain hypothesis predicts.
         - text: suggest that handling the sand had altered the results for the other two samples
           reason: raises a doubt that the author does not express.
         - text: show why laboratory tones are fainter than the sounds of natural dunes
@@ -163,17 +163,17 @@
       difficulty: 1.3
       stem: In the passage as a whole, the author is primarily concerned with
       key:
-        text: endorsing a scholar's account of why a right existed while arguing that its holders may have regarded it differently
+        text: accepting a scholar's account of why a right existed while disputing her treatment of some who held it
         reason: captures the distinction between an institution's purpose and its uses.
       distractors:
-        - text: defending a traditional view of the guilds against a scholar's claim that the statistic on which it rests is inaccurate
-          reason: 'fails twice: the author does not revive the old view, and no one disputes the figure.'
+        - text: accepting a scholar's figures on how long a right was held while disputing her account of why guilds granted it
+          reason: misplaces the disagreement, since her account of the guilds' purpose "gains force."
         - text: showing that a scholar's conclusions about most widows were distorted by her reliance on records of the wealthiest trades
           reason: misstates Ferrant's method; she sets the wealthy aside.
-        - text: explaining why guilds in lucrative trades placed fewer restrictions on widows than other guilds did
-          reason: asserts a difference in rules that is never reported.
-        - text: reconciling two sets of records that give conflicting impressions of how many workshops widows ran
-          reason: treats the records as conflicting, though Ferrant simply links them.
+        - text: arguing that rules that appear to have restricted widows were in practice seldom enforced
+          reason: conflicts with the closing claim that short tenures reflect "the pressure of the rules."
+        - text: suggesting that widows left their trades less because of formal rules than because of shared expectations
+          reason: reverses the last sentence, which puts the rules ahead of any shared conviction.
       solution: 'The author supports Ferrant on the guilds'' purpose ("gains force") and then turns: "Yet the purpose of an institution is one thing and the uses made of it another." The final sentence completes the turn by suggesting that widows did not necessarily see themselves as caretakers.'
     - id: journeyman-benefit
       topicId: rc-detail
@@ -187,17 +187,17 @@
           reason: invents a ranking of the two kinds of successor.
         - text: Release from the remaining years of his apprenticeship
           reason: confuses journeymen with apprentices.
-        - text: An allowance from the guild for her dependents
-          reason: reverses the point that the guilds were spared such expense.
+        - text: The right to enroll extra apprentices
+          reason: borrows from the rule on widows' apprentices; no extra allowance is mentioned.
         - text: Relief from the taxes levied on her workshop
           reason: borrows the tax rolls, which are only a source of evidence.
-      solution: Find "remarriage to a journeyman" in the first paragraph. The clause that follows names one benefit, a mastership without the fee. The right answer replaces "without paying the usual fee" with "exemption from a charge." The other choices borrow real words from the passage, such as sons, dependents, and taxes, and attach them to claims that it never makes.
+      solution: Find "remarriage to a journeyman" in the first paragraph. The clause that follows names one benefit, a mastership without the fee. The right answer replaces "without paying the usual fee" with "exemption from a charge." The other choices borrow real words from the passage, such as sons, apprentices, and taxes, and attach them to claims that it never makes.
     - id: long-tenure-labor
       topicId: rc-inference
       difficulty: 1.9
       stem: The passage most strongly suggests that a widow who kept her shop long after her husband's apprentices had completed their terms
       key:
-        text: relied on paid workers for labor that a male master could have obtained from apprentices
+        text: had to pay wages for work that a male master in her trade could have assigned to apprentices
         reason: follows from the ban on her enrolling new apprentices.
       distractors:
         - text: did so in most cases because none of her sons was yet qualified to be admitted as a master
@@ -206,19 +206,19 @@
           reason: supposes an exemption, whereas the passage credits wealth.
         - text: was less likely to appear in any given tax roll than was a widow who soon remarried
           reason: reverses the logic, since a long career spans more rolls.
-        - text: earned more from the shop than her husband had earned from it during his lifetime
-          reason: makes a comparison for which there is no evidence.
+        - text: was more likely than other widows to practice a trade that needed little capital
+          reason: sits badly with the finding that such widows were concentrated in the most lucrative trades.
       solution: 'Combine two statements: a widow could not take new apprentices, and her workforce shrank "unless she could afford journeymen''s wages." This is why wealth explains how some were able to continue. Once the inherited apprentices had left, hiring was the only way to replace them.'
     - id: adult-sons
       topicId: rc-function
       difficulty: 2
       stem: The author's observation that certain widows had "adult sons already qualified to succeed them" serves primarily to
       key:
-        text: rule out the possibility that these widows stayed on merely because no man was ready to take over
+        text: indicate that these widows had not remained in business merely for lack of anyone to take over
         reason: removes the explanation that would fit them into the caretaker account.
       distractors:
-        - text: identify the source of the wealth that enabled these widows to remain in business for so long
-          reason: confuses the sons with the lucrative trades.
+        - text: suggest that these widows could keep their shops because they had family labor in place of apprentices
+          reason: makes the sons the means of continuing, whereas the author credits wealth with that.
         - text: support Ferrant's contention that the widow's right served to convey a shop from one man to another
           reason: reverses the effect; these widows did not hand over when they could have.
         - text: explain why the guilds were willing to tolerate long tenures in some trades but not in other ones

@@ -14,44 +14,44 @@
         text: How the Wood Frog Survives Freezing, and What It Gains
         reason: covers both the mechanism and the advantage.
       distractors:
-        - text: Why Northern Animals Migrate in Winter
-          reason: names a strategy that is mentioned only for contrast.
-        - text: The Role of the Liver in the Digestion of Sugar by Frogs
-          reason: distorts one detail; digestion is not discussed.
-        - text: 'Temporary Pools: A Threatened Habitat of the Northern Forest'
-          reason: draws on the last paragraph and adds a threat.
-        - text: New Doubts About the Wood Frog's Tolerance of Cold
-          reason: suggests a controversy that the passage lacks.
+        - text: How the Wood Frog Keeps Ice from Forming in Its Body
+          reason: contradicts the statement that two-thirds of its water turns to ice.
+        - text: The Price That the Wood Frog Pays for an Early Spring
+          reason: promises an account of costs, and the passage describes only a benefit.
+        - text: 'A Race Against Summer: The Life of a Wood Frog Tadpole'
+          reason: fits only the last sentence and leaves out the winter entirely.
+        - text: How Scientists Solved the Riddle of the Frozen Frog
+          reason: promises a story of discovery, but no researcher appears in the passage.
       solution: The second paragraph explains how the frog survives, and the third explains why that is useful. A good title includes both. A title question is a main-idea question in another form. Reject any title that fits only one sentence, and any that adds something, such as a threat or a dispute, that the passage does not contain.
     - id: glucose-trigger
       topicId: rc-detail
       difficulty: -1.7
       stem: According to the passage, the wood frog's liver begins to release glucose when
       key:
-        text: ice first touches the frog's skin
+        text: ice comes into contact with its skin
         reason: restates "as soon as ice touches the frog's skin."
       distractors:
         - text: the heart has stopped beating
           reason: names a result of freezing, not the signal.
         - text: crystals begin to form inside the cells
           reason: describes what the glucose helps to prevent.
-        - text: the leaves start to fall in autumn
-          reason: mentions a seasonal cue that the passage does not.
-        - text: the first mild days of spring arrive
-          reason: gives the time of thawing.
+        - text: the days shorten in late autumn
+          reason: has the frog prepare in advance, though the release begins only with freezing.
+        - text: its cells start to lose their water
+          reason: names the danger that glucose counters and not the signal for its release.
       solution: Find "liver" in the second paragraph. The same sentence begins with the event that sets it working. The words "as soon as" mark the trigger. The other events listed occur at some point in the frog's year, or are prevented from occurring, but the passage links none of them to the release of glucose.
     - id: lake-frogs
       topicId: rc-inference
       difficulty: -0.5
       stem: The passage suggests that frogs that winter at the bottom of lakes would have difficulty breeding in temporary pools because
       key:
-        text: their tadpoles would not mature before the pools dried up
+        text: their tadpoles would have too little time to mature
         reason: follows from their late start and the pools' short life.
       distractors:
-        - text: their eggs would be eaten by the fish living in the pools
-          reason: contradicts the statement that the pools have no fish.
-        - text: their cells contain too little glucose for them to lay eggs
-          reason: connects glucose with breeding, as the passage never does.
+        - text: their eggs would be more exposed to predators there
+          reason: conflicts with the statement that the pools contain no fish to eat eggs.
+        - text: their eggs could not survive a late freeze in shallow water
+          reason: extends the discussion of freezing to eggs, which the passage never does.
         - text: wood frogs would already have eaten the food in the pools
           reason: supposes a competition that is not mentioned.
         - text: the pools lie too far from the lakes for them to reach
@@ -65,14 +65,14 @@
         text: identify the problems that the frog's defenses must solve
         reason: prepares for "a defense against each danger."
       distractors:
-        - text: explain why many wood frogs fail to survive the winter
-          reason: asserts losses that the passage does not report.
-        - text: show that one of the two is more dangerous than was thought
-          reason: refers to an earlier belief that is never mentioned.
-        - text: suggest that burrowing is safer than staying at the surface
-          reason: makes a recommendation foreign to the passage.
-        - text: cast doubt on reports that the frog's heart stops
-          reason: questions a fact that the author states plainly.
+        - text: explain why the frog can survive only a brief freeze
+          reason: sets a limit that the passage does not; the frog spends the winter this way.
+        - text: distinguish a danger that the frog escapes from one that it does not
+          reason: overlooks the statement that the frog has "a defense against each danger."
+        - text: show why a defense against one danger worsens the other
+          reason: invents a conflict between two defenses that work together.
+        - text: correct a common belief about how cold harms cells
+          reason: needs a mistaken belief, and the passage reports none.
       solution: The two dangers are followed at once by two defenses. The author lists the first pair so that the reader can understand the second. The match is exact. Proteins keep ice from forming inside the cells, which answers the first danger, and glucose keeps water from being drawn out of them, which answers the second.
 - id: cooperative-creameries
   text: |-
@@ -87,17 +87,17 @@
       difficulty: 0.2
       stem: The passage is primarily concerned with presenting
       key:
-        text: a challenge to a cultural explanation of a difference between two countries
+        text: an argument that two countries differed because of their herds and their laws
         reason: describes Dalgaard's replacement of national character with herds and courts.
       distractors:
-        - text: an account of the invention of a machine that transformed an industry
-          reason: makes the separator the subject, though its invention is not discussed.
-        - text: evidence that cooperatives are generally more efficient than private firms
-          reason: generalizes far beyond one industry in two countries.
-        - text: a criticism of a historian's reliance on the opinions of contemporaries
-          reason: reverses Dalgaard's relation to those opinions.
-        - text: a comparison of the foreign markets in which two countries sold their butter
-          reason: names something that the two countries had in common.
+        - text: an argument that cooperatives created the trust usually thought to have produced them
+          reason: reverses the contemporaries' view, whereas Dalgaard sets trust aside altogether.
+        - text: evidence that one country's lead in dairying came from earlier access to machinery
+          reason: contradicts the statement that both countries had access to the same machinery.
+        - text: a case that a historian's economic explanation is unable to cover
+          reason: treats the early failures as a difficulty, though Dalgaard explains them by the courts.
+        - text: an account of how foreign demand shaped farming in two countries
+          reason: makes a cause of the foreign markets, which were the same for both.
       solution: The first paragraph ends with the old explanation, and the second begins "Dalgaard looks instead." The rest develops her alternative. National character is a cultural explanation. Dalgaard replaces it with two circumstances, the density of herds and the rulings of courts, and the last sentence returns to the contemporaries in order to reject their view.
     - id: members-obligation
       topicId: rc-detail
@@ -107,12 +107,12 @@
         text: supply it with all of their milk for a fixed period
         reason: restates the ten-year delivery contract.
       distractors:
-        - text: keep a herd of at least four hundred animals
-          reason: applies to each farmer a figure for the whole creamery.
-        - text: give up raising cattle for beef
-          reason: turns a fact about Erland into a rule.
-        - text: cart their neighbors' milk as well as their own
-          reason: invents a duty from the mention of carting.
+        - text: keep a herd of a specified minimum size
+          reason: misapplies the figure of four hundred, which is the total that a separator needed.
+        - text: share liability for the cost of its machinery
+          reason: names a plausible duty of joint owners that the passage never states.
+        - text: deliver their milk within a set time after milking
+          reason: turns the fact that milk soured quickly into a rule of membership.
         - text: accept a lower price than private buyers paid
           reason: describes something that might occur but is not a stated requirement.
       solution: 'The second paragraph says how cooperatives overcame the danger of withheld supply: by binding members to deliver all of their milk for ten years. "A fixed period" in the answer stands for those ten years. The figure of four hundred animals is nearby in the text, but it describes the total that a separator needed, not any one member''s herd.'
@@ -121,34 +121,34 @@
       difficulty: 1
       stem: Dalgaard's argument suggests that if Erland's courts had enforced delivery contracts, cooperatives in Erland would most likely have
       key:
-        text: lasted longer but remained confined to a few districts
+        text: lasted longer without becoming widespread
         reason: removes the cause of failure while leaving the shortage of cows.
       distractors:
-        - text: spread through the country as widely as they did in Jutmark
-          reason: forgets that no contract could help where herds were sparse.
-        - text: been founded earlier than the first cooperatives in Jutmark
-          reason: has no basis; at best they were founded equally early.
-        - text: failed just as often, because their members lacked loyalty
-          reason: adopts the contemporaries' view, which Dalgaard rejects.
-        - text: been able to collect milk from much greater distances
-          reason: confuses a legal obstacle with a physical one.
+        - text: spread more widely without lasting any longer
+          reason: swaps the two causes; courts affected survival, and herds affected spread.
+        - text: been founded earlier in the dairy districts
+          reason: improves on dates that were already as early as Jutmark's.
+        - text: had more difficulty in recruiting members
+          reason: supposes that binding contracts deterred farmers, which Jutmark's experience does not suggest.
+        - text: displaced private creameries in most of the country
+          reason: forgets that "no contract could help" where cows were too few.
       solution: Dalgaard gives two causes for two facts. Sparse herds explain where cooperatives were founded, and the courts explain why they failed. Changing the courts alters only the second. The decisive sentence is "no contract could help where there were too few cows." Most of Erland would have remained unsuitable under any law.
     - id: dense-districts
       topicId: rc-function
       difficulty: 0.6
       stem: The finding about the "few Erlandish districts" serves in the passage chiefly to
       key:
-        text: show that the two countries' farmers acted alike in like conditions
+        text: support one explanation of the contrast between the countries against another
         reason: explains why the finding counts against national character.
       distractors:
-        - text: identify the places in which Erland's farmers were best educated
-          reason: reintroduces the explanation that the finding undermines.
+        - text: show that cooperatives could endure without the help of courts
+          reason: overlooks the next sentence, which says that they did not last as long.
         - text: concede that the density of herds cannot explain when cooperatives were founded
           reason: reverses the finding, which confirms the role of density.
         - text: explain why most of Erland's cattle were raised for beef rather than milk
           reason: offers to explain a fact that is simply stated.
-        - text: suggest that private creameries were more profitable in Erland than in Jutmark
-          reason: makes a comparison of profits that is absent.
+        - text: suggest that cooperatives encouraged the growth of dairy herds
+          reason: reverses the relation, since dense herds came first and made creameries possible.
       solution: "If character were the cause, Erlanders would have lagged everywhere. Where they had as many cows, they did not lag, so the cows are the better explanation. These districts work as a natural experiment: nationality differs from Jutmark's while the density of herds is the same, and the founding dates follow the herds."
 - id: mantle-hotspots
   text: |-
@@ -163,17 +163,17 @@
       difficulty: 1.7
       stem: Which of the following best states the main point of the passage?
       key:
-        text: Evidence that a plume has moved undermines the usual reading of a chain's shape without showing that reading to be wholly wrong.
+        text: A plume once assumed to be fixed has moved, but its movement may not fully explain the bend in an island chain.
         reason: includes both the drift and the possibility that the plate still turned.
       distractors:
         - text: Magnetic evidence has established that a bend once attributed to the turning of a plate was caused instead by the halting of a plume.
           reason: states the inference that "outruns the evidence."
-        - text: The theory that island chains are produced by plumes must be abandoned now that plumes have been shown not to be stationary.
-          reason: discards plumes, whereas only their fixity is questioned.
+        - text: Although a plume appears to have drifted, the drift came too late to have affected the shape of an island chain.
+          reason: misdates the drift, which took place while the older segment was forming.
         - text: Magnetic minerals in lava are too unreliable a record of latitude to settle a dispute about the past motion of a plate.
           reason: misplaces the limitation, which concerns longitude.
-        - text: A shift of the entire mantle accounts for observations that had seemed to show that a plume was drifting toward the south.
-          reason: adopts an alternative that the author rejects.
+        - text: Evidence that seems to show the drifting of a plume may be equally well explained by a shift of the entire mantle.
+          reason: keeps open an alternative that the continental rocks are said to exclude.
       solution: 'The author argues against two positions in turn: that the plume was fixed, and that its motion explains everything. The main point lies between them.'
     - id: younger-volcanoes
       topicId: rc-detail
@@ -187,21 +187,21 @@
           reason: describes the older segment.
         - text: record latitudes that increase steadily with their age
           reason: describes the cores from the older volcanoes.
-        - text: have remained close to the places where they formed
-          reason: confuses the latitude that they record with their present position.
-        - text: contain weaker magnetic traces than continental rocks do
-          reason: garbles the remark about traces on the continents.
+        - text: record latitudes well north of the plume's present position
+          reason: describes the oldest volcanoes and not those younger than the bend.
+        - text: formed while the plume was drifting south
+          reason: misdates the drift, which ended at about the time of the bend.
       solution: 'Translate the date into the passage''s terms: these are "the volcanoes younger than the bend." Then trace "do so" back to "record the same latitude." The latitude that a volcano records is the one at which its lava cooled, so equal readings mean that these volcanoes formed at about the same latitude.'
     - id: lavas-silent
       topicId: rc-inference
       difficulty: 2.2
       stem: It can be inferred that the lavas are "necessarily silent" on the question raised in the last sentence because
       key:
-        text: a movement due west would not alter the magnetic inclination that they preserve
+        text: the property that their minerals preserve is the same at all points on a line of latitude
         reason: applies the statement that inclination varies with latitude but not longitude.
       distractors:
-        - text: the plate has carried them too far from the plume for their origin to be determined
-          reason: conflicts with their recording latitude however far they have traveled.
+        - text: the magnetic record in a lava is overwritten each time that its volcano erupts again
+          reason: conflicts with the use of the old lavas to recover the latitudes at which they formed.
         - text: those that erupted before the time of the bend have not yet been adequately sampled
           reason: names a practical gap, though cores exist and "necessarily" implies a limit in principle.
         - text: a shift of the whole mantle would have affected them just as a drifting plume would
@@ -221,8 +221,8 @@
           reason: gives them a role in dating that they do not have.
         - text: suggest that other plates changed course when the Pacific plate did
           reason: concerns other plates' motions, which are not discussed.
-        - text: illustrate how magnetic minerals come to record a rock's latitude
-          reason: confuses the test with the earlier explanation of the method.
+        - text: suggest that a shift of the mantle accounts for most of an apparent drift
+          reason: reverses the finding, since the traces on the continents "are too small."
         - text: point out a weakness in the evidence that the plume drifted south
           reason: reverses their effect, which is to strengthen that evidence.
       solution: The sentence has the form "One could preserve a fixed plume by supposing X, but." The continental rocks are the reason that X fails. If the whole mantle had shifted, rocks everywhere would show it. They do not show enough, so the changing latitudes must reflect movement of the plume itself.

@@ -41,5 +41,5 @@ const useStyles = createStyles((colors) => ({
     paddingHorizontal: SPACE.sm,
   },
   side: { minWidth: SIZE.touch },
-  title: { flex: 1 },
+  title: { flex: 1, minWidth: 0 },
 }));

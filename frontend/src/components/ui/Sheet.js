@@ -67,7 +67,7 @@ const useStyles = createStyles((colors) => ({
     backgroundColor: colors.card,
   },
   header: { padding: SPACE.sm, paddingLeft: SPACE.lg },
-  title: { flex: 1 },
+  title: { flex: 1, minWidth: 0 },
   content: { paddingHorizontal: SPACE.lg, paddingBottom: SPACE.xs, gap: SPACE.md },
   footer: { paddingHorizontal: SPACE.lg, paddingTop: SPACE.md },
 }));

@@ -8,14 +8,14 @@
     text: 'Any extra wages that the bakers would be paid for the earlier shift would amount to less than the saving on power.'
     reason: 'rules out a new cost that would cancel the saving.'
   distractors:
-    - text: "Electricity accounts for a larger share of the bakery's operating costs than flour does."
-      reason: 'ranks two expenses, but halving even a minor expense can lower the total.'
-    - text: 'Customers would not notice that their bread had been baked a few hours earlier.'
-      reason: 'bears on sales, whereas the conclusion is limited to costs.'
-    - text: 'Other bakeries in Harwick have not already moved their baking to the night.'
-      reason: 'concerns competitors, whose hours do not affect the rate Pellam is charged.'
-    - text: 'Electric ovens are cheaper to run at night than gas ovens of the same size.'
+    - text: 'Bread baked four hours earlier would not be so much less fresh that the bakery would lose customers to its competitors.'
+      reason: 'protects sales, whereas the conclusion is limited to costs.'
+    - text: 'The utility does not make up for its night discount by charging businesses more than it charges households by day.'
+      reason: "compares two kinds of customer, but Pellam's own rate is halved whatever households pay."
+    - text: 'The bakery could not cut its power bill still further by keeping its present hours and insulating its ovens.'
       reason: 'compares the plan with an option that the owner never claims to beat.'
+    - text: "The ovens, rather than the refrigerators that run all day, account for most of the bakery's use of power."
+      reason: 'ranks two uses of power, but halving the cost of even the smaller one can lower the total.'
   solution: >-
     The evidence covers one cost, electricity; the conclusion covers total costs. That step
     works only if the change does not raise some other cost by as much. If night wages
@@ -31,14 +31,14 @@
     text: 'The sheet of paper was less than ten years old at the time Verrecht wrote the letter on it.'
     reason: 'ties the date of the letter to the date of the paper.'
   distractors:
-    - text: 'Verrecht did not attempt to arrange a performance of the quartet as soon as it was finished.'
-      reason: 'concerns the reason for a delay; failed attempts would fit the conclusion just as well.'
-    - text: "Verrecht bought most of the paper that she used in the early 1820s directly from the Aldous mill's owners."
-      reason: 'is unnecessary, since only one sheet matters and she could have obtained it anywhere.'
-    - text: 'The score of the quartet is written on paper with the same watermark as the letter.'
-      reason: 'would add support, but she could have used different paper for music.'
-    - text: "None of Verrecht's other works went unperformed for as long as eight years."
-      reason: "brings in other works, whose history has no bearing on this one's date."
+    - text: 'Verrecht did not withhold the quartet from performance because she was dissatisfied with it.'
+      reason: 'concerns the reason for a delay; the conclusion says only that there was one.'
+    - text: 'No other mill had used a similar watermark in the years before the Aldous mill adopted it.'
+      reason: 'guards the wrong direction: older paper would, if anything, suggest a still longer wait.'
+    - text: 'Verrecht did not keep the letter for several years after writing it before she finally sent it.'
+      reason: 'concerns the date of mailing, while "just this week" refers to the date of writing.'
+    - text: 'Verrecht had not been at work on the quartet since well before 1821.'
+      reason: 'concerns when she began, but the eight years are counted from when she finished.'
   solution: >-
     The watermark dates the paper, but the argument uses it to date the writing. If Verrecht
     took an old sheet from a drawer in 1832, the quartet could have been performed within a
@@ -55,14 +55,14 @@
     text: 'Callers whose problems persist have not become much more likely to give up on the help line.'
     reason: 'keeps silence a reliable sign of success.'
   distractors:
+    - text: 'The problems that customers call about have not become easier to solve than they used to be.'
+      reason: "would matter to a claim about the agents' skill; easier problems would only explain why more are solved."
+    - text: 'Agents are not achieving their results by keeping each caller on the line longer.'
+      reason: 'concerns efficiency, but a problem solved on a long first call is still solved on the first call.'
     - text: 'The agents who were dismissed were not, on average, less skilled than the agents whom the company retained.'
       reason: 'need not hold; dismissing the weaker agents would help explain a real improvement.'
     - text: 'The total number of customers who called the help line did not decline substantially after the cuts.'
       reason: 'concerns a total, while both evidence and conclusion are proportions.'
-    - text: 'The material dropped from the training was of little use in solving problems.'
-      reason: 'is not required, because agents might have improved for other reasons despite losing useful material.'
-    - text: 'Agents now spend at least as much time on each call as they did before.'
-      reason: 'assumes that success takes longer calls, which the argument need not accept.'
   solution: >-
     Not calling back is only a stand-in for having a problem solved. With fewer agents,
     waits may be so long that dissatisfied customers stop trying. If so, repeat calls would
@@ -78,14 +78,14 @@
     text: 'Nothing else on Temmer will pollinate the orchid once the moth is gone.'
     reason: 'closes the gap between one pollinator and the sole pollinator.'
   distractors:
-    - text: 'The hawkmoth does not feed on the nectar of any plant on Temmer other than the orchid.'
-      reason: 'reverses the dependence; what matters is whether the orchid needs the moth.'
-    - text: 'The wasp was brought to Temmer by accident.'
-      reason: 'concerns how the wasp arrived, which does not alter its effect.'
-    - text: "The wasp does not prey on the caterpillars of the island's other species of moth."
-      reason: 'is unnecessary, since a wasp with many kinds of prey could still eliminate this one.'
-    - text: 'Ghostcup orchids growing in the wild typically live for less than a decade.'
-      reason: 'affects how soon the orchids would die out, not whether they would reproduce.'
+    - text: 'The hawkmoth cannot survive on the nectar of any other plant on Temmer.'
+      reason: 'reverses the dependence; the argument needs the orchid to rely on the moth.'
+    - text: 'The orchid could not be kept going in greenhouses by pollinating it by hand.'
+      reason: 'concerns cultivated plants, while the conclusion is limited to wild ones.'
+    - text: 'The orchid was not already in decline before the wasp arrived.'
+      reason: 'would matter to a claim about what caused a decline, but the argument only predicts an end to reproduction.'
+    - text: 'Orchids now growing on Temmer will not outlive the last moths by many years.'
+      reason: 'confuses dying out with ceasing to reproduce; old plants could live on without setting seed.'
   solution: >-
     We are told that the moth pollinates the orchid, but never that it alone does. If a bee
     or beetle could do the same job, the orchid would go on setting seed without the moth.
@@ -102,14 +102,14 @@
     text: 'Every endowed charity in Kell is more than five years old.'
     reason: 'shuts the one remaining route to affording an audit.'
   distractors:
-    - text: 'Every food bank in Kell that is more than five years old has an endowment.'
-      reason: 'describes the older food banks and leaves open that newer ones are endowed too.'
-    - text: 'No food bank founded in Kell in the past five years has yet had its accounts audited.'
-      reason: 'reports what has happened, not what the food banks can afford.'
-    - text: 'Any charity in Kell that has an endowment can afford an annual audit.'
-      reason: 'makes an endowment sufficient without showing that new food banks lack one.'
-    - text: 'Most charities in Kell that have endowments also charge for their services.'
-      reason: 'allows some endowed charities not to charge, and a new food bank might be among them.'
+    - text: 'Every charity in Kell more than five years old has an endowment.'
+      reason: 'reverses the needed statement and leaves open that some new food banks have endowments too.'
+    - text: 'No endowed charity in Kell charges for any of its services.'
+      reason: 'fits a new food bank that has an endowment and charges nothing, and such a food bank might qualify.'
+    - text: 'No charity in Kell charges fees in its first five years.'
+      reason: 'shuts a route that is already closed to food banks and leaves the endowment route open.'
+    - text: 'Every food bank in Kell that can afford an audit has an endowment.'
+      reason: 'follows from the premises already and does not say whether new food banks have endowments.'
   solution: >-
     Follow the chain: a grant requires an affordable audit, which requires fees or an
     endowment. Food banks have no fees, so only an endowment could qualify them. If all
@@ -126,14 +126,14 @@
     text: 'the translators believe that the care taken over a translation can affect how many copies of it are sold'
     reason: "links care to income in the translators' own minds."
   distractors:
-    - text: 'most of the translators will earn more under the new arrangement than they earn now'
-      reason: 'is unnecessary; an incentive can exist even when average pay falls.'
-    - text: 'the translations produced under the flat fee have not been of acceptable quality'
-      reason: 'overstates the starting point, since good work can still be done more carefully.'
-    - text: 'novels that sold well in their original language do not usually sell poorly in translation'
-      reason: 'concerns predicting sales, not whether translators think they can influence them.'
-    - text: 'income matters more to the translators than professional reputation does'
-      reason: 'ranks two motives, though money need only be one of them.'
+    - text: "the royalties on a typical novel will be large enough to make up for the reduction in the translator's fee"
+      reason: 'concerns the level of pay; a royalty can reward care even if total pay falls.'
+    - text: 'the flaws in past translations were due to a lack of care rather than to a lack of skill or of time'
+      reason: 'would matter to a promise of better translations, but the publisher claims only to be creating a motive.'
+    - text: 'the ablest translators will not respond to the smaller fee by taking more of their work to other publishers'
+      reason: 'concerns who will translate, not whether those who do will have a reason to take care.'
+    - text: 'the translators are not already led by professional pride to take considerable care over their work'
+      reason: 'is unnecessary, since a financial reason can be added to reasons that translators already have.'
   solution: >-
     A royalty connects income to sales. To connect income to care, translators must think
     that care influences sales. If they believe that sales depend wholly on the author's
@@ -151,14 +151,14 @@
     text: 'The total number of vehicles crossing the bridge each year has not doubled in the past five years.'
     reason: 'excludes growth that would turn a smaller share into more trucks.'
   distractors:
-    - text: 'The number of cars crossing the bridge each year is no greater today than it was five years ago, on average.'
-      reason: 'is too strong; car traffic could have risen somewhat while truck traffic fell.'
-    - text: 'Some trucks that formerly used the bridge now cross the river by another route.'
-      reason: 'offers one way for truck traffic to fall, but no particular way is required.'
-    - text: 'The deck has not been resurfaced with a more durable material in the past five years.'
-      reason: 'need not hold, since a tougher deck would make slower wear more likely.'
-    - text: 'Spending on repairs to the deck has not risen in the past five years.'
-      reason: 'concerns spending, which could rise because of prices or earlier damage.'
+    - text: "The decline in trucks' share of the traffic is not due even in part to growth in the number of cars."
+      reason: 'goes too far: cars could have grown somewhat more numerous while trucks still became fewer.'
+    - text: 'Trucks that have stopped using the bridge are not causing just as much wear on other bridges in the region.'
+      reason: "would matter to a claim about the region's roads, but the conclusion concerns this deck alone."
+    - text: 'Damage done to the deck in earlier years will not make major repairs necessary in any case.'
+      reason: 'concerns accumulated damage, whereas the conclusion is about the present rate of wear.'
+    - text: 'The cars that cross the bridge are not somewhat heavier, on average, than those of five years ago.'
+      reason: 'guards against no threat, since cars are said to be too light to do measurable damage.'
   solution: >-
     Wear depends on the number of trucks, but the evidence gives their share. Negate the
     key: if traffic went from 100 vehicles to 200, trucks went from 20 to 24, and wear
@@ -174,14 +174,14 @@
     text: "The gallery's lead is not due to people passing through on their way elsewhere."
     reason: 'excludes a reason for entering that has nothing to do with interest.'
   distractors:
-    - text: 'The ceramics collection is not less valuable than the collections in the other galleries.'
-      reason: "confuses the worth of the objects with visitors' interest in them."
-    - text: 'The museum receives about as many visitors on a typical weekday as on a day of the weekend.'
-      reason: 'is irrelevant, because ceramics leads on both kinds of day.'
-    - text: 'Most visitors know a good deal about ceramics before they arrive.'
-      reason: 'is unnecessary, since people can be interested without being informed.'
-    - text: "Visitors are not aware of the purpose of the museum's sensors."
-      reason: 'need not hold; knowing of the sensors would not favor one gallery.'
+    - text: "The gallery's lead is not due to its having been recently filled with finer pieces."
+      reason: "excludes something that would explain the visitors' interest rather than cast doubt on it."
+    - text: 'The sensors in the ceramics gallery do not miss more entries than the other sensors do.'
+      reason: "guards the wrong direction: an undercount there would make the gallery's true lead larger."
+    - text: "The museum's visitors do not differ in their tastes from the public at large."
+      reason: 'would be needed for a claim about the public, but the director speaks only of visitors.'
+    - text: 'People who come for the ceramics would not have visited the museum even without them.'
+      reason: 'concerns what brings people to the museum, not what interests them most once they are in it.'
   solution: >-
     The sensors count entries, and the director reads entries as interest. If the gallery
     leads only because it lies on the way to the café or the exit, the count reveals nothing
@@ -198,14 +198,14 @@
     text: 'settlement did not cause sediment to build up at twice its former rate or more'
     reason: 'excludes dilution of an undiminished amount of charcoal.'
   distractors:
-    - text: 'the farmers did not use fire to clear any of the land on which they planted their crops'
-      reason: 'is too strong, since farmers could set some fires while total burning fell.'
-    - text: 'the farmers took deliberate measures to put out fires that started naturally in the hills'
-      reason: 'supplies a cause for the decline, but the conclusion names no cause.'
-    - text: 'the climate of the region did not become wetter at about the time the farmers arrived'
-      reason: 'guards a claim that the farmers caused the decline, which the argument never makes.'
-    - text: 'fires were common in the hills before settlement'
-      reason: 'is unnecessary, because even infrequent burning can decline.'
+    - text: 'the climate did not become markedly wetter at about the time the farmers arrived'
+      reason: 'would matter if the farmers were credited with the change; the conclusion says only that less burned.'
+    - text: 'charcoal does not gradually break down over centuries of burial in lake sediment'
+      reason: 'guards the wrong direction: decay would deplete the older layers most, so the true decline would be greater.'
+    - text: 'the fires of the earlier period were not simply fewer but larger than later ones'
+      reason: 'concerns the number of fires, while the conclusion is about the total amount of vegetation burned.'
+    - text: 'clearing by the farmers did not leave the hills with half as much to burn'
+      reason: 'excludes something that would explain the conclusion rather than undermine it.'
   solution: >-
     Watch the units. What reflects burning is charcoal per year; what was measured is
     charcoal per gram of sediment. If plowing washed twice as much soil into the lake each
@@ -222,14 +222,14 @@
     text: 'Licensing these nurses would lead some nurses to take rural posts.'
     reason: 'connects a larger supply of nurses with the rural vacancies.'
   distractors:
-    - text: 'Most of the nurses who trained abroad currently live in rural parts of the country.'
-      reason: 'demands too much; a minority could fill the posts, and nurses can move.'
-    - text: "Hospitals in the country's cities do not have unfilled nursing posts of their own."
-      reason: 'would help, but two thousand nurses could supply both cities and countryside.'
-    - text: 'Nurses who trained abroad would not expect to be paid as much as other nurses.'
-      reason: 'introduces lower pay, which nothing in the plan relies on.'
-    - text: 'Slow licensing is the main reason that rural clinics have been short of nurses.'
-      reason: 'mistakes a remedy for a diagnosis; a measure can ease a shortage that has other causes.'
+    - text: 'City hospitals do not have unfilled nursing posts of their own.'
+      reason: 'is stronger than needed; cities could hire many of the nurses while some still went to rural clinics.'
+    - text: "Three months is long enough to verify a nurse's competence."
+      reason: 'bears on whether the bill is wise, not on whether it would fill posts.'
+    - text: 'Some of the nurses who trained abroad already live near rural clinics.'
+      reason: 'is unnecessary, because nurses could move to take the posts.'
+    - text: 'Filling the posts would let rural clinics treat more patients.'
+      reason: 'goes a step past the conclusion, which is only that fewer posts will be unfilled.'
   solution: >-
     More licensed nurses in the country does not automatically mean more nurses in the
     countryside. Unless the bill leads someone, newly licensed or not, to accept a rural
@@ -245,14 +245,14 @@
     text: 'The floor of the cave was not considerably higher at the time the prints were made than it is at present.'
     reason: 'ensures that the prints were out of reach when they were made.'
   distractors:
-    - text: 'Trees suitable for building ladders grew near the cave when the prints were made.'
-      reason: 'is unnecessary; wood could be carried in, and shoulders need no wood at all.'
-    - text: 'The highest prints were not made by the same people who made the lower ones.'
-      reason: 'concerns who made which prints, not how the high ones were reached.'
-    - text: 'The highest prints had a special significance for the people who made them.'
-      reason: 'supplies a motive, whereas the conclusion concerns the method.'
-    - text: 'Remains of a wooden platform would not have survived in the cave until today.'
-      reason: 'explains away missing remains, but the argument never says that remains are missing.'
+    - text: 'The floor of the cave has not been raised considerably by sediment washed in since the prints were made.'
+      reason: 'guards the wrong direction: a lower floor would have put the prints even farther out of reach.'
+    - text: 'A wooden platform standing in the cave would not have left traces that archaeologists could detect today.'
+      reason: 'would explain a lack of remains, but none is mentioned, and shoulders would leave no trace anyway.'
+    - text: 'The smaller prints were not made by adults whose hands were smaller than those of most adults living today.'
+      reason: 'concerns who made the smaller prints, while the conclusion is about how the highest were reached.'
+    - text: 'The highest prints were not added by a different people long after the lower prints had been made.'
+      reason: 'is unnecessary, since whoever made the highest prints had to reach them somehow.'
   solution: >-
     The height is measured from today's floor, while the conclusion concerns the distant
     past. If water has since carried off two or three meters of sediment, the painters could
@@ -271,14 +271,14 @@
     text: 'Roomier seating would not allow the airline to raise fares enough to offset the lost seats.'
     reason: 'blocks the other way in which revenue could change.'
   distractors:
-    - text: "Passengers who complain about cramped seating are not representative of the airline's passengers as a whole."
-      reason: 'is unnecessary, since passengers might all want room and still refuse to pay for it.'
-    - text: "Carrying six fewer passengers would not noticeably reduce a plane's use of fuel."
-      reason: "concerns cost, while Emeka's prediction is about revenue."
-    - text: 'Competing airlines offer about the same legroom as the airline now does.'
-      reason: 'need not be true for fewer tickets to bring in less money.'
-    - text: "The airline's flights are profitable only when they are nearly full."
-      reason: 'brings in profit, which plays no part in his reasoning.'
+    - text: 'Carrying fewer passengers would not save enough in fuel and service to offset the lost fares.'
+      reason: "would matter to profit, but Emeka's conclusion is about revenue from tickets."
+    - text: "Passengers who complain about cramped seating are not typical of the airline's passengers."
+      reason: "attacks Dana's evidence; Emeka can grant that nearly everyone would like more room."
+    - text: 'Passengers in roomier seats would not spend appreciably more on food and drink on board.'
+      reason: 'concerns other income, while the conclusion is limited to revenue from tickets.'
+    - text: 'The seats to be removed are not the ones for which the airline now charges its lowest fares.'
+      reason: 'affects only the size of the loss, since giving up even cheap tickets reduces revenue.'
   solution: >-
     Revenue is tickets sold multiplied by price. Emeka shows that the first would fall and
     silently holds the second steady. If passengers would pay sufficiently more for legroom,

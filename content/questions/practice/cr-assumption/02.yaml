@@ -8,14 +8,14 @@
     text: 'Sturgeon that have been netted once do not become much better than others at avoiding nets.'
     reason: 'makes the July catch a fair sample of the lake.'
   distractors:
-    - text: 'Sturgeon are not, on the whole, more difficult to catch in July than they are in May.'
-      reason: 'is unnecessary; if all the fish became harder to catch, netting 200 would take longer but the tagged share would be the same.'
-    - text: 'The number of sturgeon in Lake Bereny has not changed substantially over the past several years.'
-      reason: 'reaches too far back, since the method needs a stable population only from May to July.'
-    - text: 'Netting and tagging is the most accurate method available for estimating the size of a fish population.'
-      reason: 'compares methods, though this one could be sound even if a better one exists.'
-    - text: 'The nets did not catch large numbers of fish of other species.'
-      reason: 'concerns fish that enter neither count and so cannot distort the ratio.'
+    - text: 'Sturgeon do not, as the lake warms in summer, become harder to net than they are in spring.'
+      reason: 'is unnecessary, since a change affecting all sturgeon alike leaves the tagged share of the catch the same.'
+    - text: 'The number of sturgeon in the lake does not swing widely from one year to the next.'
+      reason: 'concerns other years, while the estimate is only for the present one.'
+    - text: 'The sturgeon in the lake are not mostly hatchery fish that were released there when young.'
+      reason: 'concerns where the fish came from, which has no bearing on how many there are.'
+    - text: 'Sturgeon that have been netted a second time are not much less likely than others to survive.'
+      reason: 'concerns what happens after the July count, when the evidence was already complete.'
   solution: >-
     The estimate treats the tagged share of the July catch, one in ten, as the tagged share
     of the whole lake. That holds only if tagged and untagged fish are equally catchable. If
@@ -32,14 +32,14 @@
     text: 'Some guests staying more than one night will be willing to reuse towels.'
     reason: 'is needed if any towel is to escape the laundry.'
   distractors:
-    - text: 'Guests who reuse their towels will do so chiefly out of concern for the environment.'
-      reason: "specifies a motive, but the saving is the same whatever a guest's reason may be."
-    - text: 'Washing towels costs the hotel more each year than washing sheets and pillowcases does.'
-      reason: 'ranks two laundry expenses, although cutting the smaller one would still lower the bill.'
-    - text: 'The hotel could not save as much money by buying more efficient washing machines.'
-      reason: 'matters only to a claim that the cards are the best plan, which the manager does not make.'
-    - text: 'No guests will complain to the manager about the cards.'
-      reason: 'demands too much, since a few complaints would not stop other guests from cooperating.'
+    - text: 'Guests will not be so put off by the cards that they choose other hotels.'
+      reason: "protects the hotel's revenue, but the conclusion concerns laundry costs alone."
+    - text: "Towels make up a larger share of the hotel's laundry than sheets do."
+      reason: 'ranks two expenses, though trimming the smaller one would still lower the total.'
+    - text: 'Some guests who reuse their towels will do so out of concern for the environment.'
+      reason: "specifies a motive, but a reused towel saves the same amount whatever the guest's reason."
+    - text: 'Towels that are washed less often will not need to be replaced any sooner.'
+      reason: 'concerns the cost of buying towels rather than the cost of laundering them.'
   solution: >-
     The plan saves money only through the choices of guests. Negate the key: no guest who
     stays a second night is willing to reuse a towel. Then every towel is washed daily, just
@@ -55,14 +55,14 @@
     text: 'The added contributions are not fully offset by cuts in other retirement saving.'
     reason: 'carries the argument from one account to total saving.'
   distractors:
-    - text: 'Employees who remain in the plan have considered carefully whether it is in their interest to do so.'
-      reason: 'is unnecessary, because money saved through inattention is saved all the same.'
-    - text: 'The percentage of pay that employees contribute is large enough to provide an adequate retirement income.'
-      reason: 'concerns whether they save enough, whereas the conclusion says only that they save more.'
-    - text: 'Employees who ask not to be enrolled are not already saving for retirement in some other way.'
-      reason: 'concerns people whose behavior the change did not affect, so it can be false without harm.'
-    - text: 'The form that new employees used to fill in was not especially long or difficult to understand.'
-      reason: 'need not be true; a difficult form would merely help explain why enrollment rose.'
+    - text: 'Most who remain in the plan do not do so merely because they overlook the chance to leave.'
+      reason: 'concerns their motive; money saved through inattention is saved all the same.'
+    - text: 'The company has not paid for the change by cutting benefits for its longtime staff.'
+      reason: 'concerns a different group; the conclusion is about what new employees save.'
+    - text: 'Employees who leave the plan are not those most in need of retirement savings.'
+      reason: 'bears on whom the policy helps, not on whether the total saved has risen.'
+    - text: 'Simplifying the old form would not have raised enrollment by just as much.'
+      reason: 'compares the policy with an alternative that the argument never claims to beat.'
   solution: >-
     The evidence concerns saving in the company plan; the conclusion concerns all retirement
     saving. If the newly enrolled employees simply stopped paying the same sums into
@@ -79,14 +79,14 @@
     text: 'The people who reared the chicks did not bend twigs into hooks where the young crows could watch them.'
     reason: 'eliminates a demonstrator other than a bird.'
   distractors:
-    - text: 'The hooks made by the hand-reared crows were as effective as those made by crows in the wild.'
-      reason: 'asks for equal proficiency, but a clumsier version of the skill would still have developed unaided.'
-    - text: 'Young crows in the wild do not ordinarily have opportunities to watch adults making hooks.'
-      reason: 'is unnecessary, since the claim is that watching is not needed, not that it never occurs.'
-    - text: 'Crows in the wild do not begin making hooks before they are four months old.'
-      reason: 'concerns timing; observation might speed up a skill that would appear anyway.'
-    - text: 'The eggs were taken from the nests of unusually skillful parents.'
-      reason: "would, if anything, make the chicks less representative of the island's crows."
+    - text: 'The hooks made by the hand-reared crows were not too crude to work as well as those that wild crows make.'
+      reason: 'demands equal mastery, whereas the conclusion is only that the skill can develop.'
+    - text: 'The chicks did not arrive at the technique by trial and error while playing with twigs left in their cages.'
+      reason: 'would matter to a claim that the skill is inborn; trial and error involves no observing of others.'
+    - text: 'Young crows in the wild do not pick up the skill sooner when they have adults to watch.'
+      reason: 'is unnecessary, since watching could speed up a skill that can also develop without it.'
+    - text: 'The eggs were not taken from the nests of parents that were unusually skillful at making hooks.'
+      reason: 'would matter to a claim about the typical crow, but even gifted chicks show that the skill can arise unseen.'
   solution: >-
     Compare the wording of evidence and conclusion. The chicks saw no other *bird*, but the
     conclusion is that they did not observe the skill at all. If their keepers made hooks in
@@ -103,14 +103,14 @@
     text: 'the theater does not use the subsidy to perform for many low-income residents who do not buy tickets'
     reason: 'makes ticket buyers a fair picture of the audience.'
   distractors:
-    - text: 'the theater would be able to stay open by raising its ticket prices if the city were to withdraw the subsidy'
-      reason: "concerns the theater's survival, which the member's standard for a subsidy does not take into account."
-    - text: 'residents with low incomes have less interest in live drama than other residents do'
-      reason: 'offers one reason for their absence, but price or distance would serve the argument equally well.'
-    - text: 'the city does not subsidize other institutions whose patrons are mostly well off'
-      reason: 'is not needed, because the member might oppose those subsidies too.'
-    - text: 'the money saved would be spent on services for residents with low incomes'
-      reason: 'goes beyond the conclusion, which says nothing about other uses of the money.'
+    - text: 'the theater would not be forced to close, or to raise its prices sharply, if the subsidy were withdrawn'
+      reason: "concerns the theater's survival, which by the stated standard could not by itself justify the subsidy."
+    - text: "the theater's patrons do not spend enough at nearby businesses to repay the city for the cost of the subsidy"
+      reason: 'excludes another justification, but the argument has already said that no other could be adequate.'
+    - text: 'ticket buyers with high incomes were not less willing than other ticket buyers to answer the survey'
+      reason: 'guards the wrong direction: such a bias would mean that buyers are even richer than the survey shows.'
+    - text: 'low-income residents are kept away by the price of tickets rather than by a lack of interest in drama'
+      reason: 'picks a reason for their absence, though the subsidy would be failing in either case.'
   solution: >-
     The purpose concerns who *sees* the plays, while the survey covers who *buys tickets*.
     Those groups could differ. If the subsidy pays for free performances in schools and
@@ -127,14 +127,14 @@
     text: 'Doctors will not erase the saving by moving patients to costlier drugs still under patent.'
     reason: 'holds the rest of the migraine budget steady.'
   distractors:
-    - text: 'The maker of Veltrix will not cut its price to match that of the new versions once the patent expires.'
-      reason: 'can be false without harm, because a matching price cut would save the health service just as much.'
-    - text: 'The number of prescriptions written for Veltrix and its equivalents will not increase at all after next year.'
-      reason: 'is too strong; at one-fifth of the price, prescriptions could double and spending still fall.'
-    - text: 'Veltrix is currently prescribed more often than any other migraine drug.'
-      reason: 'affects the size of the saving, but even a small saving would satisfy the conclusion.'
-    - text: 'Patients will not be able to tell the new versions from Veltrix.'
-      reason: 'is unnecessary, as pharmacists must dispense the cheapest version whatever patients notice.'
+    - text: 'The maker of Veltrix will not keep its customers by cutting its price to match the new versions.'
+      reason: 'guards against no threat, since the health service saves whoever sells the cheap version.'
+    - text: 'Lower prices will not lead doctors to prescribe the drug to any patients who now go without it.'
+      reason: 'is too strong; at one-fifth of the price, use could grow considerably and spending still fall.'
+    - text: 'Patients will not, out of loyalty to the brand, prefer Veltrix to the cheaper versions.'
+      reason: 'overlooks that pharmacists must dispense the cheapest version whatever patients prefer.'
+    - text: 'The maker of Veltrix will not recoup its loss by charging more for its heart drugs.'
+      reason: 'concerns the wider drug budget, while the conclusion is limited to migraine drugs.'
   solution: >-
     The premises concern one drug and its copies; the conclusion concerns spending on all
     migraine drugs. The pharmacists' rule applies only to whatever the doctor prescribes. If
@@ -152,14 +152,14 @@
     text: 'The decline in ice is not due to warm water discharged into the river.'
     reason: 'excludes a cause of the change other than the weather.'
   distractors:
-    - text: 'Summers in Ulvik were not warmer in the 1700s than they have been in recent decades.'
-      reason: 'concerns a season about which the argument draws no conclusion.'
-    - text: "The toll collectors kept their ledgers with the intention of documenting the town's climate."
-      reason: 'is unnecessary, since records kept for business can be just as accurate.'
-    - text: 'More boats use the river in a typical year today than used it in a typical year in the 1700s.'
-      reason: 'concerns traffic, but the ledgers count days of ice however many boats were waiting.'
-    - text: 'Other rivers in the region also freeze less often now.'
-      reason: 'would be welcome confirmation, though the argument about Ulvik does not depend on it.'
+    - text: 'The collectors did not leave some days of ice out of their ledgers.'
+      reason: 'guards the wrong direction: omissions would mean that there was even more ice in the 1700s.'
+    - text: "The town's milder winters are not due to heat from its own buildings."
+      reason: 'concerns why winters might be milder, while the conclusion says only that they are.'
+    - text: 'Cold winters in the 1700s were not balanced by unusually hot summers.'
+      reason: 'would matter to a claim about the whole year, but the conclusion is about winters.'
+    - text: 'Dams have not slowed the river and so made it quicker to freeze than it was.'
+      reason: "excludes a change that would make today's scarcity of ice even better evidence of warmth."
   solution: >-
     River ice is being used as a thermometer, which works only if nothing else has changed
     how readily the river freezes. Suppose that a power station now pours warm water into
@@ -176,14 +176,14 @@
     text: "Halden's chief executive has recruited only people who live mainly on director's fees."
     reason: 'places every member in the class that will not take the risk.'
   distractors:
-    - text: "Everyone on Halden's board who depends mainly on director's fees was recruited by the chief executive."
-      reason: 'runs in the wrong direction and allows some of her recruits to be financially independent.'
-    - text: "Board members who do not depend on director's fees for most of their income are willing to risk their seats."
-      reason: 'tells us about independent members without showing that Halden has none.'
-    - text: "Most members of Halden's board would be reluctant to oppose the person who had recruited them."
-      reason: 'leaves a minority who might act, and reluctance is not the same as refusal.'
-    - text: 'A board with some members who are willing to risk their seats is able to restrain a reckless chief executive.'
-      reason: 'turns a necessary condition into a sufficient one, which cannot prove that a board will fail.'
+    - text: "Every Halden director who lives mainly on director's fees was recruited by the chief executive."
+      reason: 'reverses the needed link and leaves open that some of her recruits have other incomes.'
+    - text: "Halden's chief executive has the power to remove any director whom she recruited."
+      reason: 'shows that opposing her would be risky, not that no member is willing to run the risk.'
+    - text: "Only people who live mainly on director's fees are unwilling to risk losing their seats."
+      reason: "says nothing about whether Halden's directors are among those who live on their fees."
+    - text: 'Halden pays its directors higher fees than they receive from any other board.'
+      reason: 'compares fees with other fees; a director could still draw most of his or her income from elsewhere.'
   solution: >-
     The premises say that fee-dependent directors will not risk their seats and that
     Halden's directors were all recruited by the chief executive. Nothing yet joins
@@ -200,14 +200,14 @@
     text: 'The abandoned fields do not differ from the test plots in some other way that would keep the new variety from thriving.'
     reason: 'allows the test result to carry over to the delta.'
   distractors:
-    - text: 'The new variety yields at least as much as the traditional rice does when both are grown in soil that is free of salt.'
-      reason: 'concerns performance in unsalted soil, which is not where the variety is to be used.'
-    - text: 'Consumers will not find the taste of the new variety inferior to that of the traditional rice.'
-      reason: 'bears on whether the crop will sell, while the conclusion is about whether it will grow.'
-    - text: 'There is no practical way to stop seawater from seeping into the delta.'
-      reason: 'rules out another remedy, although two remedies could both work.'
-    - text: 'No crop other than rice could be grown in the abandoned fields.'
-      reason: 'is irrelevant to how well this particular crop would do there.'
+    - text: 'The new variety does not owe its tolerance of salt to a trait that lowers its yield in soil that is free of salt.'
+      reason: 'concerns salt-free soil, whereas the prediction is about the salty fields.'
+    - text: "Seed of the new variety will not cost so much that the delta's farmers would be unable to grow it at a profit."
+      reason: 'bears on profit, but the conclusion is only that harvests would be good.'
+    - text: 'The farmers who abandoned their fields have not since found other work that they would be unwilling to give up.'
+      reason: 'concerns who would do the farming, not how well the rice would grow there.'
+    - text: 'Rice of the new variety does not differ from the traditional rice in some way that would make it harder to sell.'
+      reason: 'concerns demand for the crop, while the prediction concerns the size of the harvest.'
   solution: >-
     The test matched the delta in one respect, salt, and the argument predicts the same
     result in both places. It therefore assumes that no other difference matters. If the
@@ -224,14 +224,14 @@
     text: 'Guests have not simply grown more generous in the ratings they give for lodgings of a given quality.'
     reason: 'keeps the measuring scale constant over the six years.'
   distractors:
+    - text: 'Guests who enjoyed a stay have not become less likely to give it the full five stars than they once were.'
+      reason: 'guards the wrong direction: stricter guests would make the rise in ratings more impressive.'
+    - text: 'Lodgings that are not offered on Roomly have not improved just as much over the same six years.'
+      reason: 'would matter if Roomly were given credit for the change, but the claim is only that quality rose.'
+    - text: 'Hosts have not been improving their lodgings merely in order to obtain higher ratings.'
+      reason: "concerns the hosts' motive; an improvement made for the sake of ratings is still an improvement."
     - text: 'Hosts who received poor ratings have not withdrawn their lodgings from Roomly during the past six years.'
       reason: 'need not hold, since the departure of bad lodgings would be one way for quality on the site to rise.'
-    - text: 'The ratings that hosts give to their guests have not risen as much over the same period.'
-      reason: 'is not required, because guests and lodgings might both have improved.'
-    - text: 'Most travelers consult the ratings before deciding which lodging to book.'
-      reason: 'concerns how ratings are used, not whether they track quality.'
-    - text: 'The prices of lodgings on Roomly have not increased.'
-      reason: 'is unnecessary; better lodgings could well cost more.'
   solution: >-
     Ruling out fake reviews removes one rival explanation but not all of them. A rising
     score shows rising quality only if a star means what it used to. If guests now give five
@@ -248,14 +248,14 @@
     text: 'Left-handed amino acids lying in a bog do not turn into an even mixture over time.'
     reason: "ensures that today's ratio reflects the ratio at production."
   distractors:
-    - text: 'No organisms from the peat bog entered the meteorite during the time that it lay buried there.'
-      reason: 'is too strong, since organisms could have entered without producing the amino acids that were found.'
-    - text: 'If living things exist elsewhere than on Earth, they too produce mainly left-handed amino acids.'
-      reason: 'concerns alien life, but the conclusion excludes only earthly contamination.'
-    - text: 'Most other meteorites that contain amino acids have both forms equally.'
-      reason: "would be consistent with the claim, yet this meteorite's history does not depend on others."
-    - text: 'The amino acids formed before the meteorite reached Earth.'
-      reason: 'goes beyond the conclusion, which allows them to have formed by nonbiological chemistry after the fall.'
+    - text: 'Organisms living in a peat bog are unable to make their way into a buried meteorite.'
+      reason: 'is too strong; organisms could have entered without being the source of these amino acids.'
+    - text: 'Living things elsewhere than on Earth do not produce the two forms in equal amounts.'
+      reason: 'would be needed to exclude life altogether, but the conclusion excludes only organisms that entered after the fall.'
+    - text: 'Nonbiological reactions in the bog did not form the amino acids after the meteorite fell.'
+      reason: 'would be needed to show that they came from space; such reactions fit the actual conclusion perfectly.'
+    - text: 'The heat of a fall to Earth does not destroy the amino acids in a meteorite.'
+      reason: 'is unnecessary, since the argument never claims that the amino acids arrived with the meteorite.'
   solution: >-
     The premises describe the ratio in which amino acids are *produced*; the observation is
     the ratio *found* thousands of years later. The argument needs that ratio to be stable.
@@ -272,14 +272,14 @@
     text: 'Swiftline cannot gain the needed speed by leasing bicycles'
     reason: 'closes off an alternative to buying.'
   distractors:
-    - text: 'the contract is worth more to Swiftline than the bicycles would cost'
-      reason: 'bears on whether keeping the contract is wise, not on what keeping it requires.'
-    - text: "Swiftline's other customers are satisfied with its present delivery times"
-      reason: 'concerns customers who play no part in the reasoning.'
-    - text: 'congestion in the city center will not grow any worse in the next few years'
-      reason: 'need not be true, since worse congestion would only strengthen the need for bicycles.'
-    - text: "none of Swiftline's competitors uses cargo bicycles"
-      reason: "is irrelevant, because the contract depends on Swiftline's own speed."
+    - text: 'the contract is worth more than the bicycles would cost'
+      reason: 'bears on whether Swiftline should keep the contract, not on what keeping it requires.'
+    - text: 'Swiftline will not lose the contract for some other reason'
+      reason: 'would be needed if bicycles were said to guarantee the contract, but they are said only to be necessary.'
+    - text: 'Swiftline cannot replace the contract with other business'
+      reason: 'concerns how much the contract matters, while the conclusion begins "if Swiftline is to keep" it.'
+    - text: 'Swiftline can raise the money needed to buy the bicycles'
+      reason: 'is unnecessary: a purchase can be required for keeping the contract even if it is out of reach.'
   solution: >-
     The evidence shows that buying bicycles would be enough; the conclusion says that it is
     necessary. Any such argument assumes that no other route leads to the same goal. If

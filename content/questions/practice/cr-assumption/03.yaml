@@ -8,14 +8,14 @@
     text: 'Violins that sound equally good in a small room do so in a concert hall.'
     reason: 'lets the test stand in for a performance.'
   distractors:
-    - text: 'The violinists were unable to tell from the feel of a violin whether it was old or new.'
-      reason: 'is not required; players who recognized an antique might have tried harder, and still it won no advantage.'
-    - text: 'Orchestras that buy antique violins do not expect them to increase in value over time.'
-      reason: 'concerns another motive for buying, whereas the conclusion is limited to sound.'
-    - text: 'The new violins were built by the same methods that the makers of the antiques had used.'
-      reason: 'is unnecessary, because different methods could produce an equally good sound.'
-    - text: 'Most members of a concert audience are as discerning about sound as experienced critics are.'
-      reason: 'need not be true; less discerning listeners would be even less likely to hear a difference.'
+    - text: 'Antique violins do not gain enough in value to repay their high price.'
+      reason: 'would matter to a claim that the money is wasted, but the conclusion is only about sound.'
+    - text: 'Concert audiences are as sensitive to tone as experienced critics are.'
+      reason: 'is unnecessary; less sensitive listeners would be even less likely to hear an advantage.'
+    - text: 'Violins that sound equally good to listeners are equally satisfying to play.'
+      reason: "concerns the player's experience, while the conclusion concerns the audience's."
+    - text: 'The critics were not predisposed to favor what they took to be antiques.'
+      reason: "guards the wrong direction: such a bias would make the new violins' showing more impressive."
   solution: >-
     The evidence comes from a rehearsal room, but the conclusion is about what a concert
     audience hears. The argument needs the result to survive that change of setting. If the
@@ -32,14 +32,14 @@
     text: 'the law will not lead developers to expect that a limit on rents will later be extended to the buildings they put up'
     reason: 'connects what the law says with what developers expect.'
   distractors:
-    - text: 'owners of existing buildings will not respond to the limit by spending less on maintenance'
-      reason: 'guards against a different harm, while the conclusion concerns only construction.'
-    - text: 'the city currently has too few apartments to house all of the people who wish to live there'
-      reason: "explains why construction matters but is not needed to predict the law's effect."
-    - text: "rents in newly completed buildings will be affordable to most of the city's residents"
-      reason: 'concerns who will live in new buildings, not whether they will be built.'
-    - text: 'the cost of building materials will not rise after the law takes effect'
-      reason: "names something else that could slow construction, which would not be the law's doing."
+    - text: 'the law will not lead owners of existing buildings to take apartments off the rental market by selling them to occupants'
+      reason: 'concerns the existing supply of rentals, whereas the conclusion is only about construction.'
+    - text: 'the law will not cause rents in newly completed buildings to rise higher than they would have risen without it'
+      reason: 'excludes something that would encourage developers rather than discourage them.'
+    - text: 'construction in the city will not slow after the law takes effect because of rising prices for land and for materials'
+      reason: 'concerns other causes of a slowdown; the advocate claims only that the law will not be one.'
+    - text: 'tenants protected by the limit will not stay on in apartments that they would otherwise have left to newcomers'
+      reason: 'names a possible drawback of the law, but not one that would deter building.'
   solution: >-
     The premise about developers concerns their *expectations*, while the premise about the
     law concerns its present *terms*. A building earns rent for decades. If developers take
@@ -56,14 +56,14 @@
     text: 'Silverbark seeds that are able to sprout are present on the hillside or still being produced.'
     reason: 'is required for any young tree to appear.'
   distractors:
-    - text: 'Goats prefer the seedlings of silverbarks to the seedlings of any other kind of tree that grows on the island.'
-      reason: 'is unnecessary, since goats can destroy seedlings without favoring them.'
-    - text: 'The goats will be able to find enough food elsewhere on the island once the fence is built.'
-      reason: 'concerns the welfare of the goats, not the growth of the trees.'
-    - text: 'Building a fence would not cost more than removing the goats from the island.'
-      reason: 'compares the costs of two plans, while the conclusion says only that this one will work.'
-    - text: 'Silverbarks did not ever grow on other parts of the island.'
-      reason: "concerns the tree's past range, which has no bearing on this hillside's future."
+    - text: 'Goats shut out of the hillside will not do greater damage to rare trees elsewhere on the island.'
+      reason: 'concerns a side effect elsewhere, not whether silverbarks will grow on the hillside.'
+    - text: 'The forty remaining silverbarks will live until young trees are old enough to replace them.'
+      reason: 'looks too far ahead; the prediction is only that young trees will begin to grow.'
+    - text: 'It was goats, rather than logging, that originally reduced the silverbarks to a single hillside.'
+      reason: 'concerns the history of the decline, while the plan addresses what stops seedlings now.'
+    - text: 'Silverbark seedlings that were raised in a nursery would survive being moved to the hillside.'
+      reason: 'concerns planting, but the prediction is that young trees will come up naturally.'
   solution: >-
     The fence removes one obstacle, and the conservationists assume that nothing else stands
     in the way. Negate the key: the old trees no longer make good seed, and none lies in the
@@ -80,14 +80,14 @@
     text: 'Applicants with low scores would not, on average, perform worse than those hired.'
     reason: 'extends the finding to people whom the review never observed.'
   distractors:
-    - text: 'The trainees with the very highest scores did not receive less supervision than the other trainees after the review.'
-      reason: 'concerns events after the review, which could not have affected its findings.'
-    - text: 'Some other method of selecting applicants would predict job performance better than the test.'
-      reason: 'is not needed, as the test could be useless even if nothing else worked.'
+    - text: 'Some other method of selection would predict performance better than the test.'
+      reason: 'is unnecessary; a test can be worthless even if nothing better exists.'
+    - text: 'Trainees with the highest scores were not rated more leniently than the others.'
+      reason: 'guards the wrong direction: leniency would mean that top scorers did even less well than they appeared to.'
     - text: 'Applicants cannot raise their scores substantially by practicing for the test.'
-      reason: 'need not hold; coachable scores would make the test even less informative.'
-    - text: 'The bank does not give the test mainly to impress its clients.'
-      reason: "concerns the bank's motive rather than the test's predictive power."
+      reason: 'excludes something that would help explain why the test predicts nothing.'
+    - text: 'Screening applicants without the test would not cost the bank more than it now spends.'
+      reason: 'concerns cost, while the conclusion concerns only the quality of the trainees.'
   solution: >-
     The review covers only people who scored in the top tenth, yet the conclusion covers all
     applicants. A test can be unable to separate excellent from very good and still separate
@@ -104,14 +104,14 @@
     text: 'Giving ice cream more freezer space would increase its sales.'
     reason: 'is needed for the added meters to earn anything.'
   distractors:
-    - text: 'Customers who buy ice cream do not usually buy frozen vegetables as well.'
-      reason: 'is unnecessary, since the plan could work whether or not the same people buy both.'
-    - text: 'No other frozen food brings in more per meter of space than ice cream does.'
-      reason: 'matters only if the manager claims to have found the best possible change.'
-    - text: 'Sales of frozen vegetables would not decline at all if their space were reduced.'
-      reason: 'is too strong; the plan allows a loss on vegetables, provided that ice cream gains more.'
-    - text: 'Ice cream sells equally well in every season.'
-      reason: 'need not be true for the change to raise profit over the year.'
+    - text: 'Vegetable sales would not fall at all if their space were cut.'
+      reason: 'is too strong; some loss is acceptable if ice cream gains more.'
+    - text: 'No other frozen food would earn more in the three meters.'
+      reason: 'would be needed to call the plan the best one, but the manager says only that it would raise profit.'
+    - text: "Ice cream's higher sales are not due to its higher price per package."
+      reason: 'is unnecessary, since the figures are already in dollars and the margins are equal.'
+    - text: 'Shoppers who come for vegetables seldom buy ice cream too.'
+      reason: 'is unnecessary, since those shoppers could go on buying both from the rearranged freezers.'
   solution: >-
     What the existing meters earn on average does not show what an additional meter would
     earn. If everyone who wants ice cream already finds it in stock, three more meters would
@@ -128,14 +128,14 @@
     text: 'The inventory did not list a mask that never existed.'
     reason: 'ensures that there was something to steal.'
   distractors:
-    - text: 'The person who carved the inventory was not the person who took the mask.'
-      reason: 'concerns the identity of the thief, which the conclusion leaves open.'
-    - text: 'The mask was the most valuable of the goods that were listed in the inventory.'
-      reason: 'is unnecessary, because a thief might have taken whatever was easiest to hide.'
-    - text: 'All of the other goods listed in the inventory were found inside the tomb.'
-      reason: 'need not be true, as other goods could have been stolen along with the mask.'
-    - text: "Theft from tombs before they were sealed was common in Amsu's time."
-      reason: 'would make the story more familiar, but a rare theft is still a theft.'
+    - text: 'The officials who sealed the tomb did not take the mask.'
+      reason: 'excludes one set of suspects, though a theft by them would fit the conclusion.'
+    - text: 'The mask was not stolen before it reached the tomb.'
+      reason: 'is unnecessary, since a theft on the way would still have come before the sealing.'
+    - text: 'Later robbers did not know where the tomb was located.'
+      reason: 'guards against a threat that the unbroken seals and intact walls have already removed.'
+    - text: 'A thief would not have taken the other goods as well.'
+      reason: 'supposes that the rest was left, which the argument neither says nor needs.'
   solution: >-
     The seals and walls establish that nothing left the tomb after the funeral. To infer a
     theft, though, the argument also needs a mask to have been provided in the first place.
@@ -152,14 +152,14 @@
     text: "Norland's builders have not made up for reduced domestic output with imported cement whose production releases as much as was saved."
     reason: 'rules out a mere relocation of the emissions.'
   distractors:
-    - text: "Norland's cement factories have not passed any of the cost of the tax on to builders in the form of higher prices."
-      reason: 'is unnecessary, since builders use as much cement whatever has happened to its price.'
-    - text: "Cement factories were responsible for more of Norland's emissions than any other industry before the tax."
-      reason: 'ranks industries, although the conclusion concerns cement alone.'
-    - text: 'Emissions from industries in Norland that are not subject to the tax have not increased.'
-      reason: 'would matter to a claim about national emissions, which the officials do not make.'
-    - text: 'A higher tax would not have produced a still larger reduction in emissions.'
-      reason: 'concerns whether the tax is ideal, not whether it has had an effect.'
+    - text: "Norland's cement factories have not passed the cost of the tax on to builders by charging more for each ton of cement that they sell."
+      reason: 'is unnecessary, since builders use as much cement as before whatever they now pay.'
+    - text: 'The factories did not achieve the reduction merely by switching to a cleaner fuel that was already available to them before the tax.'
+      reason: 'excludes one way in which the tax could have worked; a fuel can be available and go unused until a tax makes it pay.'
+    - text: "The reduction at the cement factories has not been offset by growth in the emissions of Norland's steel mills, which are not taxed."
+      reason: 'would matter to a claim about national emissions, but the conclusion is limited to cement.'
+    - text: "Norland's factories have not kept up their output by exporting cement to countries that impose no comparable tax on emissions."
+      reason: 'guards against no threat: steady output with lower emissions would mean that the cement had become cleaner.'
   solution: >-
     Spot the shift from cement *made* in Norland to cement *used* in Norland. Domestic
     emissions could have fallen simply because the factories now make 30 percent less, with
@@ -176,14 +176,14 @@
     text: 'Some visitors to the market will buy things from the shops that they would not otherwise have bought there.'
     reason: 'turns passersby into additional sales.'
   distractors:
-    - text: 'The market in Ferris will attract more visitors each week than any of the similar markets in nearby towns attracts.'
-      reason: 'demands too much, since a crowd of ordinary size could be enough.'
-    - text: 'Most of the people who visit the market will come from outside the town of Ferris.'
-      reason: 'is unnecessary, because local people could also spend more than they now do.'
-    - text: "The fees paid by the market's stallholders will cover the town's costs."
-      reason: "concerns the town's finances, while the stated aim is higher sales at the shops."
-    - text: "Friday is not the shops' busiest day at present."
-      reason: 'need not hold, as even a busy day can become busier.'
+    - text: 'The market will not draw most of its visitors away from the similar markets that are held in nearby towns.'
+      reason: 'concerns harm to other towns, while the aim is only to raise sales in Ferris.'
+    - text: 'Any additional profit that the shops make will be greater than what the town spends on running the market.'
+      reason: 'weighs costs against benefits, but the stated aim is simply higher sales.'
+    - text: 'Some of the people who visit the market will return to shop on the main street on other days of the week.'
+      reason: 'would be a bonus; purchases on Friday evenings alone could achieve the aim.'
+    - text: 'The town could not attract as many people to its main street by holding the market on a Saturday instead.'
+      reason: 'compares the plan with another, though it need not be the best plan in order to work.'
   solution: >-
     The premises show that many people will walk past the shops. The aim, however, is sales,
     and walking past is not buying. If the shops are closed by evening, or if visitors save
@@ -200,14 +200,14 @@
     text: "The difference is not explained by sicker patients' being more inclined to take the drugs."
     reason: 'excludes severity as the cause of both the drug use and the long illness.'
   distractors:
-    - text: 'Drugs that reduce fever do not also relieve other symptoms of influenza, such as aches and a sore throat.'
-      reason: 'is unnecessary, since a drug could ease symptoms and still lengthen the illness.'
-    - text: 'Every patient who took the drugs was ill for longer than the average patient who did not take them.'
-      reason: 'demands uniformity, though a real effect need only show up in the averages.'
-    - text: 'Fever helps the body fight infections other than influenza in much the same way.'
-      reason: 'widens the topic to diseases about which nothing is concluded.'
-    - text: 'The patients who took the drugs all took the same dose.'
-      reason: 'is not required; varied doses could all prolong the illness to some degree.'
+    - text: 'The patients who took the drugs were not, on the whole, those with the mildest infections.'
+      reason: 'guards the wrong direction: if milder cases lasted longer with the drugs, the suspicion would gain support.'
+    - text: 'The relief that the drugs provide is not worth two additional days of illness to most patients.'
+      reason: 'would matter to advice against the drugs, but the conclusion is only that they prolong illness.'
+    - text: 'The drugs did not, by masking symptoms, lead patients to report recovery too early.'
+      reason: 'excludes an error that would make the true difference larger than two days.'
+    - text: 'The drugs do not affect the course of influenza differently in children than they do in adults.'
+      reason: 'would be needed to extend the finding to children in particular, which the argument does not do.'
   solution: >-
     The patients chose their own treatment. They were alike *before* falling ill, but that
     does not mean that they became equally ill. If those with the worst infections reached
@@ -224,14 +224,14 @@
     text: 'Oyelowo published a novel under another name several years ago.'
     reason: 'makes her a previously published author.'
   distractors:
-    - text: 'Several of the poems in the collection were written more than ten years ago.'
-      reason: 'concerns the date of writing, while the rule concerns publication.'
-    - text: 'The prize has never before been awarded to a book that consists entirely of poems.'
-      reason: 'reports a pattern among winners, not a condition of eligibility.'
-    - text: 'Oyelowo has signed a contract to publish a second collection next year.'
-      reason: 'involves a later book, and only earlier books disqualify an author.'
-    - text: 'Oyelowo has published reviews in newspapers.'
-      reason: 'shows earlier publication but not the earlier publication of a book.'
+    - text: 'Oyelowo published some of the poems in magazines last year.'
+      reason: 'concerns individual poems; the rule asks when the book was first published.'
+    - text: 'Oyelowo completed an earlier book that was accepted by a publisher.'
+      reason: 'falls short, since a book can be accepted without ever being published.'
+    - text: "Oyelowo is a former student of one of this year's judges."
+      reason: 'suggests a conflict of interest, which is not among the stated conditions.'
+    - text: 'Oyelowo will publish a second book soon after the prize is awarded.'
+      reason: 'concerns a later book, whereas the rule excludes only authors of earlier ones.'
   solution: >-
     There are two conditions, and failing either makes a book ineligible. The passage seems
     to say that both are met, but "the first book to bear her name" is not the same as her
@@ -248,14 +248,14 @@
     text: 'Dead moss would not have lasted through an earlier period of exposure.'
     reason: "makes the moss's survival evidence of unbroken cover."
   distractors:
-    - text: 'The glacier was not shorter than it now is at any time before the moss began to grow.'
-      reason: 'concerns an earlier age, outside the 5,000 years covered by the conclusion.'
-    - text: "The glacier's present retreat is the result of rising temperatures rather than reduced snowfall."
-      reason: "assigns a cause, but the conclusion is only about the glacier's length."
-    - text: 'Moss of the same species does not grow anywhere near the glacier at the present time.'
-      reason: 'is unnecessary, since the dating already distinguishes the old moss from new growth.'
-    - text: 'The glacier advanced at a steady rate after it had first buried the moss.'
-      reason: 'is too specific; the ice could have moved back and forth without uncovering this spot.'
+    - text: "The glacier's present retreat is not the result of reduced snowfall."
+      reason: "would matter to a claim about warming, but the geologist speaks only of the glacier's length."
+    - text: 'The glacier was not even shorter at some time before the moss grew.'
+      reason: 'concerns a time outside the 5,000 years that the conclusion covers.'
+    - text: 'The moss could not have grown in a climate colder than the present one.'
+      reason: 'would support a claim about past temperatures, which the geologist does not make.'
+    - text: 'The glacier has not had earlier retreats that stopped short of the moss.'
+      reason: 'is unnecessary, since such retreats would leave the moss covered and the glacier longer than it is now.'
   solution: >-
     The date tells us when the moss was first buried, not that it stayed buried. Why could
     the ice not have withdrawn 2,000 years ago and then returned? Only because the moss
@@ -276,14 +276,14 @@
     text: 'Enabling students to communicate is the only good reason for schools to teach foreign languages.'
     reason: 'allows the loss of one reason to count as the loss of all.'
   distractors:
-    - text: 'Most students who study a foreign language in school never learn to speak it fluently.'
-      reason: 'criticizes present teaching, but his argument would apply even if it were excellent.'
-    - text: 'The time now spent on languages would be better spent on mathematics and science.'
-      reason: 'names a replacement subject, which he has no need to choose.'
-    - text: 'The earpieces will translate more accurately than the best human interpreters.'
-      reason: 'sets too high a bar, since they need only be accurate enough for conversation.'
-    - text: 'Schools will not be asked to supply the earpieces.'
-      reason: 'concerns who pays for a device already described as cheap.'
+    - text: 'Schools will stop teaching a subject once there is no longer any good reason for them to teach it.'
+      reason: 'would be needed to predict what schools will do; Hollis says only what they will have reason to do.'
+    - text: 'The time now spent on foreign languages could be put to better use in teaching other subjects.'
+      reason: "offers a further argument for dropping languages, but Hollis's does not rely on it."
+    - text: 'People who own the earpieces will not go on using foreign languages that they have already learned.'
+      reason: 'concerns those who know a language already, not whether anyone will need to learn one.'
+    - text: 'Schools now succeed in teaching most of their students to converse in a foreign language.'
+      reason: "is unnecessary; if schools fail at this, Hollis's case is no weaker."
   solution: >-
     Hollis shows at most that one reason for learning languages will disappear, and he
     concludes that no good reason will remain. That follows only if there are no others. If

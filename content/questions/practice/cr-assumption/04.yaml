@@ -8,14 +8,14 @@
     text: 'Failures to start are not usually due to conditions that would affect both generators at once.'
     reason: 'allows the two probabilities to be multiplied.'
   distractors:
-    - text: 'The public electricity supply does not fail more often at the data center than it does elsewhere in the region.'
-      reason: 'concerns how often the generators are needed, but the conclusion is about what happens when they are.'
-    - text: 'No other model of generator fails to start less often than the model that the center uses.'
-      reason: 'is unnecessary, since the engineers claim only that their arrangement is good enough.'
-    - text: 'A generator that fails to start can ordinarily be repaired within a few hours.'
-      reason: 'bears on how long an outage would last rather than on its likelihood.'
-    - text: 'The two generators were not purchased at the same time.'
-      reason: 'need not be true; machines bought together can still fail independently.'
+    - text: 'Failures of the public supply are not more frequent at the center than in the rest of the region.'
+      reason: 'concerns how often the generators are needed, while the estimate applies once the supply has failed.'
+    - text: 'A generator that fails to start cannot usually be repaired before the public supply is restored.'
+      reason: 'excludes something that would make the center safer, not something that would raise the risk.'
+    - text: "Interruptions of the center's service are not usually due to causes other than a loss of power."
+      reason: 'would matter to a claim about overall reliability, but the estimate concerns only the generators.'
+    - text: 'Running the whole facility on one generator does not use more fuel than sharing the load.'
+      reason: 'concerns running costs; either generator is said to be able to power the facility alone.'
   solution: >-
     One in a hundred times one in a hundred gives one in ten thousand only if the failures
     are unrelated. Suppose that the usual cause is extreme cold or a bad tank of fuel. Then
@@ -32,14 +32,14 @@
     text: 'Some of the students who are often late have some control over when they arrive.'
     reason: 'is needed for an incentive to change anything.'
   distractors:
-    - text: 'Students who are usually on time will not also want to eat the free breakfast at school.'
-      reason: 'is unnecessary, since feeding punctual students would not prevent others from coming earlier.'
-    - text: 'Students who eat a hot breakfast pay closer attention in class than students who do not.'
-      reason: 'names a different benefit, while the conclusion concerns lateness alone.'
-    - text: 'Lateness is a more serious problem at Denholm than at other schools.'
-      reason: 'compares schools, which has no bearing on whether the plan will work here.'
-    - text: 'The school has not already tried punishing students for lateness.'
-      reason: 'concerns earlier measures, whose use would not keep this one from succeeding.'
+    - text: 'Some of the students who are often late now come to school without having eaten.'
+      reason: 'is unnecessary, since students who eat at home say that they would like the breakfast too.'
+    - text: 'Students who already arrive on time will not eat most of the free breakfasts.'
+      reason: 'bears on the cost of the plan, not on whether latecomers will come earlier.'
+    - text: 'Some of the students who are often late would do better in class if they were punctual.'
+      reason: 'concerns the value of punctuality, while the conclusion is only that lateness will fall.'
+    - text: 'Stricter penalties would not reduce lateness as much as a free breakfast would.'
+      reason: 'compares the plan with an alternative that the principal never claims to beat.'
   solution: >-
     The survey shows that the students would want the reward. But wanting to come earlier
     helps only those who are able to. If all the latecomers depend on a bus that is
@@ -56,14 +56,14 @@
     text: 'the amber did not reach Kyrra through a series of exchanges between neighbors'
     reason: 'excludes a way for goods to travel farther than any person does.'
   distractors:
-    - text: 'the beads were not carved from raw amber by craftspeople who lived on the island of Kyrra'
-      reason: 'concerns where the beads were made, but the material had to make the journey in either case.'
-    - text: 'Bronze Age Kyrrans built ships that were capable of voyages of two thousand kilometers'
-      reason: 'is unnecessary, because the travelers might have gone by land or come from the north.'
-    - text: 'the people of the Varn Sea received goods from Kyrra in return for the amber they supplied'
-      reason: 'adds a detail about payment; the amber could have been a gift or plunder.'
-    - text: 'amber was more highly valued on Kyrra than near the Varn Sea'
-      reason: 'suggests a motive for moving it, though no particular motive is required.'
+    - text: 'the amber did not reach Kyrra in raw lumps that were carved into beads locally'
+      reason: 'concerns where the beads were made, but the amber had to make the journey in either form.'
+    - text: 'the amber was not seized by Kyrran raiders on the Varn Sea rather than bought'
+      reason: 'would matter to a claim about trade; raiders would have made just the journey that is claimed.'
+    - text: 'the beads were not heirlooms that had been made a generation before their burial'
+      reason: 'is unnecessary, since beads a generation old would still have had to come from the north.'
+    - text: 'Bronze Age ships were capable of making a voyage of two thousand kilometers'
+      reason: 'specifies a means of travel, though people could have gone overland or in stages.'
   solution: >-
     The evidence proves that the *amber* traveled two thousand kilometers. The conclusion
     says that *people* did. If the amber was passed from each village to the next, it could
@@ -80,19 +80,18 @@
     text: 'Some who join for the gift will stay for more than a few weeks.'
     reason: 'keeps the new customers from being wholly unlike the present ones.'
   distractors:
-    - text: 'Current subscribers will not learn that new customers are being offered a gift.'
-      reason: 'is unnecessary, since the conclusion is confined to profit on the new customers.'
-    - text: 'Customers attracted by the offer will remain subscribers for at least fourteen months on average.'
-      reason: 'asks too much; at $20 a month, six months would more than cover the gift.'
-    - text: 'A gift worth less than $100 would not attract as many additional customers.'
-      reason: 'concerns whether a better offer exists, not whether this one pays.'
-    - text: "Panfresh's competitors do not offer similar gifts to people who sign up."
-      reason: "need not be true for those who do accept Panfresh's offer to be profitable."
+    - text: 'Those who join for the gift will stay as long as others do.'
+      reason: 'is stronger than needed; they could leave somewhat sooner and still repay the $100.'
+    - text: 'Current subscribers will not cancel out of resentment at the offer.'
+      reason: 'would matter to overall profit, but the conclusion covers only the customers attracted.'
+    - text: 'A cheaper gift would not attract just as many new customers.'
+      reason: 'would be needed to call the offer the best one, not to call it profitable.'
+    - text: 'Competitors will not respond by offering similar gifts of their own.'
+      reason: 'bears on how many people the offer attracts rather than on whether each repays its cost.'
   solution: >-
     The $280 figure comes from people who joined without a gift, and people who need a gift
     to join may behave differently. The argument does not require them to be just as loyal,
-    only loyal enough to repay $100. If they all take the gift and leave, they will not
-    be.
+    only loyal enough to repay $100. If they all take the gift and leave, they will not be.
 
 - id: seed-bank-safe
   difficulty: -0.5
@@ -104,14 +103,14 @@
     text: 'Barley seeds left untouched in the vault will still be able to grow after a very long time in storage.'
     reason: 'is needed if stored seeds are to yield living plants.'
   distractors:
-    - text: 'The traditional varieties of barley do not produce larger harvests than the modern varieties do.'
-      reason: "might explain the farmers' switch but has no bearing on whether the vault will work."
-    - text: 'Some farmers will continue to grow traditional varieties alongside the modern ones.'
-      reason: 'is unnecessary, since the vault is meant to make such farming dispensable.'
-    - text: 'Breeders already know which traits they will need a century from now.'
-      reason: 'need not be true, because every variety has been stored.'
-    - text: 'The vault does not hold seeds of crops other than barley.'
-      reason: 'concerns other contents, which would not affect the barley.'
+    - text: 'The traditional varieties have some useful traits that are not also present in any of the modern varieties.'
+      reason: 'is a premise of the worriers; if it were false, there would be even less cause for concern.'
+    - text: 'Farmers will not give up the traditional varieties much more quickly than the official expects them to.'
+      reason: 'no longer matters, since seeds of every variety are already in the vault.'
+    - text: 'It is possible to tell today which traits of barley the breeders of the next century are likely to need.'
+      reason: 'is unnecessary, because every variety has been stored and nobody has had to choose.'
+    - text: 'Keeping seeds in the vault will cost less than paying farmers to go on growing the traditional varieties.'
+      reason: 'compares costs, while the official claims only that the varieties will be available.'
   solution: >-
     The official moves from "the seeds are kept" to "the varieties can be grown." A seed is
     a living thing, however, and may die in storage. If barley seeds lose the power to
@@ -128,14 +127,14 @@
     text: 'Few of the physicians who work in a private clinic also work in a public hospital.'
     reason: 'permits the two percentages to be added.'
   distractors:
-    - text: 'Few of the physicians who work in a public hospital also spend part of the week doing research.'
-      reason: 'is unnecessary, since the conclusion requires only part of the week with patients.'
-    - text: 'Physicians in public hospitals treat about as many patients as those in clinics.'
-      reason: 'concerns numbers of patients, while the conclusion counts physicians.'
-    - text: 'Few of the physicians now engaged in administration have ever treated patients.'
-      reason: 'looks to the past, but the figures and the conclusion describe the present.'
-    - text: 'Tarn has about as many private clinics as public hospitals.'
-      reason: 'counts institutions, which may be of any size.'
+    - text: 'Few of the physicians who work in a public hospital spend most of the week on research.'
+      reason: 'is unnecessary, since the conclusion counts anyone who treats patients for part of the week.'
+    - text: 'Physicians in private clinics see about as many patients as those in public hospitals.'
+      reason: 'would matter to a count of patients, but the newspaper is counting physicians.'
+    - text: 'Few of the patients treated in a private clinic are also treated in a public hospital.'
+      reason: 'excludes the wrong overlap: shared patients do not cause any physician to be counted twice.'
+    - text: 'Few of the physicians who work in one private clinic also work in a second one.'
+      reason: 'excludes a harmless overlap, since such a physician is counted just once within the 35 percent.'
   solution: >-
     The newspaper has added 40 and 35 to get 75. That is legitimate only if the groups
     barely overlap, and the phrase "at least part of each week" leaves plenty of room for
@@ -152,14 +151,14 @@
     text: 'Many employees who go without earplugs do not fully appreciate the risk.'
     reason: 'gives the information something to change.'
   distractors:
-    - text: 'Nightclub owners would not be willing to reduce the volume of the music that they play.'
-      reason: 'rules out a different remedy, on which the success of the posters does not depend.'
-    - text: 'Employees are exposed to loud music for longer periods than customers of the clubs are.'
-      reason: 'may be true, but the plan concerns employees whatever the risk to customers.'
-    - text: 'Most nightclub employees have not yet suffered any loss of hearing.'
-      reason: 'is unnecessary, as people with some damage might be all the more eager to prevent more.'
-    - text: 'Posters are the cheapest way to inform employees.'
-      reason: 'concerns economy, whereas the prediction concerns effect.'
+    - text: 'Most employees who go without earplugs have not yet lost any hearing.'
+      reason: 'is unnecessary; those with some loss could still be moved to protect the hearing that remains.'
+    - text: 'The free earplugs block enough sound to prevent permanent hearing loss.'
+      reason: 'would matter to a claim about hearing saved, but the prediction is only that more will wear them.'
+    - text: 'Employees are not exposed to equally loud music outside their working hours.'
+      reason: 'concerns other sources of damage, not whether posters will change behavior at work.'
+    - text: 'Clubs will not turn the music up once more of their employees wear earplugs.'
+      reason: "concerns what might follow the plan's success rather than whether it will succeed."
   solution: >-
     The plan treats the problem as one of ignorance. If employees already understand the
     danger perfectly well and go without earplugs because they need to hear customers'
@@ -176,14 +175,14 @@
     text: "The printing process did not reverse Quill's drawings."
     reason: 'ensures that the prints show the slant that he drew.'
   distractors:
-    - text: 'Left-handed artists were not unusually common in the sixteenth century.'
-      reason: 'need not hold; more left-handers would make the conclusion more likely, not less.'
-    - text: 'Quill did not produce any paintings or drawings that have since been lost.'
-      reason: 'is unnecessary, since the surviving works could be a fair sample of a larger body.'
-    - text: 'Quill used the same hand for writing that he used when he was eating meals.'
-      reason: 'concerns two activities that play no part in the evidence.'
-    - text: 'Quill operated the press on which his illustrations were printed.'
-      reason: 'does not matter, as long as whoever printed them preserved his lines.'
+    - text: 'Quill did not train himself to write with his right hand.'
+      reason: 'is unnecessary; many left-handed people have been taught to write with the right.'
+    - text: "The prints were not made after Quill's death."
+      reason: 'concerns their date, though a late print can reproduce a drawing as faithfully as an early one.'
+    - text: "Quill's pupils did not imitate his way of shading."
+      reason: "concerns the work of others, while the evidence consists of Quill's own illustrations."
+    - text: "Left-handedness was not unusually common in Quill's day."
+      reason: 'excludes something that would make the conclusion more likely, not less.'
   solution: >-
     The rule in the first sentence is about *drawings*, but the evidence consists of
     *prints*. The argument treats them as equivalent. If the image was flipped from left to
@@ -200,14 +199,14 @@
     text: 'The pipes that are now to be replaced burst nearly as often as did the older pipes that were replaced last year.'
     reason: 'is needed for the second round to match the first.'
   distractors:
-    - text: 'The second round of replacement will not cost the utility substantially more than the first round did.'
-      reason: 'concerns cost, and the prediction is only about the number of bursts.'
-    - text: 'The new pipes that were installed last year will not begin to burst for at least fifty years.'
-      reason: 'demands far more durability than a near-term prediction requires.'
-    - text: "Bursts are responsible for most of the water that is lost from the utility's system."
-      reason: 'shows why bursts might matter but not how many will be prevented.'
-    - text: "The utility's oldest pipes were not concentrated in a single district."
-      reason: 'is irrelevant, because replacing pipes prevents their bursts wherever they lie.'
+    - text: 'The new pipes will last at least as many years as the pipes that they replace have lasted.'
+      reason: 'concerns the distant future; pipes with a somewhat shorter life would still prevent bursts now.'
+    - text: 'The pipes that are now to be replaced are not much costlier to reach than those replaced last year.'
+      reason: 'concerns cost, whereas the prediction is only about the number of bursts.'
+    - text: 'The bursts that remain will not release more water, on average, than the bursts that are prevented.'
+      reason: 'would matter to a claim about water saved, but the director is counting bursts.'
+    - text: 'Lowering the pressure in the system would not prevent as many bursts as replacing the pipes would.'
+      reason: 'compares the plan with an alternative that the director never claims to beat.'
   solution: >-
     The director expects the same effort to bring the same result. But the utility began
     with the oldest pipes, which were presumably the worst. If the next tenth bursts only 60
@@ -224,14 +223,14 @@
     text: 'The organizers will be unable to obtain insurance against damage for the festival.'
     reason: 'breaks a condition on which the festival depends.'
   distractors:
-    - text: 'The cost of insurance against damage has more than doubled since the festival was last held.'
-      reason: 'makes insurance dearer without showing that it will not be bought.'
-    - text: 'Some members of the town council would prefer that the common be left undisturbed.'
-      reason: 'reports a preference of some members, which need not decide the matter.'
-    - text: 'Any event that carries insurance will be allowed to use the common.'
-      reason: 'gives the festival a way to go ahead rather than preventing it.'
-    - text: "The common was damaged during last summer's festival."
-      reason: 'might explain the rule but does not show that the organizers cannot meet it.'
+    - text: 'The organizers will be unable to pay for insurance out of ticket sales alone.'
+      reason: 'leaves open that they will pay for it in some other way.'
+    - text: 'The council has sometimes refused the common even to insured events.'
+      reason: 'shows that permission is not guaranteed, not that it will be refused this time.'
+    - text: 'The organizers will be unable to obtain insurance against bad weather.'
+      reason: 'names the wrong insurance; the council requires coverage against damage.'
+    - text: 'No other site in the district will accept an event that is uninsured.'
+      reason: 'concerns sites that are too small anyway and does not say that the festival will be uninsured.'
   solution: >-
     The festival requires the common, and the common requires insurance. To prove that the
     festival will not happen, it is enough to show that one of these requirements fails. No
@@ -248,14 +247,14 @@
     text: 'The gain inside the reserve was not matched by a loss that the ban caused outside it.'
     reason: 'lets a local increase count as a coastal one.'
   distractors:
-    - text: 'No groupers have been caught illegally inside the reserve at any time since the ban took effect.'
-      reason: 'is too strong, since a little poaching is compatible with a large increase.'
-    - text: "Young groupers that hatch inside the reserve do not later move to other parts of the coast's reef."
-      reason: 'need not be true; fish that spread outward would still add to the coastal total.'
-    - text: 'The numbers of other kinds of fish in the reserve have also increased.'
-      reason: 'concerns species about which the officials draw no conclusion.'
-    - text: 'Before the ban, groupers were scarcer in the reserve than elsewhere.'
-      reason: 'is unnecessary, as the increase could be real from any starting level.'
+    - text: 'The gain inside the reserve did not come at the expense of the smaller fish on which groupers prey.'
+      reason: 'concerns other species, while the conclusion is only about groupers.'
+    - text: 'Young groupers that hatch inside the reserve do not later move to other parts of the coast.'
+      reason: 'excludes something that would mean that the ban has done even more than the count shows.'
+    - text: "The ban has not reduced the total number of groupers that the coast's fishing boats catch each year."
+      reason: 'concerns the catch rather than the population; a smaller catch would fit the conclusion.'
+    - text: 'Groupers inside the reserve have not become harder for divers to spot as its coral has recovered.'
+      reason: 'guards the wrong direction: an undercount now would make the true gain larger.'
   solution: >-
     The count covers one-tenth of the reef, and the conclusion covers all of it. Boats
     barred from the reserve may have fished the remainder harder, or groupers may simply
@@ -272,14 +271,14 @@
     text: 'the newspaper did not get the memo from someone who had helped to prepare it'
     reason: 'closes off a source outside the list of recipients.'
   distractors:
-    - text: "the personnel director was opposed to the company's plan to close the Denby factory"
-      reason: 'supplies a motive, but a supporter of the plan could have leaked it too.'
-    - text: 'the newspaper did not pay the person from whom it obtained the text of the memo'
-      reason: 'concerns the terms of the leak rather than its source.'
-    - text: 'the personnel director had spoken to journalists on earlier occasions'
-      reason: 'is unnecessary, since there is a first time for any leak.'
-    - text: 'the three directors all received the memo on the same day'
-      reason: 'does not matter, provided that the personnel director had it before Friday.'
+    - text: 'the personnel director did not act on instructions from a superior'
+      reason: 'concerns who was ultimately to blame, not who handed the memo over.'
+    - text: 'the newspaper had not already learned of the plan from another source'
+      reason: "is unnecessary, since knowing of the plan would not supply the memo's exact words."
+    - text: 'the other two directors had no motive for making the plan public'
+      reason: 'no longer matters, because both have been cleared beyond doubt.'
+    - text: 'the personnel director knew that the memo was meant to be kept secret'
+      reason: 'would be needed to show deliberate wrongdoing, which the argument does not allege.'
   solution: >-
     An argument by elimination is only as good as its list. The three directors are the
     people to whom the memo was *distributed*, but someone also wrote, typed and copied it.

@@ -8,14 +8,14 @@
     text: 'Kelmar can obtain the labor to repair many more towers than it now repairs.'
     reason: 'ensures that finding more damage leads to fixing more.'
   distractors:
-    - text: 'Inspecting a tower by drone costs Kelmar less than sending an inspector to climb it.'
-      reason: 'concerns expense; the drones could raise the number of repairs even if they cost more.'
-    - text: 'Drones can detect some kinds of rust that an inspector who climbed the tower would miss.'
-      reason: 'asks for better accuracy, although equal accuracy over five times as many towers is enough.'
-    - text: "Kelmar's towers are not rusting any more quickly now than they did in the past."
-      reason: 'need not be true, since faster rusting would only add to the repairs required.'
-    - text: "Kelmar's inspectors would rather operate drones than climb."
-      reason: 'concerns their preferences, while the premises already say what they could accomplish.'
+    - text: 'The drones would not cost Kelmar more than it now spends on climbing towers.'
+      reason: 'bears on whether drones are economical, while the conclusion concerns the number of repairs.'
+    - text: 'Rust that goes unrepaired for several years makes a tower more likely to fail.'
+      reason: 'explains why repairs are worthwhile, not whether more of them will be made.'
+    - text: 'Drones can detect some rust that an inspector on the tower would overlook.'
+      reason: 'is unnecessary; equal accuracy on five times as many towers would find plenty of damage.'
+    - text: 'Towers that now go uninspected are fully as rusty as those that are inspected.'
+      reason: 'is too strong; even a somewhat lower rate of damage would yield far more towers needing work.'
   solution: >-
     Repair is a two-stage process, and the plan speeds up only the first stage. The argument
     assumes that inspection is what limits the total. If the crews are already working flat
@@ -32,14 +32,14 @@
     text: 'Those who made wills were not a small, unusually well-schooled minority.'
     reason: 'lets the wills speak for the whole parish.'
   distractors:
-    - text: 'People who put a simple mark on their wills were not, in most cases, able to read.'
-      reason: 'need not hold; if some who made marks could read, the conclusion would be safer still.'
-    - text: 'The proportion of wills bearing signatures did not change between 1650 and 1700.'
-      reason: 'is unnecessary, because the conclusion is about the period as a whole.'
-    - text: 'Adults in Stoke Averil were about as likely to be able to read as adults in neighboring parishes.'
-      reason: 'would matter only if the argument generalized beyond this parish.'
-    - text: 'Most of the people who signed their wills had also written out the text of the wills themselves.'
-      reason: 'demands more than the argument needs, since a signature alone is agreed to show reading.'
+    - text: 'Those who made a mark were not, in many cases, readers too ill to sign.'
+      reason: 'guards the wrong direction: more readers among those who made marks would help the conclusion.'
+    - text: 'The parish was not unusually well supplied with schools for its time.'
+      reason: 'would be needed to generalize beyond the parish, which the argument does not do.'
+    - text: 'Those who signed their wills did not have the text written out by a clerk.'
+      reason: 'is unnecessary, since the signature alone is accepted as proof of the ability to read.'
+    - text: 'Few pupils left school after learning to read but before learning to write.'
+      reason: 'excludes something that would mean that signatures understate the number of readers.'
   solution: >-
     The passage takes care of the link between signing and reading, so look for a different
     gap. The evidence is about people who made wills, and the conclusion is about all
@@ -56,14 +56,14 @@
     text: 'Some spectators who now leave litter under their seats would use a bin if one were placed at the end of the row.'
     reason: 'connects closer bins with changed behavior.'
   distractors:
-    - text: 'The new bins will not cost more than the stadium now spends on cleaning in a season.'
-      reason: 'concerns whether the plan saves money, but the prediction is only about litter.'
-    - text: 'Spectators at Colter Stadium leave more litter than spectators at most other stadiums.'
-      reason: 'compares stadiums, though litter can be reduced whether or not it is unusually bad.'
-    - text: 'Most of the cups and wrappers come from food that is sold inside the stadium.'
-      reason: 'identifies the source of the litter, which makes no difference to where it is put.'
-    - text: 'The bins at the exits are not used by anyone at present.'
-      reason: 'is unnecessary, since tidy spectators may use them while others do not.'
+    - text: 'Emptying a bin at the end of every row would not take the cleaners as long as picking up the litter now takes them.'
+      reason: 'would matter to a claim about cleaning time, but the prediction concerns only litter under the seats.'
+    - text: 'Bins placed at the ends of the rows would not obstruct the aisles enough to slow spectators on their way out.'
+      reason: 'names a possible drawback that has no bearing on the amount of litter.'
+    - text: 'Some spectators who now carry their trash to the exits would go on doing so after the new bins were installed.'
+      reason: 'concerns people who leave no litter; it makes no difference which bin they use.'
+    - text: 'Most of the litter left under the seats comes from food sold in the stadium rather than food brought from home.'
+      reason: 'concerns the source of the litter, though a bin takes wrappers of either kind.'
   solution: >-
     More bins reduce litter only if people respond to them. Try denying the key: nobody who
     litters now would use even a nearby bin. Then the same cups and wrappers would end up
@@ -80,14 +80,14 @@
     text: "The nonwage costs that hiring would add, beyond any that overtime would, are less than half of the new workers' wages."
     reason: 'keeps the hidden costs below the overtime premium.'
   distractors:
+    - text: 'The present workers would not become so tired on overtime that their output per hour fell below that of new workers.'
+      reason: 'guards the wrong direction: fatigue would make overtime costlier and hiring look better still.'
+    - text: 'The present workers would not resent losing the chance to earn overtime pay if new workers were brought onto the line.'
+      reason: 'concerns morale; workers could be disappointed and hiring still be the cheaper course.'
+    - text: "The profit on next year's additional orders will be greater than the wages of the four workers hired to fill them."
+      reason: 'bears on whether to fill the orders at all, not on which way of filling them costs less.'
     - text: 'Employing a new worker would not involve any costs, such as insurance or equipment, other than the wages that the worker would be paid.'
       reason: 'is too strong, since hiring could carry modest extra costs and still be cheaper.'
-    - text: 'The present workers would become less productive if they were required to work many hours of overtime.'
-      reason: 'would help the case for hiring, but the case does not need it.'
-    - text: 'The factory will continue to need the additional 8,000 hours of work in each year after the next.'
-      reason: 'looks beyond the period being compared; the new workers might be hired for one year.'
-    - text: 'The present workers would be willing to work all of the overtime that would be needed.'
-      reason: 'bears on whether overtime is feasible, not on which option costs less.'
   solution: >-
     The manager compares only wages: overtime costs 50 percent more per hour. New employees,
     however, may bring expenses that extra hours from current employees do not. The
@@ -104,14 +104,14 @@
     text: 'Snow leopards do not regularly visit villages by night and withdraw before midday.'
     reason: 'makes noon positions a fair guide to the whole day.'
   distractors:
-    - text: 'No snow leopard without a collar has ever killed a sheep in one of the village pens.'
-      reason: 'is too strong, since the conclusion allows leopards to be responsible for some of the losses.'
-    - text: 'Wolves, which also live in the Karn Mountains, are responsible for most of the sheep killed in pens.'
-      reason: 'names a culprit, but clearing leopards does not require knowing who is guilty.'
-    - text: 'Snow leopards prefer wild prey to sheep when both are available.'
-      reason: 'offers a reason for staying away, though fear of people would serve as well.'
-    - text: 'Villagers do not exaggerate the number of sheep that they lose.'
-      reason: 'concerns how many sheep die rather than what kills them.'
+    - text: 'Snow leopards do not regularly kill sheep that are grazing on high pastures far from villages.'
+      reason: 'concerns sheep killed elsewhere, while the conclusion is limited to those killed in pens.'
+    - text: 'Villagers do not report sheep that died of disease as having been killed by predators.'
+      reason: 'excludes something that would, if anything, help to clear the leopards.'
+    - text: 'No snow leopard that escaped being collared has taken to raiding village pens.'
+      reason: 'is too strong; an occasional raider would not make leopards responsible for most of the killings.'
+    - text: 'Snow leopards would not turn to village sheep if their wild prey became scarce.'
+      reason: 'concerns what might happen in other conditions, not what is killing the sheep now.'
   solution: >-
     The sample of animals is said to be representative, but the sample of *times* is not.
     The collars show where leopards are at noon and nothing else. If the animals come down
@@ -128,14 +128,14 @@
     text: 'Only fair policies should be adopted, and the unborn have no voice in present choices.'
     reason: 'supplies both missing links.'
   distractors:
+    - text: 'Only fair policies should be adopted, and a policy can be efficient without being fair.'
+      reason: 'supplies the step from unfair to "should not," but never establishes that those who pay have had no voice.'
+    - text: 'The unborn have no voice in present choices, and no benefit can make an unfair policy fair.'
+      reason: 'shows that the plan is unfair but never says that an unfair plan should not be adopted.'
+    - text: 'Only fair policies should be adopted, and any policy chosen by those who pay is fair.'
+      reason: 'states a condition sufficient for fairness, which cannot show that this plan is unfair.'
     - text: 'Any policy that is fair should be adopted, and the unborn have no voice in present choices.'
       reason: 'says what to do with fair policies and leaves open that an unfair one may be adopted too.'
-    - text: 'No policy is fair if its costs fall on people who had not been born when it was chosen by the government.'
-      reason: 'shows that the plan is unfair but not that unfair plans should be rejected.'
-    - text: 'A policy should not be adopted if the people who bear its costs will receive none of its benefits.'
-      reason: 'does not apply, because the future taxpayers will benefit.'
-    - text: 'Efficiency alone does not make a policy fair.'
-      reason: 'removes one defense of the plan without establishing anything against it.'
   solution: >-
     There are two gaps. We must get from "not yet born" to "had no voice," which makes the
     plan unfair, and then from "unfair" to "should not be adopted," an idea that appears
@@ -152,14 +152,14 @@
     text: 'The tomatoes will not all be picked too early for the gene to act.'
     reason: 'gives the gene a chance to have an effect.'
   distractors:
-    - text: 'Shoppers will be willing to pay more for tomatoes that have a better flavor.'
-      reason: 'concerns price, whereas the conclusion is about what the tomatoes will contain.'
-    - text: 'The gene was not removed from commercial varieties deliberately by earlier breeders.'
-      reason: 'concerns how the gene was lost, which does not affect what it will do now.'
-    - text: 'The improved variety will yield as many tomatoes per plant as the original variety.'
-      reason: "bears on the growers' profit but not on the compounds in each tomato."
-    - text: 'No other gene has any influence on the flavor of the tomatoes sold in supermarkets.'
-      reason: 'is too strong, since one gene can add aroma even if many others matter too.'
+    - text: 'Shoppers can taste the compounds that the restored gene produces.'
+      reason: 'would be needed for a claim about flavor, but the conclusion is only that the compounds will be present.'
+    - text: 'The gene does not reduce the number of tomatoes a plant bears.'
+      reason: 'concerns yield, not what each tomato will contain.'
+    - text: "No other missing gene contributes to the tomatoes' lack of flavor."
+      reason: 'is unnecessary, since this gene can add its compounds whatever else is missing.'
+    - text: 'Chilling during shipment does not destroy any of the compounds.'
+      reason: 'is too strong; some could be lost and the tomatoes still arrive with more than before.'
   solution: >-
     Look for a condition buried in the premises: the gene does its work "during the last few
     days of ripening on the vine." The conclusion is about tomatoes in supermarkets. If
@@ -176,14 +176,14 @@
     text: 'financial hardship is not merely a convenient excuse for nearly all of the people who give it as their reason'
     reason: 'ensures that the stated obstacle is a real one.'
   distractors:
-    - text: 'jurors who are well paid consider the evidence more carefully than jurors who are poorly paid'
-      reason: "concerns the quality of jurors' work, not how many ask to be excused."
-    - text: 'the county can raise the payment without reducing its spending on other services'
-      reason: 'bears on whether the change is affordable rather than on what it would do.'
-    - text: 'people who ask to be excused for medical reasons would also be influenced by higher pay'
-      reason: 'is unnecessary, since those pleading hardship are numerous enough by themselves.'
-    - text: 'other counties do not pay their jurors less than $15 a day'
-      reason: "makes a comparison that has no effect on Lathrop's residents."
+    - text: 'people who serve only because their earnings are replaced would be no less attentive than other jurors are'
+      reason: 'concerns the quality of jurors, while the conclusion concerns the number of requests.'
+    - text: "the cost of replacing jurors' earnings would not be so great as to force the county to hold fewer jury trials"
+      reason: 'bears on whether the county can afford the change, not on how those summoned would respond.'
+    - text: "the people who now plead financial hardship do not, for the most part, earn far more than the county's average"
+      reason: 'is unnecessary, since the payment would replace lost earnings in full at any level.'
+    - text: "the people who are now excused differ enough from those who serve to make the county's juries unrepresentative"
+      reason: 'gives a reason to want fewer requests, but the judge claims only that there would be fewer.'
   solution: >-
     The evidence is the reason that people *give*; the remedy addresses the reason that they
     are presumed to *have*. If they really want to avoid the tedium of a trial and mention
@@ -200,14 +200,14 @@
     text: "The mismatch is not wholly due to the government's having understated the size of the economy fifteen years ago."
     reason: 'locates the error in the present figure rather than the earlier one.'
   distractors:
-    - text: "Zarand's government has something to gain, at home or abroad, from making the economy appear to be larger than it really is."
-      reason: 'supplies a motive, but a figure can be overstated by honest mistake.'
-    - text: 'The governments of countries that border on Zarand do not overstate the size of their own economies.'
-      reason: 'singles out neighbors, whose honesty is not needed for the pattern in most countries.'
-    - text: "Zarand's economy has not grown at all in the past fifteen years."
-      reason: 'is more than the analyst needs and conflicts with the increase in light.'
-    - text: 'Zarand gives off less light at night than most other countries do.'
-      reason: 'compares levels across countries, while the evidence concerns change within one.'
+    - text: "The government's figures are the product of deliberate distortion rather than of honest errors in collecting data."
+      reason: 'concerns intent, but a figure can be overstated by mistake.'
+    - text: "The increase in light is not largely due to the government's having lit highways that carry very little commerce."
+      reason: 'guards the wrong direction: such lighting would mean that real growth was smaller still.'
+    - text: 'The satellites now in use do not register more of the light from a given source than did those of fifteen years ago.'
+      reason: 'excludes an error that would make the true rise in light even less than 20 percent.'
+    - text: 'The growth that has taken place in Zarand has not chiefly benefited a small and already wealthy part of its population.'
+      reason: "concerns how income is shared, whereas the conclusion is about the economy's total size."
   solution: >-
     The satellite evidence suggests that the reported *growth* is too high, but the
     conclusion is that the reported *present size* is too high. Growth can be exaggerated in
@@ -224,14 +224,14 @@
     text: 'Patients who chose to come in person would not be less satisfied if they had to see a doctor by video.'
     reason: 'extends the result to the people who declined video.'
   distractors:
-    - text: 'Doctors at the clinic are just as satisfied with video appointments as they are with appointments held in person.'
-      reason: 'concerns doctors, while the conclusion is about patients.'
-    - text: 'The clinic would pass the savings on to its patients in the form of lower fees.'
-      reason: 'is unnecessary, since video patients were satisfied without any such promise.'
-    - text: "More of the clinic's patients chose video than chose to come in person."
-      reason: 'concerns the sizes of the groups, which could be anything without harm to the argument.'
-    - text: 'Video appointments do not take less time than other appointments.'
-      reason: 'need not be true, as shorter appointments might satisfy patients equally well.'
+    - text: 'Doctors are not more likely to overlook a serious condition by video than they are in person.'
+      reason: "concerns medical quality, whereas the director's claim is limited to patients' satisfaction."
+    - text: 'The convenience of video would not lead patients to book so many appointments that the savings disappeared.'
+      reason: 'protects the saving, but the conclusion is about satisfaction rather than cost.'
+    - text: 'Patients who chose video were not, in general, harder to please than those who chose to come in person.'
+      reason: 'guards the wrong direction: satisfying a more demanding group would speak well of video.'
+    - text: 'Patients who chose video would not have been just as satisfied if they had been required to come in person.'
+      reason: 'considers the wrong group and the wrong change; nobody is to be required to come in.'
   solution: >-
     Each group in the comparison got the kind of appointment that it wanted. That shows that
     people who like video are happy with video. The plan would impose it on those who turned
@@ -248,14 +248,14 @@
     text: 'Pelorhyx did not swallow stones solely to grind some other food.'
     reason: 'excludes a different use for the stones.'
   distractors:
-    - text: 'Every living bird that feeds on hard seeds swallows stones in order to grind them.'
-      reason: 'runs from seeds to stones, whereas the argument runs from stones to seeds.'
-    - text: 'Pelorhyx is a direct ancestor of some of the living birds that swallow stones.'
-      reason: 'is unnecessary, because unrelated birds can have the same habit.'
-    - text: 'Pelorhyx did not eat anything other than hard seeds at any time of the year.'
-      reason: 'goes beyond the conclusion, which does not say that seeds were its whole diet.'
-    - text: 'Pelorhyx was unable to fly long distances.'
-      reason: 'concerns flight, which has no bearing on what the stones were for.'
+    - text: 'Pelorhyx did not eat fruit or insects in addition to hard seeds.'
+      reason: 'is too strong; the conclusion does not say that seeds were its only food.'
+    - text: 'The stones were not already polished when the bird swallowed them.'
+      reason: "is unnecessary, since the argument rests on the stones' presence and not on their polish."
+    - text: 'No living bird digests hard seeds without the aid of stones.'
+      reason: 'reverses the link; the argument needs stones to indicate seeds, not seeds to require stones.'
+    - text: 'Pelorhyx did not pick up the stones far from where it died.'
+      reason: 'concerns where the stones came from, which does not affect what they were for.'
   solution: >-
     The passage says that stones help some birds grind seeds, not that this is the only
     reason a bird might have them. If Pelorhyx used its stones just to crush shellfish or
@@ -271,14 +271,14 @@
     text: 'People now turned away would take some of the freed seats.'
     reason: 'supplies the only possible source of additional fares.'
   distractors:
-    - text: 'Most of the passengers who now travel in the morning would switch to the midday boats.'
-      reason: 'is unnecessary and could be ruinous, since each switcher pays half as much.'
-    - text: 'Carrying more passengers at midday would not add to the cost of running the boats.'
-      reason: 'concerns cost, but the prediction is about revenue.'
-    - text: 'Passengers who now travel at midday would not object to having fuller boats.'
-      reason: 'is not required, as they might grumble and still travel.'
-    - text: 'A smaller reduction in the midday fare would not persuade anyone to switch.'
-      reason: 'bears on whether the plan is the best one, not on whether it would raise revenue.'
+    - text: 'Fuller midday boats would not cost more to operate.'
+      reason: 'would matter to profit, but the prediction concerns revenue.'
+    - text: 'Most morning passengers are free to travel later in the day.'
+      reason: 'is stronger than needed, since the plan requires only some of them to switch.'
+    - text: 'Midday ridership would at least double at the lower fare.'
+      reason: 'is unnecessary, because a loss at midday could be made up by passengers who move there and are replaced in the morning.'
+    - text: 'People who now drive would be drawn by the lower fare.'
+      reason: 'brings in new travelers, whom the operator expressly does not count on.'
   solution: >-
     On its face the plan loses money: everyone who switches, and everyone already traveling
     at midday, pays less. No wholly new customers are expected. Revenue can rise only if the

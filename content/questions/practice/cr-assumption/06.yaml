@@ -8,14 +8,14 @@
     text: "Meadowbank's customers will not keep or discard the typical glass bottle before it has been refilled several times."
     reason: 'connects possible reuse with actual reuse.'
   distractors:
-    - text: "Meadowbank's glass bottles will, on average, be refilled as many as forty times each."
-      reason: 'asks too much, since a bottle used just six times would already save energy.'
-    - text: 'Glass bottles will not cost Meadowbank more to buy than plastic bottles now do.'
-      reason: 'concerns money, while the conclusion concerns energy.'
-    - text: 'Packaging accounts for most of the energy that Meadowbank uses in supplying its milk.'
-      reason: 'is unnecessary, because the conclusion is limited to the energy used for packaging.'
-    - text: "Meadowbank's customers think that milk tastes better from glass."
-      reason: 'offers a further attraction of glass that the calculation does not need.'
+    - text: "Meadowbank's customers will return the typical glass bottle often enough for it to be refilled a full forty times."
+      reason: 'is stronger than needed, since glass comes out ahead after about five uses.'
+    - text: 'The energy saved on packaging will not be outweighed by growth in the energy that Meadowbank uses to chill its milk.'
+      reason: "concerns the dairy's total energy use, while the conclusion is limited to packaging."
+    - text: 'Meadowbank will not have to raise the price of its milk in order to pay for its initial stock of glass bottles.'
+      reason: 'concerns money, whereas the argument is entirely about energy.'
+    - text: 'Glass bottles that are finally thrown away do not take up more room in landfills than the plastic ones they replace.'
+      reason: 'would matter to a broad environmental claim, but the conclusion is only about energy.'
   solution: >-
     The premises say how often a bottle *can* be refilled, but the saving depends on how
     often it *will* be. Glass breaks even at five uses. If customers typically turn the
@@ -32,14 +32,14 @@
     text: 'The weather at Cape Doyle that night was not very different from the weather at Gannet Rock.'
     reason: 'makes the log relevant to the site of the wreck.'
   distractors:
-    - text: 'The wreck of the Petrel was caused by an error in navigation on the part of its captain or a member of its crew.'
-      reason: 'names another cause, though the argument needs only to exclude a storm.'
-    - text: 'The keeper of the lighthouse at Cape Doyle did not know that the Petrel was at sea.'
-      reason: 'concerns his knowledge of the ship, which would not alter his record of the weather.'
-    - text: 'Violent storms are not common in the waters around Gannet Rock during March.'
-      reason: 'is unnecessary, since a night can be calm in a stormy month.'
-    - text: 'No other ship has been wrecked on Gannet Rock in calm weather.'
-      reason: 'need not be true; other calm-weather wrecks would make the conclusion more plausible.'
+    - text: 'The legend is not mistaken about the date on which the Petrel was wrecked on Gannet Rock.'
+      reason: 'is unnecessary, since the conclusion says only what follows if the wreck occurred that night.'
+    - text: 'Gannet Rock was not hidden that night by the kind of fog that forms when the sea is calm.'
+      reason: 'excludes another cause of the wreck, though such a cause would fit the conclusion well.'
+    - text: 'The keeper would have recorded the wreck in his log if it had occurred on the night in question.'
+      reason: 'would be needed to deny that there was a wreck, which the argument does not do.'
+    - text: 'The Petrel was not so poorly built that it could have broken up even in ordinary weather.'
+      reason: 'rules out something that would support the claim that no storm was to blame.'
   solution: >-
     The evidence comes from one place and the conclusion is about another, and we are never
     told how far apart they are. If Cape Doyle is hundreds of miles from Gannet Rock, a
@@ -56,14 +56,14 @@
     text: 'Not all of the additional orders would otherwise have been placed in later months.'
     reason: 'ensures that some of the business was really new.'
   distractors:
-    - text: "Most of the company's salespeople exceeded the target and were awarded one of the vacations."
-      reason: 'is unnecessary, as a few winners could have produced the entire increase.'
-    - text: 'A contest offering cash prizes would not have produced an even larger increase in orders.'
-      reason: 'compares the contest with an alternative that the director does not claim to beat.'
-    - text: "December is not ordinarily one of the company's busiest months."
-      reason: 'need not hold, because the comparison is with other Decembers.'
-    - text: 'Orders in January will be at least as high as in December.'
-      reason: 'demands too much; January need not match a record month for the contest to have paid.'
+    - text: "The additional orders were not all won by a few of the company's best salespeople."
+      reason: 'concerns who made the sales, which does not alter the profit on them.'
+    - text: 'Cash prizes of the same value would not have produced even more orders.'
+      reason: 'would be needed to call the contest the best incentive, not to call it profitable.'
+    - text: 'The contest would not lose its effect if it were repeated every December.'
+      reason: 'concerns future contests, while the conclusion is about the one already held.'
+    - text: 'None of the salespeople who won would have met the target without the contest.'
+      reason: 'is too strong; a few unneeded prizes would not use up a profit several times their total cost.'
   solution: >-
     A good month is not the same as a gain overall. Salespeople who want a prize can ask
     customers to sign in December for goods that they were going to order in January. If all
@@ -80,14 +80,14 @@
     text: "Identical twins' extra likeness is not all due to their being raised more alike."
     reason: 'excludes the other way in which the two kinds of twins might differ.'
   distractors:
-    - text: 'The way in which children are raised has little influence on their later willingness to take financial risks.'
-      reason: 'is too strong, since the conclusion gives genes only part of the credit.'
-    - text: 'Identical twins are not, on average, more willing to take financial risks than fraternal twins are.'
-      reason: 'concerns the level of willingness, whereas the evidence concerns similarity within pairs.'
-    - text: 'There is a single gene that determines how willing a person will be to take financial risks.'
-      reason: 'is unnecessary, because many genes might each contribute a little.'
-    - text: 'Fraternal twins are no more alike than unrelated people.'
-      reason: 'runs against the conclusion, which would lead us to expect some resemblance.'
+    - text: "Upbringing has little influence on a person's willingness to take financial risks."
+      reason: 'is too strong; the conclusion gives genes only a part in the differences.'
+    - text: 'Identical twins do not try harder than fraternal twins to differ from each other.'
+      reason: 'guards the wrong direction: such efforts would hide some of the effect of genes.'
+    - text: 'Genes do not affect risk taking only by way of some other trait, such as anxiety.'
+      reason: 'is unnecessary, since an indirect effect of genes is still an effect of genes.'
+    - text: 'Identical twins are not, on average, bolder with money than fraternal twins are.'
+      reason: 'concerns the level of risk taking, while the evidence is about likeness within pairs.'
   solution: >-
     The study treats shared genes as the only relevant difference between the two kinds of
     pairs. But identical twins may also be dressed, schooled and treated more alike, simply
@@ -104,14 +104,14 @@
     text: 'The new paint does not take several times as much labor to apply.'
     reason: 'protects the saving on the largest expense.'
   distractors:
-    - text: 'The new paint is available in the same color as the paint now used.'
-      reason: 'concerns appearance, which has no bearing on cost.'
-    - text: 'The county does not have any other steel bridges that need regular painting.'
-      reason: 'is unnecessary, since the conclusion is about this bridge alone.'
-    - text: 'No paint on the market lasts longer than fifteen years before beginning to peel.'
-      reason: 'would matter only if the argument claimed that the new paint is the best available.'
-    - text: 'The price of the new paint will fall once it has come into wider use in the county.'
-      reason: 'is not needed, because the paint is economical even at its present price.'
+    - text: 'The new paint does not fade noticeably long before it peels.'
+      reason: 'does not affect the cost, since the county repaints only when the paint peels.'
+    - text: 'No cheaper paint would last just as long as the new paint does.'
+      reason: 'would be needed to call this the best paint, but the claim is only that it beats the present one.'
+    - text: 'The new paint does not require any more cans to cover the bridge.'
+      reason: 'is too strong; paint is the lesser expense, so a few more cans would leave a saving.'
+    - text: "The bridge's wooden deck will not need repair within fifteen years."
+      reason: 'concerns other upkeep, while the conclusion is limited to the cost of painting.'
   solution: >-
     The plan replaces three paint jobs with one, which saves money if each job costs about
     the same. Since labor is a large part of the bill, the argument assumes that the new
@@ -128,14 +128,14 @@
     text: "The decline did not result entirely from the shipyard's giving injured workers light duties in place of their usual job."
     reason: "equates missing work with being unable to do one's job."
   distractors:
-    - text: "The shipyard did not fail to meet any of the safety agency's other requirements last year."
-      reason: 'concerns other rules, while the count depends only on this one.'
-    - text: 'The number of minor injuries, causing absences of three days or fewer, did not increase last year.'
-      reason: 'is unnecessary, since the conclusion is confined to more severe injuries.'
-    - text: 'The shipyard introduced new safety equipment or training at some time during the past two years.'
-      reason: 'supplies a cause for the improvement, but the argument asserts none.'
-    - text: 'Other shipyards did not report a similar decline.'
-      reason: 'need not be true, as injuries could have become rarer throughout the industry.'
+    - text: "The decline did not result entirely from the shipyard's having handed its most dangerous tasks over to automated machinery."
+      reason: 'excludes something that would explain a real fall in severe injuries rather than cast doubt on it.'
+    - text: 'The decline was not accompanied by an equally large rise in injuries that kept workers from their jobs for just a day.'
+      reason: 'concerns minor injuries, which the conclusion leaves out.'
+    - text: 'The workers who were reported last year did not, on average, stay away much longer than those reported the year before.'
+      reason: 'concerns how long the absences were, while the conclusion concerns how common they were.'
+    - text: 'Other shipyards, which made no changes in their safety practices, did not report a similar decline over the same period.'
+      reason: "would matter if the shipyard's own efforts were given the credit, but no cause is claimed."
   solution: >-
     Two phrases look alike but differ. Reports are triggered by *missing work*; the
     conclusion is about being kept from one's *usual job*. A welder with a broken arm who is
@@ -152,14 +152,14 @@
     text: '"skelm" is not a word that speakers of Orrish use in conversation but avoid in print'
     reason: 'lets written sources stand for all current use.'
   distractors:
-    - text: '"skelm" does not appear in any of the Orrish books that were published more than fifty years ago'
-      reason: 'concerns older usage, which the policy disregards.'
-    - text: 'every word that appears in the collection will be familiar to most speakers of Orrish'
-      reason: 'concerns the words that were found, while the argument is about one that was not.'
-    - text: 'other dictionaries of the Orrish dialect do not include the word "skelm"'
-      reason: 'is unnecessary, since other dictionaries may follow other policies.'
-    - text: 'including rare words would make the dictionary too expensive'
-      reason: 'supplies a reason that the stated policy does not rely on.'
+    - text: '"skelm" is not a word that readers will meet in Orrish books of a century ago'
+      reason: 'concerns past use, whereas the policy admits only words in current use.'
+    - text: 'leaving "skelm" out of the dictionary will not make a revival of the word less likely'
+      reason: "concerns the word's future, which the policy does not consider."
+    - text: 'speakers of Orrish have some other word that expresses what "skelm" once expressed'
+      reason: 'is unnecessary; a word can drop out of use without being replaced.'
+    - text: 'every word that appears in the collection is still in use among speakers of Orrish'
+      reason: 'reverses the needed link, which is that words in use appear in the collection.'
   solution: >-
     The policy refers to words in current *use*, but the search covered only *published
     writing*. Many words, such as slang, nursery terms and insults, are spoken every day and
@@ -176,14 +176,14 @@
     text: "Lavender's advantage does not rest on there being few farms in the valley that grow it."
     reason: 'allows what worked for some to work for all.'
   distractors:
-    - text: 'The thirty farms that switched were not, before they switched, among the least profitable in the valley.'
-      reason: 'need not hold, since poor wheat farms might still have out-earned every wheat farm by growing lavender.'
+    - text: 'The thirty farms that switched had not been unusually unsuccessful as growers of wheat.'
+      reason: 'guards against a difference between the farms that the shared soil, climate and skill already exclude.'
+    - text: "The price of lavender would not fall at all if the valley's output were to increase."
+      reason: 'is too strong, since the price could fall somewhat and leave lavender ahead of wheat.'
+    - text: "The valley's flour mills would not be driven out of business by the loss of local wheat."
+      reason: "concerns the valley's wider economy, while the conclusion is only about the farms' earnings."
     - text: "The region's perfume makers would be able to buy all the lavender that the valley's farms could produce."
       reason: 'is close but too specific, because buyers elsewhere might take the surplus.'
-    - text: "The price of lavender would not fall at all if the valley's output increased."
-      reason: 'is too strong, as a modest fall could leave lavender ahead of wheat.'
-    - text: 'No third crop would be more profitable than lavender.'
-      reason: 'is irrelevant to a comparison between lavender and wheat.'
   solution: >-
     The argument moves from what any one farm can do to what all farms can do at once. A
     twentyfold increase in supply might flood the market and destroy the very profit that
@@ -200,14 +200,14 @@
     text: 'The district that Ibarra represents is on the waterfront.'
     reason: 'starts the chain that excludes a vote for the stadium.'
   distractors:
-    - text: 'Ibarra was among the members who voted for the hotel tax.'
-      reason: 'leaves her free to have voted either way on the stadium.'
-    - text: 'Every member who voted against the stadium represents a waterfront district.'
-      reason: "tells us about the stadium's opponents without placing Ibarra among them."
-    - text: "Most of the council's long-serving members voted against the hotel tax."
-      reason: 'allows Ibarra to be one of the exceptions.'
-    - text: 'Ibarra represents an inland district.'
-      reason: 'puts her in a group about which the premises say nothing.'
+    - text: 'The district that Ibarra represents is not on the waterfront.'
+      reason: 'triggers neither premise, since an inland member could have voted either way.'
+    - text: 'Ibarra voted the same way on both of the measures.'
+      reason: 'leaves open that she voted for both of them.'
+    - text: 'Every member who opposed the stadium also opposed the tax.'
+      reason: 'adds a general rule but says nothing about how Ibarra voted on either measure.'
+    - text: 'Only waterfront members voted against the hotel tax.'
+      reason: 'does not say whether Ibarra is one of the waterfront members.'
   solution: >-
     Turn the first premise around: anyone who did not vote for the tax did not vote for the
     stadium. The second premise says that waterfront members did not vote for the tax. So if
@@ -224,14 +224,14 @@
     text: 'The owls would do some of their hunting within the orchards.'
     reason: 'connects where the owls nest with where the voles die.'
   distractors:
-    - text: 'Barn owls do not eat any kinds of small rodents other than voles.'
-      reason: 'is too strong, since owls with a mixed diet could still take many voles.'
-    - text: 'Nest boxes would cost the owners less than they now spend on traps.'
-      reason: 'concerns expense, but the conclusion is only that voles would be fewer.'
-    - text: 'Voles do more damage to the young trees than any other animal does.'
-      reason: 'ranks the pests, which does not affect whether owls would catch this one.'
-    - text: 'The owls would eliminate voles from the orchards within a few years.'
-      reason: 'goes well beyond the conclusion, which promises only a reduction.'
+    - text: 'The owls would eat more voles than rodents of any other kind.'
+      reason: 'is stronger than needed; voles could be a small part of the diet and still decline.'
+    - text: 'Nest boxes would cost the owners less than traps now do.'
+      reason: 'concerns cost, while the conclusion is only that voles would be fewer.'
+    - text: 'The owls would not also prey on animals that eat insect pests.'
+      reason: 'names a possible side effect that has no bearing on the number of voles.'
+    - text: 'Trees already damaged by voles would be able to recover.'
+      reason: 'concerns the health of the trees, which goes beyond the conclusion about voles.'
   solution: >-
     The premises show that owls would live in the orchards and eat many rodents, but not
     that they would catch them there. If the owls find it hard to fly among the trees and do
@@ -247,14 +247,14 @@
     text: "Corvin's private opinion of the king was not the product of serious misjudgment."
     reason: 'bridges the gap between being sincere and being right.'
   distractors:
-    - text: "Corvin's official dispatches were in fact read by the king or by someone else at the royal court."
-      reason: 'is unnecessary, since the mere possibility gave him his reason to flatter.'
-    - text: "Corvin's sister did not have an opinion of her own about the king's character."
-      reason: 'concerns the reader, whose views need not have affected what he wrote.'
-    - text: 'Nothing that Corvin wrote in his official dispatches was accurate.'
-      reason: 'is too sweeping; only the praise of the king is in question.'
-    - text: 'Other ambassadors also criticized the king in private.'
-      reason: 'would offer confirmation, but Corvin could have been right alone.'
+    - text: "Corvin's dispatches were in fact opened and read by someone at the king's court."
+      reason: 'is unnecessary; believing that they might be read gave him reason enough to flatter.'
+    - text: 'Corvin did not soften his criticism of the king for fear of alarming his government.'
+      reason: 'concerns a further motive for the dispatches, which the historian already distrusts.'
+    - text: "Corvin's superiors were not aware that his praise of the king was insincere."
+      reason: 'concerns whether anyone was misled, not which account of the king is accurate.'
+    - text: "Corvin's sister did not, without his knowledge, show his letters to others."
+      reason: 'guards against no threat, since readers he never knew of could not have affected what he wrote.'
   solution: >-
     The historian gives a good reason to think that the letters show what Corvin *really
     believed*. The conclusion, however, is that they show what the king *really was*. An
@@ -271,14 +271,14 @@
     text: "A sizable share of the road's trucks have no stops to make along it."
     reason: 'ensures that a good share of them could use the tunnel.'
   distractors:
-    - text: 'The villagers do not depend on truck drivers for much of their income.'
-      reason: 'bears on whether they will welcome the change, not on whether it will occur.'
-    - text: 'Drivers of cars will be as willing to pay the toll as drivers of trucks are.'
-      reason: 'concerns cars, about which the argument predicts nothing.'
-    - text: 'The tolls collected will be sufficient to repay the cost of building the tunnel.'
-      reason: "concerns the tunnel's finances rather than the drivers' choice of route."
-    - text: 'Trade between Averne and Colle will not grow.'
-      reason: 'is unnecessary, since any new traffic could go through the tunnel.'
+    - text: 'Trucks cause a sizable share of the noise along the mountain road.'
+      reason: 'would matter to a promise of quiet, but the prediction is only about the number of trucks.'
+    - text: 'Cars will not fill the mountain road once the trucks have left it.'
+      reason: 'concerns total traffic, while the conclusion is limited to trucks.'
+    - text: 'The tunnel will not increase truck traffic between Averne and Colle.'
+      reason: 'is unnecessary, since additional trucks drawn by the tunnel would use the tunnel.'
+    - text: 'The villages do not depend on passing truck drivers for their income.'
+      reason: 'bears on whether the change is welcome, not on whether it will occur.'
   solution: >-
     The tunnel attracts trucks going all the way from Averne to Colle, but the conclusion
     concerns all trucks on the mountain road. If almost all of those are bound for quarries

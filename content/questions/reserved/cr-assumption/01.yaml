@@ -8,14 +8,14 @@
     text: Carrying the linens to and from the plant would cost less than $1,500 a month.
     reason: is required, since transport costing that much or more would use up the whole saving.
   distractors:
-    - text: No other commercial laundry in the area would wash the linens for less than $7,500 a month.
-      reason: concerns whether this is the best offer; the claim is merely that it beats the present arrangement.
-    - text: The laundry would get the linens cleaner than the clinic now does.
-      reason: concerns quality, while the conclusion concerns cost.
-    - text: Labor accounts for most of what the clinic now spends on washing its linens each month.
-      reason: divides up a cost that would disappear entirely, however it is divided.
-    - text: The clinic could sell its washing machines for a substantial sum.
-      reason: would add to the saving, but the argument works without it.
+    - text: 'No other laundry would wash the same linens for less than $7,500 a month.'
+      reason: 'would be needed to call this the best offer, but the claim is only that it saves money.'
+    - text: 'The laundry would get the linens at least as clean as the clinic now gets them.'
+      reason: 'concerns quality, whereas the conclusion is limited to cost.'
+    - text: 'The clinic could not cut $1,500 a month from its costs by washing more efficiently.'
+      reason: 'compares the offer with a third option; the argument compares it only with present costs.'
+    - text: "The laundry's own cost of washing the linens would be less than $7,500 a month."
+      reason: "concerns the laundry's profit, which does not change the price that the clinic pays."
   solution: 'The offer is $1,500 a month cheaper, but it comes with a new task: delivery and collection. The argument must assume that this task costs less than the difference. If transport cost $2,000 a month, for example, the clinic would pay $9,500 in all, and the conclusion would be false.'
 - id: choir-audition-recordings
   difficulty: -0.6
@@ -27,14 +27,14 @@
     text: The increase in applications was not simply the result of a new effort to publicize the choir in the distant provinces.
     reason: excludes a rival cause that would produce the very same regional pattern.
   distractors:
-    - text: A recording reveals a singer's ability as reliably as a live audition does.
-      reason: bears on choosing among applicants, not on why more applied.
-    - text: None of this year's applicants from the capital region chose to send a recording.
-      reason: is unnecessary, since nearby singers could use the option without applying in greater numbers.
-    - text: Singers from distant provinces are as likely to be accepted as are singers from the capital.
-      reason: concerns acceptances, whereas the conclusion concerns applications.
-    - text: The cost of traveling to the capital did not rise significantly during the past year.
-      reason: need not hold; dearer travel would make the new rule matter even more.
+    - text: 'The applicants who sent recordings were not, on the whole, weaker singers than those who traveled to the capital to audition.'
+      reason: 'concerns the quality of the applications, while the conclusion concerns only their number.'
+    - text: 'The increase in applications from the distant provinces did not come at the expense of local choirs in those provinces.'
+      reason: 'concerns a side effect of the increase, not what brought it about.'
+    - text: 'It was the expense of the journey, rather than the time it took, that had kept singers in distant provinces from applying.'
+      reason: 'picks between two burdens, though the new rule removes both.'
+    - text: 'Applicants from the capital region did not take advantage of the new rule as often as those from distant provinces did.'
+      reason: 'is unnecessary; people who would have applied anyway may also have found a recording convenient.'
   solution: The director moves from timing to cause. Such an argument assumes that nothing else that changed this year explains the result. If publicity alone drew the new applicants, the rule gets no credit. The steady figure for the capital excludes a nationwide surge of interest, but not a cause confined to the provinces.
 - id: elevator-cable-records
   difficulty: 0.4
@@ -46,14 +46,14 @@
     text: Polymer-core cables were not introduced so recently that just the least durable have yet worn out.
     reason: is needed for the removed cables to represent the life of their kind.
   distractors:
-    - text: Polymer-core cables do not cost significantly less to manufacture and install than fiber-core cables do.
-      reason: concerns value for money, which the engineer does not discuss.
-    - text: Roughly equal numbers of the two kinds of cable were removed from service in Dunmarsh last year.
-      reason: is unnecessary, because averages can be compared across groups of different sizes.
-    - text: No polymer-core cable in Dunmarsh has ever remained in service for fourteen years.
-      reason: is too strong; a claim about what is typical survives an exception.
-    - text: Building owners are unaware of any difference in the durability of the two kinds.
-      reason: concerns what owners know, which does not change how fast cables wear.
+    - text: 'Polymer-core cables are not so much cheaper that replacing them more often would still save money.'
+      reason: 'would matter to advice on which to buy, but the conclusion is only about durability.'
+    - text: 'Fiber-core cables did not greatly outnumber polymer-core cables among those removed last year.'
+      reason: 'is unnecessary, since averages can be compared between groups of unequal size.'
+    - text: 'Fiber-core cables are not customarily removed at an earlier stage of wear than polymer-core ones.'
+      reason: 'guards the wrong direction: early removal would mean that fiber cores last even longer than they seem to.'
+    - text: 'Polymer-core cables do not wear out because of a flaw that manufacturers could easily correct.'
+      reason: 'concerns why they might wear out sooner, not whether they do.'
   solution: The sample contains only cables that have already worn out. If polymer cores came into use just a few years ago, the long-lived ones are all still hanging, and the average for removed cables is bound to be low.
 - id: scribe-dictation-errors
   difficulty: 1.3
@@ -65,14 +65,14 @@
     text: The scribe did not work by reading a phrase and then writing it from his memory of its sound.
     reason: excludes a way in which a solitary copyist could make errors of the ear.
   distractors:
-    - text: The scribe was not familiar enough with the subject of the chronicle to notice that some of his words made no sense.
-      reason: might explain why the errors went uncorrected, but applies equally to either method of copying.
-    - text: The copy contains no errors in which a word has been replaced by one that looks similar but sounds different.
-      reason: is tempting, but a person reading aloud could misread a word, so such errors are compatible with dictation.
-    - text: Dictation was the usual method of producing manuscripts in the region where the copy of the chronicle was made.
-      reason: would support the conclusion, but this copy could have been dictated even if most were not.
-    - text: The older manuscript was not itself produced by a scribe who was writing while someone else read the text aloud.
-      reason: concerns an earlier step, at which these errors had not yet appeared.
+    - text: 'The older manuscript was not itself written by a scribe who was taking down dictation.'
+      reason: 'does not matter, since the older manuscript contains none of the errors.'
+    - text: 'The errors did not arise from the unfamiliar accent of a person reading the text to the scribe.'
+      reason: 'excludes something that would confirm that the text was read aloud.'
+    - text: 'The scribe did not understand the chronicle well enough to see that some words made no sense.'
+      reason: 'is unnecessary; a scribe who understood the text could still slip while keeping up with a reader.'
+    - text: 'The scribe was not one of several who were making copies of the chronicle at the same time.'
+      reason: 'rules out an arrangement that would make dictation more likely rather than less.'
   solution: The errors show that the words passed through sound on their way to the page. The argument assumes that the sound came from a second person. A scribe who read each phrase and repeated it to himself could make the same errors alone.
 - id: tuition-benefit-retention
   difficulty: 2.2
@@ -84,12 +84,12 @@
     text: Any effect the benefit has in keeping people at Corvane before they finish a degree does not fully offset its later effect.
     reason: is required in order to pass from one stage of employment to the overall rate.
   distractors:
-    - text: Most of the employees who leave Corvane in a given year have earned a degree by means of the tuition benefit.
-      reason: is too strong; a small group of extra departures would be enough to raise the rate.
-    - text: The employers to which Corvane's graduates move do not themselves offer their employees a tuition benefit comparable to Corvane's.
-      reason: is unnecessary, since graduates could be lured by pay whatever benefits the new employers offer.
-    - text: The gains in productivity that Corvane obtains from employees who earn degrees do not exceed the costs of replacing those who leave.
-      reason: concerns whether the benefit pays, a question that the conclusion expressly sets aside.
-    - text: Employees who use the benefit are not more ambitious, on average, than employees who do not.
-      reason: attacks a comparison that is never made; the premise compares users with themselves without the degree.
+    - text: 'Employees who use the benefit are not, even before they enroll, more ambitious on average than the employees who do not use it.'
+      reason: 'guards against self-selection, but the premise already compares these employees with themselves without the degree.'
+    - text: 'Corvane could not keep most of its new graduates by requiring those who leave within five years to repay their tuition.'
+      reason: 'concerns a different policy; the conclusion is about the benefit as it is now offered.'
+    - text: 'Employees who have earned a degree through the benefit account for most of the departures from Corvane in a typical year.'
+      reason: "is stronger than needed, since even a small group's extra departures can raise the overall rate."
+    - text: 'The gains in productivity that Corvane obtains from employees who earn degrees do not exceed the costs of replacing those who leave.'
+      reason: 'concerns whether the benefit pays, a question that the conclusion expressly sets aside.'
   solution: The premise covers the years after graduation; the conclusion covers all employees at all times. People who are studying, or plan to, may stay in order to keep the benefit. If that effect is as large as the later one, departures do not rise overall.

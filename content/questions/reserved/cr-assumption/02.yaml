@@ -8,14 +8,14 @@
     text: At least some of the hikers who lose their way on the trail do so after the sun has set.
     reason: is needed, since reflectors offer no help in daylight.
   distractors:
-    - text: Reflectors are cheaper to install than electric lamps would be.
-      reason: compares costs, which do not affect whether reflectors will work.
-    - text: Most of the hikers who use the trail are on it for the first time.
-      reason: is unnecessary, because reflectors could help newcomers and regulars alike.
-    - text: More hikers get lost on this trail than on any other in the park.
-      reason: ranks trails, while the conclusion concerns a change on one of them.
-    - text: Poor marking is the only reason that hikers ever need to be rescued.
-      reason: is too strong; the number could decline even if other causes remained.
+    - text: 'Hikers who lose their way account for most of the rescues that are carried out on the trail.'
+      reason: 'would matter to a claim about total rescues, but the conclusion is about getting lost.'
+    - text: 'At least some hikers who now avoid the trail will be attracted to it by the new reflectors.'
+      reason: 'predicts more hikers, which could hardly be needed for fewer to get lost.'
+    - text: 'The reflectors will not cost more to maintain than the park service now spends on rescues.'
+      reason: 'concerns cost, whereas the prediction concerns only the number who get lost.'
+    - text: 'No hiker who can see the posts ever leaves the trail deliberately to take a shortcut.'
+      reason: 'is too strong; the number lost can decline even if some hikers go on straying.'
   solution: 'The remedy works after sunset, but we are never told when hikers get lost. Deny the key: if all of them go astray in daylight, the reflectors change nothing. Notice how little the key claims. A required assumption is often modest, because the argument needs only some hikers to be helped.'
 - id: auction-catalog-mailing
   difficulty: 0
@@ -27,14 +27,14 @@
     text: Clients who bid online are not, in large numbers, prompted to do so by the catalogs.
     reason: closes the gap between where bids are placed and what brings them about.
   distractors:
-    - text: Clients who use the mail-in forms would all be willing to bid through the website instead.
-      reason: is too strong, since losing a few of these rare clients need not be appreciable.
-    - text: Maintaining the website costs Whitlock less than printing and mailing the catalogs does.
-      reason: compares expenses, whereas the conclusion concerns sales.
-    - text: The photographs on the website are of higher quality than those in the catalogs.
-      reason: demands more than is needed; equal or merely adequate pictures might serve.
-    - text: Other auction houses have not already stopped mailing catalogs to their own clients.
-      reason: could be false without any harm to the argument.
+    - text: 'Clients who now bid by mail would all be willing to place their bids online instead.'
+      reason: 'is too strong; losing a few of so small a group need not reduce sales appreciably.'
+    - text: 'Handling more bids online would not cost as much as the catalogs now cost to produce.'
+      reason: 'concerns costs, while the conclusion is only that sales would hold up.'
+    - text: 'Clients who bid online do not, in large numbers, throw the catalogs away unread.'
+      reason: 'excludes something that would show the catalogs to be dispensable, as the argument claims.'
+    - text: "The shift to online bidding was not brought about by a discount on Whitlock's fees."
+      reason: 'concerns why clients moved online, not whether they still need the catalogs.'
   solution: The evidence shows how people submit bids, not how they learn of the items. If the catalog is what sends clients to the website, ending it would cost sales. A catalog has two jobs, advertising the sale and supplying a form. The argument shows only that the second is obsolete.
 - id: tide-pool-trampling
   difficulty: 0.6
@@ -46,14 +46,14 @@
     text: The scarcity is not due to visitors' gathering the mussels on which sea stars feed.
     reason: excludes a third way in which visitors could cause the difference.
   distractors:
-    - text: Most of the visitors to Corran Point step on at least one sea star while they are there.
-      reason: is unnecessary; a careless minority could do the damage.
-    - text: Sea stars were more numerous at Corran Point than at the other point before visitors began to come.
-      reason: asks too much, since equal starting numbers would suit the argument.
-    - text: Sea stars are more easily injured by being stepped on than other tide pool animals are.
-      reason: compares species, although the argument concerns sea stars alone.
-    - text: Visitors would remove sea stars from the pools if wardens were not present to stop them.
-      reason: speculates about a situation that does not exist.
+    - text: 'The scarcity is not so severe that closing the point would fail to reverse it.'
+      reason: 'would matter to a proposed remedy, but the argument only identifies a cause.'
+    - text: 'Visitors who step on sea stars do not do so because the animals are hard to see.'
+      reason: 'concerns why visitors might step on them; accidental trampling fits the conclusion.'
+    - text: 'Sea stars at the closed point are not being taken by collectors who land there by boat.'
+      reason: 'guards the wrong direction: losses there would mean that the true contrast is even greater.'
+    - text: 'Visitors would not remove sea stars from the pools if the wardens were withdrawn.'
+      reason: 'concerns a situation that does not exist, while the argument explains the present scarcity.'
   solution: The argument eliminates one way of doing harm and concludes that another must be responsible. It assumes that there is no third way, such as removing the animals' food. Deny the key, and the sea stars could be scarce even though no visitor had ever stepped on one.
 - id: upholsterers-piece-rate
   difficulty: 1
@@ -65,14 +65,14 @@
     text: The rise did not come about entirely through the replacement of slow workers by fast ones.
     reason: is needed to infer a change in individuals from a change in the average.
   distractors:
-    - text: The upholsterers earn more per day under the new system than they earned under the old one.
-      reason: need not be true; a low rate per chair could also spur faster work.
-    - text: No upholsterer now completes fewer chairs a day than he or she did when paid by the hour.
-      reason: is too strong for a conclusion about "at least some."
-    - text: The upholsterers had been deliberately working slowly in order to protect their jobs.
-      reason: supplies one possible motive, but the argument needs none in particular.
-    - text: The factory employs at least as many upholsterers now as it did before the change in pay.
-      reason: is unnecessary, since the staff could be smaller and its members faster too.
+    - text: "The rise in output was not accompanied by an equally large rise in the factory's wage bill."
+      reason: 'would matter to a claim about profit, but the conclusion is only that some work faster.'
+    - text: 'The rise did not come entirely from the efforts of those who were already the fastest.'
+      reason: 'is unnecessary, since the conclusion requires only that some upholsterers sped up.'
+    - text: 'The upholsterers will not return to their old pace once the new system loses its novelty.'
+      reason: 'concerns the future, whereas the conclusion is about what has already happened.'
+    - text: 'The upholsterers had not been deliberately holding back when they were paid by the hour.'
+      reason: 'excludes something that would explain how the new system made them faster.'
   solution: An average can rise because people change or because the people are different. If slow upholsterers quit and naturally quick ones took their places, nobody need have sped up. Picture two workers making six and ten chairs. Replace the first with another who makes ten, and the average rises from eight to ten.
 - id: sealed-bid-leak
   difficulty: 1.7
@@ -84,12 +84,12 @@
     text: Dray did not learn of its rivals' bids in advance from people working for the rival firms themselves.
     reason: excludes a source that requires no access to the safe.
   distractors:
-    - text: The clerk has received some payment or other benefit from Dray Construction.
-      reason: would supply a motive, but the argument proceeds by elimination and needs none.
-    - text: Dray would not have won any of the nine contracts without knowing its rivals' bids.
-      reason: is unnecessary; knowledge could have served just to raise a bid that would have won anyway.
-    - text: Dray's costs are not substantially lower than those of the other paving firms.
-      reason: could be false, since low costs explain winning but not winning so narrowly.
-    - text: The same firm submitted the next lowest bid in each of the nine competitions.
-      reason: is irrelevant to how Dray learned of the bids.
+    - text: "Dray's costs are not so much lower than its rivals' that it could have won the contracts honestly."
+      reason: 'concerns winning, but the evidence is the narrowness of the margins, which low costs would not explain.'
+    - text: 'The clerk would not have disclosed the bids to Dray without receiving some payment from it in return.'
+      reason: 'would be needed for a charge of bribery, while the conclusion alleges only disclosure.'
+    - text: 'The clerk did not also disclose bids to firms that were competing for other kinds of county contracts.'
+      reason: 'is unnecessary, since leaks to others would not clear the clerk of leaking to Dray.'
+    - text: 'The next lowest bid was not submitted by a different rival firm in each of the nine competitions.'
+      reason: 'excludes something that would, if anything, point more strongly to a single source with access to every bid.'
   solution: The premises establish that Dray knew the bids and that only the clerk could reach them in the safe. But the bids existed before they entered the safe, and their authors knew them. The argument must assume that the leak was not there.

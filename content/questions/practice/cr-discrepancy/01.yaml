@@ -8,14 +8,14 @@
     text: 'Commuters generally bring an umbrella from home if it is raining when they set out, but not otherwise.'
     reason: 'explains why late rain leaves more people unprepared.'
   distractors:
-    - text: 'Days of steady rain are more common in Fenwick than days with brief afternoon showers.'
-      reason: 'concerns how often each kind of day occurs, not sales on each.'
-    - text: 'The kiosk charges the same price for its umbrellas whatever the weather may be.'
-      reason: 'removes a possible explanation instead of supplying one.'
-    - text: 'Umbrellas sold at the kiosk are less durable than those sold in department stores.'
-      reason: 'applies equally on both kinds of day.'
-    - text: 'Slightly more people commute by train on days of steady rain.'
-      reason: 'would lead one to expect higher sales on those days.'
+    - text: 'Commuters will often wait under cover for a brief shower to pass, but not for steady rain.'
+      reason: 'predicts fewer sales on days with brief showers, the opposite of the pattern.'
+    - text: 'On days of steady rain, many people who would otherwise walk or cycle take the train.'
+      reason: 'brings more people past the kiosk on the days when it sells the least.'
+    - text: 'The owner puts out a larger stock on mornings when rain is forecast for the whole day.'
+      reason: 'could explain why the stock lasts on wet days, but not why very few umbrellas are sold.'
+    - text: 'Umbrellas are broken by wind more often during long storms than during brief showers.'
+      reason: 'creates a need for new umbrellas on just the days when few are bought.'
   solution: >-
     People buy an umbrella when it is raining and they do not have one. All-day rain warns
     them before they leave home; an afternoon shower catches them without one. Less rain can
@@ -32,14 +32,14 @@
     text: 'Late in the year, Dorrance began staffing its own packing line, low-wage work formerly contracted out.'
     reason: 'adds low earners to the group being averaged.'
   distractors:
-    - text: 'Consumer prices in the region where Dorrance operates rose by considerably more than 4 percent during the year.'
-      reason: 'lowers what wages buy, but the report concerns the wages themselves.'
-    - text: 'Dorrance gave its smallest percentage raises to the employees who were most highly paid.'
-      reason: 'makes the average rise less but cannot make it fall.'
-    - text: 'Falling orders led Dorrance to shorten the working week of all its employees.'
-      reason: 'reduces weekly pay, not the hourly wage.'
-    - text: "Most of Dorrance's employees earn less than the company's average wage."
-      reason: 'describes the spread of wages without explaining a change.'
+    - text: 'Late in the year, Dorrance cut the weekly hours of all its employees by considerably more than 4 percent.'
+      reason: 'lowers weekly earnings but leaves the hourly wage untouched.'
+    - text: 'Dorrance gave its smallest percentage raises to the few executives whose pay does most to lift the average.'
+      reason: 'would make the average rise less, but raises of any size cannot make it fall.'
+    - text: "During the year, Dorrance hired many engineers, at wages below the industry's average but above its own."
+      reason: "adds people who earn more than the company's average and so pull it up."
+    - text: "Consumer prices in Dorrance's region rose so quickly during the year that most employees' wages bought less."
+      reason: 'concerns purchasing power, whereas the report says that the average wage itself fell.'
   solution: >-
     If every member of a group gains and nobody leaves, the average can fall only because
     new members joined below it. Bringing low-paid packing work inside the company adds such
@@ -55,14 +55,14 @@
     text: 'A footpath opened six years ago has drawn many walkers to once inaccessible banks.'
     reason: 'increases the observers rather than the otters.'
   distractors:
-    - text: 'Mink, which are easily mistaken for otters at a distance, have become more common along the river.'
-      reason: "suggests misidentification, which the trust's checks exclude."
-    - text: 'The fish on which the otters chiefly feed have been harmed by pollution from a quarry upstream.'
-      reason: 'explains the decline but not the additional sightings.'
-    - text: 'The genetic method can distinguish closely related otters from one another.'
-      reason: 'supports the census and leaves the sightings a puzzle.'
-    - text: 'Otter numbers have fallen on several other rivers in the region.'
-      reason: 'extends the decline without addressing the reports.'
+    - text: 'Mink, which are easily mistaken for otters at a distance, have spread along the river.'
+      reason: "suggests mistaken sightings, which the trust's checks rule out."
+    - text: "Growing boat traffic has led the river's otters to do nearly all of their hunting at night."
+      reason: 'makes otters harder to see, so reports should have fallen.'
+    - text: 'The genetic method now finds some individual otters that it would have missed ten years ago.'
+      reason: 'means that the true decline is even steeper than the census shows.'
+    - text: 'The trust has come to require a photograph, which many observers cannot supply, with each report.'
+      reason: 'would hold the number of reports down instead of doubling it.'
   solution: >-
     Sightings depend on how many otters there are and on how many people are looking. Many
     more people on the banks can produce more reports from a smaller population. A single
@@ -79,14 +79,14 @@
     text: 'Many workers on lower floors who once took the stairs now ride, adding stops to each trip.'
     reason: 'shows how the improvement drew enough use to slow the service.'
   distractors:
-    - text: 'The new elevators must be inspected more often than the old ones, and inspections take place on weekends.'
-      reason: 'describes interruptions that fall outside the working week.'
-    - text: 'Most of the people who work in the building arrive within the same half hour of the morning.'
-      reason: 'was equally true before the replacement.'
-    - text: 'People tend to overestimate the length of a wait when they have been led to expect quick service.'
-      reason: 'concerns perceived waits, but the actual waits grew.'
-    - text: 'The new elevators save the most time on trips to the top floors.'
-      reason: 'says where the benefit is greatest, not why waits increased.'
+    - text: 'The new elevators must be taken out of service for adjustment for part of every afternoon.'
+      reason: 'reduces service at the wrong time of day to affect morning waits.'
+    - text: 'Most workers have always arrived within the same half hour, so that cars leave the lobby full.'
+      reason: 'was equally true before, and faster cars should clear the same crowd sooner.'
+    - text: 'Mirrors in the lobby, which had made the wait seem shorter, were removed during the work.'
+      reason: 'affects how long the wait feels, not how long it is.'
+    - text: "Workers who disliked the new elevators' sudden starts have taken to climbing the stairs instead."
+      reason: 'removes passengers and so should have shortened the wait.'
   solution: >-
     The building's population is fixed, but the number of elevator users is not. If better
     elevators attracted former stair climbers, each car fills sooner and stops more often,
@@ -104,14 +104,14 @@
     text: "Novices, who pass less often, make up a larger share of Apex's students."
     reason: "gives Apex's weaker group more weight in its average."
   distractors:
-    - text: 'Beacon enrolls considerably more students of both kinds each year than Apex does.'
-      reason: 'concerns size, but rates depend on the mix of students and not on the total.'
+    - text: "Novices, who pass less often, make up a larger share of Beacon's students."
+      reason: "would drag Beacon's overall rate further below Apex's."
+    - text: "Apex's lead is smallest among experienced students, who are half of each school."
+      reason: 'gives the schools the same mix, so a lead in both groups would be a lead overall.'
+    - text: 'Beacon enrolls several times as many students of each kind as Apex does.'
+      reason: "concerns the schools' sizes, which do not determine their rates."
     - text: 'Beacon discourages its weakest students of both kinds from taking the test at all.'
       reason: 'would already be reflected in the rate for each group, where Beacon still trails.'
-    - text: "Apex's advantage is much smaller among experienced students than it is among novices."
-      reason: 'leaves Apex ahead in both groups and so, with the same mix, ahead overall.'
-    - text: 'Experienced students, who pass more often, make up half of the students at each school.'
-      reason: 'gives the schools the same mix, which would make the claim impossible.'
   solution: >-
     An overall rate is a weighted average. Suppose Apex passes 50 percent of novices and 90
     percent of others, and Beacon 40 and 80. If Apex teaches mostly novices and Beacon
@@ -127,14 +127,14 @@
     text: 'Because buyers had few other sources of supply, the shortage drove the price of olives to nearly twice its usual level.'
     reason: 'raises the price by more than enough to offset the smaller crop.'
   distractors:
-    - text: 'The frost did no lasting damage to the trees, which are expected to bear normally this year.'
-      reason: "concerns future harvests, not last year's profit."
-    - text: 'Growers of citrus fruit in Calvera lost an even larger share of their crop to the frost.'
-      reason: 'shows that others fared worse, which earns olive growers nothing.'
-    - text: 'A few growers whose groves lie on sheltered slopes harvested nearly as much as usual.'
-      reason: 'covers only a few growers and gives even them no gain.'
-    - text: "Olives are grown on more of Calvera's farmland than any other crop is."
-      reason: "describes the industry's size, which did not change."
+    - text: 'Because the frost spared other countries, buyers easily made up the shortage with imports at the usual price.'
+      reason: 'keeps the price steady, so a smaller crop should have meant smaller profits.'
+    - text: 'Olive trees that bear lightly in one year store up nutrients and bear an unusually large crop in the next.'
+      reason: 'promises a gain in the following year, not in the year of the frost.'
+    - text: 'A few growers whose groves lie on sheltered slopes had the largest harvest that they had ever gathered.'
+      reason: 'accounts for a few growers, whereas most growers earned more.'
+    - text: 'Shops doubled the price of olive oil, although growers were paid at rates fixed before the frost.'
+      reason: 'gives the gain from the shortage to the shops and none of it to the growers.'
   solution: >-
     With costs unchanged and no outside payments, higher profit requires higher revenue.
     Fewer olives bring in more money only if the price rises sharply: three-quarters of a
@@ -151,14 +151,14 @@
     text: 'Primers were handed from pupil to pupil for daily use, whereas atlases were bought mainly for display.'
     reason: 'gives the popular book a far lower chance of survival.'
   distractors:
-    - text: 'Collectors today are willing to pay considerably more for a copy of the primer than for a copy of the atlas.'
-      reason: "is a result of the primer's rarity rather than its cause."
-    - text: 'Fires destroyed a large proportion of the books in Lindmark during the seventeenth century.'
-      reason: 'affects both books and so should leave primers more numerous.'
-    - text: 'The atlas contained errors that were corrected by later mapmakers.'
-      reason: 'gives owners a reason to discard the atlas, deepening the puzzle.'
-    - text: 'Few people in sixteenth-century Lindmark could afford the atlas.'
-      reason: 'explains the low sales but not the loss of the primers.'
+    - text: 'Atlases were often cut apart so that their maps could be framed, whereas primers were left whole.'
+      reason: 'would reduce the number of surviving atlases and so deepens the puzzle.'
+    - text: 'Cheap paper of the period contained acids that caused it to crumble within a few generations.'
+      reason: 'cannot separate the books, which were printed on paper of the same quality.'
+    - text: "Peddlers, whose sales appear in no bookseller's inventory, carried primers but not atlases."
+      reason: 'means that there were even more primers whose disappearance needs explaining.'
+    - text: 'Atlases went out of date within a few years, whereas arithmetic stayed the same for centuries.'
+      reason: 'gives owners a reason to discard the atlas, the book that has survived.'
   solution: >-
     The number surviving is the number made multiplied by the survival rate. We need a
     difference that makes the rate far lower for primers. Books used daily by successive
@@ -174,14 +174,14 @@
     text: 'The program ended penalties that had led workers to conceal most incidents.'
     reason: 'lets recorded incidents rise while actual ones fall.'
   distractors:
-    - text: 'The incidents recorded in the past year were, on average, less costly than earlier ones.'
-      reason: "concerns severity, whereas the inspectors' conclusion concerns frequency."
-    - text: 'Other chemical plants in the region recorded even larger increases during the same year.'
-      reason: 'makes Kestrel look better than others, not better than it was.'
-    - text: 'The program cost less to put into effect than had been expected.'
-      reason: 'has no bearing on the number of incidents.'
-    - text: 'Most of the recorded incidents occurred during the night shift.'
-      reason: 'locates the incidents without reducing their number.'
+    - text: 'The program pays a bonus to every crew that completes a month without logging an incident.'
+      reason: 'encourages concealment, so the true increase would be even greater than the log shows.'
+    - text: 'The program added barriers that keep most hazardous incidents from injuring anyone.'
+      reason: 'makes incidents less harmful, but the inspectors say that they are less frequent.'
+    - text: 'The program narrowed the definition of the incidents that must be logged.'
+      reason: 'should have shortened the log, making the rise more alarming.'
+    - text: 'Similar plants with no such program recorded even larger increases during the year.'
+      reason: 'suggests that the program limited a rise, not that incidents became fewer.'
   solution: >-
     Separate what happens from what is written down. If most incidents used to be hidden and
     are now reported, the log can grow even as the true number shrinks. Suppose that there
@@ -198,14 +198,14 @@
     text: "The meadow's grasses respond to nitrogen by growing tall enough to shade other plants."
     reason: 'adds competitors that the pots lacked.'
   distractors:
-    - text: 'At concentrations much higher than the one used in the trials, nitrogen damages the roots of wildflowers.'
-      reason: 'describes a dose that was not applied.'
-    - text: 'Some of the fertilizer spread on the meadow was washed away by rain before plants could absorb it.'
-      reason: 'would reduce the benefit but not turn it into harm.'
-    - text: 'The wildflower species differed considerably in how much they benefited from fertilizer in the trials.'
-      reason: 'leaves every species a beneficiary and names nothing that harms them.'
-    - text: "The meadow's soil had been low in nitrogen for many years."
-      reason: 'gives more reason to expect the fertilizer to help.'
+    - text: 'Rain washes most fertilizer out of open ground before the roots of plants can absorb it.'
+      reason: 'would explain why the flowers gained nothing, but not why they became scarcer.'
+    - text: 'Nitrogen that helps a plant at one concentration can burn its roots at a much higher one.'
+      reason: 'does not apply, since the meadow received the same concentration as the pots.'
+    - text: 'The rabbits that graze the meadow prefer fertilized grass to wildflowers of any kind.'
+      reason: 'would turn grazing away from the flowers and so should have helped them.'
+    - text: "The meadow's soil already held as much nitrogen as its plants were able to use."
+      reason: 'would make the fertilizer useless, which falls short of making it harmful.'
   solution: >-
     Ask how the meadow differs from the trial. In a pot each plant grew alone; in the meadow
     it has neighbors. Fertilizer that helps the flowers a little and the grasses a great
@@ -222,14 +222,14 @@
     text: 'Beside the new model, the high-margin deluxe model strikes many more shoppers as a bargain.'
     reason: 'shows the new model earning its keep through another product.'
   distractors:
-    - text: "The professional model has a more powerful motor than any blender sold by Quillon's competitors."
-      reason: 'names a merit that has produced neither sales nor profit.'
-    - text: 'Quillon spent more on developing the professional model than it spent on the other two models combined.'
-      reason: 'cites money already spent, which cannot make the model a success.'
+    - text: 'Quillon spent so much on developing the new model that dropping it would be an embarrassment.'
+      reason: "offers a motive other than profit, which is said to be the executives' sole aim."
+    - text: "To make room for the new model, stores have cut the space that they give to Quillon's other blenders."
+      reason: 'describes an indirect effect that would lower profit further.'
+    - text: 'The cost of making each professional blender would fall sharply if the model sold in large numbers.'
+      reason: "describes a saving at a volume that there is no sign of the model's reaching."
     - text: 'Most of those who bought the professional model would otherwise have bought the profitable deluxe model.'
       reason: "adds lost deluxe sales to the new model's losses."
-    - text: 'Sales of kitchen appliances of all kinds have been growing steadily since the beginning of last year.'
-      reason: 'describes a trend that owes nothing to the new model.'
   solution: >-
     A product that loses money on its own can still raise total profit. If its price makes
     the $110 blender look reasonable and moves shoppers up to it, the executives have reason
@@ -243,21 +243,21 @@
 
     Each of the following, if true, helps to explain the result in wet years EXCEPT:
   key:
-    text: 'In pools that last for months, tadpoles have more time to feed and so are larger when they emerge as young toads.'
-    reason: 'describes a benefit and gives no reason for fewer toads to emerge.'
+    text: 'In wet years, the algae on which tadpoles feed spread across the pools.'
+    reason: "increases the tadpoles' food and gives no reason for fewer toads to emerge."
   distractors:
-    - text: 'In wet years, streams overflow into the pools and carry fish into them.'
-      reason: 'helps by bringing predators to the tadpoles.'
-    - text: 'Heavy rain stirs up silt, which settles on toad eggs and smothers them.'
-      reason: 'helps by reducing the number of eggs that hatch.'
-    - text: 'Dragonflies, whose larvae eat tadpoles, breed in the region only when water is plentiful.'
-      reason: 'helps by adding a predator that is absent in ordinary years.'
-    - text: 'A fungus lethal to tadpoles spreads fastest in the cool water typical of rainy seasons.'
-      reason: 'helps by linking wet weather to disease.'
+    - text: 'In wet years, streams overflow into the pools and carry hungry fish into them.'
+      reason: 'brings in predators that ordinary pools lack.'
+    - text: "In wet years, silt washed into the pools settles thickly on the toads' eggs."
+      reason: 'gives a reason for fewer of the eggs to hatch.'
+    - text: 'Dragonfly larvae grow large enough to eat tadpoles only in long-lasting pools.'
+      reason: 'ties a predator to the very pools that seemed safest.'
+    - text: "The cool water of rainy seasons favors a fungus that grows in tadpoles' gills."
+      reason: 'adds a disease that is worst in wet years.'
   solution: >-
     Wet years remove one danger, drying out, so an explanation must add another that is
-    peculiar to wet years. Fish, silt, dragonflies and fungus all do. Larger size at
-    emergence concerns the condition of the survivors and does not reduce their number.
+    peculiar to wet years. Fish, silt, dragonflies and fungus all do. More algae means more
+    food for the tadpoles, which should raise their number rather than reduce it.
 
 - id: bus-lane-complete
   difficulty: -0.6
@@ -269,14 +269,14 @@
     text: 'the new buses have far fewer seats, so many more trips must be run on each route'
     reason: 'increases the distance driven.'
   distractors:
-    - text: 'the price of diesel fuel has risen considerably since the new buses were put into service'
-      reason: 'affects spending on fuel, not the amount burned.'
-    - text: 'the old buses were sold to another city, where they are still in daily use'
-      reason: "concerns fuel used outside Orlen's system."
-    - text: 'the new buses cost more to maintain than officials had expected'
-      reason: 'names an expense unrelated to fuel.'
-    - text: "buses use more fuel on Orlen's hilly routes than on its flat ones"
-      reason: 'was just as true of the old buses on the same routes.'
+    - text: 'the new buses require a cleaner grade of fuel, which costs far more per liter than the old grade'
+      reason: 'raises the fuel bill, not the amount of fuel used.'
+    - text: 'the new buses hold more passengers, so extra buses are no longer sent out at the busiest hours'
+      reason: 'reduces the distance driven and so should have saved still more fuel.'
+    - text: 'the old buses were not scrapped but sold to another city, where they remain in daily use'
+      reason: "concerns fuel burned elsewhere, not by Orlen's system."
+    - text: "manufacturers' figures for fuel economy are often based on tests that do not resemble city driving"
+      reason: 'does not apply, since these buses have performed exactly as promised.'
   solution: >-
     Total fuel is fuel per kilometer multiplied by kilometers driven. The first fell, so the
     second must have risen. Smaller buses making many more trips cover more distance on the

@@ -8,14 +8,14 @@
     text: 'The garage gives Carvalho the cars whose faults come and go and are hardest to trace.'
     reason: "shows that her cases are not comparable with her colleagues'."
   distractors:
-    - text: 'Carvalho has worked at the garage for longer than any other mechanic and has trained several of them.'
-      reason: 'adds to the evidence of her skill and so sharpens the puzzle.'
-    - text: 'Customers whose cars are brought back with the same fault are not charged for the second repair.'
-      reason: 'encourages returns equally for all eight mechanics.'
-    - text: 'The examinations cover the kinds of repair that the garage performs.'
-      reason: 'closes off the possibility that her scores are irrelevant to her job.'
-    - text: 'Few of the cars repaired at the garage are ever brought back.'
-      reason: 'concerns the overall level, not why her rate is the highest.'
+    - text: "Carvalho's colleagues pass their simplest jobs to her when they fall behind with their work."
+      reason: 'gives her easier cases, which should improve her record.'
+    - text: 'Carvalho often notices unrelated faults, which customers later bring their cars back to have fixed.'
+      reason: 'produces return visits for different faults, but the records concern the same fault.'
+    - text: 'Many mechanics who do well in examinations cut corners when nobody is watching them.'
+      reason: 'does not apply to Carvalho, who is said to be equally careful in both settings.'
+    - text: "Carvalho's customers are the likeliest to go to another garage if a repair does not hold."
+      reason: 'would hide some of her failures, making her record look better than it is.'
   solution: >-
     A result depends on the difficulty of the task as well as on the skill of the worker. If
     the best mechanic is handed the faults most likely to defeat anyone, she can have the
@@ -31,14 +31,14 @@
     text: 'Steady demand from the mill led many farmers to plant their pastures with trees.'
     reason: 'turns the mill into a reason for growing trees.'
   distractors:
-    - text: 'The mill now gets more paper from each ton of timber than it did when it first opened.'
-      reason: 'cannot help, since we know that the mill used more timber than expected.'
-    - text: 'Wooded land in the neighboring provinces has shrunk considerably over the past thirty years.'
-      reason: 'concerns other places and adds no trees to this one.'
-    - text: 'The conservationists based their prediction on the effects of similar mills in other countries.'
-      reason: 'explains why they made the prediction, not why it failed.'
-    - text: 'The mill exports most of the paper that it produces.'
-      reason: 'tells where the paper goes, which does not affect the timber cut.'
+    - text: 'The mill now makes much of its paper from recycled fiber in addition to newly cut timber.'
+      reason: 'cannot help, since the mill has still used more local timber than was predicted.'
+    - text: 'Loggers supplying the mill must plant one seedling on the spot for each tree that they cut.'
+      reason: 'would keep the wooded area from shrinking but would not enlarge it.'
+    - text: 'Roads built to supply the mill opened remote woodland to settlers seeking land to farm.'
+      reason: 'gives a further reason for the wooded area to have shrunk.'
+    - text: 'Young trees that come up after logging stand closer together than the old ones did.'
+      reason: 'puts more trees on the same land, not more land under trees.'
   solution: >-
     The prediction counted the trees that would be cut and ignored those that would be
     planted. A dependable buyer makes timber a profitable crop, so landowners grow more of
@@ -55,14 +55,14 @@
     text: "Minor operations that once required a single night's stay now require none."
     reason: 'removes the shortest stays from the average.'
   distractors:
-    - text: 'Patients who have had major operations stay much longer than those who have had minor ones.'
-      reason: 'was true before as well and does not by itself move the average.'
-    - text: 'The new techniques have shortened recovery less for major operations than for minor ones.'
-      reason: 'shortens some stays less than others but, without a change in who is counted, lengthens nothing.'
-    - text: "The hospital's reputation for quick recoveries has attracted patients from other regions."
-      reason: 'cannot have altered the mix, since the numbers of each operation are unchanged.'
-    - text: 'Operations performed with the new techniques take somewhat longer to complete.'
-      reason: 'is already allowed for in the fact that every kind of patient goes home sooner.'
+    - text: 'The new techniques shorten the longest stays by the greatest number of days.'
+      reason: 'should have pulled the average down sharply.'
+    - text: 'Patients who go home sooner free beds for patients who do not need surgery.'
+      reason: 'concerns nonsurgical patients, who are not part of the average.'
+    - text: "Quicker recoveries have lengthened the hospital's waiting list for major operations."
+      reason: 'suggests a change in the mix of operations, but the numbers performed have not changed.'
+    - text: 'A few major operations account for most of the nights that patients spend there.'
+      reason: 'was true before as well, and those stays too have become shorter.'
   solution: >-
     Notice who is being averaged: only patients who stay overnight. Suppose that half once
     stayed one night and half nine, for an average of five. If the first group now goes home
@@ -79,14 +79,14 @@
     text: 'In spring, the great majority of the songbirds that cats kill are nestlings that have not yet learned to fly.'
     reason: 'identifies victims for which a warning is useless.'
   distractors:
-    - text: 'Cats wearing bells catch considerably fewer mice and voles than cats without bells do.'
-      reason: 'shows the bells working on other prey and leaves the birds unexplained.'
-    - text: 'More songbirds in Thorn Hill are killed by flying into windows than are killed by cats.'
-      reason: 'names another cause of death, but the puzzle concerns kills by cats.'
-    - text: 'Some residents also began keeping their cats indoors at dawn, when birds feed.'
-      reason: 'should have reduced the kills further.'
-    - text: 'The bells are too quiet to be heard by people indoors.'
-      reason: 'is beside the point, since the birds do hear them.'
+    - text: 'Cats that wear bells catch far fewer mice, which are able to hear a bell from a great distance.'
+      reason: 'shows that the bells work on other prey but not why they fail to protect songbirds.'
+    - text: "In spring, far more of the town's songbirds are killed by hawks and by windows than by cats."
+      reason: "would explain why the bird population changed little, not why the cats' own toll did."
+    - text: 'Songbirds that escape from a cat give an alarm call that warns other birds in the neighborhood.'
+      reason: 'should have made the bells more effective still.'
+    - text: 'Songbirds were much scarcer in the town in the spring after the collars were fitted than before.'
+      reason: 'is a further reason to expect fewer kills, so it deepens the puzzle.'
   solution: >-
     The bells work by giving a bird time to fly away, and the observation was limited to
     adult birds. If most of the spring victims are too young to fly, hearing the cat does
@@ -102,14 +102,14 @@
     text: 'Investors had bid the shares up for weeks in the belief that profit would rise by half.'
     reason: 'makes a record profit a disappointment.'
   distractors:
-    - text: "Verity's profit had increased by less than 10 percent in each of the five preceding years, on average."
-      reason: "makes this year's result look better still."
-    - text: 'Most of the increase in profit came from products that Verity introduced recently.'
-      reason: 'gives the source of the profit and no reason to sell the shares.'
-    - text: 'The cost of ingredients is expected to rise for all food companies.'
-      reason: 'should have hurt other food shares too, but those rose.'
-    - text: "Verity's shares are held mainly by pension funds."
-      reason: 'identifies the owners without explaining a change in their valuation.'
+    - text: 'Investors had sold the shares for weeks in the belief that profit would hardly rise.'
+      reason: 'makes the announcement a pleasant surprise, which should have lifted the price.'
+    - text: "A poor grain harvest, reported the same morning, threatens to raise all food companies' costs."
+      reason: 'applies equally to the other food companies, whose shares rose.'
+    - text: 'A rise in interest rates announced that day made bonds more attractive than shares.'
+      reason: 'would affect shares in general, yet those rose.'
+    - text: 'The profit would have been larger still but for a legal expense that will not recur.'
+      reason: "makes the company's prospects look even better than the figure suggests."
   solution: >-
     News moves a price according to how it compares with what was expected, not with last
     year. If the price already reflected a 50 percent increase, then 30 percent was bad
@@ -126,14 +126,14 @@
     text: 'Unable to afford refined salt, Upper Sefid used a crude rock salt containing iodine.'
     reason: 'gives the poorer village a source of iodine that the richer one lacked.'
   distractors:
-    - text: 'Diseases caused by a lack of protein were considerably more common in Upper Sefid than in Lower Sefid.'
-      reason: "fits the villages' wealth but concerns a different deficiency."
-    - text: 'Traders occasionally brought dried sea fish, which is rich in iodine, to those able to pay for it.'
-      reason: 'favors the prosperous village and deepens the puzzle.'
-    - text: 'The link between iodine and disease was unknown in both villages at the time.'
-      reason: 'applies to both and so cannot explain a difference.'
-    - text: 'Crops grown in soil that is poor in iodine contain little of it.'
-      reason: 'explains the disease in one village but not its absence in the other.'
+    - text: 'Being nearer the coast road, Lower Sefid could buy dried sea fish, which is rich in iodine.'
+      reason: 'gives the extra iodine to the village that suffered from the lack of it.'
+    - text: "Cabbage, which hinders the body's use of iodine, formed more of the diet in Upper Sefid."
+      reason: 'predicts more of the disease in the village that had almost none.'
+    - text: 'Melting snow washes iodine out of high ground, so that mountain crops contain very little.'
+      reason: 'applies to both villages, whose soils are equally poor.'
+    - text: 'Unable to grow enough grain, Upper Sefid was the first to get iodized flour, fifty years ago.'
+      reason: 'comes decades too late to explain a difference seen a century ago.'
   solution: >-
     To explain a difference, find a difference, and check that it points the right way. We
     need something that gave the poorer village more iodine. Poverty itself does so if it
@@ -149,14 +149,14 @@
     text: 'Many residents buy a novel if the wait exceeds eight weeks but otherwise join the list.'
     reason: 'makes demand expand whenever the wait begins to fall.'
   distractors:
-    - text: 'The library paid for the additional copies by purchasing fewer works of history and biography.'
-      reason: 'might lengthen waits for other books but not for best sellers.'
-    - text: 'Most borrowers finish reading a best-selling novel well before the end of the period of the loan.'
-      reason: 'describes a habit that has not changed, since returns are as prompt as before.'
-    - text: 'Publishers charge the library less per copy when it orders twenty copies than when it orders ten.'
-      reason: 'concerns cost and has no effect on the queue.'
-    - text: 'Fewer novels became best sellers this year than last.'
-      reason: 'does not explain why twenty copies of each serve no faster than ten.'
+    - text: 'Borrowers feel less pressure to finish a novel quickly when they know that there are many copies.'
+      reason: 'cannot matter, since books are returned just as promptly as before.'
+    - text: 'Many residents who once joined the list now buy best sellers in cheap electronic editions.'
+      reason: 'reduces demand and so should have shortened the wait further.'
+    - text: 'To pay for the copies, the library bought fewer biographies, for which waits have grown.'
+      reason: 'explains longer waits for other books, not for best sellers.'
+    - text: 'Many people on the list give up their place once a friend has lent them the novel.'
+      reason: 'shortens the line and gives no reason why doubling the copies failed to.'
   solution: >-
     Twice the supply with the same wait implies about twice the demand. The population is
     fixed, so the new borrowers must be people who formerly stayed off the list. If
@@ -173,14 +173,14 @@
     text: 'Over half of those born in Perrhe died in early childhood.'
     reason: 'pulls the average far below the usual age of adult death.'
   distractors:
-    - text: 'The elderly were held in high regard and often occupied public office.'
-      reason: 'might explain their place in the records but not the low average.'
-    - text: 'The average age at death in neighboring towns was even lower than in Perrhe.'
-      reason: 'offers a comparison that leaves both findings as they were.'
-    - text: 'Wealthy residents of Perrhe lived several years longer than poor residents did.'
-      reason: 'describes a modest gap that could not bring the average down to twenty-eight.'
-    - text: 'The skeletons of the very young decay more quickly than the skeletons of adults.'
-      reason: 'would make the calculated average too high rather than surprisingly low.'
+    - text: 'The bones of infants decay faster than those of adults do.'
+      reason: 'would make the calculated average too high, not surprisingly low.'
+    - text: 'Many young men of Perrhe died in wars and were buried abroad.'
+      reason: 'keeps early deaths out of the cemetery and so would raise its average.'
+    - text: 'People in ancient towns often overstated their ages to gain respect.'
+      reason: 'casts doubt on records that are stated to be reliable.'
+    - text: 'Elderly people from the countryside often moved into Perrhe.'
+      reason: 'explains why old people were seen, but their burials would raise the average too.'
   solution: >-
     An average need not be a typical value. If many people die at one or two and most of the
     rest at about sixty-five, the average age at death falls in the twenties although almost
@@ -196,14 +196,14 @@
     text: 'Gas plants that must repeatedly stop and restart as the wind varies use much more fuel per unit of electricity.'
     reason: 'lets fuel use rise while output falls.'
   distractors:
-    - text: 'Demand for electricity in Belmora is highest on cold, still days, when the wind turbines generate very little.'
-      reason: 'shows why gas plants are still needed, but their total output is known to have fallen.'
-    - text: 'The price of natural gas fell last year, making gas plants cheaper to operate than they had been.'
-      reason: 'would encourage more generation from gas, which did not occur.'
-    - text: 'More households in Belmora began heating their homes with natural gas.'
-      reason: 'concerns gas burned in homes, not in power plants.'
-    - text: 'Belmora exported more of its electricity last year.'
-      reason: 'changes where the power went, though the total generated was the same.'
+    - text: 'Demand for electricity peaks on cold, still days, when gas plants must supply nearly all of it.'
+      reason: 'explains why gas is still needed, but the plants generated less over the year.'
+    - text: 'When the wind is strong, the first gas plants to be turned down are the least efficient ones.'
+      reason: 'would improve average efficiency and so cut the gas burned even more.'
+    - text: 'Reduced demand from power plants lowered the price of gas, so households burned more of it for heat.'
+      reason: 'concerns gas burned in homes, whereas the increase was at power plants.'
+    - text: 'Cheap wind power led many factories to move their work to the windy hours of the night.'
+      reason: 'shifts when power is used; the total was the same and less of it came from gas.'
   solution: >-
     Less electricity from more gas can mean only one thing: the plants became less
     efficient. Discard every choice that tries to raise their output, since the passage says
@@ -220,14 +220,14 @@
     text: 'With fewer dishes to offer, the restaurant throws away far less spoiled food than it did.'
     reason: 'identifies a cost that has fallen.'
   distractors:
-    - text: "Some longtime customers stopped coming when their favorite dishes were removed from the restaurant's menu."
-      reason: 'explains the drop in customers, not the rise in profit.'
-    - text: 'Customers now take less time to decide what to order than they did before.'
-      reason: 'could matter only by allowing more customers, and there are fewer.'
-    - text: 'A competing restaurant on the same street closed four months ago.'
-      reason: 'might have brought in business, but revenue is known to be down.'
-    - text: 'The new menu was praised by a local newspaper.'
-      reason: 'does not alter either the lower revenue or the costs.'
+    - text: 'With fewer dishes to consider, customers order sooner, so that tables are free again more quickly.'
+      reason: 'would help only if more customers were served, and fewer are.'
+    - text: 'The dishes that were dropped were mostly the ones that had the lowest prices on the menu.'
+      reason: 'suggests larger bills, but spending per customer has stayed the same.'
+    - text: 'Diners tend to take a short menu as a sign of quality and to recommend the place to friends.'
+      reason: 'predicts more customers, whereas the number has fallen.'
+    - text: 'The dishes that were kept are the ones whose ingredients cost the most in relation to their price.'
+      reason: 'raises costs and so makes the higher profit harder to explain.'
   solution: >-
     Fewer customers spending the same amount means lower revenue. Profit can then rise only
     if costs have fallen by more. Rent and wages are ruled out, which leaves ingredients: a
@@ -236,21 +236,21 @@
 - id: antler-size-hunting
   difficulty: 1.0
   stem: |
-    To increase the number of large-antlered stags in the Drummond Forest, its managers introduced a rule forty years ago that hunters may shoot a stag only after its antlers have reached a certain size. The rule was meant to let young stags live long enough to mature, and it has been strictly obeyed. Stags in the forest now do live longer on average, and food is as plentiful as ever, yet mature stags have smaller antlers than before.
+    To increase the number of large-antlered stags in the Drummond Forest, its managers introduced a rule forty years ago that hunters may shoot a stag only after its antlers have reached a certain size. The rule was meant to let young stags live long enough to mature, and it has been strictly obeyed. Stags in the forest now do live longer on average, and each is as well fed as ever, yet mature stags have smaller antlers than before.
 
     Which of the following, if true, most helps to explain the decline in antler size?
   key:
     text: 'Stags that inherit slow antler growth stay under the limit longest and so sire the most young.'
     reason: 'shows the rule breeding for small antlers.'
   distractors:
-    - text: 'A stag sheds its antlers every year and, until it is very old, grows a larger set each time that it does so.'
-      reason: 'suggests that longer lives should have produced larger antlers.'
-    - text: 'The number of hunters who apply for permits to shoot stags in the forest has fallen since the rule was made.'
-      reason: 'would leave more large stags alive, if anything.'
-    - text: 'Stags in forests without such a rule have antlers as large as ever.'
-      reason: 'suggests that the rule is responsible but not how it could be.'
-    - text: 'Poorly nourished stags grow smaller antlers than others.'
-      reason: 'names a cause that the steady food supply gives no reason to suspect.'
+    - text: 'Stags that live longer compete for the same food, and underfed stags grow small antlers.'
+      reason: 'depends on a shortage, but each stag is as well fed as ever.'
+    - text: 'Females prefer to mate with the stags whose antlers grow fastest in their first years of life.'
+      reason: 'would breed for larger antlers, not smaller ones.'
+    - text: "Hunters who misjudge a stag's antlers at a distance tend to err by holding their fire."
+      reason: 'spares some large-antlered stags and so works against the decline.'
+    - text: "Young stags, whose antlers are small, now make up a much larger share of the forest's herd."
+      reason: 'would lower the average for all stags, but the decline is among mature ones.'
   solution: >-
     The rule does more than protect the young: it removes the stags whose antlers grow
     fastest and spares those whose antlers stay small. If that trait is inherited and the
@@ -267,14 +267,14 @@
     text: 'A crowded bus carries about four times as many people as the average uncrowded one.'
     reason: 'explains why few trips account for many passengers.'
   distractors:
+    - text: 'The authority puts its smallest buses on the routes where crowding is most common.'
+      reason: "puts fewer people on the crowded trips, which makes the survey's figure harder to explain."
+    - text: 'The authority counts a bus as full only when all of its standing room is also taken.'
+      reason: "hints at different standards, but the survey used the authority's own definition."
     - text: 'Passengers tend to remember a crowded ride for longer than they remember a comfortable one.'
       reason: 'implies faulty reports, but the answers were accurate and concerned the latest ride.'
-    - text: 'The authority runs more buses during the morning and evening rush than at other times of day.'
-      reason: 'is already reflected in its count of trips and says nothing about the loads.'
     - text: 'People who dislike crowding were more willing than other passengers to take part in the survey.'
       reason: 'conflicts with the statement that the sample was representative.'
-    - text: 'Crowding is more common on some routes than on others.'
-      reason: 'locates the crowding without connecting the share of trips to the share of riders.'
   solution: >-
     The authority counts buses; the survey counts people, and people are concentrated on the
     crowded buses. Take ten trips: one carries 80 passengers and nine carry 20 each. Only a

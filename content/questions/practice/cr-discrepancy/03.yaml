@@ -8,14 +8,14 @@
     text: 'Those who quit were mostly members who seldom came.'
     reason: 'removes many members but few visits.'
   distractors:
-    - text: 'The club used the higher fees to replace much of its exercise equipment.'
-      reason: 'describes an improvement without showing that anyone comes more often.'
-    - text: 'Most of the members who quit joined a less expensive club in the same neighborhood.'
-      reason: 'tells where they went, not why their absence is unnoticed.'
-    - text: 'The club is most crowded in the early evening, just after nearby offices close.'
-      reason: 'concerns the timing of visits rather than the weekly total.'
-    - text: "The club's revenue from fees is higher now than it was before January."
-      reason: 'follows from the figures given but has no bearing on attendance.'
+    - text: 'Those who quit were mostly retirees who had come every day.'
+      reason: 'removes the heaviest users, so visits should have fallen sharply.'
+    - text: 'Members who pay more tend to stay longer at each visit.'
+      reason: 'could keep the rooms crowded but adds nothing to the number of visits.'
+    - text: 'The remaining members mostly come at the same hour of the evening.'
+      reason: 'concerns when the visits occur, not how many there are in a week.'
+    - text: 'A high fee makes a club seem more desirable to newcomers.'
+      reason: 'would matter if new members had joined, but hardly any did.'
   solution: >-
     The manager assumed that the members who left were typical. But a price rise drives away
     first those who get the least for their money. If the departing 40 percent had hardly
@@ -32,14 +32,14 @@
     text: 'Frequent small fires, which mature trees survive, used to clear away the brush that now carries flames up into the treetops.'
     reason: 'shows how putting out small fires makes large ones deadlier.'
   distractors:
-    - text: 'Most of the fires in the forest are started by lightning rather than by campers or other visitors.'
-      reason: 'identifies the source of the fires, which has not become more frequent.'
-    - text: 'The rangers now use aircraft to detect fires that would once have burned unnoticed for days.'
-      reason: 'describes better protection and so deepens the puzzle.'
-    - text: 'Mature pines are worth considerably more as timber than they were sixty years ago.'
-      reason: 'raises the value of the loss but not the number of trees lost.'
-    - text: 'Fires spread most rapidly in the forest during dry and windy weather.'
-      reason: 'was just as true in the past, and the climate is unchanged.'
+    - text: 'Longer and drier summers, where they occur, allow fires to burn hot enough to kill even trees that have very thick bark.'
+      reason: 'depends on a change of climate, which this region has not had.'
+    - text: "Roads that were built for the rangers' trucks have opened the forest to campers, whose stoves sometimes start fires."
+      reason: 'suggests more fires, but fires start no more often than before.'
+    - text: 'Where fires are kept out, the ground beneath the pines is taken over by moist, leafy plants that are slow to burn.'
+      reason: 'gives fire control a side effect that would make fires milder.'
+    - text: 'Mature pines have become so much more valuable as timber that each one lost now costs several times what it once did.'
+      reason: 'raises the cost of the losses, not the number of trees destroyed.'
   solution: >-
     When a protective measure is followed by greater harm, ask whether the measure itself
     has a side effect. Each fire that is put out leaves fuel unburned. After sixty years
@@ -56,14 +56,14 @@
     text: 'Most counterfeits of the old notes were so convincing that they circulated without being noticed.'
     reason: 'lets detections rise even as counterfeits decline.'
   distractors:
-    - text: "Counterfeiters who once copied Ruvia's banknotes have turned to copying the banknotes of neighboring countries."
-      reason: 'explains the fall in production but not the rise in notes handed in.'
-    - text: 'Shops that hand in a counterfeit note have never been compensated for the loss of its face value.'
-      reason: 'describes a constant discouragement, which cannot explain an increase.'
-    - text: 'A growing proportion of purchases in Ruvia are made by card rather than in cash.'
-      reason: 'should mean fewer counterfeits reaching shops.'
-    - text: 'The new notes cost more to print than the old ones did.'
-      reason: "concerns the bank's expenses and neither of the two trends."
+    - text: 'Shopkeepers trust the new notes so much that many have stopped examining the money they are given.'
+      reason: 'would reduce the number of counterfeits spotted and handed in.'
+    - text: 'Counterfeiters now copy only the largest notes, so each fake represents a much greater loss.'
+      reason: 'raises the value of the counterfeits, not the number handed in.'
+    - text: 'The central bank has stopped repaying shops for the counterfeit notes that they hand in.'
+      reason: 'removes a reason to hand notes in and so deepens the puzzle.'
+    - text: "Counterfeiters who once copied Ruvia's notes now pass fake foreign notes in neighboring countries."
+      reason: 'explains where the counterfeiters went, not why more notes are handed in at home.'
   solution: >-
     The number handed in equals the number passed multiplied by the share that is spotted. A
     design that is hard to copy both discourages counterfeiters and makes their products
@@ -80,14 +80,14 @@
     text: 'Dorn sells only in lots so large that Wheatsheaf would have to rent a warehouse.'
     reason: 'attaches an extra cost to the cheaper flour.'
   distractors:
-    - text: 'Eller has been owned by the same local family for more than one hundred years.'
-      reason: 'might inspire loyalty, but the managers considered only costs.'
-    - text: "Flour accounts for a larger share of Wheatsheaf's costs than any other ingredient does."
-      reason: 'makes the lower price more important and the choice more puzzling.'
-    - text: "Dorn is located considerably farther from Wheatsheaf's bakery than the Eller mill is."
-      reason: 'does not matter, since both deliver reliably and free of charge.'
-    - text: 'Both mills raised their prices last year.'
-      reason: 'leaves Dorn the cheaper of the two.'
+    - text: 'Dorn is so far from the bakery that trucking its flour there costs the mill twice as much.'
+      reason: 'describes a cost borne by the mill, since delivery is free to Wheatsheaf.'
+    - text: 'Eller is a local firm, and customers will pay more for bread made with local flour.'
+      reason: 'concerns revenue, but the study aimed solely at minimizing costs.'
+    - text: 'Eller demands payment on delivery, whereas Dorn allows ninety days without interest.'
+      reason: 'gives Dorn a further advantage in cost.'
+    - text: 'Flour of lower quality absorbs less water, so more of it is needed for each loaf.'
+      reason: 'does not apply, since the two flours are identical in quality.'
   solution: >-
     If people who care only about cost reject the lower price, the lower price must come
     with some other expense. The passage closes off quality and delivery. Storage remains:
@@ -103,14 +103,14 @@
     text: 'The dimming caused by a small planet is only rarely strong enough to detect.'
     reason: 'means that each small planet found stands for many missed.'
   distractors:
-    - text: 'Small planets are more likely than giant planets to have conditions suitable for life.'
-      reason: 'explains interest in small planets, not their abundance.'
-    - text: 'Giant planets are found about as often around dim stars as they are around bright ones.'
-      reason: 'concerns where giants occur and says nothing about small planets.'
+    - text: 'Dark spots on a star cause a dimming that is easily mistaken for a small planet.'
+      reason: 'suggests that small planets are even rarer than the count shows.'
+    - text: 'Giant planets mostly orbit so far out that they seldom cross their stars while being watched.'
+      reason: 'means that it is the giants that are undercounted.'
+    - text: 'A single giant planet contains more matter than hundreds of small planets put together.'
+      reason: "compares the planets' masses, while the conclusion compares their numbers."
     - text: 'Few planets of any size have orbits that carry them in front of their stars as seen from Earth.'
       reason: 'implies that both kinds are undercounted alike, leaving the proportions unchanged.'
-    - text: 'Other telescopes have also found mostly giant planets.'
-      reason: 'repeats the puzzling result without accounting for the conclusion.'
   solution: >-
     What is found depends on what is easy to find. If the method catches nearly every giant
     that crosses its star but only a tiny share of the small planets that do, then even a
@@ -127,14 +127,14 @@
     text: "The movers earned less than Arden's average but more than Brill's."
     reason: 'raises one average by leaving and the other by arriving.'
   distractors:
-    - text: 'The movers earned more than the average worker in either of the two provinces.'
+    - text: 'The movers earned more than the average worker in each of the two provinces.'
       reason: "would raise Brill's average but lower Arden's."
+    - text: 'The movers earned less than the average worker in each of the two provinces.'
+      reason: "would raise Arden's average but lower Brill's."
+    - text: "The movers were a larger share of Arden's workforce than of Brill's."
+      reason: 'affects how far each average moves, not the direction in which it moves.'
     - text: "The movers earned more than Arden's average but less than the average in Brill."
       reason: 'has the comparison backward and would lower both averages.'
-    - text: 'The cost of living is considerably lower in Brill than it is in most parts of Arden.'
-      reason: 'affects what earnings buy, not the earnings themselves.'
-    - text: 'Arden had many more workers than Brill both before and after the move took place.'
-      reason: 'influences how far each average shifts but not the direction.'
   solution: >-
     An average rises when a below-average member leaves or an above-average member joins.
     The same people can be both. If Arden averages $60,000, Brill averages $40,000 and the
@@ -151,14 +151,14 @@
     text: 'The pesticide also kills the insects that prey on red mites, and these insects multiply much more slowly than the mites do.'
     reason: 'leaves the surviving mites free to breed unchecked.'
   distractors:
-    - text: 'The pesticide breaks down in sunlight and has no effect on mites after about one week.'
-      reason: 'explains a recovery but not why the mites surpassed those next door.'
-    - text: 'The weather during the two months was unusually favorable to the breeding of red mites.'
-      reason: 'would have benefited the mites in both orchards.'
-    - text: 'A small proportion of red mites inherit a resistance to the pesticide that was used.'
-      reason: 'accounts for some survivors, but the unsprayed orchard kept all of its mites.'
-    - text: 'Red mites seldom travel from one orchard to another.'
-      reason: 'removes a possible source of the additional mites.'
+    - text: 'The pesticide does not penetrate the eggs of red mites, and it breaks down in sunlight before those eggs have hatched.'
+      reason: 'explains a recovery, but not why the mites came to outnumber those next door.'
+    - text: 'Some red mites inherit a resistance to the pesticide, and these survivors pass the resistance on to their offspring.'
+      reason: 'would make a second spraying less effective, but gives no lead over unsprayed mites.'
+    - text: 'The two months were unusually hot and dry throughout the district, and red mites breed fastest in such weather.'
+      reason: 'applies equally to the neighboring orchard.'
+    - text: 'The pesticide leaves a residue on apple leaves, and mites that feed on these leaves lay fewer eggs than usual.'
+      reason: "should have kept the sprayed orchard's mites scarce."
   solution: >-
     It is not enough to explain why the mites came back; we must explain why they ended up
     *more* numerous than where nothing was done. The spraying must have helped them in some
@@ -168,21 +168,21 @@
 - id: snowy-hill-accidents
   difficulty: -1.5
   stem: |
-    Every winter, the town of Averill spreads sand on its steepest road, Quarry Hill, which becomes extremely slippery after a snowfall. Even with the sand, the road is far more difficult to drive on in snow than any other road in town. Police records show, however, that fewer accidents occur on Quarry Hill on snowy days than on dry days.
+    Every winter, the town of Averill spreads sand on its steepest road, Quarry Hill, which becomes extremely slippery after a snowfall. Even with the sand, the road is far more difficult to drive on in snow than any other road in town. Police records show, however, that fewer accidents occur on Quarry Hill on the average snowy day than on the average dry day.
 
     Which of the following, if true, best explains the police records?
   key:
     text: 'On snowy days, nearly all of the drivers who normally use Quarry Hill take another road.'
     reason: 'leaves very few cars there to have accidents.'
   distractors:
-    - text: 'Accidents that occur on snowy days tend to cause more damage to vehicles than those on dry days.'
-      reason: 'concerns how serious accidents are, not how many occur.'
-    - text: 'The town spreads more sand on Quarry Hill than it spreads on any of its other roads.'
-      reason: 'cannot be the answer, since the road is treacherous even with the sand.'
-    - text: "On the town's other roads, accidents are more frequent on snowy days."
-      reason: "makes Quarry Hill's record more surprising."
-    - text: 'Quarry Hill has several sharp bends near its summit.'
-      reason: 'describes a danger present in all weather.'
+    - text: 'On snowy days, cars that slide off Quarry Hill are cushioned by the drifts beside it.'
+      reason: 'makes accidents less severe, not less numerous.'
+    - text: 'Because Quarry Hill is sanded, drivers go out of their way to use it on snowy days.'
+      reason: 'adds traffic to a slippery road and so predicts more accidents.'
+    - text: 'Averill has only about a dozen snowy days a year, and far more days that are dry.'
+      reason: 'would affect yearly totals, but the records compare accidents per day.'
+    - text: 'On snowy days, an officer posted on Quarry Hill records even the most trivial collisions.'
+      reason: 'would raise the recorded number on snowy days rather than lower it.'
   solution: >-
     The number of accidents depends both on how risky each trip is and on how many trips are
     made. Snow raises the risk, but if it also drives almost all of the traffic away, the
@@ -198,14 +198,14 @@
     text: "Tessler's reputation makes it the usual choice of buyers who run many loads a day."
     reason: 'means that its machines do not face the same conditions.'
   distractors:
-    - text: 'Tessler sells nearly three times as many washing machines each year as Okuda does.'
-      reason: 'would raise total spending but not spending per machine.'
-    - text: 'Tessler machines typically remain in use for many years after their warranties have expired.'
-      reason: 'concerns a period in which the company pays for nothing.'
-    - text: 'Tessler uses costlier parts in its machines than Okuda uses.'
-      reason: 'cannot help, since a typical repair costs both companies the same.'
-    - text: "Okuda's customers are more likely to keep their receipts."
-      reason: 'would tend to increase claims against Okuda instead.'
+    - text: "Tessler's reputation enables it to sell three times as many machines as Okuda does."
+      reason: 'raises total spending, but the comparison is per machine sold.'
+    - text: "Tessler's machines last so long that many are still being repaired after fifteen years."
+      reason: 'concerns repairs made long after the five-year warranty has ended.'
+    - text: "Tessler's buyers, expecting no trouble, more often lose the papers needed for a claim."
+      reason: "would reduce Tessler's warranty spending still further."
+    - text: 'Tessler achieves its reliability by using parts that cost more than the ones Okuda uses.'
+      reason: 'suggests costlier repairs, but a typical repair costs the two companies the same.'
   solution: >-
     The tests compare the machines "under the same conditions," but real owners do not
     provide the same conditions. If the sturdier brand attracts hostels and large families
@@ -222,14 +222,14 @@
     text: 'Islanders live much longer than they did, but few children now learn Tavrin.'
     reason: 'explains a rising count that is bound to collapse.'
   distractors:
-    - text: 'Tavrin has borrowed a large number of words from other languages in the past forty years.'
-      reason: 'describes ordinary change in a language, not its disappearance.'
-    - text: 'Several languages related to Tavrin have gained speakers even more quickly than it has.'
-      reason: "makes a comparison that poses no threat to Tavrin's survival."
-    - text: 'The census does not count speakers of Tavrin who have moved away from the islands.'
-      reason: 'suggests that there are even more speakers than reported.'
-    - text: 'Tavrin was not written down until about a century ago.'
-      reason: 'concerns its past and gives no reason to expect decline.'
+    - text: 'Few elderly islanders speak Tavrin, which was banned in schools when they were young.'
+      reason: "means that the speakers are mostly young, which favors the language's survival."
+    - text: 'Pride in Tavrin leads some islanders to tell visitors that they speak it when they do not.'
+      reason: 'hints at inflated numbers, but the linguists accept the census as accurate.'
+    - text: 'Many speakers have moved abroad, where they are raising their children in Tavrin.'
+      reason: 'shows the language being passed on, wherever its speakers live.'
+    - text: 'Young islanders speak Tavrin daily but know few of its old songs and stories.'
+      reason: 'describes the loss of traditions, while the language itself is in daily use.'
   solution: >-
     A present total says little about the future unless we know who makes it up. Longer
     lives can swell the number of speakers for decades, even as the supply of new ones dries
@@ -245,14 +245,14 @@
     text: 'A low start draws more bidders, who then grow reluctant to lose.'
     reason: 'turns the many early bidders drawn by a low start into determined rivals.'
   distractors:
-    - text: 'Some of the cameras with high opening bids attracted no bids and were not sold.'
-      reason: 'removes cheap outcomes from the high-start group, which should raise its selling prices.'
-    - text: 'Most bidders decide on the most they will pay before they see the opening bid and keep to it.'
-      reason: 'predicts similar final prices, not higher ones after a low start.'
-    - text: 'The dealer pays the auction site a smaller fee when the opening bid is set low.'
-      reason: "affects the dealer's costs rather than what buyers pay."
-    - text: 'Experienced bidders pay less attention to opening bids than newcomers do.'
-      reason: 'could shrink the advantage of a high start but not reverse it.'
+    - text: 'A low start all but ensures a sale, whereas a high one may draw no bid.'
+      reason: 'explains why more of the cameras sell, not why those that sell bring more.'
+    - text: 'The auction site charges a smaller fee when the opening bid is low.'
+      reason: 'affects what the dealer keeps, not the price that the buyer pays.'
+    - text: 'Dealers tend to risk a low start only on cameras in the best condition.'
+      reason: 'cannot apply here, because the cameras were identical.'
+    - text: 'Bidders fix their limits by adding a set amount to the opening bid.'
+      reason: 'predicts lower final prices for the cameras with low openings.'
   solution: >-
     We need a force that favors low openings strongly enough to beat the signal of quality.
     A low opening makes it easy for many people to place a first bid. If bidding itself
@@ -266,19 +266,19 @@
 
     Each of the following, if true, contributes to an explanation of the lower volume EXCEPT:
   key:
-    text: 'Early in the past decade, the city replaced the leaking pipes that had carried water from the reservoir to its residents.'
+    text: 'Early in the past decade, the city replaced the leaking pipes that carried water from the reservoir.'
     reason: 'reduces the water drawn off and so should have left the reservoir fuller.'
   distractors:
-    - text: 'Fast-growing trees that take up large amounts of water were planted across the hills twelve years ago.'
-      reason: 'contributes by keeping rain from reaching the reservoir.'
-    - text: 'A law passed ten years ago requires that more water be released to sustain fish below the dam.'
-      reason: 'contributes by increasing the outflow.'
-    - text: 'Several factories that use a great deal of water opened in the city nine years ago.'
-      reason: 'contributes, since demand can grow without any growth in population.'
-    - text: 'Summers in the past decade were hotter and windier, increasing evaporation.'
-      reason: 'contributes by adding a loss from the surface.'
+    - text: 'Early in the past decade, the bare hills were planted with trees that take up a great deal of water.'
+      reason: 'reduces the share of the rain that reaches the reservoir.'
+    - text: 'For ten years, a law protecting fish has required a greater flow in the river below the dam.'
+      reason: 'increases the water that must be let out of the reservoir.'
+    - text: 'Early in the past decade, the city closed the wells that had supplied part of its water.'
+      reason: 'leaves the same population drawing more from the reservoir.'
+    - text: 'Soil washed down from the hills in the past decade has made the reservoir much shallower.'
+      reason: 'leaves less room for water behind the same dam.'
   solution: >-
     A reservoir's volume depends on what flows in and what goes out, and rainfall is only
-    one influence on the first. Four choices either reduce the inflow or increase the
-    outflow. Repairing leaks does the opposite: the city needs to take less to deliver the
-    same amount, which makes the low level harder to explain.
+    one influence on the first. Four choices reduce the inflow, increase the outflow or
+    shrink the space available. Repairing leaks does the opposite: the city needs to take
+    less to deliver the same amount, which makes the low level harder to explain.

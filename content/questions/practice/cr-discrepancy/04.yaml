@@ -8,14 +8,14 @@
     text: 'News of the plants led many residents who had long ago stopped seeking a job to begin looking again.'
     reason: 'moves people from uncounted to unemployed.'
   distractors:
-    - text: "Many of the jobs at the new plants require skills that few of the province's unemployed residents possess."
-      reason: 'explains why some stayed unemployed but not why their number grew.'
-    - text: 'Most of those hired by the new plants left jobs with other employers in the province to go there.'
-      reason: 'shifts workers between employers without adding anyone to the count.'
-    - text: "The new plants pay lower wages than most of the province's other employers."
-      reason: 'concerns pay, and a low-paid worker still counts as employed.'
-    - text: 'Unemployment rose even more in neighboring provinces.'
-      reason: "offers a comparison but no source for Merrow's additional unemployed."
+    - text: 'Many of the jobs at the new plants went to skilled workers who commute from neighboring provinces.'
+      reason: "limits the gain to residents but does not add to the unemployed, and residents' employment rose."
+    - text: 'Many residents who were turned down by the new plants became discouraged and stopped looking.'
+      reason: 'removes people from the count, so it should have fallen further.'
+    - text: "Competition from the new plants forced several of the province's older employers to cut jobs."
+      reason: 'describes losses that were more than made up, since the number with jobs rose.'
+    - text: 'Many residents hired by the plants work only part time and are still looking for other jobs.'
+      reason: 'concerns people who have jobs and so are not counted as unemployed.'
   solution: >-
     The definition creates three groups: people with jobs, people looking and people not
     looking. With a fixed population, the first two can both grow only if the third shrinks.
@@ -32,14 +32,14 @@
     text: 'The blossoms need pollen from another variety, which grows only beside the eastern row.'
     reason: 'gives one row an advantage in turning blossom into fruit.'
   distractors:
-    - text: 'The variety planted along the lane generally bears more fruit than other varieties grown in the region.'
-      reason: 'applies to both rows equally.'
-    - text: 'Birds that feed on young fruit nest in a hedge that runs directly behind the eastern row of trees.'
-      reason: 'would reduce the eastern crop, the opposite of what is observed.'
-    - text: 'Late frosts destroy some of the blossoms on the farm in certain years.'
-      reason: 'affects both rows and only in some years.'
-    - text: 'The farmer picks the eastern row first.'
-      reason: 'concerns the order of harvest, not the amount that the trees bear.'
+    - text: 'Birds that feed on young pears nest in a hedge that runs only beside the eastern row.'
+      reason: 'harms the row that bears more fruit.'
+    - text: 'Cold air drains away from the western row, sparing its blossoms from late frosts.'
+      reason: 'favors the row that bears less fruit.'
+    - text: 'Pear trees that are shaded for part of the day put their energy into leaves instead of fruit.'
+      reason: 'cannot separate two rows that receive equal sunlight.'
+    - text: 'A pear tree that bears heavily in one year tends to rest and bear lightly in the next.'
+      reason: 'predicts that the rows would take turns, but the same row leads every year.'
   solution: >-
     The rows are alike up to the time of blossoming, so the explanation should act between
     flower and fruit, and it must favor the eastern side. A nearby source of the necessary
@@ -56,14 +56,14 @@
     text: 'Members now view extra days as something they may fairly buy, and cheaply.'
     reason: 'shows the charge replacing a stronger restraint.'
   distractors:
-    - text: 'The members who used to return tools late are wealthy enough not to be troubled by the charge.'
-      reason: 'explains why old offenders persist but not why there are new ones.'
-    - text: 'The workshop uses the money that it collects to repair tools and to purchase additional ones.'
-      reason: 'tells where the money goes, not why behavior changed.'
-    - text: 'Many home repair projects take somewhat longer than the people who undertake them expect.'
-      reason: 'was equally true before the charge was introduced.'
-    - text: 'Some members were not told about the charge.'
-      reason: 'would leave those members behaving just as they had before.'
+    - text: 'The members who used to be late are too wealthy to be troubled by the charge.'
+      reason: 'explains why the old offenders continue, not why many more returns are late.'
+    - text: 'Members who are already a day late now put off returning, to delay paying.'
+      reason: 'lengthens delays that have already begun without adding to the number of late returns.'
+    - text: 'Members regard being charged, however little, as a public mark of disgrace.'
+      reason: 'should have made late returns rarer than before.'
+    - text: 'Most home repairs take longer than the people who undertake them expect.'
+      reason: 'was just as true before the charge, so it cannot explain a change.'
   solution: >-
     The task is to explain why things got *worse*, not merely why the charge failed. Before,
     keeping a tool meant letting the neighbors down, which most members would not do. Once
@@ -80,14 +80,14 @@
     text: 'The price of copper has risen greatly in ten years.'
     reason: 'turns known but unprofitable ore into reserves.'
   distractors:
-    - text: 'Cordell has extracted ore more slowly than it had originally planned to.'
-      reason: 'cannot alter the fact that 30 million tons are gone.'
-    - text: 'The ore that remains lies deeper than the ore that has been extracted.'
-      reason: 'makes the remainder costlier to mine, which would shrink reserves.'
-    - text: "Other companies have discovered large deposits of copper ore near Cordell's mines."
-      reason: "adds to their reserves, not to Cordell's."
-    - text: 'Companies that report large reserves find it easier to borrow money.'
-      reason: 'suggests a motive to exaggerate, but the report is accurate.'
+    - text: 'Cordell has extracted its most accessible ore first.'
+      reason: 'leaves ore that is costlier to mine, which would shrink the reserves.'
+    - text: 'Companies that report larger reserves can borrow more cheaply.'
+      reason: 'gives a motive to exaggerate, but both reports are accurate.'
+    - text: "Cordell's deposit has proved to extend under a rival's land."
+      reason: "adds ore outside Cordell's mines, and it has acquired no land."
+    - text: 'Recycled copper has taken over much of the market.'
+      reason: 'would depress demand for ore and make less of it worth mining.'
   solution: >-
     The definition in the first sentence is the clue. Reserves are not all the ore, only the
     ore worth mining. Cordell may always have known of a great deal of low-grade rock that
@@ -104,14 +104,14 @@
     text: 'Employees on the night shift whose health begins to suffer are routinely transferred to the day shift.'
     reason: 'moves the harm done at night into the daytime figures.'
   distractors:
-    - text: 'Employees on the night shift are paid the same hourly wage as employees who work during the day.'
-      reason: 'removes a possible advantage of night work instead of providing one.'
-    - text: 'Work in a steel plant is more physically demanding than work in most other industries.'
-      reason: 'applies to both shifts and cannot explain a difference.'
-    - text: 'Night-shift employees sleep about an hour less than day-shift employees.'
-      reason: 'confirms the harm and makes the finding more surprising.'
-    - text: 'The night shift employs fewer people than the day shift.'
-      reason: 'concerns the size of the groups, not their average health.'
+    - text: 'Employees whose health is poor often ask to be moved to the night shift, when the plant is quieter.'
+      reason: 'puts unhealthy people on nights and so deepens the puzzle.'
+    - text: 'The night shift is staffed mainly by younger employees, since senior ones get first choice of hours.'
+      reason: 'cannot matter, because the doctors compared employees of the same age.'
+    - text: 'The hottest and dustiest operations at the steelworks are carried out only during the day.'
+      reason: 'cannot matter, because those compared did the same kinds of work.'
+    - text: 'The harm done by night work builds up slowly and is greatest after about ten years.'
+      reason: 'predicts that these very employees would be the least healthy.'
   solution: >-
     Ask how people come to be in each group. If anyone who falls ill is taken off nights,
     the ten-year veterans are the unusually robust few who could stand it, and the
@@ -128,14 +128,14 @@
     text: 'Several airlines fly from Dunmore to Port Avery, but only Altair serves Kessling.'
     reason: 'explains the fares by competition rather than by cost.'
   distractors:
-    - text: 'The airport at Port Avery charges airlines a higher fee for each passenger than the airport at Kessling does.'
-      reason: 'adds to the cost of the cheaper ticket and deepens the puzzle.'
-    - text: 'Altair uses a smaller aircraft between Kessling and Port Avery than on the first flight.'
-      reason: 'cannot make two flights cheaper to provide than one.'
-    - text: "Altair's flights from Kessling to Port Avery are nearly always full."
-      reason: 'gives a reason to charge more for the onward journey, not less.'
-    - text: 'Port Avery is nearer to Dunmore than Kessling is.'
-      reason: 'does not shorten the route that these passengers actually fly.'
+    - text: 'Several airlines fly from Dunmore to Kessling, but only Altair serves Port Avery.'
+      reason: 'would push the Kessling fare down and allow a high one to Port Avery.'
+    - text: 'A fast, cheap train links Dunmore with Kessling but does not go on to Port Avery.'
+      reason: 'gives travelers to Kessling an alternative, so that fare should be the lower one.'
+    - text: 'Altair can sell every seat from Kessling to Port Avery to local travelers at high fares.'
+      reason: 'makes it even stranger to give those seats away at a discount.'
+    - text: 'Planes burn the most fuel in taking off, so longer trips cost less per kilometer.'
+      reason: 'concerns cost per kilometer; the two-flight trip still costs Altair more in total.'
   solution: >-
     The puzzle assumes that price follows cost. A profit-seeking firm, however, charges what
     customers will pay, and that depends on their alternatives. Travelers to Kessling have
@@ -152,14 +152,14 @@
     text: "With the estuary's food divided among so many, few fish grow large enough to survive at sea."
     reason: 'shows the additional fish harming the prospects of all.'
   distractors:
-    - text: 'Fish raised in the hatchery are less skillful than wild fish at avoiding predators once they have reached the sea.'
-      reason: 'explains why releases add few adults but not why the total has fallen.'
-    - text: 'Only a very small proportion of the young salmon that leave any river survive to return to it as adults.'
-      reason: 'was true before the releases too.'
-    - text: 'The hatchery obtains its eggs from salmon caught in a different river.'
-      reason: "means that it takes nothing from the Skeld's own wild stock."
-    - text: 'The hatchery released fewer fish in some years than in others.'
-      reason: 'concerns the size of the addition, which should still be an addition.'
+    - text: 'Having been raised in tanks, few of the released fish learn to avoid the predators they meet at sea.'
+      reason: 'would make the releases useless but would not push the total below its old level.'
+    - text: "Lacking a memory of the river's scent, many of the released fish return as adults to other rivers."
+      reason: 'explains why released fish add little, not why there are fewer salmon than before.'
+    - text: 'Predators in the estuary fill up on the released fish and so take fewer of the wild ones.'
+      reason: 'makes the releases a help to wild salmon, so returns should have risen.'
+    - text: 'Salmon runs fall sharply whenever warming at sea reduces the food that is available there.'
+      reason: 'does not apply, since conditions at sea have not worsened.'
   solution: >-
     Even if every hatchery fish died, the total should be no lower than before, unless the
     releases hurt the wild fish. So choices that merely make the hatchery ineffective are
@@ -176,14 +176,14 @@
     text: "Attendance tripled, and visitors spent freely in the museum's shop and café."
     reason: 'provides a source of income to replace the tickets.'
   distractors:
-    - text: 'The museum no longer needs to employ people to sell tickets and check them at the door.'
-      reason: 'lowers expenses, but the puzzle concerns income.'
-    - text: 'Most other museums in the region raised their admission charges during the same year.'
-      reason: 'might send more visitors, who would pay nothing to enter.'
-    - text: 'The trustees had overestimated how many people would visit once admission became free.'
-      reason: 'concerns a forecast of attendance and brings in no money.'
-    - text: 'Children had always been admitted free.'
-      reason: 'makes the loss a little smaller without replacing any of it.'
+    - text: 'Selling and checking tickets had cost the museum nearly as much as it brought in.'
+      reason: 'describes a saving in expenses, which is not an increase in income.'
+    - text: 'Free museums are favored by the foundations that make grants to the arts.'
+      reason: 'does not apply, since the museum received no new grants.'
+    - text: 'Many people had paid for annual memberships mainly to avoid the admission charge.'
+      reason: 'points to a second source of income that should have fallen.'
+    - text: "Half of the museum's visitors had been children, who were always admitted free."
+      reason: 'makes the loss smaller but supplies nothing to replace it.'
   solution: >-
     One stream of income disappeared, so another must have grown. The passage rules out
     grants, gifts, sales of art and investments, but not what visitors buy once inside. Take
@@ -200,14 +200,14 @@
     text: 'The market in which Orbis is weaker grew much faster than the other.'
     reason: "shifts the weight toward Orbis's smaller share."
   distractors:
-    - text: 'Total sales in both of the markets fell by about the same percentage last year.'
-      reason: "leaves the markets' weights unchanged, so the combined share would have risen."
-    - text: "Orbis's largest competitor increased its share of both markets by more than Orbis did."
-      reason: "must have gained from other firms and does not affect Orbis's share."
-    - text: 'Orbis increased its share of printer sales by much more than its share of scanner sales.'
-      reason: 'compares two gains, which by themselves cannot add up to a loss.'
-    - text: 'Orbis gained its additional sales by cutting prices, and its profit fell as a result.'
-      reason: 'concerns profit, while all three shares are measured in the same way.'
+    - text: 'The market in which Orbis is stronger grew much faster than the other.'
+      reason: "shifts the weight toward Orbis's larger share and so would raise the combined figure."
+    - text: 'Both markets shrank, by the same percentage, as offices used less paper.'
+      reason: 'leaves the weights unchanged, so two higher shares would give a higher total.'
+    - text: "Orbis's gain was much smaller in the larger of the two markets."
+      reason: 'makes the combined gain small but cannot turn it into a loss.'
+    - text: "Orbis's chief rival gained more share in both markets than Orbis did."
+      reason: "affects Orbis's standing against one firm, not its share of the whole."
   solution: >-
     A combined share is a weighted average, and the weights can move. Say that Orbis has 50
     of 100 printer sales and 10 of 100 scanner sales, or 30 percent overall. Next year it
@@ -223,14 +223,14 @@
     text: 'The Tamsin grate the roots and leave them in a stream for days before eating them, and the poison dissolves in water.'
     reason: 'makes the root as eaten different from the root as tested.'
   distractors:
-    - text: 'The poison protects the growing roots from insects that destroy most other crops in the region.'
-      reason: 'explains why the plant is grown but not how it is safely eaten.'
-    - text: 'Neighboring peoples grow a related plant whose roots contain very little of the poison.'
-      reason: 'concerns a plant that the Tamsin are not said to eat.'
-    - text: 'The early symptoms of poisoning are well known to the Tamsin and are easily recognized.'
-      reason: 'makes it unlikely that cases are being missed, so the puzzle remains.'
-    - text: 'The Tamsin eat more of the root in the dry season than at other times.'
-      reason: 'raises the dose in one season without lowering it in any.'
+    - text: 'The plant makes far more poison when it grows wild and must fend off insects than when it is grown in gardens.'
+      reason: "cannot help, since the roots analyzed came from the Tamsin's own gardens."
+    - text: 'Some peoples who have eaten a poisonous plant for many generations inherit an ability to break the poison down.'
+      reason: 'does not apply to the Tamsin, who have no unusual resistance.'
+    - text: 'The Tamsin store the roots for weeks before eating them, and a root goes on producing poison after it is dug.'
+      reason: 'makes the root as eaten more dangerous than the root as tested.'
+    - text: 'The Tamsin never give the root to young children, who are harmed by much smaller doses than adults are.'
+      reason: "protects children, but a day's ration should make the adults ill as well."
   solution: >-
     The chemists tested *freshly dug* roots, and nobody said that the Tamsin eat them in
     that state. When a measurement and an outcome conflict, check whether the thing measured
@@ -247,14 +247,14 @@
     text: "Few boards were defective, and most of Lynceus's errors consisted in rejecting sound ones."
     reason: 'separates overall accuracy from success with the rare defects.'
   distractors:
-    - text: 'Nearly all of the errors that each of the two systems made consisted in labeling a defective board as sound.'
-      reason: 'would mean that Lynceus, with more errors, missed more defects.'
-    - text: 'Shipping a defective board costs the manufacturer far more than discarding a sound one does.'
-      reason: 'gives a reason to prefer Lynceus but does not explain how it caught more.'
-    - text: 'The defects that Argus missed were of several different kinds.'
-      reason: 'describes the misses without relating them to the accuracy figures.'
-    - text: 'Both systems were more accurate than human inspectors.'
-      reason: 'introduces a comparison that does not distinguish the two.'
+    - text: "Few boards were defective, and most of Argus's errors consisted in rejecting sound ones."
+      reason: 'means that Argus missed few defects, leaving little room for Lynceus to catch many more.'
+    - text: 'Nearly all of the errors made by either system consisted in passing defective boards.'
+      reason: 'would mean that Lynceus, with more errors, caught fewer defects.'
+    - text: 'Passing a defective board costs the manufacturer far more than rejecting a sound one does.'
+      reason: 'gives a reason to value the finding but does not explain how it can be true.'
+    - text: 'The defects that Lynceus missed were mostly too slight to affect how a board performs.'
+      reason: 'concerns the seriousness of the defects missed, not the number caught.'
   solution: >-
     There are two ways to be wrong: passing a bad board and rejecting a good one. If 2
     boards in 100 are defective, a system that passes everything is 98 percent accurate and
@@ -271,14 +271,14 @@
     text: 'the families had formerly kept their homes cold to save money and now keep them warm'
     reason: 'shows the gain being taken as comfort.'
   distractors:
-    - text: 'homes lose more of their heat through their walls and roofs than through their windows and doors'
-      reason: 'gives more reason to expect a saving from the insulation.'
-    - text: 'the charity paid the entire cost of the insulation, so that the families did not have to borrow'
-      reason: 'concerns who paid for the work, not how much fuel was burned.'
-    - text: 'families with low incomes generally live in smaller homes than others do'
-      reason: 'describes something that was the same in both winters.'
-    - text: 'the insulation was installed during the summer'
-      reason: 'means only that it was in place for the whole winter.'
+    - text: "the price of fuel rose by about a third that winter, canceling the families' savings"
+      reason: 'would explain unchanged bills, not an unchanged amount of fuel.'
+    - text: 'insulation that is installed in a hurry often has gaps that let most of the heat escape'
+      reason: 'does not apply, since tests confirmed that this insulation works.'
+    - text: 'people in a home without drafts feel comfortable at a lower setting of the thermostat'
+      reason: 'predicts an even larger saving of fuel.'
+    - text: 'the winter before the homes were insulated had been one of the coldest on record'
+      reason: 'makes the earlier figure high, so fuel use should have fallen all the more.'
   solution: >-
     The tests show a saving "at any given temperature," so the natural question is whether
     the temperature stayed the same. Families who could not afford to be warm may respond to

@@ -8,14 +8,14 @@
     text: "The prize attracts many readers who do not usually enjoy novels of the winner's kind."
     reason: 'changes who is doing the rating.'
   distractors:
-    - text: 'The average rating of nearly every novel declines gradually as the time since its publication increases.'
-      reason: 'would apply to the losing finalists too, whose ratings do not fall.'
-    - text: 'Readers who know that a book has been praised by experts tend to rate it more generously than they otherwise would.'
-      reason: 'predicts a rise and so makes the fall more puzzling.'
-    - text: "The judges who award the prize do not consult readers' ratings before they make their decision."
-      reason: 'concerns how winners are chosen, not why their ratings change afterward.'
-    - text: 'Winning novels are usually reprinted with a new cover.'
-      reason: 'names a change that gives readers no evident reason to be displeased.'
+    - text: 'Publishers often rush out a shortened edition of a novel that has won some other major prize.'
+      reason: 'does not apply to these winners, whose text stays the same.'
+    - text: "A novel's earliest ratings come from its author's admirers, so averages drift down over time."
+      reason: 'would apply equally to the losing finalists, whose ratings hold steady.'
+    - text: 'Readers who dislike an acclaimed novel tend to blame themselves and to leave no rating.'
+      reason: "would keep low ratings out and so raise a winner's average."
+    - text: 'Admirers of a winning novel often go back to the websites to raise the ratings they gave it.'
+      reason: "pushes a winner's average up rather than down."
   solution: >-
     If the book is the same and the average changes, look at the people being averaged.
     Before the award, a novel is read mostly by those whose taste led them to it. Afterward
@@ -32,14 +32,14 @@
     text: 'Air that is warmer, though still below freezing, carries more moisture.'
     reason: 'turns the warming into a source of snow.'
   distractors:
-    - text: 'Snow that falls on the plateau now melts somewhat earlier in the spring than it used to.'
-      reason: 'concerns what happens to snow after it falls.'
-    - text: 'Winter temperatures in the lowlands are now above freezing on most days of the season.'
-      reason: "explains the lowlands' loss of snow but not the plateau's gain."
-    - text: 'The plateau has always received more snow in a typical winter than the lowlands have.'
-      reason: 'compares two places, whereas the puzzle is a change over time.'
-    - text: 'Summer temperatures on the plateau have risen less than winter temperatures have risen.'
-      reason: 'concerns a different season from the one being measured.'
+    - text: 'Snow that falls in milder air packs down into a thinner layer.'
+      reason: 'would make the snow seem less, not more.'
+    - text: "Milder winters have shifted the region's storms away from high ground."
+      reason: 'predicts less snow on the plateau.'
+    - text: 'Calmer winds now leave more of the fallen snow lying on the plateau.'
+      reason: 'concerns how much snow stays, whereas the increase is in how much falls.'
+    - text: 'Even the mildest winter days on the plateau are too cold for rain.'
+      reason: 'explains why snowfall has not dropped, but not why it has grown.'
   solution: >-
     Warming reduces snow where it pushes the temperature above freezing, but at −20°C the
     plateau is nowhere near that point. There, the limit on snow is the amount of moisture
@@ -56,14 +56,14 @@
     text: 'Collectors who would not travel to a village for a single antique shop will readily make the trip in order to visit several.'
     reason: 'shows the newcomers enlarging the pool of customers.'
   distractors:
-    - text: "Most of the people who had been regular customers of Ferrant's have remained loyal to it."
-      reason: 'explains why sales did not collapse but not why they rose.'
-    - text: 'One of the three new shops has had disappointing sales and is expected to close soon.'
-      reason: 'reduces the competition a little without adding any customers.'
-    - text: 'Rents for shops on the street have risen since the three new businesses opened there.'
-      reason: "concerns the owner's costs rather than his sales."
-    - text: 'Nationwide, spending on antiques declined slightly last year.'
-      reason: 'makes the increase harder to understand.'
+    - text: 'People who have bought antiques from one dealer for many years are reluctant to trust a newcomer with their business.'
+      reason: "would limit the shop's losses but cannot produce a gain."
+    - text: 'Shoppers who can compare similar antiques in neighboring shops bargain much harder than those who cannot.'
+      reason: "would lower the prices that Ferrant's obtains and so reduce its sales."
+    - text: "The four shops now share the cost of a delivery van, which the owner of Ferrant's once had to bear alone."
+      reason: "cuts the shop's costs, but it is sales that have risen."
+    - text: 'Established shops that are faced with new competitors often respond by cutting prices and improving their stock.'
+      reason: 'does not apply, since this owner has changed neither.'
   solution: >-
     The owner assumed that a fixed number of customers would be divided four ways. But a
     cluster of shops can become a destination. If the street now draws many times as many
@@ -73,21 +73,21 @@
 - id: punctual-slower-trains
   difficulty: 0.5
   stem: |
-    Ten years ago, only 70 percent of the trains on the Westmark line reached their destinations on time. Today 93 percent do, and the railway's definition of "on time," arrival within five minutes of the published schedule, has not changed. The trains run between the same stations as before. Yet the average journey on the line actually takes longer today than it did ten years ago.
+    Ten years ago, only 70 percent of the trains on the Westmark line reached their destinations on time. Today 93 percent do, and the railway's definition of "on time," arrival within five minutes of the published schedule, has not changed. The trains run between the same stations as before. Yet the average train's journey on the line actually takes longer today than it did ten years ago.
 
     Which of the following, if true, best reconciles the facts above?
   key:
     text: 'The railway has revised its published schedule to allow considerably more time for each journey.'
     reason: 'lets slower trains count as punctual.'
   distractors:
-    - text: 'The trains that arrive late today are, on average, less late than the late trains of ten years ago were.'
-      reason: 'would tend to shorten the average journey, not lengthen it.'
-    - text: "The railway's new trains are capable of higher speeds than the ones they replaced."
-      reason: 'makes longer journeys more surprising.'
-    - text: 'Passengers say that punctuality matters more to them than speed does.'
-      reason: 'reports a preference without showing how the two measures diverged.'
-    - text: 'More trains run on the line each day than ran ten years ago.'
-      reason: 'might slow journeys but would not account for the better punctuality.'
+    - text: 'The railway has removed the spare minutes that its timetable once allowed for delays on the way.'
+      reason: 'makes punctuality harder to achieve, especially for slower trains.'
+    - text: 'Trains that fall behind schedule are now allowed to exceed the usual speed to make up time.'
+      reason: 'improves punctuality by making journeys shorter, not longer.'
+    - text: 'Punctual service has drawn so many passengers that the lines for tickets are much longer.'
+      reason: "adds time before boarding, not to the trains' journeys."
+    - text: 'The trains that were late ten years ago mostly missed the five-minute limit only narrowly.'
+      reason: 'shows that a small gain in speed would have sufficed, but the trains have slowed.'
   solution: >-
     Being on time means matching the schedule, not being fast. The definition has stayed the
     same, but the schedule to which it refers need not have. If a trip once listed at 60
@@ -104,14 +104,14 @@
     text: 'Screening reveals the disease about five years before symptoms would have led to a diagnosis.'
     reason: 'lengthens the measured interval by moving its start.'
   distractors:
-    - text: 'Treatment for the disease is considerably more effective when it is begun before any symptoms have appeared.'
-      reason: 'implies that patients should be dying later, which they are not.'
-    - text: 'People who are screened regularly tend to take better care of their health in other ways than other people do.'
-      reason: 'would again predict longer lives, and all adults are screened.'
-    - text: 'The disease progresses more quickly in older patients than in younger ones.'
-      reason: 'was true in both periods and explains no change.'
-    - text: 'Some people find the screening test unpleasant.'
-      reason: 'has no bearing on either of the two measurements.'
+    - text: "Treatment adds years to patients' lives when it is begun before any symptoms have appeared."
+      reason: 'predicts later deaths, which have not occurred.'
+    - text: 'Screening tests for other diseases often label healthy people as ill, inflating survival figures.'
+      reason: 'does not apply, since these diagnoses are accurate.'
+    - text: 'People who volunteer for screening tend to take better care of their health than others do.'
+      reason: 'cannot matter where all adults are screened, and it too predicts later deaths.'
+    - text: 'The disease now tends to be diagnosed at a later age than it was before screening began.'
+      reason: 'would shorten the time from diagnosis to death if the age at death is unchanged.'
   solution: >-
     An interval can grow because it ends later or because it starts earlier. Age at death is
     unchanged, so the start must have moved. Someone who once was diagnosed at 66 and died
@@ -128,14 +128,14 @@
     text: 'The seeds seldom sprout unless buried, and nutcrackers bury more than they eat.'
     reason: "reveals the bird as the tree's planter."
   distractors:
-    - text: 'The disease that killed the nutcrackers does not affect stone pines or any other plants.'
-      reason: 'eliminates one possible explanation and offers none in its place.'
-    - text: 'Stone pines do not begin to produce seeds until they are about fifty years of age.'
-      reason: 'was true before the birds vanished and so explains no change.'
-    - text: 'Nutcrackers remain common in neighboring valleys, where young stone pines are plentiful.'
-      reason: 'confirms that birds and seedlings go together without saying why.'
-    - text: "The valley's mature pines produce as many seeds as ever."
-      reason: 'makes the shortage of seedlings more puzzling.'
+    - text: 'Seedlings that sprout close together compete, and few of them reach maturity.'
+      reason: 'concerns survival after sprouting, but fewer pines are sprouting at all.'
+    - text: 'The nutcrackers had also pulled up and eaten many newly sprouted seedlings.'
+      reason: 'is a further reason to expect more young pines without the birds.'
+    - text: 'Squirrels now take about half of the seeds that the nutcrackers used to take.'
+      reason: 'still leaves more seeds than before, so it cannot explain a decline.'
+    - text: 'A stone pine does not begin to bear seeds until it is about fifty years old.'
+      reason: 'would delay a gain in seed-bearing trees but would not reduce sprouting.'
   solution: >-
     The foresters saw the bird only as a consumer of seeds. The passage says that it
     *removes* them, however, not that it eats them all. If it stores seeds in the ground and
@@ -152,14 +152,14 @@
     text: 'Lower fees have led businesses to seek review of six times as many contracts.'
     reason: 'raises the volume by more than the time per contract fell.'
   distractors:
-    - text: 'The number of contracts submitted for review each year has doubled over the past twenty years.'
-      reason: 'points the right way but falls short: twice the contracts at a quarter of the time is half the work.'
-    - text: 'The software occasionally makes mistakes, so a lawyer must still check each of its reviews.'
-      reason: 'is already included in the quarter of the time that remains.'
-    - text: 'Law schools in Castria now graduate many more students each year than they did twenty years ago.'
-      reason: 'increases the supply of lawyers without creating contracts for them to review.'
-    - text: 'Firms that adopted the software early took many clients away from firms that adopted it late.'
-      reason: 'moves work between firms but does not increase the total.'
+    - text: 'Lower fees have led businesses to seek review of twice as many contracts.'
+      reason: 'falls short: twice the contracts at a quarter of the hours is half the work.'
+    - text: 'Because the software makes mistakes, a lawyer must still check each of its reviews.'
+      reason: 'is already reflected in the hours that each contract now takes.'
+    - text: 'The software has made reviewing less tedious, so more graduates apply to do it.'
+      reason: 'increases the applicants, not the work available for them.'
+    - text: "Firms that adopted the software early have tripled their business at their rivals' expense."
+      reason: 'moves work between firms without adding to the total.'
   solution: >-
     Total work equals the number of contracts multiplied by the hours for each. The hours
     fell to a quarter, so more lawyers are needed only if the number of contracts more than
@@ -176,14 +176,14 @@
     text: 'Many tickets are sold as part of a package for the whole season, to people who attend only the plays that interest them.'
     reason: 'produces seats that are paid for but unused.'
   distractors:
-    - text: 'The current play has received better reviews than any other that the theater has staged this year.'
-      reason: 'gives ticket holders more reason to come.'
-    - text: 'Tickets for the current play cost more than many local residents can afford to pay.'
-      reason: 'might explain unsold seats, but every seat has been sold.'
-    - text: 'The theater has more seats than any other theater in the surrounding region.'
-      reason: 'is irrelevant, since there was a buyer for each of them.'
-    - text: 'Most tickets are now bought online instead of by telephone.'
-      reason: 'concerns how tickets are bought, not whether they are used.'
+    - text: 'Many people who would like to see the play assume that it is sold out and so never try to obtain a ticket.'
+      reason: 'could explain unsold seats, but every seat has been sold.'
+    - text: 'Ticket holders who find that they cannot attend can easily pass their tickets to people on a waiting list.'
+      reason: 'should keep the seats full and so deepens the puzzle.'
+    - text: 'Many theaters keep a block of seats off the market for critics and donors, who often fail to claim them.'
+      reason: 'does not apply to this theater, which holds back no seats.'
+    - text: 'About a hundred of the seats have so poor a view of the stage that they are sold at half the usual price.'
+      reason: 'says that some seats are cheap, not why people who bought them would stay away.'
   solution: >-
     Selling a ticket and filling a seat are different things. Since all the tickets were
     sold, the explanation must be that many buyers stay home. People who received this play
@@ -200,14 +200,14 @@
     text: "The world price of gold, Lumen's chief expense, fell sharply last year even in foreign currencies."
     reason: 'supplies a fall in costs that could exceed the fall in revenue.'
   distractors:
-    - text: "Lumen's foreign customers are so wealthy that they pay little attention to the prices of the watches that they buy."
-      reason: 'cannot help, since we know that Lumen received less per watch and sold no more.'
-    - text: 'Lumen pays its workers in crowns under a contract that fixes their wages for five years.'
-      reason: 'holds one cost steady while revenue falls.'
-    - text: 'Other watchmakers in Velda suffered larger declines in revenue than Lumen did.'
-      reason: "makes Lumen's loss of revenue smaller than theirs, but still a loss."
-    - text: "Lumen's foreign sales were worth more in dollars than before."
-      reason: 'changes the unit, although the profit is measured in crowns.'
+    - text: "Lumen's foreign customers regard a higher price as a mark of prestige and are not put off by it."
+      reason: 'explains why sales held up, but revenue in crowns still fell.'
+    - text: 'Lumen buys its parts and pays its workers in crowns, at rates that were fixed several years ago.'
+      reason: 'holds costs steady, so lower revenue should have meant lower profit.'
+    - text: "Each crown of Lumen's profit was worth 15 percent more to its foreign owners than it had been."
+      reason: "concerns the profit's value abroad, but the increase was measured in crowns."
+    - text: "The strong crown drove several rival Veldan watchmakers out of Lumen's main foreign markets."
+      reason: 'might have raised sales or prices, yet neither rose.'
   solution: >-
     Pin down what the passage has already settled: no more watches and fewer crowns for each
     means that revenue fell. Every choice about customers or sales is therefore a dead end.
@@ -224,14 +224,14 @@
     text: "Speech is most distracting when its words can be made out, and the old system's hum had blurred them."
     reason: 'shows that the removed noise was masking a worse one.'
   distractors:
-    - text: 'The new ventilation system keeps the office at a less comfortable temperature than the old one did on most days.'
-      reason: 'might cause complaints, but not complaints about noise.'
-    - text: 'The employees who sat nearest to the old system had been the most likely to complain.'
-      reason: 'suggests that the replacement should have reduced complaints.'
-    - text: 'People differ considerably in how easily they are distracted by sounds.'
-      reason: 'was equally true before the change.'
-    - text: 'The new system was installed over a single weekend.'
-      reason: 'rules out lengthy building work as a source of disturbance.'
+    - text: 'People raise their voices to be heard over machinery and lower them again when a room is quiet.'
+      reason: 'predicts softer talk as well, so complaints should have fallen.'
+    - text: 'The new system moves less air than the old one, and people in a stuffy room soon become drowsy.'
+      reason: 'could cause complaints about the air, but the complaints are about noise.'
+    - text: 'People stop noticing a steady hum within minutes, so removing one brings them little relief.'
+      reason: 'would explain why complaints did not fall, but not why they increased.'
+    - text: 'In most offices, people start more conversations when they no longer have to compete with a noise.'
+      reason: 'does not apply, since these employees talk no more than they did.'
   solution: >-
     The company assumed that distraction depends on the amount of sound, but it may depend
     on the kind. A steady hum is easy to ignore, and it hides other people's conversations.
@@ -241,21 +241,21 @@
 - id: vine-virus-test
   difficulty: 2.1
   stem: |
-    A test for a certain crop virus gives the correct result for 95 percent of infected plants and for 95 percent of healthy plants. These figures have been confirmed both in the laboratory and in the field. Yet when inspectors used the test correctly on every vine in the Corrin Ridge vineyards and then examined in detail the vines that it had identified as infected, most of those vines proved to be healthy.
+    A test for a certain crop virus gives the correct result for 95 percent of infected plants and for 95 percent of healthy plants. These figures have been confirmed both in the laboratory and in the field. Yet when inspectors used the test correctly on every vine in the Corrin Ridge vineyards and then examined in detail the vines that it had identified as infected, most of those vines proved to be free of the virus.
 
     Which of the following, if true, best explains the inspectors' finding?
   key:
     text: 'Only about one vine in a hundred in the vineyards was infected.'
     reason: 'makes false alarms outnumber true ones.'
   distractors:
-    - text: 'The test sometimes fails to detect the virus in vines that were infected recently.'
-      reason: 'concerns infected vines that are missed, not healthy ones that are flagged.'
-    - text: "The vineyards contain many more vines than were used in confirming the test's accuracy."
-      reason: 'increases correct and incorrect results alike, leaving their proportions the same.'
-    - text: 'The virus had spread to about half of the vines in the vineyards before testing began.'
-      reason: 'would mean that 95 percent of the flagged vines were really infected.'
-    - text: 'The virus spreads slowly from vine to vine.'
-      reason: 'gives a rate of spread without telling us how many vines had been reached.'
+    - text: 'The test often misses the virus in vines that were infected recently.'
+      reason: 'concerns infected vines that pass, not healthy ones that are flagged.'
+    - text: 'About half of the vines in the vineyards were infected.'
+      reason: 'would make about 95 percent of the flagged vines truly infected.'
+    - text: 'A tool that is not cleaned can carry the virus from sample to sample.'
+      reason: 'suggests a mistake in testing, but the test was used correctly.'
+    - text: 'Many infected vines go on bearing normal crops for years.'
+      reason: 'concerns how infected vines look, whereas these vines proved not to be infected.'
   solution: >-
     A small error rate applied to a large group can exceed a high success rate applied to a
     tiny one. Among 10,000 vines with 100 infected, the test flags 95 of the infected vines
@@ -272,14 +272,14 @@
     text: 'The law did not fix how much a loaf had to weigh.'
     reason: 'lets the cost of a loaf be held constant.'
   distractors:
-    - text: 'Townspeople bought more loaves in years when other foods were scarce.'
-      reason: 'affects the number sold, not the earnings on each.'
-    - text: 'Bakers who overcharged for a loaf could be barred from the trade for life.'
-      reason: 'explains the obedience but not how bakers could afford it.'
-    - text: 'Many bakers also earned money by renting out space in their ovens to neighbors.'
-      reason: 'adds other income, whereas the puzzle concerns earnings on bread.'
-    - text: 'Poor harvests occurred, on average, in only one year out of every seven.'
-      reason: 'makes bad years rare without explaining what happened in them.'
+    - text: 'Townspeople bought more loaves when other foods were scarce.'
+      reason: 'raises the number of loaves sold, not the earnings on each.'
+    - text: 'The law did not fix the prices of cakes and pies.'
+      reason: 'offers other income, but the steady earnings were on loaves.'
+    - text: 'Grain bought in a good year would keep for several years.'
+      reason: 'would help only bakers who stored grain, and these did not.'
+    - text: "The fine for overcharging was less than a day's takings."
+      reason: 'gives a reason to break the law, which was strictly obeyed.'
   solution: >-
     If the price of a loaf is fixed and the earnings on it are steady, then its cost must be
     steady too, even when grain is three times as dear. That is possible if the loaf

@@ -8,14 +8,14 @@
     text: 'Once the levee was built, houses and factories went up on low-lying land that had been used only as pasture.'
     reason: 'puts far more property in the path of each flood.'
   distractors:
-    - text: 'The levee has cost considerably more to maintain than its designers originally estimated.'
-      reason: 'concerns upkeep, which is not flood damage.'
-    - text: 'The prices of building materials and labor have risen along with other prices over the period.'
-      reason: 'is already removed by the adjustment for inflation.'
-    - text: 'Both of the floods since the levee was built occurred in spring, as most earlier ones did.'
-      reason: 'notes a similarity and so cannot explain a difference.'
-    - text: 'Forecasts now give residents more warning of floods.'
-      reason: 'should have reduced the damage.'
+    - text: 'By confining a river, a levee can raise its level, so that the water is deeper when it does break through.'
+      reason: 'does not apply, since the two floods were no deeper than earlier ones.'
+    - text: 'The prices of building materials and labor have risen fivefold in forty years, in step with other prices.'
+      reason: 'is already allowed for by the adjustment for inflation.'
+    - text: 'To make room for the levee, the town cleared away many of the buildings that had flooded most often.'
+      reason: 'leaves less property at risk, so damage should have fallen.'
+    - text: 'Floods have become so rare that each one now receives far more attention in the press than it once would.'
+      reason: 'affects how the damage is perceived, not how much there is.'
   solution: >-
     Total damage depends on how often floods come and on how much there is to ruin. Floods
     became far rarer and no deeper, so the value exposed must have grown enormously. The
@@ -31,14 +31,14 @@
     text: "Orchard Lane's jam is stocked by only a small fraction of the stores that carry the other brand."
     reason: 'shows that most shoppers have no chance to buy it.'
   distractors:
-    - text: "Orchard Lane's jam contains a higher proportion of fruit than the jam of the best-selling brand does."
-      reason: 'may explain the taste tests but not the poor sales.'
-    - text: 'Most shoppers say that taste and price are what matter most to them in choosing a jam.'
-      reason: 'makes the result more puzzling, since Orchard Lane wins on both.'
-    - text: 'Strawberry is the most popular flavor of jam made by either of the two companies.'
-      reason: 'applies to both brands and explains no gap between them.'
-    - text: 'Total sales of jam have declined in recent years.'
-      reason: "concerns the whole market rather than the brands' shares."
+    - text: 'Shoppers who can see a label tend to prefer the taste of whichever brand they think more highly of.'
+      reason: 'cannot separate two brands that shoppers think equally well of.'
+    - text: 'Most shoppers choose a jam in a few seconds, by reaching for a name that they recognize.'
+      reason: 'favors neither jam, since the two names are equally familiar.'
+    - text: "Stores earn more on each jar of Orchard Lane's jam and so tend to display it at eye level."
+      reason: 'gives Orchard Lane yet another advantage.'
+    - text: "Orchard Lane's jam is softer than the other, so that a household finishes a jar of it sooner."
+      reason: 'should lead its buyers to buy more jars.'
   solution: >-
     Orchard Lane is ahead on taste and price and level on reputation, so the explanation is
     unlikely to lie in what shoppers want. It can lie in what they are able to get. A jam
@@ -54,14 +54,14 @@
     text: 'Sea urchins, if left unchecked, destroy the seaweed beds in which young fish shelter.'
     reason: 'gives otters an indirect way to benefit fish.'
   distractors:
-    - text: 'Otters and fish both thrive in stretches of the coast where the water is least polluted by towns.'
-      reason: 'offers a common cause, which cannot explain the result of the random moves.'
-    - text: 'Otters that are moved to a new stretch of coast generally remain there for the rest of their lives.'
-      reason: 'shows that the otters stay but not how they help the fish.'
-    - text: 'An otter eats fewer fish in a year than a seal of the same weight does.'
-      reason: 'makes otters less harmful than seals, not beneficial.'
-    - text: 'Fish are harder for otters to catch than urchins are.'
-      reason: 'limits the damage that otters do without producing any increase.'
+    - text: 'Otters and fish both thrive in the stretches of coast where the water is least polluted.'
+      reason: 'offers a common cause, which the random moves rule out.'
+    - text: 'Sea urchins, if left unchecked, graze away the algae that would otherwise smother fish eggs.'
+      reason: 'makes urchins helpful to fish, so otters that eat them should do harm.'
+    - text: 'Otters catch mainly old or injured fish that would soon have died in any case.'
+      reason: 'reduces the harm that otters do but cannot explain a gain.'
+    - text: 'Otters will swim many kilometers to settle wherever fish have become plentiful.'
+      reason: 'has fish attracting otters, but fish increased after otters were placed at random.'
   solution: >-
     The experiment shows that otters really cause the increase, so we need a benefit large
     enough to outweigh the fish that they eat. Their other food provides it. By eating
@@ -78,14 +78,14 @@
     text: 'The entrance examination, once taken by only the ablest students, is now taken by most.'
     reason: 'changes the group whose scores are averaged.'
   distractors:
-    - text: 'The number of eighteen-year-olds in Pelland has fallen considerably over the past twenty years.'
-      reason: 'alters the size of the group but not its average.'
-    - text: 'Students now spend more time preparing for the entrance examination than they did twenty years ago.'
-      reason: 'would lead one to expect higher scores.'
-    - text: 'The entrance examination covers the same subjects as the tests that are given to all eighteen-year-olds.'
-      reason: 'removes a possible explanation for the disagreement.'
-    - text: "Spending on Pelland's schools has not kept pace with inflation."
-      reason: 'might suggest worse schools but cannot explain the improved test results.'
+    - text: 'A falling birth rate has left Pelland with fewer high-scoring students than it once had.'
+      reason: 'reduces the number of students at every level, which does not lower an average.'
+    - text: 'A rising fee has led many of the weakest students to stop taking the entrance examination.'
+      reason: 'removes low scorers, which should have raised the average.'
+    - text: 'Many countries have made their entrance examinations harder as their students have improved.'
+      reason: 'does not apply to Pelland, where the difficulty has been held constant.'
+    - text: "Pelland's weakest students have improved much more than its ablest students have."
+      reason: 'still has every group improving, which cannot by itself lower an average.'
   solution: >-
     One test covers everybody and the other only those who choose to take it. If the
     examination was once confined to the top tenth and now reaches well down the range, its
@@ -102,14 +102,14 @@
     text: 'Apartment rents in Sayre are fixed and include water.'
     reason: 'shields apartment dwellers from the higher price.'
   distractors:
-    - text: "More of Sayre's residents live in apartments than live in houses."
-      reason: 'concerns the size of the groups, not the behavior of their members.'
-    - text: 'People with low incomes are generally quick to respond to higher prices.'
-      reason: "makes the apartment dwellers' behavior more puzzling."
-    - text: 'The price increase was announced to all residents several months in advance.'
-      reason: 'applies equally to both groups.'
-    - text: 'Water is still cheaper in Sayre than it is in most of the neighboring towns.'
-      reason: "might weaken everyone's response but cannot explain a difference."
+    - text: 'Apartments in Sayre have no lawns or gardens to water.'
+      reason: 'suggests that saving was harder, but apartment dwellers could have saved just as easily.'
+    - text: 'Each apartment in Sayre has its own meter and monthly bill.'
+      reason: 'makes the price plain to tenants, so they should have responded.'
+    - text: 'Water takes a larger share of a low income than of a high one.'
+      reason: 'predicts a stronger response from the apartment dwellers.'
+    - text: 'Houses in Sayre are billed for water only once a year.'
+      reason: 'makes the price less noticeable to the group that did respond.'
   solution: >-
     A price changes behavior only for those who pay it. If tenants' water is covered by a
     rent that stays the same however much they use, the increase never reaches them, and
@@ -126,14 +126,14 @@
     text: 'Buyers who care about price would have left for the copies even after a cut, and the rest will pay a great deal for a familiar name.'
     reason: 'leaves the maker with only customers who tolerate high prices.'
   distractors:
-    - text: 'The maker had not yet recovered all that it had spent on developing Clarivane when the patent on the drug expired.'
-      reason: 'gives a wish for more revenue but no reason that a higher price would bring it.'
-    - text: 'The cost of manufacturing Clarivane is about the same as the cost of manufacturing each of the copies.'
-      reason: 'suggests that the maker could have matched its rivals, not why it did better by refusing.'
-    - text: 'The number of people who suffer from allergies was growing at the time that the patent expired.'
-      reason: 'enlarges the market at any price and so favors neither course.'
-    - text: 'Most buyers know that the copies are identical to Clarivane.'
-      reason: 'makes a higher price harder to sustain.'
+    - text: 'The maker had not yet recovered the cost of developing Clarivane and had only a few years of sales left in which to do so.'
+      reason: 'explains a wish for more income, but past costs do not make a higher price more profitable.'
+    - text: 'Most of the buyers who stayed with Clarivane at first would switch to a copy if the gap in price grew any wider.'
+      reason: 'means that raising the price should have driven off the remaining customers.'
+    - text: 'The low price of the copies led many people who had never before treated their allergies to begin buying the copies.'
+      reason: "enlarges the competitors' market, not the number who will pay more for the brand."
+    - text: 'Clarivane costs so little to manufacture that it could have been sold at a profit even at the price of the copies.'
+      reason: 'shows that a cut was feasible, which makes the increase no easier to understand.'
   solution: >-
     The best price depends on who the customers are. Before the copies, the maker had to
     keep the price moderate to hold a broad market. Afterward, the bargain hunters were lost
@@ -150,14 +150,14 @@
     text: 'Exhaust becomes harmful to poplars only after it has reacted in sunlight for several hours.'
     reason: "lets the city's pollution do its damage far downwind."
   distractors:
-    - text: 'Temperatures in the center of Karsholm are usually a few degrees higher than those in the countryside.'
-      reason: 'offers a cause that the further tests have excluded.'
-    - text: 'Pollutants become steadily less concentrated as the wind carries them from their source.'
-      reason: 'predicts less harm in the countryside and deepens the puzzle.'
-    - text: 'Farm machinery used near the rural site produces some exhaust of its own.'
-      reason: 'names a local source, although the pollution responsible came from Karsholm.'
-    - text: 'Poplars are more sensitive to pollution than most trees.'
-      reason: 'applies equally to the trees at both sites.'
+    - text: 'Heat stored by pavement and buildings lengthens the growing season in the center of a city.'
+      reason: 'credits warmth, but the difference was due entirely to pollution.'
+    - text: 'Tractors near the rural site burn a dirtier fuel than is permitted within the city.'
+      reason: 'blames local exhaust, but the pollution responsible comes from Karsholm.'
+    - text: 'The particles in exhaust that harm poplars settle out of the air within a few kilometers.'
+      reason: 'would concentrate the damage in the city.'
+    - text: 'Poplars that have grown in cities for generations have evolved a tolerance of exhaust.'
+      reason: 'cannot apply, since identical poplars were planted in both places.'
   solution: >-
     The last sentence is strict: the cause must be Karsholm's own pollution, so warmth and
     tractors are out. We need a reason that the city's exhaust does more harm at a distance
@@ -174,14 +174,14 @@
     text: 'Fire crews are now sent to medical emergencies as well as to fires.'
     reason: 'adds a new kind of call.'
   distractors:
-    - text: 'Fires in modern buildings take longer to put out than fires in older buildings.'
-      reason: 'affects the length of a call rather than the number of calls.'
-    - text: 'The department employs more firefighters today than it employed thirty years ago.'
-      reason: 'increases the staff available but not the occasions for sending them.'
-    - text: 'Smoke detectors are sometimes set off by ordinary cooking.'
-      reason: 'suggests false alarms, which are said to have declined.'
-    - text: "Most of the city's fires occur in the winter."
-      reason: 'concerns timing and leaves the yearly total unexplained.'
+    - text: 'Smoke detectors often summon crews when there is only burned toast.'
+      reason: 'describes false alarms, which have become less frequent.'
+    - text: 'Modern furnishings burn so fast that each fire needs more firefighters.'
+      reason: 'affects the size of each response, not the number of calls.'
+    - text: 'Suburbs with fire departments of their own have grown up around the city.'
+      reason: "adds people outside the area that the city's crews serve."
+    - text: 'Police officers now handle the road accidents once left to fire crews.'
+      reason: 'takes a kind of call away from the department.'
   solution: >-
     The puzzle arises only if we suppose that fire crews respond to nothing but fires and
     false alarms. Both of those have declined, so the growth must come from some third kind
@@ -197,14 +197,14 @@
     text: 'Brannock pays for materials and labor months before customers pay for an order.'
     reason: 'makes rapid growth consume cash ahead of the profit.'
   distractors:
-    - text: 'Brannock gave discounts to several of the customers who placed the largest orders last year.'
-      reason: 'trims the margin, but every order was still profitable.'
-    - text: "Several of Brannock's competitors went out of business last year after their customers failed to pay."
-      reason: "may explain the new orders, though Brannock's own customers all paid."
-    - text: 'Brannock requires its customers to pay half of the price of an order at the time that they place it.'
-      reason: 'brings cash in early and so makes the shortage harder to explain.'
-    - text: "Brannock's profit per order was no higher than in earlier years."
-      reason: 'still leaves three times as many profitable orders.'
+    - text: "Brannock's customers pay for an order weeks before Brannock must pay its suppliers."
+      reason: 'would make rapid growth bring cash in ahead of the costs.'
+    - text: "Brannock won many of last year's orders by giving discounts to large customers."
+      reason: 'trims the margin, but every order still earned a healthy profit.'
+    - text: 'Furniture makers that grow quickly often accept customers who later fail to pay.'
+      reason: "does not apply, since all of Brannock's customers pay in full."
+    - text: "Brannock's accounts deduct a sum for wear on machinery, though no money is paid out."
+      reason: 'would leave the company with more cash than its profit suggests.'
   solution: >-
     Profit compares what an order brings in with what it costs, whenever the money moves;
     cash depends on timing. If costs are paid first, a company whose orders have tripled is
@@ -221,14 +221,14 @@
     text: 'The sea has risen a hundred meters since the first settlers came.'
     reason: "puts the earliest shoreline out of the searchers' reach."
   distractors:
-    - text: 'The interior offered the settlers more large game than the coast did.'
-      reason: 'explains the later move inland but not the absence of earlier coastal sites.'
-    - text: "Most of Meridia's archaeologists work at universities in coastal cities."
-      reason: 'would, if anything, favor discoveries on the coast.'
-    - text: 'The inland settlements have been dated by several independent methods.'
-      reason: 'confirms one side of the puzzle without resolving it.'
-    - text: "The tools found inland resemble those used in the settlers' original homeland."
-      reason: 'shows where the people came from and not where their first camps went.'
+    - text: 'Building work, which often exposes old sites, is commonest on the coast.'
+      reason: 'should make coastal sites the easier ones to find.'
+    - text: 'Shell heaps left by coastal camps outlast the traces of inland ones.'
+      reason: 'predicts that the oldest surviving sites would be coastal.'
+    - text: 'The interior offered far more large game than the shores did.'
+      reason: 'gives a reason to move inland eventually, not for the absence of earlier coastal sites.'
+    - text: 'Remains of seafood yield dates that make a site seem older than it is.'
+      reason: 'would make coastal sites appear the oldest of all.'
   solution: >-
     What archaeologists find depends on what survives where they can look. They have
     searched the *present* coast, but the settlers lived on the coast of their own time. If
@@ -245,14 +245,14 @@
     text: 'In the time that one long-term resident occupies a bed, dozens of short-term residents pass through another.'
     reason: 'explains how a small share of people can fill most of the beds.'
   distractors:
-    - text: 'People who had lived at the shelter for a long time were more willing than the others to talk at length with the researcher.'
-      reason: 'cannot have skewed the count, since everyone was interviewed.'
-    - text: 'The shelter admits considerably more people during the winter than it does at other times of year.'
-      reason: 'suggests an unusual night, but the night is described as ordinary.'
-    - text: 'Many of those who leave within two weeks go on to stay at other shelters in the city.'
-      reason: "questions the director's description but does not explain who was at Eastgate."
-    - text: 'The shelter has had the same number of beds for five years.'
-      reason: 'holds capacity steady without connecting the two figures.'
+    - text: 'People who have lived at a shelter for months are far more willing than newcomers to talk to a researcher.'
+      reason: 'suggests a biased sample, but the researcher interviewed everyone.'
+    - text: 'On the coldest nights of the year, the shelter fills with people who leave as soon as the weather improves.'
+      reason: 'concerns unusual nights and does not show how so few people fill most beds on ordinary ones.'
+    - text: 'Many of those who leave within two weeks have not found homes but have merely moved on to other shelters.'
+      reason: "challenges the director's view without reconciling the two figures for Eastgate."
+    - text: 'Long-term residents tend to understate how long they have stayed, for fear of being asked to move out.'
+      reason: 'would make the true gap between the figures wider still.'
   solution: >-
     The records count each person once, while a single night's census favors those who stay
     longest. Imagine ten beds. Six hold the same six people all year, and the other four
@@ -266,17 +266,17 @@
 
     Each of the following, if true, helps to explain the decline in revenue EXCEPT:
   key:
-    text: "Printing and mailing the extra copies raised the publisher's costs."
+    text: 'Postal rates for magazines rose sharply at the start of the year.'
     reason: 'concerns expenses, which reduce profit but not revenue.'
   distractors:
-    - text: 'The price of a subscription was cut sharply for new and existing subscribers.'
-      reason: 'helps, since more subscribers can bring in less money at a lower price.'
-    - text: "The magazine's largest advertiser went out of business at the start of the year."
-      reason: 'helps by removing a source of advertising revenue.'
-    - text: 'Competition from websites forced the magazine to reduce its rates for advertisements.'
-      reason: 'helps by lowering what each advertisement earns.'
-    - text: 'Many readers switched to a much cheaper digital subscription.'
-      reason: 'helps by reducing the average amount that a subscriber pays.'
+    - text: 'A discount offered to new subscribers was extended to existing ones.'
+      reason: 'lowers what each subscriber pays.'
+    - text: 'Tobacco companies, long its best clients, were barred from advertising.'
+      reason: 'removes a major source of advertising revenue.'
+    - text: 'Websites began selling space for less, and the magazine matched them.'
+      reason: 'lowers what each advertisement brings in.'
+    - text: 'Many readers switched from print to a much cheaper digital edition.'
+      reason: 'keeps circulation up while reducing income from subscriptions.'
   solution: >-
     Revenue can fall while circulation rises if each subscriber pays less or if advertisers
     pay less, and four choices describe one or the other. The remaining choice sounds like

@@ -8,14 +8,14 @@
     text: The pool was closed for repairs during most of July and August.
     reason: explains a low total even if demand was high on every open day.
   distractors:
-    - text: Sales of cold drinks in Belmar were unusually high last summer.
-      reason: confirms the heat without explaining the attendance.
-    - text: The pool stayed open an hour later on weekends last summer than in earlier years.
-      reason: should have raised attendance, which deepens the puzzle.
-    - text: Most of the people who use the pool live within two miles of it.
-      reason: describes the users but identifies nothing that changed.
-    - text: The summer before last was slightly cooler than average.
-      reason: gives a reason for attendance to rise last summer, not to fall.
+    - text: 'A nearby lake was closed to swimmers for most of last summer.'
+      reason: 'removes an alternative and so should have sent more people to the pool.'
+    - text: 'Swimmers stay much longer at the pool on very hot days.'
+      reason: 'concerns the length of visits, not why there were so few.'
+    - text: "Small children, formerly uncounted, were included in last summer's total."
+      reason: 'would raise the recorded attendance rather than lower it.'
+    - text: 'A water park opened in the next town just after the summer ended.'
+      reason: 'adds a competitor too late to have affected the summer.'
   solution: Heat should have brought more swimmers, and neither price nor population kept them away. Look for something else that was different last summer and would reduce the total. Total attendance is swimmers per day multiplied by days open. The facts given bear on the first factor and leave the second free to change.
 - id: thicker-phone-glass
   difficulty: -0.5
@@ -27,33 +27,33 @@
     text: Because the new glass was heavily advertised, far fewer buyers now keep their phones in protective cases.
     reason: shows that owners gave up one protection when they gained another.
   distractors:
-    - text: Quillon has sold many more phones with the new glass than it ever sold with the old glass.
-      reason: could raise the number of cracked screens but not the proportion.
-    - text: Replacing a screen made of the new glass costs considerably more than replacing one made of the old glass did.
-      reason: concerns what happens after a crack and should make owners more careful.
-    - text: Even the new glass usually cracks when a phone falls onto concrete from an upstairs window.
-      reason: names a limit that the old glass shared, so it cannot explain an increase.
-    - text: Several of Quillon's competitors have begun to use the same glass in their own phones.
-      reason: concerns other companies' phones.
+    - text: 'Because the new glass was heavily advertised, Quillon has sold far more phones than it ever did before.'
+      reason: 'could raise the number of cracked screens, but not the proportion.'
+    - text: 'The new glass has attracted mainly cautious buyers, who drop their phones less often than others do.'
+      reason: 'should have lowered the proportion even further.'
+    - text: 'Most falls that crack a screen are from so great a height that neither kind of glass could survive them.'
+      reason: 'would explain little improvement, but not a higher proportion.'
+    - text: 'Because the new glass is costly to replace, more owners go on using their phones after the screen cracks.'
+      reason: 'concerns what owners do after a crack, not how many have one.'
   solution: The glass is stronger in the laboratory, so something outside the laboratory must have changed for the worse. The answer must explain a higher proportion, not merely show that cracks remain possible. Stronger glass without a case can be more fragile, in practice, than weaker glass with one.
 - id: tall-trees-lightning
   difficulty: 0.5
   stem: |-
-    In the Sarawe rain forest, lightning strikes the tall tonka tree more often than it strikes trees of any other species, and a strike usually does a tonka tree some minor damage. Ecologists who followed individual tonka trees for several decades were therefore surprised to find that those that had been struck went on to grow faster and produce more seeds than did similar tonka trees that had not.
+    In the Sarawe rain forest, lightning strikes the tall tonka tree more often than it strikes trees of any other species, and a strike usually does a tonka tree some minor damage. Ecologists who followed individual tonka trees for several decades were therefore surprised to find that those that had been struck went on to grow faster and produce more seeds than did tonka trees, previously just as large and vigorous, that had not.
 
     Which of the following, if true, does most to explain the ecologists' finding?
   key:
     text: A strike kills most of the vines that shade a tonka tree's leaves.
     reason: gives struck trees a benefit that can outweigh minor damage.
   distractors:
-    - text: The wood of the tonka tree conducts electricity well and so is heated very little by a strike.
-      reason: explains why the damage is minor, but not why struck trees do better than unstruck ones.
-    - text: Trees of most other species in the forest die within two years of being struck.
-      reason: compares species, whereas the finding compares tonka trees with one another.
-    - text: Tonka trees produce more seeds in years with many thunderstorms than in dry years.
-      reason: applies to struck and unstruck trees alike.
-    - text: A tonka tree that has been struck once is likely to be struck again within a decade.
-      reason: adds more damage and no advantage.
+    - text: 'Tonka wood conducts electricity so well that a strike barely heats it.'
+      reason: 'explains why the trees survive, not why they do better afterward.'
+    - text: 'Stormy years bring the rain that tonka trees need to set seed.'
+      reason: 'benefits struck and unstruck trees alike.'
+    - text: 'Lightning most often hits the trees that are already the most vigorous.'
+      reason: 'does not apply, since the trees compared were equally vigorous beforehand.'
+    - text: 'A strike drives off the ants that defend a tonka tree against caterpillars.'
+      reason: 'adds a further harm to the struck trees.'
   solution: Surviving lightning is one thing; profiting from it is another. The answer must give a struck tonka tree an advantage over an unstruck one, such as freedom from plants that take its light. Check which two groups the finding compares before you look at the choices.
 - id: time-per-tax-return
   difficulty: 1.3
@@ -65,14 +65,14 @@
     text: A home version of the software, released that year, led most clients with simple returns to prepare their own.
     reason: leaves the firm with a more complex mix of returns, which can raise the average though each takes less time.
   distractors:
-    - text: The time that the software saved allowed the firm to accept many more clients that year than it had ever served before.
-      reason: increases total hours, not hours per return.
-    - text: The firm, which had previously billed its clients by the hour, began that year to charge a fixed fee for each return.
-      reason: gives the firm a reason to work faster, not slower.
-    - text: The software saved more hours on the firm's most complex returns than it saved on the firm's simplest returns.
-      reason: follows from a saving of one-third and still means that every return took less time.
-    - text: Several competing firms adopted the same software that year and reported similar savings in staff time.
-      reason: confirms that the software works and leaves the higher average unexplained.
+    - text: 'The time that the software saved allowed the firm to accept many more clients of the kinds it already served.'
+      reason: 'raises total hours but not the time per return.'
+    - text: 'A specialist firm that opened nearby that year drew away most of the clients with the most complex returns.'
+      reason: 'leaves a simpler mix, which should have lowered the average further.'
+    - text: "The software saved many hours on the firm's few complex returns but only minutes on its many simple ones."
+      reason: 'still describes a saving on every return, so the average could not rise.'
+    - text: 'At many firms, staff who distrust new software spend longer checking its results than it has saved them.'
+      reason: 'does not apply, since here the software cut staff time as promised.'
   solution: Each kind of return takes less time, yet the average rose. That can happen only if the mix shifted toward the kinds that take longest.
 - id: gold-price-and-output
   difficulty: 2
@@ -84,12 +84,12 @@
     text: Ore poor in gold, which cannot be recovered once digging has moved past it, is worth milling only when prices are high.
     reason: explains why high prices send poorer ore through a mill of fixed capacity, yielding less gold a month.
   distractors:
-    - text: Enlarging the mill would take several years and would cost more than the mine could recover even at very high gold prices.
-      reason: explains why output does not rise, but not why it falls.
-    - text: When the price of gold is high, the mine's owners hold part of each month's output in storage instead of selling it at once.
-      reason: would reduce sales, whereas the puzzle concerns output.
-    - text: High gold prices lead other mines to reopen, raising the wages that Kestrel must pay in order to keep its mill fully staffed.
-      reason: raises costs, but the mill still runs at capacity, so output is unexplained.
-    - text: The richest ore at the mine was extracted in its first years, and the ore has been growing steadily poorer ever since that time.
-      reason: predicts a steady decline at any price, not a fall tied to rising prices.
+    - text: "When the price is high, the mine's owners hold back part of each month's gold in the hope of a further rise."
+      reason: 'reduces the gold sold, whereas it is the gold produced that falls.'
+    - text: 'Rich ore, which can be reached at any time, earns the most if it is saved for milling when prices are high.'
+      reason: 'predicts more gold a month when prices are high.'
+    - text: 'High prices lead other mines to reopen, raising the wages that Kestrel must pay to keep its mill staffed.'
+      reason: 'raises costs, but the mill runs at full capacity regardless.'
+    - text: "The mine's richest ore was dug in its first years, and the ore has been growing steadily poorer ever since."
+      reason: 'predicts a steady decline, not one that follows the price.'
   solution: 'The tonnage milled never changes, so less gold must mean poorer ore. Look for a reason why a high price would make a profit-seeking manager choose poorer ore: it has become profitable, and it must be taken now or never.'

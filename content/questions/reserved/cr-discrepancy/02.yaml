@@ -8,14 +8,14 @@
     text: Most of the cinema's patrons buy snacks and drinks, on which the cinema makes a large profit.
     reason: identifies other income that grows with attendance.
   distractors:
-    - text: The cinema shows the same films on Tuesdays as on other evenings of the week.
-      reason: identifies no source of additional money.
-    - text: Tuesday had long been the evening on which attendance was lowest.
-      reason: explains why the discount was offered, not why it paid.
-    - text: A competing cinema has also lowered its prices on Tuesday evenings.
-      reason: would, if anything, draw customers away.
-    - text: The cinema has had to assign an additional usher to Tuesday evenings.
-      reason: adds a cost and deepens the puzzle.
+    - text: 'Most of the new Tuesday patrons used to come on weekends, when they paid the full price.'
+      reason: "describes a loss on other evenings and adds nothing to Tuesday's profit."
+    - text: 'Showing a film to a full house costs the cinema no more than showing it to an empty one.'
+      reason: 'keeps costs level, so lower ticket revenue should still have meant lower profit.'
+    - text: 'People who see a film on Tuesday often recommend it to friends, who then come on the weekend.'
+      reason: 'could raise weekend profit, but the increase is on Tuesday evenings.'
+    - text: 'Tuesday had long been the evening on which the cinema had the largest number of unsold seats.'
+      reason: 'explains the choice of evening, not how profit rose as ticket revenue fell.'
   solution: Ticket revenue fell and costs did not, so profit can have risen only through some other revenue. Twice as many patrons buy about twice as many snacks. The passage speaks of revenue from tickets in one sentence and of total profit in the next. That change of terms shows where the explanation lies.
 - id: plover-cages
   difficulty: -0.2
@@ -27,14 +27,14 @@
     text: Falcons on Harne Beach have learned to wait near the cages and seize the adult plovers as they walk out.
     reason: gives the cages a cost that can outweigh the additional chicks.
   distractors:
-    - text: Foxes on Harne Beach now feed mainly on rabbits and on the eggs of other birds.
-      reason: confirms that the cages work against foxes.
-    - text: Plovers throughout the region have suffered from the loss of their winter feeding grounds.
-      reason: affects all the beaches and so cannot explain the difference.
-    - text: Even inside the cages, some eggs are washed away by unusually high tides.
-      reason: describes a loss that uncaged nests suffer too.
-    - text: The wardens remove each cage soon after the chicks have left the nest.
-      reason: leaves the chicks no worse off than those on other beaches.
+    - text: "Plovers from all of the region's beaches winter in one marsh, which is steadily being drained."
+      reason: "affects the other beaches' plovers just as much."
+    - text: 'Chicks leave the cages within a day of hatching, and foxes catch them as easily as on other beaches.'
+      reason: 'limits the benefit of the cages but does not make Harne Beach worse than the rest.'
+    - text: 'Foxes that can no longer reach eggs on Harne Beach have moved to the beaches without cages.'
+      reason: 'predicts a faster decline on the other beaches.'
+    - text: 'The cages give no protection against the high tides that wash away nests on every beach.'
+      reason: 'names a danger that all the beaches share.'
   solution: The answer must make Harne Beach worse than beaches without cages, despite better hatching. A cage that advertises the parents' location to another predator does that. A population depends on the survival of adults as well as on hatching, and the evidence of success covers hatching alone.
 - id: renovation-advice
   difficulty: 0.4
@@ -46,14 +46,14 @@
     text: An agent's contract with a seller usually expires in less time than a renovation takes.
     reason: shows that the agent would risk the whole commission for a slight increase in it.
   distractors:
-    - text: Buyers in Wexcombe are generally unwilling to undertake renovations themselves.
-      reason: explains the price premium, not the agents' silence.
-    - text: Agents in Wexcombe receive a higher percentage on sales that exceed a certain price.
-      reason: gives agents more reason to recommend renovation.
-    - text: The cost of renovating a house in Wexcombe has risen somewhat over the past several years.
-      reason: is already allowed for, since the premium exceeds the cost.
-    - text: Most sellers in Wexcombe follow whatever advice their agents give them about a sale.
-      reason: makes the advice more effective and its absence more puzzling.
+    - text: 'An agent attracts new clients mainly by advertising the high prices of past sales.'
+      reason: 'gives agents one more reason to want the higher price.'
+    - text: 'Local builders pay a fee to any agent whose client hires them to do a renovation.'
+      reason: 'gives agents a further reason to recommend renovating.'
+    - text: 'In most towns, the houses that get renovated are those that were more desirable anyway.'
+      reason: 'does not apply, since the comparison in Wexcombe is between similar houses.'
+    - text: 'A renovated house usually takes fewer showings to sell than one that is not renovated.'
+      reason: 'saves the agent work and so deepens the puzzle.'
   solution: 'Renovation benefits the seller, and seemingly the agent too. Look for a way in which their interests differ: the agent gains only if the sale occurs while the contract lasts. A small percentage of the premium is little reward for risking the percentage on the whole price.'
 - id: older-drivers-per-mile
   difficulty: 1.1
@@ -65,14 +65,14 @@
     text: Older drivers do more of their driving on city streets, where collisions per mile are far more frequent.
     reason: explains the overall gap by the mix of roads.
   distractors:
-    - text: Older drivers cover far fewer miles in a year, on both kinds of road, than middle-aged drivers do.
-      reason: concerns total distance, for which a rate per mile already adjusts.
-    - text: Older drivers are more likely than middle-aged drivers to be injured when they are in a collision.
-      reason: concerns the consequences of collisions rather than their number.
-    - text: Middle-aged drivers travel at higher speeds on highways, where collisions are most likely to be serious.
-      reason: concerns severity and leaves the rates unexplained.
-    - text: Many older drivers whose eyesight has deteriorated give up driving before they have been in any collision.
-      reason: may explain the equal rates on each road but not the unequal overall rate.
+    - text: 'Older drivers cover far fewer miles in a year, and drivers who get little practice have more collisions per mile.'
+      reason: 'would raise their rate on each kind of road, where no difference was found.'
+    - text: 'Older drivers are more easily injured, and collisions that cause injuries are more likely to be reported.'
+      reason: 'would inflate their rate on each kind of road as well as overall.'
+    - text: 'Older drivers do more of their driving in daylight, when collisions per mile are far less frequent.'
+      reason: 'should give them a lower overall rate, not a higher one.'
+    - text: 'Older drivers whose eyesight has begun to fail usually give up driving before they have a collision.'
+      reason: 'leaves the safer older drivers on the road and does not explain their higher overall rate.'
   solution: Two groups with equal rates on each kind of road can differ overall only if they divide their miles differently. The older group must drive more on the riskier kind.
 - id: rising-satisfaction
   difficulty: 1.6
@@ -84,12 +84,12 @@
     text: The customers who were least pleased to begin with have been the quickest to change suppliers.
     reason: shows that worsening service removes low ratings from the survey.
   distractors:
-    - text: Most of the customers consider the strength of an adhesive more important than punctual delivery.
-      reason: could explain why ratings fell little, but not why they rose.
-    - text: The manufacturer's chief competitors have made their own deliveries more punctual during the period.
-      reason: should make customers less satisfied by comparison.
-    - text: The survey asks about overall satisfaction and includes no question specifically about deliveries.
-      reason: might hide the decline but provides no cause of an increase.
-    - text: Many of the customers keep enough adhesive in stock that a late delivery does them no harm.
-      reason: makes lateness harmless to some, which would leave their ratings flat.
+    - text: 'The customers who are most annoyed by late deliveries are the slowest to return the survey.'
+      reason: 'cannot matter, since nearly all of those surveyed do respond.'
+    - text: 'The customers who once gave the highest ratings were those who most valued punctual delivery.'
+      reason: 'predicts a sharp fall in the average.'
+    - text: 'Most customers keep enough adhesive in stock that a late delivery does them no harm.'
+      reason: 'would explain why satisfaction has not fallen, but not why it has risen.'
+    - text: 'Customers in many industries flatter an unreliable supplier in the hope of being served first.'
+      reason: "does not apply, as there is no reason to doubt these customers' honesty."
   solution: Several choices explain why satisfaction might not fall; only one explains a rise. The survey covers current customers, so the average goes up when the unhappy ones leave, even if no individual is happier.

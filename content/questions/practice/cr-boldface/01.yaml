@@ -5,17 +5,17 @@
 
     In the argument given, the two portions in boldface play which of the following roles?
   key:
-    text: "The first is a fact offered in support of the argument's recommendation; the second is that recommendation."
+    text: 'The first is a fact offered in support of a recommendation; the second is that recommendation.'
     reason: 'matches a premise followed by the conclusion.'
   distractors:
-    - text: "The first is the argument's recommendation; the second is a fact offered in support of it."
-      reason: 'reverses the two roles.'
-    - text: "The first is an objection to a proposal; the second is the argument's reply to that objection."
-      reason: 'treats the crowding as an objection, though it is the reason for the proposal.'
-    - text: "The first is a claim that the argument disputes; the second is the argument's conclusion."
-      reason: 'is right about the second, but the author accepts the first.'
-    - text: 'The first and the second are both evidence for a conclusion that is left unstated.'
-      reason: 'overlooks that the second states the conclusion.'
+    - text: 'The first describes a problem; the second is a remedy that the argument finds too costly to adopt.'
+      reason: 'is right about the first, but the author endorses the second boat and says that it would pay.'
+    - text: 'The first describes a problem; the second is an intermediate conclusion that supports a broader recommendation.'
+      reason: 'supposes a further step, but the argument ends with the advice to lease a boat.'
+    - text: "The first is evidence cited by the argument's opponents; the second is a remedy that it finds too costly."
+      reason: "invents opponents; both the evidence and the remedy are the author's own."
+    - text: 'The first is a fact that the argument seeks to explain; the second is the explanation that it favors.'
+      reason: 'treats advice as an explanation; the author never asks why the ferry is crowded.'
   solution: >-
     Find the conclusion first: "Therefore" and "should" mark the second portion. Then ask
     what the first does for it. Passengers left behind are a reason to add a boat, so the
@@ -32,14 +32,14 @@
     text: 'The first is an explanation that the argument questions; the second supports the explanation that the argument prefers.'
     reason: 'places each portion on its proper side.'
   distractors:
+    - text: 'The first is the event that the argument seeks to explain; the second is the explanation that the argument puts forward.'
+      reason: "confuses the merchants' inference with the event, which is the sale, and evidence with the explanation."
+    - text: 'The first is evidence for a view that the argument rejects; the second is the explanation that it puts forward instead.'
+      reason: 'calls the first evidence, but it is the rejected view itself.'
+    - text: 'The first is a claim that the argument concedes; the second is a reason for denying that it accounts for the event.'
+      reason: 'has the author concede a cash shortage, although the purchase of land is cited against one.'
     - text: 'The first is an explanation that the argument questions; the second is the alternative explanation that the argument puts forward.'
       reason: 'mistakes evidence for the alternative, which comes in the last sentence.'
-    - text: "The first is the event that the argument seeks to explain; the second supports the argument's explanation."
-      reason: "confuses the merchants' inference with the event, which is the sale."
-    - text: 'The first is evidence for a view that the argument rejects; the second is evidence against that view.'
-      reason: 'calls the first evidence, but it is the view itself.'
-    - text: "The first is the argument's conclusion; the second is a consideration that weighs against it."
-      reason: "gives the author the merchants' conclusion."
   solution: >-
     The event is the sale. The merchants explain it by a cash shortage (first portion), and
     the author by a planned move (last sentence). The family's remarks about heat are a
@@ -57,14 +57,14 @@
     text: 'The first is a conclusion drawn in order to support a further conclusion; the second is that further conclusion.'
     reason: 'identifies the intermediate and main conclusions.'
   distractors:
-    - text: 'The first is the main conclusion of the argument; the second is a consideration that is offered in support of that conclusion.'
-      reason: 'reverses the direction of support.'
-    - text: 'The first is a premise for which the argument offers no support; the second is the main conclusion of the argument.'
-      reason: 'ignores the sentence on secrecy, which supports the first.'
-    - text: "The first is an intermediate conclusion; the second is a point conceded to the argument's opponents."
-      reason: 'confuses the second with the concession that follows it.'
-    - text: 'The first is an exception to a rule that the argument defends; the second states that rule.'
-      reason: 'makes the portions conflict, though one supports the other.'
+    - text: 'The first is a premise for which no support is given; the second is an intermediate conclusion drawn from it.'
+      reason: 'overlooks that the first is inferred from the point about secrecy, and nothing is inferred from the second.'
+    - text: 'The first is a premise for which no support is given; the second is a drawback conceded in a method that is defended.'
+      reason: 'makes the author a defender of the rankings, when the concession runs the other way.'
+    - text: 'The first is a fact that the argument seeks to explain; the second is an intermediate conclusion in that explanation.'
+      reason: 'treats the second as a step toward explaining the first, but it is drawn from the first.'
+    - text: "The first is a point granted to the argument's opponents; the second is the conclusion reached in spite of it."
+      reason: 'misplaces the concession, which is that patent counts are easy to verify.'
   solution: >-
     Both portions carry conclusion markers, so test the direction. "Some inventive firms
     hold few patents, therefore the rankings can mislead" makes sense; the reverse does not.
@@ -83,14 +83,14 @@
     text: 'offering a different explanation for the increase that she cites'
     reason: "describes his appeal to the other pool's closure."
   distractors:
-    - text: 'questioning the accuracy of the attendance figures on which she relies'
-      reason: 'misreads him; he accepts that attendance rose.'
-    - text: 'arguing that the change she describes has had harmful side effects'
-      reason: 'attributes to him a complaint that he never makes.'
-    - text: 'pointing out that her conclusion contradicts one of her own premises'
-      reason: 'alleges an inconsistency, whereas he adds new information.'
-    - text: 'proposing a better way to attract new swimmers'
-      reason: 'treats a remark about causes as a recommendation.'
+    - text: 'suggesting that the new hours will lose their appeal once the novelty fades'
+      reason: 'names a doubt about how long new swimmers will stay, whereas Kofi doubts that the hours attracted them.'
+    - text: 'arguing that she has mistaken the effect of a change for its cause'
+      reason: 'would have Kofi say that higher attendance led to the earlier opening, which he does not.'
+    - text: 'giving a reason to think that her figure counts the same swimmers twice'
+      reason: 'attacks the figure, but Kofi accepts that more people are coming.'
+    - text: 'pointing out that the change she describes has harmed a neighboring pool'
+      reason: "misreads the neighboring pool's closure, which was for repairs."
   solution: >-
     Ask what the second speaker accepts and what he disputes. Kofi grants the rise in
     attendance but traces it to the closure of a neighboring pool instead of to the new
@@ -107,14 +107,14 @@
     text: 'The first is an accepted claim used to support a view the engineer rejects; the second is a ground for rejecting it.'
     reason: 'captures both the concession and the rebuttal.'
   distractors:
-    - text: 'The first is a prediction whose accuracy the engineer disputes; the second is the evidence offered against that prediction.'
-      reason: 'misses "So it would," by which the engineer accepts the prediction.'
-    - text: "The first is the conclusion reached by the engineer's opponents; the second is the conclusion reached by the engineer."
-      reason: 'promotes two pieces of evidence to conclusions.'
+    - text: "The first is a prediction whose accuracy the engineer disputes; the second is the main conclusion of the engineer's argument."
+      reason: 'ignores "So it would," with which the engineer accepts the prediction.'
     - text: "The first is an accepted claim used to support a view the engineer rejects; the second is the engineer's main conclusion."
-      reason: 'starts well, but "for" introduces a reason; the conclusion comes just before it.'
-    - text: "The first is evidence for the engineer's main conclusion; the second is a drawback that the engineer concedes to opponents."
-      reason: 'assigns each portion to the wrong side.'
+      reason: 'is right about the first, but "for" marks the second as a reason for the conclusion.'
+    - text: "The first is the conclusion of the engineer's opponents; the second is a fact that they have cited in support of it."
+      reason: "mistakes the opponents' evidence for their conclusion and hands them the engineer's own fact."
+    - text: "The first is an opponents' premise that the engineer turns into support; the second is the engineer's main conclusion."
+      reason: "has the silt support the engineer's case, though it is only conceded and outweighed."
   solution: >-
     An author can accept opponents' evidence and deny their conclusion. The engineer agrees
     about the silt, denies that salmon will suffer in the long run, and backs that denial
@@ -132,14 +132,14 @@
     text: 'supporting a recommendation about one activity by appeal to its resemblance to another activity'
     reason: 'describes the analogy with chess.'
   distractors:
-    - text: 'deriving a general rule from the results of a number of actual negotiations'
-      reason: 'refers to cases that are never presented.'
-    - text: 'suggesting that those who hold the opposing view do so out of self-interest'
-      reason: "invents an attack on the managers' motives."
-    - text: 'showing that skill in one activity tends to improve performance in another'
-      reason: 'misreads the comparison as a claim that chess trains negotiators.'
-    - text: 'citing the opinion of experts to discredit a common practice'
-      reason: 'mentions authorities, but none is cited.'
+    - text: 'undermining a comparison between two activities by pointing to a difference between them'
+      reason: 'describes an attack on an analogy, whereas the author relies on one.'
+    - text: 'arguing that practice in one activity develops skills that carry over to another'
+      reason: 'would have the author recommend playing chess, which is only a comparison.'
+    - text: 'showing that a policy has had the opposite of the effect that its supporters intended'
+      reason: "requires evidence about the results of the managers' policy, and none is given."
+    - text: 'deriving a recommendation from a principle that its opponents have themselves stated'
+      reason: 'attributes the point about chess to the managers, who have said nothing of the kind.'
   solution: >-
     The author takes a case in which the answer seems obvious, learning chess, names the
     feature that it shares with negotiation, and carries the lesson across. That is argument
@@ -154,17 +154,17 @@
 
     In the consultant's argument, the portions in boldface play which of the following roles?
   key:
-    text: 'The first is a generalization that the consultant accepts; the second is part of the reason for thinking that it will not hold in the case at issue.'
+    text: 'The first is a generalization that the consultant accepts; the second is part of the reason for not applying it to one case.'
     reason: 'recognizes an exception to an accepted pattern.'
   distractors:
-    - text: 'The first is a generalization that the consultant seeks to show is false; the second is a finding presented as a counterexample to that generalization.'
-      reason: 'overstates the attack; an exception does not refute what "ordinarily" happens.'
-    - text: 'The first is a generalization that the consultant accepts; the second is a prediction that the consultant derives from it.'
-      reason: 'is wrong about the second, which is an independent premise.'
-    - text: "The first is the position that the consultant's argument opposes; the second is the consultant's main conclusion."
-      reason: "confuses the general pattern with the directors' expectation, and a premise with the conclusion."
-    - text: "The first is evidence for the consultant's conclusion; the second is a circumstance that limits that conclusion."
-      reason: 'reverses the sides that the two portions favor.'
+    - text: 'The first is a generalization that the consultant seeks to refute; the second is an intermediate conclusion drawn in that refutation.'
+      reason: 'has the consultant deny the general pattern, though the consultant asserts it and explains it.'
+    - text: 'The first is a generalization that the consultant seeks to refute; the second is a point conceded to those who rely on it.'
+      reason: 'is wrong on both counts: the first is accepted, and the second tells against the directors.'
+    - text: 'The first is the prediction that the consultant opposes; the second is an intermediate conclusion drawn in opposing it.'
+      reason: "confuses the general pattern with the directors' prediction about the Ledger; the second is simply asserted."
+    - text: 'The first is a pattern that the consultant seeks to explain; the second is part of the explanation that the consultant gives for it.'
+      reason: 'misplaces the explanation, which is the "because" clause; the second shows why the pattern will not hold.'
   solution: >-
     The consultant asserts the first portion and even explains why it is true. What is
     denied is only that the pattern applies to the Ledger. The second portion, together with
@@ -180,14 +180,14 @@
     text: 'The first is the position that the argument defends; the second is a reason given for that position.'
     reason: 'identifies a conclusion stated first and a premise stated later.'
   distractors:
-    - text: 'The first is the position that the argument defends; the second is a point granted to those who disagree.'
-      reason: 'confuses the second with the concession about elegance.'
-    - text: 'The first is a proposal that the argument goes on to reject; the second is the reason given for rejecting it.'
-      reason: 'takes "But" to oppose the first sentence, though it opposes the second.'
-    - text: "The first is a reason given for the argument's position; the second states that position."
-      reason: 'reverses premise and conclusion.'
-    - text: 'The first describes a problem; the second describes a way of solving it.'
-      reason: 'has things backward, since disease is the problem.'
+    - text: 'The first is a proposal that the argument goes on to reject; the second is a point granted to its supporters.'
+      reason: "treats the author's own recommendation as someone else's; it is never rejected."
+    - text: 'The first is the position that the argument defends; the second is a point granted to its opponents.'
+      reason: 'picks the wrong concession, which is the remark about an elegant appearance.'
+    - text: 'The first is a proposal that the argument goes on to reject; the second is an unintended effect of that proposal.'
+      reason: 'makes disease a result of mixed planting, when it is the reason for it.'
+    - text: 'The first is a principle that is assumed without support; the second is inferred from it.'
+      reason: 'reverses the support, since the fact about disease is the ground for the recommendation.'
   solution: >-
     A conclusion can come first. The author recommends mixed planting, concedes one
     advantage of the alternative, and then returns with "But" to the reason for the
@@ -205,14 +205,14 @@
     text: 'It challenges a principle by showing that it excludes things its proponent endorses.'
     reason: 'describes the use of the accounting system, legal advice and audit.'
   distractors:
-    - text: 'It establishes that a project is worthwhile by likening it to projects that have proved profitable.'
-      reason: 'overstates the conclusion, which is only that one reason for refusal fails.'
     - text: 'It accepts a principle but argues that the case in question is a legitimate exception to it.'
-      reason: 'has the author accept the very principle under attack.'
-    - text: 'It disputes a factual claim by showing how a certain return could in fact be measured.'
-      reason: 'misreads the author, who grants that the return cannot be measured.'
-    - text: 'It discredits a decision by exposing the hidden motive behind it.'
-      reason: 'supplies a motive that the author never suggests.'
+      reason: 'has the author keep the rule, but the examples are meant to show that the rule itself is faulty.'
+    - text: 'It establishes that a project is worthwhile by likening it to others that have proved so.'
+      reason: 'overstates the conclusion, which is only that one reason for refusing is inadequate.'
+    - text: 'It shows that a project meets the very standard that was invoked in order to reject it.'
+      reason: "would require showing that the laboratory's return can be measured, which is never claimed."
+    - text: "It infers from an inconsistency in a person's decisions that her stated reason is insincere."
+      reason: 'adds a charge about her motives; the author calls her ground inadequate, not pretended.'
   solution: >-
     The author applies the finance chief's rule to other spending and gets results that she
     herself would refuse. That shows the rule to be faulty. Note the modest conclusion: her
@@ -228,14 +228,14 @@
     text: "The first is evidence used both by the excavators and by the author; the second is evidence against the excavators' view."
     reason: 'notices that the author reuses the first fact.'
   distractors:
-    - text: "The first is evidence that the author treats as irrelevant to the ship's history; the second is evidence for the author's own view."
-      reason: 'overlooks "given where its jars originated," which relies on the first.'
-    - text: 'The first is evidence cited by the excavators; the second is an intermediate conclusion that the author draws from that evidence.'
-      reason: 'calls the second an inference, but it is a separate observation.'
-    - text: 'The first is a finding reported by the excavators; the second is evidence that the author uses to cast doubt on that finding.'
-      reason: 'confuses doubting an interpretation with doubting the finding.'
-    - text: 'The first is the interpretation that the author sets out to challenge; the second is the observation on which that challenge rests.'
-      reason: 'mistakes the fact for the interpretation placed on it.'
+    - text: "The first is evidence that the author concedes but makes no use of; the second is an intermediate conclusion of the author's."
+      reason: 'misses that the last sentence relies on where the jars came from; the second is an observation.'
+    - text: "The first is evidence that the author concedes but makes no use of; the second is evidence against the excavators' view."
+      reason: 'is right about the second, but the author needs the six ports to infer that the harbor was a center.'
+    - text: "The first is a finding whose accuracy the author questions; the second is an intermediate conclusion of the author's."
+      reason: 'has the author doubt the finding, when only the inference from it is disputed.'
+    - text: 'The first is the interpretation that the author challenges; the second is evidence used both by the excavators and by the author.'
+      reason: 'mistakes a fact for the interpretation, and the excavators are never said to use the stacking.'
   solution: >-
     Both portions are observations. The excavators infer port-to-port trading from the
     first. The author uses the second to reject that inference, then returns to the first:
@@ -251,14 +251,14 @@
     text: 'It is acknowledged as a consideration in favor of a proposal that the argument opposes adopting for now.'
     reason: 'describes a concession.'
   distractors:
-    - text: "It is a claim that the hospital's records are cited in order to disprove."
-      reason: 'misreads the records, which rank fatigue second without denying its effect.'
-    - text: "It is the principal evidence offered for the argument's conclusion."
-      reason: 'puts the statement on the wrong side, since it favors shorter shifts.'
-    - text: 'It is offered as an explanation of why handovers are so often faulty.'
-      reason: 'links two causes of error that the administrator keeps separate.'
-    - text: 'It is a conclusion drawn from the claim about the frequency of handovers.'
-      reason: 'treats it as inferred, though it is simply granted.'
+    - text: "It is an assumption behind a proposal, and the hospital's records are cited in order to disprove it."
+      reason: 'overstates the records, which show that handovers cause more errors, not that fatigue causes none.'
+    - text: 'It is a premise of an opposing argument that the administrator turns into support for the opposite view.'
+      reason: 'makes fatigue a reason for keeping long shifts, though it is only admitted and then outweighed.'
+    - text: 'It identifies the underlying cause of a problem that others have wrongly blamed on faulty handovers.'
+      reason: 'has fatigue cause the faulty handovers, but the two are treated as separate sources of error.'
+    - text: 'It is a generalization that the administrator accepts but argues does not hold at this particular hospital.'
+      reason: "ignores that the hospital's own records attribute some errors to fatigue."
   solution: >-
     The emphatic "do" followed by "But" signals a concession. The administrator admits the
     point that favors shorter shifts and then argues that another consideration outweighs it
@@ -275,14 +275,14 @@
     text: 'The first is a strategy that the argument finds unpromising; the second is another strategy for reaching the same goal.'
     reason: 'identifies two means to one end.'
   distractors:
-    - text: 'The first is a goal that the argument considers unattainable; the second is a more modest goal that it recommends in its place.'
-      reason: 'confuses means with ends; the goal of more revenue never changes.'
-    - text: 'The first is a strategy that the argument endorses; the second is a step needed to carry out that strategy.'
-      reason: "misses the author's rejection of the price cut."
-    - text: 'The first is a strategy that the argument finds unpromising; the second is the reason it would fail.'
-      reason: 'is wrong about the second; the reason lies in the surveys.'
-    - text: 'The first is the cause of a problem; the second is the remedy that the argument proposes.'
-      reason: 'treats a proposal not yet adopted as the source of the trouble.'
+    - text: 'The first is a goal that the argument considers unattainable; the second is a more modest goal that it recommends.'
+      reason: 'calls the portions goals, but the only goal is higher weekday revenue, and it is never given up.'
+    - text: 'The first is a strategy that the argument endorses with a reservation; the second is a way of covering its cost.'
+      reason: 'has the author accept the price cut, which is said to draw few customers.'
+    - text: 'The first is a strategy that the argument finds unpromising; the second is a step needed to make it work.'
+      reason: 'is right about the first, but the rental replaces the price cut instead of assisting it.'
+    - text: 'The first is a strategy that the argument endorses with a reservation; the second is a step needed to make it work.'
+      reason: 'joins two rival plans into one; "would do better" shows that they are alternatives.'
   solution: >-
     Separate the goal from the ways of reaching it. The goal, higher weekday revenue, is not
     in boldface. The first portion is the manager's way, which the author rejects, and the

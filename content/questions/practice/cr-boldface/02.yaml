@@ -8,14 +8,14 @@
     text: "Each is a separate consideration offered in support of the argument's conclusion."
     reason: 'identifies two independent premises.'
   distractors:
-    - text: "The first is a consideration offered in support of the argument's conclusion; the second is that conclusion."
-      reason: 'misses the conclusion, which is the recommendation in the opening sentence.'
-    - text: 'The first is a claim that the argument seeks to establish; the second is evidence offered for that claim.'
-      reason: 'links the two, but highways are no evidence about rents.'
-    - text: "The first supports the argument's conclusion; the second weighs against it."
-      reason: 'confuses the second with the drawback introduced by "Admittedly."'
-    - text: 'Each is an objection that the argument attempts to answer.'
-      reason: 'treats advantages of the move as objections to it.'
+    - text: "The first supports the argument's conclusion; the second is offered to explain why the first is true."
+      reason: 'has the highways explain the low rents, but "For another" introduces a new reason.'
+    - text: 'Each is a premise that supports the conclusion only when combined with the other.'
+      reason: 'overlooks that low rent would be a reason to move even without the highways, and the reverse.'
+    - text: 'The first is an intermediate conclusion; the second is offered to show that the first is true.'
+      reason: 'treats the claim about rents as inferred, although nothing is offered in support of it.'
+    - text: 'Each is an advantage conceded to a plan that the argument nonetheless opposes.'
+      reason: "mistakes the author's side; the only concession is the one about employees."
   solution: >-
     The conclusion is the first sentence: the warehouse should move. "For one thing" and
     "For another" then introduce two reasons, lower rent and a better location. Neither
@@ -32,14 +32,14 @@
     text: 'The first is a prediction that the argument disputes; the second undercuts the reasoning behind it.'
     reason: "describes the opposing forecast and the author's evidence."
   distractors:
-    - text: 'The first is a prediction that the argument disputes; the second is the rival prediction that the argument defends.'
-      reason: "mistakes a premise for the author's forecast, which is in the last sentence."
     - text: 'The first is a prediction that the argument defends; the second distinguishes a case that seems to count against it.'
-      reason: "gives the economists' forecast to the author."
-    - text: 'The first is evidence cited for a position that the argument opposes; the second shows that evidence to be inaccurate.'
-      reason: 'calls the first evidence, but it is the opposing position itself.'
-    - text: "The first is the argument's main conclusion; the second is an analogy supporting it."
-      reason: 'errs twice, since the author rejects the first and the second draws a contrast.'
+      reason: "gives the author the economists' forecast; the tobacco case favors that forecast."
+    - text: 'The first is a prediction that the argument defends; the second concedes a limit to its scope.'
+      reason: 'ignores the last sentence, which says that the forecast is likely to prove wrong.'
+    - text: 'The first is a prediction that the argument disputes; the second concedes a point to its authors.'
+      reason: 'picks the wrong concession, which is the sentence about tobacco.'
+    - text: 'The first is a premise of reasoning that the argument opposes; the second distinguishes a case that seems to support it.'
+      reason: "calls the first a premise, but it is the conclusion of the economists' reasoning."
   solution: >-
     The first portion belongs to "several economists," and the last sentence says that they
     are probably wrong. Their reasoning is that shoppers will cross the border. The second
@@ -56,14 +56,14 @@
     text: 'The first is an intermediate conclusion in reasoning that the argument opposes; the second is a claim used to challenge it.'
     reason: "locates the first within the critics' chain and the second against it."
   distractors:
-    - text: 'The first is the main conclusion of the reasoning that the argument opposes; the second is a claim used to challenge that main conclusion.'
-      reason: 'overlooks "and so," which leads on to the critics'' final point about wasted money.'
-    - text: 'The first is an unsupported premise of the reasoning that the argument opposes; the second is the main conclusion of the argument as a whole.'
-      reason: 'ignores "hence" before the first and "therefore" after the second.'
-    - text: 'The first is an intermediate conclusion in reasoning that the argument opposes; the second is a further premise of that same reasoning.'
-      reason: 'hands the critics a fact that the author raises against them.'
-    - text: 'The first is a point that the argument concedes to its opponents; the second is a reason for denying that their conclusion follows from it.'
-      reason: 'has the author grant a decline, though growing numbers of vessels dispute it.'
+    - text: 'The first is the main conclusion of reasoning that the argument opposes; the second is a claim used to challenge it.'
+      reason: "stops the critics' chain too early; they go on to conclude that the money would be wasted."
+    - text: "The first is the main conclusion of reasoning that the argument opposes; the second is the argument's own main conclusion."
+      reason: "misplaces both conclusions, which concern wasted money and the failure of the critics' case."
+    - text: 'The first is an unsupported premise of reasoning that the argument opposes; the second is a claim used to challenge it.'
+      reason: 'overlooks "hence," which shows that the critics infer the decline from the size of ships.'
+    - text: "The first is a point that the argument concedes; the second is a reason for denying that the critics' conclusion follows."
+      reason: 'has the author grant that traffic will decline, which is the very step under attack.'
   solution: >-
     Opponents can have a layered argument too. The critics go from ship size to declining
     traffic, and from declining traffic to wasted money. The first portion is the middle
@@ -82,14 +82,14 @@
     text: 'presenting a particular case that is inconsistent with the generalization she has made'
     reason: 'describes the use of Bellweather as a counterexample.'
   distractors:
-    - text: 'arguing that she has confused the cause of success with one of its effects'
-      reason: 'names an objection that he could have raised but does not.'
-    - text: 'questioning what she means by spending heavily on advertising'
-      reason: 'suggests a dispute over a term, though his example spends nothing by any definition.'
-    - text: 'offering additional evidence in support of her conclusion'
-      reason: 'puts him on her side, when his example tells against her.'
-    - text: "claiming that advertising harms a firm's reputation"
-      reason: 'goes far beyond his point that one firm did without it.'
+    - text: 'suggesting that she has confused a cause of success with one of its effects'
+      reason: 'would have Anders say that success leads to advertising, but he offers no causal claim.'
+    - text: 'arguing that an apparent exception to her rule in fact conforms to it'
+      reason: 'reverses his purpose; he presents Bellweather as a real exception.'
+    - text: 'showing that a practice she considers necessary is not by itself sufficient'
+      reason: 'would need a firm that advertised and failed; his firm succeeded without advertising.'
+    - text: 'accepting her conclusion while rejecting the reason that she gives for it'
+      reason: 'has him agree that leaders must advertise, which his example denies.'
   solution: >-
     Lucia makes a universal claim: no company stays on top without heavy advertising. A
     single real exception is enough to refute a claim of that form, and Anders supplies one.
@@ -106,14 +106,14 @@
     text: 'The first describes a phenomenon that the argument seeks to explain; the second is the explanation that it favors.'
     reason: "matches the fact and the author's account of it."
   distractors:
-    - text: 'The first describes a phenomenon that the argument seeks to explain; the second is evidence against an explanation that it rejects.'
-      reason: 'confuses the second with the pesticide tests, which are the evidence against the rival account.'
-    - text: 'The first is a common belief that the argument calls into question; the second is the reason for questioning it.'
-      reason: 'has the author doubt the honey yields, when only their explanation is doubted.'
-    - text: "The first is the argument's main conclusion; the second is evidence offered to prove it."
-      reason: 'treats the first as something to be proved, though it is taken as given.'
-    - text: 'The first is an explanation that the argument rejects; the second is one it accepts.'
-      reason: 'mislabels the first; the rejected explanation concerns pesticide.'
+    - text: 'The first is a common belief that the argument calls into question; the second is evidence against an explanation of it.'
+      reason: 'misplaces the doubt, which concerns pesticide and not the larger yield of honey.'
+    - text: 'The first describes a phenomenon that the argument seeks to explain; the second is evidence against an explanation of it.'
+      reason: 'is right about the first, but the evidence against the pesticide account is the tests.'
+    - text: 'The first is a common belief that the argument calls into question; the second explains how that belief arose.'
+      reason: 'treats the larger yield as an illusion, though the author accepts it as a fact.'
+    - text: 'The first is a prediction derived from a hypothesis that the argument rejects; the second is an assumption of that hypothesis.'
+      reason: "assigns the point about flowers to the pesticide account, when it is the author's rival to it."
   solution: >-
     Distinguish arguing *that* something is so from explaining *why* it is so. Nobody here
     disputes that city colonies make more honey; the question is why. The author dismisses
@@ -130,14 +130,14 @@
     text: "The first is a fact whose interpretation is at issue; the second is a principle invoked to support the attorney's interpretation."
     reason: 'captures a dispute over meaning and the rule used to settle it.'
   distractors:
-    - text: 'The first is an assertion by the landlord that the attorney claims is false; the second is a principle invoked to show that it is false.'
-      reason: 'misses "The lease does say that," by which the attorney accepts the first.'
-    - text: 'The first is a fact whose interpretation is at issue; the second is the conclusion that the attorney reaches about how to interpret that fact.'
-      reason: 'takes the general rule for the conclusion, which follows "therefore."'
-    - text: "The first is the conclusion of the landlord's argument; the second is a premise of the attorney's argument."
-      reason: 'mislabels the first, which follows "since" and is the landlord''s premise.'
-    - text: "The first is a rule on which the attorney's case rests; the second is an exception to that rule."
-      reason: 'gives the attorney the clause on which the landlord relies.'
+    - text: 'The first is a rule that the attorney admits was broken; the second is a principle invoked to excuse the breach.'
+      reason: 'has the attorney admit a breach, but the conclusion is that there was no "alteration" at all.'
+    - text: "The first is a rule that the attorney admits was broken; the second is an intermediate conclusion of the attorney's."
+      reason: 'is wrong twice: no breach is admitted, and nothing is offered in support of the second.'
+    - text: "The first is a fact whose interpretation is at issue; the second is an intermediate conclusion of the attorney's."
+      reason: 'is right about the first, but the second is a principle that is asserted rather than inferred.'
+    - text: "The first is a claim of the landlord's that the attorney denies; the second is an assumption on which that claim rests."
+      reason: 'ignores "The lease does say that" and gives the attorney''s principle to the landlord.'
   solution: >-
     Both sides agree on what the lease says and disagree about what it means. The word
     "should" in the second portion may look like a conclusion, but nothing is offered in
@@ -154,14 +154,14 @@
     text: 'Supporting one explanation by ruling out the others that it recognizes'
     reason: 'describes reasoning by elimination.'
   distractors:
-    - text: 'Confirming a hypothesis by reporting direct observations of the process it describes'
-      reason: 'would require evidence about the foundation itself, and none is given.'
-    - text: 'Showing that several causes acting together produced an effect that none could produce alone'
-      reason: 'combines causes that the author treats as alternatives.'
-    - text: 'Inferring that one event caused another from the fact that it occurred just beforehand'
-      reason: 'misdescribes the use of timing, which serves only to exclude frost.'
-    - text: 'Drawing a conclusion about a whole from one of its parts'
-      reason: 'does not fit, since the conclusion is confined to the east side.'
+    - text: 'Confirming a hypothesis by verifying a prediction that is derived from it'
+      reason: 'requires positive evidence of settling, and none is offered.'
+    - text: 'Showing that the same conclusion follows whichever of several possibilities holds'
+      reason: 'describes a dilemma, in which no possibility is discarded; here two are.'
+    - text: 'Tracing two apparently separate causes to a single underlying condition'
+      reason: 'would have settling produce the traffic and the frost, which are simply dismissed.'
+    - text: 'Inferring a cause from the fact that it appeared just before its supposed effect'
+      reason: 'misuses the point about summer, which serves only to exclude frost.'
   solution: >-
     The author lists three possible causes, gives a reason for rejecting each of two, and
     accepts the third. Notice that no positive evidence of settling is ever offered; the
@@ -177,14 +177,14 @@
     text: "The first is a view that the argument challenges; the second is the argument's conclusion."
     reason: 'identifies the target and the verdict on it.'
   distractors:
-    - text: 'The first is a view that the argument challenges; the second is the evidence on which that challenge is based.'
-      reason: 'mistakes the verdict for the evidence, which is the Tessaly comparison.'
-    - text: 'The first is a premise that the argument accepts; the second is a conclusion drawn from that premise.'
-      reason: 'has the author accept a belief that is merely reported.'
-    - text: "The first is the argument's conclusion; the second acknowledges a possible exception to that conclusion."
-      reason: "makes the executives' view the author's and demotes the real conclusion."
-    - text: 'The first is a finding from a study; the second is a criticism of the way the study was conducted.'
-      reason: 'misdescribes both, since the first is a belief and the study is not criticized.'
+    - text: 'The first is a view that the argument challenges; the second is the evidence against it.'
+      reason: 'confuses the verdict with the evidence, which is the study of claims processors.'
+    - text: 'The first is a generalization that the argument defends; the second concedes an exception.'
+      reason: "makes the executives' belief the author's, though nothing is said in its defense."
+    - text: 'The first is a generalization that the argument defends; the second is an objection that it answers.'
+      reason: "treats the last sentence as someone else's objection, but it is the author's and gets no answer."
+    - text: 'The first is a finding that the argument reinterprets; the second concedes a weakness in it.'
+      reason: 'calls the first a finding, but it is only what many executives believe.'
   solution: >-
     "Many executives believe" usually introduces a view that the author is about to oppose,
     and "however" confirms it. The study in the middle is the evidence. The second portion
@@ -201,13 +201,13 @@
     reason: 'recognizes accepted data and an intermediate step.'
   distractors:
     - text: 'The first is evidence whose significance the argument disputes; the second is the main conclusion that the argument is meant to establish.'
-      reason: 'stops one step early; the final sentence is inferred from the second portion.'
-    - text: 'The first is evidence whose accuracy the argument disputes; the second is an intermediate conclusion that supports the main one.'
-      reason: 'is wrong about the first, since the author accepts the record and explains it.'
-    - text: 'The first is the judgment that the argument opposes; the second is an alternative to that judgment.'
-      reason: "confuses the record with the legislators' judgment about the analysts."
-    - text: 'The first is a generalization that the argument defends; the second is an instance of it.'
-      reason: 'treats the second as an example, although it is an inference about why the pattern arises.'
+      reason: 'is right about the first, but the second is the reason for the last sentence, which is the main conclusion.'
+    - text: 'The first is a generalization whose accuracy the argument disputes; the second is the main conclusion that the argument is meant to establish.'
+      reason: 'has the author deny the record, which is accepted and explained.'
+    - text: "The first is an intermediate conclusion of the argument's opponents; the second is the main conclusion that the argument is meant to establish."
+      reason: 'treats the record as something that the legislators infer, when it is their starting point.'
+    - text: 'The first is a generalization whose accuracy the argument disputes; the second is an absurd consequence that is said to follow from it.'
+      reason: 'reads the second as an absurdity, but the author sincerely asserts it.'
   solution: >-
     The author never denies the record, only that it proves incompetence. The second portion
     begins with "So" and is inferred from the farmers' behavior, but it is not the end of
@@ -226,14 +226,14 @@
     text: "arguing that the trustee's conclusion rests on a mistaken understanding of a key phrase"
     reason: 'describes the distinction drawn about preserving a collection.'
   distractors:
-    - text: 'conceding that the sale would violate the charter but maintaining that its benefits justify the violation'
-      reason: 'has the curator admit a violation, which is exactly what is denied.'
-    - text: 'denying that the charter contains the commitment that the trustee attributes to it'
-      reason: 'confuses disputing the meaning of the words with disputing their presence.'
-    - text: 'contending that the charter is out of date and ought to be revised'
-      reason: 'attributes a proposal that the curator has no need to make.'
-    - text: 'citing an earlier sale to which the trustee did not object'
-      reason: 'refers to a precedent that is never mentioned.'
+    - text: 'conceding that the sale would break a commitment but maintaining that its benefits justify it'
+      reason: "has the curator admit a violation, but on the curator's reading the sale complies."
+    - text: 'pointing out that the commitment the trustee cites conflicts with another in the charter'
+      reason: 'invents a second commitment; only the one about preservation is discussed.'
+    - text: "showing that the trustee's reasoning would also forbid actions that the trustee approves"
+      reason: 'requires an example of something the trustee approves, and the curator gives none.'
+    - text: 'contending that the circumstances that once justified a commitment no longer exist'
+      reason: 'treats the charter as out of date, whereas the curator accepts it as it stands.'
   solution: >-
     The curator accepts the charter and its wording but says that "preserving a collection"
     means maintaining its range and quality, not retaining each item. On that reading the
@@ -250,14 +250,14 @@
     text: 'It is part of an illustration of a general claim that serves as a premise.'
     reason: 'places it within the example of a lagging reputation.'
   distractors:
-    - text: 'It is the conclusion that the remarks about building codes are intended to establish.'
-      reason: 'reverses the flow, since the argument ends with the codes.'
-    - text: 'It is a widely held belief that the argument suggests has had too much influence on codes.'
-      reason: 'confuses the fact about timber with the popular belief that it contradicts.'
-    - text: 'It is offered as a reason for restricting the use of steel.'
-      reason: 'invents a recommendation; steel is only a point of comparison.'
-    - text: "It is an exception to the argument's opening claim."
-      reason: 'has it opposing the claim that it exemplifies.'
+    - text: 'It is the sole evidence for the conclusion that one material should be restricted.'
+      reason: 'supposes a recommendation about steel, but the conclusion is that some rules are too tight.'
+    - text: 'It is an apparent exception to a general claim that the argument defends.'
+      reason: 'reverses its role; "for instance" shows that it is an example of the opening claim.'
+    - text: 'It is a widely held belief that is said to have had undue influence.'
+      reason: 'confuses the fact about timber with the reputation that the fact contradicts.'
+    - text: 'It is an intermediate conclusion drawn from a claim about public opinion.'
+      reason: 'treats it as inferred, but it is simply reported, and opinion could not establish it.'
   solution: >-
     "For instance" shows that the timber sentence illustrates the opening statement that
     reputations lag behind capabilities. The fact about strength in a fire supplies the
@@ -274,14 +274,14 @@
     text: 'The first is an anticipated objection; the second is a reason for thinking it does not apply in this case.'
     reason: 'describes the objection and its local answer.'
   distractors:
-    - text: 'The first is an anticipated objection; the second is evidence that objections of that kind are generally unfounded.'
-      reason: 'overreaches, since the author says that the objection would be decisive in many places.'
     - text: 'The first is a drawback that the argument admits its proposal will have; the second is a benefit said to outweigh it.'
-      reason: 'has the author accept that the poor would be burdened here, which is denied.'
-    - text: "The first is a consideration raised against the argument's proposal; the second is the main conclusion of the argument."
-      reason: 'misses the conclusion, which is the opening recommendation.'
-    - text: "The first is a reason for the argument's proposal; the second is a fact that qualifies it."
-      reason: 'puts each portion on the wrong side.'
+      reason: 'has the author admit that the poor will suffer here, which is what the reply denies.'
+    - text: 'The first is a drawback that the argument admits its proposal will have; the second is a way to lessen it.'
+      reason: 'reads a fact about how people already travel as a remedy for an admitted harm.'
+    - text: 'The first is an anticipated objection; the second is evidence that such objections are generally unfounded.'
+      reason: 'goes too far, since the author says that in many places the objection would be decisive.'
+    - text: 'The first is an assumption of the proposal; the second is evidence that it is generally unfounded.'
+      reason: 'gives the first to the proposal''s supporters, though "It will be objected" assigns it to critics.'
   solution: >-
     The conclusion comes first: charge for the highway. "It will be objected" introduces a
     criticism that the author foresees. The reply is neither that the criticism is always

@@ -8,14 +8,14 @@
     text: 'The first is evidence for a conclusion the argument questions; the second is a ground for questioning it.'
     reason: 'assigns one fact to each side.'
   distractors:
-    - text: 'The first is evidence for a conclusion the argument questions; the second is the conclusion that the argument reaches instead.'
-      reason: "treats the ballet's sales as a conclusion, though they are a reported fact."
-    - text: 'The first is a claim whose accuracy the argument questions; the second is evidence that the claim is inaccurate.'
-      reason: 'has the author doubt the 12 percent drop, when only its cause is in doubt.'
-    - text: 'The first is the conclusion that the argument opposes; the second is evidence offered against that conclusion.'
-      reason: "confuses the board members' evidence with what they infer from it."
-    - text: 'The first and the second are both evidence that has been used to support the conclusion that the argument opposes.'
-      reason: 'misses the turn at "But," after which the facts favor the author.'
+    - text: 'The first is a claim whose accuracy the argument questions; the second is the alternative explanation it offers.'
+      reason: 'has the author doubt the drop in sales; and the alternative is the closed garage, not the ballet.'
+    - text: 'The first is evidence for a conclusion the argument questions; the second is the alternative explanation it offers.'
+      reason: "is right about the first, but the ballet's sales are evidence for the alternative, which is the garage."
+    - text: 'The first is the causal claim that the argument opposes; the second is presented as a counterexample to that claim.'
+      reason: 'reads a cause into the first, which reports only what happened and when.'
+    - text: 'The first is a claim whose accuracy the argument questions; the second is a further effect of the change it describes.'
+      reason: "makes the ballet's losses an effect of the new programming, the opposite of the author's point."
   solution: >-
     Both portions are facts, so the task is to decide whose facts they are. The board
     members rely on the first to blame the programming. The author accepts that figure but
@@ -32,14 +32,14 @@
     text: 'The first is a position that the argument opposes; the second is the position that the argument is constructed to support.'
     reason: 'identifies the two competing conclusions.'
   distractors:
-    - text: 'The first is a position that the argument opposes; the second is evidence cited against that position.'
-      reason: 'calls the second evidence, but the evidence concerns video calls and vibration.'
-    - text: "The first is evidence for a position that the argument opposes; the second is the argument's conclusion."
-      reason: 'mislabels the first; the director''s evidence follows the word "since."'
-    - text: "The first is the argument's conclusion; the second is an alternative that the argument rejects."
-      reason: "switches the author's view with the director's."
-    - text: 'The first is an intermediate conclusion; the second is a conclusion drawn from it.'
-      reason: 'makes one portion support the other, though they are contradictory.'
+    - text: 'The first is a position that the argument accepts on new grounds; the second is an alternative that it rejects.'
+      reason: 'reverses the sides; everything after "However" argues for moving the laboratory.'
+    - text: 'The first is a position that the argument opposes; the second is an intermediate conclusion of the argument.'
+      reason: 'is right about the first, but nothing further is concluded from the second.'
+    - text: 'The first is a premise of reasoning that the argument opposes; the second is an intermediate conclusion of the argument.'
+      reason: "mistakes the director's conclusion for the premise, which is the point about consulting in person."
+    - text: 'The first is a goal that the argument shares with its opponent; the second is a different way of achieving it.'
+      reason: 'treats moving the laboratory as a way of keeping it at headquarters.'
   solution: >-
     Each portion says what should be done, and they say opposite things, so they are the
     conclusions of two different parties. "The research director maintains" assigns the
@@ -56,14 +56,14 @@
     text: 'The first is the main conclusion of the argument; the second is an inference that is drawn in order to support it.'
     reason: 'puts the main conclusion first and the intermediate one second.'
   distractors:
-    - text: 'The first is a claim offered in support of the main conclusion of the argument; the second is a statement of that main conclusion.'
-      reason: 'is drawn in by "Consequently" and reverses the support.'
+    - text: 'The first is a prediction that the argument later qualifies; the second is a premise for which no support is provided.'
+      reason: 'overlooks "Consequently," which shows that the second is inferred from the sentence before it.'
     - text: 'The first is the main conclusion of the argument; the second is a premise for which no support is provided.'
-      reason: 'overlooks the facts about loyalty and retirement, from which the second is inferred.'
+      reason: 'is right about the first, but the second is supported by the facts about loyalty and retirement.'
     - text: 'The first is a prediction that the argument later qualifies; the second is the concession that qualifies it.'
-      reason: 'confuses the second with the concession about billing.'
-    - text: 'The first is a fact that the argument seeks to explain; the second is its explanation.'
-      reason: 'treats a forecast that needs proof as an established fact.'
+      reason: 'picks the wrong concession, which is the remark about shared billing.'
+    - text: 'The first is an intermediate conclusion of the argument; the second is the main conclusion drawn from it.'
+      reason: 'reverses the support: the vanishing value is the reason to expect no profit.'
   solution: >-
     A conclusion marker shows that a statement is inferred, not that it is the main point.
     Try each as a reason for the other. "What it buys will disappear, so the plan will not
@@ -82,14 +82,14 @@
     text: 'giving a reason to think that the customers questioned are not typical of customers generally'
     reason: 'describes an attack on the sample.'
   distractors:
-    - text: 'suggesting that the customers who were questioned did not give the owner their honest opinions'
-      reason: 'alleges insincerity, whereas the assistant takes their answers at face value.'
-    - text: 'presenting the results of a second survey that conflict with the results obtained by the owner'
-      reason: 'mistakes speculation about Saturday for an actual survey.'
-    - text: 'arguing that too few customers were questioned to support any conclusion'
-      reason: 'objects to the size of the sample, though the complaint is about its makeup.'
-    - text: 'concluding that opening on Sundays would be profitable'
-      reason: 'goes further than the assistant, who only casts doubt.'
+    - text: 'suggesting that what customers say they would do is a poor guide to what they will actually do'
+      reason: 'doubts the answers, whereas the assistant doubts only the choice of people asked.'
+    - text: 'pointing out that the owner has ignored people who are not yet customers of the store'
+      reason: 'names a different gap; the assistant points to those who already shop on Saturdays.'
+    - text: "presenting evidence from a second group of customers that conflicts with the owner's"
+      reason: 'treats a guess about Saturday shoppers as if they had been questioned.'
+    - text: "arguing that the owner's own evidence supports the opposite of the owner's conclusion"
+      reason: 'goes too far; the assistant does not claim that customers do want Sunday hours.'
   solution: >-
     The assistant does not dispute what the two hundred people said or claim to know what
     others would say. The point is that the time of the survey selected people with a
@@ -106,14 +106,14 @@
     text: 'The first is a supposition that the argument challenges; the second is a prediction that it accepts.'
     reason: "recognizes the council's assumption and the author's concession."
   distractors:
-    - text: 'The first is a supposition that the argument challenges; the second is the prediction that the argument is meant to refute.'
-      reason: 'misses "no doubt"; the author disputes less waste, not fewer bags.'
-    - text: "The first is a premise on which the argument's own conclusion rests; the second is a consequence drawn from that premise."
-      reason: 'gives the author an idea that belongs to the council.'
-    - text: "The first is the conclusion of the reasoning that the argument opposes; the second is the argument's main conclusion."
-      reason: "mislabels both, since the council's conclusion opens the passage and the author's closes it."
-    - text: 'The first is a fact that the argument concedes; the second is evidence against it.'
-      reason: 'has the author grant the very idea that the woodland and bins undermine.'
+    - text: 'The first is a supposition that the argument challenges; the second is the prediction that it seeks to refute.'
+      reason: 'is right about the first, but "no doubt" shows that the author accepts the second.'
+    - text: 'The first is a premise that the argument grants; the second is the prediction that it seeks to refute.'
+      reason: 'gets both attitudes backward: the first is attacked, and the second is granted.'
+    - text: 'The first is a premise that the argument grants; the second is an intermediate conclusion drawn from it.'
+      reason: 'ignores the woodland and the unlocked bins, which are cited to show that the first is false.'
+    - text: 'The first is the conclusion that the argument opposes; the second is evidence cited for that conclusion.'
+      reason: "confuses the idea on which the council's expectation rests with the expectation itself."
   solution: >-
     "Rests on the idea that" marks the first portion as an assumption behind the council's
     view, and "Yet" introduces facts showing that there are other ways to avoid the fee. The
@@ -130,14 +130,14 @@
     text: "The first is evidence for the argument's conclusion; the second is that conclusion."
     reason: 'matches a finding and the advice based on it.'
   distractors:
-    - text: 'The first is evidence for a traditional practice; the second is a description of that practice.'
-      reason: 'misreads both, since the records tell against the tradition of waiting.'
-    - text: "The first is the argument's conclusion; the second is a reason given for accepting that conclusion."
-      reason: 'reverses the roles; advice cannot be evidence for past weather.'
-    - text: "The first is a claim that the argument disputes; the second is the argument's own conclusion."
-      reason: 'takes "however" as doubt about the records, on which the author relies.'
-    - text: "The first is evidence for the argument's conclusion; the second is further evidence for it."
-      reason: 'attaches "Since" to the second portion, though it governs only the clause before it.'
+    - text: 'The first explains how a practice arose; the second recommends changing that practice.'
+      reason: 'is right about the second, but the practice arose from fear of frost, not from its absence.'
+    - text: 'The first explains how a practice arose; the second is advice that the argument finds premature.'
+      reason: "has the author doubt the advice, although it is the author's own."
+    - text: 'The first is evidence that the argument finds inconclusive; the second is advice that it finds premature.'
+      reason: 'invents a doubt; the author relies on the records and gives the advice.'
+    - text: 'The first is a point conceded to defenders of a practice; the second recommends changing it.'
+      reason: 'calls the records a concession, but they count against waiting until the middle of May.'
   solution: >-
     The first portion reports what the records show, and the second says what gardeners
     should do. Put "therefore" between them and the argument makes sense: late frosts no
@@ -156,14 +156,14 @@
     text: "supplying information in light of which the senator's evidence supports the opposite of the senator's conclusion"
     reason: 'describes how three closings become three disasters averted.'
   distractors:
-    - text: 'arguing that the senator has understated the number of occasions on which the barrier was used'
-      reason: "misreads the engineer, who adopts the senator's figure."
-    - text: 'denying that the worth of a safety measure can properly be judged in financial terms'
-      reason: "is contradicted by the engineer's own comparison of costs."
-    - text: "showing that the senator's conclusion merely restates the evidence offered for it"
-      reason: 'alleges circularity, which the engineer never suggests.'
-    - text: 'predicting that the barrier will be needed more often in the future than it has been'
-      reason: 'refers to the future, while the reply relies wholly on the past.'
+    - text: 'arguing that the worth of a safeguard lies in its being available, whether or not it is ever actually used'
+      reason: 'describes a reply that the engineer might have made, but the actual reply counts the times it was used.'
+    - text: 'denying that a structure built for public safety can properly be judged by the standard that the senator applies'
+      reason: "overlooks that the engineer accepts the senator's standard, which is value for money."
+    - text: "suggesting that the period from which the senator's evidence is drawn is a poor guide to the years ahead"
+      reason: 'brings in the future, whereas the engineer relies on the same twenty years.'
+    - text: "contending that the senator's figure leaves out occasions on which the structure prevented lesser damage"
+      reason: 'has the engineer correct the figure, which is accepted as it stands.'
   solution: >-
     The engineer accepts both the senator's fact and the senator's standard, value for
     money. What the engineer adds is the meaning of each closing: a flood avoided that would
@@ -180,14 +180,14 @@
     text: 'The first is a finding cited for an explanation that the argument rejects; the second is a finding cited against that explanation.'
     reason: 'places the ash with the scholars and the houses with the author.'
   distractors:
-    - text: 'The first is the circumstance that the argument primarily seeks to explain; the second is the explanation that the argument proposes for it.'
-      reason: 'misidentifies the puzzle, which is the abandonment, and calls a finding an explanation.'
-    - text: 'The first is an explanation that the argument rejects; the second is a finding on which the rejection of that explanation is based.'
-      reason: 'confuses the ash with the invasion theory that it is used to support.'
-    - text: 'The first is a finding whose accuracy the argument disputes; the second is a finding that it accepts.'
-      reason: 'overlooks that the author accepts the ash and accounts for it in the last sentence.'
-    - text: 'Each is a finding that the argument concedes is difficult to reconcile with its conclusion.'
-      reason: "treats the author's best evidence as a difficulty."
+    - text: 'The first is the circumstance that the argument primarily seeks to explain; the second is an intermediate conclusion of the argument.'
+      reason: 'mistakes the ash for the main puzzle, which is the abandonment; the second is an observation.'
+    - text: 'The first is a finding cited for an explanation that the argument rejects; the second is an intermediate conclusion of the argument.'
+      reason: 'is right about the first, but the emptied houses are reported rather than inferred.'
+    - text: 'The first is the circumstance that the argument primarily seeks to explain; the second is a finding that it admits it cannot explain.'
+      reason: "treats the author's best evidence as a difficulty for the author."
+    - text: 'The first is a finding that the argument concedes its own account cannot cover; the second is a finding said to outweigh the first.'
+      reason: "overlooks the last words, in which the author's account covers the ash as well."
   solution: >-
     The opening question names what is to be explained. Two answers follow, invasion and
     voluntary departure, and neither is in boldface. The first portion is the scholars'
@@ -205,13 +205,13 @@
     reason: 'recognizes a test and the observation that fails it.'
   distractors:
     - text: 'The first states the hypothesis that the argument seeks to refute; the second is the evidence used to refute it.'
-      reason: 'mistakes the conditional for the hypothesis; the author believes the conditional.'
-    - text: "The first is a premise accepted only by the argument's opponents; the second is a fact that shows it to be false."
-      reason: 'has the second contradict the first, when the author needs both to be true.'
-    - text: "The first and the second each provide independent grounds for the argument's conclusion."
-      reason: 'misses that neither tells against the fungus without the other.'
-    - text: 'The first is a premise of the argument; the second is a conclusion derived from it.'
-      reason: 'treats an observation as an inference.'
+      reason: 'confuses the hypothesis with a statement of what it predicts, which the author accepts.'
+    - text: "The first is an assumption that only the argument's opponents make; the second is the evidence used to refute it."
+      reason: 'misses that the author also relies on the first; the second refutes the fungus theory, not the conditional.'
+    - text: 'The first states the hypothesis that the argument seeks to refute; the second is an intermediate conclusion.'
+      reason: 'is wrong twice: the first is accepted by both sides, and the second is reported as a fact.'
+    - text: 'The first and the second are premises each of which would support the conclusion without the other.'
+      reason: 'overlooks that the lowland figures matter only because of what the first says the fungus would do.'
   solution: >-
     The first portion does not say that the fungus is responsible; it says what would be
     true *if* it were, and the author relies on that. The second reports that the predicted
@@ -228,14 +228,14 @@
     text: 'It is the conclusion, for which two supporting reasons are then given.'
     reason: "fits the statement's place and function."
   distractors:
-    - text: 'It is a premise from which the argument infers that departing employees are tactful.'
-      reason: 'reverses the support, since their tact is a reason for the claim.'
-    - text: 'It is a view that the argument attributes to many firms and then goes on to criticize.'
-      reason: 'gives the firms an opinion opposite to the one their practice implies.'
-    - text: 'It is an intermediate conclusion used to support a proposal for a different method.'
-      reason: 'requires a further proposal, and none is made.'
-    - text: 'It is background that introduces the topic.'
-      reason: 'describes the first sentence rather than this one.'
+    - text: 'It is an intermediate conclusion that supports a proposal for reform.'
+      reason: 'supposes a further step, but the author proposes nothing in place of the interviews.'
+    - text: 'It is an accepted fact, for which two rival explanations are then weighed.'
+      reason: 'treats the two reasons as competitors, although "Moreover" adds one to the other.'
+    - text: 'It is an objection, to which two separate replies are then made.'
+      reason: 'reads the last two sentences as replies, but they support the claim.'
+    - text: 'It is a premise from which two further consequences are then drawn.'
+      reason: "reverses the support; the employees' tact is why the interviews are uninformative."
   solution: >-
     The sentence has no "therefore," but "Yet" shows the author taking a stand against a
     common practice. Ask "Why should I believe that?" and the next two sentences answer:
@@ -252,14 +252,14 @@
     text: "The first is the rationale for a plan; the second is the argument's verdict on the plan."
     reason: "matches the officials' reasoning and the author's conclusion."
   distractors:
-    - text: 'The first is the rationale for a plan; the second is evidence that the argument offers against that rationale.'
-      reason: 'calls the second evidence, although "thus" marks it as what the evidence shows.'
-    - text: 'The first is a prediction that the argument endorses; the second is a drawback that the argument concedes.'
-      reason: 'has the author support the plan, which the passage attacks.'
-    - text: 'The first states the goal that a plan is meant to achieve; the second recommends another way to achieve it.'
-      reason: 'finds a recommendation where there is only a forecast.'
-    - text: 'The first is a premise of the argument; the second is the conclusion that the argument bases on that premise.'
-      reason: 'cannot be right, since the first points toward less trapping.'
+    - text: 'The first is an effect that the argument grants a plan will have; the second is a side effect said to outweigh it.'
+      reason: 'has the author agree that trapping will pay less, which is what the argument denies.'
+    - text: 'The first is an effect that the argument grants a plan will have; the second is an intermediate conclusion.'
+      reason: "misses that the first is only the officials' view and that nothing is drawn from the second."
+    - text: 'The first is the rationale for a plan; the second is an intermediate conclusion supporting a rival plan.'
+      reason: 'is right about the first, but the author offers no rival plan.'
+    - text: 'The first is the ultimate goal of a plan; the second is an objection that the argument anticipates.'
+      reason: "confuses the means with the goal of protecting parrots, and the second is the author's own conclusion."
   solution: >-
     "Officials reason that" tells you that the first portion is someone else's case for the
     plan. After "But," the author explains why the plan would give trappers a safe market.
@@ -276,14 +276,14 @@
     text: 'showing that the same conclusion follows from each of two possibilities, one of which must be the case'
     reason: 'describes the two-branch structure.'
   distractors:
-    - text: 'eliminating one of two possibilities in order to establish that the other is the case'
-      reason: 'misreads the author, who never decides whether the reports were read.'
-    - text: 'pointing out that two statements made by the director contradict each other'
-      reason: 'needs two statements from the director, and only one is reported.'
-    - text: 'inferring that a claim is false from the lack of any evidence that it is true'
-      reason: 'describes an appeal to ignorance, but positive reasons are given.'
-    - text: 'holding an individual responsible for the acts of a group to which he belongs'
-      reason: 'overlooks that he is blamed for his own conduct on either branch.'
+    - text: 'eliminating one of two possibilities in order to establish that the other must be the case'
+      reason: 'has the author decide whether the director read the reports, which is left open.'
+    - text: "pointing out that two statements made in a person's defense cannot both be true"
+      reason: 'attributes the two alternatives to the director, who makes only one claim.'
+    - text: 'distinguishing two senses of a term and showing that a denial holds in just one of them'
+      reason: 'supposes two meanings of "responsibility," but the author distinguishes two possible sets of facts.'
+    - text: "inferring from the duties of a person's office that he must have known what he denies knowing"
+      reason: 'concludes that he knew, whereas the author allows that he may not have.'
   solution: >-
     The author does not know what the director did and does not need to. The two cases,
     reading and not reading, cover every possibility, and each leads to blame. This form of

@@ -8,14 +8,14 @@
     text: "The first grants an advantage of the option that the argument rejects; the second states the argument's conclusion."
     reason: 'identifies a concession and the final choice.'
   distractors:
-    - text: 'The first states the position that the argument sets out to refute; the second states the position that it defends instead.'
-      reason: 'has the author deny that trams are smoother, which "certainly" rules out.'
-    - text: "The first is evidence offered in support of the argument's conclusion; the second states that conclusion."
-      reason: 'counts a point in favor of trams as support for buses.'
-    - text: "The first states the argument's conclusion; the second is an objection to that conclusion."
-      reason: 'takes the confident tone of the first for the main point.'
-    - text: 'The first grants an advantage of one option; the second is evidence against that option.'
-      reason: 'mistakes the verdict for the evidence, which concerns time and cost.'
+    - text: 'The first is a claim by opponents that the argument disputes; the second is an intermediate conclusion of the argument.'
+      reason: 'ignores "certainly," with which the author agrees that trams are smoother.'
+    - text: "The first is a claim by opponents that the argument disputes; the second states the argument's conclusion."
+      reason: 'is right about the second, but the smoother ride is outweighed rather than denied.'
+    - text: 'The first sets the standard by which the argument compares two options; the second is the result of applying it.'
+      reason: 'makes smoothness the test, but by that test the tram would win.'
+    - text: 'The first is the position that the argument sets out to refute; the second is an intermediate conclusion of the argument.'
+      reason: 'treats an admitted fact as the opposing position, and nothing further follows from the second.'
   solution: >-
     "Certainly … But" is a common way to admit a point before outweighing it. The author
     agrees that trams ride more smoothly, then gives reasons of cost and time for preferring
@@ -31,14 +31,14 @@
     text: 'The first is an intermediate conclusion that supports the second; the second is itself an intermediate conclusion.'
     reason: 'traces both links in a longer chain.'
   distractors:
-    - text: 'The first is an intermediate conclusion that supports the second; the second is the main conclusion of the argument as a whole.'
-      reason: 'stops too soon, since the fuel saving is used to predict what shipowners will pay.'
-    - text: 'The first is a premise for which no support is given; the second is an intermediate conclusion that is drawn from that premise.'
-      reason: 'attaches "Because" to the first portion, though it introduces the reason for it.'
-    - text: "The first and the second are independent pieces of evidence for the argument's main conclusion."
-      reason: 'misses that the second is derived from the first.'
-    - text: 'The first is a phenomenon to be explained; the second is the explanation offered.'
-      reason: 'reverses the causal order, as close fit explains the fuel saving.'
+    - text: 'The first is an intermediate conclusion that supports the second; the second is the main conclusion of the argument.'
+      reason: 'stops one step short; the main conclusion is that shipowners will pay a premium.'
+    - text: 'The first is a premise for which no support is given; the second is the main conclusion of the argument.'
+      reason: 'overlooks both the "Because" clause that supports the first and the step that follows the second.'
+    - text: 'The first is a premise for which no support is given; the second is a prediction that skeptics are said to dispute.'
+      reason: "misplaces the skeptics' doubt, which concerns the industry's conservatism and not fuel use."
+    - text: 'The first and the second are intermediate conclusions, each of which is reached independently of the other.'
+      reason: 'misses that the saving in fuel is inferred from the closer fit.'
   solution: >-
     Lay out the chain: low expansion, so close fit; close fit, so less fuel; less fuel, so
     shipowners will pay more. The last step is the main conclusion, and it is not in
@@ -57,14 +57,14 @@
     text: 'contending that she has judged the conference by the wrong standard'
     reason: 'describes his substitution of a different purpose.'
   distractors:
-    - text: 'denying her claim that the announcements could be made just as well by email'
-      reason: 'has him dispute a premise that he leaves untouched.'
     - text: 'agreeing with her recommendation while rejecting the reason that she gives for it'
-      reason: 'misreads him, since he defends the conference.'
-    - text: 'proposing changes that would make the conference better at informing the staff'
-      reason: 'attributes a proposal to him, though he suggests no change.'
-    - text: 'questioning whether she has ever attended the conference'
-      reason: 'invents a personal challenge.'
+      reason: 'has Tomas favor canceling, though he defends the conference.'
+    - text: 'arguing that the alternative she mentions would not inform the staff as well'
+      reason: 'has him dispute the point about email, which he leaves unchallenged.'
+    - text: 'citing an exception to her generalization about what is announced there'
+      reason: 'treats the joint projects as announcements, but they are evidence of a different benefit.'
+    - text: 'suggesting that the failing she identifies could be remedied by a lesser change'
+      reason: 'supposes that he wants the conference to inform people better; he says that it need not.'
   solution: >-
     Priya's argument is that the conference fails at a certain job. Tomas does not claim
     that it does that job well; he says that it has a different job, building ties among
@@ -81,14 +81,14 @@
     text: 'The first is a finding; the second supports an alternative account of that finding.'
     reason: "matches the correlation and the author's reason for reinterpreting it."
   distractors:
-    - text: 'The first is a finding; the second is evidence that the finding was reported inaccurately.'
-      reason: 'has the author doubt the result, when the author explains why it would be true.'
-    - text: "The first is the position that the argument opposes; the second is the argument's main conclusion."
-      reason: 'mislabels both; the conclusion is that the insurers will be disappointed.'
-    - text: 'The first is a finding on which a proposal is based; the second is a further reason to adopt that proposal.'
-      reason: "puts the second on the insurers' side, though it undermines them."
-    - text: "The first is the argument's main conclusion; the second is a premise offered in support of it."
-      reason: "treats a reported study as the author's own thesis."
+    - text: 'The first is a finding whose accuracy is disputed; the second identifies an error in the data.'
+      reason: 'has the author doubt that owners see doctors less, when only the cause is in doubt.'
+    - text: 'The first is a causal claim that the argument opposes; the second is its main conclusion.'
+      reason: 'reads a cause into a mere comparison; and the main conclusion is that insurers will be disappointed.'
+    - text: 'The first is the basis of a proposal; the second is a harmful side effect of that proposal.'
+      reason: 'is right about the first, but the second describes who gets a dog now, not a result of the proposal.'
+    - text: "The first is the basis of a proposal; the second is the argument's main conclusion."
+      reason: 'mistakes a premise for the conclusion, which is that the insurers will be disappointed.'
   solution: >-
     The author accepts that dog owners see doctors less but doubts that dogs are the cause.
     The second portion suggests that the influence runs the other way, with health
@@ -105,14 +105,14 @@
     text: 'The first is a fact that the geologist argues does not count against a hypothesis; the second is evidence offered for that hypothesis.'
     reason: 'describes an objection defused and new support added.'
   distractors:
-    - text: 'The first is a claim made by critics that the geologist argues is factually mistaken; the second is the evidence that corrects it.'
-      reason: 'overlooks that the geologist agrees that the old excavations found no sand.'
-    - text: "The first is a fact that has been cited against the geologist's hypothesis; the second is a statement of that hypothesis."
-      reason: 'confuses the sand with the tsunami theory that it supports.'
-    - text: "The first is the conclusion drawn by the geologist's critics; the second is the geologist's conclusion."
-      reason: 'treats two observations as conclusions.'
-    - text: 'The first is evidence that led the geologist to revise a hypothesis; the second confirms the revision.'
-      reason: 'supposes a change of view, but the hypothesis has been "long maintained."'
+    - text: 'The first is a finding that led the geologist to revise a hypothesis; the second is a prediction derived from the revised hypothesis.'
+      reason: 'invents a revision; and the sand has actually been found, not merely predicted.'
+    - text: 'The first is a finding that led the geologist to revise a hypothesis; the second is evidence offered for the hypothesis as revised.'
+      reason: 'overlooks that the geologist holds the same view as ever and dismisses the old finding.'
+    - text: 'The first is a claim of the critics that the geologist argues is factually mistaken; the second is evidence offered to correct that claim.'
+      reason: 'has the geologist deny what the old excavations found, when the point is that they looked in the wrong place.'
+    - text: 'The first is a fact that the geologist admits weighs against a hypothesis; the second is evidence that is said to weigh more heavily.'
+      reason: 'treats the first as a real difficulty, but no sand would be expected on a hilltop.'
   solution: >-
     The geologist's conclusion, that a tsunami destroyed Issa, is tucked into the opening
     sentence. The first portion is true, but the geologist explains why it is harmless: the
@@ -129,14 +129,14 @@
     text: 'The first is a general principle; the second is a judgment reached by applying it to a particular case.'
     reason: 'identifies the rule and the conclusion drawn from it.'
   distractors:
-    - text: 'The first is a general conclusion; the second is a particular example that is offered as evidence for that conclusion.'
-      reason: 'reverses the reasoning, which runs from the rule to the case.'
-    - text: 'The first is a general principle; the second describes a case that is an exception to that principle.'
-      reason: 'takes "Even so" to oppose the principle, though it opposes the store''s terms.'
-    - text: "The first states a store's policy; the second recommends that the policy be changed."
-      reason: "confuses the author's principle with the no-refund policy."
-    - text: 'The first is a view that the argument rejects; the second is one that it accepts.'
-      reason: 'sets the portions against each other, though the author holds both.'
+    - text: 'The first is a general conclusion; the second is a judgment about one case that is offered as evidence for it.'
+      reason: 'reverses the support; the rule is simply asserted and the verdict is drawn from it.'
+    - text: 'The first is a general principle; the second is a judgment that one case is an exception to that principle.'
+      reason: "confuses the principle with the store's terms, to which the refund would be an exception."
+    - text: "The first is the rationale for a store's policy; the second is a judgment that one case is an exception to it."
+      reason: 'makes the first a reason for refusing refunds, though it is the reason for giving one.'
+    - text: 'The first is a general conclusion; the second is a concession that limits the scope of that conclusion.'
+      reason: "picks the wrong concession, which is the sentence about the store's terms."
   solution: >-
     Both portions contain "should" or "ought," so that clue cannot identify the conclusion.
     Ask which is used to justify the other. The broad rule is simply asserted; the facts
@@ -152,14 +152,14 @@
     text: "showing that reasoning like the minister's leads to an unacceptable conclusion in another case"
     reason: 'describes refutation by a parallel argument.'
   distractors:
-    - text: "presenting statistics that conflict with those on which the minister's conclusion about cycling is based"
-      reason: "mistakes the drownings for rival data, though the minister's figures go unchallenged."
-    - text: 'arguing that, because two activities are equally dangerous, they ought to be regulated in the same way'
-      reason: 'compares the activities, whereas the columnist compares two arguments.'
-    - text: 'establishing that the measure the minister criticizes has reduced the number of injuries'
-      reason: 'overstates the result; exposing a bad argument does not prove that the lanes help.'
-    - text: 'pointing out that the minister has taken inconsistent positions'
-      reason: 'would require the minister to have said something about lifeguards.'
+    - text: 'arguing that a measure that has made one activity safer would do the same for a similar activity'
+      reason: "turns the comparison into a case for cycle lanes, but it is aimed only at the minister's inference."
+    - text: "showing that the minister's own evidence establishes the opposite of the minister's conclusion"
+      reason: 'goes too far; the columnist never claims that the figures prove the lanes to be safe.'
+    - text: 'suggesting that a safety measure leads those whom it protects to take greater risks'
+      reason: 'describes a way in which the minister could be right, which the columnist does not propose.'
+    - text: 'pointing out that the minister has applied a principle in one case and rejected it in another'
+      reason: 'attributes a position on lifeguards to the minister, who has taken none.'
   solution: >-
     "One might as well argue" announces a parallel. The columnist builds an argument with
     the same form as the minister's and a conclusion that nobody accepts, which shows that
@@ -176,14 +176,14 @@
     text: "Each is a circumstance for which the argument offers an explanation other than the analysts'."
     reason: 'fits the surgery and the loan.'
   distractors:
-    - text: 'Each is a claim made by the analysts that the argument attempts to show is not supported by the facts.'
-      reason: 'has the author doubt the events, though only their significance is doubted.'
     - text: 'Each is evidence that the argument reinterprets in order to establish that no takeover will occur.'
-      reason: 'overstates the conclusion, since the author allows that there may be a takeover.'
-    - text: 'The first is evidence cited by the analysts; the second is a conclusion that they draw from that evidence.'
-      reason: 'treats the hiring of the bank as an inference rather than a second fact.'
-    - text: "The first supports the analysts' expectation; the second is cited against it."
-      reason: 'splits two facts that the analysts cite together.'
+      reason: 'overstates the conclusion, which allows that there may be a takeover.'
+    - text: 'Each is a report on which the analysts rely and whose accuracy the argument calls into question.'
+      reason: 'has the author doubt the two facts, although both are accepted.'
+    - text: 'Each is a circumstance that the argument traces to one and the same overlooked cause.'
+      reason: 'merges two separate causes, the surgery and the loan.'
+    - text: 'Each is a fact that the argument finds weak alone but persuasive in combination with the other.'
+      reason: 'contradicts the last sentence, which says that the facts together give little reason.'
   solution: >-
     Both portions are the analysts' evidence, and the author accepts both while giving each
     an innocent explanation. The trap lies in the strength of the conclusion. The author
@@ -200,14 +200,14 @@
     text: "The first reports a development; the second is the argument's explanation of it."
     reason: 'matches the effect and its proposed cause.'
   distractors:
-    - text: 'The first reports a development; the second is an explanation that the argument rejects.'
-      reason: 'has the author reject the account introduced by "It seems, then."'
-    - text: 'The first is a prediction; the second is the evidence on which that prediction is based.'
-      reason: 'calls the first a prediction, although it describes the past year.'
-    - text: "The first is the argument's conclusion; the second is a fact that is offered to prove it."
-      reason: 'reverses matters, since the increase is given and the cause is inferred.'
+    - text: 'The first describes a problem; the second is an explanation that the argument rejects.'
+      reason: 'is right about the first, but the explanations set aside are quality and policy.'
     - text: 'The first describes a problem; the second recommends a course of action for solving it.'
-      reason: 'reads a recommendation into a statement that only assigns a cause.'
+      reason: 'reads advice into the second, which only names a cause.'
+    - text: 'The first is a trend that the argument claims is only apparent; the second explains the illusion.'
+      reason: 'has the author doubt that returns really doubled, which is never questioned.'
+    - text: 'The first is evidence against a hypothesis; the second is the hypothesis that it is used to reject.'
+      reason: 'treats the second as rejected, though "It seems, then" introduces the author''s own view.'
   solution: >-
     The passage opens with a fact that needs explaining. It sets aside two possible causes,
     quality and policy, and offers evidence for a third. The second portion names that cause
@@ -225,13 +225,13 @@
     reason: 'captures both its origin and its new use.'
   distractors:
     - text: 'It is a premise of an opposing argument that the author concedes but claims is outweighed by other, unrelated considerations.'
-      reason: 'treats it as a point against the author, who in fact relies on it.'
-    - text: 'It is the conclusion of an opposing argument, which the author attempts to show is inadequately supported.'
-      reason: "confuses the defenders' reason with their conclusion that the break should stay."
-    - text: 'It is an intermediate conclusion that the author infers from the purpose of the tax break.'
-      reason: 'makes it an inference, though it is simply accepted.'
-    - text: "It is an assumption that the author argues is inconsistent with the companies' behavior."
-      reason: 'ignores "They are indeed mobile."'
+      reason: 'treats it as a mere concession, but "that is precisely why" puts it to work for the author.'
+    - text: 'It is an intermediate conclusion of an opposing argument that the author accepts while rejecting the reason given for it.'
+      reason: 'supposes that the defenders argue for mobility, when they argue from it.'
+    - text: 'It is a generalization that the author accepts for most countries but argues does not hold in the case under discussion.'
+      reason: 'has the author make an exception, although the author insists that the companies will leave here too.'
+    - text: 'It is a premise of an opposing argument that the author assumes, without endorsing it, in order to derive a contradiction.'
+      reason: 'ignores "They are indeed mobile," with which the author endorses the claim.'
   solution: >-
     "That is precisely why" signals more than a concession: the author takes over the
     opponents' premise and turns it against them. Mobility supports the claim that no
@@ -248,14 +248,14 @@
     text: 'The first describes a practice that the argument predicts will decline; the second is a change cited as a reason for that prediction.'
     reason: 'links the old pattern to what is expected to end it.'
   distractors:
-    - text: 'The first describes a practice that the argument claims was misguided from the beginning; the second is the evidence given for that claim.'
-      reason: 'contradicts the statement that the practice once made sense.'
-    - text: 'The first describes a practice that the argument predicts will decline; the second is a statement of that prediction.'
-      reason: 'mistakes a present fact for the forecast in the last sentence.'
-    - text: 'The first is a pattern that the argument expects to continue; the second is a development that might seem to threaten it.'
-      reason: 'has the author expect the opposite of what is predicted.'
-    - text: 'The first describes a practice; the second explains why that practice arose.'
-      reason: "confuses today's conditions with the ignorance that gave rise to the auction."
+    - text: 'The first describes a practice that the argument claims was misguided from the start; the second is evidence given for that claim.'
+      reason: 'ignores the statement that the practice once made sense.'
+    - text: 'The first describes a practice that the argument expects to continue; the second is a development that might seem to threaten it.'
+      reason: 'reverses the prediction, which is that boats will begin bypassing the auction.'
+    - text: 'The first describes a practice that the argument predicts will decline; the second is an expected consequence of that decline.'
+      reason: 'is right about the first, but the second has already happened and is a cause of the expected decline.'
+    - text: 'The first describes a practice that the argument expects to continue; the second is presented as a beneficial consequence of it.'
+      reason: "credits the auction with the skippers' new ability, which is what makes the auction unnecessary."
   solution: >-
     The argument has a familiar shape: a custom existed for a reason, the reason has gone,
     so the custom will fade. The first portion is the custom, and the second reports that
@@ -274,14 +274,14 @@
     text: 'The first is evidence of a problem that both speakers recognize; the second is evidence that a proposed remedy is inadequate.'
     reason: 'reflects where the speakers agree and differ.'
   distractors:
-    - text: 'The first is evidence of a problem whose existence Bram denies; the second is the evidence that he offers in support of that denial.'
-      reason: 'ignores his admission that the reservoir is a real worry.'
-    - text: "The first is the conclusion of Odile's argument; the second is the evidence that Bram offers in order to cast doubt on that conclusion."
-      reason: 'mislabels the first, since her conclusion is that watering should stop.'
-    - text: "The first is evidence for Odile's proposal; the second is the conclusion of Bram's reply."
-      reason: 'takes his statistic for his conclusion, which is that her remedy would do little.'
-    - text: 'The first describes a trend; the second is offered to show what caused it.'
-      reason: 'gets the second backward, as it shows that the parks are not the cause.'
+    - text: 'The first is evidence of a problem whose seriousness Bram disputes; the second is the main conclusion of his reply.'
+      reason: 'ignores Bram''s words "a real worry"; and his conclusion is that the remedy would do almost nothing.'
+    - text: 'The first is evidence of a problem whose seriousness Bram disputes; the second is evidence that a proposed remedy is inadequate.'
+      reason: 'is right about the second, but Bram agrees that the reservoir is a real worry.'
+    - text: "The first is evidence that Bram turns against Odile's proposal; the second is evidence that her remedy would worsen the problem."
+      reason: 'overstates his reply, which is that the remedy would hardly help, not that it would do harm.'
+    - text: "The first is an intermediate conclusion of Odile's argument; the second is the alternative explanation that Bram offers for it."
+      reason: "treats a reported fact as an inference; and Bram's own suspect is the leaking mains."
   solution: >-
     Find each speaker's conclusion before classifying anything. Odile's is that the watering
     should stop, and Bram's is that stopping it would hardly help. Each boldface portion is

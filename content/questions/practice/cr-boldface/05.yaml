@@ -8,14 +8,14 @@
     text: "The first is the argument's main prediction; the second is a claim that supports it."
     reason: 'identifies the conclusion and one of its grounds.'
   distractors:
-    - text: "The first is a claim that supports the argument's main prediction; the second is that prediction."
-      reason: 'reverses the two; cheaper rooms are no reason to expect a lack of growth in visitors.'
-    - text: "The first is the argument's main prediction; the second is a consideration that weighs against it."
-      reason: 'misjudges the second, since flat demand makes lower prices more likely.'
-    - text: 'The first is a prediction that the argument disputes; the second is the reason given for disputing it.'
-      reason: "has the author oppose a forecast that is the author's own."
-    - text: 'The first and the second are rival predictions about the same matter.'
-      reason: 'treats compatible claims about different things as competitors.'
+    - text: 'The first is a prediction that the argument disputes; the second is its main conclusion.'
+      reason: 'has the author dispute the forecast of cheaper rooms, which everything else supports.'
+    - text: 'The first is a premise of the argument; the second is the main conclusion drawn from it.'
+      reason: 'reverses the support; cheaper rooms are no reason to expect that visitors will not increase.'
+    - text: 'The first is a prediction that the argument disputes; the second is an assumption behind it.'
+      reason: 'assigns both claims to opponents, but the passage has none.'
+    - text: "The first is the argument's main prediction; the second is a concession that limits it."
+      reason: 'is right about the first, but a lack of new visitors makes lower prices more likely.'
   solution: >-
     Both portions look to the future, so ask which one explains why we should believe the
     other. More rooms and no more visitors together give a reason to expect lower prices.
@@ -32,14 +32,14 @@
     text: 'The first is the basis of a challenge; the second is an assessment that supports the main conclusion.'
     reason: "recognizes the dealer's evidence and the author's intermediate step."
   distractors:
-    - text: 'The first is the basis of a challenge; the second is the main conclusion that the argument is meant to establish.'
-      reason: 'stops at "So" and misses the final clause, which the second portion supports.'
-    - text: 'The first is a claim that the argument shows to be false; the second is a conclusion drawn from that demonstration.'
-      reason: 'has the author deny the omission, when only its importance is denied.'
-    - text: 'The first is the position that the argument opposes; the second is an assessment that supports the main conclusion.'
-      reason: "confuses the dealer's ground with his position, that the attribution is wrong."
-    - text: 'The first is evidence for the traditional attribution; the second concedes that this evidence is not decisive.'
-      reason: 'puts the list on the wrong side of the dispute.'
+    - text: 'The first is the basis of a challenge; the second is the main conclusion of the argument.'
+      reason: 'is right about the first, but the main conclusion is that the attribution should stand.'
+    - text: 'The first is a claim that the argument shows to be false; the second is the main conclusion of the argument.'
+      reason: 'has the author deny that the list omits the portrait, which is accepted.'
+    - text: 'The first is a fact that the argument turns into support for its view; the second is its main conclusion.'
+      reason: "makes the omission evidence for Roux's authorship, though it is said to show very little."
+    - text: 'The first is a claim that the argument shows to be false; the second concedes a weakness in its own evidence.'
+      reason: "misreads the second, which finds a weakness in the dealer's evidence."
   solution: >-
     "On the ground that" marks the first portion as the dealer's evidence. The author
     accepts it as a fact, gives two reasons for discounting it and concludes that it shows
@@ -58,14 +58,14 @@
     text: "arguing that the council member's own concern about money favors the action that the council member opposes"
     reason: 'describes the appeal to the greater cost of delay.'
   distractors:
-    - text: "disputing the council member's estimate of what the repair would cost this year"
-      reason: 'misreads the mayor, who never questions the $200,000.'
-    - text: 'claiming that the safety of the building matters more than any expense'
-      reason: 'introduces safety, although the mayor speaks only of money.'
-    - text: 'identifying a source of funds that the council member has overlooked'
-      reason: 'mentions new funds, and none are proposed.'
-    - text: "denying that the town's budget is tight"
-      reason: 'has the mayor reject a premise that is left standing.'
+    - text: "contending that a consideration of safety should take precedence over the council member's concern about money"
+      reason: 'brings in a different value, but the mayor speaks only of cost.'
+    - text: "citing an expert's opinion to show that the council member has overestimated the present cost of the repair"
+      reason: 'misuses the surveyor, whose figure concerns what the work would cost later.'
+    - text: 'conceding that the whole repair is unaffordable and proposing that its most urgent part be done first'
+      reason: 'invents a compromise; the mayor wants the roof repaired now.'
+    - text: 'suggesting that the reason the council member gives for delay would justify delay in any year whatever'
+      reason: 'describes a reply that the mayor could have made, but the actual one concerns a rising price.'
   solution: >-
     The mayor does not set a different value against the council member's thrift. Instead,
     the mayor accepts that money is what matters and adds a fact: delay would triple the
@@ -81,14 +81,14 @@
     text: 'They are competing explanations of a finding, and the argument neither endorses nor rejects either one of them.'
     reason: 'fits a conclusion that is only about the evidence.'
   distractors:
-    - text: 'They are competing explanations of a finding, and the argument concludes that neither of them accounts for that finding adequately.'
-      reason: 'confuses being unable to choose between them with rejecting both.'
-    - text: 'The first is an explanation that the argument rejects; the second is the explanation that it favors.'
-      reason: 'assumes the usual pattern, but the author takes no side.'
-    - text: 'They are claims that the argument concludes are merely two ways of stating the same explanation.'
-      reason: 'mistakes making the same prediction for being the same account.'
-    - text: 'They are findings that the argument seeks to show are consistent with each other.'
-      reason: 'calls hypotheses findings; the only finding is in the first sentence.'
+    - text: 'They are competing explanations of a finding, and the argument concludes that no evidence could decide between them.'
+      reason: 'goes too far; the author says only that figures on failure rates cannot decide.'
+    - text: 'They are apparently competing explanations that the argument concludes are two ways of stating the same claim.'
+      reason: 'confuses predicting the same rates with being the same explanation.'
+    - text: 'They are apparently competing explanations, and the argument concludes that each is part of the truth.'
+      reason: 'has the author endorse both, though neither is said to be correct.'
+    - text: 'They are competing explanations of a finding, and the argument challenges an assumption that both of them make.'
+      reason: "misplaces the criticism, which is aimed at the camps' research and not at their explanations."
   solution: >-
     Do not assume that the author must pick a winner. The conclusion is that a certain kind
     of data cannot decide between two accounts. Both may explain the finding perfectly well,
@@ -105,14 +105,14 @@
     text: 'The first is an account that the argument rejects; the second is evidence for the account that it offers instead.'
     reason: 'matches the legend and the map evidence.'
   distractors:
-    - text: 'The first is an account that the argument rejects; the second is the evidence on which that rejected account was based.'
-      reason: 'gives the maps to the legend, though they support the author.'
-    - text: 'The first is a fact that the argument seeks to explain; the second is evidence for the explanation that the argument offers.'
-      reason: 'overlooks that the first includes a purpose, which the author denies.'
-    - text: "The first is the argument's conclusion; the second is an observation that supports it."
-      reason: "takes the story told to visitors for the author's view."
-    - text: 'The first is an account that the argument rejects; the second is a point conceded to its defenders.'
-      reason: "treats the author's best evidence as a concession."
+    - text: 'The first is an account that the argument rejects; the second is the account that the argument offers instead.'
+      reason: 'mistakes what the maps show for the rival account, which comes in the last sentence.'
+    - text: 'The first is a fact that the argument seeks to explain; the second is the account that the argument offers of it.'
+      reason: 'treats the story about invaders as a fact, when only the crookedness is one.'
+    - text: 'The first is an account that the argument accepts in part; the second is the account that the argument adds to it.'
+      reason: 'reads "appealing" as partial agreement, but the author accepts none of the story.'
+    - text: 'The first is a fact that the argument seeks to explain; the second is evidence that has been misinterpreted.'
+      reason: 'is wrong on both counts: the first is a legend, and the author takes the maps at face value.'
   solution: >-
     That the streets are crooked is a fact, but the first portion says *why* they are, and
     the author rejects that reason. The second portion reports what old maps show. From it
@@ -131,14 +131,14 @@
     text: 'indicating that the feature she cites does not distinguish successes from failures'
     reason: 'describes the missing comparison that he supplies.'
   distractors:
-    - text: 'offering an example of a restaurant that succeeded without the feature that she recommends'
-      reason: 'describes a different kind of counterexample; his cases have the feature and failed.'
-    - text: 'arguing that the feature she recommends has caused many restaurants to go out of business'
-      reason: 'overstates his point, since he does not blame open kitchens for anything.'
-    - text: 'suggesting that restaurants adopt the feature only after they have already become successful'
-      reason: 'proposes reversed causation, but his restaurants opened with it.'
-    - text: 'disputing her way of measuring success'
-      reason: 'refers to a disagreement that never arises.'
+    - text: 'showing that success is possible without the feature that she recommends'
+      reason: 'would require a successful restaurant with a closed kitchen, and he cites none.'
+    - text: 'arguing that the feature she recommends is more likely to cause failure than success'
+      reason: 'goes too far; he shows that failures have the feature, not that it caused them.'
+    - text: 'suggesting that the feature she cites is a result of success rather than a cause'
+      reason: 'reverses cause and effect, but he says that restaurants open with the feature.'
+    - text: 'contending that a feature loses its appeal once it has been widely imitated'
+      reason: 'supposes that the design once helped, a claim about diners that he never makes.'
   solution: >-
     Hana has looked only at winners. Luis points out that the losers have open kitchens too,
     so the design would be common among the top ten even if it made no difference. He does
@@ -155,14 +155,14 @@
     text: 'The first is a reason given for a proposal; the second is part of the case against it.'
     reason: 'places the portions on opposite sides as premises.'
   distractors:
-    - text: 'The first is a reason given for a proposal; the second is evidence that this reason is factually incorrect.'
+    - text: "The first is a claim that the argument denies; the second is the argument's main conclusion."
       reason: 'has the author deny the losses, which the last sentence admits.'
-    - text: 'The first is a proposal that the argument opposes; the second is the main conclusion of the argument.'
-      reason: 'mislabels both; the proposal is to drop the soups, and the conclusion is that doing so would be a mistake.'
-    - text: "The first is evidence for the argument's conclusion; the second is further evidence for that conclusion."
-      reason: "counts the managers' reason as the author's."
-    - text: 'The first describes a problem; the second describes the circumstance that gave rise to that problem.'
-      reason: 'treats a predicted result of dropping the soups as the cause of their losses.'
+    - text: "The first is a reason given for a proposal; the second is the argument's main conclusion."
+      reason: 'is right about the first, but the main conclusion is that dropping the soups would be a mistake.'
+    - text: 'The first is a claim that the argument denies; the second is a side effect of a proposal.'
+      reason: "is right about the second, but the soups' losses are accepted and outweighed."
+    - text: 'The first describes a problem; the second identifies its overlooked cause.'
+      reason: "makes shelf space the cause of the soups' losses, which are never explained."
   solution: >-
     "Because" shows that the first portion is the managers' reason for their proposal. The
     author's conclusion is the short sentence "That would be a mistake." What follows,
@@ -180,13 +180,13 @@
     reason: 'describes how the objection is turned into support.'
   distractors:
     - text: 'The first is a generalization that the linguist defends; the second acknowledges a limited exception that the generalization cannot explain.'
-      reason: 'misreads the villages, where the thesis predicts that endings will survive.'
-    - text: 'The first is a generalization that the linguist once held but now revises; the second is the finding that prompted the revision.'
-      reason: 'takes "I have argued" for a retreat, though nothing is withdrawn.'
-    - text: 'The first is a premise used to establish a claim about one language; the second is that claim.'
-      reason: 'makes the second a deduction from the thesis, but it is independent evidence.'
-    - text: 'The first is a generalization that the linguist defends; the second is the evidence that colleagues have cited against it.'
-      reason: "confuses the colleagues' broad claim with the linguist's correction of it."
+      reason: 'misses that survival where there are no outsiders is just what the generalization predicts.'
+    - text: 'The first is a generalization that the linguist now narrows; the second acknowledges a limited exception that makes the narrowing necessary.'
+      reason: 'has the linguist retreat, though the last sentence claims Sorvic as support for the thesis unchanged.'
+    - text: 'The first is a generalization that the linguist now narrows; the second is cited to show that a proposed counterexample lies outside its scope.'
+      reason: 'sets Sorvic aside as irrelevant, whereas the linguist counts it as a confirming case.'
+    - text: 'The first is a premise that the linguist shares with the colleagues; the second is a consequence that the linguist says they have failed to draw.'
+      reason: 'has the colleagues accept the very thesis that they are attacking.'
   solution: >-
     The second portion says that endings survive, which sounds like a point for the critics.
     But check it against the thesis: endings should disappear where adults learn the
@@ -204,13 +204,13 @@
     reason: 'describes its use against the higher purchase price.'
   distractors:
     - text: "It is the main conclusion, in support of which the argument cites the city's ability to borrow cheaply."
-      reason: 'misplaces the conclusion; cheap loans are no evidence about fuel and repairs.'
-    - text: 'It is offered as evidence that electric buses cost no more to buy than diesel buses.'
-      reason: "contradicts the author's admission that they do cost more to buy."
-    - text: 'It is a reason given by those who consider electric buses too expensive.'
-      reason: 'assigns the statement to the side that it tells against.'
-    - text: 'It is the view that the argument sets out to refute.'
-      reason: 'confuses it with the opinion in the first sentence.'
+      reason: 'mistakes a premise for the conclusion, which is that expense is no reason to keep buying diesel.'
+    - text: 'It is a premise offered to show that a claim about the purchase price of electric buses is mistaken.'
+      reason: 'has the author deny the higher price, which "does cost" admits.'
+    - text: 'It is an advantage conceded to electric buses before the argument finds them unaffordable.'
+      reason: "reverses the author's position; it is the higher price that is conceded."
+    - text: 'It is a generalization that the argument says holds for large cities but not for a small one.'
+      reason: 'invents a limit; the author applies the saving to this small city.'
   solution: >-
     The passage moves from an opposing view to a concession, then to a reply and finally to
     a conclusion. The statement in question follows "however" and is the reply. It does not
@@ -227,14 +227,14 @@
     text: 'The first is a predicted effect of a plan; the second is a further effect that the editorial argues will result from the first.'
     reason: 'follows the causal chain that leads to the recommendation.'
   distractors:
-    - text: 'The first is a predicted effect of a plan; the second is a consideration that the editorial raises in order to cast doubt on that prediction.'
-      reason: 'takes "But" to deny the first, though the editorial''s case depends on it.'
-    - text: 'The first is a predicted effect of a plan; the second is the main conclusion that the editorial reaches.'
-      reason: 'overlooks the final sentence, which the second portion supports.'
-    - text: 'The first is the ultimate goal of a plan; the second is an obstacle that must be removed before it is adopted.'
-      reason: 'mistakes the means for the goal, which is stricter grading.'
-    - text: "The first and the second are both outcomes that the plan's authors hope to bring about."
-      reason: 'is wrong about the second, the opposite of what they hope for.'
+    - text: 'The first is an assumption of a plan that the editorial calls into doubt; the second is the main conclusion of the editorial.'
+      reason: 'ignores "certainly," and the main conclusion is that the plan should be abandoned.'
+    - text: 'The first is a predicted effect of a plan; the second is the main conclusion that the editorial draws from that prediction.'
+      reason: 'is right about the first, but the second is the reason for the final recommendation.'
+    - text: 'The first is an assumption of a plan that the editorial calls into doubt; the second is the consideration raised to cast that doubt.'
+      reason: "sets the second against the first, although it depends on the first's being true."
+    - text: 'The first is a benefit that the editorial concedes to a plan; the second is a drawback that is said to arise independently of the first.'
+      reason: 'separates the two, but "Once students know" shows that the second results from the first.'
   solution: >-
     The editorial agrees with the university that publication will expose lenient graders.
     It disagrees about what happens next: students will flock to them, and funding will
@@ -251,14 +251,14 @@
     text: 'contrasting the sense in which a claim is true with the sense in which it is understood'
     reason: 'describes the two meanings of "local."'
   distractors:
-    - text: "presenting evidence that the manufacturer's statement about where the juice is bottled is false"
-      reason: 'has the author deny a fact that is left unchallenged.'
-    - text: 'arguing that a product is inferior in quality to the products with which it is competing'
-      reason: 'introduces quality, which the passage never discusses.'
-    - text: "inferring from the manufacturer's past conduct that it intends to deceive its customers"
-      reason: 'cites a history that is not given, and the author sets intention aside.'
-    - text: 'appealing to a legal definition of a disputed term'
-      reason: "misnames the standard, which is shoppers' understanding."
+    - text: 'showing that a defense, if accepted, would justify applying a term to any product at all'
+      reason: 'describes a reduction to absurdity that the author never attempts.'
+    - text: 'presenting evidence against the factual claim on which a defense has been based'
+      reason: 'has the author deny where the juice is bottled, which is not disputed.'
+    - text: 'inferring from the profit that a claim brings that it was made in order to deceive'
+      reason: 'adds a charge about intent, which "Whatever the manufacturer may mean" sets aside.'
+    - text: 'pointing out that a manufacturer has shifted between two meanings of a term in its defense'
+      reason: "gives both meanings to the manufacturer, who keeps to one; the other is the shoppers'."
   solution: >-
     The author grants that the juice is local in the manufacturer's sense, being bottled
     nearby. The argument is that buyers take the word to mean grown nearby, and in that
@@ -275,14 +275,14 @@
     text: 'The first is evidence; the second is an inference from it that supports a recommendation.'
     reason: 'traces the path from the count to the advice.'
   distractors:
-    - text: 'The first is evidence; the second is the main conclusion that the argument draws from that evidence.'
-      reason: 'overlooks the recommendation marked by "therefore."'
-    - text: 'The first is an inference; the second is the observation from which that inference has been drawn.'
-      reason: 'reverses them, since the count is what was observed.'
-    - text: 'The first is a finding that the argument questions; the second is the reason given for questioning it.'
-      reason: 'invents a doubt; the author relies on the count.'
-    - text: "The first supports the argument's recommendation; the second is an objection to that recommendation."
-      reason: "turns a step in the author's reasoning into an objection."
+    - text: 'The first is evidence; the second is the main conclusion that the argument draws from it.'
+      reason: 'stops too early; the main conclusion is that the shelter should be built.'
+    - text: 'The first is a finding that the argument reinterprets; the second is the interpretation that it rejects.'
+      reason: 'has the author reject the inference about commuters, on which the rest of the argument builds.'
+    - text: 'The first is a problem that the argument seeks to solve; the second is its main conclusion.'
+      reason: 'treats long stays as a problem, though they serve only to show who the cyclists are.'
+    - text: 'The first is a finding that the argument reinterprets; the second is a concession to its opponents.'
+      reason: 'picks the wrong concession, which is that the site is some way from the platforms.'
   solution: >-
     "A recent count found" introduces a fact, and "This suggests" introduces something
     inferred from it. But the argument does not stop there. It uses the inference about

@@ -5,17 +5,17 @@
 
     In the argument given, the two portions in boldface play which of the following roles?
   key:
-    text: 'The first is a fact cited by those whom the argument opposes; the second is a fact that the argument cites to show that their remedy would be counterproductive.'
+    text: 'The first is a fact cited by those whom the argument opposes; the second is a fact cited against the course of action that they favor.'
     reason: 'describes two accepted figures used by opposite sides.'
   distractors:
-    - text: 'The first is an estimate that the argument claims is exaggerated; the second is the evidence offered in support of a lower estimate.'
-      reason: 'contradicts the statement that the figure is accurate.'
-    - text: 'The first is a fact cited by those whom the argument opposes; the second is the conclusion that the argument reaches.'
-      reason: 'mistakes a statistic for the conclusion, which is that closure is not justified.'
-    - text: 'The first is the position that the argument opposes; the second is a fact cited against that position.'
-      reason: "confuses the campaigners' evidence with their demand for closure."
-    - text: 'Each is a fact cited to show the harm that the wind farm has done to seabirds.'
-      reason: 'blames the farm for the nets, which it has in fact displaced.'
+    - text: 'The first is an estimate that the argument claims is exaggerated; the second is evidence that the harm has a different cause.'
+      reason: 'ignores the words "The figure is accurate."'
+    - text: 'The first is a fact cited by those whom the argument opposes; the second is evidence that the deaths they cite have a different cause.'
+      reason: 'is right about the first, but the author agrees that the turbines kill those birds.'
+    - text: 'The first is an estimate that the argument claims is exaggerated; the second is an intermediate conclusion of the argument.'
+      reason: 'is wrong twice: the first is accepted, and the second is reported rather than inferred.'
+    - text: 'The first is a harm that the argument concedes; the second is cited to show that the harm is outweighed by economic benefits.'
+      reason: 'brings in economics, whereas the author weighs birds against birds.'
   solution: >-
     The author accepts the campaigners' number and answers it with a larger one. Since
     closing the farm would bring back the nets, it would lead to more deaths rather than
@@ -32,14 +32,14 @@
     text: 'The first is one of the reasons given for a proposal; the second is a statement of the proposal itself.'
     reason: 'matches a premise and the conclusion.'
   distractors:
-    - text: 'The first is one of the reasons given for a proposal; the second is an explanation of how the proposal could be paid for.'
-      reason: 'confuses the second with the final sentence, which deals with the cost.'
-    - text: 'The first is a difficulty facing a proposal; the second is a way of overcoming that difficulty.'
-      reason: "treats the students' schedules as an obstacle, though they are the motive."
-    - text: "The first is the argument's conclusion; the second is evidence for that conclusion."
-      reason: 'reverses the roles signaled by "For these reasons."'
-    - text: 'The first is a claim that the argument denies; the second is its conclusion.'
-      reason: 'has the author deny a fact on which the argument is built.'
+    - text: 'The first is a difficulty that faces a proposal; the second is a modification intended to overcome it.'
+      reason: "makes the students' schedules an obstacle to the proposal, when they are the reason for it."
+    - text: 'The first is a difficulty that faces a proposal; the second is a statement of the proposal itself.'
+      reason: 'is right about the second, but "For these reasons" shows that the first supports it.'
+    - text: 'The first is a fact that the argument concedes; the second is a proposal that it rejects as too costly.'
+      reason: 'misreads the last sentence, which shows that the cost can be met.'
+    - text: 'The first is a fact that the argument concedes; the second is a compromise offered to its opponents.'
+      reason: 'invents opponents; the author simply gives reasons and makes a proposal.'
   solution: >-
     "For these reasons" points backward to the premises and forward to the conclusion. The
     first portion is one of those reasons, and the second, with its "should," is what they
@@ -58,14 +58,14 @@
     text: 'pointing out that the conclusion, if true, would discredit the evidence offered for it'
     reason: 'describes an argument that undermines itself.'
   distractors:
-    - text: 'suggesting that executives are unlikely to be representative of the people who answer surveys'
-      reason: 'raises a sampling objection that the client does not make.'
-    - text: 'arguing that the evidence offered for the conclusion merely restates that conclusion in other words'
-      reason: 'alleges circularity, whereas the client finds a conflict between the two.'
-    - text: 'offering independent evidence that people generally answer surveys truthfully'
-      reason: 'credits the client with new evidence, though none is given.'
-    - text: 'accusing the consultant of misreporting what the executives said'
-      reason: 'confuses doubting the executives with doubting the report of their answers.'
+    - text: 'pointing out that the evidence can be accepted only by someone who already accepts the conclusion'
+      reason: 'describes circular reasoning; here accepting the conclusion is a reason to reject the evidence.'
+    - text: 'suggesting that the people surveyed are less candid than those about whom the conclusion is drawn'
+      reason: 'attacks the sample, but the client never compares executives with other people.'
+    - text: 'arguing that evidence about what often happens cannot establish what always happens'
+      reason: "names a real gap in the consultant's argument, but not the one that the client raises."
+    - text: 'inferring from a weakness in the evidence that the opposite conclusion must be true'
+      reason: 'has the client assert that surveys are reliable, which the client does not do.'
   solution: >-
     The consultant uses answers to a survey to prove that answers to surveys are worthless.
     The client simply applies that conclusion to the consultant's own data. This is not a
@@ -82,14 +82,14 @@
     text: 'The first is a forecast that the argument accepts; the second is both its basis and a ground for rejecting certain advice.'
     reason: 'captures the double role of the flood.'
   distractors:
-    - text: 'The first is a forecast that the argument rejects; the second is a circumstance cited to show that the forecast is unlikely to be fulfilled.'
-      reason: 'confuses the prediction, which the author accepts, with the advice.'
-    - text: 'The first is a forecast that the argument accepts; the second is a consequence that is expected to follow if that forecast proves correct.'
-      reason: 'reverses cause and effect, since the closure produces the price rise.'
-    - text: 'The first is the main conclusion of the argument; the second is the principal evidence that the argument offers in support of that conclusion.'
-      reason: 'misses the main point, which is that the advice is bad.'
-    - text: "The first is evidence for certain advice; the second is the argument's main conclusion."
-      reason: 'treats a reported event as the conclusion.'
+    - text: 'The first is a forecast that the argument rejects; the second is a circumstance that those who made the forecast are said to have overlooked.'
+      reason: 'ignores the statement that the prediction is probably correct.'
+    - text: 'The first is a forecast that the argument accepts; the second is a consequence expected to follow if the forecast proves correct.'
+      reason: 'reverses cause and effect; the flood is why the price will rise.'
+    - text: "The first is the argument's main conclusion; the second is both its basis and a reason to expect the change to be brief."
+      reason: "makes the analysts' forecast the author's main point, which is rather that their advice is wrong."
+    - text: "The first is the argument's main conclusion; the second is a drawback that it concedes in advice that it nonetheless endorses."
+      reason: 'has the author endorse buying the shares, the very advice that is rejected.'
   solution: >-
     The analysts make two claims, a prediction and a recommendation, and the author treats
     them differently. The prediction is accepted. The flood explains why it will come true,
@@ -106,14 +106,14 @@
     text: 'The first is an explanation that the argument rejects; the second is evidence against it.'
     reason: "matches the owner's view and the fact about timing."
   distractors:
-    - text: 'The first is an explanation that the argument rejects; the second is the explanation that it prefers.'
-      reason: 'confuses the date of the increase with the preferred cause, the construction.'
-    - text: 'The first is an explanation that the argument defends; the second is evidence that supports it.'
-      reason: 'misses "But," which sets the author against the owner.'
-    - text: 'The first is the fact that the argument sets out to explain; the second is part of the explanation.'
-      reason: 'overlooks that the first asserts a cause, which the author denies.'
-    - text: "The first is evidence for the argument's conclusion; the second is a statement of that conclusion."
-      reason: 'calls a belief evidence and a date a conclusion.'
+    - text: 'The first is an explanation that the argument rejects; the second is the one that it prefers.'
+      reason: 'is right about the first, but the preferred explanation is the road construction.'
+    - text: 'The first is an explanation that the argument defends; the second is an apparent difficulty for it.'
+      reason: "gives the author the owner's view; the difficulty is treated as decisive."
+    - text: 'The first is an explanation that the argument defends; the second is evidence against a rival.'
+      reason: 'misdirects the date, which tells against the price increase and not against the construction.'
+    - text: 'The first is the fact to be explained; the second is part of the explanation preferred.'
+      reason: "treats the owner's belief about the cause as if it were the drop in sales itself."
   solution: >-
     The first portion is what the owner believes. The author objects that the supposed cause
     came two months after the effect began, and the second portion supplies one of the two
@@ -126,17 +126,17 @@
 
     In the argument given, the two boldface portions play which of the following roles?
   key:
-    text: 'The first is a principle that the argument accepts; the second is a claim used to show that the principle does not have the consequence that others draw from it.'
+    text: 'The first is a principle that the argument accepts; the second is used to show that it does not have the consequence that others draw from it.'
     reason: 'describes a dispute over application.'
   distractors:
-    - text: 'The first is a principle that the argument rejects; the second is a competing principle that the argument proposes should be adopted in its place.'
-      reason: 'ignores "Their principle is sound."'
-    - text: 'The first is a principle that the argument accepts; the second identifies a class of cases in which that principle should be set aside.'
-      reason: 'treats a clarification of "foreseen" as an exception to the rule.'
-    - text: 'The first is the conclusion of a defense that the argument criticizes; the second is a premise of that criticism.'
-      reason: "mislabels the first, which is the defense's premise."
-    - text: 'The first is a premise of the argument; the second is the main conclusion derived from it.'
-      reason: 'takes a general claim for the conclusion, which is the last sentence.'
+    - text: 'The first is a principle that the argument accepts in general; the second identifies a class of cases in which it should be set aside.'
+      reason: 'makes Dravon an exception, but the author says that Dravon could have foreseen the harm.'
+    - text: 'The first is a principle that the argument finds too lenient; the second identifies a class of cases in which it should be set aside.'
+      reason: 'ignores the words "Their principle is sound."'
+    - text: 'The first is a principle that the argument finds too lenient; the second is a stricter principle that is proposed in its place.'
+      reason: "has the second replace the first, when it only explains one of the first's terms."
+    - text: 'The first is an intermediate conclusion of a defense that the argument criticizes; the second is an assumption on which that defense relies.'
+      reason: 'gives the second to the ethicists, although it is what defeats their defense.'
   solution: >-
     The author and the ethicists share the first principle. They differ over whether Dravon
     could have foreseen the harm. The second portion spells out what counts as foreseeable,
@@ -153,14 +153,14 @@
     text: 'drawing a general conclusion from a number of varied cases that had the same outcome'
     reason: 'describes generalizing from the four towns.'
   distractors:
-    - text: 'applying an accepted general rule in order to predict what will happen in one particular town'
-      reason: 'runs in the opposite direction, from rule to case.'
-    - text: 'explaining the process by which a change in traffic leads to a change in sales'
-      reason: 'describes a mechanism, and the author gives none.'
-    - text: 'comparing towns that made a change with similar towns that did not'
-      reason: 'requires a comparison group, but all four towns made the change.'
-    - text: 'refuting a common belief by citing an exception'
-      reason: 'mentions an opposing belief that never appears.'
+    - text: 'supporting a causal claim by contrasting cases that had a feature with cases that lacked it'
+      reason: 'requires towns that kept two-way streets, and none is mentioned.'
+    - text: 'applying an accepted generalization in order to predict the outcome in a new case'
+      reason: 'runs in the wrong direction; the generalization is the conclusion, not the starting point.'
+    - text: 'supporting a causal claim by describing the process that links cause and effect'
+      reason: 'supposes an account of how one-way traffic hurts sales, which is never given.'
+    - text: 'arguing that differences among several cases make it unsafe to generalize from them'
+      reason: 'reverses the use of the differences, which are cited to make the generalization safer.'
   solution: >-
     The evidence is a list of instances, and the conclusion is a rule that covers them and
     others like them. The remark that the towns differ in size, wealth and timing is there
@@ -177,14 +177,14 @@
     text: 'Each is evidence for a conclusion that the shareholder suggests but does not explicitly state.'
     reason: 'recognizes an implied conclusion.'
   distractors:
-    - text: 'Each is evidence that the directors have offered in support of an assurance that the shareholder questions.'
-      reason: 'gives the directors facts that the shareholder raises against them.'
-    - text: "The first is evidence for the shareholder's conclusion; the second is an explicit statement of that conclusion."
-      reason: 'treats the rehiring as a conclusion, though it is a second reported action.'
-    - text: "The first describes an action; the second gives the directors' justification for it."
-      reason: 'invents a justification; the directors explain nothing.'
-    - text: "The first supports the directors' assurance; the second casts doubt on it."
-      reason: 'misreads the postponement, which also suggests trouble.'
+    - text: 'Each is evidence that the directors have offered and that the shareholder reinterprets.'
+      reason: 'attributes the two facts to the directors, who have offered only an assurance.'
+    - text: "The first is evidence for the shareholder's conclusion; the second is an inference drawn from the first."
+      reason: 'treats the rehiring as inferred, but "And" adds it as a second reported fact.'
+    - text: "The first is an action that the shareholder criticizes; the second is the directors' justification for it."
+      reason: "reads the second as the directors' excuse, though they are never said to give one."
+    - text: 'Each is a decision that the shareholder argues the directors were wrong to have made.'
+      reason: 'misplaces the criticism, which is aimed at the assurance and not at the two decisions.'
   solution: >-
     Not every argument states its conclusion. The shareholder lists two actions and then
     invites the audience to draw the inference, which is plainly that the directors do not
@@ -201,14 +201,14 @@
     text: 'It marks a difference that is used to undermine an analogy.'
     reason: 'describes its part in separating governments from households.'
   distractors:
-    - text: 'It is offered to show that there is no limit to what a government may borrow.'
-      reason: 'asserts what the author expressly disclaims.'
-    - text: 'It is a premise for the conclusion that governments should not balance their budgets.'
-      reason: 'overstates the conclusion, which rejects only one argument for balancing them.'
-    - text: 'It is a point of resemblance on which the view being criticized depends.'
-      reason: 'has it backward, since "whereas" introduces a contrast.'
-    - text: "It is the argument's main conclusion."
-      reason: 'mistakes a premise for the claim in the last sentence.'
+    - text: 'It is a concession that limits the scope of the conclusion.'
+      reason: 'picks the wrong sentence; the limit is that governments may not borrow without end.'
+    - text: 'It supports the conclusion that budgets should not be balanced.'
+      reason: 'overstates the conclusion, which is only that one argument for balance fails.'
+    - text: 'It is an assumption on which a criticized analogy depends.'
+      reason: 'gives the statement to the other side, though it is what spoils their comparison.'
+    - text: 'It is an absurd consequence derived from an opposing view.'
+      reason: 'treats as absurd something that the author asserts as a plain fact.'
   solution: >-
     The opposing view depends on governments' being like households. The statement names a
     respect in which they are unlike, and one that matters for debt. Keep the conclusion in
@@ -225,14 +225,14 @@
     text: "The first tells against the trustees' reason; the second supports their position."
     reason: 'separates their argument from their conclusion.'
   distractors:
-    - text: 'The first is a claim that the curator has withdrawn; the second is the reason for withdrawing it.'
-      reason: 'ignores "that remains true."'
-    - text: "The first tells against the trustees' position; the second supports the reason that they give for it."
-      reason: 'is wrong about the second, which concerns the galleries and not travel.'
-    - text: "The first supports the curator's main conclusion; the second is a consideration that weighs against it."
-      reason: 'supposes that the curator still favors the loan.'
-    - text: "The first is the curator's former conclusion; the second is the conclusion that has now taken its place."
-      reason: 'treats two factual premises as verdicts on the loan.'
+    - text: "The first is a claim that the curator has withdrawn; the second supports the trustees' position."
+      reason: 'is right about the second, but the curator says that the first "remains true."'
+    - text: "The first is a claim that the curator has withdrawn; the second supports the trustees' reason."
+      reason: 'is wrong twice: the first still stands, and humidity is not the danger that the trustees cite.'
+    - text: "The first tells against the trustees' position; the second supports the trustees' reason."
+      reason: 'confuses damp galleries with the risk of travel, which is the reason that they give.'
+    - text: "The first supports the curator's conclusion; the second concedes a point to the trustees."
+      reason: 'assumes that the curator still favors the loan, but the curator now opposes it.'
   solution: >-
     One can reject an argument and still accept its conclusion. The curator continues to
     believe the first portion, which answers the trustees' worry about travel. The second
@@ -251,14 +251,14 @@
     text: 'noting another way to account for her evidence and proposing a means of testing her claim'
     reason: 'covers both his objection and his coin toss.'
   distractors:
-    - text: 'denying that sales are higher on the days she mentions and proposing that the figures be collected again'
-      reason: 'has him dispute the pattern, though he questions only its cause.'
-    - text: 'arguing that her claim is false and that slow music actually discourages buying'
-      reason: 'goes beyond him, since he is prepared to be convinced.'
-    - text: 'accepting her conclusion and suggesting a way to make more use of it'
-      reason: 'mistakes a conditional promise to agree for agreement.'
-    - text: 'contending that her claim is of a kind that cannot be tested'
-      reason: 'is the opposite of what he does.'
+    - text: 'arguing that her evidence shows the opposite of her claim and offering to demonstrate this'
+      reason: 'turns his doubt into a denial; he says that he may yet agree with her.'
+    - text: 'suggesting that she recalls only the favorable days and proposing that records be kept'
+      reason: 'questions her observation, but he accepts that sales are higher on those days.'
+    - text: 'granting that the music has the effect she claims and questioning her account of why it does'
+      reason: 'has him concede that music raises sales, which is just what he wants tested.'
+    - text: 'objecting that her evidence covers too short a time and proposing that she continue as before'
+      reason: 'misses his objection, which is to how she picks the days and not to how many there are.'
   solution: >-
     Gustav does two things. He points out that crowds may cause both the slow music and the
     high sales, and he describes an experiment that would break that link. The right answer
@@ -274,14 +274,14 @@
     text: 'The first is a trend whose meaning is in dispute; the second is what the argument says is causing it.'
     reason: "matches the agreed fact and the author's account of it."
   distractors:
-    - text: 'The first is a trend whose existence is in dispute; the second is evidence that the trend is really occurring.'
-      reason: 'misplaces the disagreement, since both sides accept that wells are deeper.'
-    - text: 'The first is a trend whose meaning is in dispute; the second is presented as a harmful consequence of that trend.'
-      reason: 'may be plausible in life, but the author offers the falling water as the cause.'
-    - text: 'The first is the interpretation that the argument opposes; the second is the interpretation that the argument defends.'
-      reason: "confuses the trend with the officials' reading of it as prosperity."
-    - text: "The first is the argument's conclusion; the second is a premise supporting it."
-      reason: 'misses the conclusion, which is that the trend signals trouble.'
+    - text: 'The first is a trend whose meaning is in dispute; the second is presented as a harmful consequence of it.'
+      reason: 'is right about the first, but "because" presents the falling water as the reason for the drilling.'
+    - text: 'The first is a practice that the argument urges be stopped; the second is presented as a harmful consequence of it.'
+      reason: 'adds a recommendation; the author only says what the drilling is a sign of.'
+    - text: "The first is a practice that the argument urges be stopped; the second is the argument's main conclusion."
+      reason: 'misplaces the conclusion, which is that the drilling is a sign of trouble.'
+    - text: 'The first is an interpretation that the argument opposes; the second is evidence that officials cite for it.'
+      reason: "mistakes the agreed fact for the officials' reading of it and gives them the author's evidence."
   solution: >-
     The officials and the author agree about the drilling and disagree about what it shows.
     The word "because" tells you how the second portion is used: it is the reason that

@@ -8,14 +8,14 @@
     text: The first is the argument's conclusion; the second is evidence offered in support of it.
     reason: matches the recommendation and one of the reasons for it.
   distractors:
-    - text: The first is evidence for the argument's conclusion; the second is that conclusion.
-      reason: reverses the roles; the empty buildings are a reason for the advice.
-    - text: The first is the argument's conclusion; the second is a consideration that weighs against it.
-      reason: misreads the second, which counts against serving dinner and so supports the conclusion.
-    - text: The first is a position that the argument opposes; the second is evidence against that position.
-      reason: treats the author's own advice as an opposing view.
-    - text: The first is a position that the argument opposes; the second is evidence cited by those who hold it.
-      reason: invents an opponent; both statements are the author's.
+    - text: 'The first is advice that the argument opposes; the second is a point conceded to those who give it.'
+      reason: "assigns the advice to someone else, though it is the author's own."
+    - text: "The first is the argument's conclusion; the second is a point conceded to those who reject it."
+      reason: 'is right about the first, but empty buildings are a reason against serving dinner.'
+    - text: 'The first is advice that the argument opposes; the second is an assumption behind that advice.'
+      reason: 'has the author favor dinner service, although every fact cited counts against it.'
+    - text: 'The first is an intermediate conclusion; the second is evidence offered in support of it.'
+      reason: 'is right about the second, but nothing further is concluded from the first.'
   solution: 'Put "because" between the two portions. "She should not serve dinner because the buildings are empty by six" makes sense, so the first is the conclusion and the second is support. The reverse order makes no sense: the buildings are not empty because of the advice. Words such as "should" often mark a conclusion, wherever it is placed.'
 - id: map-errors-dialogue
   difficulty: -0.5
@@ -29,14 +29,14 @@
     text: presenting evidence that suggests a different source for the detail she cites
     reason: describes his use of the shared errors to imply that Tolland copied.
   distractors:
-    - text: denying that the map shows the coast in as much detail as she claims
-      reason: misreads him; he disputes where the detail came from.
-    - text: arguing that the map was made earlier than she supposes
-      reason: confuses the date of the Dutch chart with that of Tolland's map.
-    - text: pointing out that her conclusion merely restates her evidence
-      reason: alleges circularity, which he never does.
-    - text: questioning whether anyone had explored the coast by 1740
-      reason: widens his doubt about Tolland into a doubt about everyone.
+    - text: 'arguing that a map containing any errors cannot be the work of an explorer'
+      reason: "misses his point, which is that these errors are someone else's and not merely that they are errors."
+    - text: 'using a resemblance between two maps to question the date that she gives to one'
+      reason: "has him dispute the date, but he relies on the Dutch chart's being the earlier."
+    - text: "suggesting that another mapmaker took credit for Tolland's discoveries"
+      reason: 'reverses the borrowing; the Dutch chart appeared twenty-five years earlier.'
+    - text: 'granting that Tolland made the voyage but denying that he was the first'
+      reason: 'has him concede the voyage, which his last sentence calls into doubt.'
   solution: Ingrid explains the map's detail by exploration. Mateo adds a new fact, errors shared with an older chart, that is better explained by copying. Two accurate maps would agree simply by being accurate, but two maps agree on imaginary islands only if they have a common source. He accepts her evidence and reinterprets it.
 - id: cardboard-shipments
   difficulty: 0.5
@@ -48,14 +48,14 @@
     text: The first is a finding whose interpretation is at issue; the second is a fact used to support an alternative interpretation.
     reason: fits an author who accepts the fall in shipments and explains it differently.
   distractors:
-    - text: The first is a claim whose accuracy the argument disputes; the second is evidence offered to show that the claim is inaccurate.
-      reason: has the author deny the fall in shipments, which is accepted.
-    - text: The first is a finding whose interpretation is at issue; the second is the main conclusion of the argument.
-      reason: mistakes a premise for the conclusion, which is that the commentators are premature.
-    - text: The first is the conclusion that the argument challenges; the second is a fact on which the challenge is based.
-      reason: confuses the commentators' evidence with their conclusion about output.
-    - text: The first is evidence for the argument's main conclusion; the second is a concession to those who reject it.
-      reason: assigns each portion to the wrong side.
+    - text: 'The first is a claim whose accuracy the argument disputes; the second is evidence that the opposite conclusion is correct.'
+      reason: 'has the author doubt the fall in shipments, which is accepted.'
+    - text: 'The first is a finding whose interpretation is at issue; the second is evidence that the opposite of one interpretation is correct.'
+      reason: "goes too far; the author calls the commentators' conclusion premature and never says that output is growing."
+    - text: "The first is an intermediate conclusion of the argument's opponents; the second is an assumption on which their reasoning depends."
+      reason: "treats a reported fact as inferred and gives the author's point to the commentators."
+    - text: 'The first is a claim whose accuracy the argument disputes; the second is offered to explain how the error in it arose.'
+      reason: 'makes the stockpiling a source of bad data, when it explains a real fall in shipments.'
   solution: Neither conclusion is in boldface. The commentators reason from the first portion to shrinking output; the author uses the second to show that the same fact could mean something else.
 - id: anonymous-donor-policy
   difficulty: 1.4
@@ -64,17 +64,17 @@
 
     In the argument given, the two portions in boldface play which of the following roles?
   key:
-    text: The first is a claim that the argument accepts but that has been used to support a position it rejects; the second is a conclusion drawn in order to support its own position.
+    text: 'The first is an accepted claim used to support a position that the argument rejects; the second is an intermediate conclusion.'
     reason: captures both the concession and the intermediate conclusion.
   distractors:
-    - text: The first is a claim that the argument accepts but that has been used to support a position it rejects; the second is the position that the argument as a whole seeks to establish.
-      reason: stops one step early; the final position is that the gifts should be accepted.
-    - text: The first is a claim that the argument attempts to refute; the second is a conclusion that is drawn in the course of that attempt and that supports the argument's own position.
-      reason: overlooks that the author calls the first point correct.
-    - text: The first is the position that the argument as a whole is directed against; the second is a premise, for which no support is given, that is used to undermine that position.
-      reason: mistakes the trustees' reason for their position and ignores the support given for the second.
-    - text: The first is a general principle on which the argument's own position rests; the second is an exception to that principle that the argument concedes.
-      reason: makes the trustees' premise the author's foundation and the author's claim a concession.
+    - text: "The first is an accepted claim used to support a position that the argument rejects; the second is the argument's main conclusion."
+      reason: 'is right about the first, but the main conclusion is that the university should go on accepting the gifts.'
+    - text: "The first is an opponents' premise that the argument attempts to refute; the second is the argument's main conclusion."
+      reason: "ignores the statement that the trustees' point is correct as far as it goes."
+    - text: "The first is an opponents' premise that the argument attempts to refute; the second is an unsupported premise of that refutation."
+      reason: 'is wrong twice: the first is granted, and "So" shows that the second is inferred.'
+    - text: 'The first is the position that the argument as a whole is directed against; the second is a paradoxical consequence of that position.'
+      reason: "mistakes the trustees' reason for their position, which is that the gifts should be refused."
   solution: Follow the signals. "Since" marks the trustees' premise, which the author grants. "So" marks a conclusion, but "therefore" in the last sentence marks a further one that it supports.
 - id: fossil-absence-conditional
   difficulty: 2.3
@@ -86,12 +86,12 @@
     text: The first grants something on which the colleagues' reasoning relies; the second is part of the evidence that the reasoning is nonetheless unreliable.
     reason: fits a concession followed by a case in which the same reasoning gives a false result.
   distractors:
-    - text: The first grants something on which the colleagues' reasoning relies; the second is part of the evidence that the colleagues' conclusion is nonetheless false.
-      reason: goes too far, since the paleontologist allows that the conclusion may be right.
-    - text: The first states an assumption of the colleagues that the paleontologist rejects; the second is the observation that is offered as grounds for rejecting it.
-      reason: misplaces the dispute, which concerns whether pollen would be preserved and not whether it would be shed.
-    - text: The first derives a prediction from the paleontologist's own hypothesis; the second reports an observation that the paleontologist admits is at odds with it.
-      reason: credits the paleontologist with a hypothesis about the plants' arrival, but none is advanced.
-    - text: The first is an intermediate conclusion drawn from the comparison with ferns; the second is one of the premises from which that conclusion is said to follow.
-      reason: invents a link; the missing spores do nothing to show that plants shed pollen.
+    - text: 'The first states an assumption of the colleagues that the paleontologist rejects; the second is part of the evidence that their conclusion is false.'
+      reason: 'is wrong twice: "certainly" accepts the first, and the colleagues "may be right."'
+    - text: 'The first states an assumption of the colleagues that the paleontologist rejects; the second is a finding that the paleontologist concedes is in their favor.'
+      reason: 'treats the missing spores as help for the colleagues, though they show that the rocks are a poor record.'
+    - text: "The first derives a prediction from the paleontologist's own hypothesis; the second is part of the evidence that the colleagues' conclusion is false."
+      reason: 'gives the paleontologist a rival hypothesis, but no view is taken on when the plants arrived.'
+    - text: "The first grants something on which the colleagues' reasoning relies; the second is part of the evidence that the colleagues' conclusion is nonetheless false."
+      reason: 'goes too far, since the paleontologist allows that the conclusion may be right.'
   solution: The paleontologist agrees that the plants would have left pollen in the air, then shows that these rocks fail to record even plants known to have been present. That undermines the inference from missing pollen without showing its conclusion to be false.

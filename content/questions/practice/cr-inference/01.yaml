@@ -8,14 +8,14 @@
     text: The method described will not preserve cloud oak seeds.
     reason: follows, since the seeds die if they are dried and die if they are frozen undried.
   distractors:
-    - text: The cloud oak is in greater danger of extinction than most trees.
-      reason: requires facts about the wild population, and none are given.
-    - text: Seeds from wet forests generally sprout sooner than other seeds do.
-      reason: concerns speed of sprouting, which the passage never discusses.
-    - text: Cloud oak seeds could survive freezing if they were not dried first.
-      reason: contradicts the statement that water left in a frozen seed kills it.
-    - text: Seed banks hold few species that are native to mountain regions.
-      reason: generalizes from one tree to mountain plants as a whole.
+    - text: 'Cloud oak seeds are less tolerant of cold than most seeds are.'
+      reason: 'confuses the two steps; it is drying that these seeds tolerate unusually badly.'
+    - text: 'Cloud oak seeds must be dried more slowly than other seeds.'
+      reason: 'supposes that speed is the problem, but the seeds die from the loss of water itself.'
+    - text: 'Some seeds can be frozen safely without first being dried.'
+      reason: 'conflicts with the statement that drying is essential.'
+    - text: 'The cloud oak cannot be preserved outside its native forests.'
+      reason: 'goes beyond seed banks; the tree might be kept alive in gardens.'
   solution: Put the two constraints together. A seed must be dried before it can be frozen, and this tree's seeds cannot survive the drying. The method fails either way.
 
 - id: bookshop-share
@@ -28,14 +28,14 @@
     text: The average independent bookstore sells more printed books per year now than the average one did a decade ago.
     reason: follows, because a larger number of books is spread over fewer stores.
   distractors:
-    - text: Chain stores sell fewer printed books per year now than they did a decade ago.
-      reason: 'need not hold: online retailers could account for the whole decline.'
-    - text: Independent bookstores are, on average, more profitable now than they were a decade ago.
-      reason: depends on prices and costs, which are not given.
-    - text: The independent bookstores that closed during the decade were smaller than those that survived.
-      reason: is plausible, but nothing describes the stores that closed.
-    - text: Sales of electronic books have risen by at least as much as sales of printed books have fallen.
-      reason: introduces electronic books, about which there are no figures.
+    - text: 'The chain stores, taken together, sell fewer printed books per year now than they did a decade ago.'
+      reason: 'need not hold, since the whole decline could have fallen on online retailers.'
+    - text: 'The independent bookstores that closed during the decade sold fewer books, on average, than those that survived.'
+      reason: 'is plausible, but nothing is said about which stores closed.'
+    - text: 'Independent bookstores, despite their larger share, sell fewer printed books per year than they did a decade ago.'
+      reason: 'gets the arithmetic wrong: 15 percent of 90 is more than 10 percent of 100.'
+    - text: 'Annual sales of printed books at independent bookstores have risen by at least half over the past decade.'
+      reason: 'applies the rise in share to an unchanged total; in a smaller market the gain is 35 percent.'
   solution: Try numbers. A decade ago, independents sold 10 of every 100 books. Now they sell 15 percent of 90, or 13.5. Their total has grown while their number has shrunk.
 
 - id: lighthouse-logs
@@ -48,14 +48,14 @@
     text: be wary of taking the rise as a sign that the coast became foggier
     reason: follows, since the keepers gained a reason to sound the horn more in the same weather.
   distractors:
-    - text: conclude that fog was in fact less frequent after 1884 than it had been before
-      reason: 'goes too far: a doubtful increase is no evidence of a decrease.'
-    - text: regard the logs kept after 1884 as more accurate than the earlier ones
-      reason: has no support, since the payment could as easily have produced exaggeration.
-    - text: expect to find that shipwrecks became less common after 1884
-      reason: assumes that the additional hours were ones in which ships needed a warning.
-    - text: assume that keepers recorded hours during which the horn was not sounded
-      reason: alleges false entries, but keepers could earn the supplement simply by sounding the horn more readily.
+    - text: 'suspect that the earlier logs overstate how often there was fog'
+      reason: 'misplaces the doubt; the reason to sound the horn too often arose only in 1884.'
+    - text: 'give more weight to the logs kept after 1884 than to earlier ones'
+      reason: 'favors the very logs that the payments may have distorted.'
+    - text: 'doubt that the horn was sounded in all of the hours recorded'
+      reason: 'supposes false entries, but keepers could earn the supplement by really sounding the horn.'
+    - text: "be wary of comparing the logs of one lighthouse with another's"
+      reason: 'warns against the wrong comparison; the change divides periods, not places.'
   solution: The logs measure keepers' decisions, not fog itself. A new incentive appeared in the very year that the numbers jumped, so the jump may say nothing about the weather.
 
 - id: grant-review-rules
@@ -68,14 +68,14 @@
     text: Some of those from hospitals requested $50,000 or less.
     reason: 'follows: a six-week decision rules out outside review, and that rules out a request above $50,000.'
   distractors:
-    - text: Most of those from universities requested more than $50,000.
-      reason: reverses the rules; a small request may also take a long time.
-    - text: Some of those from universities were sent to an outside reviewer.
-      reason: assumes that outside review is the sole cause of slow decisions.
-    - text: Most of those from hospitals had no outside reviewer.
-      reason: inflates “some” to “most.”
-    - text: Some of those decided within six weeks were approved.
-      reason: confuses being decided with being approved.
+    - text: 'Some of those from universities requested more than $50,000.'
+      reason: 'runs the rule backward; a small request can also take months to decide.'
+    - text: 'Some of those from hospitals were sent to an outside reviewer.'
+      reason: 'reads "some were decided quickly" as implying that others were not.'
+    - text: 'Some of those from universities requested $50,000 or less.'
+      reason: 'need not hold, since every university proposal could have been large and slow.'
+    - text: 'Some of those from universities were sent to an outside reviewer.'
+      reason: 'assumes that outside review is the sole cause of slow decisions.'
   solution: 'Chain the rules: a large request means outside review, which means a slow decision. The chain can be run backward only by denial: a quick decision means no outside review and so no large request. A slow decision implies nothing.'
 
 - id: orchid-mimic
@@ -88,14 +88,14 @@
     text: A veil orchid's chance of being pollinated is lower where such orchids are common relative to bellworts.
     reason: follows, since bees there meet many empty flowers and give up on flowers that look like them.
   distractors:
-    - text: Bellworts that grow near veil orchids produce more nectar than bellworts that grow elsewhere.
-      reason: proposes a response by the bellwort for which there is no evidence.
-    - text: Bees that have visited several veil orchids learn to tell them apart from bellworts by their appearance alone.
-      reason: 'misreads the passage: the bees avoid flowers of that appearance rather than distinguishing them.'
-    - text: Veil orchids produce more seeds than they would if they devoted energy to making nectar.
-      reason: needs a comparison of costs and benefits that the passage does not supply.
-    - text: Bellworts are pollinated by a wider variety of insects than veil orchids are.
-      reason: cannot be inferred, because the bellwort's pollinators are not listed.
+    - text: "A bellwort's chance of being pollinated is higher where veil orchids are common than where they are rare."
+      reason: 'points the wrong way, since bees put off by orchids avoid bellworts too.'
+    - text: "A veil orchid's chance of being pollinated is higher where there are few bellworts to compete with it for bees."
+      reason: 'treats bellworts as rivals, but their nectar is what keeps bees visiting flowers of that appearance.'
+    - text: 'A bee that has visited several veil orchids in a short period becomes better at telling them from bellworts.'
+      reason: 'conflicts with the statement that such a bee gives up all flowers of that appearance.'
+    - text: 'A veil orchid would produce fewer seeds than it does if it devoted some of its energy to making nectar.'
+      reason: 'supposes a trade-off between nectar and seeds that the passage never mentions.'
   solution: The deception works while empty flowers are rare in a bee's experience. How rare they are depends on the ratio of orchids to bellworts, so the orchid does worse as that ratio rises.
 
 - id: ferry-fuel-contract
@@ -108,14 +108,14 @@
     text: In June, Bluewake paid less per gallon of fuel than Strand did.
     reason: follows, because Bluewake's price stayed at the January level while Strand's rose.
   distractors:
-    - text: In June, Strand charged its passengers higher fares than Bluewake did.
-      reason: assumes that Strand passed its costs on to passengers.
-    - text: Bluewake will earn a larger profit this year than Strand will earn.
-      reason: depends on revenues, other costs and the rest of the year.
-    - text: Strand spent more in total on fuel in June than Bluewake spent that month.
-      reason: depends on how many gallons each company used.
-    - text: Bluewake's managers expected in January that fuel prices would rise.
-      reason: guesses at a motive; they may simply have wanted predictable costs.
+    - text: 'In June, Bluewake spent less in total on fuel than Strand did.'
+      reason: 'depends on how much fuel each company uses, which is not stated.'
+    - text: 'In June, Strand earned less profit than it had in January.'
+      reason: 'ignores fares and passenger numbers, which may also have risen.'
+    - text: 'Over the year, the contract will have saved Bluewake money.'
+      reason: 'depends on prices after June, which could fall far below the January level.'
+    - text: "Strand's total expenses rose by 30 percent between January and June."
+      reason: "applies the rise in the price of one item to all of the company's expenses."
   solution: Stay with what is stated. The two prices started equal, one was fixed, and the other rose. That settles the price per gallon in June, but not total spending, fares or profit.
 
 - id: nurse-tenure-pay
@@ -128,14 +128,14 @@
     text: The hospital has a greater number of junior nurses on its staff this year than it had last year.
     reason: 'must hold: with the same head count and higher pay in each grade, the total can fall only through a shift to the cheaper grade.'
   distractors:
-    - text: Junior nurses outnumber senior nurses on the hospital's staff this year.
-      reason: confuses an increase with a majority; juniors could have gone from 10 percent to 40.
-    - text: No junior nurse at the hospital was promoted to the senior grade this year.
-      reason: need not hold, since promotions could be outnumbered by senior departures.
-    - text: The gap between the junior salary and the senior salary is narrower this year than last.
-      reason: 'is false: equal percentage raises widen the gap in dollars.'
-    - text: The hospital hired more new nurses this year than it hired last year.
-      reason: compares hiring in two years, but last year's hiring is unknown.
+    - text: 'The hospital has a greater number of junior nurses than of senior nurses on its staff this year.'
+      reason: 'goes beyond a shift toward the junior grade; seniors could still be the majority.'
+    - text: 'The hospital promoted fewer of its junior nurses to the senior grade this year than it promoted last year.'
+      reason: 'need not hold, since many seniors could have left while promotions continued.'
+    - text: "The junior nurses together account for a greater share of this year's salary total than the senior nurses do."
+      reason: "confuses a growing share with the larger share; the juniors' share has risen but may still be small."
+    - text: "The number of senior nurses on the hospital's staff has fallen by less than 4 percent since last year."
+      reason: 'cannot be right, since so small a shift would not offset a 4 percent raise.'
   solution: Had the mix of grades stayed the same, the payroll would have risen by 4 percent. It fell, so a greater proportion of the nurses must be junior. The total is unchanged, so a greater proportion means a greater number.
 
 - id: translator-royalties
@@ -148,14 +148,14 @@
     text: literary novels will tend to be left to less skilled translators
     reason: follows, since those free to choose earn three times as much per hour on thrillers.
   distractors:
-    - text: publishers will tend to lower the fee per page for literary novels
-      reason: predicts a move that would make literary work even harder to place.
-    - text: they will favor the books that seem likely to sell the most copies
-      reason: ignores the statement that pay does not depend on sales.
-    - text: they will favor long literary novels over short thrillers
-      reason: confuses pay per book with pay per hour; these translators never run out of work.
-    - text: translated thrillers will come to outsell thrillers written in Estrava
-      reason: makes a prediction about readers, about whom nothing is said.
+    - text: 'thrillers will tend to be left to less skilled translators'
+      reason: 'reverses the result; thrillers pay three times as much per hour, so the best translators will take them.'
+    - text: 'books with poor sales prospects will tend to go untranslated'
+      reason: 'supposes that translators share in sales, but the fee is flat.'
+    - text: 'the longest books will tend to go to the most skilled translators'
+      reason: 'overlooks that, with more work than they can accept, they care about pay per hour and not per book.'
+    - text: 'they will earn no more per hour than less skilled translators do'
+      reason: 'ignores that they can choose the pages that go fastest and so earn more per hour.'
   solution: A flat fee per page rewards pages that go quickly. Translators who can fill their time with whatever they like will fill it with thrillers, and the harder books will fall to others.
 
 - id: glacier-ash-layers
@@ -168,14 +168,14 @@
     text: The two eruptions took place about 200 years apart, if not more.
     reason: 'follows: each of the 200 layers between them stands for a year, and other years may be missing.'
   distractors:
-    - text: The eruption of Mount Teyl took place no more than 900 years ago.
-      reason: has the error backward; lost layers would make the eruption older than the count.
-    - text: Unusually warm summers were rare in the period between the eruptions.
-      reason: cannot be known, since such summers leave no trace in the count.
-    - text: The eruption of Mount Varn was the smaller of the two.
-      reason: infers size from depth, which indicates age.
-    - text: Counting layers tends to overstate the age of an event.
-      reason: 'reverses the bias: missing layers lead to understatement.'
+    - text: 'The two eruptions took place no more than about 200 years apart.'
+      reason: 'makes the count a maximum, though years between the eruptions may have left no layer.'
+    - text: 'Mount Varn erupted less than 900 years before the core was drilled.'
+      reason: 'sets an upper limit, but any number of layers above the ash may have melted.'
+    - text: 'The count understates the age of each eruption by the same amount.'
+      reason: 'would hold only if no layer between the two deposits had been lost.'
+    - text: 'At least one layer has melted away since Mount Teyl erupted.'
+      reason: 'turns something that can happen into something that did.'
   solution: Work out the direction of the possible error. Layers can be lost but never added, so any count is a minimum. That applies to the interval between two deposits as well as to the age of each.
 
 - id: remote-clinic-visits
@@ -188,14 +188,14 @@
     text: The insurer paid for more than 20,000 video consultations during the year.
     reason: follows, because 20,000 at half price would merely have used up the saving on office visits.
   distractors:
-    - text: Most video consultations were followed by an office visit for the same complaint.
-      reason: offers one possible story, but the figures do not show how the two were linked.
-    - text: The insurer's members were in poorer health than in the previous year.
-      reason: is not required; convenience alone could have increased consultations.
-    - text: The insurer paid for more video consultations than office visits.
-      reason: cannot be inferred without the total number of office visits.
-    - text: Physicians earned less per hour by video than in their offices.
-      reason: depends on how long each kind of appointment takes.
+    - text: 'Some video consultations led to an office visit for the same complaint.'
+      reason: 'is possible, but spending could have risen without any such follow-up.'
+    - text: 'The insurer paid for more video consultations than office visits that year.'
+      reason: 'cannot be known, since the total number of office visits is not given.'
+    - text: "The insurer's average cost per consultation of either kind rose that year."
+      reason: 'is backward: adding half-price consultations lowers the average.'
+    - text: "More of the insurer's members consulted a physician than in the year before."
+      reason: 'confuses consultations with people; the same members may have consulted more often.'
   solution: The drop in office visits saved the price of 10,000 of them. Total spending rose, so video consultations cost more than that. At half the price each, there must have been more than twice as many.
 
 - id: pottery-clay-source
@@ -208,14 +208,14 @@
     text: Amarat's style was known to potters working near Kesh.
     reason: follows, since jars made of local clay, and so made locally, bear that style.
   distractors:
-    - text: Kesh was founded by settlers who had come from Amarat.
-      reason: is one way that a style might travel, but trade or imitation would serve equally well.
-    - text: The people of Kesh did not trade with the people of Amarat.
-      reason: goes beyond these jars to rule out trade in anything.
-    - text: Jars made at Kesh were inferior to those made at Amarat.
-      reason: compares quality, which the tests did not address.
-    - text: The style of the jars actually originated in the region of Kesh.
-      reason: contradicts the statement that the style originated in Amarat.
+    - text: 'Some potters trained in Amarat settled near Kesh.'
+      reason: 'names one way in which the style could have spread, but local potters might have copied an imported jar.'
+    - text: "Amarat's potters obtained some of their clay from Kesh."
+      reason: 'conflicts with the statement that raw clay was never carried far.'
+    - text: 'Some jars made near Kesh were carried to Amarat.'
+      reason: 'supposes a trade in these jars, all of which were found at Kesh.'
+    - text: 'The style of the jars was in use at Kesh before Amarat.'
+      reason: 'contradicts the statement that the style originated in Amarat.'
   solution: The clay came from beside Kesh, and clay did not travel, so the jars were made nearby. Their decoration came from Amarat. The style must therefore have reached local potters, though we are not told how.
 
 - id: old-quarter-restaurants
@@ -228,12 +228,12 @@
     text: At least one that is more than twenty years old is inspected twice in the course of a year.
     reason: follows, because two majorities of the same group must overlap, and outdoor seating brings two inspections.
   distractors:
-    - text: Most of those that hold a sidewalk permit are located in the Old Quarter.
-      reason: reverses a “most” statement; other districts may hold far more permits.
-    - text: Most of those that are more than twenty years old have outdoor seating.
-      reason: claims too much, since the overlap could be a single restaurant.
-    - text: At least one in the Old Quarter is inspected just once in the course of a year.
-      reason: need not hold; the restaurants inspected once could all be elsewhere.
-    - text: At least one that has outdoor seating is no more than twenty years old.
-      reason: need not hold; all those with outdoor seating could be old.
+    - text: 'At least one that is in the Old Quarter is inspected just once in the course of a year.'
+      reason: 'need not hold, since "most" allows that all of the Old Quarter''s restaurants have outdoor seating.'
+    - text: 'At least one that holds a sidewalk permit is no more than twenty years old.'
+      reason: 'need not hold, because every restaurant with a permit could be an old one.'
+    - text: 'At least one that is outside the Old Quarter is inspected twice in the course of a year.'
+      reason: 'is possible, but nothing shows that any restaurant elsewhere holds a permit.'
+    - text: 'Most of those in the Old Quarter are both over twenty years old and inspected twice a year.'
+      reason: 'overstates the overlap; two majorities may have only one member in common.'
   solution: "If more than half of the Old Quarter's restaurants are old and more than half have outdoor seating, at least one is both. Follow that restaurant through the rules: it has a permit, so it is inspected twice a year."

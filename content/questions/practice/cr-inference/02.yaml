@@ -8,14 +8,14 @@
     text: the vendors will lose most of their sales
     reason: follows, since their customers will be gone and they cannot change place or time.
   distractors:
-    - text: the vendors will begin serving the mill's day shift
-      reason: would break the rule against operating before 9 p.m.
-    - text: the mill will have difficulty retaining its day workers
-      reason: has no support; nothing ties day workers to the market.
-    - text: restaurants elsewhere in the city will raise their prices
-      reason: speculates about businesses that the passage does not mention.
-    - text: the mill will open a cafeteria
-      reason: invents a plan for which the passage gives no reason.
+    - text: "the vendors will turn to the mill's day workers"
+      reason: 'overlooks that those workers leave four hours before the vendors may open.'
+    - text: 'the vendors will follow their customers elsewhere'
+      reason: 'is barred by the rule against operating in any other place.'
+    - text: 'the market will come to rely on nearby residents'
+      reason: 'conflicts with the statement that the market is far from any residential district.'
+    - text: 'the mill will find it harder to retain workers'
+      reason: 'supposes that day workers depend on a market that opens after they have left.'
   solution: The vendors depend on one group of customers, who are about to disappear. The rules stop them from moving or opening earlier, and nobody lives nearby. The completion should simply state the result.
 
 - id: battery-recycling-supply
@@ -28,14 +28,14 @@
     text: Batteries scrapped in Arland will meet little of its need for tessium in the next decade.
     reason: 'follows: batteries scrapped in any year were made when use was at most an eighth as great.'
   distractors:
-    - text: Recovered tessium will cost Arland's battery makers more than newly mined tessium does.
-      reason: compares costs, about which the passage is silent.
-    - text: Arland's demand for newly mined tessium will begin to fall once the new process is widely adopted.
-      reason: overlooks the growth in demand, which far outruns the supply of scrap.
-    - text: The amount of tessium in each new battery will double within the next four years.
-      reason: confuses the total used with the amount per battery.
-    - text: The world's reserves of tessium will be inadequate to meet Arland's needs.
-      reason: requires information on reserves that is not given.
+    - text: "Arland's need for newly mined tessium will begin to fall once the new process is in general use."
+      reason: 'ignores the growth in demand, which will far outrun what can be recovered.'
+    - text: 'The amount of tessium in the batteries scrapped in Arland will change little in the next decade.'
+      reason: 'is wrong, since the amount scrapped will grow as the amount used twelve years earlier did.'
+    - text: "Improving the new process would do more for Arland's tessium supply than new mines would."
+      reason: 'overlooks that the process already recovers nearly all of the metal.'
+    - text: "Little of the tessium now in Arland's batteries will ever be available for use in new ones."
+      reason: 'confuses a small share of future demand with a small share of the metal, nearly all of which can be recovered.'
   solution: Recycling can return only what was put in twelve or more years earlier. Twelve years is three doublings, so even perfect recovery supplies about an eighth of current demand.
 
 - id: sleep-memory-experiment
@@ -48,14 +48,14 @@
     text: A person's memory can be influenced by sounds that the person does not recall hearing.
     reason: 'restates what happened: the sounds improved recall although nobody remembered them.'
   distractors:
-    - text: People remember information better if they take a nap after learning it than if they stay awake.
-      reason: needs a group that stayed awake, and there was none.
-    - text: People can learn entirely new information from recordings played while they sleep.
-      reason: goes too far, since the locations were learned before the nap.
-    - text: Sounds are more effective than images as aids to remembering locations.
-      reason: makes a comparison that the experiment did not test.
-    - text: Sounds strengthen memories more during sleep than during waking hours.
-      reason: requires playing the sounds to people who were awake.
+    - text: 'A person can acquire at least some new information from sounds that are played during sleep.'
+      reason: 'goes beyond the study, in which everything was learned before the nap.'
+    - text: 'Strengthening some memories during sleep comes at a cost to others formed at the same time.'
+      reason: 'would require showing that the other objects were recalled worse than if no sounds had been played.'
+    - text: "A sound can do more for a person's memory during sleep than it does during waking hours."
+      reason: 'needs a group that heard the sounds while awake, and there was none.'
+    - text: "A person's memory of newly learned material can be improved by taking a short nap."
+      reason: 'needs a group that did not nap; all of the volunteers did.'
   solution: The experiment varied one thing, whether an object's sound was replayed during sleep. A supported conclusion must concern that difference; be wary of choices that need a comparison group that did not exist.
 
 - id: export-currency-margin
@@ -68,14 +68,14 @@
     text: Its revenue, measured in kroner, was lower than last year's.
     reason: follows, since the same number of marks converted into fewer kroner and home sales were unchanged.
   distractors:
-    - text: It lost money on the furniture that it sold to customers in Estmark.
-      reason: depends on its profit margin, which may have exceeded the currency loss.
-    - text: Its furniture became more expensive for its customers in Estmark.
-      reason: conflicts with the fact that prices in marks stayed fixed.
-    - text: Its total profit, measured in kroner, was 15 percent lower than last year's.
-      reason: applies the 15 percent to profit, though it applies only to export revenue.
-    - text: It earned more on each item sold at home than on each item sold in Estmark.
-      reason: cannot be known without the prices in the two countries.
+    - text: "Its revenue from Estmark, measured in marks, was lower than last year's."
+      reason: 'is false, since both the prices in marks and the quantities were unchanged.'
+    - text: "Its profit, measured in kroner, was 7.5 percent lower than last year's."
+      reason: "applies half of the currency's fall to profit, though the effect on profit depends on costs."
+    - text: 'Its furniture cost its customers in Estmark more than it did last year.'
+      reason: 'overlooks that its prices there are fixed in marks.'
+    - text: 'Its sales at home brought in more kroner than its sales in Estmark.'
+      reason: 'assumes that prices in the two countries were equal to begin with.'
   solution: 'Only one thing changed: each mark earned was worth fewer kroner. So export revenue in kroner fell, and total revenue with it. How large the effect on profit was depends on figures that we lack.'
 
 - id: manuscript-copy-errors
@@ -88,14 +88,14 @@
     text: Neither the Arden copy nor the Brill copy was made from any of the other surviving copies.
     reason: follows, because each contains a passage that both of the other copies lack.
   distractors:
-    - text: The Corve copy was made from either the Arden copy or the Brill copy.
-      reason: is possible, but Corve could equally descend from a manuscript now lost.
-    - text: The Corve copy was made later than either of the other two surviving copies was.
-      reason: assumes that more omissions mean a later date; one careless early scribe could omit both.
-    - text: The Arden copy and the Brill copy were made from one and the same source.
-      reason: need not hold, since they could come from different lost manuscripts.
-    - text: At least one of the three surviving copies was made directly from the original.
-      reason: need not hold; lost copies may stand between the original and all three.
+    - text: 'The Corve copy was not made from the Arden copy, although it may have been made from the Brill copy.'
+      reason: "excludes too much; Corve's scribe could have copied Arden and dropped the coronation himself."
+    - text: 'The Arden copy and the Brill copy were not both made directly from one and the same source.'
+      reason: 'need not hold, since two scribes could each have dropped a different passage from one complete source.'
+    - text: 'The Corve copy was made from a source that lacked at least one of the two accounts.'
+      reason: "need not hold, because Corve's scribe could have omitted both accounts himself."
+    - text: 'At least one copy of the chronicle other than the original has failed to survive.'
+      reason: 'need not hold, since all three scribes could have worked directly from the original.'
   solution: A copy cannot contain what its source lacked. Arden has the coronation, so its source was not Brill or Corve. Brill has the flood, so its source was not Arden or Corve. Omissions can rule a source out, but they cannot prove one.
 
 - id: desert-frog-burrow
@@ -108,14 +108,14 @@
     text: No tadpoles of this species became frogs in the basin this year.
     reason: follows, since they need sixteen days of water and had at most ten.
   distractors:
-    - text: No adult frogs of this species came to the surface in the basin this year.
-      reason: is unsupported; pools formed, so the adults may well have emerged.
-    - text: The species will soon disappear from the basin entirely.
-      reason: leaps from one failed season to extinction.
-    - text: Less rain fell in the basin this year than in any other recent year.
-      reason: compares years, though just one is described.
-    - text: Tadpoles of this species develop faster in small pools than in large ones.
-      reason: introduces pool size, which the passage never mentions.
+    - text: 'No frogs of this species laid eggs in the basin this year.'
+      reason: 'goes too far; pools did form, so eggs may well have been laid.'
+    - text: 'The basin received less rain this year than it usually does.'
+      reason: 'assumes that its pools usually last longer, which is not stated.'
+    - text: "Some adults of this species died when the basin's pools dried up."
+      reason: 'confuses the tadpoles with the adults, which live buried in the soil.'
+    - text: 'Some tadpoles of this species develop faster when their pool shrinks.'
+      reason: 'supposes a way of escape for which the passage gives no evidence.'
   solution: Compare the two numbers. The young need at least sixteen days in water, and no pool lasted more than ten. Conclude that much and no more.
 
 - id: surgeon-survival-figures
@@ -128,14 +128,14 @@
     text: make surgery harder to obtain for the patients who stand to gain most from it
     reason: follows, since surgeons can protect their figures by declining the gravely ill.
   distractors:
-    - text: lower the percentage of heart surgery patients who survive their operations
-      reason: 'has it backward: avoiding risky cases would raise that percentage.'
-    - text: lead surgeons to take less care when operating on patients who are only mildly ill
-      reason: has no support, because every death would count against a surgeon.
-    - text: cause gravely ill patients to seek out the surgeons whose published figures are lowest
-      reason: predicts patients' behavior, while the premises concern surgeons' incentives.
-    - text: reveal that the most experienced surgeons make the most errors
-      reason: confuses patient deaths with errors and says more than is known about experience.
+    - text: 'lower the overall percentage of heart surgery patients who survive their operations'
+      reason: 'is backward: if the gravely ill are turned away, that percentage will rise.'
+    - text: 'make the surgeons who take the hardest cases appear more skillful than they are'
+      reason: "reverses the distortion, since hard cases lower a surgeon's figure."
+    - text: 'discourage surgeons from operating on the patients who are only mildly ill'
+      reason: "picks the wrong patients; the mildly ill improve a surgeon's figure."
+    - text: 'lead surgeons to describe their patients as more gravely ill than they really are'
+      reason: 'would pay only if the figures were adjusted for illness, and they are not.'
   solution: Each premise has a job. Surgeons want high figures, may refuse cases, and know that the sickest patients lower the figures. Those same patients benefit most from surgery. The completion should join these points.
 
 - id: commuter-rail-percent
@@ -148,14 +148,14 @@
     text: More workers said that they might give up driving than said that they might take it up.
     reason: 'follows: 30 percent of all workers said the first, and 6 percent said the second.'
   distractors:
-    - text: Most downtown workers said that they were dissatisfied with how frequently the train runs.
-      reason: is not established, since just 30 percent are known to have mentioned frequency.
-    - text: Running trains more frequently would cost less than reducing the price of parking.
-      reason: compares costs, which the survey did not cover.
-    - text: Most of those who take the train do so because downtown parking is expensive.
-      reason: conflicts with the small share who would drive if parking were cheaper.
-    - text: A quarter of those who drive do not live within reach of a train station.
-      reason: invents a reason why some drivers would not switch.
+    - text: 'Most of the workers named a change that would lead them to commute in a different way.'
+      reason: 'is false: 30 percent plus 6 percent is only 36 percent.'
+    - text: 'If parking alone changed and workers did as they said, drivers would outnumber train riders.'
+      reason: 'is false, since drivers would rise only from 40 percent to 46 percent.'
+    - text: 'Fewer workers said that they might give up driving than said that they might take it up.'
+      reason: 'reverses the comparison of 30 percent with 6 percent.'
+    - text: 'More workers said that they might give up driving than said that they usually take the train.'
+      reason: 'compares three-quarters with 60 percent, forgetting that it is three-quarters of the drivers only.'
   solution: 'Imagine 100 workers: 60 ride and 40 drive. Three-quarters of 40 is 30 possible new riders, and one-tenth of 60 is 6 possible new drivers.'
 
 - id: patent-secrecy-choice
@@ -168,14 +168,14 @@
     text: A patent offers less protection for a process that leaves no trace.
     reason: 'follows: the patent teaches rivals the process, and the owner cannot find out whom to sue.'
   distractors:
-    - text: Most processes that leave a trace in the finished product are patented.
-      reason: makes a claim about what firms actually do, which is not reported.
-    - text: A process that leaves no trace is unlikely to be discovered independently.
-      reason: confuses detecting a rival's use with inventing the process oneself.
-    - text: Firms earn more from their secret processes than from their patented ones.
-      reason: compares earnings, about which nothing is said.
-    - text: Processes that leave no trace cost more to develop than other processes do.
-      reason: introduces development costs, which the passage does not discuss.
+    - text: 'Secrecy offers less protection for a process that leaves no trace.'
+      reason: 'is unsupported; a product that reveals nothing should make a secret easier to keep.'
+    - text: 'A process that leaves no trace is unlikely to be discovered independently.'
+      reason: "confuses detecting a rival's process with inventing the same process for oneself."
+    - text: 'A process that leaves a trace is more costly to defend in court.'
+      reason: 'brings in legal costs, about which nothing is said.'
+    - text: 'A patent reveals less to rivals about a process that leaves no trace.'
+      reason: 'overlooks that every patent requires a full description.'
   solution: A patent's benefit is the right to sue those found using the process. Where use cannot be detected, that right is nearly empty, although the description must still be published.
 
 - id: movers-raise-both-averages
@@ -208,14 +208,14 @@
     text: The theater's revenue from seats was lower this season than last.
     reason: follows, since the same number of seats was sold and more went at the lower price.
   distractors:
-    - text: Fewer people wanted to buy single tickets this season than last season.
-      reason: confuses sales with demand; fewer single seats were available.
-    - text: Subscribers occupied more than half of the theater's seats this season.
-      reason: turns a larger share into a majority.
-    - text: The theater's plays were more popular this season than they were last season.
-      reason: cannot be judged, since both seasons sold out.
-    - text: The theater failed to cover its costs this season.
-      reason: requires information about costs.
+    - text: 'Demand for single tickets was weaker this season than last.'
+      reason: 'confuses sales with demand; fewer single tickets were available, and all were sold.'
+    - text: "Subscribers supplied most of this season's revenue from seats."
+      reason: 'turns a larger share than before into a majority.'
+    - text: 'The average price paid for a seat was the same in both seasons.'
+      reason: 'overlooks that more of the seats went at the lower of the two prices.'
+    - text: 'Revenue from subscriptions rose by more than single-ticket revenue fell.'
+      reason: 'is backward, since each seat that changed hands brought in 30 percent less.'
   solution: The number of seats sold and both prices stayed the same. The one change is that some full-price seats became discounted seats, so revenue had to fall.
 
 - id: parking-requirement-dialogue
@@ -230,12 +230,12 @@
     text: the requirement holds down the number of apartments built in the city
     reason: is asserted by Rania and conceded by Joel in his first words.
   distractors:
-    - text: the requirement should be dropped before the city's transit system is improved
-      reason: is what Joel denies.
-    - text: tenants of apartments without parking spaces would be less likely to own cars
-      reason: is rejected by Joel and not addressed by Rania.
-    - text: the city's streets have too little room for additional parked cars
-      reason: is Joel's claim; Rania says nothing about the streets.
-    - text: the city ought to spend more on its transit system
-      reason: 'is stated by neither: Joel mentions better transit without urging spending on it.'
+    - text: 'the requirement leads some tenants to own cars that they would not otherwise own'
+      reason: 'is not claimed by Rania, and Joel says that tenants would own cars all the same.'
+    - text: "the requirement helps to keep parked cars off the city's streets"
+      reason: "is Joel's view, but Rania says nothing about the streets."
+    - text: 'better transit would reduce the number of cars that tenants own'
+      reason: 'is suggested only by Joel; Rania never mentions transit.'
+    - text: 'the cost of the required parking is passed on to tenants in their rent'
+      reason: 'goes beyond both speakers, neither of whom mentions rents.'
   solution: A point of agreement needs support in both speeches. Joel's “More would be built, certainly” accepts Rania's prediction, even though he rejects her recommendation.

@@ -8,14 +8,14 @@
     text: A hall judged excellent for both music and drama is one in which the lingering of sound can be altered.
     reason: follows, since no fixed time can be both at least 1.8 seconds and at most 1.2.
   distractors:
-    - text: A hall in which sound lingers for two full seconds will be judged excellent for orchestral music by audiences.
-      reason: treats a requirement as a guarantee; the hall might have other faults.
-    - text: Halls with movable panels are generally judged better for drama than halls without them.
-      reason: need not be so, since a fixed hall built for speech could be ideal for drama.
-    - text: A hall in which sound lingers for 1.5 seconds will be judged poor for both purposes.
-      reason: confuses falling short of excellent with being poor.
-    - text: Halls designed for orchestral music are usually larger than halls designed for drama.
-      reason: brings in size, which the passage does not connect with anything.
+    - text: 'A hall in which sound always lingers for two seconds is judged excellent for music but not for drama.'
+      reason: 'treats a necessary condition for excellence in music as if it were sufficient.'
+    - text: 'A hall judged excellent for neither music nor drama is one in which sound lingers between 1.2 and 1.8 seconds.'
+      reason: 'overlooks that a hall could fall short for reasons unrelated to how long sound lingers.'
+    - text: 'A hall judged excellent for drama but not for music is one in which the lingering of sound is fixed.'
+      reason: 'need not hold, since an adjustable hall might still fail to be excellent for music.'
+    - text: 'At least some halls in which the lingering of sound can be altered are judged excellent for drama.'
+      reason: 'asserts that such halls exist, which the statements leave open.'
   solution: 'The two requirements do not overlap: at least 1.8 seconds for music, at most 1.2 for drama. A hall with one fixed time can meet at most one of them. So if any hall is excellent for both, it must be one of the adjustable ones. Remember that “only if” states a necessary condition.'
 
 - id: bakery-flour-suppliers
@@ -28,14 +28,14 @@
     text: The bakery will make less rye bread than usual in the coming month.
     reason: follows, because five days of flour cannot support a month of normal baking.
   distractors:
-    - text: The bakery will raise the prices of its other breads in the coming month.
-      reason: is one possible reaction, but nothing in the passage predicts it.
-    - text: The bakery will lose most of its regular customers to its competitors.
-      reason: assumes that most customers come for rye bread and will not return.
-    - text: The bakery will keep a larger supply of flour on hand in the future.
-      reason: might be sensible, but we are told nothing about the owner's plans.
-    - text: Other bakeries in the area will also run short of rye flour.
-      reason: assumes that other bakeries depend on the same mill.
+    - text: 'The bakery will pay more than usual for rye flour in the coming month.'
+      reason: 'supposes that it will buy elsewhere, which it refuses to do for this bread.'
+    - text: 'The bakery will earn less than usual in the coming month.'
+      reason: 'goes a step too far, since customers may buy its other breads instead.'
+    - text: "The bakery's rye bread will taste different in the coming month."
+      reason: 'assumes a change of flour, but the bakery will use no other.'
+    - text: 'The bakery will be unable to make rye bread in the coming week.'
+      reason: 'overlooks the supply of up to five days that it may have on hand.'
   solution: "Combine the three facts: the bakery uses just one mill's flour, it has at most five days' worth, and no more will come for a month. The flour will run out, so output of rye bread must fall. The other choices are guesses about what might happen next."
 
 - id: energy-intensity-output
@@ -45,17 +45,17 @@
 
     If the statements above are true, each of the following must be true of Belmark's factories in 2025, as compared with 2005, EXCEPT:
   key:
-    text: They obtained a greater amount of energy from sources other than coal for each ton of goods that they produced.
+    text: 'They used more energy from sources other than coal per ton of goods.'
     reason: 'is false: 60 percent of 0.7 is 0.42 unit per ton, down from 0.5.'
   distractors:
-    - text: They produced a greater total weight of goods.
-      reason: must be true, since more energy was used in total while less was used per ton.
-    - text: They obtained a smaller total amount of energy from coal.
-      reason: 'must be true: two-fifths of 105 is 42, down from 50.'
-    - text: They produced a greater weight of goods for each person whom they employed.
-      reason: must be true, because output rose while employment was unchanged.
-    - text: They obtained a greater total amount of energy from sources other than coal.
-      reason: 'must be true: three-fifths of 105 is 63, up from 50.'
+    - text: 'They used more energy from sources other than coal per person employed.'
+      reason: 'must be true: such energy rose from 50 units to 63 with the same workforce.'
+    - text: 'They used a smaller total amount of energy obtained from coal.'
+      reason: 'must be true, since two-fifths of 105 is 42, down from 50.'
+    - text: 'They produced at least 40 percent more goods, by weight, per person employed.'
+      reason: 'must be true, since output rose from 100 tons to 150 with the same workforce.'
+    - text: 'They used less than three-fifths as much energy from coal per ton of goods.'
+      reason: 'must be true: 0.28 unit per ton is 56 percent of the earlier 0.5.'
   solution: Assign numbers. In 2005, let 100 units of energy make 100 tons, with 50 units from coal and 50 from other sources. In 2025, 105 units at 0.7 per ton make 150 tons, with 42 units from coal and 63 from other sources. Test each choice against these figures.
 
 - id: cuckoo-egg-rejection
@@ -68,14 +68,14 @@
     text: the tendency to throw out eggs will become less common
     reason: follows, since the habit now costs its bearers offspring and brings no benefit.
   distractors:
-    - text: the finches' eggs will come to look more like those of cuckoos
-      reason: has no basis; with no cuckoos present, nothing favors such a resemblance.
-    - text: finches that throw out eggs will raise more young than the other finches
-      reason: is the reverse of the truth on an island where the only eggs discarded are their own.
-    - text: the finches will become better at recognizing the eggs of cuckoos
-      reason: requires encounters with cuckoo eggs, and there will be none.
-    - text: the total number of finches will steadily decline
-      reason: does not follow, since the birds have escaped a serious enemy.
+    - text: "the finches' eggs will come to vary less from one nest to another"
+      reason: 'predicts a change in the eggs, though differences between nests cost a finch nothing.'
+    - text: 'the two kinds of finch will remain about as common as they are now'
+      reason: 'overlooks that one kind keeps destroying its own eggs for no benefit.'
+    - text: 'the tendency to throw out eggs will spread through the population'
+      reason: 'would be expected where cuckoos are common, not where there are none.'
+    - text: 'the finches will come to raise fewer young in each brood'
+      reason: 'has no support, since nothing suggests that a smaller brood would be an advantage.'
   solution: The habit has a benefit, protection from cuckoos, and a cost, lost eggs. On the island the benefit vanishes while the cost remains. Finches without the habit will therefore leave more young, and because the habit is inherited, it should grow rarer with each generation.
 
 - id: airport-slots-use
@@ -88,14 +88,14 @@
     text: Those airlines expected their takeoff times at Carrow to be valuable after the recession.
     reason: explains why they accepted losses only where canceling would have forfeited the times.
   distractors:
-    - text: Those airlines lost more money at Carrow last year than at all other airports combined.
-      reason: compares totals that the passage gives no means of estimating.
-    - text: Demand for flights fell less at Carrow during the recession than it did at other airports.
-      reason: is not suggested, since the flights kept at Carrow were as empty as those canceled elsewhere.
-    - text: Operating a flight from Carrow costs less than operating one from most other airports.
-      reason: has no support; the Carrow flights ran at a heavy loss.
-    - text: Carrow's managers adopted the rule on takeoff times in order to increase their revenue from fees.
-      reason: guesses at the purpose of the rule, which is never discussed.
+    - text: 'Those airlines expected takeoff times at the other airports to become scarce after the recession.'
+      reason: 'would have given them a reason to keep flying there too, but they canceled those flights.'
+    - text: "Demand for those airlines' flights fell less at Carrow than at other airports during the recession."
+      reason: 'conflicts with the statement that the flights were similarly empty.'
+    - text: 'The rule on takeoff times reduced the number of flights from Carrow during the recession.'
+      reason: 'is backward, since the rule kept flights operating that would have been canceled.'
+    - text: 'Some of the takeoff times at Carrow passed to new airlines during the recession.'
+      reason: 'is possible, but the passage describes only airlines that acted to keep their times.'
   solution: The airlines treated equally empty flights differently, and the one stated difference between the airports is the use-it-or-lose-it rule. A business that takes a heavy loss to hold on to something presumably expects that thing to be worth having later.
 
 - id: museum-loan-conditions
@@ -108,14 +108,14 @@
     text: None of the paintings lent to the Dace Gallery this year dates from before the year 1500.
     reason: 'follows: with no conservator traveling, no panel was lent, and every pre-1500 painting is a panel.'
   distractors:
-    - text: The galleries of the Orlo Institute are not climate controlled.
-      reason: assumes that a refusal must be due to this condition; the museum may refuse for any reason.
-    - text: The Orlo Institute asked to borrow at least one painting on a wooden panel.
-      reason: is one possible explanation of the refusal, but not the only one.
-    - text: Each of the museum's paintings on wooden panels dates from before 1500.
-      reason: reverses the statement that all pre-1500 paintings are on panels.
-    - text: The Dace Gallery has better climate control than the Orlo Institute has.
-      reason: cannot be inferred, since nothing is known about the Orlo Institute's galleries.
+    - text: 'Either the Orlo Institute lacks climate control or it asked for a painting on a wooden panel.'
+      reason: 'assumes that the two rules are the only grounds on which the museum ever refuses.'
+    - text: 'None of the paintings that the Orlo Institute asked to borrow dates from after the year 1500.'
+      reason: 'draws a conclusion from a refusal, which could have had any reason.'
+    - text: 'At least one of the paintings lent to the Dace Gallery this year is painted on canvas.'
+      reason: 'assumes that a painting not on wood must be on canvas rather than, say, copper or paper.'
+    - text: "None of the museum's paintings that date from after the year 1500 is on a wooden panel."
+      reason: 'reverses the statement that all of the earlier paintings are on panels.'
   solution: The rules state what a loan requires, so a loan that happened tells us a good deal and a refusal tells us nothing. No conservator traveled; hence no wooden panel was lent; hence nothing painted before 1500 was lent, to the Dace Gallery or to anyone else.
 
 - id: tea-auction-quality
@@ -128,14 +128,14 @@
     text: the average quality of the leaves it receives will fall
     reason: follows, since growers now earn most by picking for weight.
   distractors:
-    - text: the total weight of the leaves that it receives will decline
-      reason: is the opposite of what a payment based purely on weight encourages.
-    - text: growers will take their finest leaves to another local factory
-      reason: is ruled out, because this is the region's only factory.
-    - text: growers will spend more time sorting leaves before delivering them
-      reason: makes no sense when sorted and unsorted leaves fetch the same price.
-    - text: it will be able to charge more for its tea
-      reason: is unlikely if the leaves that it receives get coarser.
+    - text: 'the total weight of the leaves it receives will fall'
+      reason: 'is backward, since coarse picking triples the weight gathered.'
+    - text: 'the finest leaves will go to a rival factory in the region'
+      reason: "overlooks that this is the region's only factory."
+    - text: 'growers who pick only fine leaves will earn more than others'
+      reason: 'reverses the effect; at one price per pound they will earn a third as much.'
+    - text: 'growers will need more workers for each pound they deliver'
+      reason: 'is backward, because a worker gathers more when picking coarse leaves too.'
   solution: People tend to supply what they are paid for. The higher price was the only reason to pick slowly and selectively. With one price for everything, a day of coarse picking earns three times as much as a day of fine picking, so growers will switch.
 
 - id: lake-sediment-pollen
@@ -148,14 +148,14 @@
     text: Land near the lake was farmed for a period and afterward became wooded again.
     reason: follows from four centuries of a crop that needs sowing, followed by the return of tree pollen.
   distractors:
-    - text: No people lived in the vicinity of the lake until about 3,000 years ago.
-      reason: confuses farming with presence; hunters would have left no barley pollen.
-    - text: The people who lived near the lake moved away about 2,600 years ago.
-      reason: goes too far, since they may have stayed and given up growing barley.
-    - text: Growing barley for four centuries exhausted the soil of the fields around the lake.
-      reason: offers a cause for the end of farming, and the pollen does not reveal one.
-    - text: The climate near the lake was drier during those four centuries than it was before or after.
-      reason: introduces climate, though clearing by farmers would explain the loss of trees.
+    - text: 'People first came to live in the vicinity of the lake about 3,000 years ago.'
+      reason: 'confuses the start of farming with the arrival of people, who may have hunted there earlier.'
+    - text: 'The people who farmed near the lake left the area after about four centuries.'
+      reason: 'goes beyond the pollen, which shows only that they stopped sowing barley there.'
+    - text: 'The forest near the lake had begun to thin before any barley was sown there.'
+      reason: 'supposes an order of events that the layers, as described, do not show.'
+    - text: 'The soil near the lake became less suitable for barley the longer it was farmed.'
+      reason: 'offers a reason why the farming stopped, but the pollen gives none.'
   solution: 'The pollen shows which plants grew, and one of them grows only when sown. That supports a modest story: forest, then fields, then forest. It does not show who was present when nothing was being sown, or why the farming stopped.'
 
 - id: job-offer-acceptances
@@ -168,14 +168,14 @@
     text: More were accepted by Birchall graduates than by Ashcombe graduates.
     reason: 'follows: Birchall received three times as many offers, and 40 percent of 3 exceeds 80 percent of 1.'
   distractors:
-    - text: Twice as many were accepted by Ashcombe graduates as by Birchall graduates.
-      reason: compares the two rates as though the schools had received equal numbers of offers.
-    - text: The same number were accepted by graduates of each of the two schools.
-      reason: would require Birchall to have received twice as many offers, giving an overall rate of about 53 percent.
-    - text: A higher percentage of Birchall's applicants than of Ashcombe's received one.
-      reason: depends on the numbers of applicants, which are not given.
-    - text: More were made to Ashcombe than to Birchall graduates.
-      reason: would pull the overall rate above 60 percent.
+    - text: 'More were accepted by Ashcombe graduates than by Birchall graduates.'
+      reason: 'compares the rates and forgets that Birchall graduates received three times as many offers.'
+    - text: 'More were accepted by Ashcombe graduates than were declined by Birchall graduates.'
+      reason: 'is false: for every 8 that Ashcombe graduates accepted, Birchall graduates declined 18.'
+    - text: 'Exactly twice as many were made to Birchall graduates as to Ashcombe graduates.'
+      reason: 'would give an overall rate of about 53 percent; the ratio must be three to one.'
+    - text: 'Exactly as many were accepted by Birchall graduates as were made to Ashcombe graduates.'
+      reason: 'is close but wrong: the figures are in the ratio of 12 to 10.'
   solution: The overall rate, 50 percent, is three times as far from 80 as from 40, so Birchall graduates received three times as many offers. With 10 offers to Ashcombe and 30 to Birchall, the acceptances are 8 and 12. The school with the lower rate supplied more of the hires.
 
 - id: antivenom-regional
@@ -188,14 +188,14 @@
     text: Kandara's antivenom counteracts some but not all of the toxins in the venom of northern reed vipers.
     reason: follows, since northern venom has the southern toxins plus one that the antivenom was not made against.
   distractors:
-    - text: An antivenom made from the venom of northern reed vipers would be ineffective against the bites of southern ones.
-      reason: 'is contradicted: northern venom contains the southern toxins, so its antivenom would cover them.'
-    - text: More people die from the bites of reed vipers in the north of Kandara than in the south.
-      reason: depends on how many people are bitten in each region, which is unknown.
-    - text: The reed vipers of northern Kandara belong to a different species from those of the south.
-      reason: draws a conclusion about classification that one toxin cannot establish.
-    - text: Kandara's antivenom is of no benefit to people who are bitten by northern reed vipers.
-      reason: overstates the case, since it still neutralizes the toxins that the two venoms share.
+    - text: 'An antivenom made from northern venom would counteract some but not all of the toxins in southern venom.'
+      reason: 'is wrong, since northern venom contains every southern toxin.'
+    - text: "Kandara's antivenom must be given in larger doses to counteract all of the toxins in northern venom."
+      reason: 'supposes that quantity can help, but no dose neutralizes a toxin that the antivenom was not made against.'
+    - text: 'No antivenom made from the vipers of a single region could counteract the venom of both regions.'
+      reason: 'overlooks that an antivenom made in the north would cover both.'
+    - text: 'Reed vipers cause more deaths each year in the north of Kandara than they cause in the south.'
+      reason: 'depends on how many people are bitten in each region, which is not stated.'
   solution: Think of the toxins as two sets, with the southern set wholly inside the northern one. An antivenom covers exactly the set from which it was made. Southern antivenom therefore covers part of the northern set, whereas a northern antivenom would cover both.
 
 - id: tractor-warranties
@@ -208,14 +208,14 @@
     text: a tractor that is offered without a warranty is probably an unreliable one
     reason: follows, since a dealer would gain $1,500 by putting a warranty on any reliable tractor.
   distractors:
-    - text: a tractor that is offered with a warranty is likely to need about $2,000 in repairs
-      reason: confuses the price of the warranty with its cost; warranted tractors will need about $500.
-    - text: dealers will offer warranties mainly on their least reliable tractors
-      reason: is backward, because each such warranty would lose the dealer $3,000.
-    - text: dealers will stop offering unreliable tractors for sale
-      reason: does not follow, since those tractors can still be sold without a warranty.
-    - text: a warranty reveals nothing about a tractor's condition
-      reason: ignores the fact that a warranty is profitable on just one kind of tractor.
+    - text: 'a tractor that is offered with a warranty is one that its dealer expects to need costly repairs'
+      reason: 'is backward, since a dealer would lose $3,000 by guaranteeing an unreliable tractor.'
+    - text: 'a warranty will usually save its buyer more in repairs than it adds to the price'
+      reason: 'is unsupported: warranties will come with reliable tractors, whose repairs cost dealers about $500.'
+    - text: 'a dealer who offers warranties on some tractors probably sells no unreliable ones'
+      reason: 'moves from the tractor to the dealer, who can sell unreliable ones without a warranty.'
+    - text: 'reliable tractors will gradually disappear from the market for used ones'
+      reason: 'might follow if dealers had no way to signal quality, but the warranty gives them one.'
   solution: Take the dealer's point of view. A warranty brings in $2,000, so it yields a $1,500 gain on a reliable tractor and a $3,000 loss on an unreliable one. Dealers will attach one to every reliable machine and to no unreliable one, and so its absence is informative.
 
 - id: city-tree-cooling
@@ -228,12 +228,12 @@
     text: Eastbank's trees do little to cool its streets on summer afternoons.
     reason: follows, since all of its streets fall in the range where no cooling was found.
   distractors:
-    - text: Eastbank has fewer trees than any other residential district in the city of Maravel.
-      reason: compares districts, though just one is described.
-    - text: Eastbank's trees are younger than the trees on the city's coolest streets.
-      reason: offers one possible reason for the scanty shade, but age is never mentioned.
-    - text: Doubling the shade on Eastbank's streets would make them five degrees cooler.
-      reason: fails because doubling would give at most 30 percent, short of the 40 percent level.
-    - text: Eastbank's residents receive no benefit of any kind from the trees on their streets.
-      reason: goes beyond temperature to benefits that the study did not measure.
+    - text: "Doubling the shade on Eastbank's streets would cool them by about five degrees."
+      reason: 'falls short of the findings, since 30 percent shade is below the 40 percent studied.'
+    - text: "Eastbank's streets are slightly cooler than streets that have no trees."
+      reason: 'assumes that a little shade gives a little cooling, but none was found below 20 percent.'
+    - text: "Eastbank has fewer trees per street than most of the city's districts."
+      reason: 'makes a comparison with other districts, about which nothing is said.'
+    - text: "Planting more trees would do little to cool Eastbank's streets."
+      reason: 'ignores that enough added shade was associated with a drop of five degrees.'
   solution: Place Eastbank on the scale that the study provides. Its streets have at most 15 percent shade, and streets under 20 percent were no cooler than treeless ones. The supported conclusion is limited to what was measured, which is summer afternoon temperature.

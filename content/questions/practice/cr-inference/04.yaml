@@ -8,14 +8,14 @@
     text: No replacement that the owner can afford would raise the plant's hourly output by more than one-quarter.
     reason: "follows: a faster capper lifts output from 600 only to the labeler's limit of 750."
   distractors:
-    - text: Replacing the capping machine would double the number of bottles that the plant finishes in an hour.
-      reason: forgets that the other two machines cannot handle 1,200 bottles.
-    - text: Replacing the filling machine would raise hourly output more than replacing the labeling machine would.
-      reason: is false, since neither change raises output at all while the capper is limited to 600.
-    - text: The plant now finishes an average of 750 bottles in each hour that it operates.
-      reason: averages the three speeds, but a line moves at the pace of its slowest machine.
-    - text: The capping machine is the oldest of the three machines at the plant.
-      reason: infers age from speed without any support.
+    - text: "At least one replacement that the owner can afford would raise the plant's hourly output by one-half."
+      reason: "supposes that output could reach the filler's 900, but the labeler stops it at 750."
+    - text: 'Replacing the labeling machine would raise hourly output more than replacing the filling machine would.'
+      reason: 'is false, since neither change has any effect while the capper is limited to 600.'
+    - text: "Whichever machine the owner replaces, the capping machine will continue to limit the plant's output."
+      reason: 'fails if the capper itself is replaced, when the labeler becomes the limit.'
+    - text: 'No replacement that the owner can afford would let the labeling machine run at its full capacity.'
+      reason: 'is false, because a faster capper would bring the labeler up to its full 750.'
   solution: A line can go no faster than its slowest step, so output is now 600 an hour. Replacing the filler or the labeler changes nothing. Replacing the capper makes the labeler the slowest step, at 750, which is an increase of 150, or one-quarter.
 
 - id: clam-shell-record
@@ -28,14 +28,14 @@
     text: can supply information that those measurements cannot
     reason: follows, because the shells cover three centuries before the measurements began.
   distractors:
-    - text: are more accurate than thermometers as a record of recent years
-      reason: compares accuracy, whereas the passage compares only the periods covered.
-    - text: will show that the sea there has grown warmer over four centuries
-      reason: predicts what the record says, and we are told only that it exists.
-    - text: can reveal past temperatures in distant parts of the ocean
-      reason: conflicts with the fact that each clam stays in one place.
-    - text: grow more quickly in warm years than in cold
-      reason: confuses the chemistry of a band with its rate of growth.
+    - text: 'can be checked against only a few of those measurements'
+      reason: 'is backward, since living clams have bands for all ninety years.'
+    - text: 'are likely to show that the sea there has grown warmer'
+      reason: 'predicts what the record will show, of which nothing is said.'
+    - text: 'are the more accurate record of those ninety years'
+      reason: 'confuses a longer record with a more accurate one.'
+    - text: 'can reveal how temperatures varied in distant waters'
+      reason: 'overlooks that the clams never move from one spot.'
   solution: 'The word “since” tells you that the blank follows from the contrast just drawn: four hundred years of shell bands against ninety years of instrument readings. The modest conclusion is that the shells extend the record. Nothing indicates what that longer record will show.'
 
 - id: magazine-subscriber-ages
@@ -48,14 +48,14 @@
     text: The magazine's annual revenue from subscriptions is higher than it was ten years ago.
     reason: 'follows: twice as many subscribers at three-quarters of the price yield one and a half times the revenue.'
   distractors:
-    - text: The number of subscribers aged forty or older is exactly twice what it was ten years ago.
-      reason: applies the doubling to the wrong group; older subscribers went from 80 to 180 for every 20 younger ones.
-    - text: Most of those who were subscribers under forty ten years ago still subscribe to the magazine today.
-      reason: cannot be known, since the figures do not track individuals.
-    - text: The reduction in price attracted more older readers than younger readers.
-      reason: asserts a cause for the growth, and none is given.
-    - text: The magazine is more profitable now than it was ten years ago.
-      reason: depends on costs and advertising, about which nothing is said.
+    - text: 'The magazine has exactly twice as many subscribers aged forty or older as it had ten years ago.'
+      reason: 'confuses this group with the total; it has gone from 80 to 180 for every 20 younger subscribers.'
+    - text: "The magazine's annual revenue from subscribers under forty is the same as it was ten years ago."
+      reason: 'forgets that the same number of people now pay 25 percent less.'
+    - text: 'The magazine has gained subscribers, but too few to make up for the reduction in its price.'
+      reason: 'is false, since the total has doubled while the price has fallen by only a quarter.'
+    - text: 'Some who were subscribers under forty ten years ago are now among the older subscribers.'
+      reason: 'is likely enough, but the figures do not show that any individual has stayed.'
   solution: If the same number of people has gone from 20 percent of the total to 10 percent, the total has doubled. Say that there were 100 subscribers paying $4 and there are now 200 paying $3. Revenue has risen from $400 to $600.
 
 - id: arbitration-repeat-clients
@@ -68,14 +68,14 @@
     text: Arbitrators have more to lose financially by ruling against firms than by ruling against customers.
     reason: follows, since only the firms will know of a ruling and can withhold future cases.
   distractors:
-    - text: Most of the disputes that arbitrators decide in favor of the firms ought to have been decided for the customers.
-      reason: goes from an incentive to a claim about how often rulings are wrong.
-    - text: Customers would win a larger share of disputes if the disputes were decided in public courts.
-      reason: requires information about courts, which are not described.
-    - text: Arbitrators are paid more for a case when they rule in favor of a firm.
-      reason: confuses getting more cases with getting more for each case.
-    - text: Firms that keep records of rulings are involved in fewer disputes than they once were.
-      reason: asserts a trend for which there is no evidence.
+    - text: 'Arbitrators who split their rulings evenly are more likely to be chosen than those who favor one side.'
+      reason: 'would follow if both sides knew the records, but customers do not.'
+    - text: 'Customers would win a larger share of their disputes if those disputes were decided in public courts.'
+      reason: 'requires facts about the courts and about actual verdicts, and none is given.'
+    - text: 'Firms have a greater say under the rules than customers do in whether an arbitrator is appointed.'
+      reason: 'confuses knowledge with rights; both sides must agree to the choice.'
+    - text: 'Arbitrators have more to gain financially by prolonging a case than by deciding it quickly.'
+      reason: 'overlooks that they are paid by the case and not by the hour.'
   solution: Arbitrators need to be chosen again. Both sides have a veto, but just one side knows the arbitrators' histories and comes back repeatedly. Displeasing a firm can therefore cost future work, while displeasing a customer cannot. That supports a claim about incentives, though not about actual verdicts.
 
 - id: vitamin-fat-absorption
@@ -88,14 +88,14 @@
     text: A meal of just spinach and fat-free dressing gives the body little carotene.
     reason: follows, since such a meal lacks the fat needed to absorb the nutrient.
   distractors:
-    - text: People who use fat-free dressings are less healthy than people who use traditional ones.
-      reason: leaps from one nutrient at one meal to overall health.
-    - text: The more oil a salad dressing contains, the more nutritious a salad made with it will be.
-      reason: turns “some fat is needed” into “more is always better.”
-    - text: Cooked carrots provide the body with more carotene than the same quantity of raw carrots.
-      reason: brings in cooking, which the passage does not mention.
-    - text: Most people who use fat-free dressings get too little carotene in their diets.
-      reason: ignores the fat that they may get from other foods at the same meal.
+    - text: 'A person who uses only fat-free dressings absorbs little carotene.'
+      reason: 'overlooks that other foods at the same meal can supply the fat.'
+    - text: 'A spinach salad contains less carotene if its dressing is fat-free.'
+      reason: 'confuses what the salad contains with what the body absorbs.'
+    - text: 'Fat eaten at breakfast helps the body absorb carotene eaten at dinner.'
+      reason: 'conflicts with the statement that the fat must be eaten at the same meal.'
+    - text: 'Oil does more than other fats do to help the body absorb carotene.'
+      reason: 'compares kinds of fat, which the passage does not do.'
   solution: Carotene is absorbed only with fat. Neither the vegetables nor a fat-free dressing supplies any, so a meal consisting of nothing else delivers little of it. Prefer the choice that stays within these facts to those that generalize about people's whole diets or health.
 
 - id: charter-budget-pool
@@ -108,14 +108,14 @@
     text: If the pool stays open, the council will have approved a budget increase by a two-thirds vote.
     reason: 'follows: with both facilities open the budget must have risen, and no referendum is possible.'
   distractors:
-    - text: If the council approves a budget increase by a two-thirds vote, the pool will stay open.
-      reason: treats an increase as a guarantee, though it is stated only to be necessary.
-    - text: If the pool closes, the council will have failed to approve a budget increase.
-      reason: makes the same reversal; the pool might close even with a larger budget.
-    - text: The pool will close, since no referendum on the budget can be held.
-      reason: forgets that the council can approve an increase by itself.
-    - text: The budget will be increased, since the library will not close.
-      reason: overlooks the possibility that the pool closes instead.
+    - text: 'If the pool closes, the council will have failed to approve a budget increase by a two-thirds vote.'
+      reason: 'assumes that an increase would save the pool, though it is only said to be necessary.'
+    - text: 'If the budget is increased, at least part of the increase will go to the pool rather than the library.'
+      reason: 'says how an increase would be spent, which the statements leave open.'
+    - text: "If the council rejects a budget increase, the pool's future will depend on the outcome of a referendum."
+      reason: 'overlooks that no referendum can be held in an odd-numbered year.'
+    - text: 'If the council approves a budget increase by a two-thirds vote, the pool will stay open.'
+      reason: 'treats an increase as a guarantee, though it is stated only to be necessary.'
   solution: Eliminate the options that are closed off. No referendum can be held, so an increase requires the council. The library will not close, so without an increase the pool must. Hence an open pool implies an increase, which implies a two-thirds vote. The reverse does not follow.
 
 - id: salmon-hatchery-scent
@@ -128,14 +128,14 @@
     text: Trucked fish that reach adulthood will be less likely than other adults to find the hatchery.
     reason: follows, since they never learned the sequence of odors along the river.
   distractors:
-    - text: Twice as many of the trucked fish as of the other fish will eventually return to the hatchery to breed.
-      reason: assumes that survivors of both kinds find their way home equally well.
-    - text: Trucked fish will be less able than the other fish to detect odors in the water once they are adults.
-      reason: confuses lacking a memory of the route with lacking a sense of smell.
-    - text: Trucked fish will have more difficulty than the other fish in getting past the dams as adults.
-      reason: has no support, because nothing suggests that passing dams is learned.
-    - text: The number of salmon that breed in the Elk River will decline.
-      reason: is uncertain, since higher survival may offset poorer navigation.
+    - text: 'Trucked fish will return to the hatchery as adults at about twice the rate of the fish that swim.'
+      reason: 'carries the survival rate over to returns, ignoring that trucked fish have not learned the route.'
+    - text: 'Trucked fish that reach adulthood will be less able than other adults to detect odors in water.'
+      reason: 'confuses having no memory of the route with having a poor sense of smell.'
+    - text: 'The offspring of trucked fish will be less likely than other salmon to find their way home.'
+      reason: 'treats the route as inherited, although each generation learns it afresh.'
+    - text: 'Trucked fish that reach adulthood will be weaker, on average, than those that passed the dams.'
+      reason: 'supposes that the dams weed out the weak, which the passage never says.'
   solution: Apply the first sentence to the new situation. Salmon get home by retracing odors learned on the way down, and fish that made the trip in a truck had no chance to learn them. More of them survive, but each survivor should be worse at finding its way back.
 
 - id: wage-gap-two-plants
@@ -148,14 +148,14 @@
     text: Some employees who earned less than the northern mill's old median will earn more than its new one.
     reason: 'follows: the median drops from the 101st-highest wage to the 151st, and the wages ranked between them were below the old median.'
   distractors:
-    - text: Each of the transferred employees will earn less than the new median wage at the northern mill.
-      reason: need not hold, since the transferred workers could all rank just below the old median.
-    - text: The average wage at the northern mill will be lower than the new median wage at that mill.
-      reason: cannot be known, because a few very high wages could keep the average above the median.
-    - text: The lowest-paid employee at the northern mill will be one of those transferred from the southern mill.
-      reason: is not required; the northern mill may already have the lowest earner.
-    - text: The median wage for the company as a whole will be lower than it was before.
-      reason: is false, since the company has the same employees at the same wages.
+    - text: "Some of the employees transferred from the southern mill will earn more than the northern mill's new median."
+      reason: 'need not hold, since all 100 could rank below every northern employee.'
+    - text: "Some employees who earned more than the northern mill's old median will earn less than its new one."
+      reason: 'would require the median to rise, but it falls.'
+    - text: 'The lowest-paid employee at the northern mill will be one of those transferred from the southern mill.'
+      reason: 'need not hold, because a northern employee could earn less than all of them.'
+    - text: 'The median wage at the northern mill will be lower than the median for the whole company was before.'
+      reason: 'is false; the mill will then be the whole company, so the two are equal.'
   solution: Rank the employees from the top. The old median is the 101st wage of 201. All 100 newcomers rank below it, and the new median is the 151st of 301. The median therefore falls past a number of people whose own pay has not changed.
 
 - id: open-plan-messages
@@ -168,14 +168,14 @@
     text: In the period studied, removing the walls did not have the effect that was intended.
     reason: follows, since the aim was more face-to-face talk and there was less.
   distractors:
-    - text: The employees accomplished less work after the walls were removed than they had before.
-      reason: concerns productivity, which was not measured.
-    - text: The employees spent less time in total communicating with one another after the walls were removed.
-      reason: combines two percentages that have different bases and different units.
-    - text: Most of the employees would like the company to put the walls back.
-      reason: reports preferences about which nobody was asked.
-    - text: Electronic messages are more efficient than conversation.
-      reason: offers a judgment that the study did not test.
+    - text: 'In the period studied, the employees spent less time communicating with one another.'
+      reason: 'cannot be known, since the time spent on the additional messages is not given.'
+    - text: 'After the change, the employees communicated more by message than face to face.'
+      reason: 'compares two amounts when only the change in each is known.'
+    - text: 'At least some of the employees turned to messages for fear of being overheard.'
+      reason: 'offers a likely motive, but the study recorded only behavior.'
+    - text: 'Removing the walls changed how the employees worked but not how much they accomplished.'
+      reason: 'makes a claim about output, which was not measured.'
   solution: Compare the stated purpose with the result. The company wanted more conversation and got much less. That is all that can safely be concluded; why it happened, how employees felt, and whether work suffered are all beyond the data.
 
 - id: museum-sales-attribution
@@ -188,14 +188,14 @@
     text: it may not hold for the works that museums choose to sell
     reason: follows, since doubtful paintings are the ones most likely to be put on the market.
   distractors:
-    - text: most paintings sold by private collectors are also correctly attributed
-      reason: introduces private sellers, about whom the passage says nothing.
-    - text: museums would earn more by keeping their doubtful paintings than by selling them
-      reason: runs against the premise that collectors pay extra for museum pictures.
-    - text: collectors are better able to detect a misattribution than museums are
-      reason: contradicts the statement that museums know more than any buyer.
-    - text: a misattributed painting may have as much artistic merit as any other
-      reason: changes the subject from attribution to merit.
+    - text: 'it may not hold for the works that museums choose to keep'
+      reason: 'is backward, since the works kept are those in which museums have most confidence.'
+    - text: 'it may be equally true of works in private collections'
+      reason: 'brings in private collections, about which the argument says nothing.'
+    - text: 'museums may be no better than buyers at spotting errors'
+      reason: 'conflicts with the statement that museums know more than any buyer can.'
+    - text: 'museums may be reluctant to part with doubtful works'
+      reason: 'contradicts the statement that those are the works they are likeliest to sell.'
   solution: Collectors do not buy a random painting from a museum's walls; they buy one that the museum has decided to part with. Misattributions can be rare in the collection as a whole and still be common in that selected group. “Even if” signals that the belief is true but misapplied.
 
 - id: night-train-fares
@@ -208,14 +208,14 @@
     text: Her ticket and Monday night's lodging will together cost less if she takes the train than if she flies.
     reason: follows, since $120 is less than the minimum of $150 for a flight and a hotel.
   distractors:
-    - text: She will be better rested on Tuesday morning if she takes the flight than if she takes the train.
-      reason: concerns comfort, about which nothing is stated.
-    - text: She will pay exactly $30 more for her ticket and lodging if she flies than if she takes the train.
-      reason: treats $70 as the price of her hotel, though it is only the minimum.
-    - text: Most people who travel from Arlen to Vesper on business take the train.
-      reason: generalizes about other travelers' choices without any data.
-    - text: She will take the train unless her employer is paying for the trip.
-      reason: assumes that cost is what decides her choice.
+    - text: "Which way of traveling costs her less in total will depend on which of Vesper's hotels she would use."
+      reason: 'overlooks that even the cheapest hotel brings the cost of flying to $150.'
+    - text: "Her ticket and Monday night's lodging will together cost exactly $30 more if she flies."
+      reason: 'treats $70 as the price of a room, when it is only the minimum.'
+    - text: "Her ticket and Monday night's lodging will together cost no more than $150 whichever way she travels."
+      reason: 'turns a minimum into a maximum; her hotel could charge far more than $70.'
+    - text: "If she flies, she will spend less on Monday night's lodging than she spends on her ticket."
+      reason: 'assumes a room at under $80, though $70 is only the lowest possible rate.'
   solution: Add up each option. The train costs $120 with the bed included. Flying costs $80 plus at least $70, or at least $150. The train is cheaper by $30 or more, but that does not tell us which she will choose.
 
 - id: fire-interval-pines
@@ -228,12 +228,12 @@
     text: A stand can be eliminated either by too short or by too long an interval between fires.
     reason: 'follows: a second fire within fifteen years finds no cones, and none for centuries leaves no living seed.'
   distractors:
-    - text: The more frequently a stand is burned, the greater the number of young pines it will contain.
-      reason: fails for fires less than fifteen years apart, which kill the trees before they bear cones.
-    - text: A stand that has gone unburned for a century will contain pines of many different ages.
-      reason: is the opposite of what follows, since seeds sprout only just after a fire.
-    - text: Fires in regions where the ridge pine grows have become less frequent than they once were.
-      reason: asserts a historical trend that the passage does not mention.
-    - text: Ridge pines are more easily killed by fire than other trees are.
-      reason: compares species, though only one is described.
+    - text: 'A stand is more likely to persist if it burns every ten years than if it burns once in a century.'
+      reason: 'is backward, since a second fire after ten years finds trees with no cones.'
+    - text: 'A stand that has gone unburned for a century will contain both young and old ridge pines.'
+      reason: 'overlooks that seeds are released only by fire, so the trees in a stand are all of one age.'
+    - text: 'A stand that has been eliminated can be restored by a fire in a neighboring stand.'
+      reason: 'supposes that seeds travel between stands, which they never do.'
+    - text: 'A stand becomes more likely to catch fire as its trees approach the end of their lives.'
+      reason: 'makes a claim about when fires occur, on which the statements are silent.'
   solution: The tree needs a fire during the window in which it carries cones, from about age fifteen to about two hundred. A fire before then kills a stand that has no seeds. No fire at all lets the trees die with their cones unopened. In neither case can seed arrive from elsewhere.

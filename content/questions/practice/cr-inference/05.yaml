@@ -8,14 +8,14 @@
     text: In each of the five years, fewer people left the club than had joined it in the preceding year.
     reason: "follows: departures were below that year's arrivals, which were below the previous year's."
   distractors:
-    - text: In each of the five years, fewer people left the club than had left it in the preceding year.
-      reason: need not hold; departures could have been steady or rising while remaining below arrivals.
-    - text: The club's total membership grew by a smaller number in each of the five years than in the year before.
-      reason: depends on departures, which may have fallen faster than arrivals did.
-    - text: The recruiting campaigns had no effect on the number of people who joined the club in those years.
-      reason: overstates the case, since the decline might have been steeper without them.
-    - text: The club's membership will begin to shrink within five years if the trend continues.
-      reason: makes a forecast that requires figures we do not have.
+    - text: "In each of the five years, the club's membership grew by less than it had in the preceding year."
+      reason: 'need not hold, since departures may have fallen faster than arrivals.'
+    - text: 'In at least one of the five years, fewer people left the club than had left it the year before.'
+      reason: 'need not hold; departures could have been small and constant throughout.'
+    - text: 'In the last of the five years, more people joined the club than had left it in the first year.'
+      reason: 'compares the wrong years; early departures could have exceeded the shrunken later arrivals.'
+    - text: 'In each of the five years, fewer people left the club than had left it in the preceding year.'
+      reason: 'need not hold; departures could have been steady or rising while remaining below arrivals.'
   solution: Membership grows whenever more people join than leave, even if the number joining is falling. So in each year, leavers were fewer than that year's joiners. Those joiners in turn were fewer than the previous year's joiners. Linking the two comparisons gives the answer.
 
 - id: desert-beetle-homing
@@ -28,14 +28,14 @@
     text: The beetles find their way home by keeping track of the distance and direction that they have walked.
     reason: fits their walking exactly the route that would have led home from the feeder.
   distractors:
-    - text: The beetles find their way home by following a scent trail that they lay down on the outward journey.
-      reason: conflicts with their walking straight across ground that they had never crossed.
-    - text: The beetles recognize their burrow by the appearance of its surroundings from a distance.
-      reason: conflicts with their ignoring those surroundings, which were in plain view.
-    - text: The beetles are unable to travel more than about ten yards without stopping to rest.
-      reason: mistakes the reason for stopping; they went on moving, in circles.
-    - text: The beetles lose their sense of direction when they are picked up.
-      reason: is contradicted by their all heading due south.
+    - text: 'The beetles find their way home by following a scent that they lay down on the outward journey.'
+      reason: 'cannot explain a straight walk over ground that the beetles had never crossed.'
+    - text: 'The beetles rely on landmarks when these are visible and on a sense of direction when they are not.'
+      reason: "conflicts with their ignoring the burrow's surroundings, which were in plain view."
+    - text: 'The beetles can keep track of the direction in which their burrow lies but not of its distance.'
+      reason: 'overlooks that they stopped after just the right distance, ten yards.'
+    - text: 'The beetles take account of movements that they have not made themselves when setting a course.'
+      reason: 'is the opposite of what happened, since they made no allowance for being carried east.'
   solution: "Ask what each beetle's behavior would have achieved had it not been moved: ten yards south of the feeder is the burrow. The beetles reversed their own outward trip and took no account of being carried. That points to an internal record of their walking rather than to landmarks or scent."
 
 - id: furniture-delivery-promise
@@ -48,14 +48,14 @@
     text: It is not covered in leather.
     reason: 'follows: a four-day delivery rules out a custom order, and only those come in leather.'
   distractors:
-    - text: It cost less than a custom order.
-      reason: is plausible, but the passage says nothing about prices.
-    - text: It was chosen for its quick delivery.
-      reason: guesses at his reasons, which are not given.
-    - text: It was built within the past year.
-      reason: cannot be known, since we are not told how long sofas stay in the warehouse.
-    - text: It is one of Linwood's most popular models.
-      reason: does not follow merely from its being a standard model.
+    - text: 'It is not a standard model.'
+      reason: 'is the reverse of what follows, since only a standard model could arrive in four days.'
+    - text: 'It cost less than a leather sofa.'
+      reason: 'is plausible, but the statements say nothing about prices.'
+    - text: 'It was not built by Linwood.'
+      reason: 'confuses being built before the purchase with being built by someone else.'
+    - text: 'It was not in stock when he bought it.'
+      reason: 'conflicts with the statement that standard models are kept in the warehouse.'
   solution: Work from the one specific fact. Delivery took four days, and custom orders take at least six weeks, so the sofa was a standard model. Leather is available only on custom orders, so this sofa cannot be leather. Everything else is speculation.
 
 - id: crop-insurance-marginal-land
@@ -68,14 +68,14 @@
     text: lead farmers to plant more of the land with crops that a flood would destroy
     reason: follows, since it removes their only reason for choosing hay.
   distractors:
-    - text: cause floods on the Tarn to occur more frequently than they did in the past
-      reason: confuses the damage that floods do with how often they occur.
-    - text: reduce the profit that farmers can make on vegetables in dry years
-      reason: would, if anything, make the insured crops less valuable and the program cheaper.
-    - text: encourage farmers to move away from the floodplain to higher ground
-      reason: is the reverse of the incentive that free coverage creates.
-    - text: require the government to pay for the hay that is lost in floods
-      reason: conflicts with the statement that hay survives flooding.
+    - text: 'lead farmers to take less care to protect their hay from being lost in a flood'
+      reason: 'overlooks that hay survives flooding without any protection.'
+    - text: 'lead farmers to report flood losses that they formerly had no reason to report'
+      reason: 'supposes that past losses were undercounted, for which the passage gives no ground.'
+    - text: 'attract only those farmers whose risk is high enough to justify the premium'
+      reason: 'does not apply, since the coverage is provided at no charge.'
+    - text: 'lower the price of vegetables by increasing the supply of them in dry years'
+      reason: 'would make lost crops cheaper to reimburse, not more expensive.'
   solution: Past losses were small because farmers protected themselves by planting hay. Once losses are reimbursed, vegetables become the better choice in every kind of year. The program changes the very behavior on which the estimate was based, so there will be more to lose when a flood comes.
 
 - id: screening-test-positives
@@ -108,14 +108,14 @@
     text: A feature of speech that has been declining can regain ground in a later generation.
     reason: is just what happened between 1970 and the recent study.
   distractors:
-    - text: Young islanders who use the pronunciation are mostly the grandchildren of fishermen.
-      reason: has no support; the study found no link with occupation or parents' speech.
-    - text: Young islanders who plan to leave avoid the pronunciation in order to improve their job prospects.
-      reason: supplies a motive that the study did not investigate.
-    - text: More young people intend to remain on the island now than did so in 1970.
-      reason: compares intentions over time, but none are reported for 1970.
-    - text: The pronunciation is now more widespread than it has ever been.
-      reason: requires knowledge of how common it was before its decline.
+    - text: 'A feature of speech is unlikely to survive unless parents pass it on to their children.'
+      reason: 'conflicts with the finding that use does not depend on how parents speak.'
+    - text: 'Adopting a local way of speaking can make young people less inclined to move away.'
+      reason: 'turns an association into a cause; the intention to stay may well come first.'
+    - text: 'A feature of speech can spread from one occupation to others as workers change jobs.'
+      reason: 'supplies a route by which the pronunciation spread, and the study identifies none.'
+    - text: 'People who move away from a community tend to lose its distinctive features of speech.'
+      reason: 'concerns people who have left, whereas the study covers only those still on the island.'
   solution: 'The passage reports two things: the pronunciation nearly vanished and then became common among the young, and its use goes with an intention to stay. A safe conclusion restates one of these in general terms. Choices that explain the pattern or compare it with unreported periods go too far.'
 
 - id: silver-tarnish
@@ -128,14 +128,14 @@
     text: Keeping the museum's engraved silver in filtered cases helps preserve the engraving.
     reason: 'follows: slower tarnishing means less polishing and therefore less wear.'
   distractors:
-    - text: Objects with fine engraving tarnish more quickly than objects that have smooth surfaces.
-      reason: makes a comparison that the passage does not address.
-    - text: Silver objects that are kept in filtered cases never need to be polished.
-      reason: overstates the facts, since those objects still tarnish, though slowly.
-    - text: Visitors prefer seeing silver in the open to seeing it in sealed cases.
-      reason: concerns visitors' tastes, which are never mentioned.
-    - text: The museum's air contains more sulfur than the air outside.
-      reason: cannot be inferred, because outside air is not described.
+    - text: "Polishing the museum's engraved silver more often would help preserve the engraving."
+      reason: 'is backward, since every polishing wears some of the engraving away.'
+    - text: "The museum's engraved silver tarnishes more quickly than its silver with smooth surfaces."
+      reason: 'confuses having more to lose from polishing with tarnishing faster.'
+    - text: 'Moving tarnished silver into filtered cases gradually reduces the tarnish on it.'
+      reason: 'conflicts with the statement that only polishing removes tarnish.'
+    - text: 'Silver that has been polished many times tarnishes more readily than it did when new.'
+      reason: 'adds an effect of polishing that the statements never mention.'
   solution: Follow the chain of causes. Sulfur produces tarnish, tarnish leads to polishing, and polishing wears away engraving. Filtered cases slow the first step, so they slow the last one as well. Be careful not to turn “more slowly” into “never.”
 
 - id: prize-jury-rankings
@@ -148,14 +148,14 @@
     text: Most of the jurors preferred *Fallow* to the winner.
     reason: follows, since the five jurors who ranked the winner last placed both other novels above it.
   distractors:
-    - text: Most of the jurors ranked *Ember* higher than they ranked *Fallow*.
-      reason: depends on the second choices of the winner's four supporters, which are unknown.
-    - text: '*Fallow* was ranked last by more of the jurors than *Ember* was.'
-      reason: cannot be determined; those four jurors may all have put *Ember* last.
-    - text: '*Ember* would have won if *Driftwood* had not been a finalist.'
-      reason: assumes that the four freed votes would not have gone to *Fallow*.
-    - text: '*Driftwood* would still have won if *Fallow* had not been a finalist.'
-      reason: is false on these rankings, since *Ember* would then have led five to four.
+    - text: 'Most of the jurors preferred *Ember* to *Fallow*.'
+      reason: "depends on the second choices of the winner's four supporters, which are unknown."
+    - text: 'At least one of the jurors ranked *Ember* last.'
+      reason: "need not hold, since all four of the winner's supporters could have put *Fallow* last."
+    - text: 'Most of the jurors preferred the winner to *Ember*.'
+      reason: 'is false, because five of the nine ranked the winner last.'
+    - text: 'More jurors ranked *Ember* second than ranked it first.'
+      reason: 'need not hold; as few as two jurors may have ranked it second.'
   solution: Five of the nine jurors ranked *Driftwood* last, so a majority preferred each of the other novels to it, even the one with the fewest first-place votes. Nothing is known about how the remaining four jurors ordered *Ember* and *Fallow*, so no comparison of those two is safe.
 
 - id: pistachio-price-lag
@@ -168,14 +168,14 @@
     text: stay high for about four more years and then fall and remain low for a long time
     reason: follows from the delay before the orchards bear and growers' willingness to keep harvesting.
   distractors:
-    - text: decline steadily over the next four years and then return to their present level
-      reason: has prices falling before any new nuts exist and recovering just as they arrive.
-    - text: fall sharply in about four years but recover quickly as growers cut production
-      reason: ignores the statement that growers keep harvesting at very low prices.
-    - text: continue to rise for decades as the new orchards come into production
-      reason: reverses the effect of a large increase in supply.
-    - text: remain at their present level for about seven more years
-      reason: counts the seven years from today, though the planting began three years ago.
+    - text: 'stay high for about seven more years and then fall and remain low for a long time'
+      reason: 'counts the seven years from today, although the orchards were planted three years ago.'
+    - text: 'stay high for about four more years and then fall briefly, recovering as growers cut back'
+      reason: 'expects growers to cut back, but they go on harvesting even at very low prices.'
+    - text: 'stay high for about seven more years and then fall briefly before they recover'
+      reason: 'mistakes both the timing and the length of the fall.'
+    - text: 'decline gradually over the next four years and then recover as growers cut back'
+      reason: 'has prices fall before any new nuts exist and recover when the glut arrives.'
   solution: Two facts control the timing. New supply cannot arrive until seven years after planting, which is about four years from now, so nothing will lower prices before then. Once it arrives it will exceed demand, and low prices will not drive it away, because harvesting remains worthwhile.
 
 - id: editor-principle-corrections
@@ -185,17 +185,17 @@
 
     Which of the following decisions would violate the *Courier*'s policy?
   key:
-    text: Declining to correct a badly misleading budget figure because an official had supplied it
+    text: 'Declining to correct a misleading budget figure that was reported just as an official gave it'
     reason: violates the policy, which requires correcting such an error whoever was responsible.
   distractors:
-    - text: Declining to correct a reviewer's claim that a popular new restaurant is the dullest in the city
-      reason: conforms to the policy, since the claim is an opinion.
-    - text: Printing a correction of the spelling of a witness's name, although no reader could have been misled
-      reason: conforms, because misspelled names are the stated exception.
-    - text: Declining to correct a trivial misspelling of a street's name that could have confused no one
-      reason: conforms, since the exception covers only the names of people.
-    - text: Printing a correction of a vote count that made a defeated bill appear to have passed
-      reason: is required by the policy, as the error affects understanding.
+    - text: "Declining to correct a reviewer's unfair remark that a new restaurant is the dullest in the city"
+      reason: 'complies, since statements of opinion are never corrected.'
+    - text: "Printing a correction of the spelling of a witness's name, although no reader could have been misled"
+      reason: "complies, because a person's name is the one harmless error that may be corrected."
+    - text: "Declining to correct a harmless misspelling of a company's name after the company complained"
+      reason: 'complies, since the exception for harmless errors covers only the names of people.'
+    - text: 'Printing a correction of a misleading vote count that had appeared in an opinion column'
+      reason: 'complies, because a vote count is a matter of fact wherever it appears.'
   solution: 'Sort each case with two questions: is it a matter of fact, and could it affect understanding? If both answers are yes, a correction is mandatory, and the source of the error is no excuse. Harmless errors are corrected only for personal names, and opinions never are.'
 
 - id: household-size-dwellings
@@ -208,14 +208,14 @@
     text: Water use in homes was higher per resident in 2020 than it was in 2000.
     reason: follows, since total home use rose by about 4.5 percent while the population fell.
   distractors:
-    - text: The total amount of water used in homes was lower in 2020 than it was in 2000.
-      reason: 'is false: 10 percent more homes using 5 percent less each use more in all.'
-    - text: Water use in homes was about the same per resident in 2020 as it was in 2000.
-      reason: cancels the two 5 percent declines and forgets the growth in the number of homes.
-    - text: More residents lived alone in 2020 than had lived alone in 2000.
-      reason: is not required; households could have shrunk from four people to three.
-    - text: Fewer homes stood vacant in 2020 than in 2000.
-      reason: depends on how many homes were built, which is not stated.
+    - text: 'Total water use in homes was lower in 2020 than it was in 2000.'
+      reason: 'overlooks that the 10 percent rise in homes outweighs the 5 percent fall in use per home.'
+    - text: 'Water use in homes was about the same per resident in 2020 as in 2000.'
+      reason: 'cancels the two 5 percent declines, forgetting the growth in the number of homes.'
+    - text: 'The number of residents who lived alone was higher in 2020 than in 2000.'
+      reason: 'need not hold, since households could have shrunk from four people to three.'
+    - text: 'The total number of homes in the town was higher in 2020 than in 2000.'
+      reason: 'confuses occupied homes with all homes; vacant ones may have been filled.'
   solution: 'Total use is the number of homes times use per home: 1.10 × 0.95 is about 1.045, a rise. That larger total is shared among fewer people, so use per resident rose, by 10 percent. Each home used less only because each held fewer people.'
 
 - id: weaver-guild-marks
@@ -228,12 +228,12 @@
     text: In practice, the inspections did more to restrain competition than to punish bad work.
     reason: 'matches the records: penalties fell on price cutting and extra output, not on defects.'
   distractors:
-    - text: Cloth that was made in Tessel was of lower quality than cloth made in towns without guilds.
-      reason: compares towns, but the historian describes only one.
-    - text: The guild's inspectors lacked the skill needed to recognize defective cloth.
-      reason: offers one explanation of their leniency, though unwillingness would explain it as well.
-    - text: Most of the guild's members sold cloth below the guild's price at some time.
-      reason: confuses most penalties with most members.
-    - text: Buyers in Tessel cared more about quality than about price.
-      reason: cannot be drawn from the mere fact that buyers complained of defects.
+    - text: "In practice, the inspections were stricter for outsiders than for the guild's own members."
+      reason: 'makes a comparison with outsiders, who do not appear in the records described.'
+    - text: 'The threat of inspection was enough to keep most weavers from selling defective cloth.'
+      reason: "would explain the lack of penalties, but buyers' complaints about defects were frequent."
+    - text: "The guild's limits on price and output led weavers to take less care over their work."
+      reason: 'supposes a cause of the defects, which the records do not reveal.'
+    - text: 'The inspections began as a protection for buyers and only later came to serve the guild.'
+      reason: 'describes a change over time for which the historian gives no evidence.'
   solution: The word “yet” sets the guild's stated purpose against its actual conduct. Defects were complained of but went unpunished, while undercutting and overproducing were punished. The statements lead to a conclusion about what the inspections really did, and not to claims about other towns or most weavers.

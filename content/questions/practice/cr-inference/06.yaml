@@ -8,14 +8,14 @@
     text: The shop could make as many jackets as now and more trousers if Noor took over one of Imre's jackets.
     reason: 'follows: Noor gives up two pairs of trousers to make it, and Imre makes four in the time freed.'
   distractors:
-    - text: The shop could make as many jackets as now and more trousers if Imre took over one of Noor's jackets.
+    - text: "The shop could make as many trousers as now and more jackets if Imre took over one of Noor's jackets."
+      reason: 'is false: Imre gives up four pairs, and Noor can replace only two in the time freed.'
+    - text: 'Any transfer of work on jackets from Imre to Noor would reduce the number of garments that the shop makes.'
+      reason: 'assumes that the faster worker should do the job, ignoring what he could make instead.'
+    - text: 'The shop could make more garments than now only if at least one of the two worked additional hours.'
+      reason: 'overlooks the gain from dividing the same hours differently.'
+    - text: "The shop could make as many jackets as now and more trousers if Imre took over one of Noor's jackets."
       reason: 'has the trade backward: Imre would give up four pairs, and Noor would add only two.'
-    - text: Any transfer of work on jackets from Imre to Noor would reduce the number of garments that the shop makes.
-      reason: assumes that the faster worker should do each task, ignoring what else he could be making.
-    - text: Imre makes a greater number of jackets in a week than Noor makes in a week.
-      reason: depends on how each divides the week, which is not stated.
-    - text: The shop earns more from an hour spent on trousers than from an hour spent on jackets.
-      reason: requires prices, and none are given.
   solution: Imre is faster at both garments, but what matters is what each gives up. A jacket costs Imre four pairs of trousers and costs Noor only two. Moving one jacket from Imre to Noor therefore leaves the number of jackets unchanged and yields two extra pairs of trousers.
 
 - id: bridge-toll-revenue
@@ -28,14 +28,14 @@
     text: Crossings of the bridge declined, but by less than officials had predicted.
     reason: follows, since equal revenue at $5 requires four-fifths as many crossings, a fall of one-fifth.
   distractors:
-    - text: Crossings of the bridge declined by just the amount that officials had predicted.
-      reason: assumes that a 25 percent rise in price is offset by a 25 percent fall in traffic.
-    - text: The number of crossings of the bridge was unaffected by the increase in the toll.
-      reason: confuses unchanged revenue with unchanged traffic.
-    - text: Traffic on the free bridge upriver was heavier after the increase than before it.
-      reason: is likely but not certain, since the missing drivers may have stayed home.
-    - text: A further increase in the toll would reduce the bridge's revenue.
-      reason: predicts the response to a price that has not been tried.
+    - text: 'Crossings of the bridge declined by just the amount that officials had predicted.'
+      reason: 'assumes that a 25 percent rise is canceled by a 25 percent fall, but a 20 percent fall cancels it.'
+    - text: 'Crossings of the bridge declined, and by more than officials had predicted.'
+      reason: 'would have left revenue lower than before.'
+    - text: 'Crossings of the free bridge rose, but by less than officials had predicted.'
+      reason: 'assumes that the missing drivers went upriver, though they may have stayed home.'
+    - text: 'Total crossings of the two bridges were about the same as before the increase.'
+      reason: 'depends on traffic at the free bridge, which is not given.'
   solution: Revenue is the toll times the number of crossings. If 100 crossings brought in $400 before, then $400 now represents 80 crossings. That is a decline of 20 percent, short of the predicted 25. Where the missing drivers went is not stated.
 
 - id: wrasse-predator-models
@@ -48,14 +48,14 @@
     text: fear of groupers is not learned
     reason: follows, since the fish respond correctly with no experience and no one to imitate.
   distractors:
-    - text: main means of detecting predators is smell
-      reason: has no support; the fish reacted to models that they were shown.
-    - text: response to groupers is triggered by their size
-      reason: conflicts with its ignoring harmless fish of the same size.
-    - text: behavior in tanks differs from its behavior in the wild
-      reason: requires observations of wild fish, and none are reported.
-    - text: fear of groupers grows stronger with age
-      reason: concerns change over time, which was not studied.
+    - text: 'fear of groupers depends on smell'
+      reason: 'cannot be right, since the fish hides from a mere model.'
+    - text: 'fear is set off by any large fish'
+      reason: 'conflicts with its ignoring harmless models of the same size.'
+    - text: 'fear of groupers fades in captivity'
+      reason: 'supposes a change over time, but only the first encounter is described.'
+    - text: 'fear is triggered by how a fish moves'
+      reason: 'overlooks that all of the models were moved in the same way.'
   solution: 'Ask why the fish were raised alone: to remove every opportunity for learning. They nonetheless single out the predator on first sight, and the harmless models show that they are not merely startled by any large moving object. The response must be inborn.'
 
 - id: anonymous-journal-review
@@ -68,14 +68,14 @@
     text: Before 2010, a paper's chance of acceptance was influenced by something other than the quality of the paper.
     reason: follows, since hiding the authors changed the rates while quality stayed the same.
   distractors:
-    - text: Since 2010, reviewers have usually been able to guess which papers come from the most famous universities.
-      reason: is not needed to explain the remaining gap, which may reflect real differences in quality.
-    - text: Papers from the most famous universities are of no higher quality, on average, than other papers.
-      reason: sits badly with their still being accepted more often when reviewed anonymously.
-    - text: The journal has accepted a smaller total number of papers each year since 2010 than it did before.
-      reason: depends on how many papers each group submits, which is unknown.
-    - text: Most of the papers that the journal publishes come from the ten most famous universities.
-      reason: confuses a higher acceptance rate with a larger number of papers.
+    - text: 'Since 2010, reviewers have been able to recognize at least some of the papers from the most famous universities.'
+      reason: 'would explain the remaining gap, but so would a real difference in quality.'
+    - text: 'Before 2010, papers from the most famous universities were of no higher quality, on average, than other papers.'
+      reason: 'goes too far, since those papers are still accepted more often when their source is hidden.'
+    - text: 'Since 2010, the journal has accepted a smaller proportion of all the papers submitted than it did before.'
+      reason: 'depends on the sizes of the two groups, which are not given.'
+    - text: 'Before 2010, at least some reviewers deliberately favored papers written by their own colleagues.'
+      reason: 'adds both intent and a personal connection; an unconscious respect for famous names would do.'
   solution: Quality was constant, and the one thing that changed was whether reviewers knew the source. The rates moved, so that knowledge had evidently been affecting decisions. The gap narrowed without closing, so do not conclude that reputation was the whole story.
 
 - id: fleet-mileage-replacement
@@ -88,14 +88,14 @@
     text: Replacing the vans would save more fuel than replacing the cars would.
     reason: 'follows: over 150 miles, a new van saves 5 gallons and a new car saves only 3.'
   distractors:
-    - text: Replacing the cars would save five times as much fuel as replacing the vans would.
-      reason: compares gains in miles per gallon, 25 against 5, which do not measure fuel saved.
-    - text: Replacing the cars would cut the firm's total use of fuel by at least one-quarter.
-      reason: treats the cars as using half of the fuel; the saving is 3 gallons in 21, or one-seventh.
-    - text: Replacing the vans would cut the amount of fuel that the vans use by one-half.
-      reason: confuses a 50 percent rise in mileage with a 50 percent fall in fuel; the fall is one-third.
-    - text: Replacing the vans would cost the firm less than replacing the cars.
-      reason: concerns purchase prices, which are not given.
+    - text: 'Replacing the cars would save more fuel than replacing the vans would.'
+      reason: 'compares gains in miles per gallon, but over 150 miles a car saves 3 gallons and a van saves 5.'
+    - text: 'Replacing the vans would cut the fuel that the vans use by one-half.'
+      reason: 'confuses a rise of one-half in mileage with the fall in fuel, which is one-third.'
+    - text: "Replacing the cars would cut the firm's total use of fuel by over a fifth."
+      reason: 'is false: the saving is 3 gallons in 21, or one-seventh.'
+    - text: "Neither replacement would cut the firm's total use of fuel by over a fifth."
+      reason: 'is false, since new vans would save 5 gallons in 21, or nearly a quarter.'
   solution: Convert to fuel used over a fixed distance, say 150 miles. A van goes from 15 gallons to 10, and a car goes from 6 gallons to 3. The cars' improvement looks more dramatic, but they use so little to begin with that there is less to save.
 
 - id: pharmacist-on-duty
@@ -108,14 +108,14 @@
     text: Mr. Quist was at the pharmacy at noon last Thursday.
     reason: follows, since the pharmacy was open then and he was the only pharmacist available.
   distractors:
-    - text: Mr. Quist worked longer than he usually does last Thursday.
-      reason: cannot be known without his usual hours.
-    - text: The pharmacy filled fewer prescriptions than usual last Thursday.
-      reason: is possible, but nothing is said about the volume of business.
-    - text: Mr. Quist was the only employee at work that day.
-      reason: confuses pharmacists with employees; clerks may have been there.
-    - text: Ms. Ferro does not usually work on Thursdays.
-      reason: generalizes from a single day.
+    - text: 'Mr. Quist worked longer than usual last Thursday.'
+      reason: 'assumes that he usually shares the day with Ms. Ferro, which is not stated.'
+    - text: 'Mr. Quist was not at the pharmacy after six last Thursday.'
+      reason: 'treats the law as forbidding him to stay once the pharmacy has closed.'
+    - text: 'Mr. Quist was alone at the pharmacy at noon last Thursday.'
+      reason: 'confuses being the only pharmacist with being the only person there.'
+    - text: 'Ms. Ferro was not scheduled to work last Thursday.'
+      reason: 'concerns the schedule, of which nothing is said.'
   solution: A pharmacist had to be present during all of the hours that the pharmacy was open. There are only two, and one was out of town. The other must therefore have been there from nine until six, and that includes noon.
 
 - id: peat-bog-drainage
@@ -128,14 +128,14 @@
     text: What makes it possible to farm the Levels now will eventually make it impossible.
     reason: 'follows: drainage is needed for crops, yet it steadily destroys a limited layer of peat.'
   distractors:
-    - text: Farmers could stop the ground from sinking by digging their ditches deeper than they now do.
-      reason: is backward, since deeper drainage exposes more peat to the air.
-    - text: Harvests on the Levels have been declining as the layer of peat has grown thinner.
-      reason: is not indicated; yields may hold up until the peat is nearly gone.
-    - text: The peat on the Levels will be used up within the next hundred years.
-      reason: sets a date, though no rate of decay is given.
-    - text: Flooding the Levels would restore the peat that has been lost.
-      reason: goes beyond the passage, which says only that waterlogging halts decay.
+    - text: 'What makes the ground of the Levels sink could be halted by deeper ditches.'
+      reason: 'is backward, since deeper ditches expose more peat to the air.'
+    - text: 'Harvests on the Levels grow smaller each year as the layer of peat grows thinner.'
+      reason: 'supposes a gradual decline in yield, which the statements do not mention.'
+    - text: 'The ground of the Levels will go on sinking even if it is allowed to become waterlogged.'
+      reason: 'conflicts with the statement that waterlogged peat does not decay.'
+    - text: 'Draining the Levels will eventually cost more than the crops grown there are worth.'
+      reason: 'brings in costs and prices, about which nothing is said.'
   solution: The statements describe a cycle. Farming requires drainage, drainage makes the top layer decay, and the farmers respond by draining the next layer. The peat is finite and the clay beneath is useless, so the process has an end, although we cannot say when.
 
 - id: bookkeeping-certificate
@@ -148,14 +148,14 @@
     text: come to give the certificate less weight
     reason: follows, since it will no longer separate diligent applicants from others.
   distractors:
-    - text: find that more of their applicants are diligent
-      reason: assumes that the course creates diligence, though it only revealed it.
-    - text: raise the pay that they offer to certificate holders
-      reason: is the opposite of what a less informative certificate would bring.
-    - text: begin to value the skills that are taught in the course
-      reason: has no basis, as these jobs make no use of bookkeeping.
-    - text: place less importance on diligence than they once did
-      reason: confuses the quality that employers want with their means of detecting it.
+    - text: 'have more diligent applicants to choose from'
+      reason: 'supposes that the course creates diligence, when it only revealed it.'
+    - text: 'come to give diligence less weight'
+      reason: 'confuses the signal with the quality; employers will want diligent workers as much as ever.'
+    - text: 'come to require the certificate of everyone'
+      reason: 'has them demand a credential that no longer tells them anything.'
+    - text: 'find certificate holders less well trained'
+      reason: 'concerns training, which was never the reason for hiring them in these jobs.'
   solution: 'The certificate was valuable as a filter: it was hard to get unless one was diligent. Making it easy removes the filter without making anyone more diligent. Employers will still want diligence, but the certificate will cease to tell them who has it.'
 
 - id: festival-films-subtitles
@@ -165,17 +165,17 @@
 
     If the statements above are true, each of the following could be true of the festival's films EXCEPT:
   key:
-    text: All of the films that have been bought by a distributor were made outside the country.
+    text: 'None of the films made within the country has been bought by a distributor.'
     reason: 'cannot be true: some outdoor films won prizes and were bought, and no outdoor film was foreign.'
   distractors:
-    - text: Most of the films that won prizes at the festival were made outside the country.
-      reason: could be true, since only some prizewinners need have been shown outdoors.
-    - text: Some of the films that were made within the country were shown with subtitles.
-      reason: could be true; foreign films had subtitles, but others may have had them too.
-    - text: All of the films screened in the outdoor theater have been bought by a distributor.
-      reason: could be true, as nothing limits purchases to prizewinners.
-    - text: None of the films shown with subtitles has been bought by a distributor.
-      reason: could be true if no subtitled film won a prize.
+    - text: 'None of the films made outside the country has been bought by a distributor.'
+      reason: 'could be true if no foreign film won a prize.'
+    - text: 'All of the films that won prizes were shown without subtitles.'
+      reason: 'could be true, since the winners might all be domestic films shown outdoors.'
+    - text: 'Most of the films made within the country were shown with subtitles.'
+      reason: 'could be true, because nothing limits subtitles to foreign films.'
+    - text: 'Most of the films that have been bought by a distributor did not win a prize.'
+      reason: 'could be true, since winning a prize is not the only way to be bought.'
   solution: Find what must be true, and then look for its denial. Outdoor films had no subtitles, so they were all domestic. Some of them won prizes and were therefore bought. Hence at least one domestic film has been bought, and any statement that denies this is impossible.
 
 - id: bank-line-satisfaction
@@ -188,14 +188,14 @@
     text: Customers' feelings about a wait depend on more than its average length.
     reason: follows, since equal average waits produced unequal satisfaction.
   distractors:
-    - text: Customers would accept a much longer wait in exchange for being served in order.
-      reason: goes beyond the data, in which the waits were equal.
-    - text: Tellers work more quickly when each of them is responsible for a separate line.
-      reason: has no support, given that the average waits were the same.
-    - text: Shortening the average wait would do nothing to make customers more satisfied.
-      reason: turns “length is not everything” into “length does not matter.”
-    - text: Most of the bank's branches now use a single line.
-      reason: concerns how common each system is, which is not reported.
+    - text: 'Customers are less satisfied with a line that looks long, however fast it moves.'
+      reason: 'predicts a dislike of the single line, which was the one that customers preferred.'
+    - text: 'Customers care more about the fairness of a wait than about its length.'
+      reason: 'ranks two factors, though the study never varied the length of the wait.'
+    - text: 'Customers tend to overestimate how long they wait in separate lines.'
+      reason: 'offers an explanation that the interviews do not support; the complaint was about order.'
+    - text: 'A single line lets the same number of tellers serve customers sooner.'
+      reason: 'conflicts with the finding that the average waits were equal.'
   solution: The two kinds of branch had the same average wait but different levels of satisfaction, so something else, apparently a sense of fairness, must matter. The study did not vary the length of the wait, so it cannot show how much length matters or what customers would trade for it.
 
 - id: monastery-eclipses
@@ -208,14 +208,14 @@
     text: Some of the information in the annals did not originate in observations made at the monastery.
     reason: follows, since six accurately dated eclipses could not have been seen from there.
   distractors:
-    - text: The monastery of St. Brannoc was founded in about 810 by monks from the eastern Mediterranean.
-      reason: is one possible story, but a borrowed book would explain the entries equally well.
-    - text: The entries in the annals for the years before 810 are less accurate in their dates than the later entries.
-      reason: conflicts with the finding that all eleven dates are correct.
-    - text: No eclipse of the sun was visible from the monastery between 700 and 810.
-      reason: assumes that the annals record every eclipse that could be seen.
-    - text: The monks were able to calculate the dates of eclipses in advance.
-      reason: is not needed to explain records that could have been copied afterward.
+    - text: 'Some of the monks who kept the annals had themselves lived in the eastern Mediterranean.'
+      reason: 'names one way in which the reports could have arrived, but a manuscript would have served as well.'
+    - text: 'Some eclipses that were visible from the monastery before 810 went unrecorded in the annals.'
+      reason: 'assumes that there were such eclipses, which is not stated.'
+    - text: 'The entries in the annals for the years before 810 were not written down until after that year.'
+      reason: 'is possible, but reports from the east could have been entered as they arrived.'
+    - text: 'Some of the eclipses in the annals were predicted by calculation rather than observed by anyone.'
+      reason: 'overlooks that the six early eclipses could have been observed by people in the east.'
   solution: Six entries correctly report events that nobody at the monastery could have witnessed, so that information came from somewhere else. How it arrived, whether with travelers, with founders or in a manuscript, is left open. Choose the claim that is common to all of those explanations.
 
 - id: market-oranges
@@ -228,12 +228,12 @@
     text: At least one farm near Ashcott has grown oranges under some kind of shelter.
     reason: follows, since the oranges were grown within fifty miles and could not have grown outdoors.
   distractors:
-    - text: At least one vendor at the market buys some of its fruit from farms in warmer regions.
-      reason: contradicts the strictly enforced rule that vendors sell only their own produce.
-    - text: Oranges cost more at the market than they do at Ashcott's supermarkets.
-      reason: may be likely, but prices are never mentioned.
-    - text: The climate around Ashcott has become warmer in recent years.
-      reason: is unsupported, and the region is still said to be too cold.
-    - text: Only one farm near Ashcott grows oranges.
-      reason: assumes that no other farm grows them merely because one was selling them.
+    - text: "At least one vendor at the market has sold fruit that was grown on someone else's farm."
+      reason: 'conflicts with the statement that the rules are strictly enforced.'
+    - text: 'At least one vendor at the market has a farm over a hundred miles from Ashcott.'
+      reason: 'does not follow, since food from so distant a farm could not be sold there.'
+    - text: "At least one variety of orange can be grown outdoors in a climate like Ashcott's."
+      reason: 'contradicts the statement that the climate is too cold.'
+    - text: 'Oranges cost more to grow near Ashcott than they do in warmer regions.'
+      reason: 'is plausible, but the statements say nothing about costs.'
   solution: Accept all of the statements as true, including that the rules are enforced. The oranges were then grown on a farm within fifty miles, where they cannot be grown outdoors. The one remaining possibility is that they were grown under cover, as in a greenhouse.

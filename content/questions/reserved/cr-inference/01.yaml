@@ -8,14 +8,14 @@
     text: The vase is not made of porcelain.
     reason: follows, since porcelain is fired only in the kiln that runs on Fridays.
   distractors:
-    - text: The vase is made of earthenware.
-      reason: assumes that the studio uses just two kinds of clay, which is never stated.
-    - text: No earthenware is fired on Fridays.
-      reason: conflicts with the freedom to fire earthenware in either kiln.
-    - text: The studio makes less porcelain than earthenware.
-      reason: infers quantities from a schedule; the gas kiln might be very large.
-    - text: The gas kiln costs more to run than the electric kiln.
-      reason: guesses at the reason for the schedule.
+    - text: 'The vase is made of earthenware.'
+      reason: 'assumes that the studio uses only two kinds of clay.'
+    - text: 'The vase could not withstand the gas kiln.'
+      reason: 'confuses where the vase was fired with where it could have been fired.'
+    - text: 'The vase is not made of earthenware.'
+      reason: 'has no support, since earthenware may be fired in the electric kiln on any weekday.'
+    - text: 'The vase was not fired in the electric kiln.'
+      reason: 'is the reverse of what follows, as only that kiln runs on Tuesdays.'
   solution: Chain the rules. Porcelain means the gas kiln, and the gas kiln means Friday. A piece fired only on Tuesday therefore cannot be porcelain. Stop there. Knowing what the vase is not does not tell you what it is, since the studio might also work in stoneware or some other clay.
 - id: cut-flowers-ethylene
   difficulty: -0.7
@@ -27,14 +27,14 @@
     text: The new arrangement is likely to shorten the life of Greenway's carnations more than that of its chrysanthemums.
     reason: applies the stated difference in sensitivity to flowers that now share air with apples.
   distractors:
-    - text: Greenway's apples are likely to ripen more quickly now that they are stored together with cut flowers.
-      reason: reverses the effect; nothing is said about what flowers do to apples.
-    - text: The low temperature in the cooler is likely to protect Greenway's carnations from early wilting.
-      reason: ignores the statement that carnations are sensitive even when cold.
-    - text: Greenway is likely to lose more money on wilted flowers than it gains by saving space.
-      reason: compares sums about which there is no information.
-    - text: Chrysanthemums generally last longer than carnations when no ethylene is present.
-      reason: extends the comparison to conditions that are not described.
+    - text: "The new arrangement is likely to speed the ripening of Greenway's apples more than the wilting of its flowers."
+      reason: 'supposes that the flowers affect the apples, which were in the cooler already.'
+    - text: "The low temperature in the cooler is likely to protect Greenway's carnations from the effects of the apples."
+      reason: 'ignores that carnations are sensitive even at low temperatures.'
+    - text: "Greenway's carnations are likely to last longer if they are kept apart from its chrysanthemums."
+      reason: 'blames the wrong neighbor; the gas comes from the apples.'
+    - text: 'Greenway is likely to lose more money on wilted flowers than it gains by saving space in the store.'
+      reason: 'weighs two sums of money, neither of which is given.'
   solution: Both flowers will be exposed to ethylene, and only one is sensitive to it. Choose the statement that says this much and adds nothing about money or other conditions. The words "even at low temperatures" and "unventilated" are there to close off the two obvious escapes.
 - id: postal-parcels-letters
   difficulty: 0.5
@@ -46,14 +46,14 @@
     text: The number of letters carried annually has fallen by more than 10 percent.
     reason: must hold, since letters account for the whole net fall and also offset the rise in parcels.
   distractors:
-    - text: The service's annual revenue from postage is higher now than it was five years ago.
-      reason: depends on how much more a parcel costs and on how many parcels there are.
-    - text: The service now carries more parcels annually than it carries letters.
-      reason: need not hold; a small number of parcels is still small when doubled.
-    - text: The service's annual profit has fallen by less than 10 percent.
-      reason: requires information about costs, and none is given.
-    - text: Some customers now send as parcels items that they once sent as letters.
-      reason: offers a possible explanation that the figures do not require.
+    - text: "The service's annual revenue from postage has fallen, but by less than 10 percent."
+      reason: 'need not hold, since the added parcels could have raised revenue.'
+    - text: "Parcels' share of the items carried annually has exactly doubled."
+      reason: 'forgets that the total has shrunk, so that the share has more than doubled.'
+    - text: 'The service still carries more letters annually than it carries parcels.'
+      reason: 'depends on the starting numbers, which are not given.'
+    - text: 'The rise in the number of parcels has exceeded the fall in the number of letters.'
+      reason: 'would have made the total rise rather than fall.'
   solution: 'Try 100 items: 90 letters and 10 parcels. Now there are 90 items, 20 of them parcels, so letters have dropped from 90 to 70. When one part grows while the whole shrinks, the other part must shrink faster than the whole. Here the fall is about 22 percent.'
 - id: cave-painting-crust
   difficulty: 1.2
@@ -65,14 +65,14 @@
     text: If the two animals were painted at the same time, neither is more than 24,000 or less than 19,000 years old.
     reason: combines the bison's upper limit with the horse's lower limit.
   distractors:
-    - text: If the bison was painted with freshly made charcoal, it was painted several thousand years before the horse was.
-      reason: treats 19,000 years as the horse's age, although the horse could be far older than its crust.
-    - text: If the horse was painted shortly before its crust formed, it was painted more recently than the bison was.
-      reason: treats 24,000 years as the bison's age, although old charcoal could have been used much later.
-    - text: If the bison was painted after the horse was, the bison is less than 19,000 years old.
-      reason: fails if, say, the horse is 23,000 years old and the bison 21,000.
-    - text: If the two animals were painted at different times, no more than 5,000 years separate them.
-      reason: treats two limits that point in opposite directions as though they enclosed both paintings.
+    - text: 'If the bison was painted with freshly made charcoal, it was painted before the horse was.'
+      reason: "treats 19,000 years as the horse's age, when the horse could be far older than its crust."
+    - text: 'If the horse was painted just before its crust formed, it is the more recent of the two paintings.'
+      reason: "treats 24,000 years as the bison's age, though old charcoal could have been used much later."
+    - text: 'If the horse was painted before the bison was, at least one of them is between 19,000 and 24,000 years old.'
+      reason: 'need not hold: the horse could be 30,000 years old and the bison 10,000.'
+    - text: 'If the two animals were painted at the same time, the charcoal had already lain in the cave for centuries.'
+      reason: 'need not hold, since both could have been painted 24,000 years ago with fresh charcoal.'
   solution: Each date is a limit. The horse is at least 19,000 years old, with no maximum; the bison is at most 24,000 years old, with no minimum. Only a shared date is confined by both limits.
 - id: cooperative-voting-shares
   difficulty: 2.1
@@ -84,12 +84,12 @@
     text: Its opponents farm, on average, at least three times as much land as its supporters do.
     reason: follows, since 15 opponents hold at least as much land as 45 supporters.
   distractors:
-    - text: Each of the cooperative's 10 largest growers was among those who voted against the proposal.
-      reason: need not hold; nine large growers and six others could hold half of the land.
-    - text: The proposal would have been adopted if any one of its opponents had supported it instead.
-      reason: assumes a narrow margin, though opponents may hold well over half of the land.
-    - text: Its supporters together farm no more than 45 percent of the cooperative's land.
-      reason: assumes that all 10 large growers were opposed; supporters could hold up to 50 percent.
-    - text: Each of its opponents farms more land than any one of its supporters does.
-      reason: turns a fact about averages into a claim about every individual.
+    - text: "Its opponents include at least half of the cooperative's 10 largest growers."
+      reason: 'need not hold, since one very large grower and 14 others could hold half of the land.'
+    - text: "Its supporters together farm no more than 45 percent of the cooperative's land."
+      reason: 'assumes that none of the largest growers supported it; supporters could hold up to half.'
+    - text: "Its supporters include at least one of the cooperative's 10 largest growers."
+      reason: 'need not hold, because all 45 could have come from the 50 smaller growers.'
+    - text: 'It would have been adopted if the largest grower among its opponents had supported it.'
+      reason: 'need not hold, as the supporters may have been far short of half of the land.'
   solution: 'The proposal had enough members, so it failed on land: the 45 supporters farm at most half, and the 15 opponents at least half. One-third as many people holding at least as much land must average at least three times as much.'

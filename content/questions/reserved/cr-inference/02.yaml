@@ -8,14 +8,14 @@
     text: Visitors with audio guides tend to spend longer at each work they stop at.
     reason: follows from more total time divided among fewer works.
   distractors:
-    - text: Visitors with audio guides enjoy the museum more than other visitors do.
-      reason: introduces enjoyment, which was not measured.
-    - text: The audio guide discusses fewer than half of the works that are on display.
-      reason: guesses at the contents of the guide.
-    - text: Most of the museum's visitors decide against renting an audio guide.
-      reason: concerns the sizes of the groups, which are not given.
-    - text: Lending audio guides without charge would make the galleries more crowded.
-      reason: assumes that the guides cause longer visits and predicts the result of an untried policy.
+    - text: 'Renting an audio guide leads visitors to stay longer than they otherwise would.'
+      reason: 'infers a cause, though people who plan a long visit may be the ones who rent guides.'
+    - text: 'Visitors with audio guides tend to stop only at the works that the guide discusses.'
+      reason: "offers an explanation for their fewer stops, but the guide's contents are not described."
+    - text: 'Visitors with audio guides tend to walk more slowly between works.'
+      reason: "concerns walking, which takes up almost none of either group's time."
+    - text: 'Visitors without audio guides stop at about twice as many works.'
+      reason: 'borrows the ratio of the times; the passage says only that they stop at more.'
   solution: Put the two comparisons together. One group spends twice as long looking and looks at fewer things, so its time per work must be greater. For example, 120 minutes spread over 20 works is six minutes each, while 60 minutes spread over 30 works is two minutes each.
 - id: reservoir-two-sources
   difficulty: 0
@@ -27,14 +27,14 @@
     text: The city drew no water from its wells.
     reason: follows, because well water always produces the taste.
   distractors:
-    - text: The city used less water than it does on an average day.
-      reason: need not be true; the river may have been high enough for heavy use.
-    - text: No repairs were being made to any of the city's mains.
-      reason: treats "can produce" the taste as though it meant "always produces."
-    - text: The river water used by the city contained no iron.
-      reason: overlooks that there might be iron in amounts too small to taste.
-    - text: The river was higher than it had been on the previous day.
-      reason: compares Monday with a day about which nothing is known.
+    - text: "No repairs were made to the city's mains."
+      reason: 'does not follow, since repairs can produce the taste but need not always do so.'
+    - text: "The city's water contained no iron."
+      reason: 'confuses too little iron to taste with none at all.'
+    - text: 'The city used no more water than usual.'
+      reason: 'need not hold, since a high river could meet even an unusually large demand.'
+    - text: 'The river was not below its usual level.'
+      reason: 'need not hold, because even a low river may be enough on some days.'
   solution: Well water always causes the taste, so no taste means no well water. Repairs only sometimes cause it, so its absence proves nothing about them. Only a rule stated without exception can be run backward from a missing effect to a missing cause. Compare "always contains" with "can also be produced."
 - id: commemorative-stamps
   difficulty: 0.4
@@ -46,14 +46,14 @@
     text: the buyers' own behavior will keep their expectation from being fulfilled
     reason: 'applies the stated cause of value: stamps that millions preserve will not be scarce.'
   distractors:
-    - text: the prices paid for the stamps of the 1920s will soon begin to decline
-      reason: has no basis, since those stamps remain as rare as before.
-    - text: the postal service will lose money on the new commemorative stamps
-      reason: runs against the fact that it is selling millions.
-    - text: the new stamps will deteriorate more quickly than the older ones did
-      reason: conflicts with their careful storage.
-    - text: collectors a century from now will have little interest in Valdorian stamps of any period
-      reason: extends a point about one issue to all of them.
+    - text: "the new stamps' popularity will bring down the prices of the stamps of the 1920s"
+      reason: 'overlooks that the old stamps will be just as scarce as before.'
+    - text: "the buyers' own demand will make the new stamps hard for latecomers to obtain"
+      reason: 'conflicts with the statement that the service prints as many as it can sell.'
+    - text: 'the earliest buyers of the new stamps will profit at the expense of later ones'
+      reason: 'supposes a rising price, though anyone can still buy the stamps from the postal service.'
+    - text: 'the care that buyers take of the new stamps will add to their eventual value'
+      reason: 'reverses the lesson; careful storage by millions is what will keep the stamps common.'
   solution: The old stamps are valuable because nobody saved them. The new ones are being saved by everybody, which removes the very condition that created the value. The remark that the postal service prints as many as it can sell removes the other possible source of scarcity, a limited issue.
 - id: tree-line-seedlings
   difficulty: 1.1
@@ -65,14 +65,14 @@
     text: The mountain has had at least two long runs of unusually warm summers in the past four centuries.
     reason: follows, since each of the two age groups required such a run.
   distractors:
-    - text: No run of ten unusually warm summers occurred on the mountain between 280 and 100 years ago.
-      reason: treats warm summers as sufficient for surviving trees, though they are only necessary.
-    - text: Summers on the mountain were warmer about 300 years ago than they were about 80 years ago.
-      reason: ranks two periods that the evidence does not distinguish.
-    - text: The spruces above 2,100 meters will die out within a century unless the summers become warmer.
-      reason: ignores a life span of up to five centuries.
-    - text: Spruces growing below 2,100 meters are younger, on average, than those growing above that elevation.
-      reason: concerns trees whose ages are not given.
+    - text: 'The mountain had no long run of unusually warm summers between about 280 and 100 years ago.'
+      reason: 'treats a warm run as sufficient for new trees, when it is only said to be necessary.'
+    - text: 'The highest elevation at which mature spruces can survive has fallen in the past three centuries.'
+      reason: 'confuses the limit for seedlings with the limit for mature trees, which is not said to have changed.'
+    - text: 'Some spruces on the mountain began to grow above 2,100 meters during a period of ordinary summers.'
+      reason: 'contradicts the statement that seedlings there need a run of warm summers.'
+    - text: 'The spruces now growing above 2,100 meters will die early unless the warm summers return.'
+      reason: "applies the seedlings' need for warmth to mature trees, which can survive there anyway."
   solution: Trees above 2,100 meters prove that a warm run occurred when they were seedlings. Two age groups prove two runs. The absence of other ages proves less, because seedlings can fail for other reasons.
 - id: import-share-cheese
   difficulty: 1.6
@@ -84,12 +84,12 @@
     text: The ratio of the average price of imported cheese to that of domestic cheese fell.
     reason: is the only way for imports to gain by weight while losing by value.
   distractors:
-    - text: The average price per kilogram of the imported cheese sold in Brenmark fell.
-      reason: need not hold; domestic prices may have risen instead.
-    - text: The total amount of money that was spent on domestic cheese in Brenmark rose.
-      reason: confuses a share with an amount, although total spending may have fallen.
-    - text: The total weight of the imported cheese that was sold in Brenmark rose.
-      reason: makes the same confusion for weight, since the market may have shrunk.
-    - text: The average price per kilogram of all the cheese sold in Brenmark, taken together, rose.
-      reason: would follow from the shift toward imports only if prices had not fallen.
+    - text: 'The average price per kilogram of the imported cheese sold in Brenmark fell.'
+      reason: 'need not hold, since both prices could have risen, the domestic one faster.'
+    - text: 'The total weight of the domestic cheese that was sold in Brenmark fell.'
+      reason: 'confuses a share with an amount; the whole market may have grown.'
+    - text: 'The gap, in money per kilogram, between imported and domestic prices narrowed.'
+      reason: 'need not hold: prices of 20 and 10 could become 45 and 30, a lower ratio but a wider gap.'
+    - text: 'The ratio of spending on domestic cheese to spending on imported cheese fell.'
+      reason: 'is backward, since domestic cheese gained in its share of spending.'
   solution: Spending is weight times price. Imports rose relative to domestic cheese in weight but fell relative to it in spending, so their relative price must have fallen. Shares say nothing about absolute levels.

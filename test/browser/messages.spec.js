@@ -169,3 +169,19 @@ test('a message that is refused three times shows as failed, and can be retried'
   await device.tap('Retry');
   await expect.poll(() => server.models.Message.count()).toBe(2);
 });
+
+test('a long thread loads its older messages as it is scrolled', async ({ openDevice, server }) => {
+  const learnerSocket = await connectSocket(server, await server.createLearner());
+  const { thread } = await learnerSocket.sendMessage({ body: QUESTION });
+  for (let number = 1; number <= 50; number++) {
+    await learnerSocket.sendMessage({ threadId: thread.id, body: `Follow-up ${number}` });
+  }
+  const tutor = await openInbox(openDevice, server);
+  await tutor.tap(/^Alex Morgan/);
+  await tutor.getByRole('group', 'Follow-up 50').hover();
+
+  await expect(async () => {
+    await tutor.page.mouse.wheel(0, -1000);
+    await expect(tutor.getByRole('group', QUESTION)).toBeInViewport({ ratio: 1, timeout: 200 });
+  }).toPass({ intervals: [100], timeout: 20_000 });
+});

@@ -1,3 +1,3 @@
 // What other domains may use.
 export { sendMessage } from './messages.js';
-export { closeThread, markThreadRead } from './threads.js';
+export { markThreadRead } from './threads.js';

@@ -29,6 +29,7 @@ export function CardList({ query, items = [], renderCard, header, empty, onEndRe
       }
       ListEmptyComponent={<Placeholder query={query} empty={empty} />}
       onEndReached={onEndReached}
+      onEndReachedThreshold={1}
       contentContainerStyle={CONTENT_STYLE}
     />
   );

@@ -1,9 +1,10 @@
 import { getLocalDateKey, MINUTE_MS } from '@ascentile/rules/time';
-import { FlatList } from 'react-native';
+import { FlatList, StyleSheet } from 'react-native';
 import { CONTENT_STYLE } from '../../../components/navigation/Screen.js';
 import { Column, Row, Tag, Text } from '../../../components/ui/index.js';
 import { useAccount } from '../../../hooks/useAccount.js';
 import { useNow } from '../../../hooks/useNow.js';
+import { SPACE } from '../../../styles/tokens.js';
 import { formatDay } from '../../../utils/dates.js';
 import { MessageBubble } from './MessageBubble.js';
 
@@ -31,25 +32,30 @@ export function MessageList({ thread, messages, onEndReached }) {
       data={messages}
       keyExtractor={({ senderId, clientId }) => `${senderId}:${clientId}`}
       renderItem={({ item, index }) => (
-        <Column gap="md">
+        <Column gap="md" style={styles.cell}>
           {startsNewDay(item, messages[index + 1]) && (
             <Row justify="center">
               <Tag tone="muted" label={formatDay(item.sentAt, now)} />
             </Row>
           )}
           <MessageBubble message={item} isOwn={item.senderId === userId} />
+          {index === 0 && Boolean(status) && (
+            <Text variant="caption" color="muted" align="center">
+              {status}
+            </Text>
+          )}
         </Column>
       )}
-      ListHeaderComponent={
-        status ? (
-          <Text variant="caption" color="muted" align="center">
-            {status}
-          </Text>
-        ) : null
-      }
       onEndReached={onEndReached}
+      onEndReachedThreshold={1}
       keyboardShouldPersistTaps="handled"
-      contentContainerStyle={CONTENT_STYLE}
+      contentContainerStyle={styles.list}
     />
   );
 }
+
+// All vertical spacing is inside the cells, because the list derives its length from theirs.
+const styles = StyleSheet.create({
+  list: { ...CONTENT_STYLE, paddingVertical: 0, gap: 0 },
+  cell: { paddingTop: SPACE.xs, paddingBottom: SPACE.sm },
+});

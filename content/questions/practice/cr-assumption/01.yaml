@@ -5,7 +5,7 @@
 
     Which of the following is an assumption on which the owner's argument depends?
   key:
-    text: 'Any extra wages that the bakers would be paid for the earlier shift would amount to less than the saving on power.'
+    text: 'Any extra wages paid for the earlier shift would amount to less than the saving on power.'
     reason: 'rules out a new cost that would cancel the saving.'
   distractors:
     - text: 'Bread baked four hours earlier would not be so much less fresh that the bakery would lose customers to its competitors.'
@@ -52,7 +52,7 @@
 
     Which of the following is an assumption required by the argument?
   key:
-    text: 'Callers whose problems persist have not become much more likely to give up on the help line.'
+    text: 'Callers whose problems persist have not become much likelier to give up on the help line.'
     reason: 'keeps silence a reliable sign of success.'
   distractors:
     - text: 'The problems that customers call about have not become easier to solve than they used to be.'
@@ -123,7 +123,7 @@
 
     The publisher's argument depends on assuming that
   key:
-    text: 'the translators believe that the care taken over a translation can affect how many copies of it are sold'
+    text: 'the translators believe that the care taken over a translation can affect its sales'
     reason: "links care to income in the translators' own minds."
   distractors:
     - text: "the royalties on a typical novel will be large enough to make up for the reduction in the translator's fee"
@@ -242,7 +242,7 @@
 
     Which of the following is an assumption on which the archaeologists' conclusion depends?
   key:
-    text: 'The floor of the cave was not considerably higher at the time the prints were made than it is at present.'
+    text: 'The floor of the cave was not considerably higher when the prints were made than it is now.'
     reason: 'ensures that the prints were out of reach when they were made.'
   distractors:
     - text: 'The floor of the cave has not been raised considerably by sediment washed in since the prints were made.'
@@ -268,7 +268,7 @@
 
     Emeka's argument depends on which of the following assumptions?
   key:
-    text: 'Roomier seating would not allow the airline to raise fares enough to offset the lost seats.'
+    text: 'Roomier seating would not allow the airline to raise its fares by enough to make up for the lost seats.'
     reason: 'blocks the other way in which revenue could change.'
   distractors:
     - text: 'Carrying fewer passengers would not save enough in fuel and service to offset the lost fares.'

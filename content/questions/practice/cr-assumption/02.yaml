@@ -45,29 +45,29 @@
     stays a second night is willing to reuse a towel. Then every towel is washed daily, just
     as before, and costs do not fall. A necessary assumption is often this modest.
 
-- id: pension-default
-  difficulty: 0.6
+- id: staff-shuttle-driving
+  difficulty: 0.5
   stem: |
-    Until last year, new employees at Galloway Freight joined the company's retirement savings plan only if they filled in a form, and 40 percent did so. New employees are now enrolled automatically unless they ask not to be, and 85 percent remain in the plan. Those in the plan contribute the same percentage of their pay as before, and pay has not changed. Automatic enrollment has thus increased the total amount that new employees are saving for retirement.
+    Last spring Galloway Freight began running a free shuttle bus between its depot and a parking lot at the edge of town. Two hundred employees who used to drive all the way to the depot now leave their cars at the lot and ride the shuttle, and no other employee has changed his or her way of commuting. The shuttle has thus reduced the total distance that Galloway's employees drive in getting to and from work.
 
     The argument assumes which of the following?
   key:
-    text: 'The added contributions are not fully offset by cuts in other retirement saving.'
-    reason: 'carries the argument from one account to total saving.'
+    text: 'The riders do not, on average, have farther to drive to the lot than to the depot.'
+    reason: 'ensures that stopping at the lot shortens the drive.'
   distractors:
-    - text: 'Most who remain in the plan do not do so merely because they overlook the chance to leave.'
-      reason: 'concerns their motive; money saved through inattention is saved all the same.'
-    - text: 'The company has not paid for the change by cutting benefits for its longtime staff.'
-      reason: 'concerns a different group; the conclusion is about what new employees save.'
-    - text: 'Employees who leave the plan are not those most in need of retirement savings.'
-      reason: 'bears on whom the policy helps, not on whether the total saved has risen.'
-    - text: 'Simplifying the old form would not have raised enrollment by just as much.'
-      reason: 'compares the policy with an alternative that the argument never claims to beat.'
+    - text: 'The shuttle does not burn more fuel than the riders save by leaving their cars at the lot.'
+      reason: 'would matter to a claim about fuel, but the conclusion concerns the distance that employees drive.'
+    - text: 'The riders do not use the money that they save to do more driving on weekends.'
+      reason: 'concerns other driving, while the conclusion is limited to commuting.'
+    - text: "Roads that the riders have left clear have not attracted other firms' commuters."
+      reason: "concerns other people's driving, not that of Galloway's employees."
+    - text: 'The riders do not, on average, take longer to reach the depot than they did before.'
+      reason: 'concerns time, though a slower journey can still involve less driving.'
   solution: >-
-    The evidence concerns saving in the company plan; the conclusion concerns all retirement
-    saving. If the newly enrolled employees simply stopped paying the same sums into
-    personal retirement accounts, money would have moved from one place to another and the
-    total would be unchanged. The argument has to assume that this did not happen.
+    The phrase "all the way" invites us to picture the lot as lying on everyone's route, but
+    the passage never says where the riders live. If most of them live near the depot and
+    drive out to the lot, perhaps to avoid paying for parking, they now drive farther than
+    before. The argument must assume that the lot is, on the whole, no farther away.
 
 - id: crow-tool-learning
   difficulty: 0.9
@@ -76,7 +76,7 @@
 
     Which of the following is an assumption required by the researchers' argument?
   key:
-    text: 'The people who reared the chicks did not bend twigs into hooks where the young crows could watch them.'
+    text: 'The people who reared the chicks did not bend twigs into hooks where the chicks could watch.'
     reason: 'eliminates a demonstrator other than a bird.'
   distractors:
     - text: 'The hooks made by the hand-reared crows were not too crude to work as well as those that wild crows make.'
@@ -149,7 +149,7 @@
 
     Which of the following does the argument assume?
   key:
-    text: 'The decline in ice is not due to warm water discharged into the river.'
+    text: 'The decline in ice is not due to warm discharges into the river.'
     reason: 'excludes a cause of the change other than the weather.'
   distractors:
     - text: 'The collectors did not leave some days of ice out of their ledgers.'
@@ -173,7 +173,7 @@
 
     The commentator's conclusion is properly drawn if which of the following is assumed?
   key:
-    text: "Halden's chief executive has recruited only people who live mainly on director's fees."
+    text: "Halden's chief executive recruited only people who live mainly on director's fees."
     reason: 'places every member in the class that will not take the risk.'
   distractors:
     - text: "Every Halden director who lives mainly on director's fees was recruited by the chief executive."
@@ -221,7 +221,7 @@
 
     The argument depends on which of the following assumptions?
   key:
-    text: 'Guests have not simply grown more generous in the ratings they give for lodgings of a given quality.'
+    text: 'Guests have not simply grown more generous in their ratings of lodgings of a given quality.'
     reason: 'keeps the measuring scale constant over the six years.'
   distractors:
     - text: 'Guests who enjoyed a stay have not become less likely to give it the full five stars than they once were.'
@@ -238,29 +238,30 @@
     stars for a stay that once earned four, perhaps hoping for a good rating in return, the
     lodgings need not have changed at all.
 
-- id: meteorite-amino-acids
-  difficulty: 2.2
+- id: stair-tread-wear
+  difficulty: 1.7
   stem: |
-    Amino acids occur in two mirror-image forms, left-handed and right-handed. Living things on Earth produce almost exclusively the left-handed form, whereas nonbiological chemistry produces the two in equal amounts. A meteorite that lay for thousands of years in a peat bog has been found to contain amino acids, half of them left-handed and half right-handed. These amino acids, therefore, were not produced by organisms that entered the meteorite after it fell.
+    The old customs house in Verrin has two staircases, built in the same year from the same kind of stone, and neither has ever been repaired. Stone treads wear down in proportion to the number of times that they are stepped on. At its deepest point, the typical tread of the north staircase has been worn down twice as far as the typical tread of the south staircase. Over the life of the building, therefore, more trips must have been made on the north staircase than on the south.
 
     Which of the following is an assumption on which the argument depends?
   key:
-    text: 'Left-handed amino acids lying in a bog do not turn into an even mixture over time.'
-    reason: "ensures that today's ratio reflects the ratio at production."
+    text: 'Footsteps on the south staircase were not spread over a far wider part of each tread.'
+    reason: 'lets the depth at one point stand for the wear on a whole tread.'
   distractors:
-    - text: 'Organisms living in a peat bog are unable to make their way into a buried meteorite.'
-      reason: 'is too strong; organisms could have entered without being the source of these amino acids.'
-    - text: 'Living things elsewhere than on Earth do not produce the two forms in equal amounts.'
-      reason: 'would be needed to exclude life altogether, but the conclusion excludes only organisms that entered after the fall.'
-    - text: 'Nonbiological reactions in the bog did not form the amino acids after the meteorite fell.'
-      reason: 'would be needed to show that they came from space; such reactions fit the actual conclusion perfectly.'
-    - text: 'The heat of a fall to Earth does not destroy the amino acids in a meteorite.'
-      reason: 'is unnecessary, since the argument never claims that the amino acids arrived with the meteorite.'
+    - text: 'The stone of the north staircase did not come from a harder layer of the quarry.'
+      reason: 'guards the wrong direction: harder stone would need even more footsteps to wear so deep.'
+    - text: 'Most trips on the north staircase were not made by a few clerks who used it many times a day.'
+      reason: 'would matter to a claim about the number of people, but the conclusion counts trips.'
+    - text: "The south staircase was not kept locked for a large part of the building's history."
+      reason: 'excludes something that would explain the conclusion rather than undermine it.'
+    - text: 'People on the north staircase were not more inclined than others to take two treads at a time.'
+      reason: 'excludes a habit that would mean that the north staircase had even more trips than its wear suggests.'
   solution: >-
-    The premises describe the ratio in which amino acids are *produced*; the observation is
-    the ratio *found* thousands of years later. The argument needs that ratio to be stable.
-    If left-handed molecules gradually flip until the forms are balanced, ancient bacteria
-    could have made every one of them and left just this result.
+    The evidence is the depth of wear at one spot, while the conclusion concerns all of the
+    traffic. On a narrow staircase every foot lands in the same place; on a broad one the
+    same number of footsteps leaves a wide, shallow hollow. If the south staircase spread
+    its footsteps over three times the area, it could have carried more trips and still be
+    only half as deeply worn.
 
 - id: courier-bikes-only-way
   difficulty: -0.1

@@ -29,7 +29,7 @@
 
     The housing advocate's argument requires the assumption that
   key:
-    text: 'the law will not lead developers to expect that a limit on rents will later be extended to the buildings they put up'
+    text: 'the law will not lead developers to expect that the limit will later be extended to new buildings'
     reason: 'connects what the law says with what developers expect.'
   distractors:
     - text: 'the law will not lead owners of existing buildings to take apartments off the rental market by selling them to occupants'
@@ -53,7 +53,7 @@
 
     The conservationists' conclusion relies on which of the following assumptions?
   key:
-    text: 'Silverbark seeds that are able to sprout are present on the hillside or still being produced.'
+    text: 'Silverbark seeds able to sprout are present on the hillside or still being produced.'
     reason: 'is required for any young tree to appear.'
   distractors:
     - text: 'Goats shut out of the hillside will not do greater damage to rare trees elsewhere on the island.'
@@ -70,29 +70,30 @@
     soil. Then there would be no seedlings for the fence to protect, and the prediction
     would fail.
 
-- id: interview-score-range
-  difficulty: 2.0
+- id: proofreader-second-pass
+  difficulty: 1.6
   stem: |
-    Marchetti Bank hires as trainees only those applicants who score in the top tenth on its aptitude test. A review of trainees' later job performance found that those with the very highest scores performed no better than those who had barely made the cutoff. The review's author concludes that the test tells the bank nothing about how well an applicant would perform, and that the bank would get equally good trainees if it ignored the scores.
+    At Lantern Press, each manuscript is read by one proofreader, who corrects the errors that he or she finds, and is then passed to a second, who does the same. Last year Amara and Felix worked on exactly the same forty manuscripts and spent equal amounts of time on them. Amara corrected three times as many genuine errors as Felix did. The managing editor concludes that Amara is better than Felix at noticing errors.
 
-    Which of the following is an assumption on which the author's conclusion depends?
+    Which of the following is an assumption on which the editor's argument depends?
   key:
-    text: 'Applicants with low scores would not, on average, perform worse than those hired.'
-    reason: 'extends the finding to people whom the review never observed.'
+    text: 'Amara was not the first of the two to read nearly all of the manuscripts.'
+    reason: 'gives the two proofreaders comparable numbers of errors to find.'
   distractors:
-    - text: 'Some other method of selection would predict performance better than the test.'
-      reason: 'is unnecessary; a test can be worthless even if nothing better exists.'
-    - text: 'Trainees with the highest scores were not rated more leniently than the others.'
-      reason: 'guards the wrong direction: leniency would mean that top scorers did even less well than they appeared to.'
-    - text: 'Applicants cannot raise their scores substantially by practicing for the test.'
-      reason: 'excludes something that would help explain why the test predicts nothing.'
-    - text: 'Screening applicants without the test would not cost the bank more than it now spends.'
-      reason: 'concerns cost, while the conclusion concerns only the quality of the trainees.'
+    - text: 'Amara did not also alter many passages that had been correct as they stood.'
+      reason: 'would matter to her overall merit, but the claim concerns only noticing real errors.'
+    - text: 'The errors that Felix corrected were not more embarrassing than those that Amara did.'
+      reason: 'concerns how much the errors matter rather than how well each reader notices them.'
+    - text: "The forty manuscripts did not contain more errors than the press's manuscripts usually do."
+      reason: 'concerns a feature of the manuscripts that both proofreaders shared.'
+    - text: "Amara's advantage is not due merely to her having had more years of experience."
+      reason: 'excludes an explanation of her greater skill, which would leave the conclusion standing.'
   solution: >-
-    The review covers only people who scored in the top tenth, yet the conclusion covers all
-    applicants. A test can be unable to separate excellent from very good and still separate
-    both from poor. If low scorers would do worse on the job, ignoring the scores would
-    bring in weaker trainees, so the author must assume that they would not.
+    The same manuscripts do not mean the same opportunities. The second reader sees only the
+    errors that the first has missed. Suppose that a manuscript has 100 errors, that Amara
+    reads first and finds 75, and that Felix then finds all of the remaining 25. She has
+    corrected three times as many, yet he is the sharper reader. The editor must assume that
+    the order of reading did not favor her in this way.
 
 - id: freezer-space
   difficulty: 0.1
@@ -101,7 +102,7 @@
 
     Which of the following is an assumption that the manager's argument requires?
   key:
-    text: 'Giving ice cream more freezer space would increase its sales.'
+    text: 'More freezer space would increase sales of ice cream.'
     reason: 'is needed for the added meters to earn anything.'
   distractors:
     - text: 'Vegetable sales would not fall at all if their space were cut.'
@@ -125,7 +126,7 @@
 
     The argument assumes which of the following?
   key:
-    text: 'The inventory did not list a mask that never existed.'
+    text: 'The inventory did not list a mask that had never actually existed.'
     reason: 'ensures that there was something to steal.'
   distractors:
     - text: 'The officials who sealed the tomb did not take the mask.'
@@ -245,7 +246,7 @@
 
     Which of the following is an assumption required by the geologist's argument?
   key:
-    text: 'Dead moss would not have lasted through an earlier period of exposure.'
+    text: 'Dead moss would not have remained in place through an earlier period of exposure.'
     reason: "makes the moss's survival evidence of unbroken cover."
   distractors:
     - text: "The glacier's present retreat is not the result of reduced snowfall."

@@ -53,7 +53,7 @@
 
     The argument assumes that
   key:
-    text: 'the amber did not reach Kyrra through a series of exchanges between neighbors'
+    text: 'the amber did not reach Kyrra by being passed from neighbor to neighbor'
     reason: 'excludes a way for goods to travel farther than any person does.'
   distractors:
     - text: 'the amber did not reach Kyrra in raw lumps that were carved into beads locally'
@@ -172,7 +172,7 @@
 
     Which of the following is an assumption on which the argument depends?
   key:
-    text: "The printing process did not reverse Quill's drawings."
+    text: "The process used to print Quill's drawings did not reverse them."
     reason: 'ensures that the prints show the slant that he drew.'
   distractors:
     - text: 'Quill did not train himself to write with his right hand.'

@@ -29,7 +29,7 @@
 
     The argument relies on which of the following assumptions?
   key:
-    text: 'Those who made wills were not a small, unusually well-schooled minority.'
+    text: 'Those who made wills were not a small and unusually well-schooled minority of the adults.'
     reason: 'lets the wills speak for the whole parish.'
   distractors:
     - text: 'Those who made a mark were not, in many cases, readers too ill to sign.'
@@ -53,7 +53,7 @@
 
     The manager's prediction depends on which of the following assumptions?
   key:
-    text: 'Some spectators who now leave litter under their seats would use a bin if one were placed at the end of the row.'
+    text: 'Some spectators who now leave litter under their seats would use a bin at the end of the row.'
     reason: 'connects closer bins with changed behavior.'
   distractors:
     - text: 'Emptying a bin at the end of every row would not take the cleaners as long as picking up the litter now takes them.'
@@ -128,12 +128,12 @@
     text: 'Only fair policies should be adopted, and the unborn have no voice in present choices.'
     reason: 'supplies both missing links.'
   distractors:
-    - text: 'Only fair policies should be adopted, and a policy can be efficient without being fair.'
-      reason: 'supplies the step from unfair to "should not," but never establishes that those who pay have had no voice.'
+    - text: 'Only efficient policies should be adopted, and the unborn have no voice in present choices.'
+      reason: 'shows that the plan is unfair, but the plan passes the test of efficiency.'
+    - text: 'Any policy that is fair should be adopted, and efficiency alone does not make a policy fair.'
+      reason: 'says nothing about what should be done with a policy that is unfair.'
     - text: 'The unborn have no voice in present choices, and no benefit can make an unfair policy fair.'
       reason: 'shows that the plan is unfair but never says that an unfair plan should not be adopted.'
-    - text: 'Only fair policies should be adopted, and any policy chosen by those who pay is fair.'
-      reason: 'states a condition sufficient for fairness, which cannot show that this plan is unfair.'
     - text: 'Any policy that is fair should be adopted, and the unborn have no voice in present choices.'
       reason: 'says what to do with fair policies and leaves open that an unfair one may be adopted too.'
   solution: >-
@@ -173,7 +173,7 @@
 
     The judge's argument depends on assuming that
   key:
-    text: 'financial hardship is not merely a convenient excuse for nearly all of the people who give it as their reason'
+    text: 'financial hardship is not merely a convenient excuse for nearly all of the people who plead it'
     reason: 'ensures that the stated obstacle is a real one.'
   distractors:
     - text: 'people who serve only because their earnings are replaced would be no less attentive than other jurors are'
@@ -190,29 +190,29 @@
     money only because courts accept that plea, better pay would simply make them find
     another excuse.
 
-- id: satellite-lights-growth
-  difficulty: 1.4
+- id: grain-scale-shortfall
+  difficulty: 1.1
   stem: |
-    The government of Zarand reports that the country's economy has doubled in size over the past fifteen years. Satellite images, however, show that the amount of light visible from Zarand at night has increased by only 20 percent in that time. In most countries, nighttime light has grown roughly in step with the economy. An analyst concludes that Zarand's government is overstating the present size of the economy.
+    Every truckload of wheat that leaves the Dunmore farm is weighed on the farm's scale and again on arrival at the Pryor mill, which pays the farm according to the mill's own figure. The trucks are sealed for the short journey, and nothing is gained or lost on the way. For the past year, the mill's figure has been about 3 percent below the farm's for every load. The farm's owner concludes that the mill has been paying for less wheat than it has actually received.
 
-    Which of the following is an assumption on which the analyst's conclusion depends?
+    Which of the following is an assumption on which the owner's conclusion depends?
   key:
-    text: "The mismatch is not wholly due to the government's having understated the size of the economy fifteen years ago."
-    reason: 'locates the error in the present figure rather than the earlier one.'
+    text: 'The difference between the figures is not wholly due to a fault in the scale that is used at the farm.'
+    reason: 'locates at least part of the error at the mill.'
   distractors:
-    - text: "The government's figures are the product of deliberate distortion rather than of honest errors in collecting data."
-      reason: 'concerns intent, but a figure can be overstated by mistake.'
-    - text: "The increase in light is not largely due to the government's having lit highways that carry very little commerce."
-      reason: 'guards the wrong direction: such lighting would mean that real growth was smaller still.'
-    - text: 'The satellites now in use do not register more of the light from a given source than did those of fifteen years ago.'
-      reason: 'excludes an error that would make the true rise in light even less than 20 percent.'
-    - text: 'The growth that has taken place in Zarand has not chiefly benefited a small and already wealthy part of its population.'
-      reason: "concerns how income is shared, whereas the conclusion is about the economy's total size."
+    - text: "The difference between the figures is not the result of an accidental fault in the mill's scale."
+      reason: 'would be needed for a charge of cheating, but an innocent fault would still mean underpayment.'
+    - text: 'The mill does not make up for the difference by paying more per ton than other mills do.'
+      reason: 'bears on whether the farm is worse off, not on whether all of its wheat is being counted.'
+    - text: "The mill's figures for wheat from other farms have not been just as far below those farms' own."
+      reason: "excludes something that would point to the mill's scale and so support the owner."
+    - text: "The farm's scale has not been recording loads as slightly lighter than they really are."
+      reason: "guards the wrong direction: in that case the mill's figure would be even further below the truth."
   solution: >-
-    The satellite evidence suggests that the reported *growth* is too high, but the
-    conclusion is that the reported *present size* is too high. Growth can be exaggerated in
-    two ways: by inflating the end point or by deflating the start. If the old figure missed
-    much of the economy and today's is accurate, the analyst is wrong.
+    When two measurements disagree, the disagreement alone does not show which is wrong. The
+    owner treats the farm's figure as the truth and the mill's as too low. If the farm's
+    scale reads 3 percent high and the mill's is accurate, the records would look exactly
+    the same, and the mill would have paid for every ton.
 
 - id: video-appointments
   difficulty: 0.0

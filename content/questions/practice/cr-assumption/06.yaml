@@ -29,7 +29,7 @@
 
     The argument assumes which of the following?
   key:
-    text: 'The weather at Cape Doyle that night was not very different from the weather at Gannet Rock.'
+    text: 'The weather at Cape Doyle that night was not very different from that at Gannet Rock.'
     reason: 'makes the log relevant to the site of the wreck.'
   distractors:
     - text: 'The legend is not mistaken about the date on which the Petrel was wrecked on Gannet Rock.'
@@ -176,8 +176,8 @@
     text: "Lavender's advantage does not rest on there being few farms in the valley that grow it."
     reason: 'allows what worked for some to work for all.'
   distractors:
-    - text: 'The thirty farms that switched had not been unusually unsuccessful as growers of wheat.'
-      reason: 'guards against a difference between the farms that the shared soil, climate and skill already exclude.'
+    - text: 'The thirty farms that switched had not been unusually successful as growers of wheat.'
+      reason: 'guards the wrong direction: beating unusually good earnings from wheat would speak well of lavender.'
     - text: "The price of lavender would not fall at all if the valley's output were to increase."
       reason: 'is too strong, since the price could fall somewhat and leave lavender ahead of wheat.'
     - text: "The valley's flour mills would not be driven out of business by the loss of local wheat."
@@ -187,7 +187,7 @@
   solution: >-
     The argument moves from what any one farm can do to what all farms can do at once. A
     twentyfold increase in supply might flood the market and destroy the very profit that
-    the pioneers enjoyed. The key rules that out in general terms; its rivals name
+    the pioneers enjoyed. The key rules that out in general terms; two of its rivals name
     particular conditions that are stronger than the argument needs.
 
 - id: stadium-vote
@@ -221,7 +221,7 @@
 
     The argument relies on which of the following assumptions?
   key:
-    text: 'The owls would do some of their hunting within the orchards.'
+    text: 'The owls would do at least some of their hunting within the orchards.'
     reason: 'connects where the owls nest with where the voles die.'
   distractors:
     - text: 'The owls would eat more voles than rodents of any other kind.'

@@ -24,7 +24,7 @@
 
     The director's conclusion relies on which of the following assumptions?
   key:
-    text: The increase in applications was not simply the result of a new effort to publicize the choir in the distant provinces.
+    text: 'The increase was not simply the result of a new effort to publicize the choir in the distant provinces.'
     reason: excludes a rival cause that would produce the very same regional pattern.
   distractors:
     - text: 'The applicants who sent recordings were not, on the whole, weaker singers than those who traveled to the capital to audition.'

@@ -81,7 +81,7 @@
 
     The argument depends on assuming which of the following?
   key:
-    text: Dray did not learn of its rivals' bids in advance from people working for the rival firms themselves.
+    text: "Dray did not learn of its rivals' bids in advance from people working for the rival firms."
     reason: excludes a source that requires no access to the safe.
   distractors:
     - text: "Dray's costs are not so much lower than its rivals' that it could have won the contracts honestly."

@@ -5,7 +5,7 @@
 
     Which of the following, if true, best explains the pattern in the kiosk's sales?
   key:
-    text: 'Commuters generally bring an umbrella from home if it is raining when they set out, but not otherwise.'
+    text: 'Commuters generally bring an umbrella from home only if it is raining when they set out.'
     reason: 'explains why late rain leaves more people unprepared.'
   distractors:
     - text: 'Commuters will often wait under cover for a brief shower to pass, but not for steady rain.'
@@ -45,29 +45,29 @@
     new members joined below it. Bringing low-paid packing work inside the company adds such
     members, although each existing employee is better off.
 
-- id: otter-sightings
+- id: heron-nests-and-adults
   difficulty: 0.2
   stem: |
-    A census based on genetic analysis of droppings shows that the number of otters living along the Tave River has fallen by about a third in the past ten years. Over the same period, however, the number of otter sightings reported each year to the river's wildlife trust has more than doubled. The trust verifies each report, and it is confident that the animals seen are indeed otters.
+    A careful census shows that the number of adult herons living along the Tave River has fallen by about a third in the past ten years. Over the same period, however, the number of heron chicks raised there each year has increased. A breeding pair still nests just once a year and raises the same number of chicks, on average, as before, and no herons from elsewhere come to the river to breed.
 
-    Which of the following, if true, does most to reconcile the census with the reports?
+    Which of the following, if true, does most to reconcile the two findings?
   key:
-    text: 'A footpath opened six years ago has drawn many walkers to once inaccessible banks.'
-    reason: 'increases the observers rather than the otters.'
+    text: 'Until platforms were put up, most adults could find no place to nest.'
+    reason: 'lets more pairs breed even though there are fewer adults.'
   distractors:
-    - text: 'Mink, which are easily mistaken for otters at a distance, have spread along the river.'
-      reason: "suggests mistaken sightings, which the trust's checks rule out."
-    - text: "Growing boat traffic has led the river's otters to do nearly all of their hunting at night."
-      reason: 'makes otters harder to see, so reports should have fallen.'
-    - text: 'The genetic method now finds some individual otters that it would have missed ten years ago.'
-      reason: 'means that the true decline is even steeper than the census shows.'
-    - text: 'The trust has come to require a photograph, which many observers cannot supply, with each report.'
-      reason: 'would hold the number of reports down instead of doubling it.'
+    - text: 'With fewer adults fishing, parents can now find more food for each chick.'
+      reason: 'suggests larger broods, but a pair raises no more chicks than before.'
+    - text: 'Most chicks now leave the river for good as soon as they are able to fly.'
+      reason: 'explains why the adults are fewer, not how fewer adults raise more chicks.'
+    - text: 'Storms have felled many of the tall trees in which the herons used to nest.'
+      reason: 'should have reduced the number of chicks as well.'
+    - text: 'The crows that once took eggs from heron nests have become scarce.'
+      reason: 'would raise the chicks per nest, a figure that has not changed.'
   solution: >-
-    Sightings depend on how many otters there are and on how many people are looking. Many
-    more people on the banks can produce more reports from a smaller population. A single
-    otter can be seen and correctly reported by dozens of walkers, so the census and the
-    verified reports can both be right.
+    The number of chicks is the number of breeding pairs multiplied by the chicks per pair.
+    The second factor is unchanged, so there must be more breeding pairs, and with fewer
+    adults that means that a much larger share of them now breed. Removing a shortage of
+    nest sites has just that effect.
 
 - id: faster-elevators
   difficulty: 0.7
@@ -124,7 +124,7 @@
 
     Which of the following, if true, most helps to explain the growers' larger profits?
   key:
-    text: 'Because buyers had few other sources of supply, the shortage drove the price of olives to nearly twice its usual level.'
+    text: 'Because buyers had few other suppliers, the shortage drove the price of olives to nearly double the usual.'
     reason: 'raises the price by more than enough to offset the smaller crop.'
   distractors:
     - text: 'Because the frost spared other countries, buyers easily made up the shortage with imports at the usual price.'
@@ -148,7 +148,7 @@
 
     Which of the following, if true, best accounts for the numbers of copies held today?
   key:
-    text: 'Primers were handed from pupil to pupil for daily use, whereas atlases were bought mainly for display.'
+    text: 'Primers passed from pupil to pupil for daily use, whereas atlases were bought just for display.'
     reason: 'gives the popular book a far lower chance of survival.'
   distractors:
     - text: 'Atlases were often cut apart so that their maps could be framed, whereas primers were left whole.'

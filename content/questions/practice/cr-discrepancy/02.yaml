@@ -193,7 +193,7 @@
 
     Which of the following, if true, most helps to resolve the apparent discrepancy?
   key:
-    text: 'Gas plants that must repeatedly stop and restart as the wind varies use much more fuel per unit of electricity.'
+    text: 'Gas plants that must stop and restart as the wind varies use much more fuel per unit of output.'
     reason: 'lets fuel use rise while output falls.'
   distractors:
     - text: 'Demand for electricity peaks on cold, still days, when gas plants must supply nearly all of it.'

@@ -29,7 +29,7 @@
 
     Which of the following, if true, best explains the increase in destruction?
   key:
-    text: 'Frequent small fires, which mature trees survive, used to clear away the brush that now carries flames up into the treetops.'
+    text: 'Frequent small fires, which mature trees survive, used to clear the brush that now carries flames up into the treetops.'
     reason: 'shows how putting out small fires makes large ones deadlier.'
   distractors:
     - text: 'Longer and drier summers, where they occur, allow fires to burn hot enough to kill even trees that have very thick bark.'
@@ -148,7 +148,7 @@
 
     Which of the following, if true, most helps to explain the later abundance of mites in the sprayed orchard?
   key:
-    text: 'The pesticide also kills the insects that prey on red mites, and these insects multiply much more slowly than the mites do.'
+    text: 'The pesticide also kills the insects that prey on red mites, and these insects multiply far more slowly than mites.'
     reason: 'leaves the surviving mites free to breed unchecked.'
   distractors:
     - text: 'The pesticide does not penetrate the eggs of red mites, and it breaks down in sunlight before those eggs have hatched.'

@@ -84,7 +84,7 @@
       reason: 'leaves ore that is costlier to mine, which would shrink the reserves.'
     - text: 'Companies that report larger reserves can borrow more cheaply.'
       reason: 'gives a motive to exaggerate, but both reports are accurate.'
-    - text: "Cordell's deposit has proved to extend under a rival's land."
+    - text: "The richest part of the deposit lies under a rival's land."
       reason: "adds ore outside Cordell's mines, and it has acquired no land."
     - text: 'Recycled copper has taken over much of the market.'
       reason: 'would depress demand for ore and make less of it worth mining.'
@@ -94,29 +94,29 @@
     did not pay. At a higher price that rock becomes profitable, so reserves can grow with
     no discovery at all.
 
-- id: night-shift-health
-  difficulty: -0.4
+- id: library-basement-mold
+  difficulty: -0.2
   stem: |
-    Controlled experiments leave little doubt that working at night is bad for people's health, disturbing sleep and raising blood pressure. When doctors examined all the employees of the Brandvold steelworks, however, they found that those who had worked the night shift for ten years or more were healthier, on average, than day-shift employees of the same age who did the same kinds of work.
+    Mold grows on books only where the air is damp. To dry out its cool basement storeroom, the Thale Library began opening the room's windows on summer afternoons, when the weather is warm and sunny and no rain can get in. The room has no leaks, and no books have been added to it. Yet by the end of the summer the books in the storeroom had more mold on them than in any earlier year.
 
-    Which of the following, if true, most helps to reconcile the doctors' finding with the experiments?
+    Which of the following, if true, most helps to explain the increase in mold?
   key:
-    text: 'Employees on the night shift whose health begins to suffer are routinely transferred to the day shift.'
-    reason: 'moves the harm done at night into the daytime figures.'
+    text: 'Warm outdoor air sheds its moisture when it meets cool surfaces.'
+    reason: 'shows how the open windows made the room damper.'
   distractors:
-    - text: 'Employees whose health is poor often ask to be moved to the night shift, when the plant is quieter.'
-      reason: 'puts unhealthy people on nights and so deepens the puzzle.'
-    - text: 'The night shift is staffed mainly by younger employees, since senior ones get first choice of hours.'
-      reason: 'cannot matter, because the doctors compared employees of the same age.'
-    - text: 'The hottest and dustiest operations at the steelworks are carried out only during the day.'
-      reason: 'cannot matter, because those compared did the same kinds of work.'
-    - text: 'The harm done by night work builds up slowly and is greatest after about ten years.'
-      reason: 'predicts that these very employees would be the least healthy.'
+    - text: 'Sunlight that falls on a book kills most of the mold on its cover.'
+      reason: 'gives a further reason to expect less mold with the windows open.'
+    - text: 'Air from a window seldom reaches books on tightly packed shelves.'
+      reason: 'would explain why airing did no good, but not why the mold increased.'
+    - text: 'A single moldy book brought into a room can infect all of the others.'
+      reason: 'does not apply, since no books have been added.'
+    - text: 'Outdoor air in Thale is at its dampest in the hours before dawn.'
+      reason: 'concerns a time of day when the windows were not open.'
   solution: >-
-    Ask how people come to be in each group. If anyone who falls ill is taken off nights,
-    the ten-year veterans are the unusually robust few who could stand it, and the
-    casualties are counted as day workers. Night work can thus damage health while night
-    workers look healthier.
+    The remedy made matters worse, so look for a way in which opening the windows added
+    moisture. Air that feels dry in the afternoon sun still carries water, and in a cool
+    basement it gives that water up, as it does on a glass of iced tea. A choice that merely
+    makes the airing useless cannot explain an increase.
 
 - id: cheap-flights-connecting
   difficulty: 0.9
@@ -187,8 +187,8 @@
   solution: >-
     One stream of income disappeared, so another must have grown. The passage rules out
     grants, gifts, sales of art and investments, but not what visitors buy once inside. Take
-    care with the choice about ticket staff: saving money improves the museum's balance but
-    does not increase its income.
+    care with the choice about the cost of selling tickets: saving money improves the
+    museum's balance but does not increase its income.
 
 - id: fastest-growing-share-falls
   difficulty: 1.6
@@ -220,7 +220,7 @@
 
     Which of the following, if true, most helps to resolve the apparent paradox?
   key:
-    text: 'The Tamsin grate the roots and leave them in a stream for days before eating them, and the poison dissolves in water.'
+    text: 'The Tamsin grate the roots and soak them in a stream for days before eating them, and the poison is soluble.'
     reason: 'makes the root as eaten different from the root as tested.'
   distractors:
     - text: 'The plant makes far more poison when it grows wild and must fend off insects than when it is grown in gardens.'

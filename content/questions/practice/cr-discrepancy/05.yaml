@@ -8,14 +8,14 @@
     text: "The prize attracts many readers who do not usually enjoy novels of the winner's kind."
     reason: 'changes who is doing the rating.'
   distractors:
+    - text: 'Readers who have paid a high price for a prize-winning novel are reluctant to admit disappointment.'
+      reason: "would push a winner's average up rather than down."
     - text: 'Publishers often rush out a shortened edition of a novel that has won some other major prize.'
       reason: 'does not apply to these winners, whose text stays the same.'
     - text: "A novel's earliest ratings come from its author's admirers, so averages drift down over time."
       reason: 'would apply equally to the losing finalists, whose ratings hold steady.'
     - text: 'Readers who dislike an acclaimed novel tend to blame themselves and to leave no rating.'
       reason: "would keep low ratings out and so raise a winner's average."
-    - text: 'Admirers of a winning novel often go back to the websites to raise the ratings they gave it.'
-      reason: "pushes a winner's average up rather than down."
   solution: >-
     If the book is the same and the average changes, look at the people being averaged.
     Before the award, a novel is read mostly by those whose taste led them to it. Afterward
@@ -53,7 +53,7 @@
 
     Which of the following, if true, most helps to explain the rise in sales at Ferrant's?
   key:
-    text: 'Collectors who would not travel to a village for a single antique shop will readily make the trip in order to visit several.'
+    text: 'Collectors who would not travel to a village for a single antique shop will readily make the trip to visit several.'
     reason: 'shows the newcomers enlarging the pool of customers.'
   distractors:
     - text: 'People who have bought antiques from one dealer for many years are reluctant to trust a newcomer with their business.'
@@ -94,29 +94,30 @@
     minutes and run in 66 is now listed at 75 and run in 73, it has become both slower and
     punctual.
 
-- id: screening-survival-time
-  difficulty: 1.8
+- id: pooled-spare-parts
+  difficulty: 1.5
   stem: |
-    Since the province of Aldmoor began screening all adults for a certain kidney disease, the average time from diagnosis to death among people with the disease has increased from four years to nine. The diagnoses are accurate, and the disease is no more or less common than before. Yet people with the disease are dying of it at the same ages, on average, as they did before screening began.
+    The Corvell company used to keep spare parts for its tractors in twelve regional warehouses, each serving only its own region. Last year it replaced them with one central warehouse, which holds a third fewer units of each part than the twelve together did. Orders for parts are as numerous as ever, and the factory resupplies the warehouse no more often or quickly than before. Yet customers are now told much less often that the part they need is out of stock.
 
     Which of the following, if true, most helps to resolve the apparent discrepancy?
   key:
-    text: 'Screening reveals the disease about five years before symptoms would have led to a diagnosis.'
-    reason: 'lengthens the measured interval by moving its start.'
+    text: 'A surge in orders for a part in one region usually coincides with a lull in others.'
+    reason: 'lets one shared stock cover peaks that separate stocks could not.'
   distractors:
-    - text: "Treatment adds years to patients' lives when it is begun before any symptoms have appeared."
-      reason: 'predicts later deaths, which have not occurred.'
-    - text: 'Screening tests for other diseases often label healthy people as ill, inflating survival figures.'
-      reason: 'does not apply, since these diagnoses are accurate.'
-    - text: 'People who volunteer for screening tend to take better care of their health than others do.'
-      reason: 'cannot matter where all adults are screened, and it too predicts later deaths.'
-    - text: 'The disease now tends to be diagnosed at a later age than it was before screening began.'
-      reason: 'would shorten the time from diagnosis to death if the age at death is unchanged.'
+    - text: 'Dealers who once kept a few parts of their own now rely entirely on the warehouse.'
+      reason: 'removes a cushion against shortages and so deepens the puzzle.'
+    - text: 'Orders for a part tend to peak in every region in the same few weeks of the harvest.'
+      reason: 'means that a smaller total stock should run out more often.'
+    - text: 'Overnight air freight gets a part to a customer sooner than the regional trucks did.'
+      reason: 'speeds the delivery of parts that are in stock but does not keep them in stock.'
+    - text: 'A single large warehouse costs far less to run than twelve small ones of equal capacity.'
+      reason: 'explains why the company made the change, not why shortages became rarer.'
   solution: >-
-    An interval can grow because it ends later or because it starts earlier. Age at death is
-    unchanged, so the start must have moved. Someone who once was diagnosed at 66 and died
-    at 70 is now diagnosed at 61 and still dies at 70. That patient knows about the disease
-    for longer but lives no longer.
+    With the same demand and the same resupply, fewer parts can mean fewer shortages only if
+    parts used to be in the wrong place. Under the old system one region could run out while
+    the same part sat unused in eleven others. When regional peaks come at different times,
+    a single stock serves each of them in turn and can be smaller than the sum of the
+    twelve.
 
 - id: nutcracker-pines
   difficulty: -0.5
@@ -173,7 +174,7 @@
 
     Which of the following, if true, best explains the empty seats?
   key:
-    text: 'Many tickets are sold as part of a package for the whole season, to people who attend only the plays that interest them.'
+    text: 'Many tickets are sold in a package for the whole season, to people who attend only the plays they like.'
     reason: 'produces seats that are paid for but unused.'
   distractors:
     - text: 'Many people who would like to see the play assume that it is sold out and so never try to obtain a ticket.'
@@ -221,7 +222,7 @@
 
     Which of the following, if true, most helps to explain the increase in complaints?
   key:
-    text: "Speech is most distracting when its words can be made out, and the old system's hum had blurred them."
+    text: "Speech is most distracting when its words can be made out, and the old system's hum blurred them."
     reason: 'shows that the removed noise was masking a worse one.'
   distractors:
     - text: 'People raise their voices to be heard over machinery and lower them again when a room is quiet.'

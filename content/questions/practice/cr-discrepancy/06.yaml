@@ -123,7 +123,7 @@
 
     Which of the following, if true, best explains why raising the price was the more profitable course?
   key:
-    text: 'Buyers who care about price would have left for the copies even after a cut, and the rest will pay a great deal for a familiar name.'
+    text: 'Buyers who care about price would have left even after a cut, and the rest will pay a great deal for a familiar name.'
     reason: 'leaves the maker with only customers who tolerate high prices.'
   distractors:
     - text: 'The maker had not yet recovered the cost of developing Clarivane and had only a few years of sales left in which to do so.'
@@ -211,53 +211,54 @@
     paying for today's large volume out of receipts from yesterday's small one. The faster
     it grows, the wider that gap becomes.
 
-- id: oldest-sites-inland
+- id: burned-archive-tablets
   difficulty: 0.5
   stem: |
-    Genetic and linguistic evidence shows convincingly that the first people to settle the continent of Meridia arrived by boat about 18,000 years ago and lived along its shores for several thousand years before any moved inland. Archaeologists have searched the present coast and the interior with equal care. Yet all of the oldest settlements that they have found lie far inland.
+    The ancient cities of Harsu and Melek kept their records on tablets of the same sun-dried clay, and Melek, much the larger city, is known to have kept far more of them. Harsu's archive was burned to the ground by invaders, whereas Melek's was simply left behind when the city was peacefully abandoned. The two sites have the same climate and have been excavated equally thoroughly. Yet thousands of legible tablets have been recovered at Harsu and almost none at Melek.
 
-    Which of the following, if true, most helps to resolve the apparent discrepancy?
+    Which of the following, if true, most helps to explain the difference?
   key:
-    text: 'The sea has risen a hundred meters since the first settlers came.'
-    reason: "puts the earliest shoreline out of the searchers' reach."
+    text: 'Clay that has never been strongly heated slowly crumbles in damp ground.'
+    reason: "makes the fire the very thing that preserved Harsu's tablets."
   distractors:
-    - text: 'Building work, which often exposes old sites, is commonest on the coast.'
-      reason: 'should make coastal sites the easier ones to find.'
-    - text: 'Shell heaps left by coastal camps outlast the traces of inland ones.'
-      reason: 'predicts that the oldest surviving sites would be coastal.'
-    - text: 'The interior offered far more large game than the shores did.'
-      reason: 'gives a reason to move inland eventually, not for the absence of earlier coastal sites.'
-    - text: 'Remains of seafood yield dates that make a site seem older than it is.'
-      reason: 'would make coastal sites appear the oldest of all.'
+    - text: 'Invaders of the period usually smashed the tax records of a city that they took.'
+      reason: 'predicts fewer legible tablets at Harsu, not more.'
+    - text: 'Tablets last far longer in regions where little or no rain falls.'
+      reason: 'cannot separate two sites that have the same climate.'
+    - text: "Harsu's scribes often soaked old tablets in order to use the clay again."
+      reason: 'would reduce the number left to be found at Harsu.'
+    - text: 'A layer of ash makes a buried city easier for archaeologists to locate.'
+      reason: 'bears on finding a site, but both have been found and excavated equally well.'
   solution: >-
-    What archaeologists find depends on what survives where they can look. They have
-    searched the *present* coast, but the settlers lived on the coast of their own time. If
-    that shore now lies deep under water, the oldest sites still on dry land would be the
-    inland ones.
+    The one stated difference that could favor Harsu is the fire, which we naturally take to
+    be destructive. But fire does to clay what a kiln does. If unbaked tablets crumble over
+    the centuries, the archive that burned was turned into durable pottery, while the one
+    left in peace went back to mud.
 
-- id: shelter-snapshot
+- id: fixed-sum-fuel-buying
   difficulty: 2.0
   stem: |
-    Records at the Eastgate shelter show that, of all the people who stayed there at any time in the past five years, 90 percent left within two weeks and never returned. The shelter's director therefore describes its residents' need as mostly brief. Yet a researcher who interviewed everyone staying there on one ordinary night found that more than half had been living at the shelter for over six months.
+    Two delivery firms bought diesel fuel from the same supplier every Monday last year and on no other day. The supplier's price varied considerably from week to week, but on any given Monday both firms paid exactly the same price per liter, and neither received any discount or refund. Neither firm tried to forecast prices. Yet over the year as a whole, Arrow Couriers paid less per liter of fuel than Bolt Express did.
 
-    Which of the following, if true, best reconciles the records with the researcher's finding?
+    Which of the following, if true, best explains Arrow's lower cost per liter?
   key:
-    text: 'In the time that one long-term resident occupies a bed, dozens of short-term residents pass through another.'
-    reason: 'explains how a small share of people can fill most of the beds.'
+    text: 'Each week Arrow spent a fixed sum, whereas Bolt bought a fixed number of liters.'
+    reason: 'has Arrow automatically buy more when fuel is cheap and less when it is dear.'
   distractors:
-    - text: 'People who have lived at a shelter for months are far more willing than newcomers to talk to a researcher.'
-      reason: 'suggests a biased sample, but the researcher interviewed everyone.'
-    - text: 'On the coldest nights of the year, the shelter fills with people who leave as soon as the weather improves.'
-      reason: 'concerns unusual nights and does not show how so few people fill most beds on ordinary ones.'
-    - text: 'Many of those who leave within two weeks have not found homes but have merely moved on to other shelters.'
-      reason: "challenges the director's view without reconciling the two figures for Eastgate."
-    - text: 'Long-term residents tend to understate how long they have stayed, for fear of being asked to move out.'
-      reason: 'would make the true gap between the figures wider still.'
+    - text: 'Each week Arrow bought a fixed number of liters, whereas Bolt spent a fixed sum.'
+      reason: 'would give the lower average cost to Bolt.'
+    - text: 'Each week Arrow bought exactly twice as many liters of fuel as Bolt bought.'
+      reason: 'gives every week the same weight for both firms, so their averages would be equal.'
+    - text: "Arrow's business, unlike Bolt's, was busiest in the weeks when fuel cost the most."
+      reason: 'suggests that Arrow bought more at high prices, which would raise its average.'
+    - text: "Arrow's vans, unlike Bolt's, were replaced early in the year with more efficient ones."
+      reason: 'reduces the liters used per kilometer, not the price paid for a liter.'
   solution: >-
-    The records count each person once, while a single night's census favors those who stay
-    longest. Imagine ten beds. Six hold the same six people all year, and the other four
-    turn over every two weeks, serving about a hundred. Over 90 percent of the year's
-    residents are brief, yet on any night most are not.
+    If the weekly prices were the same, the averages can differ only because the firms
+    bought different shares of their fuel in the cheap weeks. Suppose that the price is $1
+    one week and $2 the next. Spending $120 each week buys 180 liters for $240, or $1.33 a
+    liter. Buying 90 liters each week costs $270, or $1.50 a liter. No forecasting is
+    needed.
 
 - id: magazine-revenue-except
   difficulty: 0.0

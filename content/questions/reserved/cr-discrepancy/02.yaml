@@ -1,22 +1,22 @@
-- id: cinema-tuesdays
+- id: farm-stand-small-eggs
   difficulty: -1.1
-  stem: |-
-    The Pinecrest cinema reduced the price of a ticket on Tuesday evenings from twelve dollars to five. Attendance on Tuesdays doubled, which was not enough to keep Tuesday's revenue from ticket sales from falling, and the cost of operating the cinema did not go down. Nevertheless, the cinema now makes a larger profit on Tuesday evenings than it did before.
+  stem: |
+    The Pinecrest farm sells all of its eggs at its own roadside stand. This year the farm has the same number of hens as it had last year, and the hens have laid somewhat fewer eggs. The farm has not bought eggs from anyone else, and it never keeps eggs for more than a few days. Nevertheless, the stand, which sold every egg that it offered in both years, has sold more eggs this year than last.
 
-    Which of the following, if true, best explains the increase in profit?
+    Which of the following, if true, best explains the increase in the number of eggs sold?
   key:
-    text: Most of the cinema's patrons buy snacks and drinks, on which the cinema makes a large profit.
-    reason: identifies other income that grows with attendance.
+    text: 'New padded nests have greatly reduced the number of eggs that are broken.'
+    reason: 'lets more eggs reach the stand although fewer are laid.'
   distractors:
-    - text: 'Most of the new Tuesday patrons used to come on weekends, when they paid the full price.'
-      reason: "describes a loss on other evenings and adds nothing to Tuesday's profit."
-    - text: 'Showing a film to a full house costs the cinema no more than showing it to an empty one.'
-      reason: 'keeps costs level, so lower ticket revenue should still have meant lower profit.'
-    - text: 'People who see a film on Tuesday often recommend it to friends, who then come on the weekend.'
-      reason: 'could raise weekend profit, but the increase is on Tuesday evenings.'
-    - text: 'Tuesday had long been the evening on which the cinema had the largest number of unsold seats.'
-      reason: 'explains the choice of evening, not how profit rose as ticket revenue fell.'
-  solution: Ticket revenue fell and costs did not, so profit can have risen only through some other revenue. Twice as many patrons buy about twice as many snacks. The passage speaks of revenue from tickets in one sentence and of total profit in the next. That change of terms shows where the explanation lies.
+    - text: 'A new sign has greatly increased the number of drivers who stop at the stand.'
+      reason: 'raises demand, but the stand was already selling every egg that it offered.'
+    - text: 'Hens that lay fewer eggs tend to lay larger ones, which bring a higher price.'
+      reason: "could raise the farm's income, but not the number of eggs sold."
+    - text: 'The farm has begun using some of its eggs to make cakes for sale.'
+      reason: 'leaves even fewer eggs for the stand.'
+    - text: 'The only other farm stand in the district closed early this year.'
+      reason: 'sends more customers to a stand that had no eggs to spare.'
+  solution: 'The stand sold out in both years, so its sales depend on supply and not on demand. Fewer eggs were laid and none were bought, which leaves one possibility: a larger share of the eggs laid must be reaching the stand. Less breakage does that. Choices that bring more customers cannot help when there is nothing more to sell them.'
 - id: plover-cages
   difficulty: -0.2
   stem: |-
@@ -24,7 +24,7 @@
 
     Which of the following, if true, most helps to explain the faster decline?
   key:
-    text: Falcons on Harne Beach have learned to wait near the cages and seize the adult plovers as they walk out.
+    text: 'Falcons on Harne Beach have learned to wait near the cages and seize adult plovers as they leave.'
     reason: gives the cages a cost that can outweigh the additional chicks.
   distractors:
     - text: "Plovers from all of the region's beaches winter in one marsh, which is steadily being drained."
@@ -92,4 +92,4 @@
       reason: 'would explain why satisfaction has not fallen, but not why it has risen.'
     - text: 'Customers in many industries flatter an unreliable supplier in the hope of being served first.'
       reason: "does not apply, as there is no reason to doubt these customers' honesty."
-  solution: Several choices explain why satisfaction might not fall; only one explains a rise. The survey covers current customers, so the average goes up when the unhappy ones leave, even if no individual is happier.
+  solution: 'It is not enough to show why satisfaction might hold steady; the answer must explain a rise. The survey covers current customers, so the average goes up when the unhappy ones leave, even if no individual is happier.'

@@ -54,7 +54,7 @@
 
     The two portions in boldface play which of the following roles in the argument?
   key:
-    text: 'The first is a conclusion drawn in order to support a further conclusion; the second is that further conclusion.'
+    text: 'The first is a conclusion drawn in order to support a further conclusion; the second states that further conclusion.'
     reason: 'identifies the intermediate and main conclusions.'
   distractors:
     - text: 'The first is a premise for which no support is given; the second is an intermediate conclusion drawn from it.'

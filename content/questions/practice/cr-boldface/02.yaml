@@ -29,7 +29,7 @@
 
     In the argument above, the portions in boldface play which of the following roles?
   key:
-    text: 'The first is a prediction that the argument disputes; the second undercuts the reasoning behind it.'
+    text: 'The first is a prediction that the argument disputes; the second is a consideration that undercuts the reasoning behind it.'
     reason: "describes the opposing forecast and the author's evidence."
   distractors:
     - text: 'The first is a prediction that the argument defends; the second distinguishes a case that seems to count against it.'

@@ -242,10 +242,10 @@
     leavers have a motive for tact and none for candor. A claim that everything else
     supports is the main conclusion.
 
-- id: proposal-and-side-effect
+- id: unlimited-vacation-plan
   difficulty: 0.6
   stem: |
-    To protect its wild parrots from trappers, the government of Maranda proposes to license the sale of parrots bred in captivity. Officials reason that **a legal supply will lower prices and so make trapping less rewarding.** But a captive-bred parrot cannot be told from a wild one, and breeding a bird costs ten times as much as catching one. Trappers would simply sell their catch as captive-bred. **The proposal is thus likely to increase trapping.**
+    To encourage its exhausted employees to take more time off, Maranda Software proposes to abolish its limit of twenty vacation days a year. Its directors reason that **people who need not ration their days will take as many as they need.** But employees compete for promotion, and the present allowance is the only thing that tells them how much leave they can take without seeming idle. Without it, each will try to take no more than the others. **The proposal is thus likely to shorten vacations.**
 
     The portions in boldface play which of the following roles in the argument above?
   key:
@@ -253,18 +253,18 @@
     reason: "matches the officials' reasoning and the author's conclusion."
   distractors:
     - text: 'The first is an effect that the argument grants a plan will have; the second is a side effect said to outweigh it.'
-      reason: 'has the author agree that trapping will pay less, which is what the argument denies.'
+      reason: 'has the author agree that people will take the days they need, which is what the argument denies.'
     - text: 'The first is an effect that the argument grants a plan will have; the second is an intermediate conclusion.'
-      reason: "misses that the first is only the officials' view and that nothing is drawn from the second."
+      reason: "misses that the first is only the directors' view and that nothing is drawn from the second."
     - text: 'The first is the rationale for a plan; the second is an intermediate conclusion supporting a rival plan.'
       reason: 'is right about the first, but the author offers no rival plan.'
-    - text: 'The first is the ultimate goal of a plan; the second is an objection that the argument anticipates.'
-      reason: "confuses the means with the goal of protecting parrots, and the second is the author's own conclusion."
+    - text: 'The first is evidence that a plan has worked elsewhere; the second is an objection that the argument anticipates.'
+      reason: "treats the directors' reasoning as a reported result, and the second is the author's own conclusion."
   solution: >-
-    "Officials reason that" tells you that the first portion is someone else's case for the
-    plan. After "But," the author explains why the plan would give trappers a safe market.
-    The second portion sums up that criticism and is the main conclusion: the plan would do
-    the opposite of what is intended.
+    "Its directors reason that" tells you that the first portion is someone else's case for
+    the plan. After "But," the author explains why employees without an allowance would take
+    less leave. The second portion sums up that criticism and is the main conclusion: the
+    plan would do the opposite of what is intended.
 
 - id: dilemma-method-director
   difficulty: 1.0

@@ -248,7 +248,7 @@
 
     The argument proceeds by
   key:
-    text: 'contrasting the sense in which a claim is true with the sense in which it is understood'
+    text: 'contrasting the sense in which a claim is true with the sense in which it is generally understood'
     reason: 'describes the two meanings of "local."'
   distractors:
     - text: 'showing that a defense, if accepted, would justify applying a term to any product at all'

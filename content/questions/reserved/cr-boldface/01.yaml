@@ -45,7 +45,7 @@
 
     In the argument given, the two portions in boldface play which of the following roles?
   key:
-    text: The first is a finding whose interpretation is at issue; the second is a fact used to support an alternative interpretation.
+    text: 'The first is a finding whose interpretation is at issue; the second is a fact that supports an alternative interpretation.'
     reason: fits an author who accepts the fall in shipments and explains it differently.
   distractors:
     - text: 'The first is a claim whose accuracy the argument disputes; the second is evidence that the opposite conclusion is correct.'

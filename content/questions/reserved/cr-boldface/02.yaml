@@ -26,7 +26,7 @@
 
     Councilor Imani responds to Councilor Haas's argument by doing which of the following?
   key:
-    text: Suggesting that its principle would lead to a result that Haas would not accept
+    text: 'Suggesting that the principle behind it would lead to a result that Haas would not accept'
     reason: describes applying the rule about idle equipment to the fire engine.
   distractors:
     - text: 'Suggesting that the period on which Haas bases his argument was not a typical one'

@@ -25,7 +25,7 @@
 
     If the statements above are true, which of the following must also be true of Corvia?
   key:
-    text: The average independent bookstore sells more printed books per year now than the average one did a decade ago.
+    text: 'Independent bookstores sell more printed books per store each year than they did a decade ago.'
     reason: follows, because a larger number of books is spread over fewer stores.
   distractors:
     - text: 'The chain stores, taken together, sell fewer printed books per year now than they did a decade ago.'
@@ -128,14 +128,14 @@
     text: The hospital has a greater number of junior nurses on its staff this year than it had last year.
     reason: 'must hold: with the same head count and higher pay in each grade, the total can fall only through a shift to the cheaper grade.'
   distractors:
+    - text: "The number of senior nurses on the hospital's staff has fallen by less than 4 percent since last year."
+      reason: 'need not hold; if the two salaries are close, a far larger fall would be required.'
     - text: 'The hospital has a greater number of junior nurses than of senior nurses on its staff this year.'
       reason: 'goes beyond a shift toward the junior grade; seniors could still be the majority.'
     - text: 'The hospital promoted fewer of its junior nurses to the senior grade this year than it promoted last year.'
       reason: 'need not hold, since many seniors could have left while promotions continued.'
     - text: "The junior nurses together account for a greater share of this year's salary total than the senior nurses do."
       reason: "confuses a growing share with the larger share; the juniors' share has risen but may still be small."
-    - text: "The number of senior nurses on the hospital's staff has fallen by less than 4 percent since last year."
-      reason: 'cannot be right, since so small a shift would not offset a 4 percent raise.'
   solution: Had the mix of grades stayed the same, the payroll would have risen by 4 percent. It fell, so a greater proportion of the nurses must be junior. The total is unchanged, so a greater proportion means a greater number.
 
 - id: translator-royalties
@@ -165,7 +165,7 @@
 
     The statements above most strongly support which of the following?
   key:
-    text: The two eruptions took place about 200 years apart, if not more.
+    text: 'The two eruptions took place about 200 years apart, if not farther apart.'
     reason: 'follows: each of the 200 layers between them stands for a year, and other years may be missing.'
   distractors:
     - text: 'The two eruptions took place no more than about 200 years apart.'
@@ -185,7 +185,7 @@
 
     Which of the following is most strongly supported by the information above?
   key:
-    text: The insurer paid for more than 20,000 video consultations during the year.
+    text: 'The insurer paid for over 20,000 video consultations that year.'
     reason: follows, because 20,000 at half price would merely have used up the saving on office visits.
   distractors:
     - text: 'Some video consultations led to an office visit for the same complaint.'
@@ -205,7 +205,7 @@
 
     The information above best supports which of the following conclusions?
   key:
-    text: Amarat's style was known to potters working near Kesh.
+    text: "Amarat's style was known to some potters who worked near Kesh."
     reason: follows, since jars made of local clay, and so made locally, bear that style.
   distractors:
     - text: 'Some potters trained in Amarat settled near Kesh.'

@@ -178,25 +178,25 @@
       reason: 'overlooks that every patent requires a full description.'
   solution: A patent's benefit is the right to sue those found using the process. Where use cannot be detected, that right is nearly empty, although the description must still be published.
 
-- id: movers-raise-both-averages
-  difficulty: 2.1
+- id: coauthored-reports
+  difficulty: 2
   stem: |
-    Last year a number of people moved from the province of Ostrel to the province of Varn. No one else entered or left either province's workforce, and no individual's income changed, including the incomes of those who moved, all of whom were workers. Yet as a result of the moves, the average income of workers rose in Ostrel, and the average income of workers rose in Varn as well.
+    Every report that the Ostrel Institute published last year had exactly two authors, one an economist on its staff and the other a lawyer on its staff. Each of the institute's economists and each of its lawyers was an author of at least one of those reports. The economists were authors of an average of six reports each, whereas the lawyers were authors of an average of four. No one on the staff is both an economist and a lawyer.
 
-    If the statements above are true, which of the following must also be true?
+    If the statements above are true, which of the following must also be true of the institute last year?
   key:
-    text: Before the moves, the average income of workers was higher in Ostrel than it was in Varn.
-    reason: follows, since the movers' average was below Ostrel's and above Varn's.
+    text: 'It had more lawyers on its staff than it had economists.'
+    reason: 'follows, since the same total of reports is spread more thinly over the lawyers.'
   distractors:
-    - text: The average income of the workers of the two provinces taken together rose last year.
-      reason: 'is impossible: the same people earn the same incomes.'
-    - text: Each of the people who moved earned less than the average worker in Ostrel.
-      reason: is too strong; the movers' average had to be lower, but not every mover's income.
-    - text: The gap between the two provinces' average incomes narrowed last year.
-      reason: need not hold, since either average could have risen more.
-    - text: Before the moves, Varn had a larger number of workers than Ostrel had.
-      reason: cannot be inferred, because the result holds for provinces of any size.
-  solution: A group's average rises when those who leave are below it on average, or when those who join are above it. So the movers' average lay below Ostrel's and above Varn's, which places Ostrel's above Varn's.
+    - text: 'It had more economists on its staff than it had lawyers.'
+      reason: 'confuses writing more reports each with being more numerous.'
+    - text: 'At least one of its lawyers wrote reports with two different economists.'
+      reason: 'need not hold; each lawyer could have worked with a single economist throughout.'
+    - text: 'At least one of its economists wrote exactly six of the reports.'
+      reason: 'treats an average as if someone had to match it.'
+    - text: 'None of its lawyers wrote more reports than every one of its economists did.'
+      reason: 'need not hold, since one very productive lawyer is consistent with a low average.'
+  solution: 'Count the reports twice. Each has one economist, so their number is six times the number of economists. Each also has one lawyer, so their number is four times the number of lawyers. Twelve reports, for example, would mean two economists and three lawyers. There must be three lawyers for every two economists.'
 
 - id: theater-subscription-seats
   difficulty: -0.5

@@ -105,7 +105,7 @@
 
     If the statements above are true, which of the following must also be true?
   key:
-    text: None of the paintings lent to the Dace Gallery this year dates from before the year 1500.
+    text: 'None of the paintings lent to the Dace Gallery this year dates from before 1500.'
     reason: 'follows: with no conservator traveling, no panel was lent, and every pre-1500 painting is a panel.'
   distractors:
     - text: 'Either the Orlo Institute lacks climate control or it asked for a painting on a wooden panel.'

@@ -25,7 +25,7 @@
 
     The shell of the ocean clam grows by one thin band each year, and the chemistry of each band records the temperature of the water in which it formed. The clams never move from the spot where they settle, and some that are alive today off the coast of Norhavn are more than four hundred years old. Since thermometers have been used to measure the sea's temperature there for only about ninety years, the clams' shells ______.
   key:
-    text: can supply information that those measurements cannot
+    text: 'can supply some information that those measurements cannot'
     reason: follows, because the shells cover three centuries before the measurements began.
   distractors:
     - text: 'can be checked against only a few of those measurements'
@@ -65,7 +65,7 @@
 
     The statements above most strongly support which of the following?
   key:
-    text: Arbitrators have more to lose financially by ruling against firms than by ruling against customers.
+    text: 'Arbitrators have more to lose financially by ruling against the firms than by ruling against their customers.'
     reason: follows, since only the firms will know of a ruling and can withhold future cases.
   distractors:
     - text: 'Arbitrators who split their rulings evenly are more likely to be chosen than those who favor one side.'
@@ -198,25 +198,25 @@
       reason: 'contradicts the statement that those are the works they are likeliest to sell.'
   solution: Collectors do not buy a random painting from a museum's walls; they buy one that the museum has decided to part with. Misattributions can be rare in the collection as a whole and still be common in that selected group. “Even if” signals that the belief is true but misapplied.
 
-- id: night-train-fares
+- id: piano-through-door
   difficulty: -1
   stem: |
-    A ticket on the overnight train from Arlen to Vesper costs $120, which includes a bed. A ticket on the evening flight costs $80, but travelers who take it and do not live in Vesper must also pay for a night in a hotel there, and no hotel in Vesper charges less than $70. Ms. Idris, who lives in Arlen, must be in Vesper early on Tuesday, and will take either Monday's overnight train or Monday's evening flight.
+    Ms. Idris has bought a piano for her third-floor apartment. The only ways to bring anything so large into the apartment are by the elevator, by the stairs, or by a crane through the balcony door. The piano weighs 300 kilograms, and the elevator cannot carry more than 250. The stairs are too narrow for the piano unless its legs are removed. The movers delivered the piano to the apartment yesterday without removing any part of it.
 
     If the statements above are true, which of the following must be true?
   key:
-    text: Her ticket and Monday night's lodging will together cost less if she takes the train than if she flies.
-    reason: follows, since $120 is less than the minimum of $150 for a flight and a hotel.
+    text: 'The piano was brought into the apartment through the balcony door.'
+    reason: 'follows, since the elevator and the stairs are both ruled out.'
   distractors:
-    - text: "Which way of traveling costs her less in total will depend on which of Vesper's hotels she would use."
-      reason: 'overlooks that even the cheapest hotel brings the cost of flying to $150.'
-    - text: "Her ticket and Monday night's lodging will together cost exactly $30 more if she flies."
-      reason: 'treats $70 as the price of a room, when it is only the minimum.'
-    - text: "Her ticket and Monday night's lodging will together cost no more than $150 whichever way she travels."
-      reason: 'turns a minimum into a maximum; her hotel could charge far more than $70.'
-    - text: "If she flies, she will spend less on Monday night's lodging than she spends on her ticket."
-      reason: 'assumes a room at under $80, though $70 is only the lowest possible rate.'
-  solution: Add up each option. The train costs $120 with the bed included. Flying costs $80 plus at least $70, or at least $150. The train is cheaper by $30 or more, but that does not tell us which she will choose.
+    - text: "The piano's legs could not have been removed without damaging it."
+      reason: "supplies a reason for the movers' choice, but none is stated."
+    - text: 'The piano could have gone up in the elevator without its legs.'
+      reason: 'assumes that the legs weigh at least 50 kilograms.'
+    - text: 'The piano was too wide to fit through the door of the elevator.'
+      reason: "confuses the two obstacles; the elevator's limit is one of weight."
+    - text: 'The movers first tried to carry the piano up the stairs.'
+      reason: 'is possible, but they may simply have measured beforehand.'
+  solution: 'There are three routes, and the facts close two of them. The piano is too heavy for the elevator, and with its legs on it cannot go up the stairs. Since it did reach the apartment in one piece, it must have come by the third route. Why the movers preferred that to removing the legs is not stated.'
 
 - id: fire-interval-pines
   difficulty: 1.3
@@ -225,7 +225,7 @@
 
     The statements above, if true, most strongly support which of the following?
   key:
-    text: A stand can be eliminated either by too short or by too long an interval between fires.
+    text: 'A stand can be eliminated by too short or too long an interval between fires.'
     reason: 'follows: a second fire within fifteen years finds no cones, and none for centuries leaves no living seed.'
   distractors:
     - text: 'A stand is more likely to persist if it burns every ten years than if it burns once in a century.'

@@ -65,7 +65,7 @@
 
     Farmers in the Tarn floodplain can plant either hay, which survives flooding, or vegetables, which are far more profitable in dry years but are destroyed by a flood. Most now plant hay, solely because of the risk of losing a vegetable crop. The government is about to begin reimbursing these farmers in full, at no charge, for any crops lost to floods. It has estimated the program's cost from the value of the crops lost in past years. This estimate will probably prove too low, because the program itself will ______.
   key:
-    text: lead farmers to plant more of the land with crops that a flood would destroy
+    text: 'lead farmers to plant more land with crops that a flood would destroy'
     reason: follows, since it removes their only reason for choosing hay.
   distractors:
     - text: 'lead farmers to take less care to protect their hay from being lost in a flood'
@@ -78,25 +78,25 @@
       reason: 'would make lost crops cheaper to reimburse, not more expensive.'
   solution: Past losses were small because farmers protected themselves by planting hay. Once losses are reimbursed, vegetables become the better choice in every kind of year. The program changes the very behavior on which the estimate was based, so there will be more to lose when a flood comes.
 
-- id: screening-test-positives
-  difficulty: 2
+- id: hotel-guest-extras
+  difficulty: 1.6
   stem: |
-    At a plant that makes circuit boards, exactly 1 percent of the boards produced last month were defective. Every board was checked by an automatic scanner, which flagged all of the defective boards. It also flagged 5 percent of the boards that were not defective. All of the flagged boards, and no others, were set aside for inspection by hand, and the remaining boards were shipped to customers.
+    The Bellhaven Hotel offers its guests three optional services. Last month, 80 percent of its guests ate breakfast at the hotel, 70 percent used its parking garage, and 60 percent used its swimming pool. The hotel gave a voucher for a free night to every guest who used all three services and to no one else. Every guest who received a voucher was also asked to complete a survey.
 
-    If the statements above are true, which of the following must be true of last month's boards?
+    If the statements above are true, which of the following must be true of last month's guests?
   key:
-    text: Most of the boards that were set aside had no defect.
-    reason: follows, since about five sound boards were flagged for each defective one.
+    text: 'At least a tenth of them were asked to complete a survey.'
+    reason: 'follows, since at most 90 percent can have missed one or more of the services.'
   distractors:
-    - text: About 95 percent of the boards that were set aside were defective.
-      reason: confuses the share of sound boards flagged with the share of flagged boards that are sound.
-    - text: About 1 percent of the boards that were shipped were defective.
-      reason: is false, because every defective board was flagged and held back.
-    - text: More than 6 percent of all the boards produced were set aside.
-      reason: 'slightly overshoots: 1 percent plus 5 percent of the other 99 is 5.95 percent.'
-    - text: Exactly 95 percent of all the boards were shipped.
-      reason: forgets the defective boards; 95 percent of the sound ones is about 94 percent of all.
-  solution: Take 10,000 boards. Of these, 100 are defective, and all are flagged. Of the 9,900 sound boards, 5 percent, or 495, are flagged too. So 595 are set aside, and about five-sixths of them are sound. A small error rate on a large group can swamp a small group.
+    - text: 'At least a third of them received a voucher for a free night.'
+      reason: 'multiplies the three percentages, which assumes that the services are used independently.'
+    - text: 'No more than three-fifths of them were asked to complete a survey.'
+      reason: 'assumes that only guests with vouchers were asked.'
+    - text: 'At least some of them used none of the three services.'
+      reason: 'need not hold, since those who skipped breakfast may all have parked or swum.'
+    - text: 'Most of those who used the pool also used the garage.'
+      reason: 'need not hold; the overlap can be as small as 30 of the 60, exactly half.'
+  solution: 'Count the guests who miss out. Of every 100, there are 20 who skipped breakfast, 30 who did not park and 40 who did not swim. Even if these are all different people, they number only 90, so at least 10 used all three services. Those guests received vouchers and were therefore asked to complete the survey.'
 
 - id: island-vowels
   difficulty: 0.1
@@ -105,7 +105,7 @@
 
     Which of the following is most strongly supported by the information above?
   key:
-    text: A feature of speech that has been declining can regain ground in a later generation.
+    text: 'A declining feature of speech can regain ground in a later generation.'
     reason: is just what happened between 1970 and the recent study.
   distractors:
     - text: 'A feature of speech is unlikely to survive unless parents pass it on to their children.'
@@ -116,7 +116,7 @@
       reason: 'supplies a route by which the pronunciation spread, and the study identifies none.'
     - text: 'People who move away from a community tend to lose its distinctive features of speech.'
       reason: 'concerns people who have left, whereas the study covers only those still on the island.'
-  solution: 'The passage reports two things: the pronunciation nearly vanished and then became common among the young, and its use goes with an intention to stay. A safe conclusion restates one of these in general terms. Choices that explain the pattern or compare it with unreported periods go too far.'
+  solution: 'The passage reports two things: the pronunciation nearly vanished and then became common among the young, and its use goes with an intention to stay. A safe conclusion restates one of these in general terms. Choices that explain the pattern or extend it to people who were not studied go too far.'
 
 - id: silver-tarnish
   difficulty: -1.3
@@ -125,7 +125,7 @@
 
     The statements above best support which of the following conclusions?
   key:
-    text: Keeping the museum's engraved silver in filtered cases helps preserve the engraving.
+    text: 'Keeping engraved silver in filtered cases helps preserve the engraving.'
     reason: 'follows: slower tarnishing means less polishing and therefore less wear.'
   distractors:
     - text: "Polishing the museum's engraved silver more often would help preserve the engraving."
@@ -136,7 +136,7 @@
       reason: 'conflicts with the statement that only polishing removes tarnish.'
     - text: 'Silver that has been polished many times tarnishes more readily than it did when new.'
       reason: 'adds an effect of polishing that the statements never mention.'
-  solution: Follow the chain of causes. Sulfur produces tarnish, tarnish leads to polishing, and polishing wears away engraving. Filtered cases slow the first step, so they slow the last one as well. Be careful not to turn “more slowly” into “never.”
+  solution: 'Follow the chain of causes. Sulfur produces tarnish, tarnish leads to polishing, and polishing wears away engraving. Filtered cases slow the first step, so they slow the last one as well. Notice that the cases only slow new tarnish; they do not remove any.'
 
 - id: prize-jury-rankings
   difficulty: 1.6
@@ -225,7 +225,7 @@
 
     The historian's statements, if true, most strongly support which of the following?
   key:
-    text: In practice, the inspections did more to restrain competition than to punish bad work.
+    text: 'In practice, the inspections did more to restrain competition than to punish poor workmanship.'
     reason: 'matches the records: penalties fell on price cutting and extra output, not on defects.'
   distractors:
     - text: "In practice, the inspections were stricter for outsiders than for the guild's own members."

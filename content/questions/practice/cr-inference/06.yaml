@@ -205,7 +205,7 @@
 
     The information above most strongly supports which of the following?
   key:
-    text: Some of the information in the annals did not originate in observations made at the monastery.
+    text: 'Some of the information in the annals did not come from observations at the monastery.'
     reason: follows, since six accurately dated eclipses could not have been seen from there.
   distractors:
     - text: 'Some of the monks who kept the annals had themselves lived in the eastern Mediterranean.'

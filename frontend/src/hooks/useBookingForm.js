@@ -6,7 +6,7 @@ import { useGatedAction } from './useGatedAction.js';
 
 /** Books the selected slot. After `confirm` succeeds, `booking` is the new booking. */
 export function useBookingForm({ slot, note, setNote, accessAction, movedBookingId, directory }) {
-  const { tutoring, notifications } = useAccount();
+  const { tutoring } = useAccount();
   const [booking, setBooking] = useState(null);
   const noteError = findNoteError(normalizeText(note));
 
@@ -21,7 +21,7 @@ export function useBookingForm({ slot, note, setNote, accessAction, movedBooking
     } finally {
       directory.refetch();
     }
-    await notifications.offerPermission();
+    await tutoring.offerReminders();
   });
 
   return { note, setNote, noteError, booking, confirm };

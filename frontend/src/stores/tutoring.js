@@ -1,10 +1,11 @@
 // Keeps the stored agenda and its reminders in step with the server.
 import { Mutex } from 'async-mutex';
-import { writeAgenda } from '../offline/agenda.js';
+import { readAgenda, writeAgenda } from '../offline/agenda.js';
 import { createBookingNotices } from './bookingNotices.js';
 
 export function createTutoring(account) {
-  const { api, clock, connection, database, identity, lifecycle, realtime } = account;
+  const { api, clock, connection, database, identity, lifecycle, notifications, realtime } =
+    account;
   const notices = createBookingNotices(account);
   // Keeps a slow reply from overwriting a later one.
   const refreshMutex = new Mutex();
@@ -32,6 +33,15 @@ export function createTutoring(account) {
     };
   }
 
+  /** Asks for the notification permission, then schedules without waiting for the next catch-up. */
+  async function offerReminders() {
+    await notifications.offerPermission();
+    await refreshMutex.runExclusive(async () => {
+      const agenda = await database.read(readAgenda);
+      if (agenda) await notices.reconcileReminders(agenda.bookings);
+    });
+  }
+
   const handleUpdate = (event) =>
     Promise.allSettled([refreshAfterChange(), notices.announceChange(event)]);
 
@@ -40,6 +50,7 @@ export function createTutoring(account) {
 
   return {
     refreshAgenda,
+    offerReminders,
     bookSlot: createMutation(api.tutoring.bookSlot),
     cancelBooking: createMutation(api.tutoring.cancelBooking),
     rescheduleBooking: createMutation(api.tutoring.rescheduleBooking),

@@ -249,7 +249,7 @@
   distractors:
     - text: "Corvin's dispatches were in fact opened and read by someone at the king's court."
       reason: 'is unnecessary; believing that they might be read gave him reason enough to flatter.'
-    - text: 'Corvin did not soften his criticism of the king for fear of alarming his government.'
+    - text: "Corvin's praise of the king was not also intended to reassure Corvin's own government."
       reason: 'concerns a further motive for the dispatches, which the historian already distrusts.'
     - text: "Corvin's superiors were not aware that his praise of the king was insincere."
       reason: 'concerns whether anyone was misled, not which account of the king is accurate.'

@@ -98,7 +98,7 @@
 - id: crooked-streets
   difficulty: 0.4
   stem: |
-    Visitors to Tarnby are often told that **its streets were made crooked in order to confuse invaders.** The story is appealing, but the town was never walled or garrisoned, and no one seems to have feared an attack. Old maps reveal a humbler truth: **each bend follows the boundary of a field that was there before the houses.** The streets are crooked simply because builders bought their land one field at a time.
+    Visitors to Tarnby are often told that **its streets were made crooked in order to confuse invaders.** The story is appealing, but the town was never walled or garrisoned, and no one seems to have feared an attack. Old maps, moreover, show that **each bend follows the boundary of a field that was there before the houses.** Evidently, the streets are crooked simply because builders bought their land one field at a time.
 
     In the argument, the two portions in boldface play which of the following roles?
   key:

@@ -54,8 +54,8 @@
           reason: has no support; the female's feathers hold little water wherever she nests.
         - text: be left alone while both parents search for seeds
           reason: describes behavior that is never mentioned.
-        - text: drink for themselves before they can fly
-          reason: guesses at behavior that the passage never describes for any chicks.
+        - text: begin to fly at an unusually early age
+          reason: supposes that the site of the nest affects how fast chicks develop, which the passage never suggests.
       solution: 'The first paragraph gives the benefit of nesting far from water: safety from the predators that gather there. A nest close to water would lose that benefit. An inference of this kind simply reverses a stated relationship: if distance protects the chicks, nearness exposes them. It needs no new facts about how the parents behave or how fast the young develop.'
     - id: pressed-feathers
       topicId: rc-function

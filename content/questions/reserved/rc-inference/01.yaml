@@ -14,31 +14,31 @@
         text: Carts fell out of use in a region because camels moved goods more cheaply.
         reason: states the explanation that the whole passage develops.
       distractors:
-        - text: The cities of a region changed in form because their builders wanted protection from sun and wind.
-          reason: takes a side effect in the last paragraph for the main point.
+        - text: Camels replaced carts in a region because its roads had fallen into decay.
+          reason: makes decayed roads the cause, though road upkeep is only one of several costs.
         - text: A useful technology was forgotten in a region after the end of Roman rule.
           reason: repeats the travelers' view, which the passage rejects.
-        - text: A shortage of wood prevented a region from developing long-distance trade.
-          reason: turns one cost of carts into a failure of trade that is never claimed.
-        - text: European travelers were the first to recognize the advantages of the camel.
-          reason: misreports the travelers, who misunderstood what they saw.
+        - text: The narrow streets of a region's cities made wheeled transport impractical.
+          reason: reverses cause and effect, since the narrow lanes followed the disappearance of carts.
+        - text: A new saddle opened a region's deserts to long-distance trade.
+          reason: inflates one detail into a claim about new trade that is never made.
       solution: 'The thesis ends the first paragraph: the wheel was set aside for sound economic reasons. The second paragraph gives the reasons, and the third a consequence. Passages often state an old view only to replace it. Here the travelers'' belief that the wheel was forgotten comes first, and the words "Historians now believe" mark the view that the author goes on to support.'
     - id: saddle
       topicId: rc-detail
       difficulty: -1.6
       stem: According to the passage, camels came into general use for carrying freight only after
       key:
-        text: a rigid saddle was invented
+        text: a new kind of saddle was invented
         reason: matches the last sentence of the second paragraph.
       distractors:
         - text: the Roman roads fell into disrepair
           reason: turns a cost of carts into an event that the passage does not report.
-        - text: towns began to be built with narrow lanes
-          reason: names a result of the change as its cause.
-        - text: the region's supply of oxen declined
-          reason: mentions a decline that appears nowhere.
-        - text: farmers learned to raise water with wheels
-          reason: borrows an unrelated detail from the last paragraph.
+        - text: wood for carts had become scarce
+          reason: names a long-standing drawback of carts, not the event that brought camels into use.
+        - text: a hardier breed was developed
+          reason: credits breeding, whereas the passage credits a device that spread the load.
+        - text: drivers learned to lead them in strings
+          reason: names one of the camel's advantages, not the change said to have come first.
       solution: The question repeats the passage's words "only after." Find them in the second paragraph, where they introduce the rigid saddle. The author stresses that camels had long had their other advantages, so none of those can explain the timing. The saddle, which spread a heavy load evenly, was the one thing that changed.
     - id: labor-cost
       topicId: rc-inference
@@ -50,27 +50,27 @@
       distractors:
         - text: take longer to complete a journey
           reason: contradicts the statement that camels traveled farther in a day.
-        - text: have to carry more food for the animals
-          reason: runs against the camels' ability to eat desert plants.
-        - text: depend more heavily on good roads
-          reason: reverses the passage, in which carts need roads.
-        - text: be unable to enter older towns
-          reason: has no support, since wide streets would not hinder a camel.
-      solution: The second paragraph says that one driver could manage six camels, whereas each cart needed its own. Apply those figures to the merchant. A valid inference can be this small a step from the text. Three of the other choices reverse advantages listed in the same paragraph, concerning speed, food, and roads, so rereading it eliminates them together.
+        - text: carry a heavier total load
+          reason: needs the capacity of an oxcart, which the passage never gives for comparison.
+        - text: spend more on fodder
+          reason: reverses an advantage, since camels fed on desert plants that other animals refused.
+        - text: have to unload outside the newer towns
+          reason: conflicts with the statement that their lanes presented no obstacle to a loaded animal.
+      solution: The second paragraph says that one driver could manage six camels, whereas each cart needed its own. Apply those figures to the merchant. A valid inference can be this small a step from the text. Other choices reverse advantages listed in the same paragraph, concerning speed and food, so rereading it eliminates them together.
     - id: potters
       topicId: rc-function
       difficulty: -0.8
       stem: The author mentions potters and farmers in the last paragraph most likely in order to
       key:
-        text: show that the wheel had not been forgotten
+        text: show that people in the region still knew about the wheel
         reason: supports the sentence just before and answers the travelers.
       distractors:
-        - text: identify the groups that suffered most from the disappearance of carts
-          reason: invents a hardship that the passage does not describe.
-        - text: illustrate the kinds of goods that were carried by camel
-          reason: mistakes users of wheels for shippers of freight.
-        - text: suggest that rural people were slow to accept new methods
-          reason: reads a criticism into a neutral example.
+        - text: suggest how carts were eventually reintroduced
+          reason: looks ahead to a return of carts, which the passage never describes.
+        - text: concede that carts survived in the countryside
+          reason: mistakes wheels for carts; these wheels shaped clay and raised water.
+        - text: identify the source of the travelers' error
+          reason: reverses their role, since they are the evidence that the travelers overlooked.
         - text: explain why wood had become scarce
           reason: connects two details that the author keeps apart.
       solution: An example serves the claim that it follows. Here the claim is "Knowledge of the wheel was never lost," and potters and farmers are people who kept using wheels. That claim in turn answers the European travelers of the first paragraph, who thought that the technology had been forgotten. People who use wheels daily have plainly given up carts by choice.
@@ -87,68 +87,68 @@
       difficulty: 0
       stem: The author of the passage is primarily concerned with doing which of the following?
       key:
-        text: Reporting a study of a hiring practice and suggesting a limit to its conclusion
+        text: Reporting a study of a hiring practice and questioning how widely it applies
         reason: covers the findings and the final paragraph's reservation.
       distractors:
-        - text: Describing a hiring practice and arguing that the study most often cited in its favor was badly designed
-          reason: misstates both the study's result and the author's reservation, which is not about design.
-        - text: Explaining why employees who leave an organization often decide to return to it
-          reason: addresses the employees' motives, which are not examined.
+        - text: Reporting a study of a hiring practice and offering another explanation of its results
+          reason: mistakes the reservation, which concerns other workplaces and leaves the retail findings standing.
+        - text: Defending a hiring practice against a study whose methods are open to doubt
+          reason: has the author faulting the study's methods, which are never questioned.
         - text: Comparing the results of studies conducted in two different kinds of organization
           reason: treats the author's speculation about laboratories as a second study.
-        - text: Recommending a method by which retail chains could retain more of their managers
-          reason: offers advice on retention that the passage does not contain.
+        - text: Explaining why a hiring practice persists despite evidence against it
+          reason: poses a puzzle about persistence that the passage never takes up.
       solution: Two paragraphs report Ekwueme's study. The third accepts it for retail and doubts that it applies everywhere. Choose the answer with both parts. The words "may be sound" and "less clearly applicable" set the tone. The author finds no fault with the research itself, only with extending its advice to other kinds of workplace.
     - id: third-year
       topicId: rc-detail
       difficulty: -0.2
       stem: According to the passage, newcomers were outperforming returners by the third year because
       key:
-        text: the newcomers kept improving while the returners stayed at their earlier level
+        text: the newcomers kept improving and the returners did not
         reason: restates the explanation in the second paragraph.
       distractors:
-        - text: the returners' performance fell once their first year was over
-          reason: is denied by "The returners had not declined."
+        - text: the weakest of the newcomers had by then quit
+          reason: offers a sorting effect, whereas the passage says that the newcomers improved.
         - text: the most capable of the returners had by then left the chain for a second time
           reason: joins two findings in a way that the passage does not.
-        - text: the newcomers had been given more thorough training in the chain's procedures
-          reason: supplies a cause that the passage never states.
-        - text: the returners' former colleagues had moved to other stores
-          reason: borrows a condition from the discussion of other organizations.
+        - text: the returners had slipped back into their old habits
+          reason: implies a decline, although the passage says that the returners had not declined.
+        - text: the returners' knowledge of procedures had gone out of date
+          reason: supposes changed procedures, which the account of the study never mentions.
       solution: 'The sentence after "overtaken them" gives the reason directly: returners performed as before, and newcomers continued to improve. One group can overtake another because it rises or because the other falls. The passage expressly excludes the second possibility, and it offers no reason for the newcomers'' improvement, so do not supply one.'
     - id: turnover-lab
       topicId: rc-inference
       difficulty: 0.9
       stem: The author would be most likely to agree that a returner's advantage over a newcomer at a research laboratory would be
       key:
-        text: smaller if much of the staff had changed during the returner's absence
+        text: smaller if the staff had changed greatly in the meantime
         reason: follows from the closing proviso about colleagues who have moved on.
       distractors:
         - text: larger if the laboratory had recently recorded its procedures in a manual
           reason: reverses the reasoning, since written procedures help outsiders to catch up.
-        - text: smaller in the first year after hiring than it would be in the third year
-          reason: has the advantage grow, whereas the author says only that it may last.
-        - text: larger if the returner had spent the intervening years at a consulting firm
-          reason: links two examples that are merely listed together.
-        - text: about as short-lived as the advantage that was observed at the retail chain
-          reason: is the generalization that the author questions.
+        - text: smaller if the returner's technical training had been general
+          reason: stresses technical training, while the advantage is said to lie in knowing people.
+        - text: larger the longer the returner had worked elsewhere
+          reason: points the wrong way, since a long absence gives colleagues time to move on.
+        - text: larger at first than in retailing but quicker to fade
+          reason: reverses the suggestion that the advantage could prove far more durable there.
       solution: In a laboratory the advantage consists of knowing the people. The last clause adds that it holds only while those people are still there. "Provided that" introduces a condition, and an inference question often asks what happens when a condition fails. Knowing whom to ask is worth little once those people have gone.
     - id: same-reasons
       topicId: rc-function
       difficulty: 0.5
       stem: The finding that returners "were more likely than newcomers to quit" functions in the passage as
       key:
-        text: evidence against one of managers' reasons for rehiring
+        text: evidence against one of the managers' expectations
         reason: answers the belief that returners should be less likely to leave again.
       distractors:
-        - text: an explanation of the high ratings that returners received in their first year
-          reason: connects two findings that are independent.
+        - text: an explanation of why newcomers overtook returners
+          reason: links two separate findings; the overtaking is explained by the newcomers' improvement.
         - text: the author's main reason for doubting that the study applies outside retailing
           reason: confuses a result of the study with the author's reservation about it.
-        - text: support for the view that they need little training
-          reason: concerns the other half of the managers' reasoning.
-        - text: a concession that Ekwueme makes to critics of his conclusion
-          reason: invents critics; the finding supports his conclusion.
+        - text: an exception to Ekwueme's claim that returners are predictable
+          reason: misreads it, since leaving again for the same reasons is itself predictable.
+        - text: a reason to distrust the third-year ratings
+          reason: treats the departures as biasing the data, a doubt that nobody raises.
       solution: The first paragraph lists what managers expect and promises "only partial support." The first-year ratings are the part supported; the quitting is a part contradicted. Managers suppose that people who have seen the alternatives will stay. The study found the opposite, and it adds that returners left for the same reasons as before.
 - id: silverling-growth
   text: |-
@@ -163,15 +163,15 @@
       difficulty: 1.3
       stem: Which of the following most accurately states the main point of the passage?
       key:
-        text: The similar size of silverlings across their range conceals inherited differences in growth, which reflect differing balances of risk.
+        text: Northern and southern silverlings have evolved different rates of growth because they face different balances of risk.
         reason: unites the hidden difference of the first paragraph with the trade-off of the last.
       distractors:
-        - text: The similar size of silverlings across their range shows that climate has less influence on growth than biologists had generally assumed.
-          reason: repeats an inference that the experiments overturned.
-        - text: Northern silverlings are better adapted than southern ones, whose growth is held back by genes that have ceased to be useful.
-          reason: misses the point that slower growth is itself an adaptation.
-        - text: Experiments on captive silverlings have produced results that cannot be reconciled with observations of the fish in the wild.
-          reason: 'overlooks the reconciliation: two effects cancel.'
+        - text: Silverlings reach a similar size across their range because natural selection favors the same rate of growth in very different climates.
+          reason: mistakes similar size for a similar rate, though northern fish must grow much faster.
+        - text: Differences in growth that were thought to be inherited in silverlings have proved to be responses to temperature and food.
+          reason: reverses the history, in which supposed likeness gave way to evidence of inherited differences.
+        - text: Interbreeding has kept silverling populations from adapting fully to their local climates.
+          reason: misuses the remark on interbreeding; both populations are presented as locally adapted.
         - text: Predators have been more important than winter starvation in determining how rapidly silverlings grow throughout their range.
           reason: ranks the two dangers everywhere, although winter prevails in the north.
       solution: 'The passage makes two moves: apparent sameness hides genetic difference, and the difference exists because fast growth has a cost as well as a benefit. The main point includes both.'
@@ -180,49 +180,49 @@
       difficulty: 1
       stem: According to the passage, the rearing experiments established which of the following about southern silverlings?
       key:
-        text: They grow faster in warm water than they do in cold water.
+        text: They grow faster when reared in warm water than when reared in cold.
         reason: is stated of "fish of either origin."
       distractors:
         - text: They grow faster than northern fish when the water is warm.
           reason: contradicts the finding that northern fish lead at every temperature.
-        - text: They lay more eggs than northern fish of the same size do.
-          reason: distorts a remark that compares larger fish with smaller ones.
-        - text: They exhaust their reserves in winter sooner than northern fish do.
-          reason: makes a comparison that the experiments did not test.
-        - text: They supply oxygen to their tissues more efficiently than northern fish do.
-          reason: misreads Roos's later work, which concerns how oxygen is divided.
+        - text: They respond less to temperature than northern fish do.
+          reason: compares the two groups' sensitivity, while the passage says only that both respond.
+        - text: They match northern fish when food is unlimited.
+          reason: conflicts with the result that northern fish outgrew them even with unlimited food.
+        - text: They turn food into growth more efficiently.
+          reason: concerns efficiency of feeding, which the rearing experiments are not said to have measured.
       solution: 'One sentence reports two results: northern fish outgrow southern ones at each temperature, and both kinds grow faster when warm. The second applies to southern fish. The phrase "of either origin" is easy to pass over, but it makes the statement true of both populations. Do not assume that southern fish must have the advantage in warm water.'
     - id: transplant
       topicId: rc-inference
       difficulty: 1.9
       stem: The passage most strongly supports which of the following predictions about newly hatched southern silverlings released in the northern part of the range?
       key:
-        text: They would be smaller by autumn than either the native fish there or the fish that remained in the south.
+        text: They would be smaller by autumn than the fish that remained in the south.
         reason: follows, since they would have both the slower genes and the shorter, colder season.
       distractors:
-        - text: They would be about as large by autumn as the native fish there, though smaller than fish that remained in the south.
-          reason: ignores the inherited difference, and the two wild populations are equal in size.
+        - text: They would grow faster than the native fish during the warmest weeks of summer.
+          reason: conflicts with the finding that northern fish grow faster at every temperature tested.
         - text: They would be smaller by autumn than the native fish there but about as large as fish that remained in the south.
           reason: ignores the effect of climate on growth.
-        - text: They would be more likely than native fish of the same size to be caught by predators after feeding.
-          reason: reverses Roos's result.
-        - text: They would be more likely than the native fish to survive the winter, since they eat smaller meals.
-          reason: overlooks that small fish are the ones that die in winter.
+        - text: They would be in more danger from predators than native fish of their size.
+          reason: reverses Roos's result, in which northern fish were the first to be taken.
+        - text: They would make their reserves last longer in winter than native fish.
+          reason: forgets that they would be small, and small fish exhaust their reserves.
       solution: In the wild, fast genes with a poor climate equal slow genes with a good one. A southern fish moved north has slow genes and a poor climate, so it falls behind both groups.
     - id: interbreed
       topicId: rc-function
       difficulty: 1.6
       stem: The author points out that the populations "interbreed where they meet" primarily in order to
       key:
-        text: dismiss one possible explanation of the slower growth of southern fish
+        text: rule out one explanation of the southern fish's slower growth
         reason: removes the possibility that southern fish simply lack the genes, so that a cost must be sought.
       distractors:
         - text: account for the long-standing belief that the northern and southern populations are genetically alike
           reason: gives the wrong source for that belief, which rested on similar size.
-        - text: suggest that their differences are likely to disappear over time
-          reason: makes a forecast that the author does not make.
-        - text: question whether the fish used in the rearing experiments were of purely northern origin
-          reason: raises a doubt about experiments that the author trusts.
-        - text: explain how fish at the two ends of the range come to be of nearly the same size
-          reason: assigns to interbreeding what the passage explains by canceling effects.
+        - text: explain why neither population is fully adapted to its climate
+          reason: treats interbreeding as a brake on adaptation, which the author never claims.
+        - text: establish that the two populations belong to a single species
+          reason: answers a question that is never raised; one species is assumed throughout.
+        - text: suggest how genes for rapid growth first reached the north
+          reason: reverses the direction, since the issue is whether those genes reached the south.
       solution: The remark follows the question of why southern fish grow slowly. One easy answer is that genes for fast growth never arrived. Interbreeding excludes it and prepares for Roos's answer, that fast growth is dangerous.

@@ -13,68 +13,68 @@
       difficulty: -1.1
       stem: The passage is chiefly concerned with presenting which of the following?
       key:
-        text: An explanation of a common error and a way to avoid it
+        text: One psychologist's explanation of a common error and a way to avoid it
         reason: covers Brandvold's account, her evidence, and her advice.
       distractors:
-        - text: A dispute between two psychologists about an experiment
-          reason: requires a second psychologist, and none appears.
+        - text: Two explanations of a common error and an attempt to reconcile them
+          reason: supposes a reconciliation, though the one rival explanation is simply ruled out.
         - text: A method for reducing interruptions in the workplace
           reason: confuses predicting delays with preventing them.
-        - text: A comparison of the work habits of students and office workers
-          reason: builds on two examples that are never compared.
-        - text: Evidence that cash prizes make people work more quickly
-          reason: misreports the prize, which was for accuracy and had no effect.
+        - text: Evidence that an apparent error serves a useful purpose
+          reason: finds a benefit in the error, which the passage never suggests.
+        - text: A standard remedy for an error and the reasons it fails
+          reason: has the remedy failing, although consulting past records worked well.
       solution: The passage names an error, explains it, tests the explanation, and ends with advice. Only one choice describes that whole course. The error is underestimating how long tasks take, and the remedy is to consult the record of similar tasks. The experiment and the prize are evidence along the way and are too narrow to be the subject.
     - id: past-delays
       topicId: rc-detail
       difficulty: -1.2
       stem: According to Brandvold, people fail to learn from their past delays because they
       key:
-        text: regard each delay as a chance event that will not happen again
+        text: regard each delay as an accident that will not recur
         reason: restates the last sentence of the second paragraph.
       distractors:
         - text: quickly forget that their earlier projects were finished late
           reason: conflicts with the statement that they know of their past lateness.
-        - text: blame their colleagues for most of the delays that occur
-          reason: brings in colleagues, who appear only as predictors.
-        - text: believe that they have become faster with practice
-          reason: offers a plausible reason that the passage does not give.
-        - text: seldom undertake the same kind of task more than once
-          reason: contradicts the mention of similar past projects.
+        - text: remember the time spent working but not the time spent waiting
+          reason: offers a fault of memory, though people know that their projects ran late.
+        - text: allow for the last interruption but not for the next
+          reason: has people adjusting for a past delay, which they are said to dismiss.
+        - text: expand each task to fill the time allowed
+          reason: describes a cause of slowness that Brandvold never mentions.
       solution: Look for "past delay" in the second paragraph. Each had its own cause, so people dismiss it as an accident. The first paragraph has already said that people know their projects have run late, so the trouble is not memory. They remember the delays and explain each one away as a special case.
     - id: colleagues
       topicId: rc-inference
       difficulty: -0.3
       stem: The results of Brandvold's experiment most strongly suggest which of the following?
       key:
-        text: Knowing the details of a task is not essential to predicting fairly well when it will be finished.
+        text: A person's past record can predict fairly well when a new task will be finished.
         reason: follows, since colleagues without the details were off by only a day.
       distractors:
-        - text: People work more slowly when they know that a colleague has made a prediction about their work.
-          reason: supposes an effect on speed that was not measured.
-        - text: Office workers are better at estimating completion times than students and homeowners are.
-          reason: compares groups that the experiment did not compare.
+        - text: People judge others more pessimistically than the facts warrant.
+          reason: treats the colleagues as too gloomy, though they were off by only one day.
+        - text: Predictions are most accurate when a past record is combined with details of the task.
+          reason: describes a combination that the experiment, as reported, never tested.
         - text: People who predict a colleague's completion time accurately also predict their own accurately.
           reason: goes beyond the data; the colleagues did not predict their own work.
-        - text: Workers deliberately give early completion dates in order to please their employers.
-          reason: is the idea that the cash prize counts against.
-      solution: Compare what each group knew with how well it did. The colleagues had only past records and were much more accurate than the workers who knew the assignment. An error of one day against an error of four shows that the details were not needed. The experiment involved only office workers and only one prediction from each, so broader comparisons go beyond it.
+        - text: People correct their estimates when an error would cost them something.
+          reason: conflicts with the finding that a cash prize did not reduce the error.
+      solution: Compare what each group knew with how well it did. The colleagues had only past records and were much more accurate than the workers who knew the assignment. An error of one day against an error of four shows that the record alone served well. Whether adding the details would have improved the colleagues' estimates was never tested.
     - id: cash-prize
       topicId: rc-function
       difficulty: -0.5
       stem: The author mentions the cash prize offered to the workers primarily in order to
       key:
-        text: cast doubt on another possible explanation of their error
+        text: show that the workers were not simply boasting
         reason: fits the remark that they were not merely trying to impress.
       distractors:
-        - text: show how employers can encourage more accurate planning
-          reason: overlooks that the prize did not help.
-        - text: explain why they agreed to take part in the experiment
-          reason: invents a purpose for the prize.
+        - text: suggest that a reward can distort the behavior being measured
+          reason: gives the prize an effect, although it left the error unchanged.
+        - text: rule out the possibility that they had forgotten past delays
+          reason: picks the wrong rival, since a prize tests motive and not memory.
         - text: account for the greater accuracy of their colleagues' estimates
           reason: misassigns the prize, which was offered to the workers.
-        - text: suggest that they cared more about money than about speed
-          reason: draws a conclusion that the unchanged error does not support.
+        - text: identify a weakness in the experiment
+          reason: treats as a flaw a condition that strengthens Brandvold's explanation.
       solution: The sentence states its own point. If workers were knowingly boasting, a reward for accuracy would have changed their answers; it did not, so the error seems sincere. Researchers often add a condition in order to eliminate a rival explanation. With boasting excluded, Brandvold's own account, that people leave interruptions out of their plans, is left standing.
 - id: highway-franchises
   text: |-
@@ -89,15 +89,15 @@
       difficulty: 0.3
       stem: The primary purpose of the passage as a whole is to
       key:
-        text: explain a finding that a standard account does not predict
+        text: explain a finding that a generally successful account does not predict
         reason: describes the highway exception and Raghunathan's treatment of it.
       distractors:
-        - text: argue that a standard account is contradicted by most of the available evidence
-          reason: conflicts with "fits most of the evidence."
-        - text: recommend that restaurant chains operate more of their outlets themselves
-          reason: turns an analysis into advice that is never given.
-        - text: trace the effect of online reviews on the quality of highway restaurants
-          reason: treats a closing prediction as the subject.
+        - text: show that an apparent exception to an account rests on faulty data
+          reason: dismisses the highway finding, which the passage accepts and explains.
+        - text: report the confirmation of a prediction made by a new account
+          reason: treats the closing prediction as tested, though no result is given.
+        - text: explain why a once accurate account has become outdated
+          reason: has the standard account expiring, although it still fits most of the evidence.
         - text: contrast two scholars' interpretations of a study
           reason: requires a second interpreter of the study, and there is none.
       solution: 'The pivot is "fits most of the evidence, but not all." What follows explains the exception and draws out its implications. The author keeps the standard account and adds to it: the last paragraph treats too little effort and too much economizing as two dangers to be weighed. Nothing is overthrown, and no advice is given.'
@@ -106,52 +106,52 @@
       difficulty: -0.1
       stem: According to the standard explanation described in the passage, companies tend to franchise remote outlets because
       key:
-        text: supervising salaried managers at such outlets is expensive
+        text: salaried managers there would be costly to supervise
         reason: restates the point that managers must be watched and remote sites are costly to visit.
       distractors:
-        - text: such outlets are generally less profitable than those in cities
-          reason: makes a comparison of profits that the passage does not.
-        - text: such outlets depend mainly on customers who are unlikely to return
-          reason: belongs to Raghunathan's argument, and is a reason not to franchise.
+        - text: the company would rather have others bear the risk of an uncertain site
+          reason: offers the sharing of risk, whereas the standard explanation concerns supervision.
+        - text: poor service there does little harm to the chain's other outlets
+          reason: draws on Raghunathan's concern with reputation, not on the standard explanation.
         - text: franchisees know more than the company does about local tastes
           reason: gives a plausible reason that is never mentioned.
-        - text: few salaried managers are willing to live far from headquarters
-          reason: substitutes recruitment for supervision.
+        - text: franchisees supply capital that the company lacks
+          reason: gives a financial motive for franchising that the passage never mentions.
       solution: The first paragraph says that the standard explanation "concerns supervision." Companies keep the outlets that are cheap to visit and franchise the others. A franchisee keeps the profits and so works hard without being watched, which is most valuable where watching is costly. The question specifies the standard explanation, so anything from the second paragraph is out of bounds.
     - id: reviews
       topicId: rc-inference
       difficulty: 1
       stem: The prediction in the last paragraph depends on the idea that online reviews have which of the following effects?
       key:
-        text: They make an outlet bear more of the cost of its own poor service.
+        text: They cause a badly run outlet to lose more of its own future customers.
         reason: explains why a highway franchisee would now behave like one with local customers.
       distractors:
-        - text: They increase the likelihood that a given traveler will return to an outlet visited before.
-          reason: takes the remark about memory literally; the next customer is a different traveler.
+        - text: They make travelers more likely to return to an outlet that they liked.
+          reason: takes "memory" literally, though reviews inform new travelers without bringing old ones back.
         - text: They reduce the expense that a chain incurs in monitoring the effort of its salaried managers.
           reason: would favor company operation, the opposite of the prediction.
-        - text: They lead travelers to judge each outlet by the reputation of the chain as a whole.
-          reason: describes the old problem, which reviews of particular outlets reduce.
-        - text: They reduce the amount that a franchisee saves by serving smaller portions.
-          reason: confuses the savings, which are unchanged, with the penalty.
+        - text: They spread the damage done by one outlet more widely across the chain.
+          reason: would worsen the problem and make chains less willing to franchise.
+        - text: They make a familiar brand less valuable to a franchisee.
+          reason: concerns the franchisee's demand for a brand, not the temptation to skimp.
       solution: "Highway franchisees skimp because other outlets pay for it. Reviews of a particular outlet drive away that outlet's own future customers, so the reason for not franchising fades. A bad review does what a local customer's memory does: it makes skimping costly to the outlet that skimps."
     - id: analogous-site
       topicId: rc-function
       difficulty: 0.7
       stem: Raghunathan's reasoning suggests that, in the absence of online reviews, a chain of coffee shops would have the strongest reason to operate, rather than franchise, a remote outlet located
       key:
-        text: at a scenic landmark that few people visit more than once
+        text: at the entrance to a famous scenic landmark
         reason: matches the highway case, in which repeat business is rare.
       distractors:
-        - text: in a small town where it would be the only coffee shop
-          reason: depends on local residents, who can stop coming.
-        - text: in a factory whose employees buy coffee there every day
-          reason: has the most repeat business of all.
+        - text: in a small town where residents have no other coffee shop
+          reason: lacks competition, but its customers are local residents who can stop coming.
+        - text: in a factory whose workers have only a short break
+          reason: serves the same people daily, so a franchisee would bear the cost of skimping.
         - text: beside a highway exit used mainly by daily commuters
           reason: copies the highway setting but not the feature that matters.
-        - text: on a college campus where most students live for four years
-          reason: serves the same customers for years.
-      solution: Carry over the principle and not the scenery. The company should run the outlets whose customers would not return anyway, since a franchisee there loses nothing by skimping. For each site, ask whether a disappointed customer could punish the outlet by staying away. Commuters, employees, students, and townspeople all could. A tourist who was never coming back cannot.
+        - text: on a campus that is empty every summer
+          reason: has seasonal trade, but the students are repeat customers during the year.
+      solution: Carry over the principle and not the scenery. The company should run the outlets whose customers would not return anyway, since a franchisee there loses nothing by skimping. For each site, ask whether a disappointed customer could punish the outlet by staying away. Commuters, factory workers, students, and townspeople all could. A tourist who was never coming back cannot.
 - id: altarpiece-contracts
   text: |-
     Art historians have commonly explained the disappearance of gold backgrounds from fifteenth-century altarpieces in the city of Varenza as a consequence of painters' growing interest in naturalism: a flat sheet of gold cannot be made to look like a receding landscape. Lucan Desrosiers, working from contracts rather than pictures, proposes that the initiative lay with purchasers. Early contracts stipulate the weight of gold and the grade of blue pigment to be used; later ones say little of materials but insist that the principal figures be painted by the master's own hand. As commercial fortunes multiplied, Desrosiers argues, gold ceased to distinguish the old families who commissioned altarpieces from anyone else with money. The skill of a celebrated master, by contrast, was in fixed supply, and recognizing it required an education that could not be quickly bought.
@@ -165,49 +165,49 @@
       difficulty: 1.2
       stem: The author's primary purpose in the passage is to
       key:
-        text: argue that the evidence offered for a hypothesis does not yet establish it
+        text: argue that a scholar has not yet proved his hypothesis
         reason: fits both the rival reading of the contracts and the suggested further test.
       distractors:
-        - text: defend a traditional explanation against a challenge based on new documents
-          reason: is excluded by "This does not restore the older explanation."
-        - text: show that the tastes of a group of purchasers remained constant over a century
-          reason: mistakes a supposition made for argument's sake for the author's thesis.
+        - text: show that a scholar's evidence better supports the view that he rejects
+          reason: overlooks the statement that the criticism does not restore the older explanation.
+        - text: reconcile two explanations by assigning them to different periods
+          reason: proposes a compromise, whereas the author finds both explanations unproven.
         - text: propose that changes in workshops caused a change in the style of altarpieces
           reason: applies to the paintings a cause that the author applies only to the contracts.
-        - text: question whether a scholar has accurately reported the contents of his sources
-          reason: conflicts with calling the shift in the contracts "beyond dispute."
+        - text: accept a scholar's conclusion while supplying better evidence for it
+          reason: has the author supplying evidence that is only suggested as a future test.
       solution: The author accepts Desrosiers's facts, shows that they have another explanation, and says how he "might yet secure his case." The verdict is unproved rather than false. Sorting the contracts by purchaser is the step that could supply the missing proof.
     - id: skill-distinguishes
       topicId: rc-detail
       difficulty: 0.8
       stem: According to the passage, Desrosiers holds that a master's skill appealed to Varenza's old families in part because
       key:
-        text: the ability to appreciate it was not readily acquired by the newly wealthy
+        text: the newly rich could not quickly learn to appreciate it
         reason: paraphrases "an education that could not be quickly bought."
       distractors:
-        - text: it cost less than the gold and pigments that they could no longer easily afford
-          reason: supposes that the old families had grown poor, which is not claimed.
+        - text: it displayed their wealth without seeming to do so
+          reason: supplies a wish for discretion, while his point is that wealth no longer distinguished them.
         - text: it was more difficult to counterfeit than costly materials were
           reason: borrows the concern with adulteration from the author's reply.
-        - text: it made possible the convincing depiction of receding landscapes
-          reason: belongs to the older explanation.
-        - text: its quality was guaranteed by the inspections of the painters' guild
-          reason: misapplies the guild's assays, which tested materials.
+        - text: it made their altarpieces more lifelike than earlier ones
+          reason: borrows the interest in naturalism from the older explanation, which Desrosiers sets aside.
+        - text: their long ties to the masters gave them first claim on it
+          reason: invents privileged access; the stated barrier was the education needed to recognize skill.
       solution: "The first paragraph ends with Desrosiers's two reasons: skill was in fixed supply, and recognizing it took an education. Keep his view apart from the other two in the passage. The families wanted something that money alone could not obtain, since gold had ceased to set them apart from the newly rich."
     - id: early-silence
       topicId: rc-inference
       difficulty: 2.1
       stem: The author would be most likely to agree with which of the following statements about the early contracts?
       key:
-        text: Their silence about who was to paint the figures is compatible with purchasers' having cared greatly about the matter.
+        text: They do not show that purchasers cared little about who painted the figures.
         reason: applies the principle that contracts omit what can be taken for granted.
       distractors:
-        - text: Their attention to the weight of gold shows that purchasers then valued materials more highly than they valued skill.
-          reason: is Desrosiers's inference, which the author challenges.
-        - text: Their provisions about materials were seldom enforced until the painters' guild began to assay pigments and gold leaf.
-          reason: makes a claim about enforcement for which the passage gives no basis.
-        - text: They were drawn up mainly for old families, whereas the later ones were drawn up mainly for newly rich purchasers.
-          reason: asserts what no one knows, since the contracts have not been sorted by purchaser.
+        - text: They specify materials in detail because skill was too difficult to define in writing.
+          reason: gives another reason for their silence; the author's is that the master's hand was assumed.
+        - text: They reveal more about what painters wished to supply than about what purchasers feared.
+          reason: reverses the claim that a contract records what one party fears.
+        - text: They show that the guild's assays were not yet trusted.
+          reason: misdates the assays, which had begun only by the end of the century.
         - text: They are a less reliable guide to the preferences of purchasers than the contracts from the end of the century are.
           reason: ranks the two sets, although the author's caution applies equally to both.
       solution: A contract records fears, not values. Early purchasers had no reason to fear that the master would delegate, so they would not have mentioned it however much his hand mattered to them.
@@ -216,15 +216,15 @@
       difficulty: 1.8
       stem: The author mentions that the painters' guild had begun to assay pigments and gold leaf most likely in order to
       key:
-        text: suggest why later purchasers could omit certain stipulations without having lost interest in what those stipulations protected
+        text: explain why later contracts could say little about materials even if purchasers still valued them
         reason: gives a reason other than taste for the contracts' silence about materials.
       distractors:
-        - text: indicate that the adulteration of costly materials had become more widespread as the leading workshops grew in size
-          reason: infers a growth in fraud, whereas the point is that purchasers had less to fear.
+        - text: suggest that gold lost its prestige once its quality could be guaranteed to any purchaser
+          reason: makes the assays change tastes, though the author's point needs no change in taste.
         - text: explain why later purchasers began to insist that the principal figures be painted by the master himself
           reason: matches the detail with the wrong half of the change; large shops explain that clause.
-        - text: provide evidence that painters rather than purchasers took the initiative in abandoning gold backgrounds
-          reason: enlists the detail for the older explanation, which the author does not revive.
-        - text: identify a body of records that Desrosiers could use to determine which purchasers gave up gold first
-          reason: confuses the assays with the contracts named in the last paragraph.
+        - text: indicate that adulteration had become more common as the leading workshops grew in size
+          reason: infers more fraud, whereas the assays are cited as removing purchasers' fear of it.
+        - text: provide evidence that the initiative in abandoning gold lay with painters after all
+          reason: revives the older explanation, which the author says is not restored.
       solution: The contracts changed in two ways, and the author offers a cause for each. Large shops explain the new clause about the master's hand; the guild's testing explains the dropped clauses about materials.

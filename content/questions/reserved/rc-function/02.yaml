@@ -13,68 +13,68 @@
       difficulty: -0.8
       stem: The author's attitude toward white roofs is best described as
       key:
-        text: favorable, though mindful of a practical limitation
+        text: favorable, though concerned about the effects of dirt
         reason: fits the established benefits and the warning about dirt.
       distractors:
-        - text: doubtful, because of their effect on heating bills
-          reason: adopts the objection that the author calls small.
-        - text: enthusiastic, and dismissive of every criticism
-          reason: ignores the "more serious difficulty."
-        - text: neutral, since their effects have not been measured
-          reason: conflicts with the measurements cited.
-        - text: disapproving, because cities have made them compulsory
-          reason: invents an objection to the requirement.
+        - text: favorable in hot climates but opposed in cold ones
+          reason: accepts the critics' objection, although the winter penalty is called small.
+        - text: hopeful, though doubtful that any savings have been measured
+          reason: overlooks that the benefits in hot climates are called well established.
+        - text: persuaded of their value but opposed to requiring them
+          reason: adds an objection to the cities' rules, on which the author takes no position.
+        - text: skeptical, since their upkeep cancels their benefits
+          reason: confuses the cost of washing with the worth of the roof, which mostly survives dirt.
       solution: The author calls the benefits well established, plays down one objection, and takes another seriously. That is approval with a reservation. Attitude is shown by the author's own evaluative words. Here they are "well established," "the penalty turns out to be small," and "should therefore be treated with caution." The answer must agree with all three.
     - id: blackouts
       topicId: rc-detail
       difficulty: -1.3
       stem: According to the passage, white roofs reduce the risk of blackouts because they
       key:
-        text: save the most electricity when demand for it is highest
+        text: save the most electricity at times of peak demand
         reason: restates the last sentence of the second paragraph.
       distractors:
         - text: keep electrical equipment on rooftops from overheating
           reason: offers a mechanism that the passage does not mention.
-        - text: allow warehouses to do without air conditioning
-          reason: overstates a saving of one-fifth.
-        - text: lower the demand for heating on winter days
-          reason: reverses their effect in winter.
-        - text: reflect daylight into buildings and so reduce lighting
-          reason: introduces lighting, which is never discussed.
+        - text: cool the air around neighboring buildings
+          reason: draws on the opening about city heat, not on the stated reason.
+        - text: delay the need for air conditioning until evening
+          reason: has demand shifting in time, whereas the passage says that it is reduced.
+        - text: cut the use of power evenly throughout the day
+          reason: conflicts with the statement that savings are greatest on the hottest afternoons.
       solution: 'Find "blackouts" and read the "because" clause in the same sentence: the savings come on the hottest afternoons, at the peak of demand. Blackouts threaten when demand is greatest, and that is just when white roofs cut the use of air conditioning most. A choice may sound sensible, but "according to the passage" requires a reason that is actually stated.'
     - id: owners-washing
       topicId: rc-inference
       difficulty: -0.4
       stem: The passage suggests that a building owner concerned only with saving money would often
       key:
-        text: leave a white roof unwashed even after it had become dirty
+        text: leave a dirty white roof unwashed
         reason: follows, since washing often costs more than it saves.
       distractors:
-        - text: replace a white roof with a new one every three years
-          reason: proposes something presumably costlier than washing.
-        - text: paint a roof black at the beginning of each winter
-          reason: would spend money to avoid a penalty described as small.
+        - text: wash a white roof rather than repaint it
+          reason: assumes that washing pays, though its labor often costs more than it saves.
+        - text: prefer a dark roof wherever snow is common
+          reason: overlooks that snow makes any roof white, removing a dark roof's winter advantage.
         - text: clear the snow from a white roof as soon as it fell
           reason: would exchange one white surface for another.
-        - text: choose a dark roof for a warehouse in a hot climate
-          reason: runs against the savings reported.
+        - text: save more as a white roof aged
+          reason: reverses the effect of dirt, which reduces the roof's ability to reflect light.
       solution: 'The last paragraph compares the cost of washing with the electricity saved and finds that the cost is often greater. An owner who counts only money would skip it. This is why the author warns against estimates based on new roofs: although the lost reflectivity could be restored, in practice many owners will have no financial reason to restore it.'
     - id: snow
       topicId: rc-function
       difficulty: -1
       stem: The author mentions snow most likely in order to
       key:
-        text: help explain why a drawback of white roofs is minor
+        text: help explain why white roofs add little to heating bills
         reason: adds a reason that the winter penalty is small.
       distractors:
         - text: identify a natural means by which roofs are cleaned
           reason: links snow with the next paragraph's subject.
-        - text: suggest that northern roofs must be built more strongly
-          reason: raises a matter that the passage ignores.
-        - text: support the critics' claim about the cost of heating
-          reason: puts the detail on the wrong side.
-        - text: show why cities are warmer than the countryside
-          reason: returns to the first paragraph, where snow plays no part.
+        - text: concede that white roofs bring no benefit in the north
+          reason: confuses a small winter penalty with the absence of a summer benefit.
+        - text: suggest that insulation matters more than color
+          reason: treats snow as a blanket, although the author mentions only its whiteness.
+        - text: show why estimates based on new roofs can mislead
+          reason: attaches snow to the later caution, which concerns soot and dust.
       solution: '"Moreover" shows that the sentence continues the previous point. Under snow, a dark roof absorbs no more sunlight than a white one, so little is lost by choosing white. The paragraph''s claim is that "the penalty turns out to be small." Short days, a low sun, clouds, and snow are four reasons for that one claim, and each has the same function.'
 - id: modular-products
   text: |-
@@ -89,15 +89,15 @@
       difficulty: 0.4
       stem: Which of the following best expresses the central idea of the passage?
       key:
-        text: Some firms benefit from keeping expertise in components that they no longer produce.
+        text: Some firms benefit from keeping expertise in components that they no longer make.
         reason: states Osei's finding with the limit that he places on it.
       distractors:
-        - text: Firms that produce their own components outperform those that rely on suppliers.
-          reason: confuses knowing with making; the successful firms did contract out.
-        - text: Modular design has slowed the pace of innovation in most of the industries that use it.
-          reason: generalizes well beyond the study.
-        - text: Suppliers are better placed than manufacturers to redesign a complex product.
-          reason: conflicts with the statement that no supplier understood the whole.
+        - text: Firms that stop making a component gradually lose the ability to understand it.
+          reason: is contradicted by the firms that knew more than they made.
+        - text: Firms that contract out design risk turning their suppliers into competitors.
+          reason: names a different danger, and no supplier understood enough of the whole system.
+        - text: Standard interfaces encourage small improvements at the expense of large ones.
+          reason: blames the interfaces, whereas the passage faults firms that shed their expertise.
         - text: A firm's organization should mirror the design of its product as closely as possible.
           reason: gives the view that the study qualifies.
       solution: The key phrase is that the best firms "knew more than they made." The last paragraph confines the advice to certain fields, so the answer should not be universal. The first paragraph gives the accepted view, that firms may shed their engineers. The study opposes only that last step and leaves contracting out unchallenged.
@@ -106,51 +106,51 @@
       difficulty: -0.1
       stem: According to the passage, before digital electronics were introduced, manufacturers that had given up their specialists
       key:
-        text: had lower reported costs than those that had not
+        text: reported lower costs than their rivals did
         reason: restates "rivals that had shed it reported lower costs."
       distractors:
-        - text: obtained more patents than their suppliers did
-          reason: assigns the patents to the wrong firms.
-        - text: had difficulty finding reliable suppliers
-          reason: mentions a problem that the passage does not.
+        - text: were less able to judge their suppliers' prices
+          reason: names a plausible cost of losing specialists that the passage never states.
+        - text: adopted improved components more quickly
+          reason: credits them with speed, while the only advantage mentioned is lower cost.
         - text: brought out new systems sooner than their rivals
           reason: describes the other firms, at a later time.
-        - text: tried to redraw the interfaces in their products
-          reason: names what they later proved unable to do.
+        - text: relied on patents licensed from their rivals
+          reason: invents licensing; the passage says only that the other firms obtained patents.
       solution: The second paragraph says that for years the retained knowledge looked like waste, and gives the rivals' lower costs as the reason. The question specifies the time before digital electronics. In that period the firms without specialists appeared to be doing better; their weakness emerged only when the system had to be redesigned.
     - id: uneven-rates
       topicId: rc-inference
       difficulty: 0.8
       stem: It can be inferred that Osei would consider rapid improvement in a product's components to be
       key:
-        text: no great threat to its interfaces if all of them improve together and foreseeably
+        text: harmless to its interfaces as long as the pace is even and can be predicted in advance
         reason: follows from the exception for technologies that advance at a similar, predictable pace.
       distractors:
         - text: a sufficient reason for its manufacturer to resume making those components
           reason: goes beyond his advice, which concerns knowledge and not production.
-        - text: unlikely to occur unless the manufacturer employs specialists of its own
-          reason: overlooks improvement by suppliers.
-        - text: a sign that the technologies on which it is based have become mature
-          reason: reverses the meaning of maturity.
-        - text: more beneficial to firms that only assemble than to firms with broad expertise
-          reason: makes a comparison that he does not draw.
+        - text: more disruptive when it occurs in all of them than when it occurs in only one
+          reason: reverses his view that uneven advance is what forces interfaces to be redrawn.
+        - text: a reason to rely more on suppliers, since in-house knowledge soon goes out of date
+          reason: draws the opposite lesson from the firms that profited by retaining expertise.
+        - text: possible only after its interfaces have been redrawn
+          reason: reverses the order, since components advance first and can do so within fixed interfaces.
       solution: The danger comes from uneven progress, not from speed. The last paragraph says that interfaces may last when technologies advance at a similar and predictable pace. Interfaces must be redrawn when one component gets far ahead of the rest. If all advance together, none gets ahead, however fast they move.
     - id: application
       topicId: rc-function
       difficulty: 0.7
       stem: Osei's reasoning most strongly supports retaining in-house specialists at a company that assembles purchased components into
       key:
-        text: delivery vans, whose batteries are changing much faster than their other parts
+        text: delivery vans, whose batteries are changing faster than their other parts
         reason: presents the uneven progress that forces a redesign of the whole.
       distractors:
-        - text: pianos, whose mechanisms have changed very little in the past hundred years
-          reason: is a case of mature technologies.
-        - text: desk lamps, whose parts are available from a large number of competing suppliers
-          reason: concerns the supply of parts and not their rate of change.
+        - text: pianos, whose long-established mechanisms take specialists years to master
+          reason: involves deep expertise, but in mature technologies whose interfaces may last indefinitely.
+        - text: elevators, whose standard motors are now available from only one supplier
+          reason: poses a risk of dependence, which is not the risk that Osei describes.
         - text: computers, whose parts all improve on a schedule known years in advance
           reason: is a case of similar and predictable progress.
-        - text: wristwatches, whose sales rise and fall sharply with changes in fashion
-          reason: involves unstable demand rather than unstable technology.
+        - text: gas ovens, whose mature parts are dangerous if they fail
+          reason: raises safety, while his argument turns on uneven technical advance.
       solution: 'Extract the condition: one component advances so far ahead of the others that the interfaces must be redrawn. Only one product meets it. The batteries play the part that digital electronics played in engine controls. Computers are the trap: they change quickly, but Osei expressly exempts technologies that advance at a similar and predictable pace.'
 - id: famine-prices
   text: |-
@@ -165,66 +165,66 @@
       difficulty: 1.2
       stem: The author's primary purpose is to
       key:
-        text: attribute an official failure to a mistaken inference rather than to dishonesty or neglect of clear evidence
+        text: explain how officials came to overlook a famine
         reason: matches the rejection of both charges and the diagnosis of the officials' error.
       distractors:
-        - text: defend a group of officials by showing that no information available to them could have revealed a famine
-          reason: conflicts with "Other signs were available."
+        - text: show that officials drew a reasonable conclusion from reports that were inaccurate
+          reason: reverses the account, in which the reports were accurate and the inference mistaken.
         - text: argue that the construction of a railway was the principal cause of a famine in a colonial province
           reason: promotes a contributing detail to the thesis.
-        - text: demonstrate that the records on which historians have based their accounts of a famine are unreliable
-          reason: takes the critics' side, although the author trusts the reports.
-        - text: contrast the measures that a government took to relieve two famines
-          reason: promises a comparison of relief efforts that is not made.
+        - text: argue that officials failed because they disregarded the lesson of an earlier famine
+          reason: reverses their error, which was to apply that lesson too widely.
+        - text: decide between two charges that critics have made
+          reason: has the author choosing one, although neither charge is said to be necessary.
       solution: The first paragraph gives two accusations, and the second begins "Neither charge is necessary." The author then explains how accurate figures and a faulty rule produced the failure.
     - id: coastal-towns
       topicId: rc-detail
       difficulty: 0.8
       stem: According to the passage, which of the following was true of the coastal towns in 1896?
       key:
-        text: Their wage earners had not suffered a loss of income.
+        text: Their wage earners had kept their incomes.
         reason: restates "their incomes intact."
       distractors:
         - text: Their harvest had been somewhat larger than usual.
           reason: contradicts "slightly deficient."
-        - text: Their stocks of grain had been destroyed by a flood.
-          reason: belongs to the earlier famine.
-        - text: Their merchants were shipping grain to the uplands.
-          reason: reverses the direction of the trade.
-        - text: Their grain prices were lower than those in the uplands.
-          reason: reverses the comparison; grain moved to where it was dear.
+        - text: Their grain prices had scarcely risen.
+          reason: describes the uplands; on the coast buyers were bidding vigorously for grain.
+        - text: Their artisans were selling their jewelry.
+          reason: transfers to the coast the distress sales made by upland families.
+        - text: Their relief works drew grain from the uplands.
+          reason: credits relief works, though it was wage earners' bidding that attracted the grain.
       solution: 'One sentence in the second paragraph describes the coast: a slightly poor harvest, intact incomes, and vigorous bidding. The contrast with the uplands is the point. People on the coast had lost little food and none of their money, so they could outbid people who had lost both, and the grain moved toward them.'
     - id: earlier-famine
       topicId: rc-inference
       difficulty: 2
       stem: The passage suggests that grain prices gave timely warning of the earlier famine because, in that famine,
       key:
-        text: the loss of food did not also deprive people of their earnings
+        text: the people affected still had money with which to bid for food
         reason: fits artisans, whose incomes did not depend on the lost grain.
       distractors:
         - text: the loss of food was considerably greater than the loss that occurred in the uplands
           reason: explains prices by the size of the shortage, the very reasoning that the passage corrects.
-        - text: officials collected reports on prices more frequently than they did in later years
-          reason: invents a difference in reporting.
-        - text: those affected had no cattle or jewelry that they could sell in order to buy grain
-          reason: would reduce their bidding and so hold prices down.
-        - text: merchants were able to bring in grain quickly from regions that had been spared
-          reason: would have kept prices from rising.
+        - text: there was not yet a railway to even out prices between regions
+          reason: supposes that the railway masked upland prices, though exports would if anything raise them.
+        - text: the food was lost all at once rather than over a season
+          reason: stresses suddenness, but the upland people also lost their food at a single stroke.
+        - text: merchants foresaw the shortage and held back their stocks
+          reason: introduces hoarding, whereas the flood is said to have destroyed the stocks.
       solution: Prices rise only when hungry people have money. Upland cultivators lost crop and income together. The author specifies that the earlier victims were artisans to show that they could still bid. With less grain and undiminished demand, prices had to rise.
     - id: railway
       topicId: rc-function
       difficulty: 1.7
       stem: In saying that the railway "performed exactly as designed," the author most likely means to emphasize that
       key:
-        text: a mechanism that responds to prices could not be relied on to respond to need
+        text: the railway carried grain to those who could pay and not to those in need
         reason: draws the point of grain leaving a starving region because it was cheap there.
       distractors:
         - text: the government had secretly intended the railway to serve the coast at the uplands' expense
           reason: takes "designed" as an accusation of bad faith, which the author avoids.
-        - text: the famine would have been considerably more severe if the railway had not been built
-          reason: reads the phrase as praise, though the railway carried food away.
-        - text: the officials were justified in believing that relief works would not be required
-          reason: turns an explanation of their error into a vindication.
-        - text: critics have been wrong to blame the famine on delays in the transport of grain
-          reason: answers a charge that the critics are not said to have made.
+        - text: the fault lay with the merchants who used the railway and not with its planners
+          reason: assigns blame to merchants, who did just what the railway was built for.
+        - text: a safeguard can fail by making those who rely on it less watchful
+          reason: alleges complacency, though officials were misled by prices and not by the railway.
+        - text: the famine would have been worse without the railway
+          reason: reads the phrase as praise, although the railway drained grain from the uplands.
       solution: The phrase is ironic. The railway was supposed to prevent famine by following prices, and it did follow them, away from the starving. It rested on the same mistake as the officials' rule.

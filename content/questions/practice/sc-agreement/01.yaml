@@ -25,24 +25,24 @@
 - id: seed-vault-shelves
   difficulty: 0.3
   stem: >-
-    Behind two steel doors at the end of the institute's lowest corridor <u>lies the seeds of nearly four thousand varieties of barley, each of which has</u> been dried, labeled, and sealed in foil.
+    Behind two steel doors at the end of the institute's lowest corridor <u>lies the seeds of nearly four thousand varieties of barley, each of which</u> has been dried, labeled, and sealed in foil.
   key:
-    text: lie the seeds of nearly four thousand varieties of barley, all of which have
+    text: lie the seeds of nearly four thousand varieties of barley, each of which
     reason: >-
-      matches "lie" to the plural "seeds" and "have" to the plural "all."
+      matches "lie" to the plural "seeds" and supplies the singular "each" for "has."
   distractors:
     - original: true
       reason: >-
         uses the singular "lies," although the subject, which follows the verb, is "seeds."
-    - text: lies the seeds of nearly four thousand varieties of barley, and each has
+    - text: lie the seeds of nearly four thousand varieties of barley, all of which
       reason: >-
-        changes the second clause but still pairs "lies" with "seeds."
-    - text: lie the seeds of nearly four thousand varieties of barley, each of which have
+        gets the first verb right, but the plural "all" cannot be the subject of "has been dried."
+    - text: lies a store of seeds from nearly four thousand varieties of barley, each of them
       reason: >-
-        fixes the first verb but gives the singular "each" the plural "have."
-    - text: there is the seeds of nearly four thousand varieties of barley, each of which has
+        makes "each of them has been dried" a second sentence, attached by only a comma.
+    - text: lies a store of seeds from nearly four thousand barley varieties, many of which
       reason: >-
-        adds "there," which does not change the subject: "seeds" would need "are."
+        correctly pairs "lies" with "a store" but leaves the plural "many" with the singular "has been dried."
   solution: >-
     When a sentence opens with a phrase of place, look for the subject after the verb. Put it in normal order: "The seeds lie behind two steel doors." The noun "corridor" is merely the object of a preposition.
 
@@ -85,12 +85,12 @@
     - text: have been able to explain why the east stands sink faster than they did
       reason: >-
         keeps "have," as though "neither ... nor" added its two subjects together.
-    - text: has been able to explain why the east stands are sinking faster than it was
+    - text: has been able to explain why the eastern seating is sinking faster than they were
       reason: >-
-        uses the singular "it" for the plural "stands."
-    - text: are able to explain why the east stands are sinking faster than it did
+        has the right verb but leaves "they" without its plural noun, so that the contractors seem to have been sinking.
+    - text: are able to explain why the east grandstand is sinking faster than it was
       reason: >-
-        pairs "engineer" with "are" and then refers to the stands as "it."
+        matches "are" to "contractors," although the subject nearer the verb is the singular "engineer."
   solution: >-
     With "neither ... nor," the verb agrees with the subject closer to it. Here that is "the engineer," so the verb is singular. The closing comparison concerns the stands and needs a plural pronoun.
 
@@ -112,9 +112,9 @@
     - text: stand side by side along the river that still draw their
       reason: >-
         makes both clauses describe the eleven, leaving nothing to say in what way Harwick is "the only one."
-    - text: stands side by side along the river still to draw their
+    - text: stand side by side along the river, which still draws its
       reason: >-
-        has the numbers backward: singular for the eleven factories and plural for the one mill.
+        attaches "which" to the river, so that the river draws power from a waterwheel and "the only one" is never completed.
   solution: >-
     There are two "that" clauses, and they describe different things. The first defines the group (eleven factories that stand side by side). The second singles out a member (the only one that still draws). Find each clause's noun before choosing its verb.
 
@@ -133,36 +133,36 @@
     - text: they told them that patients' stays would have to be shortened if they wanted
       reason: >-
         still shifts "they" from one group to the other, and now places "stays" in the way as well.
-    - text: the directors were told that it would have to shorten patients' stays if it wanted
+    - text: the directors were told that patients' stays would have to be shortened if it wanted
       reason: >-
-        uses "it," for which the sentence has no sensible singular antecedent.
-    - text: each of the directors were told that they would have to shorten patients' stays in order
+        uses "it," although neither the insurers nor the directors are singular and no other noun can want anything.
+    - text: they were told that they would have to shorten their patients' stays if they wanted
       reason: >-
-        pairs the singular subject "each" with the plural "were."
+        points "they" back to the subject, "insurers," although it is the directors who have patients and hospitals.
   solution: >-
     Two plural groups are in play, so a string of plural pronouns cannot keep them apart. The same pronoun should mean the same people throughout. Look for the version that names one group and has no fault in number.
 
 - id: separate-ledgers
   difficulty: 1.1
   stem: >-
-    That the charity's three regional offices kept separate ledgers and rarely compared their figures <u>help to explain why the losses, which were small in any one year, were</u> not noticed for a decade.
+    That the charity's three regional offices kept separate ledgers and rarely compared their figures <u>help to explain why the losses, which were small in any one year,</u> were not noticed for a decade.
   key:
-    text: helps to explain why the losses, small in any one year, were
+    text: helps to explain why the losses, small in any one year,
     reason: >-
       gives the clause that serves as subject a singular verb and matches "were" to "losses."
   distractors:
     - original: true
       reason: >-
-        makes "help" agree with "offices" or "figures," which are inside the subject clause.
-    - text: help to explain why the losses, which were small in any one year, was
+        treats the two actions inside the "that" clause as two subjects, although the clause states a single fact.
+    - text: help to explain why the shortfall, small in any one year,
       reason: >-
-        has a plural verb for the subject clause and a singular verb for "losses."
-    - text: helps to explain why the losses, which were small in any one year, was
+        gives the clause a plural verb and leaves the singular "shortfall" with "were not noticed."
+    - text: helps to explain why the loss of funds, small in any one year,
       reason: >-
-        repairs the first verb but matches "was" to "year" instead of to "losses."
-    - text: help explain why the losses, being small in any one year, were
+        corrects the main verb, but the subject of "were not noticed" is now the singular "loss."
+    - text: have helped to explain why losses that were small in any one year
       reason: >-
-        keeps the plural "help"; dropping "to" is harmless but repairs nothing.
+        matches "have" to "offices" or "figures," both of which are inside the clause that serves as subject.
   solution: >-
     The subject is the entire clause "That the offices kept ... and rarely compared ...." It contains two verbs, but a single "that" makes it a single fact, and one fact "helps."
 
@@ -193,95 +193,95 @@
 - id: conductor-along-with
   difficulty: 0.0
   stem: >-
-    The orchestra's principal conductor, along with several of its longest-serving musicians, <u>have objected to the plan to sell the concert hall, whose acoustics are</u> considered the finest in the province.
+    The orchestra's principal conductor, along with several of its longest-serving musicians, <u>have objected to the plan to sell the concert hall, whose acoustics</u> are considered the finest in the province.
   key:
-    text: has objected to the planned sale of the concert hall, the acoustics of which are
+    text: has objected to the planned sale of the concert hall, whose acoustics
     reason: >-
       keeps the verb singular for "conductor" and treats the hall's "acoustics" as plural.
   distractors:
     - original: true
       reason: >-
-        counts the musicians as part of the subject, but "along with" does not make a subject plural.
-    - text: have objected to the plan to sell the concert hall, whose acoustics is
+        treats "along with" as if it were "and," giving the singular "conductor" a plural verb.
+    - text: have objected to the plan to sell the concert hall, which
       reason: >-
-        gets both verbs wrong: "conductor" is singular, and a room's "acoustics" are plural.
-    - text: has objected to the plan to sell the concert hall, whose acoustics is
+        gives "conductor" a plural verb and makes the singular "hall" the subject of "are considered."
+    - text: has objected to the plan to sell the concert hall, whose sound
       reason: >-
-        treats "acoustics" as singular, which it is only when it names the science of sound.
-    - text: are objecting to the plan to sell the concert hall, which has acoustics that are widely
+        has the right main verb, but the singular "sound" cannot be the subject of "are considered."
+    - text: are objecting to the planned sale of the concert hall, whose acoustics
       reason: >-
-        changes the tense but still gives "conductor" a plural verb.
+        matches "are" to "musicians," a noun that belongs to the aside between the commas.
   solution: >-
     Only "and" builds a plural subject. A phrase beginning with "along with" is an aside, so read "The conductor has objected." When "acoustics" means the sound qualities of a room, it is plural.
 
 - id: portuguese-tiles
   difficulty: 1.6
   stem: >-
-    Although Ines Carval has spent thirty years studying <u>Portuguese ceramics and speaks it fluently, she has never lived there</u> for more than a month at a time.
+    Although Ines Carval has spent thirty years studying <u>Portuguese ceramics and speaks its language, she has never lived there</u> for more than a month at a time.
   key:
-    text: the ceramics of Portugal and speaks Portuguese fluently, she has never lived in that country
+    text: the ceramics of Portugal and speaks its language, she has never lived there
     reason: >-
-      names both the language and the country, so nothing has to be inferred from an adjective.
+      names the country, so that both "its" and "there" have a noun to refer to.
   distractors:
     - original: true
       reason: >-
-        asks the adjective "Portuguese" to supply a language for "it" and a place for "there."
-    - text: Portuguese ceramics and speaks it fluently, she has never lived in Portugal
+        uses "its" and "there" for a country that appears only as the adjective "Portuguese."
+    - text: Portuguese ceramics and is fluent in Portuguese, she has never lived there
       reason: >-
-        names the country, but "it" still has no noun meaning the language.
-    - text: the ceramics of Portugal and speaks it fluently, she has never lived there
+        names the language but still offers no place to which "there" could refer.
+    - text: the ceramics of Portugal and is fluent in it, she has never lived there
       reason: >-
-        gives "there" a place to point to but says that she speaks Portugal.
-    - text: Portuguese ceramics, which she speaks fluently, she has never lived there
+        supplies a place for "there," but "it" then says that she is fluent in Portugal.
+    - text: Portuguese ceramics and speaks their language, she has never lived there
       reason: >-
-        attaches "which" to "ceramics," which cannot be spoken, and names no place for "there."
+        leaves "their" with only "ceramics" to refer to and "there" with no place at all.
   solution: >-
-    A pronoun needs a noun that can be put in its place. Try the substitution: she speaks what, and has lived where? "Portuguese" in "Portuguese ceramics" is an adjective describing pottery; it names neither a language nor a country.
+    A pronoun needs a noun that can be put in its place. Try the substitution: she speaks whose language, and has lived where? "Portuguese" in "Portuguese ceramics" is an adjective describing pottery; it names neither a people nor a country.
 
 - id: fraction-of-harvest
   difficulty: 0.7
   stem: >-
-    Two-thirds of the valley's olive harvest <u>is pressed within a day of picking, but only a quarter of the growers own</u> the equipment needed to bottle the oil themselves.
+    Two-thirds of the olive harvest from the valley's terraced groves <u>is pressed within a day of picking, but only a quarter of the growers own</u> the equipment needed to bottle the oil themselves.
   key:
     original: true
     reason: >-
       uses a singular verb for a portion of the harvest and a plural verb for a portion of the growers.
   distractors:
-    - text: are pressed within a day of picking, but only a quarter of the growers owns
+    - text: are pressed within a day of picking, but only a quarter of the growers own
       reason: >-
-        matches each verb to the form of the fraction instead of to the noun after "of."
-    - text: are pressed within a day of their picking, but only a quarter of the growers own
+        matches "are" to "two-thirds" or "groves," although the fraction takes its number from "harvest."
+    - text: are pressed within a day of being picked, but only one grower in four owns
       reason: >-
-        uses "are" and "their" for part of a single mass, the harvest.
-    - text: is pressed within a day of being picked, but only a quarter of the growers owns
+        gives the harvest a plural verb and leaves "themselves" with the singular "one grower."
+    - text: is pressed within a day of their being picked, but only a quarter of the growers own
       reason: >-
-        treats a quarter of the growers as singular, although they are many people and are later called "themselves."
-    - text: are pressed within a day of being picked, with only a quarter of the growers owning
+        has the right verbs but uses "their" for the singular harvest; the groves are not what is picked.
+    - text: are pressed within a day of being picked, though only a quarter of the growers own
       reason: >-
-        avoids the second verb but keeps the plural "are" for the harvest.
+        changes the conjunction harmlessly but treats a part of the singular "harvest" as plural.
   solution: >-
     A fraction takes its number from the noun that follows "of." Part of a harvest is singular, however plural "two-thirds" looks; part of a group of growers is plural, however singular "a quarter" looks.
 
 - id: dredging-and-repeal
   difficulty: 2.0
   stem: >-
-    Among the causes of the shipping boom that historians of the port have tended to overlook <u>is the dredging of the north channel, which admitted ships of deeper draft, and the repeal of the duties that were</u> levied on imported timber.
+    Among the causes of the shipping boom that historians of the port have tended to overlook <u>is the dredging of its north channel, which admitted deeper ships,</u> and the repeal of the duties levied on imported timber.
   key:
-    text: are the dredging of the north channel, which admitted ships of deeper draft, and the repeal of the duties
+    text: are the dredging of its north channel, which let in deeper ships,
     reason: >-
-      uses "are" for the two-part subject that follows, "the dredging ... and the repeal."
+      uses "are" for the two-part subject, "the dredging ... and the repeal," and "its" for the port.
   distractors:
     - original: true
       reason: >-
-        matches "is" to "the dredging" alone and ignores the second subject, "the repeal."
-    - text: is the dredging of the north channel, admitting ships of deeper draft, and the repeal of the duties
+        agrees with "dredging" alone, although the subject continues after the underline with "and the repeal."
+    - text: is the dredging of its north channel to admit deeper ships
       reason: >-
-        changes the modifier, but two subjects joined by "and" still follow a singular verb.
-    - text: are the dredging of the north channel, which admitted ships of deeper draft, and the repeal of the duties that was
+        shortens the modifier but still gives a singular verb to the dredging and the repeal.
+    - text: are the works on their north channel, which admitted deeper ships,
       reason: >-
-        fixes the main verb but says that the repeal, rather than the duties, was levied on timber.
-    - text: has been the dredging of the north channel, which admitted ships of deeper draft, and the repeal of the duties that were
+        has the plural verb that is needed, but "their" cannot refer to the singular "port."
+    - text: has been the dredging of its north channel, which let in deeper ships,
       reason: >-
-        changes the tense but keeps a singular verb for a compound subject.
+        changes the tense but not the number; two causes follow, so the verb must be plural.
   solution: >-
     "Among the causes" cannot be a subject, so the subject follows the verb. Do not stop at the first noun: after the "which" clause comes "and the repeal." The dredging and the repeal are among the causes.

@@ -25,24 +25,24 @@
 - id: each-after-plural
   difficulty: 1.0
   stem: >-
-    The three ferries that serve the outer islands <u>each carries about forty cars, but none of the docks that they use is</u> wide enough to load more than one lane at a time.
+    The three ferries that serve the outer islands <u>each carries about forty cars, but not one of the docks it uses</u> is wide enough to load more than one lane at a time.
   key:
-    text: each carry about forty cars, but not one of the docks that they use is
+    text: each carry about forty cars, but not one of the docks that they use
     reason: >-
       matches "carry" to "ferries" and "is" to "not one."
   distractors:
     - original: true
       reason: >-
-        makes the verb agree with "each," but the subject is "ferries"; here "each" only follows the subject.
-    - text: each carries about forty cars, but none of the docks it uses is
+        treats "each" as the subject, although it merely follows the real subject, the plural "ferries."
+    - text: each carries about forty cars, but none of the docks
       reason: >-
-        treats the ferries as singular in both the verb and the pronoun.
-    - text: each carry about forty cars, but not one of their docks are
+        has an acceptable second clause, but "the three ferries each" needs the plural "carry."
+    - text: each carry about forty cars, but few of the docks that they use
       reason: >-
-        has the first verb right but gives "not one" the plural "are."
-    - text: carries about forty cars each, but none of the docks that they use are
+        gets the first verb right but leaves the plural "few" as the subject of "is."
+    - text: carry about forty cars each, but not one of the docks it uses
       reason: >-
-        moves "each" out of the way, exposing the mismatch "the ferries carries."
+        moves "each" acceptably, but the singular "it" cannot stand for the three ferries.
   solution: >-
     Position matters. "Each of the ferries carries" is singular because "each" is the subject, but "the ferries each carry" is plural because "ferries" is. "None" can take either number, so that split decides nothing; "not one" is always singular.
 
@@ -58,15 +58,15 @@
     - text: nest in sandstone cliffs and whose numbers have
       reason: >-
         uses the plural "nest," but both "a species" and "parrot" are singular.
-    - text: nest in sandstone cliffs, and their numbers have
+    - text: nest in sandstone cliffs and whose population has
       reason: >-
-        uses a plural verb and a plural pronoun for a single species.
-    - text: nests in sandstone cliffs and whose numbers has
+        pairs "population" with "has" correctly but gives the single species the plural verb "nest."
+    - text: nests in sandstone cliffs, its numbers have
       reason: >-
-        carries the singular too far; the subject of the last verb is "numbers."
-    - text: nest in sandstone cliffs and the number of which have
+        has the right verbs but joins a second complete sentence to the first with only a comma.
+    - text: nests in sandstone cliffs and has numbers that are
       reason: >-
-        pairs "species" with "nest" and the singular "number" with "have."
+        agrees throughout, but "are" cannot combine with "fallen by half since" after the underline.
   solution: >-
     "Species" has the same form in the singular and the plural, so look at the word in front of it. "A species" is one thing, and it nests. The second clause has a subject of its own, "numbers," which takes a plural verb regardless of what came before.
 
@@ -112,9 +112,9 @@
     - text: without documenting the origin of their timber, they will stop buying from them
       reason: >-
         again has "they" buying from "them," with only one plural party available.
-    - text: unless the origin of their timber are documented, it will stop buying from them
+    - text: unless it can document the origin of its timber, it will stop buying from it
       reason: >-
-        sorts out the pronouns but gives the singular "origin" the plural "are."
+        uses "it" for buyer and sellers alike, although "suppliers" is plural, so the chain seems to buy from itself.
   solution: >-
     The fixed part of the sentence calls the chain "its," so the chain must remain singular. That leaves the plural pronouns free for the suppliers. Assign each action to its doer: the suppliers document, and the chain buys.
 
@@ -136,9 +136,9 @@
     - text: is not the materials it requires but the number of years that it is
       reason: >-
         uses "it," so that the criterion requires materials and is expected to last.
-    - text: have been not the materials they require but how many years each are
+    - text: have been not the materials they require but how many years they are
       reason: >-
-        has a plural verb for "criterion" and another for "each."
+        treats "criterion" as a plural, as though it were "criteria," or matches the verb to "designs."
   solution: >-
     "Criterion" is singular; its plural is "criteria." A linking verb agrees with the subject before it, not with the nouns after it, even when plurals crowd in on both sides. The things that require materials and last for years are the designs.
 
@@ -154,41 +154,41 @@
     - original: true
       reason: >-
         uses "it" for the refrigerator and then, a few words later, for the vaccine.
-    - text: they are opened so frequently in rural clinics that it spoils
-      reason: >-
-        uses "they," although only one refrigerator has been mentioned.
     - text: in rural clinics they open it so frequently that it spoils
       reason: >-
         adds a "they" that refers to no one and still uses "it" for two different things.
     - text: refrigerators in rural clinics are opened so frequently that they spoil
       reason: >-
         has a clear pronoun with the wrong meaning: the refrigerators spoil.
+    - text: it is opened so frequently in rural clinics that the vaccine spoils
+      reason: >-
+        names the vaccine too late: the opening "it," like the pronouns before it, seems to mean the vaccine and not the refrigerator.
   solution: >-
     Outside the underline, "it" and "its" mean the vaccine. A pronoun should not change its meaning partway through a sentence, so the refrigerator has to be named. Repeating a noun makes a choice longer, but that is no fault when a pronoun would mislead.
 
 - id: there-remain
   difficulty: 0.8
   stem: >-
-    Even after two rounds of negotiation, there <u>remains between the publisher and the authors' guild several disagreements, the most serious of which concerns</u> royalties on audiobooks.
+    Even after two rounds of negotiation, there <u>remains between the publisher and its authors</u> several disagreements, the most serious one concerning royalties on audiobooks.
   key:
-    text: remain between the publisher and the authors' guild several disagreements, the most serious one concerning
+    text: remain between the publisher and its authors
     reason: >-
-      matches "remain" to "several disagreements" and adds the detail in a modifying phrase.
+      matches "remain" to the delayed subject, "several disagreements," and uses "its" for the publisher.
   distractors:
     - original: true
       reason: >-
-        uses "remains," although the delayed subject is "several disagreements."
-    - text: remains between the publisher and the authors' guild several disagreements, of which the most serious concerns
+        treats "there" or "publisher" as the subject, although what remains is "several disagreements."
+    - text: remains between the publishers and their authors
       reason: >-
-        reorders the last clause but leaves the singular main verb.
-    - text: remain between the publisher and the authors' guild several disagreements, the most serious of them concerns
+        changes the number of the publishers, but the verb must agree with "several disagreements."
+    - text: has remained between the publisher and its authors
       reason: >-
-        corrects the verb but attaches a complete sentence with only a comma.
-    - text: has remained between the publisher and the authors' guild several disagreements, the most serious concerning
+        changes the tense and keeps a singular verb for the plural "disagreements."
+    - text: remain between the publisher and its authors a gulf caused by
       reason: >-
-        changes the tense but is still singular.
+        supplies a new subject, the singular "gulf," for which the plural "remain" is wrong.
   solution: >-
-    "There" is never the subject; the subject comes after the verb, and here a long prepositional phrase delays it further. Ask what remains: several disagreements remain. Then make sure that the closing words modify the sentence instead of starting a new one.
+    "There" is never the subject; the subject comes after the verb, and here a long prepositional phrase delays it further. Ask what remains: several disagreements remain. Read past the end of the underline before choosing the verb.
 
 - id: dairy-subsidies
   difficulty: 1.2
@@ -199,18 +199,18 @@
     reason: >-
       matches "suggests" to "a series," "have" to "subsidies," and "their" to "dairies."
   distractors:
-    - text: suggest that the subsidies meant to preserve small dairies has instead hastened their
+    - text: suggest that the subsidies meant to preserve small dairies have instead hastened their
       reason: >-
-        reverses both verbs, making the series plural and the subsidies singular.
-    - text: suggests that the subsidies meant to preserve small dairies has instead hastened its
+        matches "suggest" to "reports" or "ministries," although the subject is the singular "a series."
+    - text: suggest that the subsidy meant to preserve small dairies has instead hastened their
       reason: >-
-        carries the singular into the "that" clause, where both nouns are plural.
-    - text: suggest that the subsidies meant to preserve the small dairy have instead hastened their
+        keeps the inner clause consistent but gives "a series" the plural verb "suggest."
+    - text: suggests that the subsidies meant to preserve the small dairy have instead hastened their
       reason: >-
-        uses a plural verb for "a series" and leaves "their" to mean the subsidies, which were not sold.
-    - text: suggests that the subsidy meant to preserve small dairies have instead hastened their
+        has the right verbs, but with "dairy" singular, "their sale" can only be the sale of the subsidies.
+    - text: suggesting that a subsidy meant to preserve small dairies has instead hastened their
       reason: >-
-        changes the noun to "subsidy" but keeps the plural "have."
+        avoids the question of number by using a participle, which leaves "a series" with no main verb.
   solution: >-
     Three agreements are in play, each with a different noun. "A series" is one set of reports, so it suggests. Inside the "that" clause, "meant to preserve small dairies" is only a modifier, and the subject of "have hastened" is "subsidies." The things sold are the dairies.
 
@@ -232,9 +232,9 @@
     - text: is inspected twice a year, and their conditions are
       reason: >-
         uses a singular verb and then a plural pronoun for the same subject.
-    - text: have been inspected twice a year, and its condition
+    - text: are inspected twice a year, and the results are
       reason: >-
-        pairs a plural verb with a singular pronoun; only the pronoun is right.
+        removes the pronoun but keeps a plural verb for a list that "every" makes singular.
   solution: >-
     Nouns joined by "and" usually make a plural subject, but "every" or "each" in front of the list overrides that rule. "Every cable, bolt, and rivet" means every single part, so the verb is "is" and the pronoun is "its."
 
@@ -277,11 +277,11 @@
     - text: writes as clearly for newspaper readers as for colleagues and whose forecasts are
       reason: >-
         removes the pronouns but keeps the singular "writes."
-    - text: write as clearly for newspaper readers as they do for their colleagues and whose forecasts is
+    - text: write as clearly for newspaper readers as they do for colleagues, his forecasts are
       reason: >-
-        gets the first clause right but gives "forecasts" a singular verb.
-    - text: writes as clearly for newspaper readers as they do for colleagues, his forecasts being
+        corrects the "who" clause but attaches a second complete sentence with only a comma.
+    - text: has written as clearly for newspaper readers as for his colleagues and whose forecasts are
       reason: >-
-        mixes the singular "writes" with the plural "they" for the same people.
+        matches "has" and "his" to Halloran, although the clause describes the plural "economists."
   solution: >-
     Turn the sentence around: "Of those rare economists who write clearly, Halloran is one." The clause tells which economists are rare, so "who" is plural. Without that clause, "those rare economists" would point to no one. Only "the only one who" takes the singular.

@@ -25,26 +25,26 @@
 - id: percent-of-applicants
   difficulty: 0.0
   stem: >-
-    Nearly 70 percent of the electricity used by the island's hotels <u>comes from rooftop panels, but fewer than 10 percent of its private homes have</u> any solar equipment at all.
+    Nearly 70 percent of the money set aside for the foundation's scholarships <u>goes to medical students, but fewer than 10 percent of its applicants have</u> any plan to practice in a rural county.
   key:
     original: true
     reason: >-
-      uses a singular verb for a share of the electricity and a plural verb for a share of the homes.
+      uses a singular verb for a share of the money and a plural verb for a share of the applicants.
   distractors:
-    - text: come from rooftop panels, but fewer than 10 percent of its private homes has
+    - text: go to medical students, but fewer than 10 percent of its applicants have
       reason: >-
-        reverses the two verbs, making electricity plural and homes singular.
-    - text: come from rooftop panels, but fewer than 10 percent of their private homes have
+        matches "go" to "scholarships," although the percentage takes its number from "money."
+    - text: go to medical students, but fewer than 10 percent of those who apply have
       reason: >-
-        matches "come" to "hotels" and gives the homes to the hotels or panels.
-    - text: comes from rooftop panels, but fewer than 10 percent of their private homes has
+        rewords the second clause acceptably but gives a share of "the money" a plural verb.
+    - text: goes to medical students, fewer than 10 percent of the foundation's applicants have
       reason: >-
-        uses "their" for the island and a singular verb for the homes.
-    - text: come from rooftop panels, with fewer than 10 percent of private homes having
+        has the right verbs but drops "but," joining two complete sentences with only a comma.
+    - text: are awarded to medical students, but only one of every ten applicants has so far made
       reason: >-
-        rewrites the second half but keeps the plural verb for electricity.
+        treats "70 percent" as plural, although it is a share of the singular "money."
   solution: >-
-    A percentage has no number of its own; it takes the number of the noun after "of." Stop at that noun and ignore anything that modifies it. Seventy percent of the electricity comes, and ten percent of the homes have.
+    A percentage has no number of its own; it takes the number of the noun after "of." Stop at that noun and ignore anything that modifies it. Seventy percent of the money goes, and ten percent of the applicants have.
 
 - id: sensor-or-valves
   difficulty: 0.3
@@ -58,15 +58,15 @@
     - original: true
       reason: >-
         matches the verb to "sensor" or "flow," but the nearer of the two subjects is "valves."
-    - text: was responsible for the shutdown, but the plant's records is
-      reason: >-
-        uses singular verbs for two plural subjects, "valves" and "records."
-    - text: were responsible for the shutdown, but the plant's record keeping are
-      reason: >-
-        fixes the first verb and then gives the singular "record keeping" a plural one.
     - text: has been responsible for the shutdown, but the plant's records are
       reason: >-
         is still singular and also moves a finished event toward the present.
+    - text: was responsible for the shutdown, but the plant's record keeping is
+      reason: >-
+        matches "was" to "sensor" or "coolant," although the nearer of the two subjects is "valves."
+    - text: were responsible for the shutdown, the plant's records are
+      reason: >-
+        has the right verbs but drops "but," leaving two complete sentences joined by a comma.
   solution: >-
     With "either ... or," the verb agrees with the second subject. Be careful to find the head of that subject: in "the valves that regulate the flow of coolant," it is "valves," even though two singular nouns stand closer to the verb.
 
@@ -97,7 +97,7 @@
 - id: extent-of-automation
   difficulty: 1.4
   stem: >-
-    The extent to which the wages of dockworkers, warehouse clerks, and truck drivers <u>have been held down by automation remain a matter of dispute, as do</u> the number of jobs that have been lost to it.
+    The extent to which the wages of dockworkers, warehouse clerks, and truck drivers <u>have been held down by automation and remain a matter of dispute, as do</u> the number of jobs that have been lost to it.
   key:
     text: have been held down by automation remains a matter of dispute, as does
     reason: >-
@@ -105,16 +105,16 @@
   distractors:
     - original: true
       reason: >-
-        uses plural verbs for both "the extent" and "the number."
+        gives "remain" to the wages, so that "extent" has no verb, and pairs "do" with "the number."
     - text: has been held down by automation remains a matter of dispute, as does
       reason: >-
         uses "has" for "wages," the subject of the inner clause.
     - text: have been held down by automation remains a matter of dispute, as do
       reason: >-
         gets two verbs right, but the last agrees with "jobs" instead of "the number."
-    - text: has been held down by automation remain a matter of dispute, as do
+    - text: has been held down by automation and remains a matter of dispute, as does
       reason: >-
-        gets all three verbs wrong, each having been drawn to the wrong noun.
+        gives the plural "wages" two singular verbs and leaves "extent" with no verb of its own.
   solution: >-
     Three verbs have three subjects. The first verb belongs to the inner clause (wages have been held down). The second returns to the main subject (the extent remains). The third comes before its subject (as does the number).
 
@@ -133,12 +133,12 @@
     - text: their hive, the old queen and about half of the workers leave, settling
       reason: >-
         has a sound main clause but keeps the plural pronoun for the colony.
-    - text: its hive, the old queen, along with about half of the workers, leave and settle
+    - text: their hive, the old queen, along with about half of the workers, leaves and settles
       reason: >-
-        uses plural verbs for "queen"; "along with" does not add to the subject.
-    - text: its hive, the old queen and about half of the workers leaves, and they settle
+        handles "along with" correctly but calls the colony "their" after the singular verb "outgrows."
+    - text: its hive, and the old queen and about half of the workers leave and settle
       reason: >-
-        uses the singular "leaves" for a subject joined by "and."
+        has the right pronoun, but "and" extends the "When" clause, so that the sentence has no main clause.
   solution: >-
     The verb just before the underline, "outgrows," shows that the subject is "colony," so the hive is "its." After that, notice how the queen and workers are joined: "and" makes a plural subject, while "with" and "along with" do not.
 
@@ -178,15 +178,15 @@
     - original: true
       reason: >-
         uses "it" to stand for an action, "to veto individual items," when the only singular nouns available are the charter, mayor, and budget.
-    - text: done it since 1974, and the council has come to regard the budget as their
+    - text: done it since 1974, and the council has come to regard the budget as its
       reason: >-
-        keeps "done it" and calls the council "their" just after "has."
-    - text: done so since 1974, and the council have come to regard the budget as its
+        names the budget but uses "it" for the act of vetoing, which no noun in the sentence expresses.
+    - text: done so since 1974, and council members have come to regard the budget as its
       reason: >-
-        pairs the plural "have" with the singular "its" for one council.
-    - text: vetoed it since 1974, and the council has come to regard it as their
+        uses "done so" correctly but leaves the singular "its" to refer to the plural "members."
+    - text: vetoed it since 1974, and the council has come to regard it as its
       reason: >-
-        makes "it" the whole budget, not individual items, and uses "their" for the council.
+        makes "it" the whole budget or the charter, although the power in question is to veto individual items.
   solution: >-
     The pronoun "it" replaces a noun. To refer back to an action, formal English uses "do so." The second half tests a collective noun: whichever verb the council takes, the pronoun must agree, and in American usage both are singular.
 
@@ -202,22 +202,22 @@
     - text: was interviewed after the collision has since changed the account that he or she
       reason: >-
         uses "was," although "who" refers to the plural "witnesses."
-    - text: was interviewed after the collision have since changed the account that they
-      reason: >-
-        has a singular verb for "witnesses" and then turns plural.
-    - text: were interviewed after the collision having since changed the account that they
-      reason: >-
-        leaves the sentence without a main verb.
     - text: was interviewed after the collision has since changed the accounts that were
       reason: >-
         uses "was" for "witnesses" and ends with the ungrammatical "were first gave."
+    - text: was interviewed after the collision and has since changed the account that he or she
+      reason: >-
+        gives "witnesses" two singular verbs and leaves "more than one" without a main verb.
+    - text: were interviewed after the collision and have since changed the account they
+      reason: >-
+        puts both verbs inside the "who" clause, so that the sentence never reaches a main verb.
   solution: >-
     The "who" clause identifies the group from which some are drawn, so it agrees with "witnesses." The main subject is "more than one," which by convention takes a singular verb even though its meaning is plural. A plural verb followed closely by a singular one is therefore correct.
 
 - id: ones-and-those
   difficulty: 0.7
   stem: >-
-    The tomatoes that the cooperative ships to supermarkets are picked while still green, whereas <u>that sold at its own stand is left on the vine until they are</u> fully ripe.
+    The tomatoes that the cooperative ships to supermarkets are picked while still green, whereas <u>that sold at its own stand is left on the vine until it is</u> fully ripe.
   key:
     text: those sold at its own stand are left on the vine until they are
     reason: >-
@@ -225,23 +225,23 @@
   distractors:
     - original: true
       reason: >-
-        uses the singular "that" and "is" for tomatoes and then switches to "they."
-    - text: that sold at their own stand is left on the vine until it is
-      reason: >-
-        is consistently singular about a plural noun and calls the cooperative "their."
+        uses the singular "that," although the noun it replaces is the plural "tomatoes."
     - text: they are sold at its own stand and left on the vine until
       reason: >-
         uses "they," which means the very tomatoes that were shipped green.
     - text: those sold at their own stand are left on the vine until
       reason: >-
         uses "their," which gives the stand to the supermarkets or to the tomatoes.
+    - text: the one sold at their own stand is left on the vine until it is
+      reason: >-
+        shrinks the second batch to a single tomato and calls the singular cooperative "their."
   solution: >-
     "They" refers to the same things already mentioned, while "those" introduces other things of the same kind. The sentence contrasts two different batches, so it needs "those." The cooperative "ships," so it is singular and the stand is "its."
 
 - id: compound-abstract
   difficulty: 1.0
   stem: >-
-    The speed with which the new bank approved loans and the readiness of its officers to visit customers at home <u>was admired even by its competitors, several of which has</u> since adopted the same practices.
+    The speed with which the new bank approved loans and the readiness of its officers to visit customers at home <u>was admired even by its competitors, several of which have</u> since adopted the same practices.
   key:
     text: were admired even by its competitors, several of which have
     reason: >-
@@ -249,39 +249,39 @@
   distractors:
     - original: true
       reason: >-
-        uses singular verbs for both a compound subject and the plural "several."
-    - text: was admired even by its competitors, several of which have
-      reason: >-
-        corrects the second verb but overlooks the "and" that joins "speed" to "readiness."
-    - text: were admired even by their competitors, several of them have
-      reason: >-
-        splices on a full sentence and changes the bank's pronoun to "their."
+        uses a singular verb, although the subject has two parts, "the speed" and "the readiness."
     - text: was admired even by its competitors, and several have
       reason: >-
         has a sound second clause but still gives two subjects a singular verb.
+    - text: were admired even by its competitors, several of which are
+      reason: >-
+        has the plural main verb, but "are" cannot combine with "since adopted" after the underline.
+    - text: has been admired even by its rivals, one of which has
+      reason: >-
+        changes the tense but still gives a singular verb to two subjects joined by "and."
   solution: >-
     Reduce each long phrase to its head noun: the speed and the readiness. Each is singular, and so is the nearest noun, "home," but two subjects joined by "and" take a plural verb. The length of the first phrase is what hides the conjunction.
 
 - id: rival-chemists
   difficulty: 1.9
   stem: >-
-    The letters exchanged by the two chemists show that each believed <u>the other to have stolen their ideas and that neither were</u> willing to let a third party examine the laboratory notebooks.
+    The letters exchanged by the two chemists show that each man believed <u>that the other had stolen their ideas and that neither</u> was willing to let a third party examine the laboratory notebooks.
   key:
-    text: that the other had stolen his ideas and that neither man was
+    text: that the other had stolen his ideas and that neither one
     reason: >-
       keeps "each," "his," and "neither ... was" singular throughout.
   distractors:
     - original: true
       reason: >-
-        uses "their" for the singular "each" and "were" for the singular "neither."
-    - text: that the other had stolen his ideas and that neither of them were
+        uses the plural "their" for "each man," so that the ideas seem to belong to both chemists.
+    - text: that the other had stolen his ideas and that the two of them
       reason: >-
-        corrects the pronoun but lets "them" pull the verb into the plural.
-    - text: each other to have stolen his ideas and that neither was
+        has the right possessive, but the plural "the two of them" cannot be the subject of "was."
+    - text: each other to have stolen ideas and that neither of them
       reason: >-
-        uses "each other," which needs a plural subject, after the singular "each."
-    - text: that they had stolen each other's ideas and that neither were
+        mixes two reciprocal patterns, producing "each man believed each other."
+    - text: that their ideas had been stolen by the other and that both
       reason: >-
-        has each man believing in his own guilt and keeps "neither were."
+        uses "their" for "each man" and makes the plural "both" the subject of "was willing."
   solution: >-
     Two people are involved, but "each" and "neither" consider them one at a time, and both words are singular. The reciprocal idea is expressed either as "they suspected each other" or as "each suspected the other"; the two patterns cannot be mixed.

@@ -25,26 +25,26 @@
 - id: attached-to-report
   difficulty: 0.4
   stem: >-
-    Attached to the auditor's report <u>was a list of the missing invoices and a letter in which the treasurer explains</u> why she approved the payments without them.
+    Attached to the auditor's report on the two clinics <u>was a list of their missing invoices, arranged by date,</u> and a letter in which the treasurer explains why she approved the payments.
   key:
-    text: were a list of the missing invoices and a letter from the treasurer explaining
+    text: were a list of their missing invoices, sorted by date,
     reason: >-
-      uses a plural verb for the two things that were attached.
+      uses a plural verb for the list and the letter, and "their" for the clinics.
   distractors:
     - original: true
       reason: >-
-        matches "was" to "report" or to "a list" alone, though the subject is a list and a letter.
-    - text: was a list of the missing invoices and a letter in which the treasurer explained
+        agrees with "a list" alone, although the subject continues after the underline with "and a letter."
+    - text: was a dated list of the invoices they had mislaid
       reason: >-
-        adjusts the last verb but leaves a singular verb before a compound subject.
-    - text: were a list of the missing invoices, as well as a letter in which the treasurer explains
+        rewords the first item but keeps a singular verb for the two things that were attached.
+    - text: were a list of the invoices that it had mislaid
       reason: >-
-        uses "were" after changing "and" to "as well as," which leaves only the singular "list" as subject.
-    - text: is a list of the missing invoices and a letter where the treasurer explains
+        has the plural verb, but "it" cannot mean the two clinics and so says that the report mislaid them.
+    - text: is a list, arranged by date, of their missing invoices
       reason: >-
-        is still singular and uses "where" for a letter.
+        changes the tense but not the number: a list and a letter "are" attached.
   solution: >-
-    The sentence is inverted, so restore the usual order: a list and a letter were attached to the report. When choices vary both the verb and the connector, judge them together. "And" calls for a plural verb, and "as well as" does not.
+    The sentence is inverted, so restore the usual order: a list and a letter were attached to the report. The second half of the subject lies beyond the underline, so read to the end before choosing the verb.
 
 - id: company-and-its-rivals
   difficulty: 0.1
@@ -55,42 +55,42 @@
     reason: >-
       uses "its" for the company and "their" for the rivals.
   distractors:
-    - text: the company expects their rivals to introduce versions of their own and that their
-      reason: >-
-        calls the company "their," contradicting the opening "its," and pairs an infinitive with a clause.
-    - text: the company expects that each of their rivals will introduce their own version and that their
-      reason: >-
-        uses "their" for two singular nouns, "company" and "each."
     - text: they expect that each of their rivals will introduce its own version and that their
       reason: >-
         names no company at all, so neither "they" nor the opening "its" has an antecedent.
     - text: the company expects that each of its rivals will introduce its own version and that their
       reason: >-
         ends with "their," which seems to predict that the rivals' share will shrink.
+    - text: the company's managers expect rivals to introduce versions of their own and that their
+      reason: >-
+        leaves the opening "its" without a noun and pairs the infinitive "to introduce" with a "that" clause.
+    - text: its rivals are expected to introduce versions of their own, so that their
+      reason: >-
+        never names the company to which "its" refers, and says that the rivals' share will shrink.
   solution: >-
     A pronoun may come before its noun, as the opening "its" does, but the noun must then appear, and every later pronoun for it must also be singular. The party whose share will shrink is the company that has lost its patent.
 
 - id: ten-years-is
   difficulty: 0.8
   stem: >-
-    Many of the tenants have complained that thirty days <u>are too short a time in which to find new apartments, and the city's housing office, which has received dozens of their letters, agree</u>.
+    Many of the tenants have complained that thirty days <u>are too little time to move, and the housing office, after dozens of letters, agrees</u> with them.
   key:
-    text: is too little time to find new apartments, and the city's housing office, having received dozens of their letters, agrees
+    text: is too little time to move, and the housing office, after dozens of letters, agrees
     reason: >-
       treats the period as one amount and matches "agrees" to "office."
   distractors:
     - original: true
       reason: >-
-        treats one period as thirty separate things and matches "agree" to "letters."
-    - text: is too short a time in which to find new apartments, and the city's housing office, which has received dozens of their letters, agree
+        treats "thirty days" as separate days, although the sentence judges the period as a single amount.
+    - text: is too little time to move, the housing office, after reading dozens of letters, agrees
       reason: >-
-        corrects the first verb but leaves "office" with the plural "agree."
-    - text: are too short a time in which to find new apartments, and the city's housing office, which have received dozens of their letters, agrees
+        has the right verbs but drops "and," joining two complete sentences with only a comma.
+    - text: are too short a time to move, and housing officials, after dozens of letters, agree
       reason: >-
-        keeps "are" and gives the office one plural verb and one singular.
-    - text: is too short a time in which to find new apartments, and the city's housing office, which have received dozens of its letters, agree
+        pairs "officials" with "agree" correctly but gives a plural verb to a single period of time.
+    - text: is too little time to move, and the housing office, after dozens of their letters, agree
       reason: >-
-        uses two plural verbs for the office and "its" for the tenants.
+        treats the period as one amount but matches "agree" to "letters" instead of to "office."
   solution: >-
     A sum of money, a distance, or a period of time is singular when it is thought of as one quantity: thirty days is not long. The last verb is far from its subject, so remove the modifier between the commas and read "the office agrees."
 
@@ -121,7 +121,7 @@
 - id: they-no-antecedent
   difficulty: 0.2
   stem: >-
-    In the Dutch flower trade, <u>they sell many blooms at auctions where the price starts high and falls until someone accepts them</u>.
+    In the Dutch flower trade, <u>they sell many blooms at auctions where prices start high and fall until buyers accept them</u>.
   key:
     text: many blooms are sold at auctions in which the price starts high and falls until a buyer accepts it
     reason: >-
@@ -129,16 +129,16 @@
   distractors:
     - original: true
       reason: >-
-        opens with a "they" that refers to no one and ends with "them" for the singular "price."
+        opens with a "they" that refers to no one; the sentence mentions a trade but no traders.
     - text: they sell many blooms at auctions where the price starts high and falls until someone accepts it
       reason: >-
-        corrects the last pronoun but keeps a "they" that has no antecedent.
-    - text: it sells many blooms at auctions where prices start high and fall until someone accepts it
+        uses "it" correctly for the price but opens with a "they" that has no antecedent.
+    - text: it sells many blooms at auctions in which the price starts high and falls until a buyer accepts it
       reason: >-
-        uses one "it" with no doer to refer to and another for the plural "prices."
-    - text: many blooms sell at auctions where the price starts high and falls until they accept it
+        makes "it" the seller, but "trade" names the setting and cannot sell in itself.
+    - text: many blooms are sold at auctions in which the price starts high and falls until they accept it
       reason: >-
-        uses "they," whose only possible antecedents are the blooms and the auctions.
+        leaves "they" with only "blooms" and "auctions" to refer to, and neither can accept a price.
   solution: >-
     Conversation allows a loose "they" for people in general, but edited prose does not. Each pronoun needs a noun in the sentence, and "trade" names an activity, not traders. A passive verb is a good solution when the doers do not matter.
 
@@ -160,16 +160,16 @@
     - text: carry instruments for measuring the height of the sea to within a few centimeters, has
       reason: >-
         reverses the numbers of both verbs.
-    - text: carries an instrument for measuring the height of the sea to within a few centimeters, having
+    - text: carries instruments that measure sea level to within a few centimeters, having
       reason: >-
-        gets the inner clause right but leaves "satellites" with no main verb.
+        closes the "which" clause correctly but turns the main verb into a participle, leaving a fragment.
   solution: >-
     The commas mark off a clause with its own subject, the singular "each." Once the second comma closes that clause, the sentence returns to its plural subject. The word "together" after the underline confirms that the main verb concerns both satellites.
 
 - id: not-only-but-also-subject
   difficulty: 1.1
   stem: >-
-    Not only the paintings in the east gallery but also the carved ceiling above them <u>were damaged by the leak, and the cost of restoring it and them are</u> expected to exceed the museum's insurance.
+    Not only the paintings in the east gallery but also the carved ceiling above them <u>were damaged by the leak, and the costs of restoration are</u> expected to exceed the museum's insurance.
   key:
     text: was damaged by the leak, and the cost of restoration is
     reason: >-
@@ -177,16 +177,16 @@
   distractors:
     - original: true
       reason: >-
-        treats "not only ... but also" as though it were "and," and gives "cost" a plural verb.
+        treats "not only ... but also" as if it were "and"; the verb must agree with "ceiling."
     - text: were damaged by the leak, and the cost of restoring them is
       reason: >-
-        corrects the second verb, but the first must agree with "ceiling."
-    - text: was damaged by the leak, and the cost of restoring them are
+        pairs "cost" with "is" correctly, but the first verb must agree with "ceiling."
+    - text: was damaged by the leak, the cost of restoring all of them is
       reason: >-
-        has the first verb right but lets "them" control the second.
-    - text: were damaged by the leak, and the costs of restoration is
+        has the right verbs but drops "and," leaving two complete sentences joined by a comma.
+    - text: have been damaged by the leak, and the cost of restoration is
       reason: >-
-        uses a plural verb for "ceiling" and a singular one for "costs."
+        changes the tense but matches the verb to "paintings" or "them" instead of to "ceiling."
   solution: >-
     Although "not only X but also Y" means that both were affected, it follows the same rule as "either ... or": the verb agrees with Y. The head of Y is "ceiling"; the plural "them" beside the verb is only the object of "above."
 
@@ -202,22 +202,22 @@
     - original: true
       reason: >-
         treats published figures as singular in both the verb and the pronoun.
-    - text: is misleading, critics say, because they omit
+    - text: misleads the public, critics say, by leaving out
       reason: >-
-        pairs a singular verb with a plural pronoun for the same noun.
-    - text: are misleading, critics say, because they omits
+        needs no pronoun but treats the published figures as singular, as though "statistics" named the field.
+    - text: has been misleading, critics say, in omitting
       reason: >-
-        has the right main verb and pronoun but follows "they" with "omits."
-    - text: has been misleading, critics say, because of omitting
+        matches "has" to "ministry" or "safety" instead of to the plural "statistics."
+    - text: are misleading, critics say, they omit
       reason: >-
-        changes the tense but keeps a singular verb.
+        has the plural verb and pronoun but drops "because," joining two sentences with a comma.
   solution: >-
     "Statistics" is singular when it names the field of study and plural when it means figures. Things that a ministry publishes are figures. The singular verb "publishes," which belongs to "ministry," and the singular noun "safety" both nudge the ear the wrong way.
 
 - id: seabird-wingspan
   difficulty: 1.7
   stem: >-
-    Although the wingspan of the extinct seabird was nearly twice <u>those of any living albatross, their bones were so thin that it</u> probably weighed little more than a large swan.
+    Although the wingspan of the extinct seabird was nearly twice <u>those of any living albatross, its bones were so thin that the bird</u> probably weighed little more than a large swan.
   key:
     text: that of any living albatross, its bones were so thin that the bird
     reason: >-
@@ -225,7 +225,7 @@
   distractors:
     - original: true
       reason: >-
-        uses "those" for the singular "wingspan" and "their" for a single bird.
+        has a sound main clause but uses the plural "those" for the singular "wingspan."
     - text: those of any living albatross, its bones were so thin that it
       reason: >-
         keeps the plural "those," though any one albatross has one wingspan.
@@ -265,7 +265,7 @@
 - id: subject-complement-trap
   difficulty: 2.0
   stem: >-
-    What has most puzzled historians of the expedition <u>are not the route its leaders chose but the reasons for them ignoring</u> the advice of every guide they hired.
+    What has most puzzled historians of the expedition <u>are not the routes that its leaders chose but their reasons for ignoring</u> the advice of every guide they hired.
   key:
     text: is not the route that its leaders chose but their reasons for ignoring
     reason: >-
@@ -273,15 +273,15 @@
   distractors:
     - original: true
       reason: >-
-        uses "are," though "has" has already made the subject singular, and writes "them ignoring" for "their ignoring."
-    - text: are not the route its leaders chose but their reasons for ignoring
-      reason: >-
-        makes the verb agree with "reasons," which follows it, instead of with the subject.
+        matches "are" to the plural nouns after it, although "what has puzzled" is marked as singular.
     - text: is not the route their leaders chose but their reasons for ignoring
       reason: >-
         uses "their leaders," making them the leaders of the historians.
     - text: have been not the route its leaders chose but their reasons for ignoring
       reason: >-
         changes the tense but again uses a plural verb for a singular subject.
+    - text: are not the routes its leaders chose but their reason for ignoring
+      reason: >-
+        lets the plural "routes" choose the verb, although the subject is the singular "what" clause.
   solution: >-
     A "what" clause can be a subject, and its own verb shows its number: "what has puzzled" is singular. The linking verb must follow suit even if a plural comes after it. Then sort the pronouns: the expedition is "it," and the leaders are "they."

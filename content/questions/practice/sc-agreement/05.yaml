@@ -25,7 +25,7 @@
 - id: both-and-neither
   difficulty: 0.3
   stem: >-
-    Two translations of the epic appeared last year, but neither of them <u>capture the rhythm of the original, and both omits</u> the long list of ships with which the poem ends.
+    Two translations of the epic appeared last year, but neither of them <u>capture the rhythm of the original, and both omit</u> the long list of ships with which the poem ends.
   key:
     text: conveys the original's rhythm, and each leaves out
     reason: >-
@@ -33,16 +33,16 @@
   distractors:
     - original: true
       reason: >-
-        has the numbers backward, making "neither" plural and "both" singular.
-    - text: capture the rhythm of the original, and both omit
+        matches "capture" to "them," although the subject is the singular "neither."
+    - text: convey the original's rhythm, and each leaves out
       reason: >-
-        lets "them" control the first verb, whose subject is "neither."
-    - text: captures the rhythm of the original, and both omits
+        treats "each" correctly but gives the equally singular "neither" a plural verb.
+    - text: captures the rhythm of the original, both omit
       reason: >-
-        has the first verb right but treats "both" as singular.
-    - text: capture the rhythm of the original, and each omit
+        has the right verbs but drops "and," joining two complete clauses with only a comma.
+    - text: have conveyed the original's rhythm, and both leave out
       reason: >-
-        gives plural verbs to two singular pronouns.
+        changes the tense but still takes its number from "them" instead of from "neither."
   solution: >-
     Three pronouns can refer to a pair. "Both" takes the two together and is plural. "Neither" and "each" take them one at a time and are singular, even when "of them" stands between the pronoun and its verb.
 
@@ -58,22 +58,22 @@
     - text: measure how moist the soil is have allowed growers to cut their
       reason: >-
         makes the main verb agree with "sensors" instead of "spread."
-    - text: measures how moist the soil is has allowed growers to cut their
-      reason: >-
-        uses "measures," which would mean that the spread does the measuring.
-    - text: measures how moist the soil is have allowed growers to cut its
-      reason: >-
-        reverses both verbs and uses a singular pronoun for the growers.
     - text: measure how moist the soil is, allowing growers to cut their
       reason: >-
         gives "spread" no verb, so the sentence is a fragment.
+    - text: measures how moist the soil is has allowed growers to cut their
+      reason: >-
+        matches "measures" to "spread," although it is the plural sensors that do the measuring.
+    - text: measure how moist the soil is and allow growers to cut their
+      reason: >-
+        puts both verbs inside the "that" clause, leaving the subject "spread" without a main verb.
   solution: >-
     Two verbs stand close together but have different subjects. Decide by meaning which noun does what: the sensors measure, and their spread has allowed the savings. A plural verb followed by a singular verb is exactly what the sentence needs.
 
 - id: whose-job-it-is
   difficulty: 0.9
   stem: >-
-    The inspectors whose job <u>it is to certify the city's elevators has fallen so far behind that some of them has</u> not been examined in four years.
+    The inspectors whose job <u>it is to certify the city's elevators has fallen so far behind that one elevator has</u> not been examined in four years.
   key:
     text: is to certify the city's elevators have fallen so far behind that some elevators have
     reason: >-
@@ -81,16 +81,16 @@
   distractors:
     - original: true
       reason: >-
-        uses "has" for both "inspectors" and "some of them."
+        matches "has fallen" to "job" or "it," although the main subject is the plural "inspectors."
     - text: it is to certify the city's elevators has fallen so far behind that some of them have
       reason: >-
         still matches the main verb to "job" instead of "inspectors."
-    - text: are to certify the city's elevators have fallen so far behind that some of them have
-      reason: >-
-        uses "are" for the singular "job."
     - text: it is to certify the city's elevators have fallen so far behind that it has
       reason: >-
         ends with an "it" that could mean only the job or the city.
+    - text: is to certify the city's elevators and who have fallen so far behind that some have
+      reason: >-
+        adds a second relative clause, which leaves "the inspectors" without a main verb.
   solution: >-
     "Whose job is" and "whose job it is" are both correct, so that split is a decoy. The "whose" clause ends at "elevators," and the next verb returns to the main subject, "inspectors." Repeating "elevators" keeps the reader from thinking that the inspectors await examination.
 
@@ -121,7 +121,7 @@
 - id: much-of-what
   difficulty: 1.0
   stem: >-
-    Much of what is known about the customs of the river villages <u>come from the journals of two fur traders, neither of whom were</u> able to speak the local language.
+    Much of what is known about the customs of the river villages <u>come from the journals of two fur traders, neither of them</u> able to speak the local language.
   key:
     text: derives from journals kept by two fur traders, neither of them
     reason: >-
@@ -129,23 +129,23 @@
   distractors:
     - original: true
       reason: >-
-        uses plural verbs for both "much" and "neither."
+        matches "come" to "customs" or "villages," although the subject is the singular "much."
     - text: come from the journals of two fur traders, neither of whom was
       reason: >-
-        corrects the second verb but matches the first to "customs" or "villages."
-    - text: comes from the journals of two fur traders, neither of whom were
-      reason: >-
-        corrects the first verb but treats "neither" as plural.
+        gives "neither" a singular verb but matches the main verb to "customs" or "villages."
     - text: comes from the journals of two fur traders, neither of them was
       reason: >-
         has both verbs in the singular but creates a comma splice.
+    - text: derive from journals kept by two fur traders who were not
+      reason: >-
+        has a sound closing clause but gives the singular "much" the plural verb "derive."
   solution: >-
     "Much" is always singular, and so is "neither." The trap is the choice that has both singular verbs but changes "whom" to "them," turning the ending into a separate sentence. "Neither of them able to speak," with no verb at all, is a proper modifier.
 
 - id: not-x-but-y-subject
   difficulty: 1.4
   stem: >-
-    It is the interest payments on the stadium, and not the salary of any player, that <u>has pushed the club into deficit and now threatens their</u> place in the league.
+    It is the interest payments on the stadium, and not the salary of any player, that <u>has pushed the club into deficit and now threatens its</u> place in the league.
   key:
     text: have driven the club into deficit and now endanger its
     reason: >-
@@ -153,47 +153,47 @@
   distractors:
     - original: true
       reason: >-
-        makes the verbs agree with "salary," the very thing ruled out, and calls the club "their."
-    - text: has pushed the club into deficit and now threatens its
+        matches both verbs to "it" or "salary," although the real subject is the plural "payments."
+    - text: has driven the club into deficit, thereby endangering its
       reason: >-
-        corrects the pronoun but keeps two singular verbs.
-    - text: have pushed the club into deficit and now threatens its
+        turns the second verb into a modifier but leaves "has" with the plural "payments."
+    - text: have pushed the club into deficit and now threaten their
       reason: >-
-        makes the first verb plural but not the second, although they share a subject.
-    - text: has pushed the club into deficit, now threatening their
+        has the right verbs, but "their" points to the payments instead of to the singular club.
+    - text: is pushing the club into deficit and threatening its
       reason: >-
-        keeps a singular verb and a plural pronoun, and both are wrong.
+        changes the tense and agrees with the negated "salary," which does not govern the verb.
   solution: >-
     In "It is X that ...," the verb after "that" agrees with X, not with "it." When X is followed by "and not Y," the negated noun is ignored. The real subject of both verbs is therefore the plural "payments."
 
 - id: merged-banks
   difficulty: 0.0
   stem: >-
-    Although the two banks have merged, <u>each still issues its own cards and maintains its</u> own network of cash machines, to the confusion of many customers.
+    Although the two banks have merged, <u>each still issues its own cards</u> and maintains its own network of cash machines, to the confusion of many customers.
   key:
     original: true
     reason: >-
-      treats "each" as singular in both verbs and both pronouns.
+      supplies the singular subject that "maintains its," after the underline, requires.
   distractors:
-    - text: each still issue their own cards and maintain their
+    - text: both still issue their own cards
       reason: >-
-        treats "each" as plural throughout.
-    - text: each of them still issues their own cards and maintains their
+        is consistent in itself, but the plural "both" cannot go on to "maintains its."
+    - text: they each still issue their own cards
       reason: >-
-        has singular verbs but plural pronouns for the same subject.
-    - text: both of them still issues their own cards and maintains their
+        has the plural subject "they," which "each" does not change, so "maintains" fails to agree.
+    - text: separate cards are still issued by each
       reason: >-
-        gives the plural "both" singular verbs.
-    - text: they each still issue their own cards and maintains its
+        makes "cards" the subject, leaving "maintains" with no singular subject that makes sense.
+    - text: the two of them still issue separate cards
       reason: >-
-        begins correctly in the plural and then shifts to the singular.
+        avoids a possessive but gives the singular verb "maintains" the plural subject "the two."
   solution: >-
-    The clause can be written in the singular with "each" or in the plural with "both" or "they each." Whichever subject a choice adopts, all four dependent words, two verbs and two pronouns, must follow it.
+    A clause like this can be written in the singular with "each" or in the plural with "both" or "they each." The words after the underline, "maintains its," have already made the choice, so the subject must be "each."
 
 - id: means-singular
   difficulty: 1.1
   stem: >-
-    Every means of reaching the stranded climbers <u>have been tried, but the weather, together with the loose rock on the upper slopes, have</u> so far defeated the rescue teams.
+    Every means of reaching the stranded climbers <u>have been tried, but the weather and the loose rock on the upper slopes have</u> so far defeated the rescue teams.
   key:
     text: has been attempted, but bad weather and the loose rock of the upper slopes have
     reason: >-
@@ -201,16 +201,16 @@
   distractors:
     - original: true
       reason: >-
-        treats "every means" as plural and lets "together with" make "weather" plural.
+        handles the compound subject correctly but treats "every means" as plural because it ends in "s."
     - text: have been tried, but the weather, together with the loose rock on the upper slopes, has
       reason: >-
-        corrects the second verb but is misled by the "s" of "means."
-    - text: has been tried, but the weather, together with the loose rock on the upper slopes, have
+        treats "together with" correctly as an aside but is misled by the "s" of "means."
+    - text: has been tried, but the weather, together with the loose rocks on the upper slopes, have
       reason: >-
-        corrects the first verb but counts the rock as part of the second subject.
-    - text: has been tried, but the weather and the loose rock on the upper slopes has
+        corrects the first verb but treats "together with" as if it were "and."
+    - text: were attempted, but bad weather, along with loose rock higher up, has
       reason: >-
-        changes the connector to "and" but then uses a singular verb.
+        treats "along with" correctly but gives the singular "every means" the plural "were."
   solution: >-
     "Means" can be singular or plural, and the word before it decides: "all means have," but "every means has." In the second clause the right verb depends on the connector, so read each choice as a whole instead of choosing between "has" and "have" in advance.
 
@@ -232,9 +232,9 @@
     - text: the cathedral was so damp that it began to grow mold, and it
       reason: >-
         makes the cathedral grow the mold and demand the return.
-    - text: being so damp that it began to grow mold, they
+    - text: it was so damp there that mold began to grow on them, and they
       reason: >-
-        has a plural "they" with no antecedent, described as damp.
+        uses "them" and "they," although the tapestry and the museum are both singular.
   solution: >-
     Three singular nouns come before the underline, and any of them could be "it." A reader may be able to puzzle out the meaning, but a pronoun that changes its reference within one sentence is an error. Use nouns until only one candidate is left.
 
@@ -265,23 +265,23 @@
 - id: whoever-subject
   difficulty: 2.1
   stem: >-
-    The founder's will leaves the vineyard to <u>whichever of her grandchildren are the first to complete a degree in agriculture, provided that they agree</u> to live on the property.
+    The founder's will leaves the vineyard to <u>whichever of her grandchildren first earns a degree in farming, provided that they</u> agrees to live on the property.
   key:
-    text: the first of her grandchildren to complete a degree in agriculture, provided that this heir agrees
+    text: whichever grandchild first earns a farming degree, provided that this heir
     reason: >-
-      keeps every word that refers to the one heir in the singular.
+      names one heir and supplies the singular subject that "agrees" requires.
   distractors:
     - original: true
       reason: >-
-        uses "are" and "they," although only one grandchild can be first.
-    - text: whichever of her grandchildren are the first to complete a degree in agriculture, provided that he or she agrees
+        shifts from one heir to "they," which cannot be the subject of the singular "agrees."
+    - text: whomever among her grandchildren first earns a farming degree, provided that he or she
       reason: >-
-        corrects the pronoun but lets "grandchildren" control the verb, whose subject is "whichever."
-    - text: whichever of her grandchildren is the first to complete a degree in agriculture, provided that it agrees
+        uses the object form "whomever," although the pronoun is the subject of "earns."
+    - text: the first of her grandchildren to earn a degree in farming, provided that it
       reason: >-
-        has the right verb but uses "it," which can refer only to the will, the vineyard, or the degree.
-    - text: whomever of her grandchildren is the first to complete a degree in agriculture, provided that he or she agree
+        agrees in number, but "it" points to the vineyard, the will, or the degree instead of to a person.
+    - text: those of her grandchildren who first earn farming degrees, provided that these heirs
       reason: >-
-        uses the object form "whomever" as the subject of "is."
+        is plural throughout and so clashes with the singular verb "agrees" after the underline.
   solution: >-
     The vineyard goes to one person, so the verbs and pronouns must be singular despite the nearby "grandchildren." The preposition "to" makes "whomever" tempting, but its object is the whole clause; inside that clause the pronoun is a subject.

@@ -25,26 +25,26 @@
 - id: with-promotion-come
   difficulty: 0.6
   stem: >-
-    With each promotion in the diplomatic service <u>comes a larger salary, a better residence, and new duties, few of which is</u> described in any official handbook.
+    With each promotion in the diplomatic service <u>comes a better residence, usually one with its own staff,</u> and a set of duties that no official handbook describes.
   key:
-    text: come a larger salary, a better residence, and new duties, few of them
+    text: come a better residence, usually one with its own staff,
     reason: >-
-      uses a plural verb for the three-part subject and ends with a verbless modifier.
+      uses a plural verb for the two-part subject, "a better residence ... and a set of duties."
   distractors:
     - original: true
       reason: >-
-        matches "comes" to "promotion" and gives the plural "few" a singular verb.
-    - text: comes a larger salary, a better residence, and new duties, few of which are
+        agrees with "promotion" or "residence," although the subject continues with "and a set of duties."
+    - text: comes a better residence, which usually has its own staff,
       reason: >-
-        corrects the last verb but still uses a singular verb for three things.
-    - text: come a larger salary, a better residence, and new duties, few of which is
+        rewords the modifier but keeps a singular verb for two things joined by "and."
+    - text: there comes a better residence, usually with its own staff,
       reason: >-
-        corrects the first verb but leaves "few ... is."
-    - text: comes a larger salary, a better residence, and new duties rarely
+        adds "there," which is never the subject; the residence and the duties still need a plural verb.
+    - text: come better residences, usually each has its own staff,
       reason: >-
-        drops the last clause but keeps the singular "comes."
+        has the plural verb but drops a complete sentence into the middle of the subject with only commas.
   solution: >-
-    "Each promotion" looks like a singular subject, but it is the object of "with." The true subject follows the verb: a salary, a residence, and duties come with each promotion. "Few" is always plural.
+    "Each promotion" looks like a singular subject, but it is the object of "with." The true subject follows the verb and runs past the underline: a residence and a set of duties come with each promotion.
 
 - id: pair-of-falcons
   difficulty: -0.6
@@ -73,7 +73,7 @@
 - id: whether-clause-subject
   difficulty: 0.9
   stem: >-
-    Whether the two drugs, which are often prescribed together, interact in ways that harm the kidneys <u>have never been established, since the trials that tested them was</u> too small to detect rare effects.
+    Whether the two drugs, which are often prescribed together, interact in ways that harm the kidneys <u>have never been established, since the only trial of them was</u> too small to detect rare effects.
   key:
     text: has never been established, since the trials conducted on them were
     reason: >-
@@ -81,16 +81,16 @@
   distractors:
     - original: true
       reason: >-
-        matches the main verb to "drugs" or "kidneys" and gives "trials" a singular verb.
+        matches "have" to "drugs" or "kidneys," although the subject is the whole "whether" clause.
     - text: have never been established, since the trials that tested them were
       reason: >-
-        corrects the second verb but leaves a plural verb for a single question.
-    - text: has never been established, since each of the trials that tested them were
+        pairs "trials" with "were" correctly but uses a plural verb for a single question.
+    - text: are questions still open, since each of the trials was
       reason: >-
-        has the main verb right but follows "each" with "were."
-    - text: have never been established, the trials that tested it being
+        treats the single question introduced by "whether" as if it were several.
+    - text: has never been established, each of the trials conducted on them was
       reason: >-
-        keeps the plural verb for the subject clause.
+        has the right verbs but drops "since," joining two complete sentences with only a comma.
   solution: >-
     The thing that has never been established is a question, expressed by the whole clause from "whether" to "kidneys." A clause used as a subject is singular. "The two drugs" already has its verb, "interact," inside that clause.
 
@@ -130,15 +130,15 @@
     - original: true
       reason: >-
         uses a plural verb and pronoun, following the sense of "many" instead of its grammar.
-    - text: were at first dismissed by investors, who could see no market for it, as
-      reason: >-
-        corrects the pronoun but leaves the verb plural.
     - text: was at first dismissed by investors, who could see no market for them, as
       reason: >-
         uses "them," which can refer only to the industries or the investors.
-    - text: have at first been dismissed by investors, seeing no market, as
+    - text: were at first dismissed by investors, who could see no likely market, as
       reason: >-
-        removes the pronoun but still uses a plural verb.
+        avoids the pronoun but gives a plural verb to "many an invention," which is singular.
+    - text: have at first been dismissed by investors, who saw no market, as
+      reason: >-
+        matches "have" to "many" or "industries," although "many an invention" takes the singular.
   solution: >-
     "Many a" means the same as "many" but is followed by a singular noun and takes singular verbs and pronouns. The fixed ending, "a curiosity," confirms the number. The plural "industries" just before the verb belongs to the "that" clause.
 
@@ -151,18 +151,18 @@
     reason: >-
       uses "its" for the board and plural forms for the members.
   distractors:
-    - text: their members have been saying that they expect
+    - text: their members have said that they expect
       reason: >-
-        calls the board "their" just after the singular "has approved."
-    - text: their members has been saying that it expects
+        calls the board "their," although "has approved" has already treated it as singular.
+    - text: its members have said that it is expected
       reason: >-
-        uses the wrong pronoun for the board and singular forms for "several."
-    - text: its members has been saying that they expect
+        leaves "it is expected the combined company to lose," in which the infinitive attaches to nothing.
+    - text: its membership has said that it expects
       reason: >-
-        gives the plural "several" a singular verb.
-    - text: them has been saying that it expects
+        is singular throughout, but "several" is plural and needs a plural noun and verb.
+    - text: its members, who have said that they expect
       reason: >-
-        uses "them" with no plural group of speakers and follows "several" with "has."
+        puts the verb inside a "who" clause, so that "several" has no verb of its own.
   solution: >-
     A group is singular, but the individuals in it are plural, and one sentence may refer to both. The board "has approved," so the members are "its" members. "Several" of those members then take a plural verb and the pronoun "they."
 
@@ -178,46 +178,46 @@
     - original: true
       reason: >-
         treats two titles as two people, although "controls" and "her" show that there is one.
-    - text: have announced that she is
-      reason: >-
-        has the right pronoun but keeps the plural verb.
     - text: has announced that they are
       reason: >-
         uses "they," which can refer only to the vessels.
-    - text: have each announced that she is going
+    - text: have let it be known that both are
       reason: >-
-        adds "each," which again implies two people.
+        reads the two titles as two people, although "controls" and "her" show that there is one.
+    - text: have each announced a firm decision
+      reason: >-
+        uses "have each," which needs two people, for the one woman who holds both titles.
   solution: >-
     Nouns joined by "and" are plural only if they name different things. Here a single "the" covers both titles, and the rest of the sentence supplies two more clues, the singular verb "controls" and the pronoun "her." The subject is one person.
 
 - id: that-clause-of-plural
   difficulty: 0.4
   stem: >-
-    The new tax applies to the portion of a household's savings that <u>exceed two million dollars, and the revenue from them are</u> to be spent on nursing homes.
+    The new tax applies only to that portion of a household's savings that <u>exceed two million dollars, and the revenue that it raises</u> is to be spent on nursing homes.
   key:
-    text: exceeds two million dollars, and the revenue that it raises is
+    text: exceeds two million dollars, and the revenue that it raises
     reason: >-
       matches "exceeds" to "portion," "it" to "tax," and "is" to "revenue."
   distractors:
     - original: true
       reason: >-
-        makes the verb agree with "savings," so that the portion is never identified, and gives "revenue" a plural verb.
-    - text: exceed two million dollars, and the revenues from it is
+        matches "exceed" to "savings," although the clause tells which portion is taxed.
+    - text: exceed two million dollars, and the proceeds from them
       reason: >-
-        keeps the first error and pairs the plural "revenues" with "is."
-    - text: exceeds two million dollars, and the revenue from these savings are
+        matches "exceed" to "savings" and leaves the plural "proceeds" with the verb "is."
+    - text: exceeds two million dollars, and the revenues that it raises
       reason: >-
-        has the first verb right but lets "savings" control the second.
-    - text: are above two million dollars, and its revenue are
+        has the right first verb, but the plural "revenues" cannot be the subject of "is."
+    - text: are above two million dollars, and the money collected
       reason: >-
-        uses plural verbs for two singular subjects.
+        uses the plural "are" in a clause that must describe the singular "portion."
   solution: >-
     After "X of Y that," the verb may belong to either noun, and only the meaning can decide. Here the clause tells which portion is taxed, so it agrees with "portion." In the second clause the subject is "revenue," whatever noun comes between it and the verb.
 
 - id: letters-between-siblings
   difficulty: 0.5
   stem: >-
-    Because Clara Weiss lived abroad, the letters that passed between <u>she and her brother, most of which concerns the opera that him and her</u> were writing together, record every stage of its composition.
+    Because Clara Weiss lived abroad, the letters that passed between <u>she and her brother, most of which concern the opera that the two</u> were writing together, record every stage of its composition.
   key:
     text: her and her brother, most of which concern the opera that the two
     reason: >-
@@ -225,16 +225,16 @@
   distractors:
     - original: true
       reason: >-
-        uses a subject form after a preposition, object forms as a subject, and a singular verb for the letters.
-    - text: she and her brother, most of which concern the opera that they
+        uses the subject form "she" as an object of the preposition "between."
+    - text: she and her brother, most of them about the opera that they
       reason: >-
-        corrects two errors but keeps "between she."
-    - text: her and her brother, most of which concerns the opera that he and she
+        has an acceptable modifier, but "between" requires the object form "her."
+    - text: her and her brother, most of them concern the opera that the two
       reason: >-
-        has the right pronoun forms but treats most of the letters as singular.
-    - text: her and her brother, most of whom concern the opera that they
+        has the right case but inserts a complete sentence between "the letters" and its verb, "record."
+    - text: her and her brother, each of which concerns the opera that the latter
       reason: >-
-        uses "whom," a pronoun for people, to refer to letters.
+        has the right case, but "the latter," her brother alone, cannot be the subject of "were writing."
   solution: >-
     A pronoun after a preposition takes the object form even when it is paired with a noun: between her and her brother. "Most of which" takes its number from the noun that "which" stands for, and that noun is "letters."
 
@@ -250,22 +250,22 @@
     - text: have fallen so far that the fund's trustees, none of them wanting to cut benefits, are
       reason: >-
         treats "workers" and "retirees" as a compound subject.
-    - text: has fallen so far that the fund's trustees, none of them wanting to cut benefits, is
+    - text: have fallen so far that the fund's board, which does not want to cut benefits, is
       reason: >-
-        lets "none" control a verb whose subject is "trustees."
-    - text: have fallen so far that its trustees, none of them wanting to cut benefits, is
+        pairs "board" with "is" correctly but matches "have" to "workers" and "retirees" instead of to "ratio."
+    - text: has fallen so far that the fund's trustees, not one of whom wants to cut benefits, is
       reason: >-
-        gets both main verbs wrong.
-    - text: has fallen so far that their trustees, none of them wanting to cut benefits, is
+        gets the first verb right but matches "is" to the aside instead of to "trustees."
+    - text: having fallen so far that the fund's trustees, unwilling to cut benefits, are
       reason: >-
-        uses "their" for the fund and a singular verb for the trustees.
+        replaces the main verb with a participle, so that "the ratio" has no verb at all.
   solution: >-
     A ratio of one thing to another is a single number, however many people it involves. The second subject, "trustees," is separated from its verb by an aside with a singular verb of its own. Remove the aside and read "the trustees are considering."
 
 - id: pronoun-modified-noun
   difficulty: 1.9
   stem: >-
-    Wild ginseng has become so scarce in the province's forests that <u>most of it now sold to exporters is grown on farms, where their</u> roots mature in half the time.
+    Wild ginseng has become so scarce in the province's forests that <u>most of it that is now sold to exporters is grown on farms, where the</u> roots mature in half the time.
   key:
     text: most of the ginseng now sold to exporters is grown on farms, where the
     reason: >-
@@ -273,15 +273,15 @@
   distractors:
     - original: true
       reason: >-
-        uses "it," which means wild ginseng, for a farmed crop, and then "their" for a singular noun.
+        uses "it" for "wild ginseng," and so says that a wild plant is grown on farms.
     - text: most of it now sold to exporters is grown on farms, where its
       reason: >-
-        corrects "their" but still says that wild ginseng is grown on farms.
+        uses two singular pronouns but still says that wild ginseng is grown on farms.
     - text: it is now mostly grown on farms for sale to exporters, where its
       reason: >-
         again farms the wild plant and places "where" after "exporters."
-    - text: most of the ginseng that is now sold to exporters are grown on farms, where their
+    - text: most of those now sold to exporters are grown on commercial farms, where their
       reason: >-
-        has the right noun but treats it as plural.
+        uses the plurals "those" and "their," which match "forests" but not the singular "ginseng."
   solution: >-
     A personal pronoun stands for its noun together with the noun's modifiers. "It" here can only mean "wild ginseng," and a plant grown on a farm is not wild. When you want the noun without its adjective, you must repeat the noun.

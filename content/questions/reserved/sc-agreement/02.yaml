@@ -59,8 +59,8 @@
       reason: corrects the first verb but not the second.
     - text: require a diver to carry all of his or her air and has
       reason: corrects the second verb but not the first.
-    - text: requires that divers carry all of its air and has
-      reason: uses "its" for the plural "divers."
+    - text: require divers to carry all of their air, having
+      reason: matches "require" to "passages" or "sinkholes," although the subject is the singular "Mapping."
   solution: 'An "-ing" phrase used as a subject is singular, whatever plurals it contains. Here it governs two verbs: mapping "requires" and "has taken." The second verb is the easier one to miss. Ask what has taken more than thirty years: it is the mapping, not the divers, so the verb after "and" must be singular too.'
 - id: merged-museums
   difficulty: 0.4
@@ -71,12 +71,12 @@
   distractors:
     - original: true
       reason: leaves "they" open to two plural antecedents and makes "which" stand for a whole clause.
-    - text: the museums lost its right to sell works from the collections, a loss that their curators resented
-      reason: uses "its" for the plural "museums."
     - text: they lost the right to sell works from their collections, and this was resented by them
       reason: adds a vague "this" and a "them" that could mean anyone.
     - text: the museums lost the right to sell works from their collections, which were resented by their curators
       reason: makes the verb agree with "collections" and so says that the collections were resented.
+    - text: it lost the right to sell works from its collections, a loss that was deeply resented by all of its curators
+      reason: uses "it" and "its," although the museums and the institutes are plural and "university's" is only a possessive.
   solution: When two plural nouns compete for a pronoun, repeat the noun. To refer to an event, supply a noun for it, such as "a loss," instead of "which" or "this." Only the museums have works to sell, but a reader should not have to work that out. Once "the museums" is the subject of the main clause, each later "their" points clearly to it.
 - id: two-thirds-of-electricity
   difficulty: 1
@@ -87,38 +87,38 @@
   distractors:
     - text: come from diesel generators, most of which are
       reason: treats "two-thirds" as plural, although it measures an uncountable noun.
-    - text: comes from diesel generators, most of which is
-      reason: uses a singular verb for most of the generators.
     - text: come from diesel generators, most of them
       reason: has an acceptable ending but a plural main verb.
     - text: comes from diesel generators, most of them are
       reason: joins two complete clauses with a comma.
+    - text: come from a diesel generator, which is
+      reason: keeps the closing clause consistent but treats a fraction of the singular "electricity" as plural.
   solution: Fractions and words such as "most" take their number from the noun after "of." Two-thirds of the electricity "comes"; most of the generators "are." The plural "hotels and restaurants" belongs to the inner clause and already has its verb, "consume." Two verbs side by side, "consume comes," may sound odd, but each has its own subject.
 - id: accompanying-the-rise
   difficulty: 1.3
-  stem: <u>Accompanying the rise in the number of households that own two or more cars have been a decline in bus ridership, which have</u> forced several of the region's transit agencies to cut service.
+  stem: Accompanying the rise in the number of households <u>that own two or more cars have been</u> a decline in bus ridership, which has forced several of the region's transit agencies to cut service.
   key:
-    text: Accompanying the rise in the number of households that own two or more cars has been a decline in bus ridership, which has
-    reason: matches both "has been" and "has" to "decline," and "own" to "households."
+    text: that own at least two cars has been
+    reason: matches "own" to "households" and "has been" to the delayed subject, "a decline."
   distractors:
     - original: true
-      reason: uses plural verbs twice for the singular "decline."
-    - text: Accompanying the rise in the number of households that owns two or more cars has been a decline in bus ridership that has
-      reason: matches "owns" to "number," though the households do the owning.
-    - text: Accompanying the rise in the number of households owning two or more cars have been a decline in bus ridership that has
-      reason: still matches the main verb to "cars" or "households."
-    - text: The rise in the number of households that own two or more cars have been accompanied by lower bus ridership, which has
-      reason: restores normal order but gives "rise" a plural verb.
-  solution: 'The opening phrase is not the subject. Reverse the sentence: "A decline has been accompanying the rise." Inside that phrase, "that own" describes "households." The final clause needs checking as well. What forced the agencies to cut service is the decline in ridership, which is singular, so the verb there must also be "has."'
+      reason: matches "have been" to "households" or "cars," although the subject is "a decline."
+    - text: that owns two or more cars has been
+      reason: has the right main verb but matches "owns" to "number"; it is the households that own cars.
+    - text: owning two or more cars are
+      reason: shortens the modifier acceptably but gives the singular "decline" a plural verb.
+    - text: with at least two cars there have been
+      reason: adds "there," which is never the subject; "a decline" still needs a singular verb.
+  solution: 'The opening phrase is not the subject. Reverse the sentence: "A decline has been accompanying the rise." Inside that phrase, "that own" describes "households." A plural verb is therefore followed closely by a singular one. The later words "which has forced" confirm that only one thing accompanied the rise.'
 - id: tortoise-like-others
   difficulty: 1.8
-  stem: The giant tortoise, like the other large reptiles that once roamed the archipelago, <u>were prized by sailors because they could survive for months without food, a trait that were</u> nearly to prove the species' undoing.
+  stem: The giant tortoise, like the other large reptiles that once roamed the archipelago, <u>were prized by sailors for their ability to survive for months unfed, a trait that was</u> nearly to prove the species' undoing.
   key:
     text: was prized by sailors for its ability to survive for months without food, a trait that was
     reason: keeps verb and pronoun singular and makes clear who could survive.
   distractors:
     - original: true
-      reason: uses plural verbs for "tortoise" and "trait," and "they" seems to mean the sailors.
+      reason: lets the phrase beginning with "like" make the singular "tortoise" plural in both verb and pronoun.
     - text: was prized by sailors because they could survive for months without food, a trait that was
       reason: corrects the verbs, but "they" cannot refer to "tortoise."
     - text: were prized by sailors for their ability to survive for months without food, which was

@@ -49,48 +49,48 @@
 - id: levee-counterfactual
   difficulty: 0.2
   stem: >-
-    If the county <u>would have raised the levee when engineers first recommended doing so, last spring's flood would not have reached</u> the grain elevators on the south bank.
+    If the county <u>would have raised the levee as engineers advised, floodwater would not have reached</u> the grain elevators on the south bank during last April's storm.
   key:
-    text: had raised the levee when engineers first recommended doing so, last spring's flood would not have reached
+    text: had raised the levee as engineers advised, floodwater would not have reached
     reason: >-
       puts the unreal past condition in the past perfect and its result in "would have."
   distractors:
     - original: true
       reason: >-
-        puts "would have" in the "if" clause; that form belongs only in the result.
-    - text: would have raised the levee when engineers first recommended doing so, last spring's flood had not reached
+        puts "would have" in the "if" clause, where an unreal past condition needs "had raised."
+    - text: raised the levee as engineers have advised, floodwater would not reach
       reason: >-
-        swaps the two forms, giving the condition the verb that the result needs.
-    - text: had raised the levee when engineers first recommended doing so, last spring's flood would not reach
+        is a sound pattern for the present or future, but the storm took place last April.
+    - text: had raised the levee as engineers advised, floodwater would not reach
       reason: >-
-        uses "would not reach," a present or future result, for a flood that is past.
-    - text: raised the levee when engineers first recommended doing so, last spring's flood will not have reached
+        has the right condition, but "would not reach" cannot describe a result last April.
+    - text: were to raise the levee as engineers advised, floodwater could not reach
       reason: >-
-        uses a future form for last spring's flood and loses the sense that the levee was never raised.
+        imagines a future improvement, which could do nothing about a storm that is already past.
   solution: >-
     The county did not raise the levee, and the flood did reach the elevators. To imagine a different past, use "if ... had done" for the condition and "would have done" for the result.
 
 - id: bylaws-require
   difficulty: 0.4
   stem: >-
-    The cooperative's new bylaws require that every member <u>disclose any financial interest in a supplier and abstain</u> from votes on contracts with that supplier.
+    The cooperative's new bylaws require that every member <u>disclose any stake held in a supplier</u> and abstain from votes on contracts with that supplier.
   key:
     original: true
     reason: >-
-      uses the bare verbs "disclose" and "abstain," as a clause after "require that" must.
+      uses the bare verb that "require that" calls for, matching "abstain."
   distractors:
-    - text: discloses any financial interest in a supplier and abstains
+    - text: discloses any stake held in a supplier
       reason: >-
-        uses ordinary present-tense verbs, which report what happens instead of what is demanded.
-    - text: disclose any financial interest in a supplier and abstains
+        uses the ordinary present tense, which suits neither "require that" nor the later "abstain."
+    - text: has to disclose any stake held in a supplier
       reason: >-
-        begins in the subjunctive but slips out of it with "abstains."
-    - text: is to disclose any financial interest in a supplier and to abstain
+        repeats the obligation already expressed by "require" and drops the bare verb that must follow it.
+    - text: who holds a stake in a supplier discloses it
       reason: >-
-        uses "is to," which repeats the idea of obligation and is not the subjunctive.
-    - text: discloses any financial interest in a supplier and will abstain
+        is right to use "holds" in the descriptive clause, but the thing demanded must be "disclose."
+    - text: with a stake in a supplier is to disclose it
       reason: >-
-        mixes a present and a future verb where both should be bare.
+        substitutes "is to" for the bare verb that a clause after "require that" must have.
   solution: >-
     Verbs of demanding, such as "require," "insist," and "propose," take "that" plus the bare form of the verb, with no "-s" and no helper. When the clause contains two demands, both verbs take that form.
 
@@ -106,15 +106,15 @@
     - original: true
       reason: >-
         uses "will" and "are," as though the thirty years still lay ahead of us.
-    - text: will make the telescope useless within thirty years unless streetlights were
+    - text: will make the telescope useless within thirty years unless streetlights have been
       reason: >-
-        mixes a future seen from today with a condition seen from the past.
-    - text: would make the telescope useless within thirty years unless streetlights will be
+        would suit a prediction made today, but these thirty years began in 1962 and are over.
+    - text: had made the telescope useless within thirty years unless streetlights were
       reason: >-
-        begins correctly but puts "will" in the "unless" clause.
-    - text: had made the telescope useless within thirty years unless streetlights are
+        places the outcome before 1962, although a prediction must look forward.
+    - text: is going to make the telescope useless within thirty years if streetlights are not
       reason: >-
-        places the damage before the prediction, so that nothing is being predicted.
+        looks ahead from the present instead of from the past verb "predicted."
   solution: >-
     A prediction made in the past about a time that is also now past takes "would," and its condition takes the past tense. The director's own words, "will ... unless they are," become "would ... unless they were."
 
@@ -130,22 +130,22 @@
     - original: true
       reason: >-
         uses the subjunctive, so that the dealer seems to be ordering someone to paint a portrait in the 1640s.
-    - text: be painted in the 1640s and the corner
+    - text: should be painted in the 1640s and the corner
       reason: >-
-        shortens the second clause but still turns a claim about the past into a demand.
-    - text: was painted in the 1640s and that the corner be
+        also reads "insists" as a demand, and no one can demand that something happen in the 1640s.
+    - text: has been painted in the 1640s and the corner
       reason: >-
-        states the first claim properly but turns the second into a demand.
-    - text: has been painted in the 1640s and that the corner had been
+        makes a claim of fact but uses the present perfect with a finished period, the 1640s.
+    - text: was painted in the 1640s and that the corner had been
       reason: >-
-        uses the present perfect with a finished date and the past perfect for the later of the two events.
+        uses the past perfect for the retouching, which came three centuries after the painting.
   solution: >-
     "Insist" has two meanings. When it means "demand," it takes the subjunctive; when it means "maintain that something is true," it takes ordinary tenses. The dealer is defending a belief about the painting's history, so the subjunctive is a trap.
 
 - id: wreck-had-lain
   difficulty: 1.0
   stem: >-
-    When divers finally located the mail steamer in 2009, it <u>laid on the floor of the strait for ninety years, and its wooden decks had long since rotted</u> away.
+    When divers finally located the mail steamer in 2009, it <u>lay on the floor of the strait for ninety years, and its wooden decks long since rotted</u> away.
   key:
     text: had lain on the floor of the strait for ninety years, and its wooden decks had long since rotted
     reason: >-
@@ -153,16 +153,16 @@
   distractors:
     - original: true
       reason: >-
-        uses "laid," which means "placed" and needs an object, and fails to put the ninety years before the discovery.
-    - text: had laid on the floor of the strait for ninety years, and its wooden decks had long since been rotting
-      reason: >-
-        has the right tense of the wrong verb; the participle of "lie" is "lain."
+        uses the simple past, so that the ninety years seem to begin when the divers found the ship.
     - text: has lain on the floor of the strait for ninety years, and its wooden decks have long since rotted
       reason: >-
         measures the ninety years up to today rather than up to 2009.
-    - text: was laying on the floor of the strait for ninety years, its wooden decks having long since rotted
+    - text: had laid on the floor of the strait for ninety years, and its wooden decks had long since rotted
       reason: >-
-        uses "laying" for "lying" and does not show that the period ended at the discovery.
+        has the right tense but the wrong verb: "laid" is a form of "lay," which needs an object.
+    - text: has been lying on the floor of the strait for ninety years, its wooden decks having long since rotted
+      reason: >-
+        measures the ninety years up to today instead of up to the discovery in 2009.
   solution: >-
     Make two decisions. A period that runs up to a past moment takes the past perfect. And a ship rests on the seabed, so the verb is "lie, lay, lain," not "lay, laid, laid."
 
@@ -178,15 +178,15 @@
     - original: true
       reason: >-
         uses "to be built," which puts the building at the same time as the believing.
-    - text: is believed to be built by herders who had grazed
-      reason: >-
-        moves the grazing further back but still leaves the building in the present.
     - text: is believed to have been built by herders who have grazed
       reason: >-
         uses the present perfect "have grazed" with "four thousand years ago," a finished time.
-    - text: believed to be built by herders who were grazing
+    - text: had been believed to have been built by herders who graze
       reason: >-
-        leaves "circle" without a main verb and keeps the present infinitive.
+        puts the grazing in the present, although it took place four thousand years ago.
+    - text: which is believed to have been built by herders who grazed
+      reason: >-
+        has the right tenses but adds "which," leaving "the stone circle" without a main verb.
   solution: >-
     After "is believed," "is thought," or "is said," a plain infinitive refers to the present. For something that happened earlier than the belief, use "to have" plus a participle. A verb tied to "ago" takes the simple past.
 
@@ -225,23 +225,23 @@
   distractors:
     - text: will approve their merger, they will close four branches and move
       reason: >-
-        puts "will" after "as soon as," where English uses the present for future time.
-    - text: will approve their merger, they close four branches, moving
+        puts "will" in the time clause, where the present tense must stand for the future.
+    - text: approved their merger, they would close four branches, moving
       reason: >-
-        reverses the tenses, with the future in the time clause and the present in the main clause.
-    - text: approved their merger, they will close four branches, moving
+        shifts both verbs back, as only a past verb such as "announced" would allow; this sentence has "have announced."
+    - text: approve their merger, they have closed four branches, moving
       reason: >-
-        pairs a past approval with closings that are to follow it immediately but are still in the future.
-    - text: approve their merger, they closed four branches and moved
+        reports the closings as complete, although they must wait for an approval that is still to come.
+    - text: had approved their merger, they would close four branches and move
       reason: >-
-        reports the closings as past although the approval that must come first has not occurred.
+        looks ahead from a point in the past, which the present perfect "have announced" does not supply.
   solution: >-
     Clauses that begin with "when," "after," "until," or "as soon as" use the present tense even when they refer to the future. "Will" appears only in the main clause.
 
 - id: mixed-conditional-vineyard
   difficulty: 1.9
   stem: >-
-    Had the estate's founders not planted a few rows of an unfashionable, mildew-resistant grape in the 1920s, the vineyard <u>would not survive the blight of 1954 and would not have been</u> in the family's hands for the centenary it is now celebrating.
+    Had the estate's founders not planted a few rows of an unfashionable, mildew-resistant grape in the 1920s, the vineyard <u>would not have survived the blight of 1954 and will not be</u> in the family's hands for the centenary it is now celebrating.
   key:
     text: would not have survived the blight of 1954 and would not be
     reason: >-
@@ -249,16 +249,16 @@
   distractors:
     - original: true
       reason: >-
-        uses "would not survive," a present or future form, for the blight of 1954.
+        gets the past result right but states the present one as a real forecast, which the celebration contradicts.
     - text: would not survive the blight of 1954 and would not be
       reason: >-
         suits the present centenary but treats 1954 as though it were still to come.
-    - text: had not survived the blight of 1954 and would not have been
-      reason: >-
-        gives the first result the verb form of a condition, so that it no longer follows from the planting.
     - text: did not survive the blight of 1954 and would not be
       reason: >-
         states as a fact that the vineyard died, when it actually survived.
+    - text: could not survive the blight of 1954 and would not have been
+      reason: >-
+        reverses the two times, using a present form for 1954 and a past form for today's centenary.
   solution: >-
     One unreal past condition can have results at different times. Date each result separately: surviving in 1954 is past ("would not have survived"), while being in the family's hands now is present ("would not be").
 
@@ -277,11 +277,11 @@
     - text: never have and never will sell a painting as a way of paying
       reason: >-
         changes the ending but still leaves "have" without its participle.
-    - text: never have and never will be selling a painting to pay
+    - text: have never sold a painting, nor will they ever be selling one, for paying
       reason: >-
-        makes "be selling" complete both helpers, producing "never have be selling."
-    - text: never will and never have sold a painting in order to pay
+        supplies both verb forms but uses "for paying" where purpose requires the infinitive "to pay."
+    - text: never would and never have sold a painting in order to pay
       reason: >-
-        reverses the order, which merely moves the fault: "never will sold."
+        reverses the order, but the shared "sold" now fails with the first helper: "would sold."
   solution: >-
     When two helping verbs share one main verb, read the main verb after each of them. "Have" needs "sold," and "will" needs "sell." Since the forms differ, both must be written out, however familiar the shortcut sounds in speech.

@@ -34,15 +34,15 @@
     - text: would be, traffic on the side streets would fall and the shops near the bridge would regain
       reason: >-
         puts "would" in the "if" clause, where it does not belong.
-    - text: were, traffic on the side streets will fall and the shops near the bridge will regain
+    - text: is, traffic on the side streets would fall and the shops near the bridge would regain
       reason: >-
-        follows a hypothetical condition with "will," which states a real prediction.
-    - text: is, traffic on the side streets would have fallen and the shops near the bridge regained
+        pairs the real condition "if it is" with results that are marked as hypothetical.
+    - text: does, traffic on the side streets will fall and the shops near the bridge will regain
       reason: >-
-        joins an open future condition to a result in the unreal past.
-    - text: was, traffic on the side streets fell and the shops near the bridge regained
+        is consistent in tense, but "does" cannot stand for the passive "be abolished."
+    - text: did, traffic on the side streets would fall and the shops near the bridge would regain
       reason: >-
-        reads as a report of past events, though the toll has never been abolished.
+        has the hypothetical pattern, but "did" needs an earlier active verb, and "be abolished" is passive.
   solution: >-
     For a situation that is imagined and unlikely, use "if it were" in the condition and "would" in the result. The word "abolished" is understood after "were." Both results depend on the same condition, so both need "would."
 
@@ -58,15 +58,15 @@
     - original: true
       reason: >-
         uses the ordinary present tense for actions that are only being urged.
-    - text: be closed to trucks and that the railway installs
+    - text: was closed to trucks and that the railway installed
       reason: >-
-        has the subjunctive in the first clause but not in the second.
-    - text: is closed to trucks and the railway to install
+        matches the tense of "recommended," but a recommendation takes the bare verb and not the past tense.
+    - text: would be closed to trucks and the railway would install
       reason: >-
-        pairs an ordinary present verb with an infinitive that "recommended that" cannot take.
-    - text: would be closed to trucks and that the railway installed
+        reads like a forecast; "would" follows verbs such as "predicted," not "recommended."
+    - text: had to be closed to trucks and the railway had to install
       reason: >-
-        treats the recommendations as a prediction and a past event.
+        adds "had to," which turns advice into necessity and displaces the bare verbs.
   solution: >-
     "Recommend that" introduces something that ought to happen, and the verb in such a clause takes its bare form whatever the subject and whatever the tense of "recommend." The bare form of a passive is "be closed," and the bare form of an active verb has no "-s."
 
@@ -82,15 +82,15 @@
     - original: true
       reason: >-
         uses the present perfect twice, as though the belief and the lack of records continued today.
-    - text: have assumed that the palace had been built by forced labor, since no record of wages had
-      reason: >-
-        still says "have assumed" of a belief that ended at a past date.
     - text: had assumed that the palace was built by forced labor, since no record of wages has
       reason: >-
         says that no record has been found even now, contradicting the discovery of the receipts.
-    - text: assumed that the palace has been built by forced labor, since no record of wages has
+    - text: assume that the palace was built by forced labor, since no record of any wages has
       reason: >-
-        uses "has been built" for construction long past and again denies the discovery.
+        is consistent in the present, but the assumption ended when the receipts appeared in 1998.
+    - text: have been assuming that the palace was built by forced labor, no record of wages having
+      reason: >-
+        avoids a tense in the second part but carries the assumption past 1998 to the present.
   solution: >-
     "Until ... 1998" marks the end of a state of affairs. What held true before that point and then stopped cannot take the present perfect, which reaches to today. Both the assumption and the absence of records ended when the receipts appeared.
 
@@ -106,15 +106,15 @@
     - original: true
       reason: >-
         uses "being rejected," which makes the rejections simultaneous with the novel's appearance.
-    - text: Being rejected by eleven publishers over the previous six years, the novel had finally appeared in 1957 and remained
+    - text: Having been rejected by eleven publishers in six years, the novel finally appeared in 1957 and remains
       reason: >-
-        keeps "being" and uses a simple past with "ever since."
-    - text: Having been rejected by eleven publishers over the previous six years, the novel has finally appeared in 1957 and remains
+        orders the first two events correctly, but the simple present "remains" cannot go with "ever since."
+    - text: Rejected by eleven publishers over the previous six years, the novel finally appeared in 1957 and was
       reason: >-
-        uses the present perfect with the date 1957 and the simple present with "ever since."
-    - text: Rejected by eleven publishers over the previous six years, the novel finally appeared in 1957 and was remaining
+        has an acceptable opening, but the simple past "was" cannot reach the present as "ever since" requires.
+    - text: After eleven publishers rejected it in six years, the novel had finally appeared in 1957 and has been
       reason: >-
-        opens acceptably, but "was remaining" cannot cover the period "ever since."
+        gives the past perfect to the publication, which came after the rejections and not before them.
   solution: >-
     Lay out three times: the rejections (before 1957), the publication (in 1957), and the years in print (1957 to now). They call for an earlier-action participle, the simple past, and the present perfect, in that order.
 
@@ -151,25 +151,25 @@
     reason: >-
       uses future perfect forms for totals that will be reached by a future date.
   distractors:
-    - text: will be working beneath the harbor for five years and have been removing
-      reason: >-
-        does not count the five years up to June and uses a progressive for a finished total.
     - text: have been working beneath the harbor for five years and have removed
       reason: >-
         counts up to the present, although the sentence counts up to next June.
+    - text: had been working beneath the harbor for five years and had removed
+      reason: >-
+        looks back from a moment in the past, although "by next June" lies in the future.
+    - text: will be working beneath the harbor for five years and will remove
+      reason: >-
+        is in the future, but it cannot total the time and the rock accumulated by next June.
     - text: would be working beneath the harbor for five years and would remove
       reason: >-
-        uses the hypothetical "would" after the real condition "if construction continues."
-    - text: had been working beneath the harbor for five years and will have removed
-      reason: >-
-        uses the past perfect for a period that ends in the future.
+        uses "would" after the real condition "if construction continues" and fails to look back from June.
   solution: >-
     "By next June" looks back from a point in the future, which is exactly the job of the future perfect. Use "will have been working" for the activity that will still be going on and "will have removed" for the amount completed.
 
 - id: as-if-it-were
   difficulty: 0.9
   stem: >-
-    Although the founder sold her last shares a decade ago, she still walks through the factory every Friday and questions the supervisors as though she <u>owns it and they will be</u> answerable to her.
+    Although the founder sold her last shares a decade ago, she still walks through the factory every Friday and questions the supervisors as though she <u>has owned it and they have been</u> answerable to her.
   key:
     text: owned it and they were
     reason: >-
@@ -177,23 +177,23 @@
   distractors:
     - original: true
       reason: >-
-        uses "owns" for something the sentence has just denied and then shifts to the future.
-    - text: owns it and they had been
+        uses the present perfect, which neither marks the pretense as unreal nor places it at the time of her visits.
+    - text: owns it and they are to be
       reason: >-
-        mixes a real present with an unreal past, though both ideas concern the same moment.
-    - text: would own it and they are
+        presents her ownership as a real possibility and puts the supervisors' duty in the future.
+    - text: would own it and they would be
       reason: >-
-        puts "would" in the "as though" clause and then treats the second idea as fact.
-    - text: had owned it and they will be
+        uses "would," which belongs in the result of a condition and not after "as though."
+    - text: will own it and they will be
       reason: >-
-        treats her past ownership, which was real, as imaginary, and adds a future verb.
+        looks ahead to future ownership, although she behaves as if she were the owner now.
   solution: >-
     The opening clause tells you that she does not own the factory. When "as though" introduces something contrary to present fact, the verb moves back one step, to "owned" and "were." Both halves of the clause describe the same pretense, so they take the same form.
 
 - id: later-event-past-perfect
   difficulty: 1.6
   stem: >-
-    The playwright Oskar Lind left the capital in 1931, and by the time he returned, twenty years later, the theaters that <u>have staged his early comedies were all closed or had been</u> converted into cinemas.
+    The playwright Oskar Lind left the capital in 1931, and by the time he returned, twenty years later, the theaters that <u>have staged his early comedies have all been closed or</u> converted into cinemas.
   key:
     text: had staged his early comedies had all been closed or
     reason: >-
@@ -201,16 +201,16 @@
   distractors:
     - original: true
       reason: >-
-        uses "have staged" for theaters that had ceased to exist by 1951.
-    - text: have staged his early comedies had all closed or been
+        is consistent in the present perfect, but "by the time he returned" fixes the viewpoint in 1951.
+    - text: staged his early comedies have all been closed or else
       reason: >-
-        has a sound main verb but keeps the present perfect for productions before 1931.
-    - text: had staged his early comedies have all been closed or
-      reason: >-
-        measures the closings up to today rather than up to his return.
+        uses an acceptable simple past first but then carries the closings up to today.
     - text: were staging his early comedies had all been closed or
       reason: >-
-        says that the theaters were still staging his plays at a time when they had already been closed.
+        says that the theaters were still staging his plays at a time when they had all closed.
+    - text: had staged his early comedies will all have been closed or
+      reason: >-
+        uses the future perfect, which would suit "by the time he returns" but not "returned."
   solution: >-
     The reference point is the return in 1951. Everything before it may take the past perfect, even an event that came after another past event in the sentence, his departure. Nothing in the sentence reaches the present, so any form with "have" is out.
 
@@ -250,22 +250,22 @@
     - original: true
       reason: >-
         uses the subjunctive, as though the tooth wear were proposing that the herd graze and the lake dry up.
-    - text: should graze on coarse grasses during its last years and that the lake it depended on was
+    - text: should graze on coarse grasses during its last years and that its lake should be
       reason: >-
-        turns the first finding into advice to a herd that is long dead.
-    - text: has grazed on coarse grasses during its last years and that the lake it depended on had been
+        turns the evidence into advice about what the herd and the lake ought to do.
+    - text: has grazed on coarse grasses during its last years and that the lake it depends on is
       reason: >-
-        uses the present perfect for a period that ended when the ash fell.
-    - text: grazed on coarse grasses during its last years and that the lake it depended on were
+        brings both clauses into the present, although the herd died when the ash fell.
+    - text: would have grazed on coarse grasses during its last years and that the lake it depended on has been
       reason: >-
-        uses "were," which is either plural or contrary to fact, for one real lake.
+        uses the present perfect "has been" for the past moment "when the ash fell."
   solution: >-
     When a person suggests a course of action, the subjunctive follows. When evidence suggests a conclusion, ordinary tenses follow. Tooth wear cannot give advice, so the clauses report what happened, and "when the ash fell" places that in the past.
 
 - id: would-later-become
   difficulty: 1.2
   stem: >-
-    In 1924, while working as a clerk in a patent office, Ruth Amsel sketched the folding mechanism that <u>will later make her fortune and that is still being used until her death</u> in 1981.
+    In 1924, while working as a clerk in a patent office, Ruth Amsel sketched the folding mechanism that <u>will later make her fortune and that she will go on refining until her death</u> in 1981.
   key:
     text: would later make her fortune and that she continued to refine until her death
     reason: >-
@@ -273,15 +273,15 @@
   distractors:
     - original: true
       reason: >-
-        uses "will" and "is still being used" for times that are long over.
-    - text: will later make her fortune and that she continued to refine until her death
-      reason: >-
-        corrects the second clause but leaves her fortune in our future.
+        looks ahead with "will," although the narrative is in the past and ends in 1981.
     - text: had later made her fortune and that she was refining until her death
       reason: >-
         uses the past perfect, which marks an earlier event, for one that came later.
     - text: would later make her fortune and that she has refined until her death
       reason: >-
         uses the present perfect for work that stopped in 1981.
+    - text: has since made her fortune and that she has kept refining until her death
+      reason: >-
+        uses the present perfect for a career that ended with her death in 1981.
   solution: >-
     A narrative set in the past looks ahead with "would," not "will." The past perfect points the other way, so it clashes with "later." A period closed by a past date, "until her death in 1981," takes the simple past.

@@ -58,15 +58,15 @@
     - text: does not serve on the committee that sets his pay and that the committee publishes
       reason: >-
         uses ordinary present verbs, which state facts instead of demands.
-    - text: not to serve on the committee that sets his pay and that the committee publishes
+    - text: did not serve on the committee that set his pay and that the committee published
       reason: >-
-        puts an infinitive after "demanded that" and adds "-s" to the second verb.
-    - text: not serve on the committee that set his pay and that the committee published
+        matches the tense of "demanded," but a demand takes the bare verb whenever it was made.
+    - text: would not serve on the committee that sets his pay and that the committee would publish
       reason: >-
-        begins correctly but reports the second demand as a past event.
-    - text: would not serve on the committee that sets his pay and the committee to publish
+        uses "would," which reports a forecast or a promise and cannot follow "demanded that."
+    - text: not serve on the committee that sets his pay and that the committee publishes
       reason: >-
-        uses "would" in one demand and an infinitive in the other.
+        states the first demand correctly but lets "sets" draw the second into the ordinary present.
   solution: >-
     The negative subjunctive has no helping verb: "demanded that he not serve." It may sound bare, but it is the standard form. "Sets" keeps its "-s" because it only identifies the committee and is not part of what is demanded.
 
@@ -82,15 +82,15 @@
     - original: true
       reason: >-
         follows a future condition with "would have had to," a result in the unreal past.
-    - text: Should the bid for the stadium contract is rejected, the firm will have to lay off
-      reason: >-
-        uses "is" after "should," which requires the bare form "be."
     - text: If the bid for the stadium contract would be rejected, the firm would have to lay off
       reason: >-
         puts "would" in the "if" clause.
-    - text: Were the bid for the stadium contract rejected, the firm has to lay off
+    - text: Had the bid for the stadium contract been rejected, the firm had to lay off
       reason: >-
-        follows a hypothetical "were" with a plain statement of fact.
+        follows an unreal past condition with a plain past result, although the layoffs concern next spring.
+    - text: If the bid for the stadium contract was rejected, the firm has had to lay off
+      reason: >-
+        reports the layoffs as having happened, although they could come only next spring.
   solution: >-
     "Should X happen" is a formal way to say "if X happens," and it leaves the outcome open. The layoffs would come "next spring," so the result must look forward. Identify the type of condition first, and then check that the result belongs to the same type.
 
@@ -103,18 +103,18 @@
     reason: >-
       puts the earlier event in the past perfect, the later one in the simple past, and completes "no sooner" with "than."
   distractors:
-    - text: did the city finish repaving Mill Street than the gas company had dug it up to replace a main that has been
-      reason: >-
-        puts the later event in the past perfect and has the replaced main leaking to this day.
     - text: had the city finished repaving Mill Street when the gas company dug it up to replace a main that was
       reason: >-
         completes the comparative "sooner" with "when."
-    - text: has the city finished repaving Mill Street than the gas company dug it up to replace a main that has been
+    - text: had the city finished repaving Mill Street than the gas company dug it up to replace a main that has been
       reason: >-
-        uses the present perfect for events that came before a past action.
-    - text: the city had finished repaving Mill Street than the gas company had dug it up to replace a main that was
+        carries the leak up to today, although it preceded the digging and ended with the repair.
+    - text: did the city finish repaving Mill Street than the gas company had dug it up to replace a main that was
       reason: >-
-        fails to invert subject and verb after "no sooner."
+        gives the past perfect to the digging, which was the later of the two events.
+    - text: the city had finished repaving Mill Street than the gas company dug it up to replace a main that had been
+      reason: >-
+        has the right tenses but omits the inversion that an opening "No sooner" requires.
   solution: >-
     The pattern is "No sooner had X happened than Y happened." The repaving came first and takes "had"; the digging came second and takes the simple past. The leak also preceded the digging and lasted for months, so "had been leaking" is right.
 
@@ -145,7 +145,7 @@
 - id: said-had-been
   difficulty: 0.4
   stem: >-
-    The curator admitted at the trial that she <u>has known for years that the vase is a forgery but had said</u> nothing until a visiting scholar raised doubts in 2016.
+    The curator admitted at the trial that she <u>has known for years that the vase is a forgery but has said</u> nothing until a visiting scholar raised doubts in 2016.
   key:
     text: had known for years that the vase was a forgery but had said
     reason: >-
@@ -153,23 +153,23 @@
   distractors:
     - original: true
       reason: >-
-        uses "has known," which runs to the present, alongside "had said" for the same period.
-    - text: has known for years that the vase was a forgery but has said
+        is consistent in the present perfect, but her silence ended in 2016 and so cannot reach today.
+    - text: had known for years that the vase was a forgery but has said
       reason: >-
-        uses the present perfect for a silence that ended in 2016.
-    - text: knows for years that the vase was a forgery but said
+        begins correctly but carries the silence up to the present, although it ended in 2016.
+    - text: knew for years that the vase has been a forgery but said
       reason: >-
-        uses the simple present with "for years."
-    - text: had been knowing for years that the vase was a forgery but saying
+        uses "has been" for something known in the past, as though the vase had become a forgery.
+    - text: has known for years that the vase was a forgery, saying
       reason: >-
-        puts "know," a verb of state, into the progressive.
+        uses the present perfect for years that ended before the admission and the scholar's visit.
   solution: >-
     The admission is in the past, and the things admitted lie further back, in the years before 2016. Two actions that cover the same period and share a subject should share a tense, and for a period ending at a past moment that tense is the past perfect.
 
 - id: would-have-liked
   difficulty: 1.8
   stem: >-
-    In her memoir the former ambassador writes that she <u>would have preferred to have stayed at her post in 1979 if the ministry would have allowed</u> her to do so.
+    In her memoir the former ambassador writes that she <u>would prefer to stay at her post in 1979 if the ministry were willing to allow</u> her to do so.
   key:
     text: would have preferred to stay at her post in 1979 had the ministry been willing to allow
     reason: >-
@@ -177,23 +177,23 @@
   distractors:
     - original: true
       reason: >-
-        puts "would have" in the "if" clause and needlessly doubles the perfect in "to have stayed."
+        is a sound present hypothesis, but 1979 is past, so both halves need perfect forms.
     - text: would have preferred to stay at her post in 1979 if the ministry would have allowed
       reason: >-
-        simplifies the infinitive but keeps "would have" in the condition.
+        has the right result but puts "would have" in the condition as well.
     - text: would prefer to stay at her post in 1979 if the ministry allowed
       reason: >-
         uses present hypothetical forms for a choice that arose in 1979.
-    - text: had preferred staying at her post in 1979 if the ministry had allowed
+    - text: had preferred to stay at her post in 1979 if the ministry would have been willing to allow
       reason: >-
-        has a correct condition but no "would" in the result.
+        reverses the pattern, putting "had" in the result and "would have" in the condition.
   solution: >-
     "Had the ministry been willing" means "if the ministry had been willing," the proper form for an unreal past condition. In the result, "would have preferred" already places the wish in the past, so the infinitive that follows should be the simple "to stay."
 
 - id: passive-needed
   difficulty: 0.0
   stem: >-
-    The fossils, which <u>discovered by a road crew in 2004 and have stored</u> in a university basement ever since, are only now being studied in detail.
+    The fossils, which <u>were discovered by a road crew in 2004 and were stored</u> in a university basement ever since, are only now being studied in detail.
   key:
     text: were discovered by a road crew in 2004 and have been stored
     reason: >-
@@ -201,16 +201,16 @@
   distractors:
     - original: true
       reason: >-
-        uses two active verbs, as though the fossils did the discovering and the storing.
-    - text: were discovered by a road crew in 2004 and have stored
-      reason: >-
-        corrects the first verb but leaves the fossils storing something.
+        has two passive verbs, but the simple past "were stored" cannot go with "ever since."
     - text: have been discovered by a road crew in 2004 and stored
       reason: >-
         uses the present perfect with the finished date 2004.
-    - text: a road crew discovered in 2004 and that they are being stored
+    - text: a road crew discovered in 2004 and which are being stored
       reason: >-
-        adds a stray "that they" and uses a present progressive with "ever since."
+        uses the present progressive for a period that runs from 2004 until now.
+    - text: had been discovered by a road crew in 2004 and stored
+      reason: >-
+        uses the past perfect, although the storage continues to the present, as "ever since" and "now" show.
   solution: >-
     Ask of each verb whether its subject acts or is acted on. Fossils are discovered and are stored, so both verbs need a form of "be." The tenses differ: "in 2004" takes the simple past, and "ever since" takes the present perfect.
 
@@ -225,16 +225,16 @@
   distractors:
     - original: true
       reason: >-
-        uses "has missed," which counts up to today instead of up to 1963.
+        uses the present perfect after "it was the first time," which fixes the viewpoint in 1963.
     - text: has missed a day of service since it began
       reason: >-
         has a sound "since" clause but keeps the present perfect after "it was."
-    - text: misses a day of service since having begun
+    - text: misses a day of service since beginning
       reason: >-
-        uses the simple present for an event of 1963.
+        uses the present tense for a day of service that was missed in 1963.
     - text: had missed a day of service since it has been
       reason: >-
-        starts correctly but ties the start of service, seventy years before 1963, to the present.
+        begins correctly, but "has been" reaches the present and clashes with "seventy years before."
   solution: >-
     "It is the first time" is followed by the present perfect; "it was the first time" moves everything back a step and is followed by the past perfect. The verb after "since" names a starting point and can remain in the simple past.
 
@@ -250,15 +250,15 @@
     - original: true
       reason: >-
         uses "may never need," which speculates about the future of a town that no longer exists.
-    - text: may never need an army and relied
-      reason: >-
-        puts the second verb in the past but still aims the guess at the future.
-    - text: should never have needed an army, having relied
-      reason: >-
-        uses "should have," which implies that the town did need an army when it ought not to have.
     - text: may never have needed an army and relies
       reason: >-
         makes the guess correctly but has the abandoned town relying on marshes today.
+    - text: might never need an army, having relied
+      reason: >-
+        changes the modal, but "might need" still looks to the future of a town long abandoned.
+    - text: has perhaps never needed an army, relying
+      reason: >-
+        uses the present perfect, which implies that the town still exists.
   solution: >-
     A modal verb followed by a bare verb refers to the present or future. To guess about the past, add "have" and a participle. Do not swap one modal for another, since "may have" expresses possibility while "should have" expresses an expectation that was not met.
 
@@ -274,14 +274,14 @@
     - original: true
       reason: >-
         puts "will" in the "unless" clause, and "it" seems to mean the price.
-    - text: recovers before the company's bonds will come due next year, the company is forced
+    - text: had recovered before the company's bonds came due next year, it would have been forced
       reason: >-
-        moves "will" into the "before" clause and takes it out of the result.
-    - text: would recover before the company's bonds come due next year, it would be forced
+        is the pattern for an unreal past, although the bonds come due next year.
+    - text: recovers before the company's bonds come due next year, the company has been forced
       reason: >-
-        puts "would" in the condition and again has the price selling mines.
-    - text: had recovered before the company's bonds came due next year, the company will be forced
+        has the right condition but reports as complete a sale that could come only next year.
+    - text: has recovered before the company's bonds will come due next year, the company will have
       reason: >-
-        uses past forms for events of next year.
+        uses an acceptable present perfect after "unless" but puts "will" in the "before" clause.
   solution: >-
     Clauses of condition ("if," "unless") and of time ("before," "when") refer to the future with the present tense. This sentence has one of each, so two verbs stay in the present and only the verb of the result takes "will."

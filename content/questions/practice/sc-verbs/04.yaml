@@ -34,15 +34,15 @@
     - original: true
       reason: >-
         uses ordinary present verbs, which formal English does not allow in a statement of necessity.
-    - text: is positioned correctly the first time and that no one will touch
-      reason: >-
-        adds a future verb to an ordinary present one.
     - text: be positioned correctly the first time and that no one touches
       reason: >-
         uses the subjunctive for the first requirement but not for the second.
-    - text: must be positioned correctly the first time and no one touches
+    - text: has to be positioned correctly the first time and no one touches
       reason: >-
-        repeats the meaning of "essential" with "must" and then shifts to the plain present.
+        repeats the necessity already stated by "essential" and uses no bare verb in either clause.
+    - text: will be positioned correctly at once and that no one will touch
+      reason: >-
+        states two predictions, although "it is essential that" introduces requirements.
   solution: >-
     Adjectives of necessity, such as "essential," "vital," and "imperative," work like verbs of demanding: the "that" clause takes the bare form of the verb. "That no one touch" may sound odd, but it is the form that matches "that each panel be."
 
@@ -55,18 +55,18 @@
     reason: >-
       uses the present perfect for the change up to now and the simple past for its starting point.
   distractors:
-    - text: tripled since the last of the river's three dams has been removed
-      reason: >-
-        reverses the tenses, putting the present perfect with the date.
     - text: has tripled since the last of the river's three dams has been removed
       reason: >-
         uses the present perfect for a removal dated 2014.
-    - text: is tripling since the last of the river's three dams had been removed
+    - text: tripled since the last of the river's three dams was removed
       reason: >-
-        uses a present progressive for a span of years and an unneeded past perfect.
-    - text: triples since the removal of the last of the river's three dams
+        dates the removal correctly, but the simple past "tripled" cannot cover the years from then until now.
+    - text: is tripling since the last of the river's three dams was removed
       reason: >-
-        uses the simple present, which cannot express change over a period.
+        uses the present progressive for a change measured from a point in the past.
+    - text: had tripled since the last of its three dams has been removed
+      reason: >-
+        uses the past perfect with no later past event and the present perfect with a date.
   solution: >-
     A sentence with "since" has two times. The event after "since" is a single point in the past and takes the simple past. The main verb covers everything from that point until today and takes the present perfect.
 
@@ -85,12 +85,12 @@
     - text: did not sell its waterworks in 1995 and still controls
       reason: >-
         moves neither verb back, so that the control sounds like a fact.
-    - text: would not have sold its waterworks in 1995 and would still control
-      reason: >-
-        uses "would have" after "wish," where "had" is required.
     - text: had not sold its waterworks in 1995 and still controls
       reason: >-
         expresses the past regret properly but uses the plain present for something that is not true.
+    - text: has not sold its waterworks in 1995 and can still control
+      reason: >-
+        uses forms for real situations, although the town did sell and does not control the rates.
   solution: >-
     After "wish," each verb moves one step back from its real time. A wish about the present takes the past tense, and a wish about the past takes the past perfect. This sentence contains one of each, marked by "in 1995" and "today."
 
@@ -106,15 +106,15 @@
     - text: was predicted from irregularities in Uranus's orbit, had first been identified
       reason: >-
         puts the later event in the past perfect, implying that the sighting came before the prediction.
-    - text: has been predicted from irregularities in Uranus's orbit, had first been identified
+    - text: has been predicted from irregularities in Uranus's orbit, was first identified
       reason: >-
-        brings the prediction up to the present and pushes the sighting back before it.
-    - text: was predicted from irregularities in Uranus's orbit, has first been identified
+        uses the present perfect for a prediction that was complete before the sighting of 1846.
+    - text: would be predicted from irregularities in Uranus's orbit, has first been identified
       reason: >-
-        uses the present perfect with the date 1846.
-    - text: had been predicted from irregularities in Uranus's orbit, first being identified
+        uses the present perfect with the date 1846 and puts the prediction after the sighting.
+    - text: had been predicted from irregularities in Uranus's orbit and was first identified
       reason: >-
-        leaves "Neptune" with no main verb.
+        has the right tenses but puts both verbs in the "whose" clause, leaving "Neptune" without one.
   solution: >-
     The past perfect marks the earlier of two past events, wherever it stands in the sentence. Astronomers first calculated where the planet should be and then looked for it. The dated event in the main clause is the reference point and takes the simple past.
 
@@ -145,7 +145,7 @@
 - id: not-until-did
   difficulty: 1.4
   stem: >-
-    Not until the last of the original partners retired, in 1988, <u>the firm had begun to advertise, a practice that they have</u> always considered beneath the dignity of the profession.
+    Not until the last of the original partners retired, in 1988, <u>the firm began to advertise, a practice that they have</u> always considered beneath the dignity of the profession.
   key:
     text: did the firm begin to advertise, something the partners had
     reason: >-
@@ -153,16 +153,16 @@
   distractors:
     - original: true
       reason: >-
-        fails to invert, places the advertising before the retirement, and carries the partners' view to the present.
+        omits the inversion that "Not until" requires and carries the retired partners' view up to today.
     - text: the firm began to advertise, a practice that they had
       reason: >-
         has the right tenses but lacks the inversion that an opening "not until" requires.
-    - text: has the firm begun to advertise, a practice that they had
+    - text: has the firm begun to advertise, something they have
       reason: >-
-        inverts correctly but uses the present perfect for an event of 1988.
-    - text: did the firm began to advertise, a practice that they have
+        inverts correctly but uses the present perfect for an event dated 1988.
+    - text: does the firm begin to advertise, something they had
       reason: >-
-        marks the past twice in "did began."
+        inverts correctly but puts an event of 1988 in the present tense.
   solution: >-
     A sentence that opens with "not until" puts a helping verb before the subject of its main clause. For the simple past, that helper is "did," followed by the bare verb. The partners' disapproval came before 1988, so it takes "had."
 
@@ -181,12 +181,12 @@
     - text: to be opened last May, but a shortage of steel has forced the contractor to have postponed
       reason: >-
         corrects the first infinitive but not the second.
-    - text: to have opened last May, but a shortage of steel had forced the contractor to have postponed
+    - text: to open last May, but a shortage of steel forcing the contractor to postpone
       reason: >-
-        keeps both perfect infinitives and adds a past perfect.
-    - text: to have been opened last May, but a shortage of steel forcing the contractor to postpone
+        has the right infinitives but leaves the clause after "but" without a verb.
+    - text: to be opening last May, but a shortage of steel will have forced the contractor to postpone
       reason: >-
-        leaves the second clause with no finite verb.
+        uses the future perfect for a delay that has already happened, since May is past.
   solution: >-
     An infinitive takes its time from the verb that governs it. "To have done" means earlier than that verb, not simply "in the past." A postponement cannot precede the shortage that forces it, so the simple infinitive is required.
 
@@ -202,15 +202,15 @@
     - text: would run away before the end of his term, he would forfeit
       reason: >-
         puts "would" in the "if" clause.
-    - text: runs away before the end of his term, he would forfeit
+    - text: runs away before his term has ended, he will forfeit
       reason: >-
-        uses the present tense for a rule that lapsed in 1790.
-    - text: were to run away before the end of his term, he forfeited
+        is a sound pattern for a rule still in force, but these rules lapsed in 1790.
+    - text: has run away before the end of his term, he forfeits
       reason: >-
-        joins a hypothetical future condition to a factual past result.
-    - text: had run away before the end of his term, he will forfeit
+        states the rule in the present, although it has not applied since 1790.
+    - text: were to run away before his term had ended, he forfeited
       reason: >-
-        joins a past condition to a future result under rules that no longer exist.
+        joins an imaginary condition to a result that is reported as plain fact.
   solution: >-
     Not every "if" with a past verb is imaginary. Here "if" means "whenever," and the sentence reports what actually used to happen, so both clauses take the simple past. The reflex that "if" plus a past tense must be followed by "would" leads only to wrong choices here.
 
@@ -241,7 +241,7 @@
 - id: retiring-jets
   difficulty: 1.0
   stem: >-
-    The airline announced last week that it <u>would retire its remaining four-engine jets as soon as their replacements will have been delivered</u>.
+    The airline announced last week that it <u>would retire its remaining four-engine jets once their replacements will have been delivered</u>.
   key:
     text: will retire its remaining four-engine jets once their replacements have been delivered
     reason: >-
@@ -249,7 +249,7 @@
   distractors:
     - original: true
       reason: >-
-        puts "will" in the time clause and mixes it with "would."
+        begins acceptably with "would" but puts the future perfect in a time clause.
     - text: will retire its remaining four-engine jets as soon as their replacements will be delivered
       reason: >-
         is consistent, but "will" cannot follow "as soon as."
@@ -258,30 +258,30 @@
         puts "would" in the time clause, which needs "were" or "had been."
     - text: has retired its remaining four-engine jets as soon as their replacements are delivered
       reason: >-
-        reports as finished an action that awaits a future delivery.
+        reports the retirement as complete, although it must wait for deliveries still to come.
   solution: >-
     After "announced," either "will" or "would" is acceptable when the event has not yet happened, so the first word decides nothing. The real test is the time clause, which can contain neither. Its verb must be a present or past form.
 
 - id: participle-earlier-later
   difficulty: 0.5
   stem: >-
-    <u>Having sold out within hours when they have gone on sale next Monday, the tickets are likely to reappear</u> almost at once on resale sites at several times their face value.
+    <u>Having sold out within hours, the tickets will probably appear</u> on resale sites at several times their face value almost as soon as the box office opens next Monday.
   key:
-    text: Expected to sell out within hours of going on sale next Monday, the tickets will probably reappear
+    text: Expected to sell out within hours, the tickets will probably appear
     reason: >-
       presents the sellout as a forecast, in keeping with the future date.
   distractors:
     - original: true
       reason: >-
-        uses two perfect forms, as though a sale that has not begun were already over.
-    - text: Having sold out within hours when they went on sale next Monday, the tickets are likely to reappear
+        treats the sellout as complete, although no ticket can be sold until the box office opens.
+    - text: Expected to sell out within hours, the tickets have already appeared
       reason: >-
-        uses the past tense "went" with "next Monday."
-    - text: Selling out within hours when they will go on sale next Monday, the tickets are likely to reappear
+        opens with a forecast but uses the present perfect for something that happens next Monday.
+    - text: Having been expected to sell out within hours, the tickets appeared
       reason: >-
-        puts "will" in a "when" clause.
-    - text: Expected to have sold out within hours when they go on sale next Monday, the tickets reappeared
+        is consistent in the past, but the box office does not open until next Monday.
+    - text: Selling out within hours, the tickets had been expected to have appeared
       reason: >-
-        reports the resale in the past, before the tickets have been offered.
+        places both the expectation and the resale in the past, although the sale has yet to begin.
   solution: >-
     "Next Monday" puts every event in the sentence in the future. Check each verb form, including participles and infinitives, against that date. Only the expectation exists now; the sale, the sellout, and the resale are all still to come.

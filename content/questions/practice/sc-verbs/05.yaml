@@ -58,22 +58,22 @@
     - text: closes its overseas campus and spends
       reason: >-
         uses ordinary present verbs where the subjunctive is needed.
-    - text: close its overseas campus and that it spends
+    - text: will close its overseas campus and spend
       reason: >-
-        shifts to the "-s" form for a second action that is also only proposed.
-    - text: would close its overseas campus and spending
+        uses "will," which predicts, although the clause states only what was proposed and rejected.
+    - text: closed its overseas campus and spent
       reason: >-
-        uses "would" in place of the subjunctive and leaves "spending" unmatched.
-    - text: is to close its overseas campus and spends
+        uses the past tense, as though the closing had taken place and were being reported.
+    - text: is closing its overseas campus to spend
       reason: >-
-        replaces the subjunctive with "is to" and then shifts to "spends."
+        reports an action in progress, which cannot be the content of a rejected proposal.
   solution: >-
     Nouns such as "proposal," "demand," and "requirement" take the subjunctive just as their verbs do. In "a proposal that the university close," the clause gives the content of the proposal. Do not confuse it with "a proposal that closes a campus," in which the proposal is the subject.
 
 - id: but-for
   difficulty: 1.5
   stem: >-
-    But for a clerk who noticed that two pages of the contract had been transposed, the company <u>had signed away its patents and would lose</u> its main source of income long before it went public in 2004.
+    But for a clerk who noticed that two pages of the contract had been transposed, the company <u>had given up its patents and so would lose</u> its main source of income long before it went public in 2004.
   key:
     text: would have given up its patents and thereby lost
     reason: >-
@@ -81,23 +81,23 @@
   distractors:
     - original: true
       reason: >-
-        states the signing as a fact and uses "would lose" for an unreal event in the past.
+        states as fact that the patents were given up, although the clerk prevented that.
     - text: would sign away its patents and would lose
       reason: >-
         uses forms for an unreal present or future, though the time is before 2004.
     - text: had signed away its patents and had lost
       reason: >-
         reports as fact the very events that the clerk prevented.
-    - text: would have signed away its patents and had lost
+    - text: will have signed away its patents and lost
       reason: >-
-        begins correctly and then treats the loss as real.
+        uses the future perfect for results that would have come before 2004.
   solution: >-
     "But for" means "if it had not been for," so the sentence is a past counterfactual even though it contains no "if." The clerk did notice, and the company kept its patents. Both things that did not happen need "would have."
 
 - id: has-been-declining
   difficulty: 0.2
   stem: >-
-    Attendance at the county fair <u>declined every year since 2015, and the organizers now considered</u> moving it from August to the cooler weeks of early October.
+    Attendance at the county fair <u>fell every year since 2015, and the organizers have been thinking of</u> moving it from August to the cooler weeks of early October.
   key:
     text: has fallen every year since 2015, and the organizers are thinking of
     reason: >-
@@ -105,23 +105,23 @@
   distractors:
     - original: true
       reason: >-
-        uses the simple past with both "since 2015" and "now."
+        uses the simple past for a trend that "since 2015" carries up to the present.
     - text: declined every year since 2015, and the organizers are now considering
       reason: >-
-        corrects the second verb but leaves a simple past with "since."
-    - text: is declining every year since 2015, and the organizers now consider
-      reason: >-
-        uses the present progressive for a period that began years ago.
+        has a sound second verb but uses the simple past with "since 2015."
     - text: had declined every year since 2015, and the organizers are now considering
       reason: >-
         uses the past perfect although the sentence is anchored in the present.
+    - text: is falling every year since 2015, and the organizers are thinking of
+      reason: >-
+        uses the present progressive, which cannot cover a period that began in 2015.
   solution: >-
     Each clause has its own time signal. "Since 2015" covers the years up to today and needs the present perfect. The organizers' discussion is going on at this moment and is temporary, which is the meaning of the present progressive.
 
 - id: dead-author-perfect
   difficulty: 1.1
   stem: >-
-    Before her death in 1968, the photographer Ilka Brandt <u>has taken some forty thousand pictures of the city, most of which had never been printed</u> to this day.
+    Before her death in 1968, the photographer Ilka Brandt <u>has taken some forty thousand pictures of the city, most of which are unprinted</u> to this day.
   key:
     text: made some forty thousand pictures of the city, most of which remain unprinted
     reason: >-
@@ -129,16 +129,16 @@
   distractors:
     - original: true
       reason: >-
-        uses the present perfect for a life that has ended and the past perfect with "to this day."
+        uses the present perfect for a career that ended with her death in 1968.
     - text: had taken some forty thousand pictures of the city, most of which had never been printed
       reason: >-
         opens acceptably, but "had never been printed" stops in the past and cannot reach "this day."
     - text: has taken some forty thousand pictures of the city, most of which have never been printed
       reason: >-
         has the second verb right but implies that she is still at work.
-    - text: was taking some forty thousand pictures of the city, most of which were never printed
+    - text: took some forty thousand pictures of the city, most of which were then unprinted
       reason: >-
-        uses the progressive for a completed total and a simple past with "to this day."
+        begins correctly, but "were then" describes a past moment and clashes with "to this day."
   solution: >-
     The time signals sit at the two ends of the sentence, both outside the underline. "Before her death in 1968" closes the first period, so either the simple past or the past perfect will do. "To this day" keeps the second period open.
 
@@ -151,18 +151,18 @@
     reason: >-
       uses the bare subjunctive verbs that "lest" takes, with no added negative.
   distractors:
-    - text: would not reach the newspapers and thus give
-      reason: >-
-        adds "not" to a word that already means "so that ... not," and uses "would."
     - text: should not reach the newspapers, thus giving
       reason: >-
         has an acceptable "should," but the "not" makes the negotiators afraid of too little publicity.
-    - text: reaches the newspapers and thus gives
+    - text: would not reach the newspapers and give
       reason: >-
-        uses the ordinary present tense, which suits neither "lest" nor the past setting.
-    - text: had reached the newspapers, thus giving
+        adds a "not," which reverses the meaning, and uses "would" in place of the bare verb.
+    - text: reached the newspapers and so gave
       reason: >-
-        uses the past perfect for a feared event that lay in the future.
+        matches the tense of "met," but "lest" takes the bare verb even in a past narrative.
+    - text: had reached the newspapers and given
+      reason: >-
+        uses the past perfect, although the feared leak would have followed the meeting.
   solution: >-
     "Lest" means "for fear that" and is followed by the subjunctive, the bare form of the verb, whatever the tense of the main clause. The singular subject "word" therefore takes "reach" and "give." Because the idea of prevention is built in, no "not" is needed.
 
@@ -202,15 +202,15 @@
     - text: had linked the two rivers by 1840, but the company had run
       reason: >-
         states that the canal was finished, though only eleven miles were dug.
-    - text: was to link the two rivers by 1840, but the company has run
+    - text: is to link the two rivers by 1840, but the company has run
       reason: >-
-        uses the present perfect for a failure in the nineteenth century.
-    - text: is to have linked the two rivers by 1840, but the company had run
+        describes a plan as still current, although its deadline was 1840.
+    - text: linked the two rivers by 1840, but the company had already run
       reason: >-
-        describes the plan as a current one, with a deadline long past.
+        says that the canal was completed, although only eleven of its sixty miles were dug.
     - text: would have linked the two rivers by 1840, but the company would have run
       reason: >-
-        makes the shortage of money hypothetical, although it really occurred.
+        begins acceptably but marks the company's real failure as something that did not happen.
   solution: >-
     "Was to have done" is the standard way to say that something was planned but did not happen. The clause after "but" reports the real event that spoiled the plan, so it takes the simple past; the digging, earlier still, takes the past perfect.
 
@@ -226,22 +226,22 @@
     - original: true
       reason: >-
         uses the past perfect, implying that Andromeda had stopped being a distant galaxy by the 1920s.
-    - text: lays far outside the Milky Way and is
-      reason: >-
-        uses "lays," which means "puts" and needs an object.
     - text: would lie far outside the Milky Way and would be
       reason: >-
         turns a discovery into a prediction.
-    - text: lies far outside the Milky Way and had been
+    - text: has lain well beyond the Milky Way and has been
       reason: >-
-        states one lasting fact in the present and the other as though it had ended.
+        uses the present perfect, as though a permanent fact had held only for some period.
+    - text: was lying well beyond the Milky Way as
+      reason: >-
+        uses the progressive, which presents a permanent location as a temporary one.
   solution: >-
     A discovery happens at one time, but the truth discovered may hold at all times. Such truths can stay in the simple present even after a past verb like "showed." The past perfect is the worst fit, since it suggests a state that had already ended.
 
 - id: can-could-sequence
   difficulty: 0.0
   stem: >-
-    The manufacturer promises that if a battery <u>fails within eight years, the owner would be able to exchange it and paid</u> nothing for the labor.
+    The manufacturer promises that if a battery <u>failed within eight years, its owner could have exchanged it and paid</u> nothing for the labor.
   key:
     text: fails within eight years, its owner can exchange it and will pay
     reason: >-
@@ -249,16 +249,16 @@
   distractors:
     - original: true
       reason: >-
-        follows a real condition with the hypothetical "would" and then with a past tense.
+        describes a missed chance in the past, although "promises" introduces a real future possibility.
     - text: will fail within eight years, the owner will be able to exchange it and pay
       reason: >-
         puts "will" in the "if" clause.
-    - text: failed within eight years, the owner will be able to exchange it and pay
+    - text: had failed within eight years, its owner will exchange it and pay
       reason: >-
-        pairs a past or hypothetical condition with a real future result.
-    - text: would fail within eight years, the owner would be able to exchange it and pay
+        pairs an unreal past condition with a result in the real future.
+    - text: would fail within eight years, its owner could exchange it and would pay
       reason: >-
-        puts "would" in the "if" clause.
+        puts "would" in the "if" clause and treats a real warranty as imaginary.
   solution: >-
     A warranty describes something that may really happen, and "promises" sets it in the present. The pattern for a real condition is "if" plus the present tense, followed by "will," "can," or "may." Neither "will" nor "would" belongs in the "if" clause itself.
 
@@ -274,14 +274,14 @@
     - original: true
       reason: >-
         uses "must be laid," which states a requirement for the future.
-    - text: must have been lain after that date and cannot belong
-      reason: >-
-        has the right tense but uses the participle of "lie," which has no passive.
     - text: should have been laid after that date and cannot belong
       reason: >-
         says what ought to have happened instead of drawing a conclusion.
-    - text: must have laid after that date and could not belong
+    - text: has to be put down after that date and cannot belong
       reason: >-
-        uses the active voice, so that the floor laid something.
+        states a present requirement, as though the ancient floor had yet to be laid.
+    - text: must have been lain after that date and cannot belong
+      reason: >-
+        has the right form for a deduction but uses "lain," from "lie," which has no passive.
   solution: >-
     "Must" plus a bare verb usually expresses obligation or a conclusion about the present. A conclusion about the past needs "must have" and a participle. Workers lay a floor, so the verb must also be passive: the floor must have been laid, or put down.

@@ -25,7 +25,7 @@
 - id: would-of
   difficulty: 0.0
   stem: >-
-    The fire <u>could of been contained within an hour if the hydrants on the pier did not freeze</u> during the previous night, according to the chief's report.
+    The fire <u>could be contained within an hour if the hydrants on the pier did not freeze</u> during the previous night, according to the chief's report.
   key:
     text: could have been contained within an hour if the pier's hydrants had not frozen
     reason: >-
@@ -33,18 +33,18 @@
   distractors:
     - original: true
       reason: >-
-        writes "of" for "have" and uses the simple past for an unreal past condition.
+        is a sound present hypothesis, but the freezing and the fire are both past.
     - text: could have been contained within an hour if the hydrants on the pier did not freeze
       reason: >-
-        corrects "could of" but leaves the condition in the wrong tense.
-    - text: could be contained within an hour if the hydrants on the pier had not froze
+        has the right result, but an unreal past condition needs "had not frozen."
+    - text: could have been contained within an hour if the pier's hydrants would not have frozen
       reason: >-
-        puts the result in the present and uses "froze" as a participle.
-    - text: could of been contained within an hour had the hydrants on the pier not frozen
+        has the right result but puts "would have" in the condition, which needs "had."
+    - text: can be contained within an hour if the pier's hydrants have not frozen
       reason: >-
-        has a sound condition but keeps "could of."
+        treats the outcome as still open, although the chief is reporting on a past fire.
   solution: >-
-    The hydrants did freeze, and the fire was not contained, so both halves are contrary to past fact. The condition takes "had" plus a participle, and the result takes "could have." "Could of" is only a misspelling of the way "could've" sounds.
+    The hydrants did freeze, and the fire was not contained, so both halves are contrary to past fact. The condition takes "had" plus a participle, and the result takes "could have." "Would have" never belongs in the "if" clause.
 
 - id: urged-to-vs-that
   difficulty: 0.6
@@ -55,18 +55,18 @@
     reason: >-
       uses the subjunctive for the request and the present perfect in the "until" clause.
   distractors:
-    - text: to refrain from watering lawns until such time as the reservoir has
+    - text: to refrain from watering their lawns until the reservoir has
       reason: >-
-        puts an infinitive after "asked that."
-    - text: refrain from watering lawns until the reservoir will have
+        uses the infinitive, which would follow "asked residents" but cannot follow "asked that residents."
+    - text: refrain from watering their lawns until the reservoir will have
       reason: >-
-        puts "will" in a time clause.
-    - text: are to refrain from watering lawns until the reservoir have
+        states the request correctly but puts "will" in the time clause.
+    - text: refrained from watering lawns until the reservoir had
       reason: >-
-        replaces the subjunctive with "are to" and then uses a bare verb where none is called for.
-    - text: will refrain from watering lawns until the reservoir had
+        is consistent in the past, but a request takes the bare verb, and this one is current.
+    - text: will refrain from watering lawns until the reservoir has
       reason: >-
-        uses the future for the request and the past perfect for a future event.
+        has a sound time clause but turns the request into a prediction.
   solution: >-
     "Ask" can take an object and an infinitive ("asked residents to refrain") or a "that" clause with a bare verb, and the fixed word "that" has chosen the second. The subjunctive applies only to the action requested, not to the verb in the time clause.
 
@@ -81,16 +81,16 @@
   distractors:
     - original: true
       reason: >-
-        speaks of the hope and the rain as continuing, although the festival has closed.
+        is consistent for a festival still under way, but "closed" shows that it is over.
     - text: had hoped that the festival will attract ten thousand visitors, but a week of rain kept
       reason: >-
         uses "will" for an event that is now over.
-    - text: hoped that the festival had attracted ten thousand visitors, but a week of rain keeps
+    - text: hope that the festival will attract ten thousand visitors, but a week of rain is keeping
       reason: >-
-        has the organizers hoping about the past and the rain acting in the present.
-    - text: have hoped that the festival would attract ten thousand visitors, but a week of rain had kept
+        puts the hope and the rain in the present, although the event has already closed.
+    - text: were hoping that the festival would attract ten thousand visitors, but a week of rain keeps
       reason: >-
-        carries a disappointed hope into the present.
+        begins acceptably but uses the present "keeps" for rain that fell before the event closed.
   solution: >-
     The last verb, "closed," shows that everything is over. A hope that later events disappointed is usually put in the past perfect, and what was hoped for takes "would." The event that spoiled it is in the simple past.
 
@@ -130,22 +130,22 @@
     - original: true
       reason: >-
         does not look back from the arrival and puts "will" after "by the time."
-    - text: will have traveled for nine years by the time it will have reached
-      reason: >-
-        has a suitable main verb but repeats "will" in the time clause.
     - text: has traveled for nine years by the time it reaches
       reason: >-
         counts the nine years up to now instead of up to the arrival.
-    - text: is traveling for nine years by the time it reached
+    - text: had been traveling for nine years by the time it reaches
       reason: >-
-        joins a present action to a past arrival.
+        looks back from the past in one clause and ahead to the future in the other.
+    - text: will have been traveling for nine years by the time it will reach
+      reason: >-
+        has the right main verb but repeats "will" in the time clause.
   solution: >-
     "By the time" sets a point from which to look back. When that point is in the future, the main verb is a future perfect. The clause that names the point stays in the present tense, like other time clauses that refer to the future.
 
 - id: otherwise-would
   difficulty: 1.4
   stem: >-
-    The ship's cook had packed several barrels of pickled cabbage; otherwise, the surgeon later wrote, the crew <u>had suffered from scurvy long before they would sight</u> land in March 1794.
+    The ship's cook had packed several barrels of pickled cabbage; otherwise, the surgeon later wrote, the crew <u>had fallen ill with scurvy long before they sighted</u> land in March 1794.
   key:
     text: would have fallen ill with scurvy long before they sighted
     reason: >-
@@ -153,16 +153,16 @@
   distractors:
     - original: true
       reason: >-
-        states the illness as a fact and makes the real landfall hypothetical.
-    - text: would suffer from scurvy long before they have sighted
-      reason: >-
-        uses a present conditional for a past event and the present perfect with a date.
+        reports the illness as a fact, although "otherwise" shows that the cabbage prevented it.
     - text: suffered from scurvy long before they sighted
       reason: >-
         reports that the crew did fall ill, which makes nonsense of "otherwise."
-    - text: will have suffered from scurvy long before they would have sighted
+    - text: would fall ill with scurvy long before they could sight
       reason: >-
-        uses the future perfect for events of 1794.
+        uses plain "would," which cannot express a result that was avoided in the past.
+    - text: will have suffered from scurvy long before they have sighted
+      reason: >-
+        uses future and present forms for a voyage that ended in 1794.
   solution: >-
     "Otherwise" stands for a whole unreal condition: if the cook had not packed the cabbage. Its result needs "would have." Sighting land, however, really happened, so that verb stays in the ordinary past tense. Mark as unreal only what did not occur.
 
@@ -178,15 +178,15 @@
     - original: true
       reason: >-
         uses "remembered to," which means "did not forget a duty," and an infinitive after "denied."
-    - text: locking the cabinet on Friday and denied to lend
+    - text: locking the cabinet on Friday, and she denied to have lent
       reason: >-
-        expresses the memory properly but keeps an infinitive after "denied."
-    - text: to have locked the cabinet on Friday and denied that she lends
+        recalls the act correctly but follows "denied" with an infinitive.
+    - text: to have locked the cabinet on Friday, and she denied lending
       reason: >-
-        uses an infinitive for the memory and a present habit for one past act.
-    - text: that she has locked the cabinet on Friday and denied lending
+        uses "denied" correctly, but "remembered" cannot take a perfect infinitive.
+    - text: that she has locked the cabinet on Friday and has not lent
       reason: >-
-        uses the present perfect with the finished time "on Friday."
+        uses the present perfect for an act dated Friday and reported in the past.
   solution: >-
     "Remember to do" looks ahead to a task, while "remember doing" looks back on an event, and "clearly" shows that a recollection is meant. "Deny" takes an "-ing" form or a "that" clause, never an infinitive.
 
@@ -199,25 +199,25 @@
     reason: >-
       keeps the plot in the present, her childhood in the past, and her narration in the present perfect.
   distractors:
-    - text: grows up and discovered that the house she was describing
+    - text: grew up and discovered that the house she had been describing
       reason: >-
-        puts her childhood in the present and her discovery in the past.
-    - text: grew up and discovered that the house she is describing
+        is consistent in the past, but the discovery belongs to the same moment of the plot as "returns."
+    - text: had grown up and discovered that the house she was describing
       reason: >-
-        makes the discovery part of her childhood and uses a present progressive with "for three hundred pages."
-    - text: had grown up and had discovered that the house she will be describing
+        pushes the discovery back into her childhood, before the three hundred pages were narrated.
+    - text: grows up and discovers that the house she is describing
       reason: >-
-        places the discovery before her return and the description after the last chapter.
-    - text: has grown up, discovering that the house she describes
+        puts her childhood at the time of her return and uses "is describing" for an elapsed span.
+    - text: has grown up, having discovered that the house she will be describing
       reason: >-
-        has her growing up until now and uses the simple present for a stretch of narration.
+        places the three hundred pages in the future, although this is the final chapter.
   solution: >-
     The events of a book are summarized in the present tense, as "returns" shows. An action at the same point in the plot must match it, so she "discovers." Events earlier in the character's life step back to the simple past.
 
 - id: were-to-future
   difficulty: 1.2
   stem: >-
-    If the volcano <u>was to erupt today on the scale that it has in 1642, ash will close</u> airports across half the continent within two days.
+    If the volcano <u>erupts today on the scale that it has in 1642, ash will close</u> airports across half the continent within two days.
   key:
     text: were to erupt today on the scale that it did in 1642, ash would close
     reason: >-
@@ -225,16 +225,16 @@
   distractors:
     - original: true
       reason: >-
-        uses "was" in a hypothesis, the present perfect with a date, and "will" for an imagined result.
+        has a consistent condition and result but uses the present perfect for an eruption dated 1642.
     - text: were to erupt today on the scale that it did in 1642, ash will close
       reason: >-
         sets up a hypothesis but states the result as a real prediction.
-    - text: would erupt today on the scale that it did in 1642, ash would have closed
-      reason: >-
-        puts "would" in the condition and moves the result into the past.
     - text: were to erupt today on the scale that it has done in 1642, ash would close
       reason: >-
         has the conditional right but uses the present perfect with "in 1642."
+    - text: would erupt today on the scale that it did in 1642, ash would close
+      reason: >-
+        handles the real eruption and the result correctly but puts "would" in the "if" clause.
   solution: >-
     Three verbs need attention. The imagined eruption takes "were to," and its imagined result takes "would." Between them is a real, dated event, which is not part of the hypothesis and takes the simple past.
 
@@ -277,11 +277,11 @@
     - text: was long thought to have been destroyed in the fire of 1764, but it is now known to be
       reason: >-
         begins correctly, but "to be on loan" cannot go with "at the time."
-    - text: has long been thought to have been destroyed in the fire of 1764, but it had now been known as being
+    - text: was long thought to be destroyed in the fire of 1764, but it is now known that it has been
       reason: >-
-        says that the belief continues and pairs the past perfect with "now."
-    - text: is long thought to be destroyed in the fire of 1764, but it is now known that it has been
+        uses the present perfect for a loan that "at the time" ties to 1764.
+    - text: is still thought to have been destroyed in the fire of 1764, but it is now known to have been
       reason: >-
-        uses the simple present with "long" and the present perfect with "at the time."
+        has both perfect infinitives but says that people still believe what they now know to be false.
   solution: >-
     Track two times in each clause: when people held the view, and when the event occurred. The old belief is over, so it "was" thought; the new knowledge is current, so it "is" known. Both concern 1764, an earlier time, so both infinitives are perfect.

@@ -41,10 +41,10 @@
       reason: uses present forms for events that preceded a past admission.
     - text: has destroyed the ledgers several weeks before the auditors asked
       reason: uses the present perfect with a definite past time.
-    - text: had destroyed the ledgers several weeks before the auditors ask
-      reason: leaves the auditors' request in the present.
-    - text: destroys the ledgers several weeks before the auditors had asked
-      reason: puts the earliest event in the present tense.
+    - text: had destroyed the ledgers some weeks before the auditors ask
+      reason: begins correctly but puts the auditors' past request in the present tense.
+    - text: destroys the ledgers several weeks before the auditors ask
+      reason: describes a present habit, although a former treasurer is admitting to one past act.
   solution: 'Order the events: he destroyed the ledgers, the auditors asked, he admitted it. All are past, and the earliest takes the past perfect. The verb "admitted" is not underlined, so it fixes the viewpoint on Friday. Nothing that had already happened by then can be put in the present or the present perfect.'
 - id: stipulates-that
   difficulty: 0.3
@@ -55,28 +55,28 @@
   distractors:
     - original: true
       reason: states the two requirements as though they were facts.
-    - text: remain open to the public without charge and that no building was
-      reason: shifts to the past indicative in the second requirement.
-    - text: is to remain open to the public without charge and no building being
-      reason: leaves the second requirement without a finite verb.
-    - text: to remain open to the public without charge and no building to be
-      reason: uses infinitives after "that."
+    - text: remained open to the public without charge and that no building was
+      reason: reports past facts, although the will imposes conditions on the future use of the land.
+    - text: has remained open to the public without charge and that no building has been
+      reason: describes the garden's history, which is not something that can be required on pain of forfeiture.
+    - text: remain open to the public without any charge and that no building is
+      reason: states the first requirement in the subjunctive but slips into the ordinary present for the second.
   solution: 'A will that "stipulates" something, with a penalty attached, is issuing a command. Each "that" clause takes the bare verb: "remain" and "be." The subjunctive is visible in the missing "-s" of "remain" and in the use of "be" for "is." Check both halves, since a choice may begin correctly and then slip into another form.'
 - id: were-the-moon
   difficulty: 0.7
-  stem: If the Earth <u>was to have no large moon, the tilt of its axis will vary</u> far more than it does, and the climate would be much less stable.
+  stem: If the Earth <u>has no large moon, the tilt of its axis will vary</u> far more than it does, and the climate would be much less stable.
   key:
     text: had no large moon, the tilt of its axis would vary
     reason: pairs an unreal present condition with "would."
   distractors:
     - original: true
-      reason: uses "was to have" for an unreal state and follows it with "will."
+      reason: is a sound real condition, but the Earth does have a moon, and the sentence continues with "would be."
     - text: would have no large moon, the tilt of its axis would vary
       reason: puts "would" in the condition.
-    - text: has no large moon, the tilt of its axis would vary
-      reason: treats a condition known to be false as an open one.
-    - text: were without a large moon, the tilt of its axis had varied
-      reason: has a correct condition but no "would" in the result.
+    - text: lacks a large moon, the tilt of its axis is going to vary
+      reason: treats the lack of a moon as an open possibility and clashes with the later "would be."
+    - text: were without a large moon, the tilt of its axis will vary
+      reason: has a correct unreal condition but follows it with "will" instead of "would."
   solution: The Earth does have a moon, so the condition is contrary to fact. It takes a past form, and the result takes "would," matching "would be" later in the sentence. The past form in such a condition signals unreality, not past time. Either "had no large moon" or "were without a large moon" would serve, so the verb of the result decides between those choices.
 - id: until-recently-assumed
   difficulty: 1.1
@@ -85,14 +85,14 @@
     original: true
     reason: uses the past perfect for a belief that ended in 1974 and for the long period preceding it.
   distractors:
-    - text: have assumed that the species had been
-      reason: carries to the present a belief that ended in 1974.
     - text: had assumed that the species has been
       reason: uses a present form for the content of an abandoned belief.
-    - text: were assuming that the species is
-      reason: cannot combine "is" with "for several million years."
-    - text: had assumed the species as having been
-      reason: uses the unidiomatic "assumed as."
+    - text: have assumed that the species has been
+      reason: is consistent in the present perfect, but the assumption ended with the catch in 1974.
+    - text: have been assuming that the species was
+      reason: carries the belief up to today, although the living specimen ended it in 1974.
+    - text: assume the species to have been
+      reason: has a correct infinitive but puts a belief abandoned in 1974 in the present tense.
   solution: Two past perfects in one sentence are correct when each has a job. The assuming ran up to 1974, and the supposed extinction ran up to the time of the assuming. The zoologists stopped believing this once the specimen was caught, so any form that reaches the present is wrong. Do not reject a choice merely because "had" appears in it twice.
 - id: would-have-been-lost
   difficulty: 1.4
@@ -103,26 +103,26 @@
   distractors:
     - original: true
       reason: uses the forms for an unreal present, although the fire was in 1908.
-    - text: would have been lost in the fire of 1908 if a pupil has not copied them, are
-      reason: puts the condition in the present perfect.
-    - text: had been lost in the fire of 1908 if a pupil would not have copied them, are
-      reason: exchanges the forms of the condition and the result.
     - text: would have been lost in the fire of 1908 had a pupil not copied them, being
       reason: has the right conditional but no main verb.
+    - text: would have been lost in the fire of 1908 if a pupil would not have copied them, are
+      reason: has the right result but repeats "would have" in the condition, which needs "had."
+    - text: would have been lost in the fire of 1908 if a pupil had not copied them, had been
+      reason: gets the condition and the result right, but the past perfect main verb cannot go with "now."
   solution: Both the copying and the escape from the fire are past, so the pattern is "would have been lost had a pupil not copied." The main clause then returns to the present with "are." The songs were not in fact lost, because a pupil did copy them. "Had a pupil not copied" is the inverted form of "if a pupil had not copied," and "would" never belongs in that half.
 - id: opera-house-reopens
   difficulty: 1.9
-  stem: <u>Being closed for repairs since the earthquake, the opera house will be dark for six years by the time it will reopen</u> next autumn with a new production.
+  stem: <u>Closed for repairs since the earthquake, the opera house had been dark for six years by the time it reopened</u> next autumn with a new production.
   key:
     text: Closed for repairs since the earthquake, the opera house will have been dark for six years by the time it reopens
     reason: uses the future perfect for the completed span and the present in the time clause.
   distractors:
     - original: true
-      reason: uses a simple future for a span that ends at the reopening and puts "will" in the time clause.
+      reason: is consistent in the past, but the reopening will not take place until next autumn.
     - text: Closed for repairs since the earthquake, the opera house has been dark for six years by the time it reopens
       reason: measures up to the present a span that ends next autumn.
     - text: Having been closed for repairs since the earthquake, the opera house will have been dark for six years when it will reopen
-      reason: has the future perfect but keeps "will" in the time clause.
+      reason: has the future perfect but also puts "will" in the time clause.
     - text: The opera house was closed for repairs since the earthquake and will have been dark for six years by the time it reopens
       reason: uses a simple past with "since."
-  solution: Three time signals each demand a form. "Since" rules out the simple past, "for six years by the time" requires the future perfect, and the time clause itself takes the present. The six years will be complete only next autumn, so the sentence must look back from that future date. "Being" adds nothing to the opening phrase, which works with the participle "Closed" alone.
+  solution: Three time signals each demand a form. "Since" rules out the simple past, "for six years by the time" requires the future perfect, and the time clause itself takes the present. The six years will be complete only next autumn, so the sentence must look back from that future date. "Having been" adds nothing to the opening phrase, which works with the participle "Closed" alone.

@@ -37,36 +37,36 @@
     - text: critics dismissed Anton Relling's symphonies, finding his
       reason: >-
         gives Relling's training to the critics, who are plural and cannot be "a surveyor."
-    - text: Anton Relling's critics dismissed his symphonies and found his
-      reason: >-
-        begins with the right name, but the subject is "critics."
     - text: the symphonies of Anton Relling were dismissed by critics who found his
       reason: >-
         removes the possessive but still describes the symphonies as self-taught.
+    - text: Anton Relling's work as a symphonist was dismissed by critics, who found his
+      reason: >-
+        makes "work" the subject, so that the work, and not the man, was trained as a surveyor.
   solution: >-
     Seeing the right name after the comma is not enough. In "Relling's symphonies," the name is only a possessive, and the opening phrase attaches to "symphonies." The person who was trained must be the grammatical subject.
 
 - id: which-whole-clause
   difficulty: 0.2
   stem: >-
-    The airline moved its overnight maintenance work to a hangar beside the main terminal, <u>which cut the time spent towing aircraft and allowing</u> the first flights of the day to leave earlier.
+    The airline moved its overnight maintenance work to a hangar beside the main terminal, <u>which cut the time spent towing aircraft</u> and allowed the first flights of the day to leave earlier.
   key:
-    text: a change that cut the time spent towing aircraft and allowed
+    text: a change that cut the time spent towing aircraft
     reason: >-
       sums up the move as "a change" and gives it two matching verbs.
   distractors:
     - original: true
       reason: >-
-        attaches "which" to "terminal" and pairs "cut" with "allowing."
-    - text: which cut the time spent towing aircraft and allowed
+        uses "which" for the act of moving, although it can refer only to a noun such as "terminal."
+    - text: cutting the time spent towing aircraft
       reason: >-
-        has matching verbs, but "which" points to the terminal, when it was the move that saved time.
-    - text: cutting the time spent towing aircraft and it allowed
+        would express a result well, but without a closing comma it is paired with the finite verb "allowed."
+    - text: a change cutting the time spent on towing
       reason: >-
-        joins a participle to a clause whose "it" has no noun to stand for.
-    - text: which, by cutting the time spent towing aircraft, allowing
+        supplies a summarizing noun but gives it the mismatched pair "cutting" and "allowed."
+    - text: this cut the time that was spent towing aircraft
       reason: >-
-        leaves "which" attached to the terminal and without any verb of its own.
+        begins a second complete sentence after a comma, with a "this" that has no noun to refer to.
   solution: >-
     In formal writing, "which" refers to a noun, not to the action of a whole clause. To comment on the action, use a comma plus "-ing," or name the action with a summarizing noun such as "a change."
 
@@ -79,18 +79,18 @@
     reason: >-
       puts "nearly" beside "all" and "only" beside the amount that it limits.
   distractors:
-    - text: when all of the orchard's trees nearly were in bloom, only the growers harvested
-      reason: >-
-        strands "nearly" before the verb and says that no one but the growers harvested.
     - text: when nearly all of the orchard's trees were in bloom, only the growers harvested
       reason: >-
         limits who did the harvesting instead of how much was harvested.
-    - text: nearly when all of the orchard's trees were in bloom, the only growers harvested
-      reason: >-
-        attaches "nearly" to "when" and says that there were no other growers.
     - text: while blooming, nearly all of the orchard's trees yielded only
       reason: >-
         attaches "while blooming" to "the frost," the subject of its clause.
+    - text: when nearly all of the orchard's trees were in bloom, leaving the growers only
+      reason: >-
+        places the adverbs well but leaves the opening "Because" clause with no main clause.
+    - text: when nearly all of the orchard's trees were in bloom, which produced only
+      reason: >-
+        attaches "which" to "bloom" and supplies no main clause to follow "Because."
   solution: >-
     Limiting words such as "only" and "nearly" modify what comes immediately after them. The frost explains why the crop was small, so "only" belongs directly before "forty tons."
 
@@ -121,26 +121,26 @@
 - id: using-sonar
   difficulty: 1.2
   stem: >-
-    <u>Using a sonar device towed behind a small boat, the outline of a drowned village has been mapped by archaeologists, lying</u> twelve meters below the surface of the reservoir.
+    Using a sonar device towed behind a small boat, <u>a drowned village has been mapped by archaeologists; it lies</u> twelve meters below the surface of the reservoir.
   key:
-    text: Using a sonar device towed behind a small boat, archaeologists have mapped the outline of a drowned village that lies
+    text: archaeologists have mapped a drowned village that lies
     reason: >-
       has the archaeologists using the device and the village lying underwater.
   distractors:
     - original: true
       reason: >-
-        has the outline using sonar and leaves "lying" beside the archaeologists.
-    - text: Using a sonar device towed behind a small boat, the outline of a drowned village has been mapped by archaeologists; it lies
+        makes the village the subject, and so the user of the sonar device.
+    - text: archaeologists have mapped a drowned village while lying
       reason: >-
-        clears up what lies underwater but still has the outline using sonar.
-    - text: Towed behind a small boat, archaeologists have used a sonar device to map the outline of a drowned village lying
+        has the right subject but puts the archaeologists themselves twelve meters underwater.
+    - text: an archaeological survey's maps show a drowned village
       reason: >-
-        has the archaeologists, rather than the device, towed behind the boat.
-    - text: The outline of a drowned village, using a sonar device towed behind a small boat, has been mapped by archaeologists lying
+        makes "maps" the subject, although maps cannot use a sonar device.
+    - text: the outline has been traced of a village that lies
       reason: >-
-        has the village's outline using the device and the archaeologists lying underwater.
+        omits the people altogether, so that an outline appears to be using the sonar.
   solution: >-
-    Match each of the three descriptions to its noun: archaeologists use, the device is towed, and the village lies below the surface. A choice that opens with the right subject can still fail if the opening phrase has been changed.
+    Match each of the three descriptions to its noun: archaeologists use, the device is towed, and the village lies below the surface. A choice that opens with the right subject can still fail if the last description attaches to that subject.
 
 - id: once-thought-extinct
   difficulty: -0.7
@@ -169,24 +169,24 @@
 - id: many-of-them
   difficulty: 1.1
   stem: >-
-    The night school enrolls about six hundred adults each year, <u>many of them have not been in a classroom since childhood and most of whom work</u> full-time during the day.
+    The night school enrolls about six hundred adults each year, <u>many of them have not been in a classroom since childhood</u> and most of whom work full-time during the day.
   key:
-    text: many of whom have not been in a classroom since childhood and most of whom work
+    text: many of whom have not been in a classroom since childhood
     reason: >-
       uses "whom" in both clauses, so that both are subordinate and describe the adults.
   distractors:
     - original: true
       reason: >-
-        follows the comma with "many of them have," a full sentence, creating a comma splice.
-    - text: many of them have not been in a classroom since childhood and most of them work
+        is a complete sentence, which a comma cannot attach and "and most of whom" cannot continue.
+    - text: although many have not been in a classroom since they were children
       reason: >-
-        is consistent, but it splices two independent clauses to the first with only a comma.
-    - text: many of whom not having been in a classroom since childhood and most of them working
+        adds a sound clause but leaves "and most of whom" with no earlier relative clause to join.
+    - text: many of which have not been in a classroom since childhood
       reason: >-
-        opens a relative clause with "whom" and never gives it a finite verb.
-    - text: many of which have not been in a classroom since childhood and most work
+        supplies a relative clause but refers to the adults with "which," a pronoun for things.
+    - text: not having been in a classroom since childhood
       reason: >-
-        uses "which" for people, who require "whom."
+        attaches to the subject, so that the night school has not been in a classroom.
   solution: >-
     After a comma, two patterns work: "many of whom" with a full verb, or "many of them" without one. "Many of them" plus a full verb is a new sentence, and "many of whom" without one is a fragment.
 
@@ -208,9 +208,9 @@
     - text: steady rising rents and an increasingly crowded market
       reason: >-
         repairs the second phrase but leaves "steady" describing the rents rather than their rise.
-    - text: rents rising steady and a market that is increasing crowded
+    - text: steady rents that are rising and increasingly crowded
       reason: >-
-        reorders the words but still uses adjectives to modify "rising" and "crowded."
+        calls the rents both steady and rising, and then makes them, instead of a market, crowded.
   solution: >-
     Ask what each word describes. The rents are not steady; their rising is. The market is not increasing; its crowdedness is. A word that modifies an adjective or a participle must be an adverb.
 
@@ -226,22 +226,22 @@
     - original: true
       reason: >-
         follows the opening phrase with an empty "it," which cannot qualify for a grant.
-    - text: it is necessary that a building be at least a century old and retains
+    - text: a century must have passed since a building went up, and it must retain
       reason: >-
-        keeps the empty "it" and pairs the subjunctive "be" with "retains."
-    - text: a building's age must be at least a century and retain
+        makes "a century" the subject, and so the thing that is to qualify for the grant.
+    - text: a building's age must be at least a century, and it must retain
       reason: >-
-        makes "age" the subject, so that the age qualifies and retains an exterior.
-    - text: at least a century must have passed since a building was built, retaining
+        makes "age" the subject; "building's" is only a possessive and cannot be what qualifies.
+    - text: the rules require a century-old building to retain
       reason: >-
-        has a century qualifying for the grant and leaves "retaining" with nothing sensible to modify.
+        is smooth in itself but says that the rules are seeking to qualify for the grant.
   solution: >-
     An opening "to" phrase of purpose needs a doer, just as an "-ing" phrase does. Ask who or what is to qualify, and make sure that the same noun also works with "retain."
 
 - id: vital-modifier-between
   difficulty: 1.7
   stem: >-
-    In 1911 the company patented <u>a method of drying timber with steam, which remained in use for sixty years and making</u> its inventor, a former sawmill hand, a wealthy man.
+    In 1911 the company patented <u>a method of drying timber with steam, which remained in use for sixty years, and this made</u> its inventor, a former sawmill hand, a wealthy man.
   key:
     text: a method of drying timber with steam, a process that remained in use for sixty years and that made
     reason: >-
@@ -249,16 +249,16 @@
   distractors:
     - original: true
       reason: >-
-        joins the participle "making" to the finite verb "remained" and leaves "which" next to "steam."
+        lets "which" attach to "steam" and adds a "this" that refers to no particular noun.
     - text: a method of drying timber with steam that remained in use for sixty years, which made
       reason: >-
         suggests that the same steam was used for sixty years and leaves "which" with no noun to refer to.
     - text: a method of drying timber with steam, remaining in use for sixty years and making
       reason: >-
         attaches the participles to the subject, so that the company remained in use.
-    - text: a method of drying timber that remained in use for sixty years with steam, and which made
+    - text: a method of drying timber with steam, the process remained in use for sixty years and made
       reason: >-
-        has the timber remaining in use, cuts "with steam" off from "drying," and pairs "that" with "and which."
+        restates the noun but omits "that," so that a second sentence follows a mere comma.
   solution: >-
     The noun to be described, "method," is buried under two later nouns, "timber" and "steam," either of which could remain in use. When a relative clause could be captured by a nearer noun, restate the intended one after a comma.
 
@@ -271,17 +271,17 @@
     reason: >-
       uses "stranding" for the result of the blockage, "who" for the hikers, and "borrowed" for the helicopters.
   distractors:
-    - text: which stranded some two hundred hikers, who were eventually flown out by helicopters borrowing
-      reason: >-
-        attaches "which" to the road or valley and has the helicopters doing the borrowing.
     - text: stranding some two hundred hikers and eventually flying them out by helicopters borrowed
       reason: >-
         makes "flying" a second action of the landslide, which thus rescues the hikers.
-    - text: stranded some two hundred hikers, eventually flown out by helicopters that were borrowed
+    - text: which stranded some two hundred hikers, who were eventually flown out by helicopters borrowed
       reason: >-
-        sets "blocked" and "stranded" side by side with no "and" to join them.
-    - text: and, eventually flown out by helicopters, it stranded some two hundred hikers who were borrowed
+        attaches "which" to the valley or the road, although the blockage is what stranded the hikers.
+    - text: stranding some two hundred hikers, eventually flown out by helicopters, who were borrowed
       reason: >-
-        has the landslide flown out and the hikers borrowed from a mining company.
+        places "who were borrowed" so that the hikers, and not the helicopters, came from the company.
+    - text: having stranded some two hundred hikers, who were eventually flown out by helicopters borrowed
+      reason: >-
+        uses "having stranded," which puts the result before the blockage that caused it.
   solution: >-
     A comma plus "-ing" takes the subject of the preceding clause as its doer. That suits "stranding," which the landslide did, but not the rescue, which needs a modifier attached to the hikers.

@@ -34,15 +34,15 @@
     - original: true
       reason: >-
         uses "where" for an agreement, which is not a place.
-    - text: where each may sell seats on the other's flights and gives
+    - text: where each may sell seats on the other's flights and thereby give
       reason: >-
-        keeps "where" and sets "gives" awkwardly against "may sell."
-    - text: by which each may sell seats on the other's flights, and giving
+        has a sound pair of verbs but uses "where" for an agreement, which is not a place.
+    - text: when each may sell seats on the other's flights, giving
       reason: >-
-        has an acceptable connector, but "and" joins "giving" to nothing of the same form.
-    - text: under which each may sell seats on the other's flights, given
+        uses "when," which makes the clause tell the time of the signing instead of the agreement's terms.
+    - text: under which each may sell seats on the other's flights, it gives
       reason: >-
-        uses the passive "given," which cannot express the result for travelers.
+        uses the right connector but adds the result as a second sentence after a comma.
   solution: >-
     In formal writing, "where" modifies places only. For an agreement, a rule, or a situation, use a preposition with "which": the airlines may sell seats under the agreement, so it is an agreement under which they may do so.
 
@@ -61,19 +61,19 @@
     - text: the chief use of Tervex is now by makers of backpacks, who value
       reason: >-
         identifies a "use" as a fabric.
-    - text: Tervex is now used chiefly by makers of backpacks, whom value
-      reason: >-
-        starts correctly but uses the object form "whom" as the subject of "value."
     - text: backpacks are now the chief use for Tervex, whose makers value
       reason: >-
         calls backpacks a fabric and shifts the valuing to the makers of Tervex.
+    - text: Tervex's chief users are now the makers of backpacks, who value
+      reason: >-
+        begins with the right name, but only as a possessive; the subject, "users," is not a fabric.
   solution: >-
-    A noun phrase at the start of a sentence renames the subject, just as an opening participle describes it. "A stiff, waterproof fabric" can only be Tervex. Between the two choices that begin with that name, decide by the pronoun: the subject of a verb is "who."
+    A noun phrase at the start of a sentence renames the subject, just as an opening participle describes it. "A stiff, waterproof fabric" can only be Tervex. Of the two choices that begin with that name, one uses it only as a possessive, which cannot be the subject.
 
 - id: with-absolute
   difficulty: 1.3
   stem: >-
-    The desert tortoise of the Karsh basin passes the hottest months underground, <u>its heartbeat slows to a few beats a minute and its body drawing</u> on water stored during the spring.
+    The desert tortoise of the Karsh basin passes the hottest months underground, <u>which slows its heartbeat to a few beats a minute and draws</u> on water stored during the spring.
   key:
     text: its heartbeat slowed to a few beats a minute and its body drawing
     reason: >-
@@ -81,16 +81,16 @@
   distractors:
     - original: true
       reason: >-
-        follows the comma with a complete clause, "its heartbeat slows," and then joins a mere phrase to it.
+        gives "which" no noun to refer to, and has that missing thing draw on the stored water.
     - text: its heartbeat slows to a few beats a minute while its body draws
       reason: >-
-        has two sound clauses but splices them to the first with only a comma.
-    - text: slowing to a few beats a minute, and its body drawing
+        has two sound clauses but splices them to the main clause with only a comma.
+    - text: slowing to a few beats a minute, with its body drawing
       reason: >-
-        has the tortoise itself slowing to a few beats a minute and leaves "its body" without a verb.
-    - text: whose heartbeat slows to a few beats a minute and whose body drawing
+        drops "heartbeat," so that the tortoise itself slows to a few beats a minute.
+    - text: whose heartbeat slows to a few beats a minute and whose body draws
       reason: >-
-        strands "whose" after "underground" and gives the second clause no finite verb.
+        has matching clauses, but "whose" follows "underground," far from the tortoise it should describe.
   solution: >-
     A noun followed by a participle can modify a whole clause: "she waited, her hands folded." Such phrases must not contain a finite verb. A past participle ("slowed") and a present one ("drawing") may be paired, since both work as modifiers.
 
@@ -106,15 +106,15 @@
     - original: true
       reason: >-
         leaves "repeatedly" where it could modify either verb and lets "hoping" attach to the patients.
-    - text: patients will be charged a fee who repeatedly miss appointments, intending
+    - text: patients who repeatedly miss appointments will be charged a fee, intending
       reason: >-
-        cuts the "who" clause off from "patients" and gives them the director's intention.
+        places "repeatedly" well but attaches "intending" to the patients, who have no such aim.
     - text: patients who miss appointments will repeatedly be charged a fee, which hopes
       reason: >-
-        moves the adverb to the wrong verb and has the fee doing the hoping.
-    - text: repeatedly missing appointments, a fee will be charged to patients in an effort
+        moves "repeatedly" to the charging and credits the fee itself with a hope.
+    - text: after repeatedly missing appointments, a fee will be charged in an effort
       reason: >-
-        says that the fee misses appointments.
+        makes "a fee" the subject, and so the thing that misses appointments.
   solution: >-
     An adverb placed between two verbs can look both ways. Do patients miss appointments repeatedly, or will they be charged repeatedly? Moving the adverb inside the "who" clause settles the matter. The closing purpose belongs to the policy, not to the patients.
 
@@ -145,24 +145,24 @@
 - id: based-on-judging
   difficulty: 1.6
   stem: >-
-    <u>Based on the growth rings in its roof beams, researchers have concluded that the barn was built</u> in 1487, some eighty years earlier than the farmhouse beside it.
+    <u>Based on the growth rings in the roof beams, the researchers have concluded that the barn was built</u> in 1487, some eighty years earlier than the farmhouse beside it.
   key:
-    text: On the basis of the growth rings in the roof beams, researchers have concluded that the barn was built
+    text: Based on the growth rings in the roof beams, the researchers' conclusion is that the barn was built
     reason: >-
-      uses "on the basis of" to say how the researchers reached their conclusion.
+      follows "based on" with "conclusion," the one thing here that can be based on evidence.
   distractors:
     - original: true
       reason: >-
-        attaches the participle "based" to "researchers," who are not based on growth rings.
-    - text: Based on the growth rings in its roof beams, the barn was built, researchers have concluded,
+        attaches "based on" to the researchers, as though they themselves rested on the growth rings.
+    - text: On the basis of the growth rings in its roof beams, the barn was built, researchers conclude,
       reason: >-
-        says that the barn was based on its growth rings.
-    - text: Based on the growth rings in its roof beams, researchers have concluded the barn to be built
+        attaches the opening phrase to "was built," so that the rings become the reason for building.
+    - text: On the basis of the growth rings in the roof beams, researchers have concluded the barn to be built
       reason: >-
-        keeps the misattached "based" and uses a present infinitive for an event of 1487.
-    - text: Researchers have concluded that the barn, on the basis of the growth rings in its roof beams, was built
+        opens correctly, but "concluded the barn to be built" is unidiomatic and loses the past time.
+    - text: Researchers have concluded that, on the basis of the growth rings in its beams, the barn was built
       reason: >-
-        moves the phrase inside the "that" clause, so that the barn was built on the basis of the rings.
+        moves the phrase inside the "that" clause, where it explains the building instead of the conclusion.
   solution: >-
     "Based on" is a participle and must describe a noun, such as a conclusion or an estimate. To describe how someone acts, use "on the basis of," and keep it with the verb that it explains. The rings are the basis for concluding, not for building.
 
@@ -184,9 +184,9 @@
     - text: one that stands on the flood plain, costing three times as much to insure as the one
       reason: >-
         identifies the warehouse properly but gives it no main verb.
-    - text: one, which stands on the flood plain, costs three times as much to insure as that, which is
+    - text: one that stands on the flood plain and that costs three times as much to insure as the one
       reason: >-
-        treats both identifying clauses as asides, so that neither warehouse is picked out.
+        identifies the warehouse properly but puts both verbs in "that" clauses, leaving no main verb.
   solution: >-
     Remove whatever lies between a pair of commas and see whether the sentence survives. "Of the two warehouses, the one costs three times as much" does not say which. A modifier that identifies its noun is essential and takes no commas.
 
@@ -229,19 +229,19 @@
     - text: a diary, kept by a ship's surgeon during the voyage of 1838, and describes
       reason: >-
         makes "describes" a second verb for "archive," so that the archive gives the account.
-    - text: a diary during the voyage of 1838, kept by a ship's surgeon and describing
+    - text: a diary that a ship's surgeon kept during the voyage of 1838, thereby describing
       reason: >-
-        attaches "during the voyage" to "has acquired," dating the purchase to 1838.
-    - text: a diary that a ship's surgeon kept during the voyage of 1838, it describes
+        uses "thereby describing," which makes the description a result of the archive's purchase.
+    - text: a ship's surgeon's diary from the voyage of 1838, who describes
       reason: >-
-        adds a second sentence after only a comma.
+        gives "who" no person to refer to, since the surgeon appears only as a possessive.
   solution: >-
     When one noun has two modifiers, only one of them can touch it. That is acceptable if the first is essential and the second can sensibly belong to nothing else. Do not reject the original by reflex; each attempt to rearrange it here creates a real error.
 
 - id: due-to-adverbial
   difficulty: 0.4
   stem: >-
-    The opening of the new terminal was postponed until October <u>due to the baggage system failed its final test, sending</u> nearly a third of the trial suitcases to the wrong gates.
+    The opening of the new terminal was postponed until October <u>due to the baggage system's failure in its final test, sending</u> nearly a third of the trial suitcases to the wrong gates.
   key:
     text: because the baggage system failed its final test, sending
     reason: >-
@@ -249,39 +249,39 @@
   distractors:
     - original: true
       reason: >-
-        follows the preposition "due to" with a complete clause.
-    - text: due to the baggage system failed its final test and sent
-      reason: >-
-        joins the two verbs properly but still hangs a clause on "due to."
+        buries the system in a possessive, so that the opening of the terminal seems to send the suitcases.
     - text: because of the baggage system's failure of its final test, which sent
       reason: >-
         says that the test, rather than the system, sent the suitcases astray.
-    - text: because the baggage system, failing its final test and sending
+    - text: because of the baggage system failing its final test and it sent
       reason: >-
-        opens a clause with "because" and never gives its subject a finite verb.
+        joins a full clause to a prepositional phrase and leaves "it" pointing to the opening.
+    - text: after failing the final baggage test by sending
+      reason: >-
+        never mentions the system, so that the opening itself fails the test and sends the suitcases.
   solution: >-
     "Because" introduces a clause, while "because of" and "due to" introduce nouns. Once the cause is a clause with "the baggage system" as its subject, a comma plus "sending" correctly attaches to that subject and explains the failure.
 
 - id: although-small
   difficulty: 0.8
   stem: >-
-    <u>Although smaller than a grain of rice, veterinarians can read the implanted chip</u> from a distance of several centimeters, even through a thick coat of fur.
+    Although smaller than a grain of rice, <u>veterinarians are able to read the implanted chip</u> from a distance of several centimeters, even through a thick coat of fur.
   key:
-    text: Although smaller than a grain of rice, the implanted chip can be read by veterinarians
+    text: the implanted chip can be read by veterinarians
     reason: >-
       makes "chip" the subject that the shortened "although" clause describes.
   distractors:
     - original: true
       reason: >-
-        says that veterinarians are smaller than a grain of rice.
-    - text: Despite being smaller than a grain of rice, veterinarians can read the implanted chip
+        makes the veterinarians the subject, and so smaller than a grain of rice.
+    - text: it is possible to read the implanted chip
       reason: >-
-        changes the connector but still describes the veterinarians.
-    - text: Although smaller than a grain of rice, reading the implanted chip is possible
+        begins with an empty "it," which gives the opening phrase nothing to describe.
+    - text: the implanted chip's number can be read
       reason: >-
-        describes the act of reading as smaller than a grain of rice.
-    - text: Veterinarians can read the implanted chip, although they are smaller than a grain of rice,
+        mentions the chip only as a possessive, so that the number is what is small.
+    - text: reading the implanted chip is easy enough
       reason: >-
-        uses "they," which can refer only to the veterinarians.
+        makes "reading" the subject, although an activity has no size.
   solution: >-
     When a clause beginning with "although," "while," or "when" omits its subject, the reader supplies the subject of the main clause. The chip is what is small, so it must be that subject. The passive voice is correct here because it puts the right noun first.

@@ -25,7 +25,7 @@
 - id: ed-versus-ing
   difficulty: 0.1
   stem: >-
-    The report lists more than two hundred chemicals <u>using in the manufacture of household cleaners, few of them testing</u> for their effects on fish and other aquatic life.
+    The report lists more than two hundred chemicals <u>that are used in manufacturing household cleaners, few of them testing</u> for their effects on fish and other aquatic life.
   key:
     text: used in the manufacture of household cleaners, few of which have been tested
     reason: >-
@@ -33,16 +33,16 @@
   distractors:
     - original: true
       reason: >-
-        uses active participles, as though the chemicals did the using and the testing.
-    - text: using in the manufacture of household cleaners, few of them tested
-      reason: >-
-        repairs the second participle but not the first.
+        has a sound first modifier, but the active "testing" says that the chemicals perform the tests.
     - text: used in the manufacture of household cleaners, few of them have been tested
       reason: >-
         follows the comma with a complete sentence.
-    - text: used in manufacturing household cleaners, few of which tested
+    - text: used in the manufacture of household cleaners, having seldom been tested
       reason: >-
-        leaves out the helping verb, so that the chemicals seem to have run the tests.
+        attaches "having been tested" to the subject, so that the report is what has gone untested.
+    - text: in use by manufacturers of household cleaners, few of whom have been tested
+      reason: >-
+        attaches "few of whom" to the manufacturers, as though they were to be tested on fish.
   solution: >-
     An "-ing" participle describes a noun that acts; an "-ed" participle describes a noun that is acted on. Chemicals are used and are tested. After the comma, "few of which" needs a complete verb, whereas "few of them" must not have one.
 
@@ -82,15 +82,15 @@
     - text: Gustave Eiffel's designs also include the original iron framework that supported
       reason: >-
         makes "designs" the subject, though the phrase describes a man.
-    - text: the original iron framework was also designed by Gustave Eiffel that supported
-      reason: >-
-        describes the framework as best known for a tower and strands the "that" clause.
     - text: Gustave Eiffel also designed the original iron framework, supporting
       reason: >-
         uses a comma plus "-ing," which has Eiffel himself holding up the copper skin.
     - text: another of Gustave Eiffel's designs was the original iron framework supporting
       reason: >-
         makes "another of the designs" the one best known for the tower.
+    - text: the engineering firm of Gustave Eiffel also designed the iron framework supporting
+      reason: >-
+        makes "firm" the subject, although "his name" shows that the opening phrase describes a man.
   solution: >-
     The words "his name" show that the opening phrase describes a person, so that person must be the subject. Watch the comma in the remaining choices: "framework supporting" would describe the framework, but "framework, supporting" describes the subject's action.
 
@@ -99,29 +99,29 @@
   stem: >-
     The Vessel Street foundry cast its first church bell in <u>1791, thereby closing two centuries later and becoming</u> a museum after the last member of the founding family retired.
   key:
-    text: '1791; two centuries later it closed, becoming'
+    text: 1791; two centuries later it closed, becoming
     reason: >-
       gives the much later event its own clause and uses "becoming" for what followed directly from the closing.
   distractors:
     - original: true
       reason: >-
-        uses "thereby closing," as though the closing resulted from the casting of the first bell.
-    - text: '1791, closing two centuries later and became'
-      reason: >-
-        keeps the faulty participle and joins it to a finite verb.
-    - text: '1791, which closed two centuries later and became'
+        presents the closing as a result of casting the first bell two centuries earlier.
+    - text: 1791, which closed two centuries later and became
       reason: >-
         attaches "which" to the year or the bell instead of the foundry.
-    - text: '1791, having closed two centuries later and become'
+    - text: 1791, having closed two centuries later and become
       reason: >-
         uses "having closed," which places the closing before the casting.
+    - text: 1791; closing two centuries later, the bell became
+      reason: >-
+        starts a new clause properly but makes the bell the thing that closed and became a museum.
   solution: >-
     A comma plus "-ing" should describe something that happens with the main action or because of it. An unrelated event two hundred years later is neither, so it needs a verb of its own. Becoming a museum does follow from closing, so that participle is sound.
 
 - id: whose-for-things
   difficulty: 0.7
   stem: >-
-    The agency has published a list of forty dams <u>that their spillways are too small to handle a major flood, most built</u> before reliable rainfall records were kept.
+    The agency has published a list of forty dams <u>whose spillways are too small to handle a major flood, having mostly been built</u> before reliable rainfall records were kept.
   key:
     text: whose spillways are too small to handle a major flood, most of them built
     reason: >-
@@ -129,16 +129,16 @@
   distractors:
     - original: true
       reason: >-
-        uses "that their" in place of the possessive "whose."
+        attaches "having been built" to the subject, so that the agency seems to be what was built.
     - text: whose spillways are too small to handle a major flood, which were mostly built
       reason: >-
         puts the plural "which were" directly after "a major flood."
     - text: with spillways too small to handle a major flood, most of them were built
       reason: >-
         adds a complete sentence after only a comma.
-    - text: of which their spillways are too small to handle a major flood, mostly built
+    - text: that have spillways too small to handle a major flood, which was mostly built
       reason: >-
-        marks possession twice, with both "of which" and "their."
+        uses the singular "was," so that the last clause can describe only the flood.
   solution: >-
     "Whose" is the possessive of "which" as well as of "who," so it is perfectly correct for dams. To add information about part of a group, "most of them" plus a participle works even at a distance, whereas "which" must stay close to its noun.
 
@@ -154,41 +154,41 @@
     - original: true
       reason: >-
         says that the solvent came close to contaminating the wells but did not do so.
-    - text: contaminated every well that the inspectors almost sampled
-      reason: >-
-        describes wells that the inspectors did not quite sample.
     - text: had almost contaminated every well sampled by the inspectors
       reason: >-
         changes the tense but still makes the contamination a near miss.
     - text: contaminated every well that almost all the inspectors sampled
       reason: >-
         limits the number of inspectors and claims that no well was clean.
+    - text: contaminated every one of the wells that the inspectors had almost sampled
+      reason: >-
+        puts "almost" before "sampled," although the inspectors did in fact test all ninety wells.
   solution: >-
     The figures tell you the meaning: eighty-seven of ninety is almost every well. "Almost" modifies whatever comes directly after it, so it must stand before "every." Placed before the verb, it says that the action never actually happened.
 
 - id: by-ing-passive
   difficulty: 1.2
   stem: >-
-    <u>By coating the seeds with a harmless fungus, the young plants are protected from root rot, allowing</u> farmers to sow two weeks earlier in cold, wet soil.
+    By coating the seeds with a harmless fungus, <u>young plants are protected from root rot, and farmers can sow</u> two weeks earlier than usual, even in cold, wet soil.
   key:
-    text: Coating the seeds with a harmless fungus protects the young plants from root rot, allowing
+    text: farmers can protect young plants from root rot and sow
     reason: >-
-      makes the act of coating the subject, so that it both protects and allows.
+      makes the farmers, who do the coating, the subject of the main clause.
   distractors:
     - original: true
       reason: >-
-        has the young plants coating the seeds, since "by coating" attaches to the subject.
-    - text: By coating the seeds with a harmless fungus, root rot is prevented in the young plants, which allows
+        makes "young plants" the subject, as though the plants coated their own seeds.
+    - text: root rot can be prevented in young plants, allowing farmers to sow
       reason: >-
-        has root rot coating the seeds and leaves "which allows" after a plural noun.
-    - text: Coated with a harmless fungus, root rot does not attack the seeds' young plants, allowing
+        makes the disease the subject, and so the one that applies the coating.
+    - text: farmers' crops are protected from root rot and can be sown
       reason: >-
-        says that the root rot is coated with a fungus.
-    - text: By coating the seeds with a harmless fungus, it protects the young plants from root rot and allows
+        mentions the farmers only as a possessive, leaving the crops to do the coating.
+    - text: the risk of root rot falls so far that farmers can sow
       reason: >-
-        uses "it" as the doer, and the only candidate, the fungus, does not coat seeds with itself.
+        makes "risk" the subject; the farmers appear too late for the opening phrase to reach them.
   solution: >-
-    "By" plus an "-ing" form tells how the subject does something, so the subject must be the one who coats. With a passive main clause, that doer is missing. One neat repair is to drop "by" and let the "-ing" phrase be the subject itself.
+    "By" plus an "-ing" form tells how the subject does something, so the subject must be the one who coats. With a passive main clause, that doer is missing. Only the choice whose subject is "farmers" supplies one.
 
 - id: relative-after-possessive
   difficulty: 1.0
@@ -202,15 +202,15 @@
     - original: true
       reason: >-
         attaches "who" to "sketches"; the possessive "sculptor's" cannot be its antecedent.
-    - text: the sculptor's earliest sketches, which destroyed most of her student work, as well as
-      reason: >-
-        uses the right pronoun for sketches but has them doing the destroying.
     - text: the sculptor's earliest sketches, having destroyed most of her student work, and
       reason: >-
         attaches "having destroyed" to the exhibition.
-    - text: the earliest sketches of the sculptor, most of whose student work she destroyed it, and
+    - text: the sculptor's earliest sketches, after destroying most of her student work, and
       reason: >-
-        gives "destroyed" two objects, "work" and "it."
+        attaches "after destroying" to the subject, so that the exhibition destroyed her work.
+    - text: the earliest surviving sketches of the sculptor, which destroyed most of her student work, and
+      reason: >-
+        puts the sculptor in the right position but uses "which," so that the sketches did the destroying.
   solution: >-
     A relative pronoun needs a real noun to refer to, and a possessive acts like an adjective. Turning "the sculptor's sketches" into "the sketches of the sculptor" costs a few words but puts the person where "who" can reach her.
 
@@ -253,12 +253,12 @@
     - text: the receipts from one picture were used by the early film studios of Calder Bay to finance the next
       reason: >-
         has a plural subject to suit "their," but receipts cannot be unwilling.
-    - text: Calder Bay's early film studios' practice was to finance each picture out of the receipts from the one before
-      reason: >-
-        buries the studios in a possessive, leaving "practice" as the subject.
     - text: the early film industry of Calder Bay financed each picture out of the receipts from the one before
       reason: >-
         offers a plausible doer, but the singular "industry" cannot be the owner of "their trade."
+    - text: the practice of Calder Bay's early film studios was to finance each picture out of the receipts from the one before
+      reason: >-
+        makes "practice" the subject, although a practice cannot be unable to borrow or unwilling to give up control.
   solution: >-
     By the time the main clause arrives, the opening adjectives are easy to forget. Collect the clues: the subject is unable to borrow, is unwilling to yield control, and is called "their." It must therefore be both an actor and plural.
 
@@ -274,14 +274,14 @@
     - original: true
       reason: >-
         puts "including" after "the storm," which does not include a yew.
-    - text: Including a yew, the storm toppled several of the region's oldest trees, which was
-      reason: >-
-        attaches "including" to the storm and follows "trees" with the singular "was."
-    - text: The storm toppled several of the region's oldest trees, they included a yew
-      reason: >-
-        joins two sentences with a comma.
     - text: Several of the region's oldest trees, including a yew, were toppled by the storm, which was
       reason: >-
         says that the storm was thought to have been planted.
+    - text: The storm toppled a yew and several more of the region's oldest trees, which was
+      reason: >-
+        separates the singular "which was" from the yew and puts it after the plural "trees."
+    - text: The storm toppled several of the region's oldest trees, including a yew, and is
+      reason: >-
+        places "including" well but gives "is thought" the subject "storm," as though the storm were planted.
   solution: >-
     "Including" should follow the whole of which it names a part, and the words after the underline must follow "yew." The active voice satisfies both needs by moving "the storm" to the front, out of the way.

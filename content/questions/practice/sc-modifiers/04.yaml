@@ -40,9 +40,9 @@
     - text: Arriving in a shipment of nursery stock, the region's chestnut orchards have begun to be attacked by a fungus
       reason: >-
         moves the modifier to the front, where it again attaches to the orchards.
-    - text: A fungus has begun to attack the region's chestnut orchards in a shipment of nursery stock that arrived
+    - text: The region's chestnut orchards are under attack from a fungus, having arrived in a shipment of nursery stock
       reason: >-
-        locates the orchards, or the attack, inside the shipment.
+        uses a comma and a participle, which attach the arrival to the subject, "orchards."
   solution: >-
     A clause beginning with "that" or "which" attaches to the noun in front of it whenever it can. What arrived was the fungus, so either the clause must move next to "fungus" or "fungus" must move next to the clause.
 
@@ -58,41 +58,41 @@
     - text: so complicated that few workers are able to calculate their own benefits, whose rules fill
       reason: >-
         attaches "whose" to "benefits," though it is the system's rules that are being described.
-    - text: so complicated that few workers are able to calculate their own benefits, its rules fill
-      reason: >-
-        adds a complete sentence after a comma.
     - text: so complicated that few workers are able to calculate their own benefits, filling
       reason: >-
         has the workers filling nine hundred pages.
-    - text: being so complicated that few workers are able to calculate their own benefits, which fills
+    - text: whose rules are so complicated that few workers can calculate their own benefits, which fill
       reason: >-
-        adds a needless "being" and follows the plural "benefits" with "which fills."
+        attaches "which fill" to the benefits, although the rules are what take up the pages.
+    - text: so complicated that few workers can calculate their own benefits, the system's rules fill
+      reason: >-
+        repeats the noun but begins a new sentence with it, attached by only a comma.
   solution: >-
     When a long description has carried the reader far from a noun, a writer may repeat the noun after a comma and continue from there. The repetition is not wordiness; it is what keeps the second modifier from attaching to "benefits" or "workers."
 
 - id: when-ripe
   difficulty: 0.0
   stem: >-
-    <u>When fully ripe, pickers must handle the figs with great care</u>, since even slight pressure will split the skin and make the fruit impossible to sell.
+    When fully ripe, <u>pickers must handle the figs with great care</u>, since even slight pressure will split the skin and make the fruit impossible to sell.
   key:
-    text: Fully ripe figs require careful handling by pickers
+    text: the figs must be handled with care
     reason: >-
-      puts "fully ripe" directly before the noun that it describes.
+      makes the figs, which are what ripens, the subject of the main clause.
   distractors:
     - original: true
       reason: >-
-        describes the pickers as fully ripe.
-    - text: When fully ripe, great care must be taken by pickers with the figs
+        makes "pickers" the subject, so that the workers are said to be ripe.
+    - text: great care must be taken in handling the figs
       reason: >-
-        describes the care as fully ripe.
-    - text: Pickers, when fully ripe, must handle the figs with great care
+        makes "care" the subject and leaves the figs in a phrase that the opening cannot reach.
+    - text: it is important to handle the figs carefully
       reason: >-
-        moves the phrase but attaches it even more firmly to the pickers.
-    - text: When picking them fully ripe, the figs must be handled with great care
+        begins with an empty "it," which names nothing that could be ripe.
+    - text: handling the figs requires great care
       reason: >-
-        has the figs doing the picking.
+        makes the act of handling the subject, although only fruit can ripen.
   solution: >-
-    "When fully ripe" is a clause with its subject left out, and the reader fills the gap with the subject of the main clause. Either make the figs that subject or turn the phrase into a simple description of the figs.
+    "When fully ripe" is a clause with its subject left out, and the reader fills the gap with the subject of the main clause. The figs must be that subject, even though the verb then has to be passive.
 
 - id: not-all
   difficulty: 1.1
@@ -112,9 +112,9 @@
     - text: none of them are, and the directors plan to close only those
       reason: >-
         states outright that no branch is profitable, although most are.
-    - text: all of them are not, and only the directors plan to close those
+    - text: not all of them have been, the directors plan to close only those
       reason: >-
-        keeps the misplaced "not" and makes "only" limit who is planning.
+        places "not" correctly but drops "and," so that two main clauses are joined by a comma.
   solution: >-
     "Not" is a modifier, and its position changes the meaning. "All are not profitable" makes a claim about every branch, whereas "not all are profitable" leaves room for exceptions. The opening clause says that most branches are profitable, so only the second fits.
 
@@ -154,15 +154,15 @@
     - original: true
       reason: >-
         uses "whom," as though the pronoun were the object of "said."
-    - text: whom the judges said had done more than anyone else to record the dialect,
+    - text: whom the judges described as having done more than anyone else to record a dialect and who is
       reason: >-
-        trims the ending but keeps "whom" as the subject of a verb.
-    - text: who the judges said had done more than anyone else to record the dialect, and is
+        uses "whom" correctly, but the added "who is" makes the teacher what is now spoken.
+    - text: who, the judges said, had done more than anyone else to record the dialect and is
       reason: >-
-        joins "is now spoken" to the teacher's verbs, so that the teacher is spoken.
-    - text: of whom the judges said had done more than anyone else to record the dialect that is
+        has the right pronoun but gives it a second verb, so that the teacher "is now spoken."
+    - text: whom the judges believed had done more than anyone else to record a dialect that is
       reason: >-
-        leaves "had done" with no subject at all.
+        treats the pronoun as the object of "believed," although it is the subject of "had done."
   solution: >-
     Phrases such as "the judges said" or "we believe" are interruptions and do not affect the pronoun. Remove the phrase and the clause reads "who had done more than anyone else." The pronoun is a subject, so it is "who."
 
@@ -181,12 +181,12 @@
     - text: while performing a routine inspection, which prevented what could have been
       reason: >-
         ties the prevention to the inspection but still has the crack performing it.
-    - text: by performing a routine inspection, and preventing
-      reason: >-
-        names no one who performs and joins "preventing" as though it were a second means of discovery.
     - text: while routinely inspecting it, thereby preventing
       reason: >-
         has the crack inspecting the shaft.
+    - text: after inspecting it routinely, just in time to prevent what might have been
+      reason: >-
+        changes the preposition, but "inspecting" still needs a person, and the subject is "crack."
   solution: >-
     A modifier can dangle at the end of a sentence as easily as at the start. "While performing" needs a person as the subject of the main clause, and the passive "was discovered" supplies none. A prepositional phrase such as "during an inspection" avoids the problem.
 
@@ -199,44 +199,44 @@
     reason: >-
       uses the adverb "supposedly" to cast doubt on "impregnable" and puts "even" before the word it stresses.
   distractors:
-    - text: supposed impregnable door without their setting off even one
+    - text: supposed impregnable door without having set off even one
       reason: >-
-        uses the adjective "supposed," which questions whether the door was a door.
-    - text: supposed and impregnable door without their even setting off one
+        uses the adjective "supposed," which questions whether the thing was a door at all.
+    - text: impregnable door without supposedly setting off even one
       reason: >-
-        calls the door imaginary and also asserts that it could not be opened.
-    - text: impregnable supposed door without even setting off one
+        moves the doubt to the alarms and calls impregnable a door that was in fact opened.
+    - text: supposed impregnable door and did not even set off one
       reason: >-
-        again attaches the doubt to "door" and states as fact that the door was impregnable.
-    - text: door, supposed impregnably, without their setting off even one
+        lets "supposed" modify "door," although it is the impregnability that proved false.
+    - text: door, which was supposedly impregnable without setting off even one
       reason: >-
-        swaps the adjective and the adverb, so that "impregnably" describes the supposing.
+        lacks a closing comma, so that "without setting off" describes the door instead of the thieves.
   solution: >-
     An adjective and its adverb can both be grammatical before a noun phrase while meaning different things. The door was real; what proved false was the claim that it was impregnable. A word that qualifies an adjective must be an adverb.
 
 - id: two-openers
   difficulty: 1.0
   stem: >-
-    <u>Founded in 1874, with a collection of over two million specimens, scholars from many countries visit the herbarium</u> to compare newly gathered plants with the originals on which species were based.
+    Founded in 1874 and now holding over two million specimens, <u>scholars from many countries visit the herbarium in order</u> to compare newly gathered plants with the originals on which species were based.
   key:
-    text: Founded in 1874, the herbarium now holds over two million specimens and is visited by scholars from many countries, who come
+    text: the herbarium is visited by scholars from many countries, who come
     reason: >-
       attaches the founding and the collection to the herbarium and the purpose to the scholars.
   distractors:
     - original: true
       reason: >-
-        says that the scholars were founded in 1874.
-    - text: Founded in 1874, scholars from many countries visit the herbarium, with a collection of over two million specimens,
+        makes the scholars the subject, as though they had been founded in 1874.
+    - text: the herbarium's visitors include scholars from abroad, who come
       reason: >-
-        moves one modifier to its noun but leaves "founded" describing the scholars.
-    - text: With a collection of over two million specimens, scholars from many countries visit the herbarium, founded in 1874,
+        mentions the herbarium only as a possessive, so that both modifiers describe the visitors.
+    - text: the herbarium, which scholars from many countries visit
       reason: >-
-        has the scholars arriving with two million specimens.
-    - text: The herbarium, founded in 1874, with a collection of over two million specimens, which scholars from many countries visit
+        follows the modifiers with the right noun but never gives that noun a main verb.
+    - text: many countries send their scholars to the herbarium
       reason: >-
-        never gives "the herbarium" a main verb.
+        makes the countries the subject, and so the holders of the two million specimens.
   solution: >-
-    When two modifiers are stacked at the start of a sentence, both attach to the subject, and moving just one of them is only half a repair. Make the herbarium the subject, and be sure that it then receives a main verb.
+    When two modifiers are stacked at the start of a sentence, both attach to the subject. Make the herbarium the subject, and be sure that it then receives a main verb.
 
 - id: where-when-year
   difficulty: -0.5
@@ -277,11 +277,11 @@
     - text: trucks, weighing more than twelve tons, and carries
       reason: >-
         makes the weight an aside and has the regulation carrying liquids.
-    - text: trucks that weigh more than twelve tons and carries
+    - text: trucks, each of which weighs more than twelve tons and carries
       reason: >-
-        pairs "carries" with "applies," again giving the cargo to the regulation.
-    - text: trucks, which weigh more than twelve tons, carrying
+        uses a comma, which turns the restriction into a false claim about every truck.
+    - text: trucks, weighing more than twelve tons and also carrying
       reason: >-
-        says that all trucks weigh more than twelve tons.
+        sets the participles off with a comma, so that they describe the regulation instead of narrowing "trucks."
   solution: >-
     "Only" signals that the modifiers narrow the class of trucks, and modifiers that narrow a class are essential and take no commas. A participle can do this job as well as a "that" clause can, provided that it follows the noun directly.

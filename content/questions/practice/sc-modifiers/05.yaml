@@ -37,12 +37,12 @@
     - text: June, which angered many parents, having
       reason: >-
         keeps the loose "which" and no longer says clearly who had paid.
-    - text: June, which was angering to many parents, who have
+    - text: June, thereby angering many parents, having
       reason: >-
-        rewords the clause, but "which" still has no noun to stand for.
-    - text: June, angering many parents, which had
+        states the result well, but "having paid" attaches to the council instead of to the parents.
+    - text: June, this angered many parents who had
       reason: >-
-        uses the participle well but refers to parents as "which."
+        adds a second sentence with only a comma, using a "this" that refers to no noun.
   solution: >-
     What angered the parents was the vote, and "voted" is a verb. In formal writing "which" must refer to a noun. A participle such as "angering" or a phrase such as "to the anger of" can comment on an entire clause.
 
@@ -64,9 +64,9 @@
     - text: it was at thirty-four that Ada Kessling became the youngest judge ever named
       reason: >-
         follows the opening phrase with an empty "it."
-    - text: the age of thirty-four made Ada Kessling the youngest judge ever named
+    - text: Ada Kessling's career made her, at thirty-four, the youngest judge ever named
       reason: >-
-        attaches "born" and "educated" to an age.
+        makes "career" the subject, as though the career had been born in a mining camp.
   solution: >-
     The opening participles describe a person, and the next noun must be that person. A choice that begins with a different person is grammatical on its face, but it changes who was born in the camp and leaves the sentence without a point.
 
@@ -79,18 +79,18 @@
     reason: >-
       attaches "successfully" to "perform," so that her distinction is the first success.
   distractors:
-    - text: successfully the first surgeon who performed it, saving
-      reason: >-
-        attaches "successfully" to "became" and calls her the first to operate, which she was not.
     - text: the first surgeon who performed it, successfully saving
       reason: >-
         moves "successfully" past the comma, so that she is again the first to operate at all.
-    - text: the first successful surgeon who performed it, which saved
-      reason: >-
-        says that she was the first well-regarded surgeon to try it and leaves "which" without a noun.
     - text: the first surgeon, who performed it successfully, saving
       reason: >-
         sets off the clause with commas, making her the first surgeon in history.
+    - text: the first surgeon who performed it, and she succeeded in saving
+      reason: >-
+        calls her the first to perform the operation, although others had attempted it before her.
+    - text: the first successful surgeon who performed it, which saved
+      reason: >-
+        makes "successful" describe her career instead of the operation and leaves "which" without a noun.
   solution: >-
     The opening clause rules out any version in which Marsh is simply the first to perform the operation. "Successfully" has to fall inside the phrase that defines "first." Moving one word, or adding one comma, changes the claim.
 
@@ -133,12 +133,12 @@
     - text: forty letters from a retired diplomat, which were written in a cipher and have
       reason: >-
         separates "which" from the letters and leaves the final "it" disagreeing with what has resisted.
-    - text: forty letters written in a cipher from a retired diplomat who has
-      reason: >-
-        says that the diplomat has resisted every attempt to break the cipher.
     - text: forty letters from a retired diplomat, writing in a cipher that has
       reason: >-
         has the library writing in cipher.
+    - text: forty letters written in a cipher from a retired diplomat, who has
+      reason: >-
+        puts "written" beside "letters" but makes the diplomat the one who has resisted being broken.
   solution: >-
     The letters carry a long description that must run on into the end of the sentence, so nothing else can come after them. The remedy is to put the phrase that modifies the verb, "from a retired diplomat," before the object. The order is unusual but entirely correct.
 
@@ -169,31 +169,31 @@
 - id: with-phrase-attach
   difficulty: 0.6
   stem: >-
-    <u>With its leaves folded tightly against the midday heat, a hiker can easily overlook the plant, which grows</u> only a few inches above the desert floor.
+    With its leaves folded tightly against the midday heat, <u>a hiker can easily overlook the plant, which grows</u> only a few inches above the desert floor.
   key:
-    text: When its leaves are folded tightly against the midday heat, hikers can easily overlook the plant, which grows
+    text: the plant is easily overlooked by hikers, since it grows
     reason: >-
-      turns the opening into a clause with its own subject, and "its" can refer only to the plant.
+      makes the plant the subject that the opening phrase describes and the thing that grows.
   distractors:
     - original: true
       reason: >-
-        attaches the "with" phrase to the subject, giving the hiker leaves.
-    - text: Folding its leaves tightly against the midday heat, a hiker can easily overlook the plant, which grows
+        makes "a hiker" the subject, and so the owner of the folded leaves.
+    - text: the plant is easily overlooked by a hiker, who grows
       reason: >-
-        has the hiker folding the leaves.
-    - text: With its leaves folded tightly against the midday heat, the plant can easily be overlooked by a hiker, who grows
+        has the right subject but attaches the closing clause to the hiker.
+    - text: the plant's flowers are easy for hikers to overlook, growing
       reason: >-
-        repairs the opening but says that the hiker grows a few inches high.
-    - text: A hiker can easily overlook the plant, with its leaves folded tightly against the midday heat, which grows
+        makes the plural "flowers" the subject, although the opening phrase describes the whole plant.
+    - text: overlooking the plant is easy, since it grows
       reason: >-
-        puts "which grows" after "heat."
+        makes the act of overlooking the subject, and an act has no leaves.
   solution: >-
-    An opening "with" phrase or participle describes the subject. An opening clause that has its own subject and verb does not, so it can be followed by any noun. Check the far end as well: what grows near the ground is the plant.
+    An opening "with" phrase or participle describes the subject, so the subject must be whatever has the leaves. Two choices pass that test. Check the far end as well: what grows near the ground is the plant.
 
 - id: of-which-fragment
   difficulty: 0.8
   stem: >-
-    The estate includes eleven cottages, <u>the oldest of them dates from 1740 and all of which are</u> still rented to families who work on the farm.
+    The estate includes eleven cottages, <u>the oldest of them dates from 1740, although all are</u> still rented to families who work on the farm.
   key:
     text: the oldest dating from 1740, and all are
     reason: >-
@@ -201,18 +201,18 @@
   distractors:
     - original: true
       reason: >-
-        puts a full sentence after the comma and then joins a "which" clause to it.
+        attaches a complete sentence, "the oldest of them dates," with nothing but a comma.
     - text: the oldest of them dates from 1740 and all of them are
       reason: >-
         attaches two full sentences with only a comma.
-    - text: the oldest of which dating from 1740 and all of which are
+    - text: the oldest of which dates from 1740, all of them are
       reason: >-
-        gives the first "of which" clause no finite verb.
-    - text: the oldest of which dates from 1740 and all of which being
+        has a sound relative clause but follows it with a new sentence and no conjunction.
+    - text: of which the oldest dates from 1740 and are
       reason: >-
-        gives the second "of which" clause no finite verb.
+        gives the singular "oldest" a second verb, "are," that could agree only with "cottages."
   solution: >-
-    There are three sound ways to add a fact about part of a group: "the oldest of which dates," "the oldest dating," or a new clause introduced by a conjunction. Each wrong choice crosses two of these patterns.
+    There are three sound ways to add a fact about part of a group: "the oldest of which dates," "the oldest dating," or a new clause introduced by a conjunction. Each wrong choice either omits a needed conjunction or gives a verb the wrong subject.
 
 - id: participle-wrong-agent
   difficulty: 1.8
@@ -231,10 +231,10 @@
         changes the participle, but an increase can no more intend than hope.
     - text: which hoped to give the markets a weekend to absorb news that was
       reason: >-
-        has Friday doing the hoping.
-    - text: so as to give the markets a weekend to absorb news, being
+        attaches "which" to the nearest noun, and so has Friday doing the hoping.
+    - text: having chosen that time to give the markets a weekend to absorb news
       reason: >-
-        ends with "being certain to be unwelcome," cut off from "news" by a comma and left to describe the markets or the subject.
+        says that the increase chose the time; the bank appears only as a possessive.
   solution: >-
     A closing "-ing" phrase takes the subject of the clause as its doer. The sentence feels as if it were about the central bank, but its grammatical subject is "increase." Any verb of wishing or intending will therefore dangle.
 
@@ -250,38 +250,38 @@
     - text: one, which is still widely read, is the last, written by her
       reason: >-
         sets off the identifying clause, leaving the contradiction that the only one of three is the last.
-    - text: one still widely read is the last, writing it
-      reason: >-
-        attaches "writing" to the subject, so that the novel writes itself.
     - text: one, still widely read, is the last, having been written
       reason: >-
         again treats the words that complete "only" as an aside.
-    - text: one still widely read being the last, written by her
+    - text: one that is still widely read is the last, after writing it
       reason: >-
-        has no main verb.
+        identifies the novel correctly, but "after writing it" has no writer as its subject.
+    - text: one that is still widely read, the last, which she had to write
+      reason: >-
+        turns "the last" into an aside, so that the sentence has no main verb.
   solution: >-
     "The only one" is incomplete until a modifier says in what respect, so that modifier cannot be enclosed in commas. "The last" is already fully identified, so what follows it is extra information and does take a comma.
 
 - id: once-installed
   difficulty: 0.3
   stem: >-
-    <u>Once installed on a roof, homeowners can expect the panels to last</u> for twenty-five years with no maintenance other than an occasional washing.
+    Once installed on a roof, <u>homeowners can expect the panels to last</u> for twenty-five years with no maintenance other than an occasional washing.
   key:
-    text: Once the panels are on a roof, they can be expected to last
+    text: the panels can be expected to last
     reason: >-
-      gives the opening clause its own subject, to which "they" then refers.
+      makes the panels, which are what is installed, the subject of the main clause.
   distractors:
     - original: true
       reason: >-
-        has the homeowners installed on a roof.
-    - text: Once they are installed on a roof, homeowners can expect to last
+        makes "homeowners" the subject, so that the people are installed on the roof.
+    - text: the manufacturer expects the panels to last
       reason: >-
-        drops the panels altogether, so that the homeowners are installed and last twenty-five years.
-    - text: After installing them on a roof, the panels can be expected by homeowners to last
+        changes the subject, but now the manufacturer is what has been installed.
+    - text: the panels' working life should continue
       reason: >-
-        has the panels doing the installing.
-    - text: Homeowners, once installed on a roof, can expect the panels to last
+        mentions the panels only as a possessive, so that their "life" is installed.
+    - text: it is reasonable to expect the panels to last
       reason: >-
-        moves the phrase but still applies it to the homeowners.
+        begins with an empty "it," which gives "installed" nothing to describe.
   solution: >-
-    "Once installed" is short for "once they are installed," and the missing subject is taken from the main clause. Since panels are what get installed, they must be the subject of one clause or the other. An active "installing" would need the people instead.
+    "Once installed" is short for "once they are installed," and the missing subject is taken from the main clause. Since panels are what get installed, they must be that subject, even at the price of a passive verb.

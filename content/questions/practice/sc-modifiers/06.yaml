@@ -34,15 +34,15 @@
     - original: true
       reason: >-
         identifies the city as the campaigner.
-    - text: A tireless campaigner for clean water, the city's first treatment plant was named for Dr. Ana Ruiz
-      reason: >-
-        identifies the treatment plant as the campaigner.
     - text: A tireless campaigner for clean water, Dr. Ana Ruiz's name was given to the city's first treatment plant
       reason: >-
         calls her name a campaigner and attaches "who" to the plant.
     - text: Dr. Ana Ruiz, a tireless campaigner for clean water, gave her name to the city's first treatment plant
       reason: >-
         places the description well but leaves "who had traced" after "plant."
+    - text: The city honored a tireless campaigner for clean water, Dr. Ana Ruiz, by naming a treatment plant
+      reason: >-
+        puts the description beside the name but leaves "who" to follow "treatment plant."
   solution: >-
     Two modifiers describe Dr. Ruiz: the noun phrase about her campaigning and the "who" clause outside the underline. The second cannot move, so her name must come last in the underline, and the first must be placed next to it.
 
@@ -73,26 +73,26 @@
 - id: timber-frames
   difficulty: 0.2
   stem: >-
-    <u>Comparing with the steel frames used in most office towers, timber frames are</u> light enough to be assembled by a small crew with a single crane.
+    Weighing far less than the steel frames used in most office towers, <u>builders can have timber frames assembled</u> by a small crew with a single crane.
   key:
-    text: Weighing far less than the steel frames used in most office towers, timber frames are
+    text: frames made of timber can be assembled
     reason: >-
-      uses an active participle for something that the timber frames actually do.
+      follows the opening phrase with the things that weigh less than steel frames.
   distractors:
     - original: true
       reason: >-
-        uses the active "comparing," as though the frames were making a comparison.
-    - text: Comparing them with the steel frames used in most office towers, timber frames are
+        makes "builders" the subject, so that the people weigh less than the steel frames.
+    - text: the assembly of timber frames is done
       reason: >-
-        adds an object but still has the frames doing the comparing.
-    - text: Weighing far less than the steel frames used in most office towers, builders find timber frames
+        makes "assembly" the subject, although a process has no weight.
+    - text: timber frames that can be assembled
       reason: >-
-        says that builders weigh less than steel frames.
-    - text: When comparing the steel frames used in most office towers, timber frames are
+        has the right subject, but "that" leaves the sentence without a main verb.
+    - text: work on timber frames can be done
       reason: >-
-        has timber frames comparing steel frames with one another.
+        puts the frames in a prepositional phrase, so that "work" is what weighs less.
   solution: >-
-    An opening "-ing" word names an action performed by the subject. People compare, and frames are compared, so "comparing" dangles unless a person is the subject. Frames can weigh something, so "weighing" works as long as "timber frames" comes next.
+    An opening "-ing" word names something that the subject does. Ask what weighs less than steel frames: other frames do. They must come directly after the comma, and they must then be given a main verb.
 
 - id: all-of-whose
   difficulty: 1.1
@@ -109,19 +109,19 @@
     - text: all of which had been separated as infants and half of them
       reason: >-
         shifts from a relative clause to an independent one and uses "which" for people.
-    - text: all of who had been separated as infants and half of who
+    - text: all of whom had been separated as infants, half of them
       reason: >-
-        uses the subject form "who" after the preposition "of."
-    - text: all of whom having been separated as infants and half of them
+        opens a sound relative clause, but "half of them had never met" is then a spliced sentence.
+    - text: having been separated in infancy, and half of whom
       reason: >-
-        opens a relative clause and gives it only a participle.
+        attaches "having been separated" to the study and gives "and half of whom" no clause to join.
   solution: >-
     In "all of whom had been separated," the subject of the clause is "all," and the pronoun is the object of "of," so it is "whom." The fixed verb "had never met" is finite, which means that the second phrase must also contain "whom" to avoid a comma splice.
 
 - id: thereby-ing
   difficulty: 0.7
   stem: >-
-    In 1908 the brewery sank a well of its own, <u>thereby it freed itself from the town's water supply, which was</u> often too muddy to use after heavy rain.
+    In 1908 the brewery sank a well of its own, <u>which freed itself from the town's water supply, since that was</u> often too muddy to use after heavy rain.
   key:
     text: thereby freeing itself from the town's water supply, which was
     reason: >-
@@ -129,16 +129,16 @@
   distractors:
     - original: true
       reason: >-
-        uses the adverb "thereby" to join two sentences, creating a comma splice.
-    - text: which freed itself from the town's water supply,
-      reason: >-
-        says that the well freed itself.
+        gives "which" no sensible noun, and says that the well or the sinking freed itself.
     - text: thereby freeing itself from the town's water supply and being
       reason: >-
         makes "being" a second description of the brewery, which becomes too muddy to use.
-    - text: and thereby freeing itself from the town's water supply, which was
+    - text: thereby freeing itself from the town's water supply, it was
       reason: >-
-        uses "and" to join a participle to the finite verb "sank."
+        states the result correctly but adds a second sentence with only a comma.
+    - text: it thereby freed itself from the town's water supply, which was
+      reason: >-
+        is a complete sentence, and the adverb "thereby" cannot join it to the first.
   solution: >-
     "Thereby" and "thus" are adverbs and cannot connect clauses. They are used in two ways: after a comma with an "-ing" form, or after "and" with a full verb. Mixing the two patterns produces either a splice or a faulty pair.
 
@@ -160,9 +160,9 @@
     - text: the hoard is thought by historians to have been buried
       reason: >-
         attaches the opening correctly but leaves "he" with no one to refer to except the shepherd.
-    - text: it is thought by historians that the owner of the hoard must have buried it
+    - text: the burial of the hoard is thought to have been the work of its owner
       reason: >-
-        follows the opening with an "it" that does not stand for the hoard.
+        supplies an owner but makes "burial" the subject, although the shepherd discovered the hoard itself.
   solution: >-
     The opening participles require "the hoard" as subject, which leaves two choices. The shorter is tempting, but read to the end: someone "never returned," and that person must be mentioned. A choice can repair one error and create another by leaving out a needed noun.
 
@@ -193,7 +193,7 @@
 - id: bending-glass
   difficulty: 0.0
   stem: >-
-    The manual describes a technique <u>which, by heating the glass unevenly, a worker can bend a tube without it collapsing</u>, a skill that once took years to acquire.
+    The manual describes a technique <u>where a worker, heating the glass unevenly, can bend a tube without collapsing it</u>, a skill that once took years to acquire.
   key:
     text: by which a worker, heating the glass unevenly, can bend a tube without collapsing it
     reason: >-
@@ -201,16 +201,16 @@
   distractors:
     - original: true
       reason: >-
-        leaves "which" with no role, since the clause already has both a subject and an object.
+        uses "where" for a technique, although that word can modify only a place.
     - text: that, by heating the glass unevenly, a worker can bend a tube without collapsing it
       reason: >-
-        changes the pronoun but still lacks the preposition that would connect it.
+        lacks the preposition "by" before the pronoun, so that "that" has no job in its own clause.
     - text: by which, heating the glass unevenly, a tube can be bent by a worker without collapsing
       reason: >-
         has the right connector but makes the tube heat the glass.
-    - text: by which a worker, heated unevenly, can bend a glass tube without collapsing it
+    - text: by which a worker, when heated unevenly, can bend a glass tube without collapsing it
       reason: >-
-        says that the worker is heated unevenly.
+        has the right connector, but the passive "heated" now describes the worker instead of the glass.
   solution: >-
     A relative pronoun must have a job in its own clause. Turn the clause into a sentence: a worker can bend a tube by this technique. The "by" is needed, so the modifier begins "by which." Then check who does the heating.
 
@@ -232,9 +232,9 @@
     - text: that it collected in error from its customers, who amounted
       reason: >-
         says that the customers amounted to nine million dollars.
-    - text: in error that it collected from its customers and that amounted
+    - text: that it collected from its customers in error, thereby amounting
       reason: >-
-        puts "in error" where it modifies "refund," making the refund the mistake.
+        places the first clause well, but "thereby amounting" makes the bank's action amount to the money.
   solution: >-
     A modifier can sometimes skip a short phrase that describes the same noun, but "to its customers" goes with the verb "refund," so it cuts "fees" off from what follows. Keep "that it collected" next to "fees" and "in error" within that clause.
 
@@ -250,15 +250,15 @@
     - original: true
       reason: >-
         has the cooks stored in an airtight jar.
-    - text: unless storing it in an airtight jar away from light, it will lose
-      reason: >-
-        uses the active "storing," which needs a person as the subject.
     - text: without being stored in an airtight jar away from light, cooks will find that it loses
       reason: >-
         changes the connector but still describes the cooks.
     - text: unless stored in an airtight jar away from light, there is a loss of
       reason: >-
         gives "stored" no subject at all.
+    - text: unless storing it in an airtight jar away from light, the spice loses
+      reason: >-
+        uses the active "storing," so that the spice is expected to put itself in the jar.
   solution: >-
     A modifier can dangle in the middle of a sentence. After "but," a new clause begins, and the phrase at its head attaches to that clause's own subject, not to the subject of the first clause. What is stored is the saffron.
 
@@ -277,11 +277,11 @@
     - text: the inventor's lawsuits against them served only to publicize a design, being
       reason: >-
         has a sound subject, but the comma plus "being" describes the lawsuits as simple to copy.
-    - text: publicity was the only result of the inventor's lawsuits against them for a design
+    - text: the inventor's design was only publicized by his lawsuits against them, and it was
       reason: >-
-        attaches the opening to "publicity," which no one expected to discourage imitators.
-    - text: the inventor's lawsuits against them, serving only to publicize a design that was
+        makes "design" the subject, although it was the lawsuits that were meant to discourage imitators.
+    - text: the lawsuits that the inventor filed against them, which only publicized a design
       reason: >-
-        attaches both modifiers correctly but has no main verb.
+        has the right subject but puts its only verb in a "which" clause, leaving a fragment.
   solution: >-
     "Far from" plus an "-ing" form is an opening modifier like any other. Its subject should be the thing that might have been expected to have that effect. Three choices pass this test, so go on to check the closing modifier and the main verb.

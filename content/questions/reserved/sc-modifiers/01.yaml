@@ -32,20 +32,20 @@
   solution: 'The words between the commas should describe the chef, and the sentence should be complete without them: "The chef ... now employs ... and runs." The words "and runs" at the end are not underlined, so an earlier present-tense verb must be there for them to join. Within the modifier, a person takes "who," and a past event takes "opened."'
 - id: remarkably-preserved
   difficulty: -0.3
-  stem: Working in a peat bog last summer, <u>a remarkable well-preserved canoe was uncovered by students that had been hollowed from a single oak</u> some four thousand years ago.
+  stem: Working in a peat bog last summer, <u>a remarkably well-preserved canoe was uncovered by students; it had been hollowed from one oak</u> some four thousand years ago.
   key:
     text: students uncovered a remarkably well-preserved canoe that had been hollowed from a single oak
     reason: has the students working and the canoe hollowed, with an adverb modifying "well-preserved."
   distractors:
     - original: true
-      reason: has the canoe working in the bog and the students hollowed from an oak.
-    - text: a remarkably well-preserved canoe was uncovered by students, hollowed from a single oak
-      reason: still makes the canoe the worker.
+      reason: makes the canoe the subject, and so the one that was working in the bog.
     - text: students uncovered a remarkably well-preserved canoe, hollowing it from a single oak
       reason: says that the students hollowed the canoe four thousand years ago.
-    - text: students who had been hollowed from a single oak uncovered a remarkably well-preserved canoe
-      reason: attaches the description of the canoe to the students.
-  solution: Two modifiers need homes. "Working" must be followed by the people who worked, and the clause about the oak must stand next to "canoe." A smaller point confirms the choice. The preservation is what is remarkable, so the adverb "remarkably" is wanted. The date at the end must also attach to the hollowing, not to anything that the students did.
+    - text: the students' remarkable find was a well-preserved canoe hollowed from a single oak
+      reason: mentions the students only as a possessive, so that their "find" was doing the working.
+    - text: a remarkably well-preserved canoe came to light that had been hollowed from a single oak
+      reason: omits the people altogether, leaving "working" to describe the canoe.
+  solution: Two modifiers need homes. "Working" must be followed by the people who worked, and the clause about the oak must stand next to "canoe." The date at the end must also attach to the hollowing, not to anything that the students did.
 - id: rate-cut-which
   difficulty: 0.2
   stem: The central bank unexpectedly lowered interest rates in March, <u>which weakened the currency and made</u> the country's exports cheaper in nearly all of its principal markets.
@@ -55,28 +55,28 @@
   distractors:
     - original: true
       reason: uses "which" for the whole preceding action, so that it seems to refer to "March."
-    - text: weakening the currency and it made
-      reason: joins a participle to a clause whose "it" has no clear referent.
-    - text: a move that weakened the currency and making
-      reason: pairs the verb "weakened" with the participle "making."
     - text: which weakened the currency, making
       reason: changes the second verb but leaves "which" without a noun to refer to.
+    - text: the move weakened the currency and so made
+      reason: names the action but begins a second sentence with it, attached by only a comma.
+    - text: when it weakened the currency and making
+      reason: pairs the finite verb "weakened" with the participle "making" across "and."
   solution: 'In formal written English "which" refers to a noun, not to a whole clause. To comment on an action, use a participle or a summarizing noun such as "a move." What weakened the currency was the lowering of rates, and the original has no noun that names it. Once "a move" supplies one, the two verbs after "that" must match: weakened and made.'
 - id: trained-as-a-chemist
   difficulty: 0.7
-  stem: <u>Trained as a chemist, Ruth Okafor's photographs were printed on papers that she coated herself, giving</u> them a range of tones that commercial materials could not match.
+  stem: Trained as a chemist, <u>Ruth Okafor's photographs were printed on papers that she coated herself, giving</u> them a range of tones that commercial materials could not match.
   key:
-    text: Trained as a chemist, Ruth Okafor printed her photographs on papers that she coated herself, giving
+    text: Ruth Okafor printed her photographs on papers that she coated herself, giving
     reason: makes Okafor the subject, so that both "Trained" and "giving" describe her.
   distractors:
     - original: true
-      reason: says that the photographs were trained as a chemist.
-    - text: A chemist by training, Ruth Okafor's photographs were printed on papers that she coated herself to give
-      reason: calls the photographs a chemist.
-    - text: Ruth Okafor, trained as a chemist and printing her photographs on papers that she coated herself, giving
-      reason: piles up modifiers and never reaches a main verb.
-    - text: Having trained as a chemist, the papers for Ruth Okafor's photographs were coated by herself, giving
-      reason: has the papers train as a chemist and misuses "herself."
+      reason: makes "photographs" the subject, so that the pictures were trained as a chemist.
+    - text: Ruth Okafor's practice was to print her photographs on hand-coated papers that gave
+      reason: changes the subject to "practice," but the person still appears only as a possessive.
+    - text: Ruth Okafor, who printed her photographs on papers that she coated herself to give
+      reason: follows the modifier with the right person but leaves her without a main verb.
+    - text: the papers for Ruth Okafor's photographs were ones that she coated herself, giving
+      reason: makes "papers" the subject, and papers cannot have been trained as a chemist.
   solution: A possessive such as "Okafor's" cannot be what an opening modifier describes; the subject there is "photographs." The person herself must be the subject. The same repair gives "she" and "herself" a proper noun to refer to. Check that the repaired sentence still has a main verb, here "printed," and that "them" can point to the photographs.
 - id: emigrant-letters
   difficulty: 1.2
@@ -87,12 +87,12 @@
   distractors:
     - text: most of them were written in a dialect that few scholars can now read and none were
       reason: attaches complete clauses to the main clause with only a comma.
-    - text: most of which written in a dialect that few scholars can now read and none of which
-      reason: opens two relative clauses and gives neither a verb.
-    - text: most of whom were written in a dialect that few scholars can now read and none
-      reason: uses "whom," which makes the emigrants the things written.
-    - text: mostly written in a dialect that few scholars can now read it and none of them
-      reason: adds "it" to a clause whose object is already "that."
+    - text: most of whom were written in a dialect that few scholars can now read and none of whom were
+      reason: has matching clauses, but "whom" refers to the emigrants instead of to their letters.
+    - text: having mostly been written in a dialect that few scholars can now read and not
+      reason: attaches "having been written" to the subject, so that the archive is what was written.
+    - text: who mostly wrote in a dialect that few scholars can now read and were not
+      reason: begins sensibly but goes on to say that the emigrants were not available to the public.
   solution: After a comma, "most of them written" and "most of which were written" are both correct. Mixing them gives either a comma splice or a clause with no verb. The test is whether the words after the comma could stand alone as a sentence. If they could, they need a conjunction. "Most of them written in a dialect" could not, so the comma is enough.
 - id: scroll-display
   difficulty: 1.6
@@ -105,24 +105,24 @@
       reason: leaves "keeping" with no agent but the scroll itself.
     - text: only the museum displays the scroll for two weeks a year, keeping it at other times in a sealed case, where it is
       reason: says that no one else displays the scroll, which fading does not explain.
-    - text: the museum displays the scroll for only two weeks a year, kept at other times in a sealed case, and is
-      reason: strands "kept" and makes the museum the thing protected.
-    - text: the museum displays the scroll for only two weeks a year, which it keeps at other times in a sealed case, being
-      reason: separates "which" from "scroll" and attaches "being protected" to the museum.
+    - text: the museum displays the scroll for only two weeks a year, keeping it at other times in a sealed case, and is
+      reason: makes "museum" the subject of "is protected," although the scroll is what needs protection.
+    - text: the scroll is displayed for only two weeks a year by the museum, which is otherwise kept in a sealed case,
+      reason: attaches "which" to the museum, so that the building is kept in a sealed case.
   solution: 'Test each modifier against its target. "Only" should limit "two weeks," a participle after a comma needs a subject that can perform it, and a relative word should follow its noun. The opening clause supplies the logic: fading is a reason to keep the display short. Making the main clause passive removes the museum, and with it the only noun capable of keeping anything.'
 - id: once-dismissed-as
   difficulty: 2.2
-  stem: <u>Long dismissed as a copyist's invention, the discovery of a harbor at the very spot described in the chronicle has led historians to reconsider its account of a naval siege.</u>
+  stem: Long dismissed as a copyist's invention, <u>the discovery of a harbor has led historians to reconsider the chronicle's account of a naval siege</u> at the very spot that the text describes.
   key:
-    text: The discovery of a harbor at the very spot described in the chronicle has led historians to reconsider that work's account of a naval siege, long dismissed as a copyist's invention.
-    reason: places the modifier beside the account of the siege, the thing that was dismissed.
+    text: the chronicle's account of a naval siege is being reconsidered now that a harbor has been found
+    reason: follows the modifier with the account of the siege, the thing that was dismissed.
   distractors:
     - original: true
-      reason: says that the discovery was dismissed as a copyist's invention.
-    - text: Long dismissed as a copyist's invention, historians have been led to reconsider the chronicle's account of a naval siege by the discovery of a harbor at the very spot it describes.
-      reason: says that the historians were dismissed as an invention.
-    - text: Having discovered a harbor at the very spot described in the chronicle, its account of a naval siege, long dismissed as a copyist's invention, is now being reconsidered by historians.
-      reason: places "long dismissed" well but has the account discover the harbor.
-    - text: The chronicle's account of a naval siege, long dismissed as a copyist's invention, which the discovery of a harbor at the very spot it describes has now led historians to reconsider.
-      reason: puts every verb inside a modifier, leaving "account" with no predicate.
-  solution: The original sounds smooth because a discovery could be dismissed, but a copyist cannot have invented a modern discovery. Decide from the meaning what was dismissed, then reject choices that cure this fault by creating another. When a whole sentence is underlined, expect its parts to be rearranged. Here the modifier moves to the end, next to the account of the siege, and "that work's" replaces a vague "its."
+      reason: makes "discovery" the subject, although a copyist cannot have invented a modern discovery.
+    - text: historians are reconsidering the chronicle's account of a naval siege now that a harbor has been found
+      reason: makes "historians" the subject, so that they are the ones dismissed as an invention.
+    - text: the chronicle's account of a naval siege is being reconsidered after finding a harbor
+      reason: has the right subject, but "after finding" then says that the account found the harbor.
+    - text: interest in the chronicle's account of a naval siege has revived since a harbor was found
+      reason: makes "interest" the subject and leaves the account in a phrase that the modifier cannot reach.
+  solution: 'The original sounds smooth because a discovery could be dismissed, but a copyist cannot have invented a modern discovery. Decide from the meaning what was dismissed: the account of the siege. Two choices make that the subject, and one of them cures the first fault by creating another, since "after finding" needs a person who did the finding.'

@@ -54,30 +54,30 @@
     reason: uses "in which" for a period and keeps the participle beside "postage."
   distractors:
     - original: true
-      reason: uses "where" for a time.
+      reason: uses "where" for a period of time, although that word can modify only a place.
     - text: a decade, recently introduced by the government, when cheap postage transformed
       reason: says that the government introduced the decade.
-    - text: a decade when cheap postage, recently introduced by the government, transforming
-      reason: leaves the "when" clause without a verb.
     - text: a decade which cheap postage, recently introduced by the government, transformed
       reason: makes "decade" the object of "transformed," which already has one.
+    - text: a decade in which the government, recently introduced by cheap postage, transformed
+      reason: has the right connector but reverses the nouns, so that postage introduced the government.
   solution: '"Where" is for places. A period takes "when" or "in which," and the clause that follows needs its own subject and verb. Since both "when" and "in which" are acceptable, that difference decides nothing. Look instead at what the government introduced, which must be the postage, and at whether "transformed" survives as a verb.'
 - id: by-comparing-coins
   difficulty: 0.4
-  stem: <u>By comparing the wear on thousands of coins, it has been estimated by economists</u> how quickly money changed hands in the towns of the late empire.
+  stem: By comparing the wear on thousands of coins, <u>it has been estimated by economists</u> how quickly money changed hands in the towns of the late empire.
   key:
-    text: By comparing the wear on thousands of coins, economists have been able to estimate
+    text: economists have now been able to estimate
     reason: names as its subject the people who did the comparing.
   distractors:
     - original: true
-      reason: follows the opening phrase with an empty "it."
-    - text: By comparing the wear on thousands of coins, economists' estimates show
-      reason: has the estimates do the comparing.
-    - text: Compared with the wear on thousands of coins, economists have estimated
-      reason: compares the economists with the wear.
-    - text: Comparing the wear on thousands of coins, an estimate has been made of
-      reason: has an estimate do the comparing.
-  solution: '"By comparing" implies someone who compares, and that someone must be the subject of the main clause. A mention in a "by" phrase or a possessive does not count. Put the subject in front of the phrase as a test. "Economists, by comparing the wear" makes sense, whereas "estimates, by comparing the wear" does not. "Compared with" changes the meaning altogether.'
+      reason: begins with an empty "it" and leaves the people who compared in a "by" phrase.
+    - text: economists' estimates have revealed
+      reason: mentions the economists only as a possessive, so that the estimates did the comparing.
+    - text: an estimate has now been reached of
+      reason: makes "estimate" the subject and names no one who could have compared the coins.
+    - text: it has become clear to economists
+      reason: puts the economists in a prepositional phrase, where the opening modifier cannot reach them.
+  solution: '"By comparing" implies someone who compares, and that someone must be the subject of the main clause. A mention in a "by" phrase or a possessive does not count. Put the subject in front of the phrase as a test. "Economists, by comparing the wear" makes sense, whereas "estimates, by comparing the wear" does not.'
 - id: portable-furnace
   difficulty: 0.8
   stem: The company has patented <u>a furnace for melting scrap aluminum that is small enough to fit on a truck, allowing it to be driven</u> from one demolition site to the next.
@@ -87,42 +87,42 @@
   distractors:
     - original: true
       reason: lets "that is small enough" attach to the aluminum and leaves "it" unclear.
-    - text: a furnace for melting scrap aluminum, which, small enough to fit on a truck, and can be driven
-      reason: inserts "and" between "which" and its verb.
     - text: an aluminum-melting furnace, being small enough to be carried by truck
       reason: attaches "being small enough" to the company.
-    - text: a furnace, small enough for melting scrap aluminum to fit on a truck, driven
-      reason: garbles what the furnace is small enough to do.
+    - text: a furnace for melting scrap aluminum, which is small enough to be driven
+      reason: attaches "which" to the aluminum, so that the scrap is what is small and is driven.
+    - text: an aluminum-melting furnace, it is so small that it can be carried by truck
+      reason: attaches the smallness to the furnace but adds a second sentence with only a comma.
   solution: When a noun has two modifiers and the second could attach to the wrong word, move one in front of the noun. Then only the furnace can be what is small and what is carried. In the original, a reader meets "scrap aluminum that is small enough to fit on a truck" and naturally takes the scrap to be small. "So small that" also states the result more directly.
 - id: resulting-from-thaw
   difficulty: 1.3
-  stem: The permafrost beneath the northern highway has begun to thaw, <u>which buckles the pavement and forcing engineers to rebuild sections completed only recently</u>.
+  stem: The permafrost beneath the northern highway has begun to thaw, <u>which buckles the pavement and forces engineers to redo</u> sections that were completed only recently.
   key:
-    text: buckling the pavement and forcing engineers to rebuild sections that were completed only recently
+    text: buckling the pavement and forcing engineers to rebuild
     reason: uses two participles to state the results of the whole clause.
   distractors:
     - original: true
-      reason: leaves "which" without a noun and pairs "buckles" with "forcing."
-    - text: buckled the pavement, and forcing engineers to rebuild sections completed only recently
-      reason: mixes a past form with a participle in one series.
-    - text: which buckles the pavement and forces engineers to rebuild only recently completed sections
-      reason: is parallel but still uses "which" to refer to a verb.
-    - text: buckling the pavement and forcing engineers, completed only recently, to rebuild sections
-      reason: says that the engineers were recently completed.
-  solution: 'A result of an entire clause is expressed by a comma and an "-ing" form. "Which" needs a noun before it, and "thaw" here is a verb. There are two results, joined by "and," so they need the same form: buckling and forcing. Making the verbs match while keeping "which" cures only one of the original''s two faults.'
+      reason: has matching verbs, but "which" follows the verb "thaw" and has no noun to refer to.
+    - text: which has buckled the pavement, forcing crews to redo
+      reason: uses "forcing" properly but still makes "which" stand for the action of a whole clause.
+    - text: having buckled the pavement and forced crews to redo
+      reason: uses "having," which places the damage before the thaw that caused it.
+    - text: buckling the pavement and then rebuilding
+      reason: has two participles, but the second makes the permafrost do the rebuilding.
+  solution: 'A result of an entire clause is expressed by a comma and an "-ing" form. "Which" needs a noun before it, and "thaw" here is a verb. There are two results, joined by "and," so they need the same form: buckling and forcing. Matching verbs after "which" do not supply the missing noun.'
 - id: although-written-for
   difficulty: 1.8
-  stem: <u>Although intended for sailors and containing little but tables of tides, farmers bought the almanac in such numbers</u> that its publisher added a section on planting.
+  stem: Although intended for sailors and containing little but tables of tides, <u>farmers bought the almanac in such numbers</u> that its publisher added a section on planting.
   key:
-    text: Although intended for sailors and containing little but tables of tides, the almanac sold so well among farmers
+    text: the almanac sold so widely among farmers
     reason: makes the almanac the subject that the shortened clause describes.
   distractors:
     - original: true
-      reason: says that the farmers were intended for sailors.
-    - text: Although intended for sailors and containing little but tables of tides, the almanac's sales to farmers were so large
-      reason: says that the sales contained tables.
-    - text: Although the almanac, intended for sailors and containing little but tables of tides, was bought by so many farmers
-      reason: leaves the sentence with no main clause.
-    - text: Intended for sailors, although it contained little but tables of tides, so many farmers bought the almanac
-      reason: misplaces the contrast and still attaches "Intended" to the farmers.
-  solution: A clause such as "Although intended for sailors" borrows its subject from the main clause, which must therefore begin with the almanac. A past and a present participle may be paired, so that is not the fault. The word "that" after the underline also needs an earlier "so" or "such." Every choice supplies one, so the decision rests on the subject and on whether a main clause is left.
+      reason: makes "farmers" the subject, so that they are intended for sailors and contain tables.
+    - text: the almanac's sales to farmers were so large
+      reason: mentions the almanac only as a possessive, leaving the opening to describe "sales."
+    - text: the almanac was bought by many farmers
+      reason: has the right subject but no "so" or "such" to prepare for the "that" clause.
+    - text: demand for the almanac among farmers was such
+      reason: makes "demand" the subject, although demand cannot contain tables of tides.
+  solution: A clause such as "Although intended for sailors" borrows its subject from the main clause, which must therefore begin with the almanac. A past and a present participle may be paired, so that is not the fault. The word "that" after the underline also needs an earlier "so" or "such." Of the two choices with the right subject, only one supplies it.

@@ -25,24 +25,24 @@
 - id: not-only-cheaper
   difficulty: 0.1
   stem: >-
-    The new kiln <u>not only fires bricks at a lower temperature but also in half the time</u>, so the brickworks expects to recover its cost within three years.
+    The new kiln <u>not only fires bricks at a lower temperature</u> but also in half the time, so the brickworks expects to recover its cost within three years.
   key:
-    text: fires bricks not only at a lower temperature but also in half the time
+    text: fires bricks not only at a lower temperature
     reason: >-
       puts the shared verb first and balances two prepositional phrases.
   distractors:
     - original: true
       reason: >-
-        follows "not only" with a verb but "but also" with a prepositional phrase.
-    - text: not only fires bricks at a lower temperature but also half the time is needed
+        follows "not only" with a verb, although "but also" is followed by a prepositional phrase.
+    - text: not only needs less heat to fire bricks
       reason: >-
-        sets a verb phrase against a full clause with a new subject.
-    - text: fires not only bricks at a lower temperature but also takes half the time
+        opens with a verb that has no partner, since "in half the time" cannot stand as a second action.
+    - text: fires not only bricks that need a lower temperature
       reason: >-
-        sets the noun "bricks" against the verb "takes."
-    - text: not only fires bricks at a lower temperature and in half the time
+        follows "not only" with a noun, promising a second product instead of a second manner.
+    - text: is not only able to fire bricks at a lower temperature
       reason: >-
-        opens with "not only" and never supplies the second half.
+        sets the adjective "able" against "in half the time," as if the kiln were in half the time.
   solution: >-
     Whatever follows "not only" must have the same form as whatever follows "but also." Words that apply to both halves, here "fires bricks," belong before the pair begins.
 
@@ -61,36 +61,36 @@
     - text: as well as that those trying the train for a month seldom return
       reason: >-
         pairs "both" with "as well as" instead of with "and."
-    - text: and those trying the train for a month seldom returning
-      reason: >-
-        sets a noun phrase with no verb against a "that" clause.
     - text: but also that those who try the train for a month will seldom return
       reason: >-
         pairs "both" with "but also," the second half of a different construction.
+    - text: and the reluctance of those who try the train for a month to return
+      reason: >-
+        answers "both that ..." with a noun phrase instead of a second "that" clause.
   solution: >-
     Look to the left of the underline for a marker. "Both that ..." commits the sentence to "and that ...," and no other connector or form will complete it.
 
 - id: false-list-beavers
   difficulty: 1.5
   stem: >-
-    Beavers fell trees and pile the branches across streams, <u>create ponds that shelter their lodges from predators and raising</u> the water table in the surrounding meadows.
+    Beavers fell trees and pile the branches across streams, <u>creating a pond that shelters their lodge from predators</u> and raise the water table in the surrounding meadows.
   key:
-    text: creating ponds that shelter their lodges from predators and raise
+    text: creating ponds that shelter their lodges from predators
     reason: >-
       presents the ponds as a result of the damming and gives them two matching verbs, "shelter" and "raise."
   distractors:
     - original: true
       reason: >-
-        adds "create" with no conjunction after a pair already closed by "and," and leaves "raising" with no partner.
-    - text: they create ponds that shelter their lodges from predators and raise
+        makes the pond singular, so that the plural "raise" can match neither "shelters" nor "creating."
+    - text: creating ponds and so sheltering their lodges from predators
       reason: >-
-        matches the last two verbs, but "they create" starts a new sentence after only a comma.
-    - text: creating ponds that shelter their lodges from predators and raises
+        uses two participles for the results but leaves the third, "raise," without a match.
+    - text: they create ponds that shelter their lodges from predators
       reason: >-
-        uses the singular "raises," which agrees with neither "ponds" nor "beavers."
-    - text: and create ponds that shelter their lodges from predators and raising
+        matches "shelter" and "raise" but joins a second sentence with only a comma.
+    - text: which creates a pond that shelters their lodge from predators
       reason: >-
-        joins "create" properly but links "raising" by "and" to a finite verb.
+        uses "which" for a whole clause, and the singular "shelters" cannot be paired with "raise."
   solution: >-
     Not every verb in a sentence belongs to one list. The beavers do two things, fell and pile; the ponds are the result, which a comma plus "creating" expresses. Inside that phrase, a second pair tells what the ponds do.
 
@@ -121,26 +121,26 @@
 - id: nested-list-clinic
   difficulty: 1.8
   stem: >-
-    The mobile clinic, which is staffed by two nurses and equipped with its own laboratory, visits nine villages a week, <u>screens adults for diabetes and high blood pressure, vaccinating children, and refers</u> serious cases to the district hospital.
+    The mobile clinic, which is staffed by two nurses and equipped with its own laboratory, visits nine villages a week, <u>screens adults for diabetes and high blood pressure, vaccinates children,</u> and referring serious cases to the district hospital.
   key:
-    text: screening adults for diabetes and high blood pressure, vaccinating children, and referring
+    text: screening adults for diabetes and high blood pressure, vaccinating children,
     reason: >-
       lists in three matching participles what the clinic does on its visits.
   distractors:
     - original: true
       reason: >-
-        drops the participle "vaccinating" among finite verbs, as though children were vaccinated by screening adults.
-    - text: screens adults for diabetes, high blood pressure, vaccinates children, and refers
+        matches "visits," but the list of main verbs then ends with the participle "referring."
+    - text: screens adults for diabetes and high blood pressure, and vaccinates children,
       reason: >-
-        removes the "and" inside the second item, so that "high blood pressure" becomes a member of a list of verbs.
-    - text: screening adults for diabetes and high blood pressure, vaccinating children, and refers
+        completes a list of three verbs and leaves "and referring" joined to nothing.
+    - text: screening adults for diabetes, high blood pressure, vaccinating children,
       reason: >-
-        leaves two participles with no "and" between them and ends their list with a finite verb.
-    - text: screens adults for diabetes and for high blood pressure, vaccinates children, and referring
+        drops the "and" between the diseases, so that "high blood pressure" becomes an item among the participles.
+    - text: where it screens adults for diabetes and hypertension, vaccinates children,
       reason: >-
-        runs three finite verbs together and then closes the list with a participle.
+        begins a series of finite verbs in a "where" clause, which "referring" cannot complete.
   solution: >-
-    Either four main verbs or one main verb with three participles could work, so do not decide on the first word alone. Test each version to the end, and check that the inner pair of diseases keeps its own "and."
+    Either four main verbs or one main verb with three participles could work, so do not decide on "visits" alone. The fixed last item, "and referring," requires participles. Then check that the inner pair of diseases keeps its own "and."
 
 - id: rather-than-replace
   difficulty: 0.3
@@ -153,40 +153,40 @@
   distractors:
     - original: true
       reason: >-
-        compares the infinitive "to rebuild" with the gerund "replacing."
+        sets the "-ing" form "replacing" against the infinitive "to rebuild" before the underline.
     - text: than replacing them with new ones, ordered from abroad and taking
       reason: >-
         changes the closing modifier but keeps "replacing" against "to rebuild."
-    - text: than to replace them with new ones, which must be ordered from abroad and taking
-      reason: >-
-        fixes the comparison but joins "taking" to the verb "must be ordered."
     - text: than their replacement with new ones, which must be ordered from abroad and which take
       reason: >-
         compares an infinitive with the noun "replacement."
+    - text: than if it replaces them with new ones, which must be ordered from abroad and take
+      reason: >-
+        compares the infinitive "to rebuild" with a conditional clause instead of with another infinitive.
   solution: >-
     The two sides of "than" should take the same form: cheaper to rebuild than to replace. Then check the smaller pair at the end, where "must be ordered" needs another finite verb as its partner.
 
 - id: interest-in-and-talent
   difficulty: 1.2
   stem: >-
-    From an early age, Marit Oyen showed <u>both an interest and a talent for repairing clocks, a trade that her father had practiced and then</u> abandoned for farming.
+    From an early age, Marit Oyen showed <u>both a keen interest</u> and a talent for repairing clocks, a trade that her father had practiced and then abandoned for farming.
   key:
-    text: both an interest in and a talent for repairing clocks, a trade that her father had practiced and then
+    text: both a keen interest in
     reason: >-
       gives each noun the preposition it needs and balances the two after "both."
   distractors:
     - original: true
       reason: >-
-        makes "for" serve both nouns, producing "an interest for repairing."
-    - text: both an interest and a talent for repairing clocks, a trade practiced by her father and then
+        omits "in," so that the shared preposition produces "an interest for repairing clocks."
+    - text: that she was interested in
       reason: >-
-        rewrites the ending but still leaves "interest" without "in."
-    - text: an interest both in and a talent for repairing clocks, a trade that her father had practiced and had then
+        sets a "that" clause against the noun phrase "a talent," although "and" needs like forms.
+    - text: an interest both in
       reason: >-
-        misplaces "both," setting the preposition "in" against the noun phrase "a talent for."
-    - text: both an interest in and a talent for repairing clocks, a trade that her father had practiced and then was
+        puts "both" before "in," which calls for a second preposition after "and" instead of a noun.
+    - text: herself both interested in
       reason: >-
-        fixes the prepositions but ends by saying that her father was abandoned for farming.
+        follows "both" with an adjective, although "and" is followed by the noun "a talent."
   solution: >-
     When two words share an object, read each with the object separately. One has an interest in repairing but a talent for repairing. Because the prepositions differ, neither can be left out.
 
@@ -229,59 +229,59 @@
     - text: with a nearby technical college to train and supply
       reason: >-
         is tighter but still sets a "with" phrase against two clauses.
-    - text: where a technical college nearby that can train and supply
-      reason: >-
-        repeats "where," but its only verbs are inside the "that" clause, so "college" has none.
     - text: having a technical college nearby for training and supplying
       reason: >-
         sets a participial phrase against two "where" clauses.
+    - text: a nearby technical college can train and supply
+      reason: >-
+        is a complete clause but drops the "where" that was repeated before the second item.
   solution: >-
     Once a word such as "where" has been repeated before the second item, it must be repeated before the third. Repeating it is not enough, though: what follows must be a complete clause like the others.
 
 - id: less-a-than-a
   difficulty: 1.0
   stem: >-
-    Critics of the merger see it <u>not so much as a way of lowering costs but to eliminate</u> the one competitor that has consistently refused to raise its prices.
+    Critics of the merger see it <u>as not only a way of lowering the firms' costs</u> as a means of eliminating the one competitor that has consistently refused to raise its prices.
   key:
-    text: as not so much a way of lowering costs as a means of eliminating
+    text: as not so much a way of lowering the firms' costs
     reason: >-
-      completes "not so much" with "as" and sets one noun phrase against another.
+      sets up the later "as" with "not so much" and puts one noun phrase against another.
   distractors:
     - original: true
       reason: >-
-        completes "not so much" with "but" and sets an infinitive against a noun phrase.
-    - text: not so much as a way of lowering costs than of eliminating
+        opens with "not only," which needs a "but" that the sentence never supplies.
+    - text: as less a way of lowering the firms' costs
       reason: >-
-        uses "than," which needs a comparative such as "less" or "more."
-    - text: not as a way of lowering costs but to eliminate
+        opens with "less," which must be completed by "than" and not by the "as" that follows.
+    - text: as intended not so much to lower the costs
       reason: >-
-        uses the valid pair "not ... but," yet follows it with "as a way" on one side and "to eliminate" on the other.
-    - text: less as a way of lowering costs but as a way of eliminating
+        has the right frame but sets the infinitive "to lower" against the noun phrase "a means."
+    - text: not so much as a way of lowering costs but
       reason: >-
-        has matching halves but completes "less" with "but" instead of "than."
+        completes "not so much" with "but," mixing two different frames.
   solution: >-
     Three frames could express this contrast: "not so much X as Y," "not X but Y," and "less X than Y." A correct choice must keep to one frame and also put X and Y in the same form.
 
 - id: was-founded-and-grew
   difficulty: 0.4
   stem: >-
-    The Lindmoor Choral Society <u>was founded by railway clerks in 1887, grown to three hundred voices by 1910, and performed</u> for the last time in the winter of 1939.
+    The Lindmoor Choral Society <u>was founded by railway clerks in 1887, grown to three hundred voices by 1910,</u> and performed for the last time in the winter of 1939.
   key:
-    text: was founded by railway clerks in 1887, had grown to three hundred voices by 1910, and performed
+    text: was founded by railway clerks in 1887, had grown to three hundred voices by 1910,
     reason: >-
       gives the subject three complete verbs, each in the voice and tense that its meaning needs.
   distractors:
     - original: true
       reason: >-
-        leaves "grown" to borrow "was," which makes the society something that was grown and was performed.
-    - text: founded by railway clerks in 1887, grown to three hundred voices by 1910, and performed
+        lets "was" govern the whole list, so that the society "was grown" and "was performed."
+    - text: that railway clerks founded in 1887, which had grown to three hundred voices by 1910,
       reason: >-
-        joins two bare participles to what must be the main verb.
-    - text: was founded by railway clerks in 1887, grew to three hundred voices by 1910, and performing
+        puts the first two verbs in relative clauses, leaving "and performed" with no main verb to join.
+    - text: was founded by railway clerks in 1887, its size was three hundred by 1910,
       reason: >-
-        ends a list of finite verbs with a participle.
-    - text: was founded by railway clerks in 1887, it had grown to three hundred voices by 1910, and performed
+        inserts a clause with a new subject between two verbs that belong to the society.
+    - text: had its founding by railway clerks in 1887, three hundred voices by 1910,
       reason: >-
-        inserts a subject before the second verb only, creating a comma splice.
+        begins a list of objects of "had," which the verb "performed" cannot complete.
   solution: >-
     Parallel verbs must all be complete verbs, but they need not share a tense or voice. The society was founded (passive), had grown by 1910 (past perfect), and performed (simple past).

@@ -25,48 +25,48 @@
 - id: neither-nor-museum
   difficulty: 0.2
   stem: >-
-    The insurers concluded that the museum had <u>neither maintained its alarm system properly nor trained</u> its night staff to respond when the alarm did sound.
+    The insurers concluded that the museum had <u>neither maintained its alarm system properly</u> nor trained its night staff to respond when the alarm did sound.
   key:
     original: true
     reason: >-
       follows both "neither" and "nor" with a participle that shares the earlier "had."
   distractors:
-    - text: neither maintained its alarm system properly or trained
+    - text: neither a properly maintained alarm system
       reason: >-
-        pairs "neither" with "or."
-    - text: maintained neither its alarm system properly nor trained
+        follows "neither" with a noun, although "nor" is followed by the verb "trained."
+    - text: properly maintained neither its alarm system
       reason: >-
-        follows "neither" with a noun and "nor" with a verb.
-    - text: neither maintained its alarm system properly nor did it train
+        puts the verb before "neither," so that an object is paired with the verb "trained."
+    - text: an alarm system that was neither properly maintained
       reason: >-
-        sets a participle against a full clause with its own subject.
-    - text: not maintained its alarm system properly, and neither training
+        moves the pair inside the "that" clause, so that the alarm system "was trained."
+    - text: either failed to maintain its alarm system properly
       reason: >-
-        leaves "training" with no helping verb and nothing to match.
+        opens with "either," which must be answered by "or" and not by "nor."
   solution: >-
     "Neither" takes "nor," and the two words must stand before matching forms. The helping verb "had" comes before the pair, so it serves both halves: had neither maintained nor trained. Moving "neither" by even one word breaks the match.
 
 - id: participles-mixed
   difficulty: 1.3
   stem: >-
-    The oldest map in the collection is a sea chart drawn on calfskin, <u>mounted on a wooden roller, and it shows the coast as far south as the cape but omits</u> every inland town.
+    The oldest map in the collection is a sea chart drawn on calfskin, <u>mounted on a wooden roller, and it shows the coast as far as the cape</u> but omitting every inland town.
   key:
-    text: mounted on a wooden roller, and showing the coast as far south as the cape but omitting
+    text: mounted on a wooden roller, and showing the coast as far south as the cape
     reason: >-
       completes a list of three participles that describe the chart.
   distractors:
     - original: true
       reason: >-
-        ends the list with a clause, leaving "drawn" and "mounted" with no conjunction between them.
-    - text: mounted on a wooden roller, and shown the coast as far south as the cape but omitted
+        ends the list of participles with a clause, whose verb does not match "omitting."
+    - text: which is mounted on a wooden roller and shows the coast as far south as the cape
       reason: >-
-        forces all the participles into one form at the cost of sense; the chart shows the coast and is not shown it.
-    - text: mounting on a wooden roller, and showing the coast as far south as the cape but omitting
+        pairs two finite verbs correctly but then sets "shows" against the participle "omitting."
+    - text: mounted on a wooden roller, and shown the coast as far south as the cape
       reason: >-
-        uses the active "mounting," although the chart does not mount anything.
-    - text: mounted on a wooden roller, and showing the coast as far south as the cape but omits
+        matches the endings, but the passive "shown" says that someone showed the coast to the chart.
+    - text: is mounted on a wooden roller, and shows the coast as far as the cape
       reason: >-
-        pairs the participle "showing" with the finite verb "omits."
+        makes a list of finite verbs, the last of which cannot be paired with "omitting."
   solution: >-
     Past and present participles can stand in the same list, because both act as adjectives. Choose each by meaning: the chart is drawn and mounted by someone, but it does the showing and omitting itself. Identical endings are not the goal.
 
@@ -85,12 +85,12 @@
     - text: and even selling tobacco and clothing
       reason: >-
         matches the "-ing" forms but still gives the range no end point.
-    - text: to sell tobacco and clothing
+    - text: as well as selling tobacco
       reason: >-
-        treats "to" as the start of an infinitive, though here it is a preposition like "from."
-    - text: as well as to the sale of tobacco and clothing
+        matches the "-ing" forms but only extends the first end of the range, leaving "from" without "to."
+    - text: and sometimes to sell tobacco and clothing
       reason: >-
-        breaks the frame "from X to Y" by inserting "as well as."
+        supplies a "to," but it begins an infinitive instead of completing "ranged from."
   solution: >-
     "Range from X" must be followed by "to Y," with X and Y in the same form. The later phrase "to the sailors" cannot complete the frame, since it tells who bought the goods. Both ends of the range should be "-ing" forms.
 
@@ -106,15 +106,15 @@
     - original: true
       reason: >-
         joins an independent clause to a "who" clause, so that it no longer states a condition for the fellowship.
-    - text: and their skills needing to be updated before competing
-      reason: >-
-        has no finite verb and makes the skills compete for posts.
-    - text: and who need their skills updating before it can compete
-      reason: >-
-        uses "it," which has no antecedent that could compete for a post.
     - text: and with skills that need updating before competing
       reason: >-
         sets a prepositional phrase against a clause and again has the skills competing.
+    - text: and needing to bring their skills up to date before they compete
+      reason: >-
+        joins the participle "needing" to a "who" clause instead of adding a second clause.
+    - text: and they must bring their skills up to date before competing
+      reason: >-
+        adds an independent statement, which no longer helps to define the scientists who qualify.
   solution: >-
     Two things must be true of these scientists, and the first is given in a "who" clause. The second should be a relative clause too. "Who" and "whose" are parallel even though they are different words, because both refer to "scientists."
 
@@ -130,15 +130,15 @@
     - original: true
       reason: >-
         equates an infinitive with two "-ing" forms, which also read at first as a progressive verb.
-    - text: penalizing the surgeons who accept the hardest cases and to reward
+    - text: a penalty for surgeons who accept the hardest cases and a reward for
       reason: >-
-        mismatches the two sides of "is" and the two sides of "and."
-    - text: to penalize the surgeons who accept the hardest cases and rewarding
+        balances two nouns with each other but not with the opening infinitive "to judge."
+    - text: when surgeons who accept the hardest cases are penalized, unlike
       reason: >-
-        begins with the right form but does not keep it after "and."
-    - text: a penalty for the surgeons accepting the hardest cases and rewards
+        equates an action with a "when" clause, which names a time and does not match "to judge."
+    - text: to penalize the surgeons who accept the hardest cases and rewards
       reason: >-
-        sets a noun against "to judge" and then joins a verb to that noun.
+        begins with an infinitive but pairs it with the finite verb "rewards."
   solution: >-
     A form of "be" that equates two actions works like an equals sign and needs the same form on each side: to judge is to penalize. The opening infinitive is not underlined, so everything after "is" has to follow its lead.
 
@@ -157,12 +157,12 @@
     - text: idled the barges that carry grain, fertilizer, and raised freight rates, forcing
       reason: >-
         borrows the "and" from the inner pair, so that the barges seem to carry raised freight rates.
-    - text: idling the barges that carry grain and fertilizer, raised freight rates, forcing
+    - text: idled the barges that carry grain and fertilizer, raised freight rates, forced
       reason: >-
-        leaves "lowered" and "raised" joined by nothing but commas.
-    - text: idled the barges that carry grain and fertilizer, raised freight rates, and forcing
+        has four matching verbs but no conjunction before the last; the only "and" joins the two cargoes.
+    - text: idled the barges that carry grain and fertilizer, and raising rates forced
       reason: >-
-        ends a list of past-tense verbs with a participle.
+        closes the list of the drought's actions with a clause that has a subject of its own.
   solution: >-
     Every list needs its own conjunction before its last item. Here a short list (grain and fertilizer) sits inside a longer one (lowered, idled, and raised). "Forcing" is not an item at all but a modifier giving the consequence, so no "and" goes before it.
 
@@ -202,15 +202,15 @@
     - text: its value as an antique tends to rise more and it is less likely
       reason: >-
         drops the "the more" pattern, leaving the opening words with nothing to complete them.
-    - text: the more its value as an antique tends to rise and the less its likelihood
-      reason: >-
-        gives the last comparative no verb and follows "likelihood" with an infinitive.
-    - text: the greater its value as an antique tends to be, and being less likely
-      reason: >-
-        joins a participial phrase to a clause with "and."
     - text: its value as an antique tends to be greater and the less likely it is
       reason: >-
         uses the pattern in the last clause only, so that the first result does not answer "the longer."
+    - text: its value as an antique tends to rise further, but it is ever less likely
+      reason: >-
+        is a sound pair of clauses, but neither begins with the comparative that "the longer" requires.
+    - text: it tends to become more valuable as an antique and less likely
+      reason: >-
+        balances two adjectives but does not answer "the longer" with "the" and a comparative.
   solution: >-
     A sentence that opens with "the" plus a comparative must continue in the same pattern: the longer X, the more Y. When two results follow, each needs its own "the" plus comparative at the front of its clause.
 
@@ -229,12 +229,12 @@
     - text: exchanging prisoners, and reopening
       reason: >-
         matches the last two items to each other but not to "the withdrawal of," which cannot be changed.
-    - text: the exchange of prisoners, and to reopen
+    - text: prisoners to be exchanged, and for reopening
       reason: >-
-        ends with an infinitive, which cannot follow "provided for."
-    - text: prisoners to be exchanged, and reopening of
+        follows the noun "withdrawal" with an infinitive phrase and then a bare "-ing" form.
+    - text: the exchange of prisoners, and reopening
       reason: >-
-        uses three different structures for the three items.
+        matches the first two items but ends with a bare "-ing" form that lacks "the" and "of."
   solution: >-
     "The reopening of" ends in "-ing," but with "the" and "of" it is a full noun and matches "the withdrawal of." A bare "exchanging prisoners" behaves like a verb and does not. Match the structure of the fixed first item, not the spelling of the endings.
 
@@ -250,15 +250,15 @@
     - original: true
       reason: >-
         answers "whether" with "if" and uses "it" for two different things in four words.
-    - text: or merely coinciding with that increase, reflecting
-      reason: >-
-        sets the participle "coinciding" against the complete verb "was caused."
-    - text: or if it merely coincided with that increase and reflecting
-      reason: >-
-        keeps "if" and joins "reflecting" to a finite verb.
     - text: or by merely coinciding with that increase, which reflects
       reason: >-
         makes "coinciding" a second cause of the fall and has the wage increase reflect students' decisions.
+    - text: or a mere coincidence with that increase, reflecting
+      reason: >-
+        pairs "a mere coincidence" with the wage, as though a coincidence might have caused the fall.
+    - text: and merely coincided with it, reflecting
+      reason: >-
+        has matching verbs, but "and" joins two explanations that are alternatives.
   solution: >-
     Find the two alternatives in dispute: the fall was caused by the wage increase, or the fall merely coincided with it. They share a subject, so two complete verbs are enough. A choice that repeats "by" looks parallel but pairs the wrong ideas.
 
@@ -280,8 +280,8 @@
     - text: be entered in the catalog, and labeled with a bar code
       reason: >-
         repeats "be" before the second item but not before the third.
-    - text: entering the catalog, and have a bar code attached to them
+    - text: enter the catalog, and receive a bar code
       reason: >-
-        puts an active "-ing" form between two items that depend on "must."
+        uses two active verbs, after which "by one of the library's volunteers" has no passive to complete.
   solution: >-
     A shared opening can be stated once or repeated before every item, but not repeated before some. Here "they must be" launches the list, so each item should be a participle that says what is done to the books.

@@ -25,24 +25,24 @@
 - id: both-in-and-in
   difficulty: 0.0
   stem: >-
-    The new bus lanes have proved popular <u>both with commuters, whose trips are shorter, and with</u> shopkeepers, who had at first feared the loss of parking spaces.
+    The new bus lanes have proved <u>popular both with commuters, whose trips are shorter,</u> and with shopkeepers, who had at first feared the loss of parking spaces.
   key:
     original: true
     reason: >-
       follows "both" and "and" with matching "with" phrases.
   distractors:
-    - text: both with commuters, whose trips are shorter, and
+    - text: popular with both commuters, whose trips are now shorter,
       reason: >-
-        omits the second "with," although the first comes after "both."
-    - text: with both commuters, whose trips are shorter, and with
+        puts "with" before "both," so that the second "with" unbalances the pair.
+    - text: both popular with commuters, whose trips are now shorter,
       reason: >-
-        puts "with" before "both" and then repeats it anyway.
-    - text: both with commuters, whose trips are shorter, as well as
+        follows "both" with an adjective, which needs a second adjective after "and."
+    - text: popular not only with commuters, whose trips are now shorter,
       reason: >-
-        pairs "both" with "as well as."
-    - text: with both commuters, whose trips are shorter, but also
+        opens with "not only," which must be answered by "but" and not by "and."
+    - text: just as popular with commuters, whose trips are shorter,
       reason: >-
-        pairs "both" with "but also."
+        begins a comparison with "as" that the following "and" cannot complete.
   solution: >-
     A preposition may come once before "both" (with both X and Y) or twice after it (both with X and with Y). Any other arrangement is unbalanced. Skip the "whose" clause to hear the frame, and remember that only "and" can complete "both."
 
@@ -58,22 +58,22 @@
     - original: true
       reason: >-
         drops "that" from the third clause after using it for the second.
-    - text: and the owners to be entitled to recover
-      reason: >-
-        switches from "that" clauses to an infinitive construction.
     - text: entitling the owners to recover
       reason: >-
         leaves the two "that" clauses with no conjunction between them.
-    - text: and that the owners being entitled to recover
+    - text: and so entitled the owners to recover
       reason: >-
-        repeats "that" but gives the clause no finite verb.
+        ends the list of "that" clauses with a bare verb instead of a third clause.
+    - text: and the right of the owners to recover
+      reason: >-
+        ends the list with a noun phrase, which cannot follow "ruled" or match the "that" clauses.
   solution: >-
     The judge made three rulings, and the first two each begin with "that." The third must do the same, or it reads as the writer's own statement instead of part of the ruling. Turning it into a modifier fails as well, because the list is then left without "and."
 
 - id: once-now
   difficulty: 0.4
   stem: >-
-    The warehouse district, <u>once a place to be avoided after dark and now it is one of the city's most expensive neighborhoods</u>, owes its revival largely to a change in the zoning code.
+    The warehouse district, <u>it was once a place to be avoided after dark and is now one of the city's costliest neighborhoods</u>, owes its revival largely to a change in the zoning code.
   key:
     text: once a place to be avoided after dark and now one of the most expensive neighborhoods in the city
     reason: >-
@@ -81,40 +81,40 @@
   distractors:
     - original: true
       reason: >-
-        joins a full clause, "it is one of," to a noun phrase, and interrupts the main sentence.
+        balances two verbs but inserts a whole sentence between "district" and its verb, "owes."
     - text: which was once a place to be avoided after dark and now one of the city's most expensive neighborhoods
       reason: >-
         makes "was" cover both halves, producing "was now one of."
     - text: once it was a place to be avoided after dark and now it is one of the city's most expensive neighborhoods
       reason: >-
         has matching clauses, but they cannot stand between a subject and its verb.
-    - text: once a place to be avoided after dark and now is one of the city's most expensive neighborhoods
+    - text: once a place to be avoided after dark, is now one of the most expensive neighborhoods in the city
       reason: >-
-        joins the verb "is" to a phrase that has no verb.
+        reads well until "owes," which is left as a second main verb with no conjunction.
   solution: >-
     The words between the commas describe the district, while the main verb, "owes," comes later. Two noun phrases can do that job, and so can a "which" clause with two verbs ("was once ... and is now"). A mixture of the two cannot.
 
 - id: not-only-inversion
   difficulty: 1.4
   stem: >-
-    Not only <u>did the new dam fail to deliver the electricity that its backers had promised, but it also trapped</u> the silt on which farms downstream had always depended.
+    Not only did the new dam fail to deliver the electricity that its backers had promised, <u>but it also trapped</u> the silt on which farms downstream had always depended.
   key:
     original: true
     reason: >-
-      balances two clauses and inverts the first, as an opening "not only" requires.
+      answers the inverted clause after "not only" with a second complete clause.
   distractors:
-    - text: the new dam failed to deliver the electricity that its backers had promised, but it also trapped
+    - text: but also began trapping
       reason: >-
-        omits the inversion needed when "not only" begins a clause.
-    - text: did the new dam fail to deliver the electricity that its backers had promised, but also trapping
+        omits the subject, so that a whole clause is balanced against a bare verb.
+    - text: but also to hold back
       reason: >-
-        sets a participle against a full clause.
-    - text: the new dam failed to deliver the electricity promised by its backers but also trapped
+        matches "to deliver," and so says that the dam failed to hold back the silt.
+    - text: and it also held back
       reason: >-
-        follows "not only" with a subject and "but also" with a verb.
-    - text: did the new dam fail to deliver the electricity promised by its backers but also to trap
+        supplies a complete clause but answers "not only" with "and" instead of "but."
+    - text: while also holding back
       reason: >-
-        pairs "to trap" with "to deliver," so that the dam failed to trap the silt, and leaves the clause unanswered.
+        adds a modifier, so that the clause beginning with "not only" is never answered.
   solution: >-
     When "not only" opens a sentence, it introduces a whole clause with the helping verb before the subject. The second half must then be a whole clause too, in normal order. Splitting "but" from "also" with the subject "it" is standard.
 
@@ -153,16 +153,16 @@
   distractors:
     - original: true
       reason: >-
-        sets "paying" against the finite verbs "supports" and "supplies."
-    - text: lacks access to libraries, supplying them with books and paying
-      reason: >-
-        makes "lacks" parallel to "supports," so that the foundation has no libraries.
+        gives the foundation "supports" and "supplies" but ends that list with the participle "paying."
     - text: lack access to libraries, supply them with books, and pay
       reason: >-
         puts every verb in the "who" clause, so that the teachers do the supplying and paying.
-    - text: lacking access to libraries, supplies them with books, and pays
+    - text: lacks access to libraries, supplies them with books, and pays
       reason: >-
-        joins "lacking" by "and" to the finite verb "work."
+        matches every verb to "supports," so that the foundation is what lacks access to libraries.
+    - text: lacking access to libraries, supplying them with books and paying
+      reason: >-
+        makes three "-ing" forms look alike, although "lacking" must be paired with the teachers' verb, "work."
   solution: >-
     Sort the actions by doer before matching their forms. The teachers work and lack; the foundation supplies and pays. A choice in which all the verbs look alike is tempting, but it hands the foundation's actions to the teachers.
 
@@ -184,9 +184,9 @@
     - text: and to work for twelve months
       reason: >-
         has the right conjunction, but an infinitive cannot follow "between."
-    - text: or a twelve-month job
+    - text: or else a year's work
       reason: >-
-        keeps "or" and sets a plain noun against an "-ing" phrase.
+        answers "between" with "or" and sets an ordinary noun against "spending."
   solution: >-
     The idea of choosing makes "or" sound natural, but the preposition "between" always takes "and." Its two objects should have the same form, and since the first is "spending," the second is "working." Find the opening word of the frame, even when it lies far to the left.
 
@@ -208,9 +208,9 @@
     - text: forty jars of seeds, and had recorded in a notebook
       reason: >-
         makes the third item a verb phrase, so that "plants" and "jars" are left unjoined.
-    - text: and forty jars of seeds, as well as a notebook in which recording
+    - text: forty jars of seeds, together with a notebook in which she had recorded
       reason: >-
-        joins the list acceptably but gives "in which" no subject or finite verb.
+        uses "together with," which cannot close a list any more than "as well as" can.
   solution: >-
     "As well as" adds something to a list that is already complete; it cannot serve as the list's own conjunction. "A and B, as well as C" is correct, and so is "A, B, and C," but "A, B, as well as C" is not.
 
@@ -253,12 +253,12 @@
     - text: but from her knowing the rules better and being more patient than
       reason: >-
         has matching phrases but completes "less" with "but."
-    - text: than from her knowing the rules better and she was more patient than
-      reason: >-
-        starts correctly and then joins a clause to an "-ing" phrase.
     - text: than that she knew the rules better and had more patience than
       reason: >-
         sets a "that" clause against a prepositional phrase.
+    - text: as from knowing the rules better and being more patient than
+      reason: >-
+        repeats "from" and matches the two "-ing" forms but answers "less" with "as."
   solution: >-
     The aside about the speeches separates the two halves of the frame "less from X than from Y." Y must be something that can follow "from," and since Y has two parts, both of them must be able to do so.
 
@@ -274,14 +274,14 @@
     - original: true
       reason: >-
         abandons the list of the workers' actions for a passive clause with a new subject.
-    - text: and the soil between the rows plowed to bury
-      reason: >-
-        offers a noun and a participle where a third verb is needed.
     - text: plow the soil between the rows, burying
       reason: >-
         has three matching verbs but no "and" before the last.
-    - text: and plow the soil between the rows, and burying
+    - text: and then they plow the soil between the rows to bury
       reason: >-
-        completes the list and then uses another "and" to attach a participle.
+        repeats the subject before the third verb only, turning the last item into a clause.
+    - text: plowing the soil between the rows and burying
+      reason: >-
+        pairs two participles but leaves "cut" and "tie" with no conjunction between them.
   solution: >-
     "Cut" and "tie" are separated only by a comma, so the reader expects "and" plus a third verb with the same subject. "Burying" is not a fourth task but the effect of plowing, and it is attached by a comma alone.

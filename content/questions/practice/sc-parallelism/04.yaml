@@ -25,48 +25,48 @@
 - id: either-placement
   difficulty: 0.5
   stem: >-
-    Under the terms of the will, the house must <u>either be sold within a year or given</u> to the county for use as a public library.
+    Under the terms of the will, the house <u>must either be sold within a year</u> or given to the county for use as a public library.
   key:
-    text: be either sold within a year or else donated
+    text: must be either sold within one year
     reason: >-
       places the shared "be" before "either," so that two participles are balanced.
   distractors:
     - original: true
       reason: >-
-        follows "either" with "be sold" but "or" with only "given."
-    - text: either be sold within a year or it must be given
+        puts "be" after "either," where it cannot be shared, leaving "must given."
+    - text: either must be sold within a year
       reason: >-
-        sets a verb phrase against a full clause.
-    - text: either be sold within a year or to be given
+        follows "either" with a complete verb, although "or" is followed by a participle alone.
+    - text: must be sold either within a year
       reason: >-
-        adds "to," producing "must to be given."
-    - text: be sold either within a year or be given
+        follows "either" with a phrase of time, which calls for a second time after "or."
+    - text: must either find a buyer within a year
       reason: >-
-        sets a time phrase against a verb.
+        uses an active verb, so that "given" has no "be" to make it passive.
   solution: >-
-    Put a finger on "either" and another on "or," and compare what follows each. A word that comes after "either" cannot be shared with the second half. Either repeat "be" on both sides or move it in front of the pair.
+    Put a finger on "either" and another on "or," and compare what follows each. A word that comes after "either" cannot be shared with the second half. Since "or given" has no "be" of its own, that word must stand in front of the pair.
 
 - id: infinitives-purpose
   difficulty: 0.1
   stem: >-
-    The city is replacing its streetlights <u>to reduce its electric bill, to make intersections safer, and to cut</u> the glare that hides the stars from the university's observatory.
+    The city is replacing its streetlights <u>to reduce its electric bill, to make intersections safer,</u> and to cut the glare that hides the stars from the university's observatory.
   key:
     original: true
     reason: >-
       lists three purposes as three infinitives.
   distractors:
-    - text: for reducing its electric bill, making intersections safer, and to cut
+    - text: in order to reduce its electric bill, make intersections safer,
       reason: >-
-        changes from "-ing" forms to an infinitive at the last item.
-    - text: in order to reduce its electric bill, make intersections safer, and to cut
+        omits "to" from the second item, although the third item repeats it.
+    - text: as a way of reducing its electric bill, making intersections safer,
       reason: >-
-        drops "to" from the second item and restores it for the third.
-    - text: in order to reduce its electric bill, making intersections safer, and cut
+        matches two "-ing" forms with each other but not with the fixed "to cut."
+    - text: for the sake of a lower electric bill, safer intersections,
       reason: >-
-        turns the second purpose into a result of the lower bill.
-    - text: in order to reduce its electric bill, make intersections safer, and cutting
+        lists two nouns, which the infinitive "to cut" cannot continue.
+    - text: so that its electric bill will fall, intersections will be safer,
       reason: >-
-        ends two bare verbs with an "-ing" form.
+        gives two purposes as clauses, although the third is an infinitive.
   solution: >-
     In a series of infinitives, "to" may appear once, before the first verb, or before every verb. Using it for the first and third only is an error. All three items are separate purposes, so none should be demoted to a modifier of another.
 
@@ -88,16 +88,16 @@
     - text: and its inhabitants trading
       reason: >-
         joins a noun and a participle to a complete clause.
-    - text: and that its inhabitants trading
+    - text: as well as of its inhabitants' trading
       reason: >-
-        repeats "that" but supplies no finite verb.
+        changes the connector but still sets an "of" phrase against the "that" clause.
   solution: >-
     "Evidence" can be followed by "of" or by "that," so each half of the original is acceptable alone. Joined by "and," however, the two must take the same form. The first half is not underlined and is a clause, so the second must be a clause with its own subject and verb.
 
 - id: ellipsis-verb
   difficulty: 1.8
   stem: >-
-    In the first year of the program, three hundred miles of track were inspected, <u>forty bridges repainted, and one tunnel was closed and rebuilding</u>, all without interrupting weekday service.
+    In the first year of the program, three hundred miles of track were inspected, <u>forty bridges repainted, and one tunnel was relined</u>, all without interrupting weekday service.
   key:
     text: forty bridges were repainted, and one tunnel was relined
     reason: >-
@@ -105,16 +105,16 @@
   distractors:
     - original: true
       reason: >-
-        drops the helper from the second clause only and pairs "closed" with the active "rebuilding."
-    - text: forty bridges repainted, and one tunnel were relined
-      reason: >-
-        extends the plural "were" to the single tunnel.
+        omits the helping verb from the second clause and then restores one in the third.
     - text: forty bridges repainted, and the relining of one tunnel
       reason: >-
         ends a series of clauses with a noun phrase.
-    - text: repainting forty bridges, and one tunnel was relined
+    - text: repainting forty bridges and relining one tunnel
       reason: >-
-        turns the second item into a modifier, as though inspecting track repainted the bridges.
+        pairs two participles but attaches them to "miles of track," which did no repainting.
+    - text: forty bridges were repainted, as well as one tunnel relined
+      reason: >-
+        uses "as well as" in place of "and," leaving the first two clauses joined by a comma.
   solution: >-
     A helping verb can be left out of later clauses only if it is left out consistently and would be the same word each time. Here the subjects change from plural to singular, so the safe course is to write out "were" and "was."
 
@@ -145,7 +145,7 @@
 - id: not-only-prepositions
   difficulty: 0.7
   stem: >-
-    The composer's late quartets were dismissed as unplayable not only by the critics of her day <u>but the musicians for whom she wrote them also did so</u>.
+    The composer's late quartets were dismissed as unplayable not only by the critics of her day <u>but the musicians for whom she wrote them agreed</u>.
   key:
     text: but even by the performers for whom she had written them
     reason: >-
@@ -153,7 +153,7 @@
   distractors:
     - original: true
       reason: >-
-        sets a full clause against a prepositional phrase, and "did so" has no active verb to refer to.
+        answers the phrase "by the critics" with a whole clause instead of a second "by" phrase.
     - text: but also the musicians for whom she wrote them
       reason: >-
         omits the second "by," although the first comes after "not only."
@@ -175,18 +175,18 @@
     reason: >-
       lists three things that the reform did, with an aside attached to the second.
   distractors:
-    - text: abolished the fines deducted by employers from wages, often without explanation, and requiring
-      reason: >-
-        ends the list with a participle.
-    - text: abolishing the fines deducted by employers from wages, often without explanation, required
-      reason: >-
-        leaves "shortened" and "required" without a conjunction.
     - text: abolished the fines deducted by employers from wages, often without explanation, requiring
       reason: >-
         gives "shortened" and "abolished" no "and" and makes the third measure a mere result.
-    - text: the fines deducted by employers from wages were abolished, often without explanation, and required
+    - text: abolishing the fines deducted by employers from wages, often without explanation, and to require
       reason: >-
-        breaks the list with a passive clause and has the fines requiring inspections.
+        pairs the participle "abolishing" with an infinitive, and neither matches "shortened."
+    - text: abolished the fines that employers had deducted from wages, often without explanation, required
+      reason: >-
+        has three matching verbs but no "and" before the last of them.
+    - text: it abolished the fines deducted by employers from wages, often without explanation, and required
+      reason: >-
+        repeats the subject before the second verb only, so that a clause interrupts a list of verbs.
   solution: >-
     An item in a list may carry modifiers of its own, and they do not count as items. Set aside "that employers had deducted from wages, often without explanation," and the frame is simple: the reform shortened, abolished, and required.
 
@@ -217,7 +217,7 @@
 - id: towers-which-and
   difficulty: 1.0
   stem: >-
-    The island's stone towers, <u>built as lookouts in the sixteenth century and which farmers later used them</u> as granaries, are now protected as national monuments.
+    The island's stone towers, <u>which were built as lookouts in the sixteenth century, later served</u> as granaries, are now protected as national monuments.
   key:
     text: which were built as lookouts in the sixteenth century and later served
     reason: >-
@@ -225,42 +225,42 @@
   distractors:
     - original: true
       reason: >-
-        joins "and which" to a phrase with no earlier "which," and adds a surplus "them."
+        makes "served" a main verb, so that "are now protected" follows it without a conjunction.
     - text: built as lookouts in the sixteenth century and which farmers later used
       reason: >-
-        removes "them" but still pairs a participle with a relative clause.
-    - text: built as lookouts in the sixteenth century and farmers later used them
+        pairs the participle "built" with a relative clause, so that "and which" has no earlier "which" to join.
+    - text: built as lookouts in the sixteenth century, were later used by farmers
       reason: >-
-        joins an independent clause to a participle in the middle of another sentence.
-    - text: which built as lookouts in the sixteenth century and which farmers later used
+        reads as a whole sentence and leaves "are now protected" with nothing to join it.
+    - text: which were built as lookouts in the sixteenth century and farmers later used them
       reason: >-
-        has two "which" clauses, but the first lacks "were," so the towers do the building.
+        joins an independent clause to the "which" clause in the middle of the sentence.
   solution: >-
     "And which" is correct only when an earlier "which" clause is there to be joined. The two descriptions of the towers can both be participles or can both be clauses. One passive verb and one active verb may share a single "which."
 
 - id: comparison-of-gerunds
   difficulty: 0.3
   stem: >-
-    For a small publisher, <u>keeping an old title in print is often more profitable than launching</u> a new one, since the costs of editing and design have already been paid.
+    For a small publisher, <u>keeping an old title in print is often more profitable</u> than launching a new one, since the costs of editing and design have already been paid.
   key:
     original: true
     reason: >-
       compares two activities, both expressed as "-ing" phrases.
   distractors:
-    - text: to keep an old title in print is often more profitable than the launch of
+    - text: to keep an old title in print is often more profitable
       reason: >-
-        sets an infinitive against a noun.
-    - text: it is often more profitable to keep an old title in print than launching
+        sets the infinitive "to keep" against the "-ing" form "launching."
+    - text: it is often more profitable to keep an old title in print
       reason: >-
-        sets an infinitive against an "-ing" form.
-    - text: it is often more profitable keeping an old title in print than to launch
+        is natural in itself but would need "than to launch" to complete it.
+    - text: an old title that is kept in print is often more profitable
       reason: >-
-        makes the same mismatch in the opposite order.
-    - text: to keep an old title in print is often more profitable than if it launches
+        compares a book, "an old title," with the activity of launching one.
+    - text: profits are often higher when an old title is kept in print
       reason: >-
-        compares an action with an "if" clause.
+        compares profits, or a "when" clause, with the activity of launching.
   solution: >-
-    The two things on either side of "than" should be in the same grammatical form. Two "-ing" phrases would do, and so would two infinitives. Since both sides are underlined, check each choice for internal consistency instead of favoring one form.
+    The two things on either side of "than" should be in the same grammatical form. Two "-ing" phrases would do, and so would two infinitives. Since "launching" is not underlined, it decides the form of the first.
 
 - id: adverbs-in-series
   difficulty: -0.9

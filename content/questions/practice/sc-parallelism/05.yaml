@@ -25,24 +25,24 @@
 - id: neither-nor-subjects
   difficulty: 0.4
   stem: >-
-    The delay was caused <u>neither by a shortage of parts nor by</u> any fault in the design, but by a dispute over which country's inspectors would certify the aircraft.
+    The delay was <u>caused neither by a shortage of parts</u> nor by any fault in the design, but by a dispute over which country's inspectors would certify the aircraft.
   key:
     original: true
     reason: >-
       follows both "neither" and "nor" with "by," matching the later "but by."
   distractors:
-    - text: neither by a shortage of parts or
+    - text: caused by neither a shortage of spare parts
       reason: >-
-        pairs "neither" with "or" and drops the second "by."
-    - text: by neither a shortage of parts or by
+        puts "by" before "neither," so that the second "by" unbalances the pair.
+    - text: neither caused by a shortage of spare parts
       reason: >-
-        uses "or" and repeats a "by" that already stands before the pair.
-    - text: by neither a shortage of parts nor was it
+        follows "neither" with a participle, although "nor" is followed by a "by" phrase.
+    - text: due neither to a shortage of spare parts
       reason: >-
-        sets a noun against a clause.
-    - text: not by a shortage of parts, neither
+        places "neither" well, but the second half then reads "due by any fault."
+    - text: neither the result of a shortage of spare parts
       reason: >-
-        uses "neither" alone as a connector and omits "by."
+        sets a noun phrase against a "by" phrase, which has no verb to complete.
   solution: >-
     Three possible causes are mentioned, two rejected and one accepted. The accepted one, outside the underline, begins with "by," and the clearest sentence gives the other two the same form. "Neither" must be answered by "nor."
 
@@ -58,15 +58,15 @@
     - original: true
       reason: >-
         pairs a "so that" clause with a "for" phrase.
-    - text: and young salmon to be able to reach
-      reason: >-
-        gives the salmon an infinitive where "so that" requires a clause.
     - text: and allowing young salmon to reach
       reason: >-
         joins a participle to a clause.
-    - text: and allow young salmon to be reaching
+    - text: and to allow young salmon to reach
       reason: >-
-        pairs "allow" with "be flushed," so that the sediment lets the salmon through.
+        states the second purpose as an infinitive, although the first is a "so that" clause.
+    - text: and allow young salmon to get to
+      reason: >-
+        pairs "allow" with "be flushed," so that the sediment is what lets the salmon pass.
   solution: >-
     The gates are opened for two purposes, and the first is expressed as a clause: sediment can be flushed. The second should be a clause too. A single "so that" can introduce both, just as one preposition can take two objects.
 
@@ -97,24 +97,24 @@
 - id: as-and-as
   difficulty: 0.6
   stem: >-
-    The abbey served the surrounding villages <u>as a school, as a hospital, and, in times of war, as</u> a place of refuge for people and livestock alike.
+    The abbey served the surrounding villages <u>as a school, as a hospital,</u> and, in times of war, as a place of refuge for people and livestock alike.
   key:
     original: true
     reason: >-
       repeats "as" before each of three roles.
   distractors:
-    - text: as a school, a hospital, and, when there was a war, as
+    - text: as their school, their hospital,
       reason: >-
-        omits "as" from the second item but restores it for the third.
-    - text: as a school, as a hospital, and, when there was a war, it was
+        omits "as" from the middle item, although the last item repeats it.
+    - text: by teaching, by nursing the sick,
       reason: >-
-        ends the list with a clause.
-    - text: as a school, a hospital, and, when there was a war, was
+        matches two "by" phrases with each other but not with the fixed "as" phrase.
+    - text: with a school, with a hospital,
       reason: >-
-        ends the list with a verb, leaving the first two roles unjoined.
-    - text: for a school, for a hospital, and, when there was a war, being
+        lists two things that the abbey had, although the last item names a role that it played.
+    - text: not only as a school, a hospital,
       reason: >-
-        uses the wrong preposition and ends with a participle.
+        opens with "not only," which is never answered by "but," and skips the second "as."
   solution: >-
     An interruption such as "in times of war" makes it easy to lose the thread, so read the list without it. A preposition may be given once for all the items or repeated for every one of them, but it cannot skip the middle item.
 
@@ -136,40 +136,40 @@
     - text: as for its account of how he governed and why he resigned
       reason: >-
         completes "less" with "as."
-    - text: than for its account of how he governed and resigning
+    - text: but for what it says about how he governed and why he then resigned
       reason: >-
-        pairs a finite verb with an "-ing" form.
+        repeats "for" and matches the inner pair but answers "less" with "but."
   solution: >-
     There is a pair within a pair. The outer frame is "less for X than for Y," which needs both "than" and the second "for." The inner pair names two topics, and they should share a form: how he governed and why he resigned.
 
 - id: subjects-parallel
   difficulty: 0.2
   stem: >-
-    <u>Cutting the number of suppliers and the redesign of the packaging has</u> saved the company nearly four million dollars in the past two years.
+    <u>A cut in the number of suppliers</u> and redesigning the packaging have saved the company nearly four million dollars in the past two years.
   key:
-    text: Using fewer suppliers and redesigning the packaging have
+    text: Buying from fewer suppliers
     reason: >-
-      joins two "-ing" phrases and gives them a plural verb.
+      matches "redesigning," giving the plural verb two "-ing" phrases as its subject.
   distractors:
     - original: true
       reason: >-
-        pairs an "-ing" phrase with a noun phrase, so that the company seems to have cut the redesign, and uses a singular verb.
-    - text: Cutting the number of suppliers and to redesign the packaging have
+        pairs an ordinary noun with the "-ing" phrase "redesigning the packaging."
+    - text: To buy from fewer of its suppliers
       reason: >-
-        pairs an "-ing" phrase with an infinitive.
-    - text: To cut the number of suppliers and the redesign of the packaging have
+        pairs an infinitive with an "-ing" phrase as the two halves of the subject.
+    - text: By buying from fewer suppliers
       reason: >-
-        pairs an infinitive with a noun.
-    - text: A cut in the number of suppliers and the redesign of the packaging has
+        matches "redesigning," but "by" turns both into a modifier and leaves "have saved" without a subject.
+    - text: That it buys from fewer suppliers
       reason: >-
-        has two matching nouns but gives them a singular verb.
+        pairs a whole clause with an "-ing" phrase, although both name measures of the same kind.
   solution: >-
-    The parts of a compound subject should be parallel like any other pair. Two "-ing" phrases or two ordinary nouns would both work. Either way there are two separate measures joined by "and," so the verb must be plural.
+    The parts of a compound subject should be parallel like any other pair. The second part, "redesigning the packaging," is not underlined, so the first must be an "-ing" phrase too, with no preposition in front to keep it from being a subject.
 
 - id: but-rather
   difficulty: 0.8
   stem: >-
-    The purpose of the audit is not to assign blame for past losses <u>but rather identifying weaknesses that could lead to new ones and recommend</u> ways of correcting them.
+    The purpose of the audit is not to assign blame for past losses <u>but the identification of weaknesses that could lead to new ones and of</u> ways of correcting them.
   key:
     text: but to find weaknesses that could lead to new ones and to suggest
     reason: >-
@@ -177,16 +177,16 @@
   distractors:
     - original: true
       reason: >-
-        sets "identifying" against "to assign" and then shifts again to "recommend."
+        answers the infinitive "not to assign" with a noun phrase instead of another infinitive.
     - text: but rather identifying weaknesses that could lead to new ones and recommending
       reason: >-
         makes the last two verbs match each other but not "to assign."
-    - text: but rather to identify weaknesses that could lead to new ones and recommending
+    - text: and to identify weaknesses that could lead to new ones and to recommend
       reason: >-
-        repairs the main contrast but not the pair inside it.
-    - text: rather than to identify weaknesses that could lead to new ones and recommend
+        has matching infinitives but drops the contrast that "not" must set up with "but."
+    - text: but that it should find weaknesses that could lead to new ones and suggest
       reason: >-
-        replaces "but" with "rather than," so that the real purpose is never stated.
+        answers the infinitive "not to assign" with a "that" clause.
   solution: >-
     "Not X but Y" may include "rather" or leave it out. Here X is an infinitive, and Y has two parts, so all three verbs should be infinitives. Repeating "to" before the last one also keeps it from being read with "could lead."
 
@@ -199,18 +199,18 @@
     reason: >-
       lists three active clauses, the last with an aside about its subject.
   distractors:
-    - text: it was built by Birch, and Cole, having once been an actor, selling
+    - text: Birch built it, and Cole, once an actor, was responsible for
       reason: >-
-        makes the second clause passive and gives the third no finite verb.
-    - text: Birch building it, and Cole, having once been an actor, sold
+        keeps three clauses, but "responsible for it to the department stores" no longer says that Cole sold anything.
+    - text: Birch building it, and Cole, who had once been an actor, sold
       reason: >-
-        puts a phrase between two clauses.
-    - text: Birch built it, and Cole, having once been an actor, who sold
+        puts a participle between two clauses that have finite verbs.
+    - text: Birch built it, with Cole, who had once been an actor, selling
       reason: >-
-        puts the last verb inside a "who" clause, leaving "Cole" with none.
+        turns the third item into a modifier, leaving two clauses joined by only a comma.
     - text: Birch built it, Cole had once been an actor, and sold
       reason: >-
-        makes Cole's past one of the divisions of labor and leaves "sold" without its own subject.
+        makes Cole's past an item in the division of work and ends a list of clauses with a bare verb.
   solution: >-
     Whole clauses can be items in a list, and commas are enough to separate them when "and" comes before the last. Each needs a subject and a finite verb. A modifier attached to one subject does not disturb the pattern: Ames designed, Birch built, and Cole sold.
 
@@ -247,18 +247,18 @@
     reason: >-
       lets one "has" govern three participles: "toured," "been," and "doubled."
   distractors:
-    - text: has toured on four continents, praising by critics everywhere, and has doubled
+    - text: has toured on four continents, praised by critics everywhere, and doubled
       reason: >-
-        puts an active "-ing" form where the passive "been praised" is needed.
+        makes the three participles look alike, but "has praised by critics" lacks the "been" of a passive.
     - text: has been touring on four continents, praised by critics everywhere, and doubled
       reason: >-
-        makes "has been" govern all three, producing "has been doubled its income."
-    - text: has toured on four continents, was praised by critics everywhere, and doubling
+        shares "has been" among all three items, producing "has been doubled its income."
+    - text: has toured on four continents, has been praised by critics everywhere, and doubled
       reason: >-
-        uses three different verb forms.
-    - text: has toured on four continents, has been praised by critics everywhere, and doubling
+        repeats "has" before the second item and then drops it before the third.
+    - text: toured on four continents, critics everywhere praised it, and doubled
       reason: >-
-        repeats "has" once and then ends with a participle.
+        puts a clause about the critics between two verbs that belong to the orchestra.
   solution: >-
     "Been praised" looks out of step with its neighbors, but test each item after the shared helper: has toured, has been praised, has doubled. All three are present perfect verbs. Active and passive items may share "has" as long as the passive one keeps its "been."
 
@@ -280,8 +280,8 @@
     - text: contributed more to or profited more from the growth of the port as
       reason: >-
         supplies both prepositions but completes "more" with "as."
-    - text: contributed more to or were profiting more from the growth of the port than was
+    - text: contributed as much to the growth of the port, or profited as much from it, than did
       reason: >-
-        shifts tense between the verbs and ends with "was," which cannot echo "contributed."
+        gives each verb its preposition but completes "as much" with "than."
   solution: >-
     Two verbs can share an object only if each connects to it properly. One contributes to growth and profits from it. Either state both prepositions before the shared object or finish the first phrase and use a pronoun in the second.

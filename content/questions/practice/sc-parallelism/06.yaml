@@ -33,16 +33,16 @@
   distractors:
     - original: true
       reason: >-
-        uses an infinitive, a participle, and an "if" clause for the three options.
-    - text: convert it into apartments, or if they should let
-      reason: >-
-        matches the second option to the first but ends with a clause.
+        follows an infinitive with an "-ing" form and then with an "if" clause.
     - text: converting it into apartments, or letting
       reason: >-
         matches the last two options to each other but not to "to restore."
-    - text: its conversion into apartments, or whether to let
+    - text: whether it should become apartments, or whether to let
       reason: >-
-        puts a noun in the middle and repeats "whether" for the last item only.
+        repeats "whether" but makes the middle option a clause between two infinitives.
+    - text: to convert it into apartments, and simply to let
+      reason: >-
+        has three infinitives but joins alternatives after "whether" with "and" instead of "or."
   solution: >-
     "Whether to restore" begins a list of alternatives, and each of the others must be able to follow "whether" in the same way. An adverb such as "simply" may be added to one item without harming the parallel.
 
@@ -55,25 +55,25 @@
     reason: >-
       matches "for the quarrels that she had" with "for the houses that she built."
   distractors:
-    - text: as the houses that were built by her
-      reason: >-
-        drops "for," so that she seems to be remembered as much as the houses are.
-    - text: than for the houses that were built by her
-      reason: >-
-        completes "as much" with "than."
     - text: as because she built houses
       reason: >-
         sets a clause against a prepositional phrase.
-    - text: and for building houses
+    - text: than for the houses that she designed
       reason: >-
-        leaves "as much" with no second "as."
+        repeats "for" and matches the clauses but completes "as much" with "than."
+    - text: as the houses that she built
+      reason: >-
+        omits the second "for," so that the architect seems to be compared with the houses.
+    - text: but also for the houses that she built
+      reason: >-
+        supplies the ending of "not only," although the sentence began the frame with "as much."
   solution: >-
     The frame is "as much for X as for Y." The second half needs both small words: "as" to complete the comparison and "for" to show that two reasons are being compared. The similar shape of the two "that" clauses makes the balance even clearer.
 
 - id: causes-list-of-clauses
   difficulty: 1.3
   stem: >-
-    The railway failed for three reasons: its route avoided the largest towns, <u>its gauge differing from that of neighboring lines, and because its directors paid</u> dividends out of borrowed money.
+    The railway failed for three reasons: its route avoided the largest towns, <u>because its gauge differed from that of neighboring lines, and because its directors paid</u> dividends out of borrowed money.
   key:
     text: its gauge differed from that of neighboring lines, and its directors paid
     reason: >-
@@ -81,16 +81,16 @@
   distractors:
     - original: true
       reason: >-
-        follows a clause with a participial phrase and then with a "because" clause.
+        matches the last two reasons with each other but not with the first, which has no "because."
     - text: its gauge differed from that of neighboring lines, and because its directors paid
       reason: >-
         adds "because" to the last item only.
     - text: its gauge differed from neighboring lines, and its directors paid
       reason: >-
         has three matching clauses but compares a gauge with railway lines.
-    - text: a gauge different from that of neighboring lines, and its directors paying
+    - text: a gauge different from that of neighboring lines, and the directors' payment of
       reason: >-
-        follows a clause with two noun phrases.
+        gives two noun phrases, although the first reason is a complete clause.
   solution: >-
     The first reason after the colon is a complete clause, so the other two must be clauses as well, with no extra connector. Two choices achieve that. The shorter of them saves words by dropping "that of," which the comparison needs.
 
@@ -133,12 +133,12 @@
     - text: but also the only road to the hospital was buried
       reason: >-
         has "but also" in the usual place, yet a clause still follows it.
-    - text: but also burying the only road to the hospital
-      reason: >-
-        sets a participle against a finite verb.
     - text: and it also buried the only road that leads to the hospital
       reason: >-
         never supplies the "but" that "not only" requires.
+    - text: while also burying the only road to the hospital
+      reason: >-
+        adds a modifier, so that "not only" is never answered by "but."
   solution: >-
     "Not only" comes after the subject and before a verb, so the subject is shared and "but also" must be followed by another verb. Seeing the words "but also" together is not enough; look at what comes directly after them.
 
@@ -151,25 +151,25 @@
     reason: >-
       repeats "to" before each of three causes.
   distractors:
-    - text: its generals were disloyal, and, above all, to a plague killing
-      reason: >-
-        puts a clause between two prepositional phrases.
     - text: its disloyal generals, and, above all, to a plague killing
       reason: >-
         omits "to" from the second item only.
-    - text: to its disloyal generals, and, above all, a plague killed
-      reason: >-
-        ends with a clause, leaving the first two causes unjoined.
     - text: of its disloyal generals, and, above all, of a plague that was killing
       reason: >-
         repeats the wrong preposition, so that the generals and the plague were exhausted.
+    - text: the disloyalty of its generals, and, above all, because a plague killed
+      reason: >-
+        drops "to" from the second cause and turns the third into a clause.
+    - text: to the disloyalty of its generals, and, above all, a plague that killed
+      reason: >-
+        repeats "to" before the second cause but omits it before the third.
   solution: >-
     The first item contains two prepositions, "to" and "of," and the one that is repeated tells the reader where the list begins. The three causes are all things to which the collapse is attributed, so "to" is the word to repeat, and it must be repeated each time.
 
 - id: and-that-relative
   difficulty: 1.5
   stem: >-
-    Engineers have developed a paint that absorbs almost no sunlight <u>and, applied to a roof, it keeps the rooms below cooler and reducing</u> the need for air conditioning.
+    Engineers have developed a paint that absorbs almost no sunlight <u>and, applied to a roof, keeping the rooms below cooler and reducing</u> the need for air conditioning.
   key:
     text: and that, applied to a roof, keeps the rooms below cooler and reduces
     reason: >-
@@ -177,16 +177,16 @@
   distractors:
     - original: true
       reason: >-
-        switches from a relative clause to "it keeps" and then pairs "keeps" with "reducing."
-    - text: and that, applied to a roof, keeps the rooms below cooler and reducing
-      reason: >-
-        has parallel clauses but a mismatched pair inside the second.
+        matches two participles with each other but not with the finite verb "absorbs."
     - text: and that, applied to a roof, it keeps the rooms below cooler and reduces
       reason: >-
         gives the second clause two subjects, "that" and "it."
-    - text: and, applied to a roof, keep the rooms below cooler, reducing
+    - text: and, when applied to a roof, keep the rooms below cooler and reduce
       reason: >-
-        uses the plural "keep," so that the engineers are applied to a roof.
+        uses plural verbs, which can agree only with "engineers," who are not applied to roofs.
+    - text: and, if applied to a roof, to keep the rooms below cooler and to reduce
+      reason: >-
+        joins two infinitives to the "that" clause, although nothing earlier has that form.
   solution: >-
     Set aside the interruption "applied to a roof" and read what remains: a paint that absorbs little sunlight and that keeps rooms cooler. In such a clause "that" is already the subject, so no "it" is needed. The inner pair, "keeps" and "reduces," must match too.
 
@@ -215,28 +215,28 @@
     The three measures are all ways in which the hotel cut its bill, so each must follow "by." The preposition can be stated once at the start, provided that every item after it is an "-ing" form.
 
 - id: same-form-different-role
-  difficulty: 2.0
+  difficulty: 0.9
   stem: >-
-    The minister resigned on Tuesday, <u>citing poor health and denied that her departure had anything to do with the inquiry, which begins</u> next week.
+    The minister resigned on Tuesday, <u>cited poor health</u> and denying that her departure was related to the inquiry that begins next week.
   key:
-    text: citing poor health and denying that her departure was related to the inquiry that begins
+    text: citing her poor health
     reason: >-
       attaches two matching participles to "resigned."
   distractors:
     - original: true
       reason: >-
-        joins "citing" to "denied"; with no comma after "health," "denied" cannot be paired with "resigned."
-    - text: cited poor health and denying that her departure had anything to do with the inquiry beginning
+        matches "resigned," but the list of main verbs then ends with the participle "denying."
+    - text: because her health was poor
       reason: >-
-        adds "cited" with no conjunction and then pairs it with a participle.
-    - text: citing poor health and that her departure had nothing to do with the inquiry beginning
+        gives a reason in a clause, which leaves "and denying" with no participle to join.
+    - text: when she cited poor health
       reason: >-
-        makes "citing" take both a noun and a "that" clause.
-    - text: citing poor health, denied that her departure was related to the inquiry, which begins
+        pairs the finite verb "cited" with the participle "denying" inside the "when" clause.
+    - text: for health reasons
       reason: >-
-        leaves "resigned" and "denied" with no conjunction between them.
+        uses a prepositional phrase, which "and" cannot join to the participle "denying."
   solution: >-
-    Two structures are possible: she resigned, citing and denying; or she resigned, citing poor health, and denied. The second needs both a comma and "and" after "health." Two wrong choices each supply only one of those, so punctuation decides the question.
+    Two structures could report these events: she resigned, cited, and denied; or she resigned, citing and denying. The verb before the underline invites the first, but the fixed words "and denying" allow only the second.
 
 - id: some-others
   difficulty: 0.4
@@ -253,19 +253,19 @@
     - text: homesickness driving out still others
       reason: >-
         reverses the order and uses a participle with no finite verb.
-    - text: still others homesick
-      reason: >-
-        drops the preposition and offers an adjective in place of a cause.
     - text: by homesickness
       reason: >-
         omits the third subject, so that the list of groups is never completed.
+    - text: still others owing to homesickness
+      reason: >-
+        replaces "by" with "owing to," so that the third item no longer matches the first two.
   solution: >-
     The first item gives the full pattern, "some were driven out by debt," and the second shortens it by omitting the verb. Such an omission works only if each later item keeps the remaining parts in the same form: a subject, then "by," then a noun.
 
 - id: never-nor
   difficulty: 0.8
   stem: >-
-    The new alloy does not rust, <u>does not become brittle in extreme cold, nor it loses</u> its shape when it is heated and cooled repeatedly.
+    The new alloy does not rust, <u>become brittle in extreme cold, and does not lose</u> its shape when it is heated and cooled repeatedly.
   key:
     text: does not become brittle in extreme cold, and does not lose
     reason: >-
@@ -273,15 +273,15 @@
   distractors:
     - original: true
       reason: >-
-        ends with "nor it loses," which lacks the inversion that "nor" requires.
-    - text: become brittle in extreme cold, or loses
+        shares "does not" with the second verb but then repeats it before the third.
+    - text: becomes brittle in extreme cold, or loses
       reason: >-
-        lets "does not" govern the list but then uses "loses," producing "does not loses."
-    - text: becomes brittle in extreme cold, and does not lose
+        matches two verbs with each other, but neither can follow the shared "does not."
+    - text: does not become brittle in extreme cold, or lose
       reason: >-
-        drops the negative from the second item, turning a virtue into a defect.
-    - text: is not becoming brittle in extreme cold, and neither losing
+        repeats "does not" before the second verb but then tries to share it with the third.
+    - text: it does not become brittle in extreme cold, and does not lose
       reason: >-
-        shifts to the progressive and ends without a finite verb.
+        repeats the subject before the second verb only, so that a clause interrupts the list.
   solution: >-
-    A negative can be stated once for a whole list ("does not rust, become brittle, or lose") or repeated with every item. Whichever plan a choice begins, it must follow to the end. After "nor," a full clause needs inverted order: nor does it lose.
+    A negative can be stated once for a whole list ("does not rust, become brittle, or lose") or repeated with every item. Whichever plan a choice begins, it must follow to the end. The same holds for the subject.

@@ -32,35 +32,35 @@
   solution: '"Both" must be answered by "and," and what follows each word must have the same form: both because X and because Y. The first half is outside the underline and cannot change, so it dictates the second. "As well as" and "but also" are good English elsewhere, but neither can serve as the partner of "both."'
 - id: not-to-punish
   difficulty: -0.3
-  stem: The purpose of the surprise inspections, according to the health commissioner, is not to punish restaurant owners <u>but helping them in identifying</u> hazards before any customer becomes ill.
+  stem: The purpose of the surprise inspections, according to the health commissioner, is not to punish restaurant owners <u>but helping them identify</u> hazards before any customer becomes ill.
   key:
     text: but to help them identify
     reason: answers "not to punish" with "but to help."
   distractors:
     - original: true
-      reason: pairs an infinitive with an "-ing" form.
+      reason: answers the infinitive "not to punish" with the "-ing" form "helping."
     - text: but it is helping them identify
       reason: pairs an infinitive with a whole clause.
     - text: and to help them identify
       reason: loses the contrast that "not" sets up.
-    - text: so much as helping them to identify
-      reason: changes the connector but still mismatches "to punish" and "helping."
+    - text: but that they should identify
+      reason: answers the infinitive "not to punish" with a "that" clause.
   solution: 'In "not X but Y," X and Y take the same form. X is "to punish," so Y must be another infinitive. Each half should be able to follow "The purpose is" by itself: the purpose is not to punish; the purpose is to help. The sentence rejects one aim in favor of another, so the connector must express contrast.'
 - id: charity-audit-findings
   difficulty: 0.3
-  stem: The auditors reported that the charity had overstated its donations, that its directors had met only once in three years, <u>and its records of spending being incomplete</u>.
+  stem: The auditors reported that the charity had overstated its donations, that its directors had met only once in three years, <u>and its spending records were incomplete</u>.
   key:
     text: and that its spending records were incomplete
     reason: supplies a third "that" clause with its own verb.
   distractors:
     - original: true
-      reason: ends a series of clauses with a phrase built on "being."
+      reason: is a complete clause but drops the "that" that introduces each of the first two findings.
     - text: and the incompleteness of its spending records
       reason: ends a series of clauses with a noun phrase.
-    - text: and that its spending records incomplete
-      reason: repeats "that" but omits the verb.
     - text: its spending records were incomplete
       reason: drops both the "and" that closes the series and the "that" that marks its items.
+    - text: and had kept incomplete records of spending
+      reason: ends the list of "that" clauses with a bare verb, whose subject could even be the auditors.
   solution: The auditors reported three things, and the first two begin with "that." The last needs "and," "that," and a complete clause. Repeating "that" shows that each statement is something the auditors reported and not the writer's own remark. Once it has appeared before the second item, it cannot be left off the third.
 - id: glacier-advanced
   difficulty: 1.2
@@ -73,56 +73,56 @@
       reason: lists a clause as though it were a third item after "burying" and "damming."
     - text: burying pastures, damming a river, and then retreated
       reason: leaves the two participles unjoined and puts "retreated" in their list.
-    - text: buried pastures and damming a river, and then retreated
-      reason: joins a past-tense verb to a participle.
-    - text: burying pastures and dammed a river, then retreating
-      reason: mismatches the two effects and demotes the second main action.
+    - text: burying pastures, damming a river, and then retreating
+      reason: makes one tidy list, but so presents the retreat as part of the advance.
+    - text: buried pastures, dammed a river, then retreating
+      reason: begins a list of main verbs but gives it no "and" and ends it with a participle.
   solution: There are two levels. The glacier "advanced ... and then retreated"; while advancing it was "burying ... and damming." Each pair needs its own "and." Do not force every verb into a single list. Burying and damming were consequences of the advance, whereas the retreat was a separate event, as "just as rapidly" confirms by looking back to "advanced."
 - id: as-much-to-as-to
   difficulty: 1.2
-  stem: The success of the first mail-order seed companies was due <u>not so much to the quality of their seeds as to the railroads, which delivered orders quickly, and to</u> the postal service, which carried catalogs cheaply.
+  stem: The success of the first mail-order seed companies was due not so much to the quality of their seeds <u>as to the railroads, which delivered orders quickly, and to</u> the postal service, which carried catalogs cheaply.
   key:
     original: true
     reason: completes "not so much to" with "as to" and adds a matching "and to."
   distractors:
-    - text: not so much to the quality of their seeds but to the railroads, which delivered orders quickly, and to
-      reason: answers "not so much" with "but" instead of "as."
-    - text: to not so much the quality of their seeds as to the railroads, which delivered orders quickly, and
-      reason: puts the first "to" outside the pair and then repeats it inside.
-    - text: not so much to the quality of their seeds as the railroads delivered orders quickly, and to
-      reason: matches a prepositional phrase with a clause.
-    - text: not to the quality of their seeds so much as to the railroads, which delivered orders quickly, and because of
-      reason: ends with "because of," which cannot follow "was due."
+    - text: but to the railroads, which delivered orders quickly, and to
+      reason: has matching "to" phrases but completes "not so much" with "but."
+    - text: than to the railroads, which delivered orders quickly, and to
+      reason: uses "than," which would complete "less to" but not "not so much to."
+    - text: as the railroads, which delivered orders quickly, and
+      reason: omits both prepositions, so that two bare nouns answer the phrase "to the quality."
+    - text: as from the railroads, which delivered quickly, and from
+      reason: uses "from," which neither matches "to the quality" nor follows "due."
   solution: 'The frame is "not so much X as Y." X begins with "to," so both parts of Y should as well: to the railroads and to the postal service. The "which" clauses are asides and can be skipped. What remains is "due not so much to the quality as to the railroads and to the postal service," in which every part fits after "due."'
 - id: language-spoken-by
   difficulty: 1.7
-  stem: Linguists are hurrying to record Teshic, a language <u>once spoken throughout the highlands but that now survives in only three villages and whose</u> grammar resembles that of no other in the region.
+  stem: Linguists are hurrying to record Teshic, a language <u>once spoken throughout the highlands but now surviving in only three villages</u> and whose grammar resembles that of no other in the region.
   key:
-    text: that was once spoken throughout the highlands but now survives in only three villages and whose
+    text: that was once spoken throughout the highlands but now survives in only three villages
     reason: joins two verbs within one relative clause and then adds a second relative clause.
   distractors:
     - original: true
+      reason: balances two participles but gives "and whose" no earlier relative clause to join.
+    - text: once spoken throughout the highlands but that now survives in only three villages
       reason: uses "but" to join a participial phrase to a relative clause.
-    - text: once spoken throughout the highlands but now survives in only three villages and whose
-      reason: joins the participle "spoken" to the finite verb "survives."
-    - text: that was once spoken throughout the highlands but now surviving in only three villages, and its
-      reason: pairs "was spoken" with "surviving."
-    - text: that, once spoken throughout the highlands, now surviving in only three villages, and whose
-      reason: leaves "that" with no verb.
+    - text: that was once spoken throughout the highlands but now surviving in three villages
+      reason: opens a relative clause but pairs "was spoken" with the participle "surviving."
+    - text: once common throughout the highlands but now confined to only three villages
+      reason: balances two descriptions, but neither is a clause that "and whose" could match.
   solution: 'Work backward from "and whose," which needs an earlier relative clause to match. Within that clause, "but" must join like forms: "was once spoken" and "now survives." One may be passive and the other active. The finished structure is "a language that ... and whose ...," with both clauses describing the language. The shorter opening "once spoken" is tempting, but it leaves the later parts with nothing to match.'
 - id: dam-neither-designed
   difficulty: 2.1
-  stem: The commission concluded that the dam <u>neither had been designed to withstand so large a flood nor maintained well enough to do so, and that its owners</u> had known of both failings.
+  stem: The commission concluded that the dam <u>neither had been designed to withstand so large a flood</u> nor maintained well enough to do so and that its owners had known of both failings.
   key:
-    text: had been neither designed to withstand so large a flood nor maintained well enough to do so and that its owners
+    text: had been neither designed to withstand so large a flood
     reason: places "had been" before the pair, so that it serves both participles.
   distractors:
     - original: true
-      reason: puts "had been" inside the first half, leaving "maintained" without its auxiliaries.
-    - text: had neither been designed to withstand so large a flood nor was it maintained well enough to do so and that its owners
-      reason: follows "neither" with a participle and "nor" with a whole clause.
-    - text: had been designed neither to withstand so large a flood nor maintained well enough to do so and that its owners
-      reason: pairs the infinitive "to withstand" with the participle "maintained."
-    - text: had been neither designed to withstand so large a flood or maintained well enough to do it, and its owners
-      reason: pairs "neither" with "or" and drops the "that" of the second finding.
-  solution: 'Whatever stands before "neither" is shared by both halves, and what follows "neither" must match what follows "nor." Only "had been neither designed ... nor maintained" passes both tests. Expand the original to see the fault: the dam "had been designed" and the dam "maintained." The second half turns active, as though the dam had maintained something. The commission''s second finding also needs its own "that."'
+      reason: puts "had been" after "neither," where it cannot be shared with "maintained."
+    - text: had neither been designed to withstand such a flood
+      reason: shares only "had," so that the second half becomes the active "had maintained."
+    - text: had been designed neither to withstand a flood so large as this
+      reason: follows "neither" with an infinitive, which calls for another infinitive after "nor."
+    - text: had neither a design that could withstand so large a flood
+      reason: follows "neither" with a noun, although "nor" is followed by a participle.
+  solution: 'Whatever stands before "neither" is shared by both halves, and what follows "neither" must match what follows "nor." Only "had been neither designed ... nor maintained" passes both tests. Expand the original to see the fault: the dam "had been designed" and the dam "maintained." The second half turns active, as though the dam had maintained something.'

@@ -58,39 +58,39 @@
     - text: as many or more cases than the day shift does
       reason: >-
         leaves "as many" without its closing "as," producing "as many than."
-    - text: at least as many cases than the day shift fills
+    - text: at least as many cases as that of the day shift
       reason: >-
-        completes "as many" with "than," which belongs only after a comparative.
-    - text: at least as much cases as those of the day shift
+        completes the frame, but "that of" has no singular noun to replace except "shift" itself.
+    - text: at least as many cases as the day shift is
       reason: >-
-        uses "much" for cases, which can be counted.
-    - text: as many cases, if not more, than the day shift is
+        completes the frame, but "is" cannot stand in for the action verb "fills."
+    - text: a number of cases at least as large as the day shift
       reason: >-
-        fails to complete "as many" and ends with "is," which cannot stand in for "fills."
+        compares a number of cases with the day shift itself instead of with its output.
   solution: >-
     "As many" needs "as," and "more" needs "than"; a sentence that uses both cannot get by with only one ending. "At least as many as" says the same thing with a single frame. The closing "does" stands for "fills."
 
 - id: like-versus-as-bakers
   difficulty: 0.0
   stem: >-
-    <u>Like their grandparents did, the bakers of Orsa Street still leave their dough to rise</u> overnight in cellars cut into the hillside behind their shops.
+    <u>Like their grandparents used to do,</u> the bakers of Orsa Street still leave their dough to rise overnight in cellars cut into the hillside behind their shops.
   key:
-    text: As their grandparents did, the bakers of Orsa Street still leave their dough to rise
+    text: As their grandparents once did,
     reason: >-
       uses "as" to introduce a clause that compares two actions.
   distractors:
     - original: true
       reason: >-
-        uses "like" before a clause with its own verb, "did."
-    - text: Like their grandparents, the dough of the bakers of Orsa Street is still left to rise
+        uses the preposition "like" to introduce a clause with its own subject and verb.
+    - text: Like that of their grandparents,
       reason: >-
-        compares the grandparents with the dough.
-    - text: Like that of their grandparents, the bakers of Orsa Street still leave their dough to rise
+        compares something of the grandparents', presumably their dough, with the bakers themselves.
+    - text: As were their grandparents,
       reason: >-
-        compares the bakers with something that belonged to their grandparents.
-    - text: As their grandparents, the bakers of Orsa Street still leave their dough rising
+        uses "as" correctly, but "were" cannot stand in for the action verb "leave."
+    - text: Like their grandparents' method,
       reason: >-
-        uses "as" before a bare noun, which means that the bakers act in the role of their own grandparents.
+        compares a method with the subject of the sentence, which is "the bakers."
   solution: >-
     "Like" takes a noun; "as" takes a clause. Either "Like their grandparents, the bakers" or "As their grandparents did, the bakers" would be right, and only one of those is offered.
 
@@ -105,16 +105,16 @@
   distractors:
     - original: true
       reason: >-
-        omits "other," so that Jupiter, itself a planet, is more massive than itself.
+        omits "other," and so says that Jupiter is more massive and faster than itself.
     - text: more massive than any planet in the solar system, and it also rotates the fastest
       reason: >-
         improves the second clause but still includes Jupiter among the planets that it exceeds.
-    - text: the most massive of any other planet in the solar system, and it rotates faster than any of them
-      reason: >-
-        uses "other" with a superlative, placing Jupiter in a group that excludes it.
     - text: more massive than that of any other planet in the solar system, and it rotates faster than they do
       reason: >-
         inserts "that of," which has no noun to stand for.
+    - text: more massive than any other planet in the solar system, and its rotation is faster than any of them
+      reason: >-
+        excludes Jupiter correctly but goes on to compare a rotation with planets.
   solution: >-
     With a comparative, separate the thing from the rest of its group: more massive than any other planet. With a superlative, keep it inside the group: the most massive of all the planets.
 
@@ -145,24 +145,24 @@
 - id: twice-as-likely
   difficulty: 0.7
   stem: >-
-    In a study of four thousand office workers, those who slept fewer than six hours a night were <u>twice as likely to report errors in their work than</u> those who slept seven or more.
+    In a study of four thousand office workers, those who slept fewer than six hours a night were twice as likely to report errors in their work <u>than were those who slept</u> seven or more.
   key:
-    text: twice as likely to report errors in their work as were
+    text: as were those who slept
     reason: >-
       closes "as likely" with "as" and uses "were" to echo the main verb.
   distractors:
     - original: true
       reason: >-
-        opens with "as likely" and closes with "than."
-    - text: twice as likely to report errors in their work than were
+        has the right verb, but "than" cannot complete the earlier "twice as likely."
+    - text: than workers sleeping
       reason: >-
-        adds the right verb but keeps the mismatch of "as" and "than."
-    - text: twice as likely to report errors in their work as did
+        would follow "more likely," but this comparison opened with "as" and must close with it.
+    - text: as did workers who slept
       reason: >-
-        uses "did," which cannot stand for "were likely."
-    - text: twice as likely to report errors in their work, compared with
+        completes the frame but uses "did," which cannot echo the main verb "were."
+    - text: compared with those sleeping
       reason: >-
-        replaces the second "as" with "compared with," leaving the frame unfinished.
+        substitutes "compared with" for the second "as," leaving "as likely" unfinished.
   solution: >-
     A long phrase between the halves of a comparison makes a wrong ending easy to miss. Remove it: "twice as likely as." If a verb follows, it must repeat the first one, and the first one here is "were."
 
@@ -178,15 +178,15 @@
     - text: than they were a decade ago, when the farm had twice as many turbines as it has
       reason: >-
         uses "they were" for the singular "output."
-    - text: than that of a decade ago, when the farm had twice as many turbines than it has
+    - text: than it did a decade ago, when the farm had twice as many turbines as it does
       reason: >-
-        makes an acceptable first comparison but closes "twice as many" with "than."
-    - text: than it did a decade ago, when the farm had double the turbines that it has
+        has a sound second comparison, but "did" cannot stand in for the verb "is."
+    - text: than they were a decade ago, when the farm's turbines were twice as numerous as they are
       reason: >-
-        uses "did," which cannot stand for the verb "is."
-    - text: than that of a decade ago, when the farm's turbines were twice as many as it is
+        has a sound second comparison but uses the plural "they" for the singular "output."
+    - text: than a turbine of a decade ago, when the farm had twice as many as it has
       reason: >-
-        ends by comparing the number of turbines with a singular "it," which can only be the farm or the output.
+        compares the output of today's turbine with an older turbine itself.
   solution: >-
     There are two comparisons, and several choices get one right while spoiling the other. For each, fill in the omitted words: the output is greater than it was; the farm had twice as many as it has.
 
@@ -201,7 +201,7 @@
   distractors:
     - original: true
       reason: >-
-        leaves "large chains" without a verb, so that the chains seem to be the ones less trusted and "trusting theirs" dangles.
+        uses the participle "trusting," so that "large chains" has no verb to set against the retailers' "trust."
     - text: those of large chains, whose purchasing departments routinely audit the firms supplying them, trust
       reason: >-
         makes "those" mean suppliers, so that the chains' suppliers are doing the trusting.
@@ -225,16 +225,16 @@
   distractors:
     - original: true
       reason: >-
-        uses the superlative "oldest," which needs a group of three or more.
+        uses the superlative "oldest," although the opening phrase limits the group to two bridges.
     - text: the oldest, but it carries more traffic than
       reason: >-
         tightens the second half but keeps a superlative for two bridges.
     - text: the older, but its traffic is heavier than
       reason: >-
         compares traffic with a bridge and leaves the closing "does" with no verb to stand for.
-    - text: older, but it carries as much or more traffic than
+    - text: older, but it is more heavily used than
       reason: >-
-        leaves "as much" without the second "as" that it requires.
+        has the comparative, but "is used" gives the closing "does" no action verb to replace.
   solution: >-
     Count the things compared. Two bridges call for "older," not "oldest." Then read on past the underline: "the concrete one does" needs an earlier action verb, "carries," whose subject is the other bridge.
 
@@ -250,22 +250,22 @@
     - original: true
       reason: >-
         calls a number "numerous"; otters can be numerous, but a number is large or small.
-    - text: more numerous than it was at any time since the tanneries opened, and their range is as wide as
-      reason: >-
-        still applies "numerous" to "number" and uses the simple past with "since."
     - text: greater than they have been at any time since the tanneries opened, and their range is wider than
       reason: >-
         uses "they have been" for the singular subject "number."
     - text: greater than any time since the tanneries opened, and their range is wider than
       reason: >-
         drops "at," so that a number is compared with a time.
+    - text: more numerous than at any other time since the tanneries opened, and their range is wider than
+      reason: >-
+        excludes the present with "other" but calls a number "numerous," which only the otters can be.
   solution: >-
     The subject is "number," which can be greater but not more numerous. The comparison is between two times, "now" and "at any other time," so the preposition cannot be dropped.
 
 - id: just-as-so
   difficulty: 1.3
   stem: >-
-    Just as a bank keeps only a fraction of its deposits on hand, trusting that not all depositors will appear at once, <u>likewise the selling of more memberships by a gym than it has room for assumes</u> that most members will stay home.
+    Just as a bank keeps only a fraction of its deposits on hand, trusting that not all depositors will appear at once, <u>a gym's sale of more memberships than it has room for likewise assumes</u> that most members will stay home.
   key:
     text: so a gym sells more memberships than it has room for, assuming
     reason: >-
@@ -273,15 +273,15 @@
   distractors:
     - original: true
       reason: >-
-        sets "the selling" against "a bank" and has the selling do the assuming.
-    - text: so the selling of more memberships by a gym than it has room for, assuming
+        matches "a bank" with "a sale," which cannot assume anything, and omits the answering "so."
+    - text: and a gym sells more memberships than it has room for, assuming
       reason: >-
-        supplies "so" but gives the second half no main verb.
-    - text: and a gym sells more memberships than it has room for, so it assumes
+        has a matching clause, but "and" leaves the opening "Just as" without a main clause.
+    - text: so too with a gym that sells more memberships than it has room for, assuming
       reason: >-
-        puts "and" between a subordinate clause and its main clause, leaving "just as" unanswered.
-    - text: so does a gym sell more memberships as it has room for, assuming
+        supplies "so" but follows it with a phrase, so that the sentence has no main verb.
+    - text: so is a gym that sells more memberships than it has room for and assumes
       reason: >-
-        completes "more memberships" with "as" instead of "than."
+        uses "is," which cannot echo the action verb "keeps" in the first half.
   solution: >-
     The frame is "Just as X does one thing, so Y does another." Both halves should be full clauses with comparable subjects. Here the match extends to the closing modifiers, "trusting" and "assuming."

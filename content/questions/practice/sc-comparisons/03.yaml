@@ -34,22 +34,22 @@
     - text: jumping spiders stalk theirs, relying on eyesight that is far sharper than their web-building relatives
       reason: >-
         compares eyesight with other spiders.
-    - text: jumping spiders stalking theirs and relying on far sharper eyesight than their web-building relatives do
+    - text: jumping spiders stalk theirs, relying on eyesight far sharper than those of their web-building relatives
       reason: >-
-        gives the main clause no finite verb.
-    - text: jumping spiders stalk it, relying on eyesight far sharper than those of their web-building relatives
+        uses the plural "those" to replace the singular noun "eyesight."
+    - text: the prey of jumping spiders is stalked, relying on eyesight far sharper than that of their relatives
       reason: >-
-        uses the plural "those" for "eyesight."
-    - text: the prey of jumping spiders is stalked, relying on far sharper eyesight than their web-building relatives
+        compares eyesight correctly but makes the prey the one that relies on it.
+    - text: but jumping spiders stalk theirs, relying on eyesight far sharper than that of their relatives
       reason: >-
-        has the prey relying on sharp eyesight.
+        has a sound comparison, but "but" after "Whereas" leaves the sentence with no main clause.
   solution: >-
     "Whereas" contrasts two complete clauses, so the underline needs a subject and a main verb. It also contains a second comparison. Once the wording is "eyesight that is sharper than," what follows must be eyesight, expressed by the singular "that of."
 
 - id: as-with-role
   difficulty: 0.7
   stem: >-
-    <u>Like a member of the board, Dr. Anand receives no salary, as do</u> the other trustees, but she is reimbursed for the cost of traveling to meetings.
+    <u>Like a member of the board, Dr. Anand is paid no salary, nor are</u> the other trustees, but she is reimbursed for the cost of traveling to meetings.
   key:
     text: As a member of the board, Dr. Anand receives no salary, nor do
     reason: >-
@@ -57,23 +57,23 @@
   distractors:
     - original: true
       reason: >-
-        says that she merely resembles a board member and follows a negative with "as do."
+        has a matching helper, but "like" implies that Dr. Anand is not really on the board.
     - text: Like a member of the board, Dr. Anand receives no salary, nor do
       reason: >-
         implies that she is not a member, although "the other trustees" shows that she is.
     - text: As a member of the board, Dr. Anand's salary is nothing, like
       reason: >-
         makes her salary a member of the board and compares it with trustees.
-    - text: As a member of the board, Dr. Anand receives no salary, and neither are
+    - text: As a member of the board, Dr. Anand is paid no salary, and neither do
       reason: >-
-        uses "are" to echo the action verb "receives."
+        uses "as" correctly, but "do" cannot stand in for the passive "is paid."
   solution: >-
     Before a noun, "as" means "in the role of," and "like" means "similar to, but not actually." The words "the other trustees" prove that Dr. Anand really is on the board. To say that a negative statement is also true of others, use "nor" with the matching helper.
 
 - id: less-than-amounts
   difficulty: 1.2
   stem: >-
-    The new ferry makes the crossing in <u>fewer than forty minutes and burns less than half as much fuel than</u> the vessel that it replaced last spring.
+    The new ferry makes the crossing in <u>fewer than forty minutes and burns less than half the fuel than</u> the vessel that it replaced last spring.
   key:
     text: less than forty minutes and burns less than half as much fuel as did
     reason: >-
@@ -81,16 +81,16 @@
   distractors:
     - original: true
       reason: >-
-        closes "as much" with "than" and counts the minutes as though they were separate items.
+        counts a stretch of time with "fewer" and adds a second "than" that no comparative prepares for.
     - text: less than forty minutes and burns less than half as much fuel than
       reason: >-
         lets the nearby "less than" lure the ending into "than," though the open frame is "as much."
-    - text: fewer than forty minutes and burns fewer than half the fuel of
-      reason: >-
-        uses "fewer" for fuel, which cannot be counted.
     - text: under forty minutes, and its fuel use is less than half as much as
       reason: >-
         compares fuel use with a vessel.
+    - text: less than forty minutes and burns under half as much fuel as was
+      reason: >-
+        completes "as much" correctly, but "was" cannot stand in for "burns."
   solution: >-
     Time, distance, and money are usually treated as amounts, so they take "less" even with a plural unit. The harder point is the ending: "less than" is already complete in "less than half," and the comparison still open is "as much fuel as."
 
@@ -127,18 +127,18 @@
     reason: >-
       compares households with households and moves "do" forward so that "where" can follow "coast."
   distractors:
-    - text: than on the coast, where winters are milder and houses are, on average, more newer
+    - text: than that of households on the coast, where winters are milder and houses are, on average, newer
       reason: >-
-        sets "on the coast" against "on heating" and doubles the comparative.
-    - text: than that of households on the coast, where winters are milder and, on average, newer houses
+        uses "that of," which points to "income" or "heating" instead of comparing what two groups spend.
+    - text: than are households on the coast, where winters are milder and houses are mostly newer
       reason: >-
-        leaves "newer houses" without a verb.
-    - text: than are households on the coast, where winters are milder and houses, on average, newer
+        inverts the helper acceptably, but "are" cannot replace the action verb "spend."
+    - text: as do households on the coast, where winters are milder and houses are, on average, newer
       reason: >-
-        uses "are" to stand for "spend."
-    - text: as households on the coast do, where winters are milder and houses, on average, newer
+        has the right helper but uses "as," leaving "a larger share" with no "than."
+    - text: than it does on the coast, where winters are milder and houses are, on average, newer
       reason: >-
-        completes "larger" with "as" and separates "where" from "coast."
+        uses "it does," although those who spend are the plural "households."
   solution: >-
     After "than," a helping verb may come before its subject, and it often should when the subject carries a long modifier. "Than do households on the coast" means "than households on the coast spend." The helper must be the one that can replace the main verb.
 
@@ -181,19 +181,19 @@
     - text: less than half of those who are graduates
       reason: >-
         uses "those" to mean people, so that a rate is still measured against graduates.
-    - text: fewer than half that of graduates
-      reason: >-
-        uses "fewer" for a rate, which is a single measured quantity.
     - text: less than half as high as the graduates
       reason: >-
         has a complete "as ... as" frame but again compares a rate with graduates.
+    - text: less than half of those among graduates
+      reason: >-
+        uses the plural "those" to replace the singular noun "rate."
   solution: >-
     A fraction in a comparison does not change what is compared. A rate can be half of another rate, but it cannot be half of some graduates. Repeating the noun, as in "half the rate among," is always a safe alternative to "that of."
 
 - id: as-did-predecessor
   difficulty: 0.5
   stem: >-
-    The new director has promised to keep admission to the museum free, <u>like her predecessor had, but she faces a deficit much larger than he did</u>.
+    The new director has promised to keep admission to the museum free, <u>as her predecessor did, but her deficit is much larger than he did</u>.
   key:
     text: as her predecessor did, but she faces a much larger deficit than any that he faced
     reason: >-
@@ -201,10 +201,10 @@
   distractors:
     - original: true
       reason: >-
-        uses "like" to introduce a clause with its own verb.
+        introduces the clause correctly, but the second "did" has no action verb to replace.
     - text: like her predecessor did, but she faces a much larger deficit than he did
       reason: >-
-        has a sound second comparison but still puts a clause after "like."
+        has a sound second comparison but puts a clause after the preposition "like."
     - text: as her predecessor did, but her deficit is much larger than him
       reason: >-
         compares a deficit with a man.
@@ -219,22 +219,22 @@
   stem: >-
     Last year the port handled 4.1 million containers, <u>an increase of 12 percent more than the year before and nearly twice as many as</u> it handled a decade ago.
   key:
-    text: '12 percent more than it handled the year before and nearly twice as many as'
+    text: 12 percent more than it handled the year before and nearly twice as many as
     reason: >-
       describes the number of containers with two complete, matching comparisons.
   distractors:
     - original: true
       reason: >-
         states the rise twice, in "an increase of" and "more than."
-    - text: '12 percent more than it handled the year before and nearly twice as much as'
+    - text: 12 percent more than it handled the year before and nearly twice as much as
       reason: >-
         uses "much" for containers, which are counted.
-    - text: an increase of 12 percent over the year before and nearly twice as many than
+    - text: 12 percent more than it was the year before and nearly twice as many as
       reason: >-
-        closes "as many" with "than."
-    - text: '12 percent higher than the year before and nearly double than'
+        uses "it was," which compares the number of containers with the port itself.
+    - text: an increase of 12 percent over the year before and nearly twice as much as
       reason: >-
-        describes containers as higher than a year and puts "than" after "double."
+        states the increase correctly but uses "much" for containers, which are counted.
   solution: >-
     Write either "12 percent more than" or "an increase of 12 percent over," never a blend of the two. The phrase describes "4.1 million containers," a countable plural, so the second comparison is "twice as many as."
 
@@ -250,22 +250,22 @@
     - text: as the essays for which he is famous, and they reveal far more about him than the essays do
       reason: >-
         completes "less" with "as," misled by the sense of equality.
-    - text: than those of the essays for which he is famous, and they reveal far more about him than the essays
+    - text: than those of the essays for which he is famous, and they reveal far more about him than the essays do
       reason: >-
-        inserts "those of," which would mean the letters of the essays.
-    - text: than the essays for which he is famous do, and they reveal far more about him than the essays are
+        adds "those of," which compares the letters with the letters of the essays.
+    - text: than the essays for which he is famous do, and they reveal far more about him than the essays
       reason: >-
-        swaps the helpers, using "do" for "are composed" and "are" for "reveal."
-    - text: as are the essays for which he is famous, revealing far more about him than the essays
+        uses "do" to echo "are composed" and omits it where it is needed, at the end.
+    - text: as are the essays for which he is famous, and they reveal far more about him than do the essays
       reason: >-
-        uses "as" after "less" and leaves unclear whether the letters reveal things about the essays.
+        has the right helpers in both places but completes "no less" with "as."
   solution: >-
     "No less carefully" means "just as carefully," but the grammar follows the word "less," which takes "than." At the end, "do" is needed: without it, "more about him than the essays" could mean more about him than about the essays.
 
 - id: superior-to
   difficulty: 0.3
   stem: >-
-    In blind tastings, most customers judged the store's own brand of olive oil <u>to be superior than the imported brands, even though it costs less than them</u>.
+    In blind tastings, most customers judged the store's own brand of olive oil <u>superior than the imported brands, even though it costs less than they do</u>.
   key:
     text: superior to the imported brands, even though it costs less than they do
     reason: >-
@@ -273,15 +273,15 @@
   distractors:
     - original: true
       reason: >-
-        follows "superior" with "than."
-    - text: to be more superior to the imported brands, even though it costs less
-      reason: >-
-        adds "more" to a word that is already comparative in meaning.
+        has a sound second comparison but follows "superior" with "than" instead of "to."
     - text: superior to the imported brands, even though its price is less than they are
       reason: >-
         compares a price with brands of oil.
-    - text: superior than the imported brands, even though its price is lower than theirs
+    - text: superior to the imported brands, even though it is cheaper than they do
       reason: >-
-        compares the prices properly but keeps "superior than."
+        has the right preposition, but "do" cannot stand in for "is cheaper."
+    - text: better than the imported brands, even though its price is lower than them
+      reason: >-
+        begins acceptably but compares a price with the imported brands themselves.
   solution: >-
     "Superior," "inferior," and "preferable" express comparison but take "to," not "than," and they never take "more." In the second comparison, set oil against oils ("than they do") or price against prices ("than theirs").

@@ -1,24 +1,24 @@
 - id: unlike-with-clause
   difficulty: 1.7
   stem: >-
-    Unlike <u>a conventional mortgage, in which the borrower's debt shrinks with each payment, the debt on a reverse mortgage</u> grows every month, because the interest is added to the balance.
+    Unlike <u>a conventional mortgage, in which the debt shrinks with each payment,</u> the debt on a reverse mortgage grows every month, because the interest is added to the balance.
   key:
-    text: the debt on a conventional mortgage, which shrinks with each payment, that on a reverse mortgage
+    text: that on a conventional mortgage, which shrinks with each payment,
     reason: >-
-      contrasts one debt with another, using "that" to avoid repeating the noun.
+      contrasts one debt with another, with "that" pointing ahead to "the debt."
   distractors:
     - original: true
       reason: >-
-        contrasts a mortgage with a debt; the first "debt" is only inside a modifier.
-    - text: a conventional mortgage, whose debt shrinks with each payment, a reverse mortgage's debt
+        contrasts a mortgage with a debt; the matching noun is buried in the middle clause.
+    - text: a conventional mortgage, whose debt shrinks with each payment,
       reason: >-
-        again sets a mortgage against a debt, despite the possessive.
-    - text: the debt on a conventional mortgage, which shrinks with each payment, the holder of a reverse mortgage
+        rewords the modifier, but the noun after "unlike" is still "mortgage" and the subject is "debt."
+    - text: conventional borrowers, who reduce their debt with each monthly payment,
       reason: >-
-        contrasts a debt with a person and says that the person grows.
-    - text: with a conventional mortgage, where the debt shrinks with each payment, that of a reverse mortgage
+        contrasts people, the borrowers, with the debt on a reverse mortgage.
+    - text: with a conventional mortgage, on which the debt shrinks with each payment,
       reason: >-
-        follows "unlike" with a prepositional phrase instead of a noun.
+        follows "unlike" with a prepositional phrase instead of with a noun that matches "debt."
   solution: >-
     The word "debt" appears on both sides of the original, which makes it look balanced. But only the noun directly after "unlike" counts. Delete the middle clause and read "Unlike a conventional mortgage, the debt," and the mismatch is plain.
 
@@ -61,12 +61,12 @@
     - text: exceeded those of its coffee, which has been
       reason: >-
         uses the plural "those" for the singular "value."
-    - text: exceeded more than that of its coffee, which has been
-      reason: >-
-        adds "more than" to a verb that already contains the idea.
     - text: was greater than its coffee, which has been
       reason: >-
         changes the verb but still measures a value against a crop.
+    - text: surpassed its exports of coffee, long
+      reason: >-
+        matches "exports" with "exports," but the subject being compared is "the value."
   solution: >-
     Verbs such as "exceed," "surpass," and "rival" make comparisons without "than," and the usual rule applies to them. The subject is "value," so the object must be a value too. The plural "exports" beside the verb makes "those" tempting, but it is not the thing compared.
 
@@ -79,42 +79,42 @@
     reason: >-
       compares the ships with their former selves and today's ports with those of a generation ago.
   distractors:
-    - text: larger than ever before, less ports can accommodate them than could
-      reason: >-
-        uses "less" for ports, which are counted.
-    - text: larger than ever before, fewer ports can accommodate them as could
-      reason: >-
-        completes "fewer" with "as."
-    - text: larger than never before, fewer ports can accommodate them than
-      reason: >-
-        writes "never" for "ever" in a comparison.
     - text: larger than ever before, fewer ports can accommodate them than were
       reason: >-
         uses "were," which cannot stand for "can accommodate."
+    - text: larger than they have ever been, fewer ports can accommodate them than can
+      reason: >-
+        uses the present "can," although the words after the underline are "a generation ago."
+    - text: larger than they ever did, fewer ports can accommodate them than could
+      reason: >-
+        has a sound second comparison, but "did" cannot stand in for "are."
+    - text: larger than ever, the number of ports that can take them is fewer than
+      reason: >-
+        calls a number "fewer," although a single figure can only be smaller or lower.
   solution: >-
     "Larger than they have ever been" and "larger than ever before" are both correct, so the opening split is a decoy. In the second comparison, the helper must echo "can" in the past: fewer ports can accommodate the ships than could accommodate them then.
 
 - id: like-in-prepositional
   difficulty: 0.4
   stem: >-
-    <u>Like in many other mining towns, the population of Coldwater Gap</u> rose and fell with the price of silver, peaking at nine thousand in 1891.
+    <u>Like in many other mining towns,</u> the population of Coldwater Gap rose and fell with the price of silver, peaking at nine thousand in 1891.
   key:
-    text: As in many other mining towns, in Coldwater Gap the number of residents
+    text: Like that of almost any other mining town,
     reason: >-
-      uses "as" before a prepositional phrase and matches it with "in Coldwater Gap."
+      uses "that of" to compare one population with another.
   distractors:
     - original: true
       reason: >-
-        puts a prepositional phrase after "like," which takes only a noun.
-    - text: Like many other mining towns, the population of Coldwater Gap
+        follows "like" with a prepositional phrase, although it can take only a noun.
+    - text: Like many other mining towns,
       reason: >-
-        compares towns with a population.
-    - text: As many other mining towns, the population of Coldwater Gap
+        is natural in itself but compares towns with the subject, "the population."
+    - text: As did a great many of the other mining towns,
       reason: >-
-        uses "as" with a bare noun and still sets towns against a population.
-    - text: Like that of many other mining towns, Coldwater Gap
+        uses "as" with a verb, but so says that the towns, and not their populations, rose and fell.
+    - text: Similar to other mining towns,
       reason: >-
-        compares something belonging to other towns with the town itself.
+        changes the connector and still compares towns with a population.
   solution: >-
     "Like in" is never correct in formal writing. Use "as in" to compare what happens in one place with what happens in another, or use "like" with two nouns of the same kind. Simply deleting "in" trades one error for another.
 
@@ -151,18 +151,18 @@
     reason: >-
       completes "twice as many" with "as" and uses "did" for "lost."
   distractors:
-    - text: double the number of colonies last winter than they did
-      reason: >-
-        uses "than" although no comparative precedes it.
     - text: twice the number of colonies last winter than they lost
       reason: >-
-        again follows a noun phrase with "than."
-    - text: double the amount of colonies last winter that they did
+        follows "twice the number" with "than," although no comparative comes before it.
+    - text: twice as many colonies last winter than they did
       reason: >-
-        uses "amount" for colonies, which are counted.
-    - text: twice the number of colonies last winter as they were
+        has the right helper but closes "as many" with "than" instead of "as."
+    - text: twice as many colonies last winter as they were
       reason: >-
-        uses "as" with no earlier "as" and echoes "lost" with "were."
+        completes the frame, but "were" cannot stand in for the action verb "lost."
+    - text: twice as many of their colonies last winter as it did
+      reason: >-
+        completes the frame but uses "it" for the plural "beekeepers."
   solution: >-
     "Twice" and "double" express a larger quantity, but they are not comparative forms and cannot be followed by "than." The standard frame is "twice as many ... as." The verb at the end must be able to replace the main verb, so it is "did."
 
@@ -184,16 +184,16 @@
     - text: less likely to repeat a grade than children who were not
       reason: >-
         ends with "were not," which cannot stand for "did not attend."
-    - text: not as likely to repeat a grade than children who did not
+    - text: less likely to repeat a grade than did other children
       reason: >-
-        opens with "as likely" and closes with "than."
+        completes "less" with "than," but "did" cannot echo "were less likely."
   solution: >-
     A comparative word such as "less," "more," or "higher" is completed by "than" and by nothing else. "Compared with" belongs in sentences that simply set two figures side by side. The "than" phrase may come directly after the adjective, before the infinitive.
 
 - id: one-of-the-if-not
   difficulty: 1.9
   stem: >-
-    The Orlo viaduct is <u>one of the longest, if not the longest, stone bridge ever built, and it has needed less repairs than</u> many steel bridges half its age.
+    The Orlo viaduct is <u>among the longest stone bridges ever built, if not the longest, and its repairs have been fewer than</u> many steel bridges half its age.
   key:
     text: among the longest stone bridges ever built, if not the longest, and it has needed less repair than have
     reason: >-
@@ -201,23 +201,23 @@
   distractors:
     - original: true
       reason: >-
-        produces "one of the longest stone bridge" when the aside is removed, and uses "less" with a plural.
+        finishes the first comparison correctly but compares repairs with steel bridges.
     - text: one of the longest, if not the longest, stone bridge ever built, and it has needed fewer repairs than
       reason: >-
-        corrects "less" but leaves "one of the longest" with a singular noun.
+        has a sound second comparison but leaves "one of the longest" with a singular noun.
     - text: one of the longest, if not the longest, stone bridges ever built, and its repairs have been fewer than
       reason: >-
         compares repairs with steel bridges.
-    - text: as long, if not longer, than any stone bridge ever built, and it has needed fewer repairs than
+    - text: as long as any stone bridge ever built, and its need for repair has been less than
       reason: >-
-        leaves "as long" without "as" and omits "other."
+        omits "other" and compares a need for repair with the steel bridges themselves.
   solution: >-
     A sentence must still work when an "if not" aside is lifted out. "One of the longest" needs "bridges," while "the longest" needs "bridge," so one noun cannot follow both. Finish the first comparison and put the aside after it.
 
 - id: possessive-ellipsis
   difficulty: 1.3
   stem: >-
-    Although the two sisters trained under the same teacher, <u>Mira's technique is generally thought to be more polished than Dalia, whose playing is the most</u> expressive.
+    Although the two sisters trained under the same teacher, <u>Mira's technique is generally thought to be more polished than Dalia's, whose playing is the most</u> expressive.
   key:
     text: Mira is generally thought to have a more polished technique than Dalia, whose playing is the more
     reason: >-
@@ -225,16 +225,16 @@
   distractors:
     - original: true
       reason: >-
-        compares a technique with a person and uses a superlative for two sisters.
+        matches the possessives but leaves "whose" without a person and uses "most" for two sisters.
     - text: Mira's technique is generally thought to be more polished than Dalia, whose playing is more
       reason: >-
-        corrects the superlative but still compares a technique with Dalia.
+        uses the comparative "more" correctly but compares a technique with Dalia herself.
     - text: Mira's technique is generally thought to be more polished than that of Dalia's, whose playing is more
       reason: >-
         marks possession twice, with both "that of" and an apostrophe.
-    - text: Mira's technique is generally thought to be the most polished, and Dalia's playing is the most
+    - text: Mira is generally thought to have a more polished technique than Dalia, whose playing is by far the most
       reason: >-
-        uses two superlatives for a group of two.
+        compares the sisters correctly but uses the superlative "most" for a group of two.
   solution: >-
     With "Mira's technique" as the subject, the comparison needs "Dalia's" or "that of Dalia," but not both. Another way out is to make Mira herself the subject, so that one person is compared with another and "whose" has a name to follow.
 
@@ -274,14 +274,14 @@
     - text: as fast, and in some years even faster, than those
       reason: >-
         leaves "as fast" to be completed by "than."
-    - text: as fast, and in some years even faster than, they have
-      reason: >-
-        omits the "as" that should close the first comparison.
     - text: as fast as, and in some years even faster than, that
       reason: >-
         has both frames complete but uses the singular "that" for "wages."
-    - text: as fast, and in some years even faster, as that
+    - text: as fast as, and in some years even faster than, they are
       reason: >-
-        leaves "faster" without "than" and uses a singular pronoun.
+        completes both frames, but "are" cannot stand in for "have risen."
+    - text: at least as fast as the workers
+      reason: >-
+        uses one tidy frame but compares wages with the workers who earn them.
   solution: >-
     When two comparisons share an ending, test each alone: as fast as those in its plants, and faster than those in its plants. The doubled wording may sound fussy, but dropping either "as" or "than" leaves one comparison unfinished.

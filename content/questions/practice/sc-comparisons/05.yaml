@@ -37,12 +37,12 @@
     - text: a company's shares can have their dividend raised or cut
       reason: >-
         contrasts interest with shares, which correspond to the bond and not to the payment.
-    - text: a company can raise or cut its dividend
-      reason: >-
-        is shorter but keeps "a company" as the subject.
     - text: it is possible for a company to raise or cut the dividend on its shares
       reason: >-
         contrasts interest with an empty "it."
+    - text: a share in a company may pay more or less
+      reason: >-
+        matches "share" with "bond," although the noun after "unlike" is "interest."
   solution: >-
     The noun after "unlike" is "interest," a payment to investors. Its counterpart is the dividend, so "dividend" must be the subject of the main clause. Do not be distracted by "bond," which is only the object of a preposition.
 
@@ -55,18 +55,18 @@
     reason: >-
       uses "as many as" for countable homes and "more than were" to compare two numbers of homes.
   distractors:
-    - text: as much as forty thousand homes without power, more than was
+    - text: as much as forty thousand homes without power, more than were
       reason: >-
-        uses "much" and a singular verb for homes, which are counted.
-    - text: as much as forty thousand homes without power, greater than were
+        has a sound second comparison but uses "much" for homes, which are counted.
+    - text: as many as forty thousand homes without power, more than was
       reason: >-
-        keeps "much" and calls the homes "greater."
-    - text: so many as forty thousand homes without power, greater than those
+        uses the singular "was," although the understood subject is the plural "homes."
+    - text: as many as forty thousand homes without power, greater than those
       reason: >-
-        uses "so many as" and compares the size of the homes instead of their number.
-    - text: as many as forty thousand homes without power, the most than were
+        says that these homes were greater than other homes, instead of more numerous.
+    - text: as many as forty thousand homes without power, more than it had
       reason: >-
-        puts "than" after a superlative.
+        makes the storm the subject of "had affected," which cannot go with "by any other storm."
   solution: >-
     Homes are counted, so they take "many" and "more." "Greater" would be right only with the word "number." In "more than were affected," the subject "homes" is understood, and the verb is plural to agree with it.
 
@@ -106,22 +106,22 @@
     - original: true
       reason: >-
         compares species of birds with a time.
-    - text: than those of the time when it was drained for pasture, and nearly as much as
-      reason: >-
-        uses "much" for species, which are counted.
     - text: than it was when it was drained for pasture, and nearly as many as
       reason: >-
         uses "was" to stand for the action verb "supports."
-    - text: than it did when it was drained for pasture, and nearly as many than
+    - text: than it did when it was pasture, and almost as much as
       reason: >-
-        makes the first comparison well but closes "as many" with "than."
+        has a sound first comparison but uses "as much" for species, which are counted.
+    - text: as it did when it was drained for pasture, and nearly as many as
+      reason: >-
+        has the right helper but completes "far more species" with "as."
   solution: >-
     "Today" is an expression of time, and it can be matched directly by a "when" clause; the words "it did" are optional. If a helping verb is included, it must be the right one. Check the second comparison separately.
 
 - id: basalt-columns
   difficulty: 0.3
   stem: >-
-    The basalt columns along the shore are so regular that they look <u>like they were cut by masons, and they fit together as tight as</u> the cells of a honeycomb.
+    The basalt columns along the shore are so regular that they look <u>like masons had cut them, and they fit together as closely as</u> the cells of a honeycomb.
   key:
     text: as if masons had cut them, and they fit as closely as
     reason: >-
@@ -129,16 +129,16 @@
   distractors:
     - original: true
       reason: >-
-        uses "like" to introduce a clause, which formal English does not allow.
+        has a sound second comparison but uses "like" before a subject and verb.
     - text: like they were cut by masons, and they fit together as tightly as
       reason: >-
-        supplies the adverb but keeps "like" before a clause.
-    - text: as if they were cut by masons, and they fit together as tightly than
-      reason: >-
-        opens correctly but closes "as tightly" with "than."
+        uses the adverb "tightly" correctly but puts "like" before a clause.
     - text: as they were cut by masons, and they fit together as tightly as
       reason: >-
         drops "if," so that the sentence says masons really did cut them.
+    - text: as though masons had cut them, and their fit is as close as
+      reason: >-
+        introduces the clause correctly but compares a fit with the cells themselves.
   solution: >-
     "Look like" may be followed by a noun, as in "look like pillars." When a subject and verb follow, use "as if" or "as though." Plain "as" will not do, because it presents the imagined event as a fact.
 
@@ -157,19 +157,19 @@
     - text: than any other country in the region is, and twice as much as
       reason: >-
         compares residents with a country and echoes "consume" with "is."
-    - text: than is consumed in any other country in the region, and twice as much than
-      reason: >-
-        makes an acceptable first comparison but closes "as much" with "than."
     - text: as those of any other country in the region do, and twice as much as
       reason: >-
         completes "more" with "as."
+    - text: than the consumption of any other country in the region, and twice what
+      reason: >-
+        compares the residents with a quantity, "the consumption," instead of with other people.
   solution: >-
     The subject is "residents," so the cleanest comparison is with other people, joined by "do" for "consume." The helper may stand before its long subject. A second comparison follows with a different frame, and each must have its own closing word.
 
 - id: proportion-of-machines
   difficulty: 1.1
   stem: >-
-    Only about a fifth of the machines at the Dorrance plant are more than ten years old, <u>a proportion much fewer than the company's other plants</u>, where most equipment dates from the 1990s.
+    Only about a fifth of the machines at the Dorrance plant are more than ten years old, <u>a share far lower than the company's other plants</u>, where most equipment dates from the 1990s.
   key:
     text: a far lower share than at the company's other plants
     reason: >-
@@ -177,16 +177,16 @@
   distractors:
     - original: true
       reason: >-
-        calls a proportion "fewer" and compares it with plants.
+        uses the right adjective but compares a share with the plants themselves.
     - text: a proportion much smaller than the company's other plants
       reason: >-
         has the right adjective but says that the proportion is smaller than a factory.
     - text: a proportion much fewer than that at the company's other plants
       reason: >-
-        compares the right things but keeps "fewer," which needs a plural noun.
-    - text: a proportion much smaller as compared to the company's other plants
+        compares the right things but uses "fewer," which needs a plural noun.
+    - text: a far lower share than do the company's other plants
       reason: >-
-        replaces "than" with "as compared to" and still sets a proportion against plants.
+        adds "do," although the sentence has no action verb for it to replace.
   solution: >-
     A proportion is a single figure, so it can be smaller or lower but never fewer. It must be compared with another proportion, either through "that at" or through a parallel phrase of place that lets the reader supply the noun.
 
@@ -217,7 +217,7 @@
 - id: more-so
   difficulty: 1.7
   stem: >-
-    Both of the bank's founders were cautious lenders, but Harmon was <u>the most so, refusing more applications in a year than his partner had approved</u> in a decade.
+    Both of the bank's founders were cautious lenders, but Harmon was <u>the more cautious, refusing more applications in a year than that of his partner</u> in a decade.
   key:
     text: the more cautious, refusing more applications in a year than his partner did
     reason: >-
@@ -225,16 +225,16 @@
   distractors:
     - original: true
       reason: >-
-        uses a superlative for two people and compares his refusals with his partner's approvals, which shows nothing about who was stricter.
-    - text: the most cautious, refusing more applications in a year than his partner did
-      reason: >-
-        compares the right actions but keeps the superlative.
+        has the comparative, but "that of" has no singular noun to replace and supplies no second action.
     - text: more so, refusing more applications in a year than his partner was
       reason: >-
-        uses "was," which cannot stand for "refused."
-    - text: more so, refusing a greater amount of applications in a year than those of his partner
+        has an acceptable comparative but uses "was," which cannot stand for the action verb "refused."
+    - text: the most so, refusing more applications in one year than his partner refused
       reason: >-
-        uses "amount" for things that are counted and refers to applications belonging to the partner.
+        compares refusals with refusals but uses the superlative for only two founders.
+    - text: the most cautious, refusing more applications in a year than his partner did
+      reason: >-
+        compares the same act for both men but uses the superlative for a group of two.
   solution: >-
     "Both" tells you that there are two founders, so the comparative is required. The closing phrase is offered as evidence of greater caution, so it must compare the same act for both men: Harmon refused more than his partner refused.
 
@@ -247,18 +247,18 @@
     reason: >-
       completes "no more" with "than" and matches one full clause with another.
   distractors:
-    - text: as a high fever is proof of a patient being
-      reason: >-
-        completes "more" with "as."
     - text: than a high fever, which is proof that a patient is
       reason: >-
         turns the second half into an assertion that fever does prove good feeding.
-    - text: than that of a high fever is proof that a patient is
-      reason: >-
-        inserts "that of," which would mean the price of a fever.
     - text: than a high fever does not prove that a patient is
       reason: >-
         adds "not," although "no more ... than" already denies both claims.
+    - text: as a high fever can be said to prove that a patient is
+      reason: >-
+        supplies a full clause but completes "no more" with "as" instead of "than."
+    - text: just as a high fever does not prove a patient
+      reason: >-
+        states the analogy in everyday form but leaves "no more" without its "than."
   solution: >-
     "X no more proves A than Y proves B" rejects the first inference by likening it to one that is plainly absurd. The second clause is worded positively, because the frame supplies the negative, and it should mirror the first clause in form.
 
@@ -280,8 +280,8 @@
     - text: wider in Tarnia than in any country
       reason: >-
         supplies "in" but fails to exclude Tarnia from the countries of the world.
-    - text: widest in Tarnia than in any other country
+    - text: wider in Tarnia than those of other countries
       reason: >-
-        puts "than" after a superlative.
+        uses the plural "those" for the singular "gap" and does not match the phrase "in Tarnia."
   solution: >-
     The comparison needs two things: a second expression of place to match "in Tarnia," and a word that excludes Tarnia from the rest. "In any other country" would provide both, and so does "anywhere else."

@@ -31,25 +31,25 @@
     reason: >-
       completes "as much" with "as" and compares what two people earn.
   distractors:
-    - text: barely half as much than a police officer in the first year does
-      reason: >-
-        closes "as much" with "than."
     - text: barely half as much as that of a first-year police officer
       reason: >-
         inserts "that of," though there is no noun such as "salary" for it to replace.
-    - text: a salary barely half of a first-year police officer
-      reason: >-
-        says that the salary is half of a person.
     - text: barely half as much as a first-year police officer is
       reason: >-
         uses "is" to stand for "earns."
+    - text: barely half as much as the salary of a first-year police officer does
+      reason: >-
+        compares what a teacher earns with what a salary earns.
+    - text: a salary barely half as high as a police officer
+      reason: >-
+        compares a salary with a police officer instead of with the officer's salary.
   solution: >-
     "That of" is needed only when the first term of the comparison is a noun that would otherwise be repeated. Here the sentence compares two people by what they earn, so the second person simply takes the helping verb "does."
 
 - id: more-rapid-growth
   difficulty: 0.6
   stem: >-
-    Over the past decade, the population of the capital's suburbs has grown <u>three times as fast as the city itself, where housing is more scarcer</u>.
+    Over the past decade, the population of the capital's suburbs has grown <u>three times as fast as the city itself, where housing is scarcer</u>.
   key:
     text: three times as fast as that of the city itself, where housing is scarcer
     reason: >-
@@ -57,18 +57,18 @@
   distractors:
     - original: true
       reason: >-
-        compares a population with a city and doubles the comparative.
-    - text: three times as fast as that of the city itself, where housing is more scarcer
+        completes the frame but compares the suburbs' population with the city itself.
+    - text: three times as fast as those of the city itself, where housing is scarcer
       reason: >-
-        repairs the main comparison but keeps "more scarcer."
-    - text: three times as fast than that of the city itself, where housing is scarcer
+        matches "those" to the nearby "suburbs," although the noun to be replaced is "population."
+    - text: three times as fast as that of the city itself is, where housing is scarcer
       reason: >-
-        closes "as fast" with "than."
-    - text: three times faster as those of the city itself, where housing is scarcer
+        compares the right things but adds "is," which cannot stand in for "has grown."
+    - text: at a rate three times the city itself, where housing is scarcer
       reason: >-
-        closes "faster" with "as" and uses a plural pronoun for "population."
+        compares a rate of growth with a city instead of with another rate.
   solution: >-
-    The subject is "population," though "suburbs" stands nearer the verb, so the other term must be "that of the city." Then check the mechanics of both comparisons: "as fast" needs "as," and "scarcer" needs no "more."
+    The subject is "population," though "suburbs" stands nearer the verb, so the other term must be "that of the city." No verb is needed after it, but one that is supplied must be able to replace "has grown."
 
 - id: desert-seeds
   difficulty: 1.0
@@ -88,9 +88,9 @@
     - text: As do many other desert plants, the seeds of the dune poppy can lie
       reason: >-
         changes the connector but still counts seeds among the "other plants."
-    - text: Like that of many other desert plants, the seeds of the dune poppy can lie
+    - text: Like those of many other desert plants, the dune poppy is able to lie
       reason: >-
-        uses the singular "that" for the plural "seeds."
+        opens with "those" but never supplies the plural noun, "seeds," that it and "their" need.
   solution: >-
     The closing words, "sprouting" and "their bitter coating," show that the subject must be the seeds. The opening phrase must then refer to seeds too. "Those of" may come before the noun that it replaces, as long as the number matches.
 
@@ -130,15 +130,15 @@
     - original: true
       reason: >-
         uses "their" for a single coin and sets "producing" against "to produce."
-    - text: than the coin is worth, and nearly as much than to produce
-      reason: >-
-        closes "as much" with "than."
     - text: than the coin is worth, and nearly as much as it is to produce
       reason: >-
         uses "is" to stand for "costs."
     - text: as the coin is worth, and nearly as much as it costs the mint to produce
       reason: >-
         completes "more" with "as."
+    - text: than the coin is worth, and nearly as much as they do to produce
+      reason: >-
+        completes both frames but uses "they do," although the clause being echoed is "it costs."
   solution: >-
     The sentence begins with "it costs ... to produce," so a comparison with another cost should echo that wording: as much as it does to produce the largest. Three choices are nearly alike, and they differ only in the small words that complete each frame.
 
@@ -151,18 +151,18 @@
     reason: >-
       compares two groups of patients, each defined by a "who" clause.
   distractors:
-    - text: more likelier to keep an appointment than those receiving
-      reason: >-
-        doubles the comparative.
-    - text: more likely to keep an appointment as those receiving
-      reason: >-
-        completes "more" with "as."
     - text: more likely to keep an appointment than
       reason: >-
         says that patients would sooner keep an appointment than keep a letter.
     - text: more likely to keep an appointment than do those who are receiving
       reason: >-
         uses "do" to stand for "are likely."
+    - text: more likely to keep an appointment as those who receive
+      reason: >-
+        names the second group but completes "more likely" with "as" instead of "than."
+    - text: more likely to keep an appointment than receiving
+      reason: >-
+        compares a group of patients with the act of receiving a letter.
   solution: >-
     One group of patients is being compared with another, so the second group must be named. The shortest choice is grammatical, but it compares two things that a patient might keep. Always ask what the shortened version would mean to a reader who had not seen the others.
 
@@ -193,7 +193,7 @@
 - id: whereas-percent
   difficulty: 0.9
   stem: >-
-    <u>Unlike 12 percent in 1990, nearly half of the country's judges are now women</u>, and women make up a clear majority of its law students.
+    <u>Unlike the 12 percent of 1990, nearly half of the country's judges are now women</u>, and women make up a clear majority of its law students.
   key:
     text: Whereas 12 percent of the country's judges were women in 1990, nearly half are now
     reason: >-
@@ -201,23 +201,23 @@
   distractors:
     - original: true
       reason: >-
-        says that half of the judges are unlike a percentage and never explains what was 12 percent.
+        contrasts a percentage with the subject of the sentence, a group of judges.
     - text: Unlike 1990, when 12 percent of the country's judges were women, nearly half are now
       reason: >-
         contrasts a year with half of the judges.
     - text: Nearly half of the country's judges are now women, more than 1990, when 12 percent were
       reason: >-
         compares a share with a year.
-    - text: Whereas 12 percent in 1990, nearly half of the country's judges are now women
+    - text: Whereas 12 percent of the country's judges were women in 1990, but nearly half are now
       reason: >-
-        follows "whereas" with a phrase instead of a clause.
+        gives each figure a clause but adds "but," so that "whereas" has no main clause.
   solution: >-
     To contrast two figures from two dates, give each its own clause and join them with "whereas." Opening phrases such as "unlike" and "compared to" attach to the subject of the sentence, and here the subject is a group of judges, not a percentage or a year.
 
 - id: than-any-of-predecessors
   difficulty: 1.6
   stem: >-
-    In her first year, the new prime minister traveled abroad more often <u>than any of her other predecessors had, and she gave fewer interviews than them all</u>.
+    In her first year, the new prime minister traveled abroad more often <u>than any of her other predecessors had, and she gave fewer interviews than any of them had</u>.
   key:
     text: than any of her predecessors had, and she gave fewer interviews than any of them had
     reason: >-
@@ -225,16 +225,16 @@
   distractors:
     - original: true
       reason: >-
-        adds "other," which counts her among her own predecessors.
+        completes both comparisons but adds "other," which makes her one of her own predecessors.
     - text: than any of her other predecessors did, and she gave fewer interviews than they did
       reason: >-
-        improves the ending but keeps the illogical "other."
+        has an acceptable ending but keeps the illogical "other" before "predecessors."
     - text: than that of any of her predecessors, and she gave fewer interviews than any of them had
       reason: >-
         inserts "that of," which has no noun to replace.
-    - text: than any of her predecessors had, and she gave less interviews than they had
+    - text: than any of her predecessors were, and she gave fewer interviews than they did
       reason: >-
-        has the first comparison right but uses "less" with a plural noun.
+        rightly omits "other," but "were" cannot stand in for the action verb "traveled."
   solution: >-
     "Other" is needed when the subject belongs to the group named, as in "more often than any other prime minister." It is an error when the subject is outside the group. Apply the logic behind the rule instead of adding the word by habit.
 
@@ -247,18 +247,18 @@
     reason: >-
       repeats "to," so that two relationships of the hippopotamus are compared.
   distractors:
-    - text: to whales than pigs, which it resembles more obviously than
-      reason: >-
-        leaves the first comparison ambiguous and the second unfinished.
     - text: to whales than it does to pigs, which it resembles more obviously
       reason: >-
         uses "does" to stand for "is related."
     - text: to whales as it is to pigs, which it resembles more obviously
       reason: >-
         completes "more closely" with "as."
-    - text: to whales than those of pigs, which it resembles more
+    - text: to whales than pigs, which it more obviously resembles
       reason: >-
-        inserts "those of," which has no plural noun to replace except "whales."
+        omits the second "to," so that the sentence may mean "than pigs are related to whales."
+    - text: to whales than to those of pigs, which it more obviously resembles
+      reason: >-
+        repeats "to" but adds "those of," which has no plural noun to replace.
   solution: >-
     Without a second "to," the words "than pigs" could mean "than pigs are." Repeating the preposition shows that pigs are being compared with whales, not with the hippopotamus. The closing comparison needs no "than," since its other term, whales, has just been named.
 
@@ -274,14 +274,14 @@
     - original: true
       reason: >-
         compares a density with a country.
-    - text: more than twice the country as a whole
-      reason: >-
-        is shorter but says that the density is twice a country.
     - text: more than twice those of the whole country
       reason: >-
         uses the plural "those," drawn by "people," for the singular "density."
-    - text: more than twice as high than that of the country as a whole
+    - text: more than twice as high as the whole country is
       reason: >-
-        compares the right things but closes "as high" with "than."
+        completes the frame but compares a density with the country itself.
+    - text: more than twice the population of the whole country
+      reason: >-
+        compares a density with a population, which is a different kind of quantity.
   solution: >-
     "Twice" can be followed directly by a noun or by "that of," with no "as ... as" at all. Whatever the frame, a density must be measured against another density. The "than" in "more than twice" is already used up and cannot close a later "as."

@@ -41,27 +41,27 @@
       reason: compares a population with a city.
     - text: larger than those of the provincial capital
       reason: uses the plural "those" for "population."
-    - text: as large or larger than the provincial capital
-      reason: omits the second "as" and still compares a population with a city.
-    - text: more large as that of the provincial capital
-      reason: forms the comparative wrongly and follows it with "as."
+    - text: larger than the provincial capital itself was
+      reason: adds a verb but still compares a population with a city.
+    - text: larger than that of the provincial capital did
+      reason: compares the right things but adds "did," which cannot stand in for "was."
   solution: The subject is "population," not "town." The other side of the comparison needs "that of" to stand for the capital's population. The long phrase about silver encourages the reader to think that the town is the subject. "That" replaces a singular noun and "those" a plural one, so the singular "population" calls for "that."
 - id: as-do-bats
   difficulty: 0.3
-  stem: <u>Like bats do, the oilbirds of South America find their way</u> through dark caves by making rapid clicks and listening for the echoes from the walls.
+  stem: <u>Like many kinds of bats do,</u> the oilbirds of South America find their way through dark caves by making rapid clicks and listening for the echoes from the walls.
   key:
-    text: Like bats, the oilbirds of South America find their way
+    text: Like many kinds of bats,
     reason: uses "Like" with a noun and compares animals with animals.
   distractors:
     - original: true
-      reason: uses "Like" to introduce a clause.
-    - text: As bats, the oilbirds of South America find their way
-      reason: says that the oilbirds are bats.
-    - text: Like that of bats, the oilbirds of South America find their way
-      reason: includes a "that" with nothing to stand for.
-    - text: As bats do, the way of South American oilbirds is found
-      reason: leaves "do" with no active verb to echo and compares bats with a way.
-  solution: '"Like" takes a noun; "as" takes a clause. "Like bats" and "As bats do" would both serve, provided that the oilbirds are the subject that follows. Before a bare noun, "as" means "in the role of," as in "she works as a nurse." That is why simply deleting the verb from "As bats do" changes the meaning.'
+      reason: uses the preposition "like" to introduce a clause with its own verb.
+    - text: As are many bats,
+      reason: uses "as" with a verb, but "are" cannot stand in for the action verb "find."
+    - text: Like the sonar of many bats,
+      reason: compares a method of navigation with the subject of the sentence, the oilbirds.
+    - text: Like that of many bats,
+      reason: uses "that of," which has no noun to replace and does not match "the oilbirds."
+  solution: '"Like" takes a noun; "as" takes a clause. "Like bats" and "As bats do" would both serve, provided that the oilbirds are the subject that follows. Since that subject is an animal, the noun after "like" must be an animal too, and any helper after "as" must be able to replace "find."'
 - id: costs-less-to
   difficulty: 0.7
   stem: In many coastal cities it now costs less to produce a gallon of drinking water by purifying wastewater <u>than the removal of salt from seawater</u>, chiefly because less energy is required.
@@ -73,10 +73,10 @@
       reason: sets a noun phrase against "by purifying."
     - text: as by removing the salt from seawater
       reason: follows "less" with "as."
-    - text: than seawater, whose salt is removed
-      reason: compares a method with seawater itself.
     - text: rather than by removing salt from seawater
       reason: uses "rather than," leaving "less" without its "than."
+    - text: than it is by removing salt from seawater
+      reason: matches the "by" phrases but adds "it is," which cannot stand in for "it costs."
   solution: 'Two ways of producing water are compared. The first is expressed as "by purifying," so the second should be "than by removing." Supply the omitted words to test the comparison: it costs less to produce water by purifying than [it costs to produce water] by removing salt. Only a "by" phrase fits that gap.'
 - id: more-species-than
   difficulty: 1.2
@@ -91,22 +91,22 @@
       reason: supplies a singular "that" with no sensible antecedent.
     - text: as are found in all of Europe
       reason: follows "more" with "as."
-    - text: than they are found in all of Europe
-      reason: inserts a subject into a clause whose subject is already understood.
+    - text: than all of Europe is known to be
+      reason: supplies a full clause, but "to be" cannot stand in for the action verb "shelters."
   solution: In "more species than are found," the subject of "are found" is understood to be "species." The clause sounds incomplete but is standard, and its verb must be plural. Compare the familiar "more guests came than were invited," in which no one would insert "they." Because the original compares like with like and uses "than" after "more," nothing needs to change.
 - id: rate-faster-than
   difficulty: 1.6
-  stem: Wages in the country's shipyards rose faster during the three years of the war <u>than the entire preceding half century, and nearly as fast as munitions plants</u>.
+  stem: Wages in the country's shipyards rose faster during the three years of the war <u>than during the entire preceding half century, and nearly as fast as the munitions plants</u>.
   key:
     text: than during the entire preceding half century, and nearly as fast as those in munitions plants
     reason: compares period with period and wages with wages.
   distractors:
     - original: true
-      reason: has a half century and munitions plants doing the rising.
+      reason: matches the two periods but compares wages with the munitions plants themselves.
     - text: than during the entire preceding half century, and nearly as fast as munitions plants did
-      reason: repairs the first comparison but says that the plants rose.
+      reason: gets the first comparison right but says that the plants themselves rose.
     - text: than did the entire preceding half century, and nearly as fast as those in munitions plants
-      reason: repairs the second comparison but says that the half century rose.
+      reason: gets the second comparison right but says that the half century rose.
     - text: than they had during the entire preceding half century, and nearly as fast as that of munitions plants
       reason: uses the singular "that" for "wages."
   solution: There are two comparisons, each with its own point of contrast. The first contrasts times and needs "during"; the second contrasts two sets of wages and needs "those in." Fill in the omitted verb after each comparison. "Faster than the half century rose" and "as fast as munitions plants rose" are both nonsense, so a choice must repair the two together.
@@ -123,6 +123,6 @@
       reason: completes "as much" with "than."
     - text: a product no less of human activity than of the terraced fields below them
       reason: is parallel in form but says that the fields helped to produce the grasslands.
-    - text: no less a product of human activity than that of the terraced fields below it
-      reason: adds a "that of" with no logical referent and uses "it" where the grasslands are meant.
+    - text: no less a product of human activity than do the terraced fields below them
+      reason: completes "no less" with "than," but "do" cannot stand in for the verb "are."
   solution: The meaning is that grasslands and fields are equally made by people. "No less ... than are the fields" compares the two subjects. A choice can be perfectly parallel and still compare the wrong things. Placing "are" before its subject is optional but correct, and it is common when the subject is long. "No less" still contains the comparative "less," so it takes "than" even though it expresses equality.

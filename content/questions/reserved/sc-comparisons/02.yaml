@@ -55,12 +55,12 @@
   distractors:
     - original: true
       reason: omits the second "as," leaving "as old ... any."
-    - text: at least so old, and probably older than, any
-      reason: uses "so" and still omits "as."
     - text: at least as old as, and probably older, than any
       reason: puts "than" outside the commas, so that the main sentence reads "as old as than."
     - text: at least as old as, and probably the oldest of, any
       reason: makes the spears one of the "other" weapons.
+    - text: at least as old as, and probably older than, that of any
+      reason: completes both frames but adds "that of," although the spears themselves are being compared.
   solution: 'Remove the words between the commas and read what remains. It must be complete: "at least as old as any other hunting weapons." Two comparisons share the one ending "any other hunting weapons," and each needs its own link to it: "as old as" and "older than." The word "than" cannot do the work of both.'
 - id: spend-more-on
   difficulty: 0.4
@@ -71,44 +71,44 @@
   distractors:
     - original: true
       reason: omits "on," so that electricity and heating seem to do the spending.
-    - text: than that of electricity and heating combined
-      reason: includes a "that" with nothing to refer to.
     - text: as it does on electricity and heating combined
       reason: follows "more" with "as."
     - text: than they do on electricity and heating combined
       reason: uses "they" for the singular "household."
+    - text: than it is on electricity and heating combined
+      reason: repeats "on," but "is" cannot stand in for the action verb "spends."
   solution: The contrast is between two objects of spending. Repeating "on" makes that clear, and any pronoun must agree with "household." Expand the original and it says that the household spends more than electricity and heating spend. In the correct version, "it does" stands for "the household spends," and only the object of "on" changes.
 - id: elected-judges
   difficulty: 0.8
-  stem: <u>Unlike Norvia, where judges are appointed for life, Estmark's judges</u> must stand for election every six years, a requirement that critics say makes them reluctant to issue unpopular rulings.
+  stem: <u>Unlike Norvia, where judges are appointed for life,</u> Estmark's judges must stand for election every six years, a requirement that critics say makes them reluctant to issue unpopular rulings.
   key:
-    text: Whereas judges in Norvia are appointed for life, those in Estmark
+    text: Whereas judges in Norvia are appointed for life,
     reason: contrasts two clauses, each about judges.
   distractors:
     - original: true
-      reason: contrasts a country with judges.
-    - text: Unlike Norvia's judges, who are appointed for life, Estmark
-      reason: contrasts judges with a country and has the country stand for election.
-    - text: Unlike the appointment of judges for life in Norvia, Estmark's judges
-      reason: contrasts a practice with people.
-    - text: Whereas judges being appointed for life in Norvia, those in Estmark
-      reason: gives the "Whereas" clause no finite verb.
-  solution: '"Unlike" needs two nouns of the same kind. When no choice with "unlike" provides them, look for one that recasts the contrast as two complete clauses. The clause "where judges are appointed" mentions judges, but the noun that follows "Unlike" is still Norvia. In the correct choice, "those" stands for "judges" and is a fit subject for "must stand for election."'
+      reason: contrasts a country, Norvia, with the subject of the sentence, "Estmark's judges."
+    - text: Unlike Norvia, which appoints judges for life,
+      reason: rewords the modifier, but the noun after "unlike" is still a country.
+    - text: In contrast to Norvia's system of lifetime appointment,
+      reason: contrasts a system with judges instead of with another system.
+    - text: Unlike the appointment of judges for life in Norvia,
+      reason: mentions judges, but the noun being contrasted with them is "appointment."
+  solution: '"Unlike" needs two nouns of the same kind. When no choice with "unlike" provides them, look for one that recasts the contrast as two complete clauses. The clause "where judges are appointed" mentions judges, but the noun that follows "Unlike" is still Norvia. In the correct choice, judges are the subject of both clauses.'
 - id: three-times-what
   difficulty: 1.3
-  stem: By the end of the boom, an acre of land near the harbor was selling for <u>six times more than the price of it was</u> only a decade earlier.
+  stem: By the end of the boom, an acre of land near the harbor was selling for <u>six times as much as it has cost</u> only a decade earlier.
   key:
     text: six times what it had cost
     reason: compares the price with the earlier price and puts the earlier one in the past perfect.
   distractors:
     - original: true
-      reason: is wordy and uses the clumsy "the price of it was."
-    - text: six times as much than it had cost
-      reason: follows "as much" with "than."
+      reason: completes the frame but uses the present perfect for a time "a decade earlier."
     - text: six times that of its cost
       reason: adds a "that of" that has no antecedent.
     - text: a price six times as high as it has been
       reason: uses the present perfect with "a decade earlier."
+    - text: six times what they did
+      reason: uses the plural "they" for the single acre whose price is being compared.
   solution: 'A multiple can be followed directly by a "what" clause: six times what it had cost. The earlier of two past times takes the past perfect. "What it had cost" means "the amount that it had cost," so the sentence sets one sum against another. "Six times as much as it had cost" would also be correct, but no choice offers it.'
 - id: as-with-so-with
   difficulty: 1.9
@@ -123,6 +123,6 @@
       reason: joins a subordinate clause to the main clause with "and."
     - text: so too with a volcanic plume's coarsest fragments near the vent and its finest ash
       reason: answers a clause with a verbless phrase.
-    - text: so does a volcanic plume drop their coarsest fragments near the vent and their finest ash
-      reason: uses "their" for the singular "plume."
+    - text: so too is a volcanic plume, which drops its coarsest fragments near the vent and its finest ash
+      reason: supplies "so," but "is" cannot echo the action verbs "deposits" and "carries."
   solution: An analogy between two processes takes the form "as X does this, so Y does that." Both halves must be complete clauses, with no other conjunction between them. "Much as" works here like "just as." The verb "drops" has two objects, the coarse fragments and the fine ash, each with its own destination, and need not be repeated for the second.

@@ -49,7 +49,7 @@
 - id: cork-first-harvest
   difficulty: 0.2
   stem: >-
-    Cork oaks are first stripped of their bark at about twenty-five years of <u>age, however the cork from that harvest is too irregular to be made</u> into bottle stoppers.
+    Cork oaks are first stripped of their bark at about twenty-five years of <u>age, however, the cork from that harvest is too irregular to be made</u> into bottle stoppers.
   key:
     text: age, but the cork from that harvest is too irregular to be made
     reason: >-
@@ -57,47 +57,47 @@
   distractors:
     - original: true
       reason: >-
-        joins two sentences with a comma and "however," which is an adverb and cannot link them.
-    - text: age, however, the cork from that harvest is too irregular for making
+        uses the adverb "however" with commas alone to join two complete sentences.
+    - text: age; although the cork from that harvest is too irregular to be made
       reason: >-
-        adds a second comma, but the result is still a comma splice.
-    - text: age; however, the cork from that harvest being too irregular to be made
+        follows a semicolon with an "although" clause, which cannot stand as a sentence.
+    - text: age, but the cork from that harvest, which is too irregular to be made
       reason: >-
-        has the right punctuation but no finite verb after the semicolon.
-    - text: age; although the cork from that harvest is too irregular to make
+        has a true conjunction, but "the cork" never receives a verb of its own.
+    - text: age, but the cork from that harvest is too irregular to be used
       reason: >-
-        follows the semicolon with a subordinate clause that cannot stand alone.
+        joins the clauses correctly, but "used" cannot go with the following "into."
   solution: >-
     Two complete clauses can be joined by a comma plus "but" or by a semicolon plus "however." A comma plus "however" is too weak, and a semicolon needs a complete sentence on each side.
 
 - id: credited-with
   difficulty: 0.5
   stem: >-
-    A pharmacist with no formal training in botany, Edda Voll <u>is credited with having identified more than sixty of the mosses now known to grow</u> on the northern islands.
+    A pharmacist with no formal training in botany, Edda Voll <u>is generally credited</u> with having identified more than sixty of the mosses now known to grow on the northern islands.
   key:
     original: true
     reason: >-
-      uses the standard patterns "credited with" and "known to grow."
+      is the only verb offered that takes "with" before a person's achievement.
   distractors:
-    - text: is credited to have identified more than sixty of the mosses now known to grow
+    - text: is generally believed
       reason: >-
-        follows "credited" with an infinitive instead of "with."
-    - text: is credited to identifying more than sixty of the mosses now known as growing
+        would need "to have identified" and cannot be followed by "with having identified."
+    - text: has been widely attributed
       reason: >-
-        uses "credited to," which assigns an achievement to a person, not a person to an achievement.
-    - text: is credited with identifying more than sixty of the mosses now known that they grow
+        runs the wrong way: a discovery is attributed to a person, never a person with a discovery.
+    - text: is widely regarded
       reason: >-
-        starts well but ends with "known that they grow," which cannot modify a noun.
-    - text: is given credit to have identified more than sixty of the mosses that are now known as growing
+        takes "as" before a description, so it cannot be followed by "with."
+    - text: is chiefly remembered now
       reason: >-
-        uses an infinitive after "credit" and "known as" where "known to" is needed.
+        takes "for" before an achievement, so it cannot be followed by "with."
   solution: >-
-    A person is credited with an achievement; an achievement is credited to a person. The subject here is the person. Both "identifying" and "having identified" are acceptable, so check the second idiom too.
+    A person is credited with an achievement, is remembered for it, is regarded as having made it, or is believed to have made it. The preposition "with" is not underlined, so it decides which verb can stand before it.
 
 - id: redundant-rise
   difficulty: 0.0
   stem: >-
-    After a poor harvest in the highlands, the wholesale price of green coffee <u>rose by an increase of more than 30 percent, and it</u> forced several small roasters to suspend their subscriptions.
+    After a poor harvest in the highlands, the wholesale price of green coffee <u>rose by more than 30 percent, this increase</u> forced several small roasters to suspend their subscriptions.
   key:
     text: rose by more than 30 percent, an increase that
     reason: >-
@@ -105,23 +105,23 @@
   distractors:
     - original: true
       reason: >-
-        says the same thing twice: a price does not rise by an increase.
-    - text: increased upward by more than 30 percent and
-      reason: >-
-        adds "upward" to a verb that already means going up.
+        states the rise once but begins a second sentence after a mere comma.
     - text: rose by an increase of over 30 percent, which
       reason: >-
-        shortens "more than" but keeps the doubling of "rose" and "increase."
-    - text: rose higher by more than 30 percent or above, and it
+        states the same change twice, first in "rose" and then in "an increase."
+    - text: rose by more than 30 percent higher, an increase that
       reason: >-
-        doubles "rose" with "higher" and "more than" with "or above."
+        has a sound modifier, but "higher" repeats what "rose" has already said.
+    - text: that rose by more than 30 percent, an increase that
+      reason: >-
+        avoids repetition but puts "rose" in a "that" clause, leaving "price" with no main verb.
   solution: >-
-    Watch for two words that do one job. "Rose," "increase," "higher," and "upward" each carry the whole idea, so one clause needs only one of them. Using "an increase" after the comma is different: it supplies a noun for the next clause to describe.
+    Watch for two words that do one job. "Rose," "increase," and "higher" each carry the whole idea, so one clause needs only one of them. Using "an increase" after the comma is different: it supplies a noun for the next clause to describe.
 
 - id: whether-not-if
   difficulty: 0.3
   stem: >-
-    The trustees have not yet settled the question of <u>if the college should sell its farmland or to lease it</u> to a company that builds solar arrays.
+    The trustees have not yet settled the question of <u>whether to sell the college's farmland or leasing it</u> to a company that builds solar arrays.
   key:
     text: whether the college should sell its farmland or lease it
     reason: >-
@@ -129,16 +129,16 @@
   distractors:
     - original: true
       reason: >-
-        uses "if" after a preposition and pairs "sell" with "to lease."
+        uses "whether" correctly but pairs an infinitive with an "-ing" form.
     - text: if the college should sell its farmland or lease it
       reason: >-
         balances the verbs, but an "if" clause cannot be the object of "of."
     - text: whether the college should sell its farmland or to lease it
       reason: >-
         chooses "whether" but produces "should to lease."
-    - text: whether or not the college's farmland should be sold or leasing it
+    - text: whether the college's farmland should be sold or lease it
       reason: >-
-        adds a needless "or not" to two stated options and pairs "be sold" with "leasing."
+        makes "farmland" the subject, so that the land would have to lease itself.
   solution: >-
     Use "whether" to introduce alternatives, and always after a preposition; keep "if" for conditions. Then make sure that the two alternatives joined by "or" have the same form.
 
@@ -156,13 +156,13 @@
         omits "that," leaving the result spliced on with a comma.
     - text: so badly, and the pages have been so stained by seawater, as to read
       reason: >-
-        makes the ink and the pages the ones doing the reading.
-    - text: badly enough, and the pages have been so stained by seawater, so scholars can read
+        uses "so ... as to," which makes the ink and the pages do the reading.
+    - text: badly, and the pages have also been stained by seawater, therefore scholars can read
       reason: >-
-        opens with "enough" and "so" and completes neither.
-    - text: so badly, and the pages have been stained by seawater to such a degree, for scholars to read
+        drops "so" and then joins the result with "therefore," which is not a conjunction.
+    - text: too badly, and the pages have been too stained by seawater, for scholars to read
       reason: >-
-        closes "so" and "such" with "for ... to," the ending that belongs to "enough" or "too."
+        uses "too ... for" correctly in itself, but with "only" it says that reading so little is impossible.
   solution: >-
     "So" plus an adjective or adverb promises a "that" clause stating the result. Two "so" phrases may share one such clause. "So ... as to" works only when the subject of the sentence also performs the second action.
 
@@ -201,16 +201,16 @@
   distractors:
     - original: true
       reason: >-
-        uses "estimated at," which takes a figure, before the verb form "being."
-    - text: have been estimated as being at least twenty thousand years old, which make them
-      reason: >-
-        uses "estimated as being" and gives "which" a plural verb with no sensible antecedent.
-    - text: has been estimated to be at least twenty thousand years old, making them
-      reason: >-
-        has the right idiom but matches the verb to "cave" instead of "handprints."
+        uses "estimated at," which takes a figure, before "being" and an adjective phrase.
     - text: have been estimated to be at least twenty thousand years ago, making them
       reason: >-
         says that the handprints are "years ago," a phrase that dates events and cannot describe objects.
+    - text: has been estimated to be at least twenty thousand years old, making them
+      reason: >-
+        has the right idiom but matches "has" to "cave" instead of to "handprints."
+    - text: are estimated to be at least twenty thousand years old, this makes them
+      reason: >-
+        has the right idiom but adds a second sentence with only a comma.
   solution: >-
     A quantity is "estimated at" a figure, but a thing is "estimated to be" so many years old. After settling the idiom, check the remaining choices for agreement and sense.
 
@@ -229,38 +229,38 @@
     - text: The publisher decided to delay the atlas not because of any error in the maps but because of
       reason: >-
         puts the preposition "because of" before the full clause that follows the underline.
-    - text: The decision of the publisher to delay the atlas was not due to any error in the maps but
+    - text: The publisher decided to delay the atlas not on account of any error in the maps but owing to
       reason: >-
-        sets "due to any error" against a bare clause, with no word to mark it as the cause.
-    - text: The publisher did not decide to delay the atlas because of any error in the maps, but rather that
+        balances two prepositions, but "owing to" cannot introduce the clause that follows the underline.
+    - text: The publisher's decision to delay the atlas, not because the maps had errors but because
       reason: >-
-        sets "because of" against a "that" clause, as though the publisher had decided that the names had changed.
+        balances two "because" clauses but gives the subject, "decision," no verb.
   solution: >-
     "Because" explains an action, so it works best with a verb such as "decided." The words after the underline form a clause, which means the second half must be "because," and the first half should match it.
 
 - id: distinguish-between
   difficulty: 1.1
   stem: >-
-    Without the aid of laboratory instruments, even experienced buyers find it difficult to distinguish <u>between pearls grown in fresh water from those grown in the sea</u>.
+    Without the aid of laboratory instruments, even experienced buyers find it difficult to <u>distinguish between freshwater pearls</u> from those grown in the sea.
   key:
-    text: pearls grown in fresh water from those grown in the sea
+    text: distinguish the pearls grown in lakes and rivers
     reason: >-
-      uses "distinguish X from Y" and the plural "those" for "pearls."
+      sets up the later "from" with "distinguish" and supplies a plural noun for "those."
   distractors:
     - original: true
       reason: >-
-        blends two idioms into "between X from Y."
-    - text: between pearls grown in fresh water and that which is grown in the sea
+        adds "between," which must be completed by "and" and not by the "from" that follows.
+    - text: distinguish a pearl grown in fresh water
       reason: >-
-        gets "between X and Y" right but uses the singular "that which is" for the plural "pearls."
-    - text: between pearls grown in fresh water or in the sea
+        has the right pattern but leaves the plural "those" with only the singular "pearl" to replace.
+    - text: tell the difference between freshwater pearls
       reason: >-
-        pairs "between" with "or" and names only one group of pearls.
-    - text: pearls grown in fresh water from that grown in the sea
+        is natural in itself, but "the difference between" needs "and" before the second kind.
+    - text: recognize the pearls grown in fresh water
       reason: >-
-        uses the singular "that" for the plural "pearls."
+        uses "recognize," which does not take "from" to separate one kind from another.
   solution: >-
-    Two patterns are correct: "distinguish X from Y" and "distinguish between X and Y." Because either will do, that split eliminates only the blends. The survivors must be separated by their smaller words.
+    Two patterns are correct: "distinguish X from Y" and "distinguish between X and Y." The "from" after the underline has already chosen the first, and "those" requires a plural noun before it.
 
 - id: quarry-mineral
   difficulty: 1.9
@@ -280,8 +280,8 @@
     - text: The discovery of the mineral, long assumed to form only in meteorites in a limestone quarry, prompted
       reason: >-
         moves the quarry inside the old assumption, as though the meteorites had been thought to lie there.
-    - text: The mineral, long assumed to form only in meteorites, whose discovery in a limestone quarry has been prompting the
+    - text: The mineral, long assumed to form only in meteorites, was found in a limestone quarry that prompted
       reason: >-
-        leaves "the mineral" with no main verb and puts "whose" beside "meteorites."
+        says correctly that the mineral was found but makes the quarry the thing that prompted the geologists.
   solution: >-
     A sentence can be grammatical and still be nonsense. Reduce each choice to its subject and verb and ask whether that subject can do that thing. Minerals form and are found; discoveries prompt.

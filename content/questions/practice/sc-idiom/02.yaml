@@ -25,7 +25,7 @@
 - id: regard-as
   difficulty: 0.1
   stem: >-
-    Although her contemporaries <u>regarded Lena Forsk to be a gifted amateur at best, critics now consider her</u> one of the finest landscape painters of her generation.
+    Although her contemporaries <u>regarded Lena Forsk as at best a gifted amateur, critics now regard her</u> one of the finest landscape painters of her generation.
   key:
     text: regarded Lena Forsk as at best a gifted amateur, critics now consider her
     reason: >-
@@ -33,42 +33,42 @@
   distractors:
     - original: true
       reason: >-
-        follows "regarded" with "to be" instead of "as."
+        uses the idiom correctly once but omits "as" after the second "regard."
     - text: regarded Lena Forsk to be a gifted amateur at best, critics now view her as
       reason: >-
-        uses "view as" correctly but keeps "regarded to be."
+        uses "view as" correctly but follows "regarded" with "to be" instead of "as."
     - text: regarded Lena Forsk as a gifted amateur at best, but critics now consider her
       reason: >-
         has the right idioms but uses both "although" and "but," leaving no main clause.
-    - text: thought of Lena Forsk to be at best a gifted amateur, critics now see her
+    - text: considered Lena Forsk at best a gifted amateur, critics now think of her
       reason: >-
-        omits the "as" that both "thought of" and "see" require.
+        uses "consider" correctly, but "think of her" needs "as" before the description that follows.
   solution: >-
     "Regard," "view," "see," and "think of" all take "as" before the description; "consider" needs nothing. After checking the idioms, reread from the first word: a sentence that begins with "although" must not add "but."
 
 - id: attribute-to
   difficulty: 0.3
   stem: >-
-    Agronomists <u>attribute the unusual sweetness of the valley's onions to its soil, which is so low in sulfur that</u> the bulbs develop little of the compound that stings the eyes.
+    Agronomists <u>attribute the unusual sweetness of the valley's onions</u> to its soil, which is so low in sulfur that the bulbs develop little of the compound that stings the eyes.
   key:
     original: true
     reason: >-
-      uses "attribute X to Y" and completes "so low" with "that."
+      names the effect after "attribute," so that "to its soil" supplies the cause.
   distractors:
-    - text: attribute the unusual sweetness of the valley's onions as due to its soil, which is so low in sulfur that
+    - text: explain the unusual sweetness of the valley's onions
       reason: >-
-        replaces the simple "to" with "as due to."
-    - text: attribute the valley's soil with the unusual sweetness of its onions, so low in sulfur that
+        reads with the following words as though the agronomists were explaining something to the soil.
+    - text: associate the sweetness of the valley's onions
       reason: >-
-        borrows the pattern of "credit ... with," which "attribute" does not share.
-    - text: attribute the valley's soil to the unusual sweetness of its onions, which is so low in sulfur that
+        uses "associate," which takes "with" and cannot be followed by "to its soil."
+    - text: account for the sweetness of the valley's onions
       reason: >-
-        has the right preposition but reverses cause and effect.
-    - text: attribute the unusual sweetness of the valley's onions to its soil, which is so low in sulfur, and
+        uses "account for," which introduces a cause with "by" and not with "to."
+    - text: say that the sweetness of the valley's onions results
       reason: >-
-        leaves "so low" without the "that" clause that should give its result.
+        uses "results," which needs "from" before a cause.
   solution: >-
-    One attributes an effect to its cause. The effect is the sweetness and the cause is the soil, so they must appear in that order. A choice can contain the right words and still say the wrong thing.
+    One attributes an effect to its cause. The effect is the sweetness and the cause is the soil, so they must appear in that order. The other verbs are sound in themselves, but none of them fits the "to" after the underline.
 
 - id: obsolete-canal
   difficulty: -0.5
@@ -105,16 +105,16 @@
   distractors:
     - original: true
       reason: >-
-        states the same doubt three times, with "possibility," "might," and "perhaps."
+        expresses the same uncertainty three times, in "possibility," "might," and "perhaps."
     - text: possibility for the dam to fail if subjected to
       reason: >-
         uses "possibility for ... to," which suggests an opportunity and is not the idiom for a risk.
-    - text: possibility that the dam might perhaps fail if subject of
+    - text: chance that the dam may possibly fail if it is subjected to
       reason: >-
-        keeps the triple hedge and uses "subject of" for "subjected to."
-    - text: possible chance of the dam's failure if it subjects to
+        changes the words but still piles "may" and "possibly" on top of "chance."
+    - text: possibility that the dam will fail when subjecting it to
       reason: >-
-        doubles "chance" with "possible" and uses the active "subjects" with no object.
+        states the uncertainty once, but the active "subjecting" makes the dam inflict the earthquake.
   solution: >-
     "Possibility," "chance," "may," "might," and "perhaps" all say that something is uncertain, and one of them is enough. Since the sentence is committed to "there is a," keep the noun and follow it with a plain "that" clause.
 
@@ -145,7 +145,7 @@
 - id: economic-economical
   difficulty: 1.0
   stem: >-
-    The mayor defended the smaller buses as <u>the most economic way of serving outlying districts, where the amount of riders is</u> too low to fill a standard vehicle.
+    The mayor defended the smaller buses as <u>the most economic way to serve outlying districts, where the number of riders is</u> too low to fill a standard vehicle.
   key:
     text: the most economical way to serve outlying districts, where the number of riders is
     reason: >-
@@ -153,16 +153,16 @@
   distractors:
     - original: true
       reason: >-
-        uses "amount" for riders, who are counted, and "economic" where "thrifty" is meant.
+        counts the riders correctly but uses "economic," which does not mean "thrifty."
     - text: the most economical way of serving outlying districts, where the amount of riders is
       reason: >-
-        chooses the right adjective but keeps "amount" with a plural noun.
-    - text: the most economic way to serve outlying districts, where the riders are
+        chooses the right adjective but uses "amount" with a plural noun.
+    - text: the most economical way of serving outlying districts, where riders are
       reason: >-
-        says that the riders themselves are too low.
-    - text: the most economical way to serve outlying districts, whose number of riders are
+        has the right adjective but says that the riders themselves are "too low."
+    - text: the most economical way of serving outlying districts, the number of riders there is
       reason: >-
-        gives the singular "number" the plural verb "are."
+        chooses the right words but joins a second sentence with only a comma.
   solution: >-
     "Economic" means "having to do with the economy," while "economical" means "costing little." "Way of serving" and "way to serve" are both correct, so ignore that split. The words after the underline, "too low," must describe a number.
 
@@ -175,25 +175,25 @@
     reason: >-
       uses "aimed at" with an "-ing" form, "persuade" with an infinitive, and matching verbs around "rather than."
   distractors:
-    - text: aimed to persuade landlords into insulating their buildings rather than pass
-      reason: >-
-        uses "aimed to" after a noun and sets "pass" against "insulating."
-    - text: with the aim to persuade landlords that they insulate their buildings instead of passing
-      reason: >-
-        uses "the aim to" for "the aim of" and a "that" clause for an action being urged.
     - text: aimed at persuading landlords to insulate their buildings instead of pass
       reason: >-
         follows the preposition "of" with a bare verb.
-    - text: aiming at the persuasion of landlords for insulating their buildings rather than passing
+    - text: aimed at persuading landlords into insulating their buildings rather than pass
       reason: >-
-        turns the verb into a noun and attaches "for insulating," which "persuasion" does not take.
+        follows "persuade" with "into" and sets "insulating" against the bare verb "pass."
+    - text: with the aim to persuade landlords to insulate their buildings rather than pass
+      reason: >-
+        has a sound ending, but the noun "aim" takes "of persuading" in this phrase.
+    - text: aimed at persuading landlords to insulate their buildings rather than charge
+      reason: >-
+        has sound idioms, but "charge" cannot go with the later words "on to their tenants."
   solution: >-
     A measure is aimed at doing something, and one persuades someone to do something. "Rather than" can join two bare verbs, as in "insulate rather than pass," but "instead of" must be followed by a noun or an "-ing" form.
 
 - id: undisclosed-fee
   difficulty: 1.8
   stem: >-
-    Under the new rule, a lender that <u>fails to disclose a fee is required that it refund the fee, whether or not the borrower was misled or not</u> by the omission.
+    Under the new rule, a lender that <u>fails to disclose a fee is required to refund it, whether or not the borrower was misled or not</u> by the omission.
   key:
     text: fails to disclose a fee is required to refund it, whether or not the borrower was misled
     reason: >-
@@ -201,23 +201,23 @@
   distractors:
     - original: true
       reason: >-
-        follows the passive "is required" with a "that" clause and repeats "or not."
-    - text: fails in disclosing a fee is required that it be refunded, whether or not the borrower was misled
-      reason: >-
-        uses "fails in disclosing" for a simple omission and keeps "is required that."
+        uses "is required to" correctly but states "or not" twice.
     - text: fails to disclose a fee requires refunding it, regardless of whether the borrower was misled
       reason: >-
         uses the active "requires," so that the lender imposes the duty instead of bearing it.
     - text: fails to disclose a fee is required to refund it, regardless that the borrower was misled
       reason: >-
         uses the nonstandard "regardless that" and asserts that the borrower was misled instead of leaving it open.
+    - text: fails to disclose a fee is required that it refund it, whether or not the borrower was misled
+      reason: >-
+        follows the passive "is required" with a "that" clause, which only the active verb can take.
   solution: >-
     A rule requires that a lender refund a fee, but a lender is required to refund it. "Whether or not" is correct here, not wordy, because it means "in either case"; it simply must not be followed by a second "or not."
 
 - id: potato-origins
   difficulty: 1.2
   stem: >-
-    The potato, <u>a native to the Andes, was not introduced in Europe until the sixteenth century, and another two hundred years passed until</u> it was widely grown there as food.
+    The potato, <u>which is native to the Andes, was not brought to Europe until the sixteenth century, another two hundred years passed before</u> it was widely grown there as food.
   key:
     text: which is native to the Andes, was not brought to Europe until the sixteenth century, and some two hundred years passed before
     reason: >-
@@ -225,23 +225,23 @@
   distractors:
     - original: true
       reason: >-
-        blends "a native of" with "native to" and uses "until" where "passed" calls for "before."
+        has both idioms right but drops "and," joining two sentences with a comma.
     - text: a native to the Andes, was not brought to Europe until the sixteenth century, and some two hundred years passed before
       reason: >-
-        repairs the ending but keeps "a native to."
-    - text: native of the Andes, not brought to Europe until the sixteenth century, and some two hundred years passed before
+        has a sound ending, but the noun "a native" takes "of" and not "to."
+    - text: a native of the Andes that was not brought to Europe until the sixteenth century, and two hundred years passed before
       reason: >-
-        drops "was," leaving "the potato" without a main verb.
-    - text: which is native to the Andes, was not brought to Europe until the sixteenth century, passing some two hundred years until
+        has both idioms right but puts the first verb in a "that" clause, leaving "potato" without one.
+    - text: a native of the Andes, was not brought to Europe until the sixteenth century, passing two hundred years until
       reason: >-
-        has the potato itself passing the years.
+        uses "a native of" correctly but makes the potato pass the years and uses "until" for "before."
   solution: >-
-    The noun takes "of" (a native of the Andes), and the adjective takes "to" (native to the Andes). A stretch of time passes before something happens. When two choices have both idioms right, look for the one that has lost its verb.
+    The noun takes "of" (a native of the Andes), and the adjective takes "to" (native to the Andes). A stretch of time passes before something happens. When several choices have both idioms right, eliminate any that has lost a verb or a conjunction.
 
 - id: enough-to
   difficulty: 0.4
   stem: >-
-    The ice on the lake is seldom <u>thick enough so that it supports trucks before January, which means supplies must</u> be flown to the mine during the first months of winter.
+    The ice on the lake is seldom <u>thick enough so that it supports trucks before January, so supplies must</u> be flown to the mine during the first months of winter.
   key:
     text: thick enough to support trucks before January, so supplies must
     reason: >-
@@ -249,16 +249,16 @@
   distractors:
     - original: true
       reason: >-
-        completes "enough" with "so that" and uses "which" for a whole clause.
-    - text: thick enough so as to support trucks before January, so supplies must
-      reason: >-
-        blends "enough to" with "so ... as to."
-    - text: so thick to support trucks before January, and so supplies must
-      reason: >-
-        follows "so thick" with a bare infinitive, omitting "as."
+        splices "enough" to "so that," mixing two frames for degree.
     - text: too thick to support trucks before January, so supplies must
       reason: >-
         is a real idiom with the wrong meaning, implying that thickness keeps ice from bearing weight.
+    - text: thick enough to support trucks before January, therefore supplies must
+      reason: >-
+        completes "enough" correctly but joins two sentences with the adverb "therefore."
+    - text: thick enough to support trucks before January, yet supplies must
+      reason: >-
+        completes "enough" correctly but presents the need to fly supplies as a contrast instead of a result.
   solution: >-
     Three frames express degree: "enough to do," "so ... that it does," and "too ... to do." They cannot be spliced together, and they are not interchangeable, since "too" means that the result is prevented. Thicker ice bears more, so "enough" is the word.
 
@@ -277,11 +277,11 @@
     - text: Because the drug lowers blood pressure reliably, it is seldom prescribed, although
       reason: >-
         reverses the logic, making the drug's reliability the reason for avoiding it.
-    - text: The drug, which lowers blood pressure reliably but is seldom prescribed, because
-      reason: >-
-        has the right connections but leaves "the drug" without a main verb.
     - text: The drug lowers blood pressure reliably, but it is seldom prescribed, so that
       reason: >-
         makes the dosing schedule a result of the drug's unpopularity.
+    - text: Although the drug lowers blood pressure reliably, it is seldom prescribed, due to
+      reason: >-
+        marks the concession correctly, but "due to" cannot introduce the clause that follows.
   solution: >-
     Work out how the three facts relate before reading the choices. The drug works; surprisingly, it is little used; the reason is that it is hard to take. That calls for a word of contrast followed by a word of cause.

@@ -40,40 +40,40 @@
     - text: instruments, such as a compass, a measuring tape, and a clinometer,
       reason: >-
         uses "such as," which introduces examples, for a list that names all three.
-    - text: instruments; being a compass, a measuring tape, and a clinometer, which are
+    - text: 'instruments: a compass, a measuring tape, and a clinometer, it is'
       reason: >-
-        follows a semicolon with a fragment and says that all three measure slopes.
+        uses the colon correctly but adds a complete sentence to the list with only a comma.
   solution: >-
     A colon follows a complete clause and delivers what that clause has announced; what comes after it need not be a sentence. A semicolon needs a full sentence on both sides. The closing description fits only the clinometer, so its verb is singular.
 
 - id: mistaken-for
   difficulty: 0.0
   stem: >-
-    Because of its black and yellow stripes, the harmless hoverfly is often <u>mistaken as a wasp, a resemblance that discourages birds to eat</u> it.
+    Because of its black and yellow stripes, the harmless hoverfly is often <u>mistaken as a wasp, an error that discourages birds</u> from eating it.
   key:
-    text: mistaken for a wasp, an error that discourages birds from eating
+    text: mistaken for a wasp, an error that discourages birds
     reason: >-
       uses "mistaken for" and "discourages from."
   distractors:
     - original: true
       reason: >-
-        uses "as" after "mistaken" and an infinitive after "discourages."
-    - text: mistaken as a wasp, an error that discourages birds from eating
+        has a verb that takes "from," but the idiom is "mistaken for," not "mistaken as."
+    - text: mistaken for a wasp, an error that makes birds wary
       reason: >-
-        corrects the second idiom but keeps "mistaken as."
-    - text: mistaken for a wasp, an error that discourages birds to eat
+        has the first idiom right, but "wary" takes "of" and not "from."
+    - text: confused with a wasp, so that birds are reluctant
       reason: >-
-        gives "discourages" the pattern that belongs to "encourages."
-    - text: mistaken to be a wasp, so birds are discouraged to eat
+        begins acceptably, but "reluctant" needs "to eat" and cannot take "from eating."
+    - text: taken for a wasp, an error that warns birds
       reason: >-
-        uses infinitives after both verbs, and neither takes one.
+        begins acceptably, but "warn" takes "against," and an error cannot give a warning.
   solution: >-
     One thing is mistaken for another. "Encourage" and "discourage" look like a matched pair but take different patterns: encourage someone to act, discourage someone from acting. Check each idiom separately, since some choices repair only one of them.
 
 - id: being-wordy
   difficulty: 0.3
   stem: >-
-    <u>Being that the mountain pass is closed from November to April, therefore the</u> villages beyond it must lay in five months' supply of fuel every autumn.
+    <u>Being that the mountain pass is closed from November to April, the</u> villages beyond it must lay in five months' supply of fuel every autumn.
   key:
     text: Because the mountain pass is closed from November to April, the
     reason: >-
@@ -81,16 +81,16 @@
   distractors:
     - original: true
       reason: >-
-        uses the nonstandard "being that" and then repeats the idea of cause with "therefore."
-    - text: Being closed from November to April, the mountain pass's
-      reason: >-
-        makes "villages" the subject, so that they are what is closed.
-    - text: Because of the mountain pass is closed from November to April, the
-      reason: >-
-        puts a full clause after the preposition "because of."
+        states the cause once but uses "being that," which is not a standard conjunction.
     - text: The mountain pass is closed from November to April, therefore the
       reason: >-
         joins two sentences with a comma and the adverb "therefore."
+    - text: Although the mountain pass is closed from November to April, the
+      reason: >-
+        is grammatical but presents the closing as a contrast, although it is the reason for storing fuel.
+    - text: Because the mountain pass is closed from November to April, and the
+      reason: >-
+        has the right conjunction, but "and" extends the clause and leaves no main clause.
   solution: >-
     A cause that is stated as a clause is introduced by "because" or "since." One such word is enough. "Therefore" can express the same relation, but it is not a conjunction, so it needs a semicolon or a period before it.
 
@@ -106,22 +106,22 @@
     - text: resulted in a decade in which the region's population grew by a third while its hospitals added
       reason: >-
         uses "resulted in," making the shortage the cause of the population's growth.
+    - text: resulted from a decade in which the region's population grew to a third while its hospitals added
+      reason: >-
+        introduces the cause correctly, but "grew to a third" names a final level instead of the size of the change.
     - text: was a result from a decade when the region's population grew by a third while its hospitals added
       reason: >-
-        follows the noun "result" with "from" instead of "of."
-    - text: resulted from a decade in which the region's population grew to a third while its hospitals adding
+        gives the noun "result" the preposition "from," which belongs to the verb; the noun takes "of."
+    - text: led to a decade in which the region's population grew by a third while its hospitals added
       reason: >-
-        says that the population grew "to" a third and leaves "hospitals" with no finite verb.
-    - text: resulted because of a decade when the region's population grew by a third, and its hospitals adding
-      reason: >-
-        states the cause twice in "resulted because of" and ends with a fragment.
+        is idiomatic but reverses cause and effect, so that the shortage makes the population grow.
   solution: >-
     An effect results from its cause, and a cause results in its effect. Both phrases are idiomatic, so only the meaning can decide. A shortage of beds does not make a population grow; it is the outcome, and "from" is needed.
 
 - id: grading-apples
   difficulty: 1.0
   stem: >-
-    The growers' association began grading its members' apples <u>as a means to reassure distant buyers and in the hope to command</u> higher prices in city markets.
+    The growers' association began grading its members' apples <u>as a means of reassuring distant buyers and in the hope to command</u> higher prices in city markets.
   key:
     text: as a means of reassuring distant buyers and in the hope of commanding
     reason: >-
@@ -129,16 +129,16 @@
   distractors:
     - original: true
       reason: >-
-        follows "in the hope" with an infinitive, a pattern that belongs to the verb "hope."
-    - text: as a means for the reassurance of distant buyers and in the hope to command
-      reason: >-
-        keeps "in the hope to" and makes the first phrase clumsier.
+        has the first idiom right but follows "in the hope" with an infinitive.
     - text: by means of reassuring distant buyers and in hopes of commanding
       reason: >-
         uses "by means of," making reassurance the method of grading instead of its purpose.
-    - text: for reassuring distant buyers and hoping that they command
+    - text: in order to reassure distant buyers and with the hope of commanding them
       reason: >-
-        uses "for" to state a purpose and leaves "they" pointing to the buyers.
+        states both purposes, but "commanding them" leaves "higher prices" with no verb to govern it.
+    - text: by means of reassuring distant buyers and of commanding
+      reason: >-
+        matches the two phrases but presents both goals as the method of grading.
   solution: >-
     "As a means of" introduces a goal, while "by means of" introduces a method. The verb "hope" takes an infinitive, but the phrase "in the hope" takes "of" or "that." Both halves of the underline give reasons for the grading.
 
@@ -177,23 +177,23 @@
   distractors:
     - text: So was the demand for the first edition of the almanac that the printer, who had expected to sell
       reason: >-
-        uses "so" with no adjective for it to modify.
-    - text: The demand for the first edition of the almanac was so great, the printer, who had expected selling
+        uses "so" with no adjective for it to modify; before a noun, the pattern needs "such."
+    - text: So great was the demand for the first edition of the almanac, the printer, who had expected to sell
       reason: >-
-        omits "that" and follows "expected" with an "-ing" form.
-    - text: Such was the demand for the first edition of the almanac as the printer, expecting to sell
+        uses "so great" correctly but omits the "that" needed to introduce the result.
+    - text: Such was the demand for the first edition of the almanac that the printer had expected to sell
       reason: >-
-        completes "such" with "as," which cannot introduce a result clause.
-    - text: There was such a demand for the first edition of the almanac, so the printer, with the expectation to sell
+        makes the expectation the result and leaves "was obliged" with no subject.
+    - text: The demand for the first edition of the almanac was such as the printer, expecting to sell
       reason: >-
-        answers "such" with "so" and uses "expectation to" for "expectation of."
+        follows "such" with "as," which introduces examples and cannot introduce a result.
   solution: >-
     "Such was the demand that ..." is a formal equivalent of "The demand was so great that ...." "Such" goes with a noun and "so" with an adjective, and both are completed by "that." An unusual word order is not an error.
 
 - id: doubt-that
   difficulty: 1.1
   stem: >-
-    Few geologists now <u>doubt whether the valley was carved by a single flood, but there is little agreement of where</u> the water came from.
+    Few geologists now <u>doubt whether the valley was carved by one flood, but there is little agreement about where</u> the water came from.
   key:
     text: doubt that the valley was carved by a single flood, but there is little agreement about where
     reason: >-
@@ -201,16 +201,16 @@
   distractors:
     - original: true
       reason: >-
-        uses "whether" although the doubt is denied, and follows "agreement" with "of."
+        has the second idiom right but uses "whether" for a doubt that "few" denies.
     - text: doubt that the valley was carved by a single flood, but there is little agreement of where
       reason: >-
-        corrects the first idiom but keeps "agreement of."
-    - text: doubt about the valley being carved by a single flood, but they hardly agree where
+        has the first idiom right but uses "agreement of" where a topic needs "about" or "on."
+    - text: doubt that the valley was carved by a single flood, but few of them agree with where
       reason: >-
-        puts "about" after the verb "doubt" and loses the past time of the flood.
-    - text: have doubts of the valley as carved by a single flood, but few agree with where
+        has the first idiom right but uses "agree with," which takes a person or an opinion.
+    - text: doubt that the valley was carved by a single flood, however they disagree about where
       reason: >-
-        uses "doubts of ... as" and has geologists agreeing with a place.
+        has both idioms right but joins two sentences with a comma and "however."
   solution: >-
     Real uncertainty can take "doubt whether," but when the doubt is denied, as with "no one doubts" or "few doubt," the idiom is "doubt that." People agree with one another, but they agree on or about a question.
 
@@ -256,16 +256,16 @@
     - text: The reforestation program, whose goal is to plant ten million trees by 2040, an achievement that would
       reason: >-
         leaves "program" without a main verb.
-    - text: The reforestation program's goal intends ten million trees to be planted by 2040 and to
+    - text: The reforestation program hopes to plant ten million trees by 2040, this achievement would
       reason: >-
-        has the goal intending and leaves "to restore" with no clear doer.
+        gives "hopes" a subject that can hope but adds a second sentence with only a comma.
   solution: >-
     Check that the subject can do what the verb says. A program may aim or hope to plant trees, but a goal simply is to plant them. The error hides because "program," the noun nearest the verb, would make sense as its subject.
 
 - id: substitute-for
   difficulty: 2.0
   stem: >-
-    To cut the cost of its pastries without changing their texture, the bakery has <u>substituted butter with a blend of vegetable oils, it costs</u> about half as much per kilogram.
+    To cut the cost of its pastries without changing their texture, the bakery has <u>substituted butter with a blend of vegetable oils that costs</u> about half as much per kilogram.
   key:
     text: substituted for butter a blend of vegetable oils that costs
     reason: >-
@@ -273,15 +273,15 @@
   distractors:
     - original: true
       reason: >-
-        gives "substitute" the preposition "with," which belongs to "replace," and ends with a comma splice.
+        attaches the cost correctly but gives "substitute" the preposition that belongs to "replace."
     - text: substituted butter for a blend of vegetable oils, which costs
       reason: >-
         has the right preposition but says that butter, the costlier fat, is the new ingredient.
-    - text: replaced a blend of vegetable oils for butter, which costs
-      reason: >-
-        gives "replace" the preposition "for" and calls butter the cheaper fat.
     - text: substituted a blend of vegetable oils for butter, which costs
       reason: >-
         has the idiom right, but "which" now says that butter is cheaper, defeating the stated purpose.
+    - text: replaced butter with a blend of vegetable oils, it costs
+      reason: >-
+        uses "replace ... with" correctly but adds a second sentence with only a comma.
   solution: >-
     One substitutes the new for the old, or replaces the old with the new. The familiar order would put "butter" next to "costs about half as much," which contradicts the aim of saving money. Moving "for butter" forward is unusual but correct.

@@ -34,22 +34,22 @@
     - text: worked for only a few weeks, a lasting connection was not to be made
       reason: >-
         joins two sentences with a comma alone.
-    - text: working for only a few weeks, and a lasting connection was not to be made
-      reason: >-
-        gives "cable" no main verb before "and" begins a new clause.
     - text: worked for only a few weeks; with a lasting connection not being made
       reason: >-
         follows the semicolon with a phrase instead of a sentence.
-    - text: which worked for only a few weeks, with a lasting connection not being made
+    - text: worked for only a few weeks, however, a lasting connection was not established
       reason: >-
-        contains no main verb at all.
+        adds "however," an adverb that cannot join two sentences when only commas surround it.
+    - text: which worked for only a few weeks, and no lasting connection was made
+      reason: >-
+        puts "worked" in a "which" clause, so that "cable" has no main verb.
   solution: >-
     Test a semicolon by replacing it with a period. Each side should then stand as a sentence with its own subject and finite verb. "Completed" in the fixed part is only a modifier, so the underline must supply the verb for "cable."
 
 - id: so-as-to-purpose
   difficulty: 0.6
   stem: >-
-    The museum keeps the lights in its textile gallery dim <u>so as not to fade, and visitors are forbidden from use of</u> flash photography for the same reason.
+    The museum keeps the lights in its textile gallery dim <u>so as not to fade, and it prohibits visitors from using</u> flash photography for the same reason.
   key:
     text: so that the dyes will not fade, and it forbids visitors to use
     reason: >-
@@ -57,16 +57,16 @@
   distractors:
     - original: true
       reason: >-
-        says that the museum is trying not to fade and garbles the pattern after "forbidden."
+        has a sound second clause, but "so as not to fade" says that the museum would fade.
     - text: so as not to fade, and visitors are forbidden to use
       reason: >-
-        corrects the second idiom, but it is still the museum that might fade.
-    - text: so the dyes not fade, and visitors are forbidden to use
+        uses "forbidden to" correctly, but it is still the museum that might fade.
+    - text: so that the dyes will not fade, and it prohibits visitors to use
       reason: >-
-        leaves out the helping verb that "not fade" needs.
-    - text: in order not to fade the dyes, and visitors are forbidden that they use
+        gives "fade" its own subject but follows "prohibits" with an infinitive instead of "from."
+    - text: in order not to be faded, and it bans the use of
       reason: >-
-        follows "forbidden" with a "that" clause.
+        changes the wording, but the purpose phrase still borrows "the museum" as its subject.
   solution: >-
     "So as to" and "in order to" have no subject of their own and borrow the subject of the sentence. When the purpose concerns something else, here the dyes, use "so that" with a full clause.
 
@@ -97,7 +97,7 @@
 - id: in-danger-of
   difficulty: 0.4
   stem: >-
-    Unless the dunes are stabilized, the coast road is <u>in danger to be buried by sand, and several houses are at risk to collapse</u> into the sea within a decade.
+    Unless the dunes are stabilized, the coast road is <u>in danger of being buried by sand, and several houses are at risk to collapse</u> into the sea within a decade.
   key:
     text: in danger of being buried by sand, and several houses may fall
     reason: >-
@@ -105,16 +105,16 @@
   distractors:
     - original: true
       reason: >-
-        follows both "in danger" and "at risk" with infinitives.
+        has the first idiom right but follows "at risk" with an infinitive.
     - text: in danger to be buried by sand, and several houses are at risk of collapsing
       reason: >-
-        repairs the second phrase but not the first.
+        uses "at risk of" correctly but follows "in danger" with an infinitive.
     - text: in danger of burying by sand, and several houses are at risk of collapsing
       reason: >-
         uses the active "burying," though the road would be buried.
-    - text: a danger of being buried by sand, and several houses are at risk to collapse
+    - text: likely to be buried by sand, several houses are at risk of collapsing
       reason: >-
-        calls the road itself a danger and keeps "at risk to."
+        has both idioms right but drops "and," joining two sentences with a comma.
   solution: >-
     "In danger" and "at risk" both take "of" plus an "-ing" form, although the similar word "likely" takes an infinitive. Once the preposition is right, check the voice: sand buries the road, so the road is in danger of being buried.
 
@@ -127,25 +127,25 @@
     reason: >-
       uses "in that" to specify the respect in which the dialect is unusual and adds a modifying phrase.
   distractors:
-    - text: because of having no separate word for "yes," its speakers instead repeat
-      reason: >-
-        attaches a complete sentence with only a comma.
     - text: in having no separate word for "yes," instead its speakers repeat
       reason: >-
         opens acceptably but uses the adverb "instead" to join two sentences.
-    - text: in which it has no separate word for "yes," and instead its speakers repeat
+    - text: in that it has no separate word for "yes," its speakers instead repeat
       reason: >-
-        uses "in which" with no noun for "which" to refer to.
-    - text: for it having no separate word for "yes"; instead, its speakers repeating
+        uses "in that" correctly, but the finite "repeat" makes a second sentence after a comma.
+    - text: in which it has no separate word for "yes," its speakers instead repeating
       reason: >-
-        follows the semicolon with a fragment.
+        has a sound ending, but "in which" needs a noun before it and "unusual" is an adjective.
+    - text: in that it has no separate word for "yes," instead repeating
+      reason: >-
+        drops the speakers, so that the dialect does the repeating and "they" refers to no one.
   solution: >-
     "In that" means "in the respect that" and is correct, if formal. The ending of the original is also sound: a noun plus a participle, "its speakers repeating," can modify a clause. Changing the participle to "repeat" makes a new sentence, which a comma cannot attach.
 
 - id: checked-bag-fee
   difficulty: 1.0
   stem: >-
-    The airline's decision to charge for checked bags has had <u>the unintended consequence to slow boarding, on account of passengers now carry</u> more luggage into the cabin.
+    The airline's decision to charge for checked bags has had <u>the unintended consequence of slowing boarding, although passengers now carry</u> more luggage into the cabin.
   key:
     text: the unintended effect of slowing boarding, since passengers now bring
     reason: >-
@@ -153,16 +153,16 @@
   distractors:
     - original: true
       reason: >-
-        follows "consequence" with an infinitive and puts a clause after the preposition "on account of."
+        has the right idiom but presents the cause of the delay as a contrast to it.
     - text: the unintended consequence to slow boarding, because passengers now carry
       reason: >-
-        repairs the connector but keeps "consequence to slow."
-    - text: the unintended consequence of slow boarding, on account of passengers now carry
-      reason: >-
-        has an acceptable first half but still hangs a clause on a preposition.
+        has the right connector but follows "consequence" with an infinitive instead of "of."
     - text: the unintended consequence of slowing boarding, so that passengers now carry
       reason: >-
         reverses the logic, making the extra luggage a result of slow boarding.
+    - text: the unintended consequence of slowing boarding, passengers now bring
+      reason: >-
+        has the right idiom but attaches the explanation with only a comma.
   solution: >-
     "Decision" takes an infinitive, but "consequence" and "effect" take "of." After the idiom, follow the chain of cause: the fee leads passengers to carry more, and that slows boarding. The last clause gives a reason, so it needs "since" or "because."
 
@@ -199,18 +199,18 @@
     reason: >-
       uses "obliges ... to" for both duties and "compensate ... for" for the damage.
   distractors:
-    - text: to give notice to the other before it releases water from its dams and to compensate it of
+    - text: to give notice to the other before releasing water from its dams and to compensate it with
       reason: >-
-        follows "compensate" with "of."
-    - text: that it give notice to the other before it releases water from its dams and compensate it for
+        uses "compensate with," which makes the flood damage the payment instead of the loss.
+    - text: that it notify the other before releasing water from its dams and that it compensate it for
       reason: >-
-        follows "obliges each country" with a "that" clause.
-    - text: into giving notice to the other before it releases water from its dams and compensating for
+        has matching clauses, but "obliges each country" must be followed by an infinitive.
+    - text: to give notice to the other before releasing water from its dams and compensating it for
       reason: >-
-        uses "into," which goes with "pressure" or "trick" but not with "oblige."
-    - text: to give notice to the other before it releases water from its dams and compensating it with
+        pairs "compensating" with "releasing," so that notice is required but compensation is not.
+    - text: into notifying the other before releasing water from its dams and into compensating it for
       reason: >-
-        breaks the pair of infinitives and offers flood damage as the payment.
+        has matching phrases, but "oblige" takes an infinitive and not "into."
   solution: >-
     "Oblige," like "require" and "compel," takes an object and an infinitive. One compensates a person for a loss, and with money or goods. Changing the preposition changes the role of the noun that follows it.
 
@@ -226,22 +226,22 @@
     - original: true
       reason: >-
         says that the increase has grown, when it is the number that has grown.
-    - text: The number of deer in the suburbs have grown so rapidly that
-      reason: >-
-        removes the redundancy but gives "the number" a plural verb.
-    - text: The increase in the number of deer in the suburbs has been so rapid,
-      reason: >-
-        drops "that" and so splices two sentences together.
     - text: The deer in the suburbs have grown so rapidly that
       reason: >-
         is concise but says that the individual animals have become larger.
+    - text: The number of deer in the suburbs has grown rapidly, therefore
+      reason: >-
+        has the right subject but joins two sentences with the adverb "therefore."
+    - text: Although the number of deer in the suburbs has grown rapidly,
+      reason: >-
+        has the right subject but presents the hiring of hunters as a contrast instead of a result.
   solution: >-
     Ask exactly what has grown. It is not the increase, and it is not the deer themselves; it is their number. "Multiplied" expresses that idea in one word. Brevity helps only when the shorter sentence still means the right thing.
 
 - id: account-for-comprise
   difficulty: 1.2
   stem: >-
-    Although small farms <u>comprise of only a fifth of the country's cultivated land, they account to</u> more than half of the vegetables sold in its markets.
+    Although small farms <u>make up only a fifth of the country's cultivated land, they consist of</u> more than half of the vegetables sold in its markets.
   key:
     text: occupy just a fifth of the country's cultivated land, they are the source of
     reason: >-
@@ -249,16 +249,16 @@
   distractors:
     - original: true
       reason: >-
-        adds "of" to "comprise" and follows "account" with "to."
+        uses two real idioms, but the second says that the farms are made of vegetables.
     - text: comprise of only a fifth of the country's cultivated land, they account for
       reason: >-
-        repairs the second idiom but keeps "comprise of."
+        uses "account for" correctly, but "comprise" takes no preposition.
     - text: make up only a fifth of the country's cultivated land, they account to
       reason: >-
         uses "account to," which means "answer to," for "account for."
-    - text: consist in only a fifth of the country's cultivated land, they amount for
+    - text: cover only a fifth of the country's cultivated land, but they account for
       reason: >-
-        uses "consist in," which defines an abstraction, and blends "amount to" with "account for."
+        has both idioms right but adds "but" to a sentence that begins with "Although."
   solution: >-
     Several similar phrases are easily crossed: consist of, comprise (with no preposition), account for, and amount to. The right choice here avoids them all, which is no reason to distrust it. Eliminate the definite errors, and check that the survivor keeps the meaning.
 
@@ -280,8 +280,8 @@
     - text: even if it was locked at the time, and then not more than
       reason: >-
         implies that unlocked bicycles are covered too, contradicting the conclusion.
-    - text: only if locking it at the time, and then not more than
+    - text: whether or not it was locked, but not more than
       reason: >-
-        leaves "locking" to attach to the subject, so that the insurer locks the bicycle.
+        makes the lock irrelevant, although the sentence concludes that owners of unlocked bicycles receive nothing.
   solution: >-
     The last clause tells you what the rule must be: no lock, no payment. Of the small connectors on offer, only "only if" makes locking a requirement. "No more than" and "not more than" are both acceptable, so the majority wording is no guide.

@@ -31,18 +31,18 @@
     reason: >-
       uses "defined as" and equates a business with "one," another noun.
   distractors:
-    - text: defined to be when it has fewer than fifty employees and is not owned
-      reason: >-
-        equates a business with a time.
     - text: defined as when there are fewer than fifty employees and no ownership
       reason: >-
         has "as" but follows it with a "when" clause.
-    - text: defined as where there are fewer than fifty employees, not owned
+    - text: defined by one that has fewer than fifty employees and that is not owned
       reason: >-
-        equates a business with a place and says that the employees are not owned.
-    - text: defined by one that has fewer than fifty employees and not being owned
+        uses "defined by," which names the one who does the defining instead of the definition.
+    - text: defined as those that have fewer than fifty employees and are not owned
       reason: >-
-        uses "by," so that one business does the defining, and breaks the parallel.
+        has the right idiom but equates the singular "a small business" with the plural "those."
+    - text: defined as having fewer than fifty employees, who are not owned
+      reason: >-
+        has the right idiom but says that the employees are not owned by a larger company.
   solution: >-
     A definition must put a noun on each side: a small business is a business that meets certain tests. "Is when" and "is where" are common in speech, but they are correct only for defining times and places.
 
@@ -73,31 +73,31 @@
 - id: tax-plan-appeal
   difficulty: 0.5
   stem: >-
-    The candidate's plan to abolish the tax appeals <u>for voters who object against paying</u> for services that they believe should be financed by the national government.
+    The candidate's plan to abolish the tax <u>appeals most strongly for voters who object</u> to paying for services that they believe should be financed by the national government.
   key:
-    text: to those voters who are opposed to paying
+    text: appeals most strongly to voters who are opposed
     reason: >-
       uses "appeals to" for attraction and "opposed to" with an "-ing" form.
   distractors:
     - original: true
       reason: >-
-        uses "appeals for," which means "requests," and "object against."
-    - text: to voters who object against paying
+        uses "appeals for," which means "asks for," where attraction is meant.
+    - text: appeals most to voters who are unwilling
       reason: >-
-        corrects the first preposition but not the second.
-    - text: to voters who object to pay
+        has the first idiom right, but "unwilling" takes "to pay" and not "to paying."
+    - text: is most popular with voters who disagree
       reason: >-
-        treats the "to" after "object" as part of an infinitive.
-    - text: for voters who object to paying
+        begins acceptably, but "disagree" takes "with" and cannot be followed by "to paying."
+    - text: is most attractive to voters who refuse
       reason: >-
-        has the second idiom right but says that the plan is asking for voters.
+        begins acceptably, but "refuse" takes a true infinitive, "to pay."
   solution: >-
     In "object to" and "opposed to," the word "to" is a preposition, so it is followed by a noun or an "-ing" form and never by a bare verb. A plan appeals to the people who like it; a charity appeals for money.
 
 - id: so-much-that
   difficulty: 0.8
   stem: >-
-    The cost of insuring the old theater has risen <u>to such an extent as the owners can no longer afford keeping</u> it open during the winter months.
+    The cost of insuring the old theater has risen <u>to such an extent that the owners can no longer afford keeping</u> it open during the winter months.
   key:
     text: so much that its owners can no longer afford to keep
     reason: >-
@@ -105,16 +105,16 @@
   distractors:
     - original: true
       reason: >-
-        completes "such" with "as" before a result clause and follows "afford" with an "-ing" form.
+        introduces the result correctly but follows "afford" with an "-ing" form.
     - text: to such an extent as the owners can no longer afford to keep
       reason: >-
-        corrects the second idiom but still needs "that" for the result.
-    - text: to such an extent that the owners can no longer afford for keeping
+        uses "afford to" correctly but introduces the result with "as" instead of "that."
+    - text: so much as to be no longer able to afford to keep
       reason: >-
-        has the result clause right but inserts "for" after "afford."
-    - text: enough so the owners can no longer afford keeping
+        uses "so ... as to," which makes the cost the one that cannot afford the theater.
+    - text: so high that the owners are no longer capable to keep
       reason: >-
-        splices "enough" to "so" and keeps the "-ing" form.
+        introduces the result correctly but follows "capable" with an infinitive instead of "of."
   solution: >-
     A result that has its own subject and verb is introduced by "that," whether the frame begins with "so" or with "such." "Afford" belongs with the verbs that take an infinitive: one can or cannot afford to do something.
 
@@ -130,15 +130,15 @@
     - text: and as such commercial fishing is not permitted, although
       reason: >-
         uses "as such" to mean "therefore," so that commercial fishing is called a marine park.
-    - text: as such, commercial fishing is not permitted, although
+    - text: as such it is closed to all commercial fishing, although
       reason: >-
-        misuses "as such" in the same way and also creates a comma splice.
-    - text: and commercial fishing is therefore not permitted, despite
+        uses "as such" correctly but drops "and," joining two sentences with a comma.
+    - text: and it is therefore closed to commercial fishing, despite
       reason: >-
-        puts the preposition "despite" before a full clause.
-    - text: and being such, commercial fishing is not permitted, however
+        states the result well, but the preposition "despite" cannot introduce the clause that follows.
+    - text: and as such fishing boats are banned from it, but
       reason: >-
-        attaches "being such" to fishing and joins the last clause with "however."
+        follows "as such" with "fishing boats," which are not a protected marine park.
   solution: >-
     "As such" is not a synonym for "therefore." The word "such" stands for a noun just mentioned, and the phrase must describe the subject that follows. Substitute the noun to test it: as a marine park, the reef is closed to fishing.
 
@@ -169,7 +169,7 @@
 - id: likely-that
   difficulty: 1.0
   stem: >-
-    With reservoirs at their lowest level in forty years, <u>the city is likely that it will ration water, and there is little chance for rain arriving</u> before October.
+    With reservoirs at their lowest level in forty years, <u>the city will probably ration water, and there is little chance that rain arriving</u> before October.
   key:
     text: water rationing in the city is likely, and there is little chance that rain will arrive
     reason: >-
@@ -177,7 +177,7 @@
   distractors:
     - original: true
       reason: >-
-        blends "the city is likely to" with "it is likely that," and uses "chance for" to express probability.
+        begins correctly but follows "that" with a phrase that has no finite verb.
     - text: the city is likely that it will ration water, and there is little chance of rain
       reason: >-
         corrects the second idiom but keeps the blend in the first.
@@ -202,39 +202,39 @@
     - original: true
       reason: >-
         leaves "replacing" with no one to do the replacing and lets "it" drift between the design and the dome.
-    - text: The architect's original design called for a dome, but it proved too heavy for the walls, replaced by
-      reason: >-
-        suggests that the walls were replaced by a roof.
     - text: Proving too heavy for the walls, the architect abandoned the dome in the original design and replaced it with
       reason: >-
         says that the architect was too heavy for the walls.
     - text: The architect's original design, which called for a dome that proved too heavy for the walls and was replaced with
       reason: >-
         puts every verb inside a modifier, so "design" has none.
+    - text: The architect's original design called for a dome that proved too heavy for the walls, which were replaced with
+      reason: >-
+        attaches "which" to the walls, so that they, and not the dome, give way to a timber roof.
   solution: >-
     When nearly the whole sentence is underlined, settle the facts first: the dome was too heavy, and a timber roof took its place. Then look for the choice in which each verb has the right subject and the sentence has a main verb.
 
 - id: ability-to-handle
   difficulty: 0.2
   stem: >-
-    The port's <u>ability of unloading a ship in under a day has given it an advantage on</u> its larger rivals, where vessels often wait a week for a berth.
+    The port's <u>ability of unloading a ship in under a day has given it an edge</u> over its larger rivals, where vessels often wait a week for a berth.
   key:
-    text: capacity to unload a ship in under a day has given it the advantage over
+    text: capacity to unload a ship in under a day has given it an advantage
     reason: >-
       uses an infinitive after "capacity" and "over" after "advantage."
   distractors:
     - original: true
       reason: >-
-        follows "ability" with "of" and "advantage" with "on."
-    - text: ability of unloading a ship in under a day has given it an advantage over
+        has a noun that takes "over" but follows "ability" with "of" instead of an infinitive.
+    - text: ability to unload a ship in under a day has made it superior
       reason: >-
-        corrects the second preposition but keeps "ability of."
-    - text: ability to unload a ship in under a day has given it an advantage than
+        has the first idiom right, but "superior" takes "to" and not "over."
+    - text: ability to unload a ship in under a day has set it apart
       reason: >-
-        has the first idiom right but puts "than" after a noun.
-    - text: ability for unloading a ship in under a day has given it an advantage to
+        has the first idiom right, but one thing is set apart "from" another.
+    - text: speed in unloading ships has made it more attractive
       reason: >-
-        uses "ability for" and hands the advantage to the rivals.
+        begins acceptably, but the comparative "more attractive" needs "than."
   solution: >-
     One has the ability, or the capacity, to do something, and one has an advantage over a competitor. "Ability of" is correct only before the possessor, as in "the ability of the port," never before the action.
 
@@ -247,9 +247,6 @@
     reason: >-
       uses "so ... as to" for degree and "liable for" for legal responsibility.
   distractors:
-    - text: not so prominent to be noticed by an ordinary buyer and that the maker was therefore liable to
-      reason: >-
-        omits "as" and uses "liable to," which means "likely to suffer."
     - text: not prominent enough to be noticed by an ordinary buyer and that the maker was therefore liable to
       reason: >-
         opens correctly but says that the maker was prone to the injury.
@@ -259,29 +256,32 @@
     - text: not too prominent to be noticed by an ordinary buyer and that the maker was therefore liable for
       reason: >-
         says that the warning could be noticed, which gives no reason for liability.
+    - text: not so prominent as to be noticed by an ordinary buyer and that the maker was liable of
+      reason: >-
+        has the first frame right, but "liable" takes "for" before the harm; it is "guilty" that takes "of."
   solution: >-
     "So prominent as to be noticed" and "prominent enough to be noticed" are both correct, but their parts cannot be mixed. The last word of the underline matters just as much: a party is liable for damage that it must pay for.
 
 - id: comply-conform
   difficulty: 0.1
   stem: >-
-    Importers of children's toys must certify that every shipment <u>complies to the new limits on lead and is identical as</u> the sample that was submitted for testing.
+    Importers of children's toys must certify that every shipment <u>complies to the new limits on lead and is no different</u> from the sample that was submitted for testing.
   key:
-    text: complies with the new limits on lead and is no different from
+    text: complies with the new limits on lead and is no different
     reason: >-
       uses "complies with" and "different from."
   distractors:
     - original: true
       reason: >-
-        uses the wrong preposition after both "complies" and "identical."
-    - text: complies to the new limits on lead and is identical to
+        has the second idiom right but gives "complies" the preposition that belongs to "conforms."
+    - text: conforms to the new limits on lead and is identical
       reason: >-
-        corrects the second preposition but keeps "complies to."
-    - text: conforms to the new limits on lead and is identical as
+        begins correctly, but "identical" takes "to" and not the "from" that follows.
+    - text: complies with the new limits on lead and is the same
       reason: >-
-        uses "conforms to" correctly but gives "identical" the "as" that belongs to "the same."
-    - text: is in compliance of the new limits on lead and is identical to
+        begins correctly, but "the same" must be completed by "as."
+    - text: meets the new limits on lead and is consistent
       reason: >-
-        follows "compliance" with "of" instead of "with."
+        begins correctly, but "consistent" takes "with" and not "from."
   solution: >-
     Near synonyms often take different prepositions: a product complies with a rule but conforms to it, and it is the same as a sample but identical to it. Judge each word with its own partner instead of by what its synonym would take.

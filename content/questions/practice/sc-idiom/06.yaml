@@ -49,7 +49,7 @@
 - id: typical-of-period
   difficulty: 0.3
   stem: >-
-    The painter's originality lies not in her subjects, which are <u>typical for the period, but in her indifference of</u> the rules of perspective.
+    The painter's originality lies not in her subjects, which are <u>typical to the period, but in her indifference to</u> the rules of perspective.
   key:
     text: typical of her period, but in her indifference to
     reason: >-
@@ -57,16 +57,16 @@
   distractors:
     - original: true
       reason: >-
-        follows "indifference" with "of," which would make the rules the ones that do not care.
+        keeps the frame and the second idiom but follows "typical" with "to" instead of "of."
     - text: typical of the period, but in her indifference of
       reason: >-
-        has "typical of" but keeps the wrong preposition after "indifference."
-    - text: typical to the period, but in her being indifferent from
-      reason: >-
-        uses the wrong preposition after both adjectives.
+        has "typical of" right but uses the wrong preposition after "indifference."
     - text: typical of the period, but her indifference to
       reason: >-
         has both idioms right but drops the "in" needed to match "not in."
+    - text: typical of the period, and in her disregard for
+      reason: >-
+        has two sound idioms but answers "not in" with "and" instead of "but."
   solution: >-
     Something is typical of its time, and a person shows indifference to a rule. With many nouns of attitude, "of" introduces the one who has the attitude and another preposition introduces its object. The frame "not in ... but in" must survive as well.
 
@@ -79,25 +79,25 @@
     reason: >-
       uses the fixed pattern "no choice but to" with a verb.
   distractors:
-    - text: no other choice but suspending production until finding
-      reason: >-
-        follows "but" with an "-ing" form instead of an infinitive.
     - text: no choice than to suspend production until it could find
       reason: >-
         uses "than" with no comparative or "other" before it.
-    - text: not any choice except for suspend production until it had found
-      reason: >-
-        puts a bare verb after the preposition "for."
     - text: no choice of suspending production until it found
       reason: >-
         says that suspending production was not an option, the opposite of what is meant.
+    - text: no choice but to suspend production until it could be found
+      reason: >-
+        has the right idiom, but the passive "could be found" leaves "another" with no place in the clause.
+    - text: no alternative except suspending production until there is
+      reason: >-
+        switches to the present "is" in a sentence about a past bankruptcy.
   solution: >-
     To say that only one course was open, write "had no choice but to" and the verb. "But" here means "except." Changing the small words either breaks the idiom or, as with "no choice of," reverses its meaning.
 
 - id: plant-location
   difficulty: 1.1
   stem: >-
-    The company chose to build its new plant in Orrin <u>instead of in Belmont more because of the town's rail connections than that its taxes are low</u>.
+    The company chose to build its new plant in Orrin <u>rather than in Belmont more because of the town's rail connections than that its taxes are low</u>.
   key:
     text: rather than in Belmont more because of Orrin's rail connections than because of its low taxes
     reason: >-
@@ -105,16 +105,16 @@
   distractors:
     - original: true
       reason: >-
-        leaves "the town" unclear and sets a "that" clause against "because of."
-    - text: rather than in Belmont more because of Orrin's rail connections than its taxes are low
-      reason: >-
-        sets a bare clause against a prepositional phrase.
-    - text: instead of Belmont more because of Orrin's rail connections as because of its low taxes
-      reason: >-
-        completes "more" with "as."
+        leaves unclear which town is meant and sets a "that" clause against "because of."
     - text: rather than in Belmont more because of Orrin's rail connections rather than because of its low taxes
       reason: >-
         completes "more" with "rather than."
+    - text: rather than in Belmont as much because of Orrin's rail connections than because of its low taxes
+      reason: >-
+        balances the two reasons but completes "as much" with "than."
+    - text: instead of in Belmont more because of Orrin's rail connections as because of its low taxes
+      reason: >-
+        balances the two reasons but completes "more" with "as" instead of "than."
   solution: >-
     Two contrasts overlap here, one between towns and one between reasons. "Rather than" suits the first. The second begins with "more" and must be completed by plain "than," followed by a phrase in the same form as "because of Orrin's rail connections."
 
@@ -129,23 +129,23 @@
   distractors:
     - original: true
       reason: >-
-        puts an infinitive after "worth."
+        uses "advise against" correctly but follows "worth" with an infinitive.
     - text: worth to be repaired and advised the town not to spend
       reason: >-
         makes the infinitive passive, but "worth" takes no infinitive of any kind.
     - text: worth repairing it and advised the town against spending
       reason: >-
         adds "it," though the pier is already the understood object of "repairing."
-    - text: worth repairing and advised the town to not spending
+    - text: worth repairing and discouraged the town to spend
       reason: >-
-        mixes an infinitive with an "-ing" form.
+        has the first idiom right, but "discourage" takes "from spending."
   solution: >-
-    A thing is worth doing: the "-ing" form is active in shape and takes no object of its own. "Advise against spending" and "advise not to spend" are both correct, so the second half only eliminates the choice that blends them.
+    A thing is worth doing: the "-ing" form is active in shape and takes no object of its own. "Advise against spending" and "advise not to spend" are both correct, so the second half only eliminates the choice that changes the verb.
 
 - id: cannot-be-overstated
   difficulty: 1.9
   stem: >-
-    The canal halved the price of coal in the capital and made possible its first factories; its importance to the city's growth <u>cannot be underestimated, and few historians fail to ignore</u> it.
+    The canal halved the price of coal in the capital and made possible its first factories; its importance to the city's growth <u>cannot be underestimated, and few historians fail to mention</u> it.
   key:
     text: can hardly be overstated, and few historians fail to mention
     reason: >-
@@ -153,23 +153,23 @@
   distractors:
     - original: true
       reason: >-
-        says that no estimate of the canal could be too low and that most historians ignore it.
+        says that no estimate of the canal's importance is too low, the reverse of the point.
     - text: cannot be overstated, and few historians fail to ignore
       reason: >-
-        corrects the first phrase, but "few fail to ignore" means that nearly all ignore it.
-    - text: cannot hardly be overstated, and few historians ignore
+        has the first phrase right, but "few fail to ignore" means that nearly all ignore it.
+    - text: can hardly be understated, and few historians ignore
       reason: >-
-        adds "not" to "hardly," which is already negative.
-    - text: is impossible to be overstated, and few historians fail to mention
+        has a sound second clause but says that no statement of the canal's importance could be too weak.
+    - text: can hardly be overestimated, and few historians fail to overlook
       reason: >-
-        has the right meaning but uses a passive infinitive after "impossible."
+        begins correctly but goes on to say that most historians overlook the canal's importance.
   solution: >-
     Stacked negatives often say the reverse of what the writer intends. The first clause shows that the canal mattered greatly. Work through each phrase literally: if few historians fail to do something, most of them do it, so the verb must be "mention" and not "ignore."
 
 - id: with-a-view-to
   difficulty: 1.3
   stem: >-
-    The family bought the neighboring farm <u>with a view to plant it with walnuts and is committed to keep</u> it in cultivation for at least thirty years.
+    The family bought the neighboring farm <u>with a view to planting it with walnuts and is committed to keep</u> it in cultivation for at least thirty years.
   key:
     text: with a view to planting it with walnuts and has promised to keep
     reason: >-
@@ -177,23 +177,23 @@
   distractors:
     - original: true
       reason: >-
-        treats the "to" of both "with a view to" and "is committed to" as part of an infinitive.
+        has the first idiom right but treats the "to" after "is committed" as part of an infinitive.
     - text: with a view to plant it with walnuts and is committed to keeping
       reason: >-
-        corrects the second phrase but not the first.
-    - text: with a view to planting it with walnuts and is committed that it keep
+        uses "committed to keeping" correctly but follows "with a view to" with a bare verb.
+    - text: in view of planting it with walnuts and has promised to keep
       reason: >-
-        corrects the first phrase but gives "committed" a "that" clause.
-    - text: in view of planting it with walnuts and has promised keeping
+        uses "in view of," which gives an existing reason instead of a purpose.
+    - text: with the intention to plant it with walnuts and insists to keep
       reason: >-
-        uses "in view of," which means "because of," and an "-ing" form after "promised."
+        follows "insists" with an infinitive, although that verb takes "on keeping."
   solution: >-
     Sometimes "to" is a preposition, and the test is whether a noun can follow it. One can act "with a view to profit" and be "committed to a plan," so both phrases take "-ing" forms. "Promise" takes a true infinitive.
 
 - id: noun-heavy
   difficulty: 0.7
   stem: >-
-    <u>There was a refusal on the part of the insurer of payment of the claim, on the grounds of</u> the policy had lapsed two days before the fire.
+    <u>The insurer refused to pay the claim, on account of</u> the policy had lapsed two days before the fire.
   key:
     text: The insurer refused to pay the claim, on the grounds that
     reason: >-
@@ -201,16 +201,16 @@
   distractors:
     - original: true
       reason: >-
-        buries the action in a chain of nouns and puts "of" before a full clause.
+        has a clear subject and verb, but "on account of" cannot introduce the clause that follows.
     - text: The insurer refused to pay the claim, on the grounds of
       reason: >-
         is direct, but "of" cannot introduce "the policy had lapsed."
-    - text: The insurer refused paying the claim, on the grounds that
-      reason: >-
-        follows "refused" with an "-ing" form.
     - text: The insurer's refusal to pay the claim, on the grounds that
       reason: >-
         has no main verb.
+    - text: The insurer refused to pay the claim, its grounds were that
+      reason: >-
+        introduces the closing clause correctly but joins two sentences with only a comma.
   solution: >-
     Prefer a subject that acts and a verb that names the action. Then read past the underline: what follows is a clause with its own subject and verb, so the connector must be "on the grounds that." "On the grounds of" takes only a noun.
 
@@ -241,7 +241,7 @@
 - id: provided-that
   difficulty: 0.5
   stem: >-
-    The landlord has agreed to renew the bakery's lease at the present rent, <u>on condition of the bakery pays for replacing the ovens' chimney, that is</u> no longer safe.
+    The landlord has agreed to renew the bakery's lease at the present rent, <u>on condition of the bakery pays to replace the chimney, which is</u> no longer safe.
   key:
     text: provided that the bakery pays to replace the chimney, which is
     reason: >-
@@ -249,23 +249,23 @@
   distractors:
     - original: true
       reason: >-
-        puts a clause after "of" and uses "that" to open a nonessential clause.
-    - text: on condition of the bakery pays to replace the chimney, which is
-      reason: >-
-        corrects the last clause but still needs "on condition that."
+        uses "on condition of," which takes a noun, before a clause with its own verb.
     - text: provided that the bakery pays to replace the chimney, it is
       reason: >-
         attaches a new sentence with only a comma.
     - text: in case the bakery pays to replace the chimney, which is
       reason: >-
         uses "in case," which describes a precaution and not a condition.
+    - text: as long as the bakery pays to replace the chimney, being
+      reason: >-
+        states the condition well, but "being" says that the bakery is no longer safe.
   solution: >-
     A condition stated as a clause is introduced by "if," "provided that," or "on condition that." "In case" is different: one carries an umbrella in case it rains, whether or not it does. The landlord will renew only if the bakery pays.
 
 - id: is-to-as-is-to
   difficulty: 1.6
   stem: >-
-    A seed bank is to a plant breeder <u>as a library is for a historian: a store of material of which its</u> value may not be apparent for generations.
+    A seed bank is to a plant breeder <u>what a library is for a historian: a store of material whose</u> value may not be apparent for generations.
   key:
     text: 'what a library is to a historian: a store of material whose'
     reason: >-
@@ -273,15 +273,15 @@
   distractors:
     - original: true
       reason: >-
-        changes "to" to "for" in the second half and marks possession twice in "of which its."
-    - text: what a library is for a historian; a store of material whose
-      reason: >-
-        breaks the frame with "for" and puts a fragment after a semicolon.
+        has the colon and the possessive right but changes "is to" into "is for."
     - text: 'like a library is to a historian: a store of material whose'
       reason: >-
         uses "like" to introduce a clause.
     - text: what a library is to a historian, it is a store of material whose
       reason: >-
         has the frame right but adds the explanation as a comma splice.
+    - text: what a library is to a historian; a store of material whose true
+      reason: >-
+        completes the frame but puts a semicolon before a phrase that is not a sentence.
   solution: >-
     An analogy of this kind has a fixed form, with "is to" on both sides and "what" between them. The words that explain the analogy are a noun phrase, not a sentence, so they are introduced by a colon.

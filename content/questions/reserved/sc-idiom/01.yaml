@@ -39,12 +39,12 @@
   distractors:
     - original: true
       reason: joins two sentences with a comma; "therefore" is not a conjunction.
-    - text: pollinators; each flower therefore being pollinated
-      reason: puts a fragment after the semicolon.
     - text: pollinators, yet each flower must be pollinated
       reason: signals a contrast where the second fact results from the first.
     - text: pollinators, because each flower must be pollinated
       reason: reverses the cause and the effect.
+    - text: pollinators; so that each flower must be pollinated
+      reason: has the right logic but follows a semicolon with a clause that cannot stand alone.
   solution: 'Two complete clauses need a conjunction or a semicolon between them. Among the grammatical choices, pick the one with the right logic: the lack of pollinators is the cause. Words such as "therefore" and "however" are adverbs. They can follow a semicolon, but they cannot hold two clauses together after a comma, and what follows a semicolon must be a complete sentence.'
 - id: decline-fell
   difficulty: 0.2
@@ -55,28 +55,28 @@
   distractors:
     - original: true
       reason: says the same thing twice in "decreased" and "a drop."
-    - text: the time needed to drive between the two valleys fell lower by over a half less
-      reason: repeats the idea of decline in "fell," "lower," and "less."
     - text: the time needed to drive among the two valleys fell by more than half
       reason: uses "among" for a route that links two places.
-    - text: there was more than half of a decrease in the time for driving between the two valleys
-      reason: speaks of half of a decrease rather than a decrease of half.
+    - text: the time needed to drive between the two valleys, which fell by more than half
+      reason: states the change once but puts it in a "which" clause, leaving "time" without a verb.
+    - text: the time needed to drive between the two valleys fell by more than half as much
+      reason: adds "as much," which opens a comparison with some other fall that is never mentioned.
   solution: A verb such as "fell" or "decreased" already expresses the direction of a change. Follow it with the amount alone, and keep "between" for two places. A quick test for redundancy is to delete the suspect words and see whether anything is lost. "Decreased by more than half" says everything that "decreased by a drop of more than half" does.
 - id: consider-hailed
   difficulty: 0.7
-  stem: Although the composer's contemporaries <u>dismissed her last quartet to be the work of a failing mind, it is now widely thought of being</u> her finest achievement.
+  stem: Although the composer's contemporaries <u>dismissed her last quartet as the work of a failing mind, it is now widely regarded</u> her finest achievement.
   key:
     text: dismissed her last quartet as the work of a failing mind, it is now widely thought to be
     reason: uses "dismiss as" and "thought to be."
   distractors:
     - original: true
-      reason: gets both idioms wrong, with "dismissed to be" and "thought of being."
-    - text: dismissed her last quartet as the work of a failing mind, it is now widely thought as
-      reason: omits the "of" that "thought of as" requires.
+      reason: has the first idiom right, but "regarded" needs "as" before "her finest achievement."
     - text: dismissed her last quartet to be the work of a failing mind, it is now widely considered
-      reason: uses "considered" correctly but keeps "dismissed to be."
+      reason: uses "considered" correctly but follows "dismissed" with "to be" instead of "as."
     - text: dismissed her last quartet as the work of a failing mind, but it is now widely considered
       reason: has both idioms right but adds "but" after "Although."
+    - text: considered her last quartet the work of a failing mind, critics now widely think of it
+      reason: uses "consider" correctly, but "think of it" needs "as" before the description that follows.
   solution: 'Check each verb''s partner: one dismisses something "as," and a thing is "thought to be," "thought of as," or simply "considered." Then make sure that a main clause remains. The opening "Although" is outside the underline and already supplies the contrast. Adding "but" would make both halves of the sentence dependent, so even a choice with perfect idioms can fail.'
 - id: threat-of-extinction
   difficulty: 1.2
@@ -85,15 +85,15 @@
     original: true
     reason: uses "dwindled to," "fewer" for countable birds, and "owe ... to."
   distractors:
-    - text: whose numbers had dwindled down to less than fifty by 1990, owe their survival from
-      reason: adds a redundant "down" and follows "owe" with "from."
     - text: whose numbers had dwindled to fewer than fifty by 1990, owing their survival to
       reason: leaves the sentence without a main verb.
     - text: their numbers had dwindled to fewer than fifty by 1990, owe their survival to
       reason: drops a full clause between the subject and its verb.
     - text: whose numbers had dwindled to fewer than fifty by 1990, are owed their survival by
       reason: reverses the debt, so that the teacher owes the parrots.
-  solution: 'Check the skeleton first: "The parrots ... owe their survival to a schoolteacher." The material between the commas must be a modifier, and the idiom must keep the debt running the right way. "Dwindle" already means to grow smaller, so it needs no "down." The past perfect is right with "by 1990," and the present "owe" is right because the parrots survive today.'
+    - text: whose numbers had dwindled to fewer than fifty by 1990, owes its survival to
+      reason: has the right idioms but treats the plural "parrots" as singular in both verb and pronoun.
+  solution: 'Check the skeleton first: "The parrots ... owe their survival to a schoolteacher." The material between the commas must be a modifier, and the idiom must keep the debt running the right way. The main verb must also agree with "parrots."The past perfect is right with "by 1990," and the present "owe" is right because the parrots survive today.'
 - id: not-because-but
   difficulty: 1.7
   stem: <u>Just because a drug lowers cholesterol does not mean that it prevents</u> heart attacks, as regulators learned when several promising compounds failed in large clinical trials.
@@ -107,8 +107,8 @@
       reason: claims that lowering cholesterol is the reason a drug fails.
     - text: A drug that lowers cholesterol does not mean that it prevents
       reason: says that the drug, rather than the fact, "does not mean" something.
-    - text: The lowering of cholesterol by a drug does not mean them preventing
-      reason: uses "them" with no plural antecedent.
+    - text: Although a drug lowers cholesterol does not mean that it prevents
+      reason: changes the conjunction, but an "although" clause can no more be a subject than a "because" clause can.
   solution: '"Does not mean" needs a subject that names a fact. A clause beginning with "That" does this, stiff though it sounds; "Just because" is common in speech but cannot serve as a subject in formal writing. Read the opening as short for "The fact that a drug lowers cholesterol." The sentence denies that one fact proves another; it does not claim that one fact causes the other to be false.'
 - id: such-was-demand
   difficulty: 2.3
@@ -123,6 +123,6 @@
       reason: has no main clause before the result.
     - text: Such was the demand for the first pocket calculators, and so few the factories able to make its chips, that
       reason: uses "its" for the plural "calculators."
-    - text: So great was the demand for the first pocket calculators, with so few factories able to make their chips, as
-      reason: completes "So great" with "as" before a full clause.
+    - text: So great was the demand for the first pocket calculators, and so few the factories able to make their chips, as
+      reason: has two sound inverted clauses but introduces the result with "as" instead of "that."
   solution: 'An unusual order is not an error. "So great was X, and so few [were] Y, that Z" is a standard pattern. Eliminate the others on firm grounds: a missing "that," a missing verb, or a pronoun of the wrong number. In ordinary order the sentence would read, "The demand was so great, and the factories were so few, that some retailers had waiting lists." Both causes lead to the single result introduced by "that."'

@@ -48,35 +48,35 @@
   solution: '"Despite" takes a noun, whereas "although" and "even though" take a clause. One word of contrast is enough. The need to keep the vaccine frozen makes delivery harder, so the logic calls for contrast and not for cause. "Despite the need to keep the vaccine frozen" would also be correct, but it is not offered.'
 - id: originally-first
   difficulty: -0.1
-  stem: The custom of ringing the town's bells at dusk <u>first originated as a means for to guide</u> travelers across the surrounding marshes, which have long since been drained.
+  stem: The custom of ringing the town's bells at dusk <u>first originated as a means of guiding</u> travelers across the surrounding marshes, which have long since been drained.
   key:
     text: originated as a means of guiding
     reason: states the origin once and uses "a means of."
   distractors:
     - original: true
-      reason: adds a redundant "first" and the ungrammatical "for to."
+      reason: has the right idiom, but "first" repeats what "originated" already says.
     - text: originally began as a means of guiding
       reason: repeats the idea of beginning.
-    - text: originated as a means of guidance to guide
-      reason: repeats the idea of guiding.
-    - text: originated like a means to guide
-      reason: uses "like," which says that the custom merely resembled such a means.
-  solution: '"Originate" already means "first arise," so "first" adds nothing. A thing''s role is introduced by "as," and the idiom is "a means of doing." Each wrong choice that fixes the grammar introduces another fault, so read them all the way through. Pairs such as "originally began" and "guidance to guide" say one thing twice and are errors on this exam.'
+    - text: originated by means of guiding
+      reason: uses "by means of," which makes guiding the method of starting the custom instead of its purpose.
+    - text: that originated as a way to guide
+      reason: is free of repetition, but "that" leaves "the custom" without a main verb.
+  solution: '"Originate" already means "first arise," so "first" adds nothing. A thing''s role is introduced by "as," and the idiom is "a means of doing." Each wrong choice that fixes the grammar introduces another fault, so read them all the way through. Pairs such as "first originated" and "originally began" say one thing twice and are errors on this exam.'
 - id: question-whether
   difficulty: 0.4
-  stem: The trustees have not yet decided <u>if they should rebuild the theater or to be selling</u> the site, which has tripled in value since the fire.
+  stem: The trustees have not yet decided <u>if they should rebuild the theater or to sell</u> the site, which has tripled in value since the fire.
   key:
     text: whether to rebuild the theater or to sell
     reason: uses "whether" for alternatives and gives them the same form.
   distractors:
     - original: true
-      reason: uses "if" for a choice and pairs a clause with an infinitive.
-    - text: whether they should rebuild the theater or selling
-      reason: pairs "rebuild" with "selling."
-    - text: as to whether to rebuild the theater or the sale of
-      reason: adds a needless "as to" and pairs a verb with a noun.
+      reason: uses "if" for alternatives and pairs "should rebuild" with an infinitive.
     - text: between rebuilding the theater or selling
       reason: pairs "between" with "or."
+    - text: whether the theater should be rebuilt or sold
+      reason: is sound in itself, but the passive "sold" cannot take "the site" as its object.
+    - text: whether to rebuild the theater or the sale of
+      reason: uses "whether" correctly but sets a noun phrase against the infinitive "to rebuild."
   solution: A decision between alternatives is introduced by "whether," and the alternatives should match. "Between" would need "and." Formal English keeps "if" for conditions, as in "if they sell, they will profit." Here there is no condition, only two courses of action, to rebuild and to sell, between which the trustees must choose.
 - id: object-to-taking
   difficulty: 0.8
@@ -85,44 +85,44 @@
     original: true
     reason: uses "object to" with a gerund and "credit for" with a noun.
   distractors:
-    - text: object that she takes credit of a decline that began
-      reason: uses "credit of" for "credit for."
-    - text: object to her to take credit for a decline beginning
-      reason: follows "object to her" with an infinitive.
-    - text: have an objection against her taking credit for a decline that has begun
-      reason: uses the wrong preposition and a present perfect with a past date.
     - text: objecting to her taking credit for a decline that began
       reason: pairs "objecting" with "concede."
+    - text: object to her taking credit for a decline that has begun
+      reason: has both idioms right but uses the present perfect with "three years before she was elected."
+    - text: objects to her taking credit for a decline that began
+      reason: has both idioms right but matches "objects" to "crime" instead of to "critics."
+    - text: object to her taking credit of a decline beginning
+      reason: uses "object to" correctly, but one takes credit "for" a result.
   solution: In "object to," the word "to" is a preposition, so an "-ing" form follows. The verb must also match "concede," to which "but" joins it. "Her taking" is a possessive with a gerund, like "her decision," and names the act to which the critics object. The simple past "began" suits the definite time given at the end of the sentence.
 - id: too-few-to
   difficulty: 1.3
-  stem: The surviving fragments of the poem are <u>too few, and their order too uncertain, so that scholars cannot reconstruct</u> its plot with any confidence.
+  stem: The surviving fragments of the poem are <u>too few, and their order is too uncertain, so that scholars cannot reconstruct</u> its plot with any confidence.
   key:
     text: too few, and their order is too uncertain, for scholars to reconstruct
     reason: completes "too" with "for ... to."
   distractors:
     - original: true
-      reason: completes "too" with "so that."
+      reason: begins the pattern "too ... for" and finishes with the ending of "so ... that."
     - text: so few, and their order so uncertain, for scholars to reconstruct
       reason: completes "so" with an infinitive instead of with "that."
-    - text: too few, and their order too uncertain, that scholars can reconstruct
-      reason: pairs "too" with "that" and loses the negative meaning.
-    - text: few enough, and their order so uncertain, as to not reconstruct
-      reason: mixes two patterns and has the fragments do the reconstructing.
+    - text: so few, and their order so uncertain, that scholars can reconstruct
+      reason: completes "so ... that" but omits the negative, so that scarcity makes the task possible.
+    - text: so few, and their order so uncertain, as not to reconstruct
+      reason: uses "so ... as to," which makes the fragments the ones who would do the reconstructing.
   solution: 'There are two patterns for a result: "too X for someone to do" and "so X that someone cannot do." The interruption makes it easy to begin one and finish the other. Remove the words between the commas and read what is left. "Too few so that scholars cannot" is plainly wrong, while "too few for scholars to reconstruct" already carries the negative meaning without any "not."'
 - id: risk-that-failure
   difficulty: 1.8
-  stem: The regulation is aimed at <u>reducing the risk that a bank's failure will spread to other banks, rather than at preventing such failures altogether, which regulators consider it</u> impossible.
+  stem: The regulation is aimed at <u>reducing the risk that a bank's failure will spread to other banks rather than at preventing failures altogether, a goal that regulators regard</u> impossible.
   key:
     text: reducing the risk that a bank's failure will spread to other banks rather than at preventing failures altogether, a goal that regulators consider
     reason: keeps "aimed at" parallel and names what is considered impossible.
   distractors:
     - original: true
-      reason: gives "consider" two objects, "which" and "it."
+      reason: keeps the parallel and names the goal, but "regard" needs "as" before "impossible."
     - text: reducing the risk of a bank's failure to spread to other banks rather than at preventing failures altogether, a goal that regulators consider
       reason: uses "failure to spread," which means that something does not spread.
     - text: reducing the risk that a bank's failure will spread to other banks rather than to prevent failures altogether, a goal that regulators consider
       reason: switches from "aimed at reducing" to an infinitive.
-    - text: reducing the risk for a bank's failure spreading to other banks instead of preventing failures altogether, considered by regulators as being
-      reason: uses the unidiomatic "risk for" and "considered as being."
-  solution: 'Several idioms are tested at once: "aimed at doing," "the risk that," and "consider something impossible." Watch for a rewording that is grammatical but reverses the sense, as "failure to spread" does. In a relative clause, "which" or "that" already serves as the object, so no "it" may follow the verb. Adding "a goal" makes clear that preventing failures, not the failures themselves, is considered impossible.'
+    - text: reducing the risk that a bank's failure will spread to other banks rather than at preventing failures altogether, regulators consider that
+      reason: has sound idioms but adds a second complete sentence with only a comma.
+  solution: 'Several idioms are tested at once: "aimed at doing," "the risk that," and "consider something impossible." Watch for a rewording that is grammatical but reverses the sense, as "failure to spread" does. "Regard," unlike "consider," would need "as" before the last word. Adding "a goal" makes clear that preventing failures, not the failures themselves, is considered impossible.'

@@ -12,9 +12,9 @@ export default {
   build({ meters, seconds }) {
     const speed = meters / seconds;
     return {
-      stem: `A tram moving at a constant speed covers the ${meters} meters between two markers in ${seconds} seconds. What is its speed in kilometers per hour? (1 kilometer = 1,000 meters)`,
+      stem: `A train moving at a constant speed covers the ${meters} meters between two markers in ${seconds} seconds. What is its speed in kilometers per hour? (1 kilometer = 1,000 meters)`,
       answer: (speed * 3600) / 1000,
-      solution: `The tram covers ${meters}/${seconds} = ${speed} meters each second. An hour has 3,600 seconds, so it covers ${formatNumber(speed * 3600)} meters in an hour, which is ${formatNumber(speed * 3.6)} kilometers.`,
+      solution: `The train covers ${meters}/${seconds} = ${speed} meters each second. An hour has 3,600 seconds, so it covers ${formatNumber(speed * 3600)} meters in an hour, which is ${formatNumber(speed * 3.6)} kilometers.`,
       distractors: [
         [speed, 'is the speed in meters per second.'],
         [speed * 60, 'is the speed in meters per minute.'],

@@ -6,7 +6,7 @@ import { listDomainParts } from './domains.js';
  * the given `dependencies`. The server adds `logger` and `realtime`.
  */
 export function createContext(dependencies) {
-  const database = openDatabase(dependencies.settings.databaseUrl);
+  const database = openDatabase(dependencies.settings);
   for (const defineModels of listDomainParts('defineModels')) defineModels(database);
   return { ...dependencies, database, models: database.models, listDomainParts };
 }

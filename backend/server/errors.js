@@ -1,4 +1,4 @@
-import { ConnectionError } from 'sequelize';
+import { isConnectionFailure } from './database.js';
 
 /** A refusal that is sent to the client as `{ error: { code, message, ...details } }`. */
 export class ApiError extends Error {
@@ -41,7 +41,7 @@ export function toApiError(error, logger) {
     return new ApiError(error.status, code, message);
   }
   logger.error({ err: error }, 'request failed');
-  if (error instanceof ConnectionError) {
+  if (isConnectionFailure(error)) {
     return new ApiError(503, 'unavailable', 'The service is unavailable. Try again shortly.');
   }
   return new ApiError(500, 'internal', 'Something went wrong on our side. Try again.');

@@ -18,11 +18,11 @@ export function createHttpApp(context) {
   // Any origin may call: credentials are bearer tokens, which a browser never attaches by itself.
   app.use(cors({ exposedHeaders: ['X-Server-Time'], maxAge: 7200 }));
   app.use(compression({ threshold: COMPRESSION_THRESHOLD }));
-  app.use(express.json({ limit: '1mb' }));
   app.use((request, response, next) => {
     response.set({ 'X-Server-Time': context.clock.now(), 'Cache-Control': 'no-store' });
     next();
   });
+  app.use(express.json({ limit: '1mb' }));
 
   app.get('/health', async (request, response) => {
     await context.database.authenticate();

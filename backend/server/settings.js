@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { DEFAULT_POOL_SIZE } from './database.js';
 
 const createUrlSchema = (protocol, example) =>
   z.url({ protocol, error: `must be a URL such as ${example}` });
@@ -22,6 +23,10 @@ const SERVER_VARIABLES = {
       .toLowerCase()
       .pipe(z.enum(['silent', 'error', 'warn', 'info']))
       .default('info'),
+  ],
+  databasePoolSize: [
+    'DATABASE_POOL_SIZE',
+    z.coerce.number().int().min(1).default(DEFAULT_POOL_SIZE),
   ],
   proxyCount: ['PROXY_COUNT', z.coerce.number().int().min(0).default(0)],
   codesPerIpPerHour: ['CODES_PER_IP_PER_HOUR', z.coerce.number().int().min(1).default(200)],

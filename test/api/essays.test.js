@@ -4,6 +4,7 @@ import { after, beforeEach, describe, test } from 'node:test';
 import { CLAIM_DURATION_MS } from '@ascentile/rules/essays';
 import { HOUR_MS } from '@ascentile/rules/time';
 import { pickEssayPrompt, saveTestEssay } from '../../backend/apps/essays/service.js';
+import { runTransaction } from '../../backend/server/transactions.js';
 import {
   createEssayBody,
   GRADE,
@@ -32,7 +33,7 @@ const listQueueIds = async (caller) =>
   (await caller.get('/tutor/essays')).body.essays.map(({ id }) => id);
 
 const storeTestEssay = (body, promptId = PROMPT_ID) =>
-  server.context.database.transaction((transaction) =>
+  runTransaction(server.context.database, (transaction) =>
     saveTestEssay(server.context, { userId: learner.id, promptId, body }, transaction),
   );
 

@@ -1,5 +1,6 @@
 import { settleClaim } from '@ascentile/rules/essays';
 import { createNotFoundError } from '../../server/errors.js';
+import { runAfterCommit, runTransaction } from '../../server/transactions.js';
 import { beginChange } from '../study/service.js';
 
 export function announceEssay({ realtime }, { id, userId, status, score, readAt }) {
@@ -15,7 +16,7 @@ export function announceEssay({ realtime }, { id, userId, status, score, readAt 
  */
 export function changeEssay(context, essayId, getChanges) {
   const { database, models, clock } = context;
-  return database.transaction(async (transaction) => {
+  return runTransaction(database, async (transaction) => {
     const row = await models.Essay.findByPk(essayId, { transaction });
     if (!row) throw createNotFoundError('essay');
     const { changeId } = await beginChange(context, row.userId, transaction);
@@ -25,7 +26,7 @@ export function changeEssay(context, essayId, getChanges) {
     row.set({ ...essay, ...getChanges(essay) });
     if (row.changed()) {
       await row.set({ changeId }).save({ transaction });
-      transaction.afterCommit(() => announceEssay(context, row));
+      runAfterCommit(transaction, () => announceEssay(context, row));
     }
     return row.get({ plain: true });
   });

@@ -8,6 +8,7 @@ import {
 import { normalizeText } from '@ascentile/rules/text';
 import { UniqueConstraintError } from 'sequelize';
 import { createConflictError } from '../../server/errors.js';
+import { runAfterCommit, runTransaction } from '../../server/transactions.js';
 import { assertAccess } from '../accounts/service.js';
 import { beginChange } from '../study/service.js';
 import { announceEssay, changeEssay } from './changes.js';
@@ -30,7 +31,7 @@ async function createEssay(context, { userId, changeId, transaction }, fields) {
     },
     { transaction },
   );
-  transaction.afterCommit(() => announceEssay(context, row));
+  runAfterCommit(transaction, () => announceEssay(context, row));
   return row.get({ plain: true });
 }
 
@@ -47,7 +48,7 @@ async function assertBelowPendingLimit({ models }, userId, transaction) {
 export async function submitEssay(context, userId, { id, promptId, body }) {
   const { database, models } = context;
   try {
-    return await database.transaction(async (transaction) => {
+    return await runTransaction(database, async (transaction) => {
       const change = await beginChange(context, userId, transaction);
       const stored =
         id && (await models.Essay.findOne({ where: { id, userId }, raw: true, transaction }));

@@ -10,6 +10,7 @@ import {
 } from '@ascentile/rules/examClock';
 import { selectTestQuestion } from '@ascentile/rules/examSelection';
 import { Op } from 'sequelize';
+import { runTransaction } from '../../server/transactions.js';
 import { getProfile } from '../accounts/service.js';
 import { closeTest } from './closing.js';
 import { attachQuestions, listCandidates } from './pool.js';
@@ -69,7 +70,7 @@ async function saveTest(context, stored, changed, transaction) {
  * `change` gets the test as stored, with no deadline applied.
  */
 export function changeStoredTest(context, userId, testId, change) {
-  return context.database.transaction(async (transaction) => {
+  return runTransaction(context.database, async (transaction) => {
     // Locking the profile, as starting and syncing do, orders all changes and rules out deadlock.
     await getProfile(context, userId, transaction);
     const stored = await getOwnTest(context, userId, testId, transaction);

@@ -87,5 +87,5 @@ const reasoningItemSchema = z.object({
 
 /** @type {import('../content/pack.js').PackTable[]} */
 export const packTables = [
-  { fileName: 'ir.jsonl', model: 'ReasoningItem', schema: reasoningItemSchema, optional: true },
+  { fileName: 'ir.jsonl', model: 'ReasoningItem', schema: reasoningItemSchema, skipIfAbsent: true },
 ];

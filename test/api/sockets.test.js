@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { after, describe, test } from 'node:test';
-import { withAdminClient } from '../../dev/postgres.js';
+import { cutConnections } from '../support/cutConnections.js';
 import { createHttpClient } from '../support/http.js';
 import { startServer } from '../support/server.js';
 import { startServerProcess } from '../support/serverProcess.js';
@@ -19,15 +19,6 @@ const openLearnerSocket = async (t) => openSocket(t, server, await server.create
 async function assertServerAcceptsMessages(t) {
   const { sendMessage } = await openLearnerSocket(t);
   assert.equal((await sendMessage()).message.position, 1);
-}
-
-function dropDatabaseConnections() {
-  const databaseName = new URL(server.databaseUrl).pathname.slice(1);
-  return withAdminClient((client) =>
-    client.query('SELECT pg_terminate_backend(pid) FROM pg_stat_activity WHERE datname = $1', [
-      databaseName,
-    ]),
-  );
 }
 
 describe('a token', () => {
@@ -110,7 +101,7 @@ describe('between processes', () => {
     const tutor = await openSocket(t, otherProcess, await server.createTutor());
     const learner = await openLearnerSocket(t);
     for (const outageCount of [1, 2]) {
-      await dropDatabaseConnections();
+      await cutConnections(server);
       await waitUntil(() => tutor.listEvents('events.missed').length === outageCount);
       await learner.sendMessage();
       await waitUntil(() => tutor.listEvents('message.new').length === outageCount);

@@ -8,6 +8,7 @@ export async function connectSocket(server, caller) {
   const received = [];
   socket.onAny((event, payload) => received.push({ event, payload }));
   await new Promise((resolve, reject) => {
+    socket.on('disconnect', (reason) => reject(new Error(reason)));
     socket.on('connect', resolve).on('connect_error', reject).connect();
   });
   return {

@@ -8,19 +8,16 @@
     text: 'People whose hearing is damaged in accidents typically see friends less often in the following years.'
     reason: 'shows withdrawal following a hearing loss that isolation cannot have caused.'
   distractors:
-    - text: 'The association between poor hearing and isolation is just as strong among people over eighty as among those in their sixties.'
-      reason: 'confirms the correlation, which both parties accept, without showing its direction.'
-    - text: 'People who move to remote areas for their work tend afterward to lose their hearing faster than those who stay behind.'
-      reason: 'has isolation coming first and so favors the researcher.'
-    - text: 'The most isolated people in the survey were also those whose hearing was poorest.'
-      reason: 'is what either direction of cause would produce.'
-    - text: 'Diabetes can both damage hearing and make it hard to leave home.'
-      reason: 'suggests a third factor behind both conditions, supporting neither party.'
+    - text: 'People posted to remote stations for their work afterward lose their hearing faster than their former coworkers.'
+      reason: "shows hearing loss following isolation, which is the researcher's order of events."
+    - text: 'The link between poor hearing and isolation remains when people of the same age and general health are compared.'
+      reason: 'rules out a common cause, which helps both sides equally and leaves the direction open.'
+    - text: 'Isolated people whose hearing is restored by surgery see friends no more often than they did before.'
+      reason: "removes the colleague's supposed cause and finds no change, which counts against that view."
+    - text: "The survey measured hearing with instruments and did not rely on people's own reports."
+      reason: 'makes the correlation more secure, but both sides already accept the correlation.'
   solution: >-
-    Both sides accept the correlation and disagree about which way the cause runs. Look for
-    a case in which one condition arrives for an outside reason and the other follows. An
-    accident damages hearing regardless of social life, so the later withdrawal shows that
-    poor hearing can produce isolation.
+    Both sides accept the correlation and disagree about which way the cause runs. Look for a case in which one condition arrives for an outside reason and the other follows. An accident damages hearing regardless of social life, so the later withdrawal shows that poor hearing can produce isolation.
 
 - id: mural-pigment
   difficulty: -0.9
@@ -32,19 +29,16 @@
     text: 'The green pigment lies in the lowest layer of paint, directly on the plaster.'
     reason: 'shows that the pigment belongs to the original work.'
   distractors:
-    - text: 'Many medieval murals were retouched with modern paints during the nineteenth century.'
-      reason: 'suggests that the green could be a later repair, weakening the argument.'
-    - text: 'The synthetic green pigment was cheaper than the natural pigments that it replaced.'
-      reason: 'explains why a painter might choose it but not when the mural was begun.'
-    - text: 'The other pigments in the mural were in use both in the 1300s and in the nineteenth century.'
-      reason: 'fits either date and so favors neither.'
-    - text: 'The abbey has attracted many visitors since the early 1800s.'
-      reason: 'says nothing about when the painting was made.'
+    - text: 'The green pigment fills old cracks that run through all the surrounding paint.'
+      reason: "shows that the green was added after the rest had aged, as a restorer's paint would be."
+    - text: "The chapel's roof beams were cut from trees that were felled in the 1300s."
+      reason: 'confirms the age of the building, which leaves the age of the mural open.'
+    - text: 'The green pigment went out of use in about 1900, once it was found to be poisonous.'
+      reason: 'limits when the green was applied but not whether the rest of the mural is older.'
+    - text: "A traveler's sketch made in 1650 shows the same figures in the same places on the wall."
+      reason: 'suggests that the mural existed long before the pigment did, and so weakens the argument.'
   solution: >-
-    A modern pigment proves that some paint was applied after 1814, but that paint might be
-    a restorer's touch on a medieval picture. If the green lies at the very bottom, with
-    everything else painted over it, it cannot be a later addition, and the mural itself
-    must be modern.
+    A modern pigment proves that some paint was applied after 1814, but that paint might be a restorer's touch on a medieval picture. If the green lies at the very bottom, with everything else painted over it, it cannot be a later addition, and the mural itself must be modern.
 
 - id: grocery-self-checkout
   difficulty: 0.3
@@ -56,19 +50,16 @@
     text: 'In each store, losses rose in the month its checkouts arrived, though the months varied.'
     reason: 'ties the timing of the losses to the machines.'
   distractors:
-    - text: 'Other retailers in the region, including those without self-service checkouts, reported similar increases.'
-      reason: 'points to a general rise in theft and away from the machines.'
-    - text: 'When it installed the checkouts, the chain also removed the guards who had been posted at store exits.'
-      reason: 'gives shoplifters a new opportunity at the same moment, which is a rival explanation.'
-    - text: 'Customers who use the self-service checkouts buy fewer items per visit than those who go to cashiers.'
-      reason: 'may mean only that people with small baskets prefer the machines.'
-    - text: "The chain has saved more in cashiers' wages than it has lost through the increase in unpaid goods."
-      reason: 'concerns whether the machines pay, not whether they cause the losses.'
+    - text: 'Losses rose most for goods that are kept behind counters and can be bought only from a cashier.'
+      reason: 'puts the increase among goods that never reach the new checkouts.'
+    - text: "To make room for the checkouts, each store removed the guard's desk that had stood at its exit."
+      reason: 'supplies a reason for more ordinary shoplifting, a cause that the director rejects.'
+    - text: 'Customers who are found to have left an item unscanned have usually done so by honest mistake.'
+      reason: 'concerns why items go unscanned, not whether such items account for the increase.'
+    - text: 'In each store, the checkouts have saved less in wages than the rise in losses has cost the chain.'
+      reason: 'would make the checkouts a bad bargain if they caused the losses, which is the point at issue.'
   solution: >-
-    One coincidence in timing may be chance, because many things change in a year. But when
-    the machines arrive in different stores at different times and the losses jump in each
-    store just as they arrive, a general crime wave or a dishonest employee becomes a very
-    unlikely explanation.
+    One coincidence in timing may be chance, because many things change in a year. But when the machines arrive in different stores at different times and the losses jump in each store just as they arrive, a general crime wave or a dishonest employee becomes a very unlikely explanation.
 
 - id: whale-song-shipping
   difficulty: 0.6
@@ -80,18 +71,16 @@
     text: "During a two-week port strike that halted shipping in the strait, the whales' calls became as quiet as they were forty years ago."
     reason: 'changes the noise while leaving body size the same.'
   distractors:
-    - text: 'Fin whales in remote waters that ships seldom enter have also been calling more loudly since hunting ended.'
-      reason: 'shows louder calls without ships and so favors body size.'
-    - text: 'The ships that now use the strait are larger, on average, than the ships that used it forty years ago.'
-      reason: 'adds detail about the noise without showing that whales respond to it.'
-    - text: 'Fin whales call chiefly to attract mates, which may be many kilometers away.'
-      reason: 'gives a use for loud calls under either explanation.'
-    - text: 'Among the whales in the strait, the largest produce the loudest calls.'
-      reason: 'supports the link to size on which the first explanation rests.'
+    - text: 'Individual whales tracked from the strait into the quiet open ocean call just as loudly there as they do among the ships.'
+      reason: 'removes the noise and finds no change, which counts against the second explanation.'
+    - text: 'Fin whales in the strait now take much longer to find mates than do fin whales in waters that ships seldom enter.'
+      reason: 'suggests that ships do the whales harm, but not that the whales respond by calling more loudly.'
+    - text: 'The old and new recordings were made with equally sensitive instruments, placed equally far from the whales.'
+      reason: 'confirms that the calls really are louder, which both explanations already accept.'
+    - text: 'In a busy shipping lane where hunting continues and the whales remain small, their calls have grown no louder.'
+      reason: 'finds noise without louder calls where body size has not grown, which favors the first explanation.'
   solution: >-
-    Noise and body size rose together, so the long-term trend cannot separate them. A sudden
-    silence can: whales do not shrink in two weeks. If their calls dropped to the old level
-    as soon as the ships stopped, the extra loudness must be a response to the ships.
+    Noise and body size rose together, so the long-term trend cannot separate them. A sudden silence can: whales do not shrink in two weeks. If their calls dropped to the old level as soon as the ships stopped, the extra loudness must be a response to the ships.
 
 - id: apprentice-retention
   difficulty: -0.4
@@ -103,19 +92,16 @@
     text: 'Former apprentices stay for decades, whereas machinists hired from other firms, at $30,000 in fees each, stay about two years.'
     reason: 'shows that the cost of hiring recurs until it exceeds that of training.'
   distractors:
-    - text: "Several of Norcott's competitors have begun to offer large bonuses to machinists who have recently completed Norcott's apprenticeship program."
-      reason: 'suggests that Norcott may lose the people it pays to train.'
-    - text: 'Norcott receives many more applications for its apprenticeships each year than it has places to offer.'
-      reason: 'shows that the program is popular, not that it is economical.'
-    - text: 'The plant manager and several other senior employees began their careers as apprentices.'
-      reason: "may explain the manager's loyalty but compares no costs."
-    - text: 'The cost of training an apprentice has not risen in the past five years.'
-      reason: 'leaves the $60,000 disadvantage exactly where it was.'
+    - text: "Machinists trained at other firms reach full output within a week, whereas apprentices take up a fifth of their instructors' working time."
+      reason: 'adds a hidden cost to training and removes one from hiring, which favors the finance director.'
+    - text: "Norcott's apprentices are so well regarded that rival firms offer most of them jobs, at higher pay, on the day that they qualify."
+      reason: 'suggests that Norcott pays for training whose benefit goes to its competitors.'
+    - text: 'Machinists who began as apprentices earn some $90,000 more over a career than workers who never learned a trade.'
+      reason: 'shows that an apprenticeship pays for the apprentice, not that it is cheaper for Norcott.'
+    - text: 'The $60,000 figure leaves out the rent on a workshop that Norcott could give up if the program were ended.'
+      reason: 'means that training costs even more than the finance director says.'
   solution: >-
-    The director counts the cost of training but no cost of hiring. To support the manager
-    we need an expense on the other side that adds up over time. Paying $30,000 every two
-    years to refill one job soon exceeds a single payment of $60,000 for someone who stays
-    for decades.
+    The director counts the cost of training but no cost of hiring. To support the manager we need an expense on the other side that adds up over time. Paying $30,000 every two years to refill one job soon exceeds a single payment of $60,000 for someone who stays for decades.
 
 - id: water-use-leaflet
   difficulty: 1.6
@@ -127,19 +113,16 @@
     text: 'A third random group, sent the leaflet without the comparison, used as much water as those sent nothing.'
     reason: 'isolates the comparison as the active part of the leaflet.'
   distractors:
-    - text: 'In the year before the trial, the households that were sent the leaflet had used as much water as those sent nothing.'
-      reason: 'confirms that the leaflet worked but not which part of it did.'
-    - text: 'Households that were sent the leaflet were still using less water than the other households three years after the trial.'
-      reason: 'shows that the effect lasted, whether it came from the tips or the comparison.'
-    - text: 'A trial of the same leaflet in another town produced an even larger reduction.'
-      reason: 'repeats the result with the same two ingredients still mixed together.'
-    - text: 'The price of water in Eastmere did not change during the trial.'
-      reason: 'excludes a factor that would have affected both groups alike anyway.'
+    - text: 'Households told that they used less than their neighbors cut their use as much as those told that they used more.'
+      reason: 'suggests that what the comparison said made no difference, which points to the tips instead.'
+    - text: 'In the year before the trial, the households later sent the leaflet used as much water as those sent nothing.'
+      reason: 'confirms that the leaflet had an effect but not which part of the leaflet had it.'
+    - text: 'A random group that was sent only the list of ways to save water also cut its use by about 6 percent.'
+      reason: 'gets the whole effect without the comparison, and so undermines the conclusion.'
+    - text: 'None of the households in the trial knew that researchers were reading their meters.'
+      reason: 'rules out an effect of being watched but leaves the tips as likely a cause as the comparison.'
   solution: >-
-    The trial already shows that the leaflet had an effect. The conclusion goes further and
-    credits one part of it. The tips, or the mere reminder to think about water, might be
-    responsible instead. Only a group that received everything except the comparison can
-    settle that, and this group saved nothing.
+    The trial already shows that the leaflet had an effect. The conclusion goes further and credits one part of it. The tips, or the mere reminder to think about water, might be responsible instead. Only a group that received everything except the comparison can settle that, and this group saved nothing.
 
 - id: island-pigs-canoes
   difficulty: 0.0
@@ -148,22 +131,19 @@
 
     Which of the following, if true, lends the most support to the archaeologist's view?
   key:
-    text: 'The oldest pig skulls on Tavu have the short snouts that result from domestication.'
+    text: 'The oldest pig skulls on Tavu have the short snouts produced by domestication.'
     reason: 'shows that the first pigs were not wild ones.'
   distractors:
-    - text: 'The currents between the mainland and Tavu run toward the island for most of the year.'
-      reason: 'would help swimming pigs at least as much as people in boats.'
-    - text: 'Pork is served at nearly all the traditional ceremonies of the people who now live on Tavu.'
-      reason: 'describes present customs, which could have arisen however the pigs arrived.'
-    - text: 'Deer, which are also strong swimmers, reached Tavu long before the first human settlers did.'
-      reason: 'shows that large animals can cross unaided, weakening the view.'
-    - text: 'The pigs now on Tavu are related to mainland pigs.'
-      reason: 'indicates where the pigs came from, on which both accounts agree.'
+    - text: 'The oldest pig bones on Tavu lie well beneath the oldest hearths and pottery.'
+      reason: 'suggests that pigs arrived before people did, and so that they swam.'
+    - text: "Tavu's ground-nesting birds died out within a century of the first appearance of pigs."
+      reason: 'is evidence of what the pigs did after arriving, however they arrived.'
+    - text: 'The DNA of the oldest pig bones on Tavu matches that of pigs on the nearest coast.'
+      reason: 'shows where the pigs came from, which is the same whether they swam or were carried.'
+    - text: 'Deer, which no people in the region ever kept or carried, also reached Tavu in ancient times.'
+      reason: 'shows that a large animal could make the crossing unaided, which weakens the view.'
   solution: >-
-    The two accounts predict different founders. Swimmers would most likely have been the
-    mainland's wild pigs, while settlers would have carried their farm animals. Finding that
-    the very earliest pigs on the island were already domesticated fits the second account
-    much better than the first.
+    The two accounts predict different founders. Swimmers would most likely have been the mainland's wild pigs, while settlers would have carried their farm animals. Finding that the very earliest pigs on the island were already domesticated fits the second account much better than the first.
 
 - id: dental-reminder-deposit
   difficulty: -1.5
@@ -175,19 +155,16 @@
     text: 'Missed appointments fell by half at similar clinics that required a deposit.'
     reason: 'shows the same measure working in like conditions.'
   distractors:
-    - text: 'Most patients who miss appointments do so because of emergencies they could not have foreseen.'
-      reason: 'suggests that a deposit would make little difference.'
-    - text: 'An hour in which a dentist is idle costs the clinic considerably more than the amount of the deposit.'
-      reason: 'shows the size of the problem rather than the effect of the remedy.'
-    - text: 'Appointments on Monday mornings are missed more often than appointments at any other time.'
-      reason: 'says when patients fail to come, not whether money would change that.'
-    - text: "The clinic's booking software can be adapted at little expense to keep a record of deposits."
-      reason: 'makes the policy easy to run but says nothing about how patients will respond.'
+    - text: 'Patients who have paid for a missed visit feel freer to miss it than those who have not.'
+      reason: 'suggests that the deposit could increase the number of missed appointments.'
+    - text: "The forfeited deposits would fully cover the cost of the dentists' idle time."
+      reason: 'shows that missed appointments would cost less, not that there would be fewer.'
+    - text: 'An appointment canceled a day ahead can nearly always be given to someone else.'
+      reason: 'shows the value of early cancellation, not that a deposit would prompt it.'
+    - text: 'Most of the patients who fail to appear have all their charges paid by an insurer.'
+      reason: 'suggests that the patients who matter would not lose any money of their own.'
   solution: >-
-    The prediction is that patients will change their behavior to avoid losing $25. Direct
-    evidence that patients elsewhere did just that, at clinics like this one, is strong
-    support. Facts about the cost or convenience of the policy do not tell us whether it
-    will work.
+    The prediction is that patients will change their behavior to avoid losing $25. Direct evidence that patients elsewhere did just that, at clinics like this one, is strong support. Facts about the cost or convenience of the policy do not tell us whether it will work.
 
 - id: fund-manager-luck
   difficulty: 2.1
@@ -196,23 +173,19 @@
 
     Which of the following, if true, would most strengthen the columnist's conclusion?
   key:
-    text: 'Eleven of the twelve funds, taking no more risk than the others, went on to beat the market in each of the next four years.'
+    text: 'Eleven of the twelve funds, while taking no more risk than the others, went on to beat the market in each of the next four years.'
     reason: 'supplies a fresh test that luck would almost certainly fail.'
   distractors:
-    - text: 'The twelve funds had a much higher average return from 2015 through 2019 than the remaining funds had.'
-      reason: 'follows almost automatically from the way the twelve were picked.'
-    - text: 'About twelve of the four hundred funds did worse than the market in each of the same five years.'
-      reason: 'is just what chance would produce at the other extreme.'
-    - text: 'In an earlier five-year period, a different dozen funds beat the market every year.'
-      reason: 'suggests that such streaks arise regularly and then end, as lucky ones do.'
-    - text: 'Investors moved large sums into the twelve funds during 2020.'
-      reason: 'shows that investors believed in the managers, not that they were right.'
+    - text: 'The twelve funds beat the market from 2015 through 2019 even after all of their fees and trading costs are deducted.'
+      reason: 'redescribes the same five years, in which about twelve funds would win every time by luck alone.'
+    - text: 'About twelve of the four hundred funds, run no differently from the rest, trailed the market in each of the same five years.'
+      reason: 'is just what coin tossing predicts at the other extreme, and so suggests luck.'
+    - text: 'None of the twelve funds changed its manager or its method of choosing stocks from 2015 through 2019.'
+      reason: 'assigns each record to one manager but does not show that the record was more than luck.'
+    - text: 'The managers of the twelve funds were paid far more in 2020, and were given far more money to invest, than other managers.'
+      reason: 'shows that others believed in their skill, but a lucky streak would have earned the same rewards.'
   solution: >-
-    If results were coin tosses, 1 fund in 32, or about twelve of four hundred, would win
-    five years running. The record is therefore exactly what luck predicts, and more facts
-    about those same years add nothing. What separates skill from luck is performance after
-    the winners have been named: chance would let only about one of them win four more
-    times.
+    If results were coin tosses, 1 fund in 32, or about twelve of four hundred, would win five years running. The record is therefore exactly what luck predicts, and more facts about those same years add nothing. What separates skill from luck is performance after the winners have been named: chance would let only about one of them win four more times.
 
 - id: bridge-corrosion-except
   difficulty: 0.8
@@ -221,22 +194,19 @@
 
     Each of the following, if true, supports the engineer's belief EXCEPT:
   key:
-    text: 'Corrosion is worst on the side of each cable that faces the sea, from the roadway to the tops of the towers.'
+    text: 'Corrosion is worst on the seaward side of each cable, at every height from the roadway to the tops of the towers.'
     reason: 'points to spray carried by the wind rather than to salt from the road.'
   distractors:
-    - text: 'An adjacent railway bridge of the same age and steel, on which no salt is spread, shows very little corrosion of its cables.'
-      reason: 'supports her, since that bridge shares the smoke and spray but not the road salt.'
-    - text: 'The cables are badly corroded at heights that slush thrown up by passing vehicles can reach, and little elsewhere.'
-      reason: 'supports her by placing the damage where road salt lands.'
-    - text: 'The corroded spots contain an additive found in road salt but not in seawater.'
-      reason: 'supports her by tracing the salt at the damage to its source.'
-    - text: 'Corrosion advanced little in years when mild winters made salting unnecessary.'
-      reason: 'supports her, because the effect paused when the suspected cause did.'
+    - text: 'The cables of an adjacent railway bridge, built of the same steel in the same year, are still almost free of corrosion.'
+      reason: 'supports the belief: that bridge shares the smoke and the sea air but has no roadway to salt.'
+    - text: "The upper parts of the cables, which stand directly in the path of the power station's smoke, are the least corroded."
+      reason: 'supports the belief by clearing the smoke and placing the damage down near the road.'
+    - text: 'The rust contains an anticaking chemical that occurs in neither seawater nor coal smoke.'
+      reason: 'supports the belief, since such a chemical points to manufactured salt and away from both rivals.'
+    - text: 'Corrosion nearly halted during three years of frequent gales off the sea but no frost.'
+      reason: 'supports the belief: there was plenty of spray, no need for road salt, and little damage.'
   solution: >-
-    In an EXCEPT question, check off each choice that helps and keep the one left over. A
-    causal claim gains from a comparison case, from the location of the damage, from a
-    chemical trace and from timing. Damage that faces the sea and extends far above the
-    traffic favors one of the causes that the engineer rejects.
+    In an EXCEPT question, check off each choice that helps and keep the one left over. A causal claim gains from a comparison case, from the location of the damage, from a chemical trace and from timing. Damage that faces the sea and extends far above the traffic favors one of the causes that the engineer rejects.
 
 - id: novel-serial-ending
   difficulty: 1.0
@@ -250,17 +220,14 @@
   distractors:
     - text: 'In the last months of her life, Lorrimer was too ill to hold a pen and had to dictate her work to a secretary.'
       reason: 'offers a reason that her own sentences might have become shorter.'
-    - text: 'The final three chapters consist largely of rapid dialogue, of which the earlier chapters contain very little.'
-      reason: 'explains the short sentences without a second author.'
-    - text: "Several novelists of Lorrimer's day habitually wrote very long sentences."
-      reason: 'concerns writers who plainly did not produce the short sentences.'
-    - text: "The novel sold more copies than any of Lorrimer's earlier books."
-      reason: 'reports its success, which has no bearing on who finished it.'
+    - text: "The publisher's letters show that he had not yet read the novel when he announced it for sale."
+      reason: 'shows haste in advertising the book but gives no sign of who wrote its last chapters.'
+    - text: 'Sentences are just as short in the closing chapters of the novels that Lorrimer published in her lifetime.'
+      reason: 'makes short sentences her own habit at the end of a book, which weakens the argument.'
+    - text: "Readers who know nothing of the novel's history also judge its final three chapters to be the weakest."
+      reason: 'confirms that the chapters are inferior, but an author can write a weak ending herself.'
   solution: >-
-    The critic infers a new author from a new style. That is persuasive only if Lorrimer's
-    own style did not vary in this way, whether because she quickened the pace at a climax
-    or because her writing changed near the end of her life. The key removes both
-    possibilities; two tempting choices supply them instead.
+    The critic infers a new author from a new style. That is persuasive only if Lorrimer's own style did not vary in this way, whether because she quickened the pace at a climax or because her writing changed near the end of her life. The key removes both possibilities; two tempting choices supply them instead.
 
 - id: solar-farm-sheep
   difficulty: -0.6
@@ -269,18 +236,16 @@
 
     Grass growing beneath the panels of the Redfern solar farm must be kept short so that it does not shade them. The operator now pays a contractor to mow it. A neighboring farmer has offered to graze sheep on the site for the same annual fee, and sheep would keep the grass equally short. Although the fee is no lower, accepting the offer would probably save the operator money, because ______.
   key:
-    text: 'stones flung by the mowers crack dozens of costly panels every year'
+    text: 'stones flung up by the mowers crack dozens of costly panels every year'
     reason: 'names an expense of mowing that grazing would end.'
   distractors:
-    - text: 'the farmer would no longer have to rent pasture for the sheep elsewhere'
-      reason: 'is a saving for the farmer, not for the operator.'
-    - text: 'the site would need stronger fencing before any sheep could be kept on it'
-      reason: 'adds a cost to grazing and so works against the conclusion.'
-    - text: 'grass grows more slowly in the shade of the panels than it does in open fields'
-      reason: 'holds whichever method is used to keep the grass short.'
-    - text: 'local residents would rather see sheep than machines'
-      reason: 'gives a reason to prefer sheep but not a financial one.'
+    - text: 'the farmer now pays more than that to rent pasture for the same sheep'
+      reason: 'names a saving for the farmer, while the conclusion concerns the operator.'
+    - text: 'sheep that can rest in the shade of panels gain weight unusually fast'
+      reason: 'describes a gain for the owner of the sheep, not for the operator.'
+    - text: "even a little shade from tall grass sharply cuts a panel's output"
+      reason: 'explains why the grass must be short, but both methods keep it equally short.'
+    - text: 'the contractor pays for any cables that its mowers happen to cut'
+      reason: 'means that this cost of mowing does not fall on the operator, so ending it saves nothing.'
   solution: >-
-    The fees are equal and so are the results, so any saving must come from some other cost
-    that differs between the two methods. It must also be a cost that the operator bears.
-    Broken panels meet both tests: mowing causes them and sheep would not.
+    The fees are equal and so are the results, so any saving must come from some other cost that differs between the two methods. It must also be a cost that the operator bears. Broken panels meet both tests: mowing causes them and sheep would not.

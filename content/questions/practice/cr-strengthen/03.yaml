@@ -8,19 +8,16 @@
     text: 'Empty burials rarely occur unless another squirrel is watching.'
     reason: 'ties the behavior to the presence of a possible thief.'
   distractors:
-    - text: 'Young squirrels perform empty burials much more often than experienced adults do.'
-      reason: 'suggests clumsiness that is outgrown, favoring the first zoologist.'
-    - text: 'Squirrels fail to recover about a quarter of the seeds that they bury each autumn.'
-      reason: 'could reflect forgetting or theft and does not bear on the empty holes.'
-    - text: 'Empty burials are most common where the soil is too stony for a seed to be pushed in.'
-      reason: 'offers an explanation that involves no deception.'
-    - text: 'Squirrels can locate buried seeds by smell as well as by memory.'
-      reason: 'would, if anything, make a false burial less likely to fool a thief.'
+    - text: 'Empty burials become steadily rarer as a squirrel gains experience.'
+      reason: 'is what one would expect of mistakes, and so favors the first zoologist.'
+    - text: 'Squirrels find their own buried seeds by memory, not by smell.'
+      reason: 'explains how owners recover seeds but not why they sometimes bury nothing.'
+    - text: 'Most empty holes end at a stone or a root just below the surface.'
+      reason: 'suggests that the squirrel tried to bury the seed and failed, with no trick intended.'
+    - text: 'Squirrels that steal seeds bury as many of their own as others do.'
+      reason: "describes the thieves' habits without linking empty burials to the risk of theft."
   solution: >-
-    Mistakes should happen whether or not anyone is looking, but a trick is worth performing
-    only for an audience. Finding that the behavior is largely confined to occasions when a
-    rival is watching is just what the deception hypothesis predicts and is hard for the
-    mistake hypothesis to explain.
+    Mistakes should happen whether or not anyone is looking, but a trick is worth performing only for an audience. Finding that the behavior is largely confined to occasions when a rival is watching is just what the deception hypothesis predicts and is hard for the mistake hypothesis to explain.
 
 - id: port-dredging
   difficulty: -0.8
@@ -32,18 +29,16 @@
     text: 'Most of the cargo that large ships unload at Port Ennis is then carried by truck, at great expense, to customers near Salvane.'
     reason: 'gives shippers a strong motive to switch.'
   distractors:
-    - text: 'Port Ennis has recently installed cranes that unload large ships faster than those at any other port.'
-      reason: 'gives the ships a reason to stay where they are.'
-    - text: 'The material dredged from the channel could be used to restore eroded beaches near Salvane.'
-      reason: 'names a side benefit that would not influence a shipping line.'
-    - text: 'Deepening the channel would cost less than building a new port elsewhere on the coast.'
-      reason: 'compares construction costs without showing that ships would come.'
-    - text: 'The number of small ships using Salvane has held steady for a decade.'
-      reason: 'concerns vessels that can already enter the port.'
+    - text: 'Large ships call at Port Ennis chiefly to collect ore from nearby mines, and they unload there to avoid making a second stop.'
+      reason: "gives the ships a reason to stay with Port Ennis however deep Salvane's channel is."
+    - text: 'The fees from just one large ship a week would be enough to repay the cost of deepening the channel within ten years.'
+      reason: 'shows that the project would pay if ships came, but gives no reason to think that they will.'
+    - text: 'The small ships that now use Salvane would be able to come and go as usual while the channel was being deepened.'
+      reason: 'removes a worry about existing traffic, while the prediction concerns large ships.'
+    - text: 'Each large ship that unloads at a port supports several times as many local jobs as a small ship does.'
+      reason: 'explains why Salvane wants the ships, not why the ships would want Salvane.'
   solution: >-
-    Deepening the channel makes it *possible* for large ships to come; the prediction needs
-    them to *want* to. If their cargo is bound for Salvane anyway, unloading there would
-    save a costly 300-kilometer haul. That supplies the missing incentive.
+    Deepening the channel makes it *possible* for large ships to come; the prediction needs them to *want* to. If their cargo is bound for Salvane anyway, unloading there would save a costly 300-kilometer haul. That supplies the missing incentive.
 
 - id: piano-competition-order
   difficulty: 1.5
@@ -55,43 +50,37 @@
     text: 'Experts who heard recordings of the performances in reverse order gave higher scores to those played early in the day.'
     reason: 'shows the advantage following the order of judging and not the playing.'
   distractors:
-    - text: 'The organizers customarily schedule the contestants who did best in the qualifying round to perform at the end of the day.'
-      reason: 'suggests that the late performers really are better.'
-    - text: 'Many contestants say that they play better in the afternoon, when they have had more time to warm up.'
-      reason: 'explains the scores by the quality of playing rather than by bias.'
-    - text: "Experts who heard recordings of the performances in random order largely agreed with the judges' scores."
-      reason: 'indicates that the late performances deserved their marks.'
-    - text: 'The competition has had different judges in each of the twenty years.'
-      reason: 'fits a common bias and a real difference in quality equally well.'
+    - text: 'Experts who heard recordings of the performances in random order gave higher scores to those played late in the day.'
+      reason: 'indicates that the late performances really were better, so that no bias is needed.'
+    - text: 'The pattern is just as strong in years when the judges give no marks at all until they have heard every one of the contestants.'
+      reason: 'finds the pattern where there is no reason to hold marks back, which counts against the proposed bias.'
+    - text: 'Contestants who perform late in the day go on to win more prizes at other competitions than those who perform early.'
+      reason: 'suggests that the late performers are the better pianists, and so weakens the argument.'
+    - text: "The judges mark independently, and no judge learns another's scores until the day is over."
+      reason: "rules out the judges' copying one another, but they might all be hearing better playing late in the day."
   solution: >-
-    Either late performances are better or whatever is heard late is scored more generously.
-    Reversing the order separates the two. The key may look like contrary evidence, since
-    the early players won, but those were the recordings that the experts heard last. The
-    same playing scores higher when it comes later, which is the bias alleged.
+    Either late performances are better or whatever is heard late is scored more generously. Reversing the order separates the two. The key may look like contrary evidence, since the early players won, but those were the recordings that the experts heard last. The same playing scores higher when it comes later, which is the bias alleged.
 
 - id: copper-door-handles
   difficulty: -0.5
   stem: |
-    Last year Mercy Hospital replaced the steel bed rails and door handles in half of its wards with copper ones, since bacteria die quickly on copper. In the following twelve months, patients in the wards with copper fittings acquired 35 percent fewer infections than patients in the other wards. The hospital's administrators conclude that the copper fittings prevented infections.
+    Last year Mercy Hospital replaced the steel bed rails and door handles in half of its wards with copper ones, since bacteria die quickly on copper. In the following twelve months, patients in the wards with copper fittings acquired 35 percent fewer infections than patients in the other wards. The hospital's administrators conclude that the copper itself prevented infections by killing bacteria.
 
     Which of the following, if true, most strengthens the administrators' conclusion?
   key:
     text: 'Before the fittings were replaced, patients in the two sets of wards acquired infections equally often.'
     reason: 'shows that the gap appeared only with the copper.'
   distractors:
-    - text: 'Staff in the wards with copper fittings were given additional training in hand washing when the fittings were installed.'
-      reason: 'introduces a second change that could account for the result.'
-    - text: 'The wards chosen for copper fittings were those whose patients are generally the least vulnerable to serious infection.'
-      reason: 'suggests that those wards would have done better anyway.'
-    - text: 'Copper fittings cost about twice as much as steel ones but last for just as many years.'
-      reason: 'concerns expense, not whether infections were prevented.'
-    - text: 'Several other hospitals are considering installing copper fittings.'
-      reason: 'reports interest elsewhere, which is not evidence of an effect.'
+    - text: 'Infections that are spread through the air were reduced in the copper wards just as much as those spread by touch.'
+      reason: 'finds a benefit that rails and handles could hardly produce, which suggests another cause.'
+    - text: 'To limit disruption, the fittings were installed in the wards where patients stay for the shortest time.'
+      reason: 'suggests that these wards would have had fewer infections with or without copper.'
+    - text: 'Treating a single serious infection costs the hospital more than fitting an entire ward with copper.'
+      reason: 'would make copper a good investment if it works, but is no evidence that it does.'
+    - text: 'Because copper tarnishes, the wards that have it are now cleaned twice as often as the others.'
+      reason: 'offers extra cleaning as a rival to the idea that the metal itself prevented infections.'
   solution: >-
-    A difference between two groups points to the treatment only if the groups would
-    otherwise have been the same. Some wards always have more infections than others because
-    of the patients they hold. Equal rates beforehand remove that worry and make the copper
-    the likely cause.
+    A difference between two groups points to the treatment only if the groups would otherwise have been the same. Some wards always have more infections than others because of the patients they hold. Equal rates beforehand remove that worry and make the copper the likely cause.
 
 - id: household-tax-registers
   difficulty: 0.9
@@ -103,19 +92,16 @@
     text: 'In 1433 the duchy began taxing each household equally, regardless of its size.'
     reason: 'gives families a reason to register as fewer, larger households.'
   distractors:
-    - text: 'In 1438 the duke raised the tax rate in order to make up for a decline in revenue.'
-      reason: 'describes a response to the drop that would be expected whatever its cause.'
-    - text: 'Farm wages in the duchy rose sharply after 1436, and much farmland went uncultivated.'
-      reason: 'points to a real shortage of people and supports the usual view.'
-    - text: 'Neighboring territories that kept no tax registers also suffered an epidemic in 1436.'
-      reason: 'confirms the epidemic without showing that it was mild.'
-    - text: 'The registers for both years were compiled by the same officials.'
-      reason: 'suggests consistent counting, which does nothing to favor evasion.'
+    - text: 'After 1436, farm wages in the duchy doubled and rents for land fell by half.'
+      reason: 'indicates a real shortage of people, which supports the usual view of the epidemic.'
+    - text: 'In 1433 the duchy replaced its tax on households with a tax on the sale of salt.'
+      reason: 'removes the motive for keeping a household off the registers, and so weakens the contention.'
+    - text: 'The officials of 1440, unlike those of 1430, were paid for each household listed.'
+      reason: 'makes the later register the more thorough one, so that the drop is more likely to be real.'
+    - text: 'The registers shrank as much among households exempt from tax as among the rest.'
+      reason: 'finds the same drop among people with no tax to avoid, which weakens the contention.'
   solution: >-
-    The registers count households, not people. The historian needs a reason for the number
-    of households to shrink between 1430 and 1440 while the people remained. A new flat tax
-    on each household provides one: relatives who declared themselves a single household
-    would pay once instead of twice.
+    The registers count households, not people. The historian needs a reason for the number of households to shrink between 1430 and 1440 while the people remained. A new flat tax on each household provides one: relatives who declared themselves a single household would pay once instead of twice.
 
 - id: streaming-weekly-release
   difficulty: 0.5
@@ -127,18 +113,16 @@
     text: 'Many people subscribe just to see a series as it comes out and cancel on finishing it.'
     reason: 'identifies customers who would pay for three months instead of one.'
   distractors:
-    - text: 'Most subscribers say that they prefer to watch several episodes of a series in a single evening.'
-      reason: 'suggests that the change would annoy customers.'
-    - text: 'Series released weekly cost no more to produce than series whose episodes are released together.'
-      reason: 'concerns cost, whereas the claim is about revenue.'
-    - text: "Most of Vantage's subscribers keep their subscriptions all year, whatever series are being shown."
-      reason: 'describes people whose payments the change would not increase.'
-    - text: 'Many viewers of weekly series on other services wait to subscribe until the last episode is out.'
-      reason: 'shows how customers could defeat the plan.'
+    - text: 'Most subscribers keep paying all year, whether or not a series that they follow is running.'
+      reason: 'describes people who would pay the same under either schedule, so revenue would not rise.'
+    - text: 'Weekly release would let Vantage fill its schedule while paying for fewer series each year.'
+      reason: 'names a saving in costs, while the conclusion concerns revenue from subscriptions.'
+    - text: 'Viewers of weekly series on other services commonly wait to join until the last episode is out.'
+      reason: 'shows how viewers could go on paying for a single month, which weakens the argument.'
+    - text: 'People remember a series better when they have watched it over months rather than in days.'
+      reason: 'names an effect on viewers that has no stated connection with how long they subscribe.'
   solution: >-
-    Stretching out a series raises revenue only if it keeps some people paying for longer.
-    Viewers who join for one show, want it as soon as it appears and leave when it ends now
-    pay for a single month. Under weekly release, the same habit would cost them three.
+    Stretching out a series raises revenue only if it keeps some people paying for longer. Viewers who join for one show, want it as soon as it appears and leave when it ends now pay for a single month. Under weekly release, the same habit would cost them three.
 
 - id: dinosaur-herd-tracks
   difficulty: 1.1
@@ -150,19 +134,16 @@
     text: 'Where one trackway swerves, those on either side of it swerve too, keeping their spacing, although the ground held no obstacle.'
     reason: 'shows the animals reacting to one another.'
   distractors:
-    - text: 'Ripple marks in the mudstone show that the trackways run parallel to what was then the edge of a lake.'
-      reason: "supports the skeptics' account of the common direction."
-    - text: 'The trackways were made by animals of many different sizes, from half-grown young to large adults.'
-      reason: 'fits a herd, but solitary animals of all ages could also use one route.'
-    - text: 'Some of the footprints were pressed into soft mud and others into mud that had nearly dried.'
-      reason: 'suggests that the animals passed at different times.'
-    - text: 'The trackways of a meat-eating dinosaur cross the slab at a right angle.'
-      reason: 'says nothing about whether the plant eaters were there together.'
+    - text: 'Where two trackways cross, the lower prints are deep and smeared, while the upper ones are shallow and cut through drying cracks.'
+      reason: 'shows that the mud dried between one animal and the next, which favors the skeptics.'
+    - text: 'The spacing of the prints shows that each of the animals was moving at its usual walking pace and that none was fleeing.'
+      reason: 'rules out a stampede, but animals passing on different days would also walk at their usual pace.'
+    - text: 'The trackways curve together along a line of ripple marks of the kind that forms at the edge of standing water.'
+      reason: 'explains the common direction by a shoreline, exactly as the skeptics suggest.'
+    - text: "The trackways were left by half-grown animals and by adults, in about the proportions found among the species' fossils."
+      reason: 'would be expected of any sample of the species, whether the animals came together or singly.'
   solution: >-
-    The dispute is about timing: were the animals there at the same moment? A shared
-    direction cannot show that, but coordinated movement can. An animal would have no reason
-    to veer in step with a neighbor that had passed days earlier, so matching swerves on
-    open ground indicate that they walked side by side.
+    The dispute is about timing: were the animals there at the same moment? A shared direction cannot show that, but coordinated movement can. An animal would have no reason to veer in step with a neighbor that had passed days earlier, so matching swerves on open ground indicate that they walked side by side.
 
 - id: soup-sign
   difficulty: -1.6
@@ -174,19 +155,16 @@
     text: 'The weather this October was somewhat warmer than the weather last October.'
     reason: "eliminates the partner's explanation."
   distractors:
-    - text: 'Other cafés in the neighborhood, which put up no signs, also sold twice as much soup this October.'
-      reason: 'suggests a general cause and so weakens her position.'
-    - text: 'The café lowered the price of its soup at the beginning of this October.'
-      reason: 'supplies yet another rival explanation.'
-    - text: 'The sign was painted by a well-known local artist for a small fee.'
-      reason: 'tells how the sign was made, not whether it sold any soup.'
-    - text: 'Soup is more profitable for the café than sandwiches are.'
-      reason: 'shows why she would welcome the increase, not what caused it.'
+    - text: 'Sales of hot tea, which the sign does not mention, also doubled this October.'
+      reason: 'suggests that people wanted hot things in general, as the partner suspects.'
+    - text: 'Soup orders telephoned in from distant offices also doubled this October.'
+      reason: 'finds the same increase among customers who would not have seen the sign.'
+    - text: 'Customers who bought soup this October bought no less of anything else.'
+      reason: 'shows that the extra soup added to total sales, but not what caused it to sell.'
+    - text: 'The sign cost less than the café earns from soup in a single week.'
+      reason: 'shows that the sign was cheap, not that it had any effect.'
   solution: >-
-    One good way to strengthen a causal claim is to rule out its main competitor. The
-    partner's explanation requires this October to have been colder than last. If it was
-    actually warmer, the weather cannot account for the increase, and the sign becomes more
-    likely.
+    One good way to strengthen a causal claim is to rule out its main competitor. The partner's explanation requires this October to have been colder than last. If it was actually warmer, the weather cannot account for the increase, and the sign becomes more likely.
 
 - id: minimum-bid-collusion
   difficulty: 1.9
@@ -198,19 +176,16 @@
     text: "Typically only the eventual winner pays for the site survey needed to estimate a job's cost."
     reason: 'suggests that the others know beforehand that they will lose.'
   distractors:
-    - text: "The five firms' bids on any given contract usually fall within a few percent of one another."
-      reason: 'is just what honest firms with similar costs would produce.'
-    - text: 'All five firms raised their bids by about the same amount after a rise in the price of asphalt.'
-      reason: 'shows a common response to a common cost, which needs no agreement.'
-    - text: 'A firm that has just won a large contract and has no idle crews tends to bid high on the next.'
-      reason: 'explains how the work could rotate innocently.'
-    - text: 'The five firms buy their materials from the same supplier.'
-      reason: "supports the firms' claim that their costs are similar."
+    - text: 'A firm that has just won a large contract, tying up its crews, nearly always bids high on the next one.'
+      reason: 'explains how the firms could come to take turns without any agreement.'
+    - text: 'Winning bids are no lower on the occasions when firms from outside the county also compete.'
+      reason: 'suggests that the usual prices are already competitive, which counts against the suspicion.'
+    - text: 'The four losing bids on a contract are usually within a few percent of the winning bid.'
+      reason: "is just what the firms' own explanation, similar costs, would lead one to expect."
+    - text: 'The county, to keep several suppliers in business, limits how much work any one firm may bid on.'
+      reason: "explains the equal shares by the county's own rule, with no need for a secret agreement."
   solution: >-
-    Several choices look suspicious but would be equally likely under honest competition.
-    Look for something that makes sense only if the outcome is known ahead of time. A firm
-    that hoped to win would need to estimate the job's cost. If the four losers regularly do
-    not bother, their bids are probably for show.
+    Several choices look suspicious but would be equally likely under honest competition. Look for something that makes sense only if the outcome is known ahead of time. A firm that hoped to win would need to estimate the job's cost. If the four losers regularly do not bother, their bids are probably for show.
 
 - id: reading-glasses-pickers
   difficulty: 0.0
@@ -222,18 +197,16 @@
     text: 'Older pickers who were given eyeglasses soon gathered as much as younger ones.'
     reason: 'shows the gap closing when only vision is corrected.'
   distractors:
-    - text: 'Older pickers gather as much as younger ones early in the day but fall behind by afternoon.'
-      reason: 'points to tiredness, the explanation that the doctor rejects.'
-    - text: 'Few of the pickers on the estates, whatever their age, have ever had their eyesight tested.'
-      reason: 'leaves open whether poor sight is what slows the older ones.'
-    - text: "Older pickers fall furthest behind younger ones on the estates' steepest hillsides."
-      reason: 'suggests that physical effort is the limiting factor.'
-    - text: 'Most older pickers have worked on the estates since their youth.'
-      reason: 'shows that they are experienced but not why they gather less.'
+    - text: 'Older pickers keep pace with younger ones at dawn but fall behind by noon.'
+      reason: 'shows them doing well in dim light and fading with effort, which points to stamina.'
+    - text: 'Older pickers have no more of their leaf rejected as unusable than younger ones do.'
+      reason: 'suggests, if anything, that older pickers can see well enough to choose the right leaves.'
+    - text: 'A pair of eyeglasses costs less than an older picker earns in a single day.'
+      reason: 'shows that poor vision would be cheap to correct, not that it is the cause of the gap.'
+    - text: 'The fastest pickers are usually made supervisors before they reach the age of fifty.'
+      reason: 'explains the gap by who remains a picker, with no need for failing vision.'
   solution: >-
-    Age brings both weaker eyes and less stamina, so the age gap alone cannot tell us which
-    matters. Eyeglasses fix one and leave the other untouched. If they remove the whole gap,
-    vision must have been the main cause, as the doctor says.
+    Age brings both weaker eyes and less stamina, so the age gap alone cannot tell us which matters. Eyeglasses fix one and leave the other untouched. If they remove the whole gap, vision must have been the main cause, as the doctor says.
 
 - id: principle-recall-notice
   difficulty: 0.7
@@ -245,18 +218,16 @@
     text: 'A maker should use every inexpensive means it has to warn buyers of a hazard.'
     reason: 'condemns exactly the omission described.'
   distractors:
-    - text: 'A maker that complies with the law should not be blamed for injuries that its products cause.'
-      reason: 'would tend to excuse Orvis, which did comply.'
-    - text: 'A maker acts wrongly if its failure to contact purchasers results in an injury to any of them.'
-      reason: 'does not apply, because no one has been injured.'
-    - text: 'A maker should not offer a product for sale if it knows that the product has a dangerous fault.'
-      reason: 'requires knowledge at the time of sale, which we are not told that Orvis had.'
     - text: 'A maker is obliged to write to purchasers only if it already holds a record of their addresses.'
       reason: 'states a necessary condition, so meeting it does not establish an obligation.'
+    - text: 'A maker that knowingly sells a faulty product acts wrongly even if no one is hurt.'
+      reason: 'does not apply, since nothing suggests that Orvis knew of the fault when it sold the kettles.'
+    - text: 'Obeying the law does not excuse a maker for injuries that a letter could have prevented.'
+      reason: 'assigns blame for injuries, and no one has been injured.'
+    - text: 'A maker that cannot reach its buyers directly must do more than post a warning online.'
+      reason: "covers makers that lack their buyers' addresses, whereas Orvis had them."
   solution: >-
-    A justifying principle must be triggered by the stated facts and must lead to the stated
-    verdict. Orvis knew of a hazard, had a cheap way to warn buyers and did not use it. Be
-    careful with "only if": it tells us when a duty is absent, never when one is present.
+    A justifying principle must be triggered by the stated facts and must lead to the stated verdict. Orvis knew of a hazard, had a cheap way to warn buyers and did not use it. Be careful with "only if": it tells us when a duty is absent, never when one is present.
 
 - id: lynx-and-oaks
   difficulty: 1.3
@@ -268,16 +239,13 @@
     text: 'Young oaks are surviving near rocks and thickets that could conceal a lynx but are eaten as heavily as ever on open ground.'
     reason: 'matches the recovery to the risk of ambush.'
   distractors:
-    - text: 'Young oaks are surviving about equally well in all parts of the forest, whatever the nature of the terrain.'
-      reason: 'is what a general fall in deer numbers would produce.'
-    - text: 'In a similar forest nearby, to which lynx have not returned, deer still eat nearly all of the young oaks.'
-      reason: 'shows that the lynx matter but not whether by killing or by frightening.'
-    - text: 'Young oaks protected by fences survived well even before the lynx returned.'
-      reason: 'confirms that deer were the problem, which both accounts accept.'
-    - text: "Deer make up a larger part of the lynx's diet than any other animal."
-      reason: 'if anything lends weight to the explanation based on killing.'
+    - text: 'In a similar forest nearby, to which lynx have not returned, deer still eat nearly all of the young oaks that sprout.'
+      reason: 'confirms that lynx matter, but not whether they act by frightening deer or by killing them.'
+    - text: 'Young oaks recovered just as well in a forest without predators after disease killed as many deer as the lynx have.'
+      reason: 'shows that the drop in numbers could be enough by itself, which weakens the argument.'
+    - text: 'Young oaks inside deer-proof fences are surviving no better now than they did before the lynx returned.'
+      reason: 'rules out better growing conditions, but both explanations already credit a change in the deer.'
+    - text: 'Deer fitted with tracking collars feed in the same places, and for as long, as they did before the lynx returned.'
+      reason: "shows that the deer have not changed their habits, contrary to the ecologist's claim."
   solution: >-
-    Both explanations credit the lynx, so evidence that lynx help oaks does not favor
-    either. They differ over *where* oaks should recover. Fewer deer would mean less feeding
-    everywhere; fearful deer would mean less feeding only in dangerous spots. A patchy
-    recovery that follows the hiding places supports the ecologist.
+    Both explanations credit the lynx, so evidence that lynx help oaks does not favor either. They differ over *where* oaks should recover. Fewer deer would mean less feeding everywhere; fearful deer would mean less feeding only in dangerous spots. A patchy recovery that follows the hiding places supports the ecologist.

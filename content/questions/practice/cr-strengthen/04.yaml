@@ -8,19 +8,16 @@
     text: 'The fifty intersections had had about equally high numbers of collisions in each of the ten preceding years.'
     reason: 'shows that the starting level was not a run of bad luck.'
   distractors:
-    - text: 'At most of the fifty intersections, collisions in the year before the cameras were installed had been the highest ever recorded.'
-      reason: 'suggests an abnormal year, after which a decline was likely anyway.'
-    - text: 'The largest declines occurred at those of the fifty intersections that had had the most collisions.'
-      reason: 'is just what a return to normal levels would also produce.'
-    - text: 'Fines from the cameras were more than enough to cover the cost of installing them.'
-      reason: 'concerns revenue and, if anything, shows that drivers kept speeding.'
-    - text: 'Most drivers say that they approve of cameras at dangerous intersections.'
-      reason: 'reports opinion rather than any effect on collisions.'
+    - text: 'Among the fifty intersections, the declines were largest at those where collisions had jumped most in the previous year.'
+      reason: 'is the pattern that a return to normal after an unlucky year would produce without any cameras.'
+    - text: 'Drivers did not begin taking other routes in order to avoid the intersections that had been given cameras.'
+      reason: 'rules out diverted traffic, but the passage already says that traffic stayed the same.'
+    - text: 'The next fifty intersections on the list, which narrowly missed getting cameras, improved by nearly as much.'
+      reason: 'shows that bad sites improved without cameras, and so weakens the argument.'
+    - text: 'The collisions that still occurred at the fifty intersections were no more severe than the earlier ones.'
+      reason: 'answers a worry about severity, while the issue is why the number of collisions fell.'
   solution: >-
-    Sites chosen for having the worst single year will include many that were merely
-    unlucky, and these tend to improve with no help at all. The comparison with other
-    intersections does not remove this problem. A ten-year record of equally bad results
-    does: the high level was normal for these sites, so the drop needs a cause.
+    Sites chosen for having the worst single year will include many that were merely unlucky, and these tend to improve with no help at all. The comparison with other intersections does not remove this problem. A ten-year record of equally bad results does: the high level was normal for these sites, so the drop needs a cause.
 
 - id: bookshop-evening-hours
   difficulty: -1.1
@@ -32,18 +29,16 @@
     text: 'Many local people buy books online only because they get home from work after six.'
     reason: 'identifies new customers whom the later hours would reach.'
   distractors:
-    - text: "Many of the shop's Saturday customers say that they would rather do their shopping on a weekday evening."
-      reason: 'points to purchases that would merely move from one time to another.'
-    - text: 'Most of the other businesses on the street close at six, after which few people walk along it.'
-      reason: 'suggests that evening trade would be slight.'
-    - text: "The shop's busiest period at present is the hour around lunchtime."
-      reason: 'describes existing demand and says nothing about the evening.'
-    - text: 'The shop stocks more titles than it did five years ago.'
-      reason: 'has no connection with the effect of longer hours.'
+    - text: "Many of the shop's Saturday customers would find a weekday evening more convenient."
+      reason: 'points to the same purchases being made at a different time, with no gain in total sales.'
+    - text: 'A single sale each evening would cover the cost of lighting the shop until nine.'
+      reason: 'confirms that the hours are cheap, but the expectation concerns total sales.'
+    - text: 'Customers who find the shop closed nearly always come back for the book the next day.'
+      reason: 'means that closing at six loses few sales now, so later hours would add few.'
+    - text: 'A nearby shop that began closing at nine now makes a third of its unchanged sales after six.'
+      reason: 'describes the very outcome that the owner hopes to avoid: the same sales over a longer day.'
   solution: >-
-    The owner's claim is specifically about *additional* sales. Support must therefore come
-    from people who do not now buy from her but would if she were open later. Commuters who
-    turn to online sellers solely because the shop is shut are exactly such people.
+    The owner's claim is specifically about *additional* sales. Support must therefore come from people who do not now buy from her but would if she were open later. Commuters who turn to online sellers solely because the shop is shut are exactly such people.
 
 - id: moth-ear-bats
   difficulty: 0.9
@@ -52,22 +47,19 @@
 
     Which of the following, if true, most strongly supports the first view over the second?
   key:
-    text: 'On islands without bats, tiger moths descended from hearing ancestors are nearly deaf.'
+    text: 'On islands that lack bats, tiger moths descended from hearing ancestors are nearly deaf.'
     reason: 'shows hearing fading where bats are absent but mates are not.'
   distractors:
-    - text: 'Female tiger moths whose ears have been blocked usually refuse the males that court them.'
-      reason: 'shows that hearing matters in courtship and so favors the second view.'
-    - text: 'The calls of hunting bats and the clicks of male tiger moths fall within the same range of pitches.'
-      reason: 'means that the ears suit both purposes, leaving the dispute where it was.'
-    - text: 'Tiger moths that fly only by day, when no bats are hunting, hear as well as those that fly by night.'
-      reason: 'shows hearing maintained without any threat from bats.'
-    - text: 'Bats eat many kinds of insects that have no ears.'
-      reason: 'concerns other insects and not the reason that these moths can hear.'
+    - text: 'Tiger moths that have long flown only by day hear as well as those that fly at night.'
+      reason: 'finds hearing preserved where bats are no threat, which favors the courtship view.'
+    - text: 'Bats that have once tasted a tiger moth afterward veer away from any moth that clicks.'
+      reason: "concerns what bats hear and avoid, not what keeps the moths' own ears useful."
+    - text: 'In species whose males have ceased to click, the ears have shrunk although bats abound.'
+      reason: 'finds hearing fading when courtship no longer needs it, which supports the second view.'
+    - text: "The range of pitches that tiger moths hear best includes both bats' calls and males' clicks."
+      reason: 'fits the two views equally well and so favors neither of them.'
   solution: >-
-    If a trait is maintained by one particular need, it should decay where that need
-    disappears. Island moths still have to find mates but no longer have to avoid bats.
-    Their loss of hearing indicates that courtship alone is not enough to preserve the ears,
-    which supports the bat explanation.
+    If a trait is maintained by one particular need, it should decay where that need disappears. Island moths still have to find mates but no longer have to avoid bats. Their loss of hearing indicates that courtship alone is not enough to preserve the ears, which supports the bat explanation.
 
 - id: tax-letter-plain
   difficulty: 0.1
@@ -79,19 +71,16 @@
     text: 'In a district that sent the old letter by mistake, 45 percent paid within a month.'
     reason: 'provides an accidental control group for the same year.'
   distractors:
-    - text: 'The penalty for failing to pay within a month of receiving the letter was doubled last year.'
-      reason: 'offers a rival explanation for the faster payment.'
-    - text: "Unemployment in Estrel fell sharply last year, and the average household's savings increased."
-      reason: 'suggests that people were simply better able to pay.'
-    - text: 'The shorter letter costs the revenue office considerably less to print and mail than the old one did.'
-      reason: 'gives another reason to like the letter but no evidence that it prompted payment.'
-    - text: 'About the same number of people had overdue taxes last year as in each of the previous five years.'
-      reason: 'concerns how many letters were sent, while the result is a proportion.'
+    - text: 'Prompt payment rose just as much among people whose letters were returned unopened.'
+      reason: 'finds the improvement in people who never saw the new wording.'
+    - text: "The office's other letters are written in the same legal language that the old one was."
+      reason: "bears on the plan to rewrite those letters, not on what caused last year's improvement."
+    - text: 'Last year the office stopped sending the letter to people who had ignored it in the past.'
+      reason: 'removes the least likely payers from the count, which would raise the rate by itself.'
+    - text: 'People who paid within a month last year were no more likely than others to fall behind again.'
+      reason: 'concerns later behavior and does not show why more people paid promptly.'
   solution: >-
-    Many things besides the letter might have changed from one year to the next. A district
-    that lived through the same year with the old letter shows what would have happened
-    without the rewrite. Its rate stayed at 45 percent, so the wording is the likeliest
-    cause of the rise elsewhere.
+    Many things besides the letter might have changed from one year to the next. A district that lived through the same year with the old letter shows what would have happened without the rewrite. Its rate stayed at 45 percent, so the wording is the likeliest cause of the rise elsewhere.
 
 - id: quarry-stone-river
   difficulty: -0.6
@@ -103,19 +92,16 @@
     text: 'Two cut stones from the quarry, matching those in the circle, have been found on the bed of the river far from the overland route.'
     reason: 'places the cargo in the river, as if lost in transit.'
   distractors:
-    - text: 'The remains of a heavy wooden sledge about 4,500 years old have been found midway along the direct route.'
-      reason: 'is evidence for the overland theory.'
-    - text: 'The people who built the circle ate large quantities of fish that they caught in the River Wend.'
-      reason: 'shows that they used the river but not that they moved stones on it.'
-    - text: 'Stone suitable for building was available at several places much closer to the circle.'
-      reason: 'raises the question of why they went so far, not how they returned.'
-    - text: 'The river is used by barges carrying gravel today.'
-      reason: 'concerns modern vessels and a channel that may have changed.'
+    - text: 'Chips of stone from the quarry, of the kind knocked off a block in transit, lie in a straight line between the quarry and the circle.'
+      reason: 'marks out the direct overland route, not the winding river, and so favors sledges.'
+    - text: 'Chemical tests match every stone in the circle to the quarry beside the Wend and rule out all of the nearer outcrops.'
+      reason: 'confirms where the stones came from, which neither side disputes.'
+    - text: 'Sediments show that 4,500 years ago the Wend, which now carries gravel barges, ran only ankle deep for much of its length.'
+      reason: 'makes it unlikely that the river could then have floated a load of several tons.'
+    - text: 'The glaciers that once covered the region moved from the circle toward the quarry, not the other way.'
+      reason: 'rules out ice as the carrier but leaves sledges as likely as rafts.'
   solution: >-
-    The best evidence for a route is a trace left along it. Finished stones lying in the
-    river, well away from the path that sledges would have taken, are hard to explain unless
-    stones were being carried by water and some fell off. The other choices are either
-    neutral or favor the sledges.
+    The best evidence for a route is a trace left along it. Finished stones lying in the river, well away from the path that sledges would have taken, are hard to explain unless stones were being carried by water and some fell off. Evidence about where the stones came from cannot settle how they traveled.
 
 - id: agents-commission
   difficulty: 1.2
@@ -127,19 +113,16 @@
     text: "Clients who reject an offer against their agent's advice usually get a much better one within days."
     reason: 'shows that the advice to accept was bad for the client.'
   distractors:
-    - text: 'Homes that stay on the market for more than five weeks generally sell for less than the first offer that their owners received.'
-      reason: 'suggests that accepting early is good advice.'
-    - text: 'Owners who sell their homes without an agent take longer to find a buyer and obtain lower prices.'
-      reason: 'reflects well on agents rather than showing that they rush clients.'
-    - text: 'The agents who sell the most homes each year have the highest incomes.'
-      reason: 'confirms that volume pays but not that any client is ill served.'
-    - text: 'Most owners say that they would like to sell quickly.'
-      reason: "implies that speed may be in the clients' own interest."
+    - text: 'Agents selling their own homes accept an offer after about five weeks on the market, on average.'
+      reason: 'shows agents treating themselves just as they treat clients, which weakens the claim.'
+    - text: 'Agents earn more in a year by closing many sales quickly than by seeking the best price on each.'
+      reason: 'restates the motive without showing that agents act on it or that clients lose by it.'
+    - text: 'Buyers assume that a home still unsold after five weeks has a defect, and they lower their offers to match.'
+      reason: "suggests that accepting an early offer is in the client's interest after all."
+    - text: 'Owners who sell without an agent wait longer for a buyer and end up with no higher a price.'
+      reason: 'suggests that waiting gains nothing, so that a quick sale does clients no harm.'
   solution: >-
-    The passage establishes a motive, but a motive does not show that anyone acts on it or
-    that clients are harmed. We need evidence about what happens when the advice is ignored.
-    If waiting just a few days typically brings a much higher price, the agents' urging was
-    against their clients' interest.
+    The passage establishes a motive, but a motive does not show that anyone acts on it or that clients are harmed. We need evidence about what happens when the advice is ignored. If waiting just a few days typically brings a much higher price, the agents' urging was against their clients' interest.
 
 - id: lake-acid-diatoms
   difficulty: 0.5
@@ -151,42 +134,37 @@
     text: 'Remains of algae that cannot live in acid water abound in lake mud laid down until about 1960.'
     reason: "supplies the missing record of the lake's earlier state."
   distractors:
-    - text: 'Several lakes that lie on granite and among peat, far from any industry, are just as acidic as Lake Sorrow.'
-      reason: "supports the owners' claim that nature could be the cause."
-    - text: "The acidity of the lake has not changed since filters removed most of the smelter's fumes thirty years ago."
-      reason: 'does nothing to link the fumes to the acidity and may count against a link.'
-    - text: "The smelter's owners have been fined for safety violations at another plant."
-      reason: 'attacks their record without bearing on this lake.'
-    - text: 'Fish released into the lake in 1975 soon died.'
-      reason: 'confirms acidity at a date on which both sides agree.'
+    - text: 'Lakes on granite and peat that lie far upwind of the smelter are just as acidic as Lake Sorrow.'
+      reason: 'finds the same acidity without the fumes, which supports the owners.'
+    - text: 'Lake mud laid down in the centuries before 1955 contains no fish scales, though it preserves them well.'
+      reason: 'suggests that the lake was fishless long before the smelter opened.'
+    - text: 'Fish placed in water from the lake survive if the acid in the water has first been neutralized.'
+      reason: 'confirms that acid is what kills the fish but not where the acid comes from.'
+    - text: 'Ditches dug in the 1950s to drain the surrounding peat empty directly into the lake.'
+      reason: 'supplies a rival source of acid that dates from the same years as the smelter.'
   solution: >-
-    The owners' defense is that the lake may always have been acidic, and that no one can
-    say otherwise. Mud on the lake bed serves as a record in place of measurements. If
-    acid-intolerant algae thrived until just after the smelter opened, the granite and peat
-    had not made the lake acidic by themselves.
+    The owners' defense is that the lake may always have been acidic, and that no one can say otherwise. Mud on the lake bed serves as a record in place of measurements. If acid-intolerant algae thrived until just after the smelter opened, the granite and peat had not made the lake acidic by themselves.
 
 - id: reusable-crates
   difficulty: -0.3
   stem: |
     Which of the following most logically completes the argument?
 
-    The Tolland fruit cooperative ships peaches in cardboard boxes that are used once and cost $1 each. It is considering plastic crates that hold the same amount, cost $12 each and last for at least a hundred trips. Some members object that the expense of bringing the empty crates back from city markets would cancel any saving. That objection is probably unfounded, however, since ______.
+    The Tolland fruit cooperative ships peaches in cardboard boxes that are used once and cost $1 each. It is considering plastic crates that hold the same amount, cost $12 each and last for at least a hundred trips. Some members object that the expense of bringing the empty crates back from city markets would be very high. That objection is probably unfounded, however, since ______.
   key:
     text: "the cooperative's trucks now return from the markets empty"
     reason: 'makes the return journey nearly free.'
   distractors:
-    - text: 'plastic crates can be made in whatever color the cooperative chooses'
-      reason: 'mentions a feature unrelated to the cost of returning them.'
-    - text: 'the markets are farther from the orchards than they were a decade ago'
-      reason: 'would tend to raise the cost of bringing crates back.'
-    - text: 'the markets are able to sell used cardboard boxes to a recycling company'
-      reason: 'describes a benefit of cardboard to someone else.'
-    - text: 'other cooperatives in the region also ship their fruit in cardboard boxes'
-      reason: 'reports a custom without addressing the expense at issue.'
+    - text: 'fewer peaches are bruised in plastic crates than in cardboard'
+      reason: 'names a separate benefit but does not show that the return trip would be cheap.'
+    - text: 'an empty crate takes up as much room in a truck as a full one'
+      reason: 'suggests that hauling empties would be costly, which supports the objection.'
+    - text: 'a crate costs less than the boxes it replaces in just thirteen trips'
+      reason: 'restates the saving that, according to the objection, the return trips would cancel.'
+    - text: "the cooperative's haulers charge by distance and not by weight"
+      reason: 'means that light, empty crates would cost as much to move as full ones.'
   solution: >-
-    The blank has to answer one specific objection: that hauling empties home would cost too
-    much. If the trucks already make that trip with nothing aboard, the crates can ride back
-    at almost no added expense, and the saving of roughly 88 cents a trip is preserved.
+    The blank has to answer one specific objection: that hauling empties home would cost too much. If the trucks already make that trip with nothing aboard, the crates can ride back at almost no added expense, and the saving of roughly 88 cents a trip is preserved.
 
 - id: newborn-language
   difficulty: 1.4
@@ -198,19 +176,16 @@
     text: 'Newborns who had heard only a foreign language since birth still preferred the language that their mothers spoke while pregnant.'
     reason: 'sets exposure before birth against exposure after it.'
   distractors:
-    - text: "The preference for the mother's language is considerably stronger in babies four days old than in babies two days old."
-      reason: 'shows rapid learning after birth, which helps the skeptic.'
-    - text: 'Newborns show the preference even when the recordings are filtered so that only the rhythm can be heard.'
-      reason: 'identifies what the babies recognize but not when they learned it.'
-    - text: 'The same preference has been found among two-day-old babies in many different countries.'
-      reason: 'generalizes a result that both sides can explain.'
-    - text: 'Newborns show no preference between two foreign languages.'
-      reason: 'confirms that familiarity matters without dating the familiarity.'
+    - text: 'Babies born two months early show as strong a preference at two days old as do babies who spent the full term in the womb.'
+      reason: 'finds that extra time listening in the womb adds nothing, which if anything helps the skeptic.'
+    - text: 'Newborns show the preference even when the recordings are filtered so that nothing but the rhythm of the speech can be heard.'
+      reason: 'shows that rhythm is what babies recognize, but not when they learned it.'
+    - text: 'Newborns who have been played a foreign language for just one hour afterward prefer it to other foreign languages.'
+      reason: 'shows that a preference can be learned very quickly after birth, as the skeptic says.'
+    - text: "Newborns prefer their mother's language even when both recordings are made by the same bilingual stranger."
+      reason: "rules out recognition of the mother's voice, but the language could still have been learned since birth."
   solution: >-
-    Ordinarily a baby hears the same language before and after birth, so the two
-    explanations cannot be told apart. The useful case is one in which they differ. If
-    babies favor the language of the pregnancy over the only one that they have heard since,
-    the learning must have occurred in the womb.
+    Ordinarily a baby hears the same language before and after birth, so the two explanations cannot be told apart. The useful case is one in which they differ. If babies favor the language of the pregnancy over the only one that they have heard since, the learning must have occurred in the womb.
 
 - id: vacant-lots-displacement
   difficulty: 0.7
@@ -219,22 +194,19 @@
 
     Which of the following, if true, most strengthens the mayor's claim?
   key:
-    text: 'Reported crime has not increased on the Eastside blocks that contain none of the cleared and planted lots.'
+    text: 'Reported crime has not increased on those blocks in Eastside that contain none of the cleared and planted lots.'
     reason: 'shows that crime was not simply pushed around the corner.'
   distractors:
-    - text: 'Residents of the blocks with planted lots have become less inclined to report minor crimes to the police.'
-      reason: 'suggests that the decline may be only in reporting.'
-    - text: 'The lots were chosen for the program because their owners had failed to pay property taxes.'
-      reason: "explains the selection without bearing on the district's total."
-    - text: 'Maintaining the lots costs the city less than it had budgeted for the purpose.'
-      reason: 'concerns expense, not the amount of crime.'
-    - text: 'Eastside still has more crime than any other district.'
-      reason: "compares levels and says nothing about whether Eastside's has fallen."
+    - text: 'Offenders who are driven from one block in Eastside seldom go farther than the next block to commit a crime.'
+      reason: "suggests that crime merely moved within Eastside, leaving the district's total unchanged."
+    - text: "Crime has not risen in the districts that lie just across the boundary from Eastside's cleared lots."
+      reason: "rules out a shift to other districts, which would not affect a claim about Eastside's own total."
+    - text: 'The lots chosen were on blocks where crime had been unusually high in the year before the program.'
+      reason: 'suggests that crime on those blocks would have fallen back even without the program.'
+    - text: 'Property taxes from the blocks with planted lots have risen by more than the program cost the city.'
+      reason: 'shows that the program paid for itself, not that crime fell across the whole district.'
   solution: >-
-    The evidence covers only the treated blocks, but the claim covers the whole district.
-    The obvious gap is that offenders may have moved to the next street. Learning that the
-    rest of Eastside saw no increase closes that gap: a fall in one part and no rise in the
-    other means a lower total.
+    The evidence covers only the treated blocks, but the claim covers the whole district. The obvious gap is that offenders may have moved to the next street. Learning that the rest of Eastside saw no increase closes that gap: a fall in one part and no rise in the other means a lower total.
 
 - id: surviving-farmhouses
   difficulty: 2.0
@@ -246,19 +218,16 @@
     text: 'A land survey made at the time lists scarcely more farmhouses in the valley than the historian examined.'
     reason: 'shows that the survivors are nearly all the houses there were.'
   distractors:
-    - text: 'The old farmhouses have withstood several earthquakes and floods that destroyed many other buildings of their time.'
-      reason: 'suggests that only the strongest remain, which weakens the inference.'
+    - text: "The old farmhouses all came through an earthquake that leveled most of the valley's buildings in 1790."
+      reason: 'shows that the survivors were the strongest of their time and so were not typical.'
     - text: 'The old farmhouses that are still standing differ very little from one another in the thickness of their walls.'
-      reason: 'would be expected even if every thinner house had collapsed.'
-    - text: 'Surviving farmhouses of the same age in neighboring valleys are built just as solidly.'
-      reason: 'adds more survivors, which are subject to the same bias.'
-    - text: 'Modern builders could build thicker walls if their clients asked.'
-      reason: 'concerns what builders could do, not what either group typically did.'
+      reason: 'would be just as true if every thinner-walled house had fallen down long ago.'
+    - text: "Tax rolls of the time show that the houses the historian examined belonged to the valley's richest families."
+      reason: 'suggests that these houses were better built than the ordinary ones of their day.'
+    - text: "The stone in the old farmhouses came from the same quarries that supply the valley's builders today."
+      reason: 'shows that the material is the same but not that the surviving houses are typical.'
   solution: >-
-    The historian has examined every old house that *survives*, but flimsy houses would have
-    fallen long ago, leaving a misleadingly solid sample. More facts about survivors cannot
-    fix that. What helps is evidence that hardly any houses have been lost, so that those
-    still standing really are typical of their time.
+    The historian has examined every old house that *survives*, but flimsy houses would have fallen long ago, leaving a misleadingly solid sample. More facts about survivors cannot fix that. What helps is evidence that hardly any houses have been lost, so that those still standing really are typical of their time.
 
 - id: cold-chain-vaccine
   difficulty: -0.8
@@ -270,16 +239,13 @@
     text: 'Doses flown to the district in a few hours protected cattle as well as doses do elsewhere.'
     reason: 'changes the journey while keeping the local disease the same.'
   distractors:
-    - text: 'Cattle vaccinated elsewhere in the country often catch red fever after being moved to the Sable district.'
-      reason: 'shows good vaccine failing there and so points to a different strain.'
-    - text: 'The trucks that serve the district carry recorders showing that their cargo stays cold throughout the trip.'
-      reason: 'tells directly against spoilage on the road.'
-    - text: 'Farmers in the district pay more for the vaccine than other farmers do.'
-      reason: 'concerns price, which does not affect whether a dose works.'
-    - text: 'Red fever spreads fastest in large herds.'
-      reason: 'describes the disease without distinguishing the two explanations.'
+    - text: 'Cattle vaccinated elsewhere often catch red fever after being moved into the district.'
+      reason: 'shows unspoiled vaccine failing in the district, which points to a different strain.'
+    - text: 'Unused doses trucked back from the district protected cattle elsewhere as well as fresh ones.'
+      reason: 'shows that the vaccine survives the journey even twice over, so it is not spoiling.'
+    - text: 'Unvaccinated cattle catch red fever no more often in the district than they do elsewhere.'
+      reason: 'shows that the disease is no more common there, but not why the vaccine fails.'
+    - text: 'A version of the vaccine that needs no refrigeration could be made at no additional cost.'
+      reason: 'offers a remedy for spoilage without showing that spoilage is the problem.'
   solution: >-
-    If the district had its own strain, the vaccine would fail there however it arrived. If
-    the truck journey is to blame, doses that skip the journey should work. They did, so the
-    evidence favors the manufacturer and counts against the rival explanation at the same
-    time.
+    If the district had its own strain, the vaccine would fail there however it arrived. If the truck journey is to blame, doses that skip the journey should work. They did, so the evidence favors the manufacturer and counts against the rival explanation at the same time.

@@ -5,22 +5,19 @@
 
     Which of the following, if true, most strongly supports the production chief's suspicion?
   key:
-    text: 'The robot welded a fifth of the frames but nearly all of those that cracked.'
+    text: 'The robot welded a fifth of the frames but nearly all that cracked.'
     reason: "shows the cracks concentrated in the robot's work."
   distractors:
-    - text: 'Four months ago Corvo also began making all of its frames from a thinner kind of tubing.'
-      reason: 'introduces another change that could explain the cracks.'
-    - text: 'The robot welded about half of the frames and about half of the frames that later cracked.'
-      reason: "shows the robot's frames failing no more often than the others."
-    - text: 'The robot can weld a frame in less than a third of the time that a skilled worker needs.'
-      reason: 'concerns speed, which does not show that the welds are bad.'
-    - text: 'Corvo has replaced the cracked frames free of charge.'
-      reason: "describes the company's response rather than the cause."
+    - text: 'The robot welded four-fifths of the frames and most of those that cracked.'
+      reason: 'sounds damning, but a robot that welds most frames would weld most cracked ones by chance.'
+    - text: 'The robot is given only the racing frames, which have the thinnest tubing.'
+      reason: "offers another reason for which the robot's frames might crack: their tubing."
+    - text: 'The first cracks were reported two months after the robot had been put to work.'
+      reason: 'repeats the timing that the passage has already given and adds nothing to it.'
+    - text: 'Frames welded by hand began cracking at the same joint at about the same time.'
+      reason: 'finds the fault in frames that the robot never touched, which points to another cause.'
   solution: >-
-    The timing fits, but other things may have changed at the same time. Because only some
-    frames were welded by the robot, the rest provide a comparison. If the robot made a
-    small share of the frames and almost all of the failures, its welding is very probably
-    at fault. Always compare the share of failures with the share of output.
+    The timing fits, but other things may have changed at the same time. Because only some frames were welded by the robot, the rest provide a comparison. If the robot made a small share of the frames and almost all of the failures, its welding is very probably at fault. Always compare the share of failures with the share of output.
 
 - id: palm-groves
   difficulty: 0.8
@@ -32,19 +29,16 @@
     text: "In soil at the sites, the palm's pollen occurs only above the earliest hearths."
     reason: 'shows that the people came before the palms.'
   distractors:
-    - text: "Charred shells of the palm's nuts are plentiful in the refuse heaps of the villages."
-      reason: 'shows that the villagers ate the nuts, as both accounts suppose.'
-    - text: 'The palm grows best on well-drained rises of the kind that also make good sites for houses.'
-      reason: 'explains the coincidence without any planting.'
-    - text: 'The largest groves are found on the sites of the villages that had the most inhabitants.'
-      reason: 'fits both views, since a large natural grove could feed a large village.'
-    - text: "Rodents in the forest bury the palm's nuts in clusters and often fail to retrieve them."
-      reason: 'provides a natural origin for groves and so helps the botanist.'
+    - text: 'The largest groves stand on the sites of the villages that had the most inhabitants.'
+      reason: 'fits both views, since a large natural grove could have attracted a large village.'
+    - text: 'Charred shells of the nuts are plentiful in the very first hearths at each of the sites.'
+      reason: 'suggests that nuts were abundant from the day people arrived, which if anything favors the botanist.'
+    - text: 'The palm grows best on dry rises, which are also the only places safe from floods.'
+      reason: 'explains why palms and villages would coincide even if nobody planted anything.'
+    - text: "No palm now standing in the groves is old enough to have been alive in the villagers' day."
+      reason: 'shows only that the groves renew themselves, whichever way they began.'
   solution: >-
-    Either the villages produced the groves or the groves attracted the villages. Any fact
-    that merely ties the two more closely together suits both stories. What separates them
-    is order in time. Soil builds up in layers, so pollen found only above the first hearths
-    means that the palms arrived after the settlers.
+    Either the villages produced the groves or the groves attracted the villages. Any fact that merely ties the two more closely together suits both stories. What separates them is order in time. Soil builds up in layers, so pollen found only above the first hearths means that the palms arrived after the settlers.
 
 - id: wage-posting-applicants
   difficulty: 0.2
@@ -56,18 +50,16 @@
     text: "Local job seekers generally believe that Hartwell's warehouse jobs pay a considerably lower wage than they actually do."
     reason: 'makes the published wage welcome news.'
   distractors:
-    - text: 'Many of those who apply to Hartwell turn down its offer as soon as they are told what the wage is.'
-      reason: 'suggests that publishing the wage would deter such people from applying.'
-    - text: "Hartwell's present employees already know what their colleagues in the warehouse are paid."
-      reason: 'concerns people who are not the audience for the advertisements.'
-    - text: 'Adding the wage to an advertisement would not increase the cost of publishing it.'
-      reason: 'shows that the change is cheap but not that it would attract anyone.'
-    - text: 'Most job seekers say that pay is their chief concern.'
-      reason: "cuts either way until we know whether Hartwell's pay would impress them."
+    - text: 'Most of the applicants who are offered a job at Hartwell turn it down as soon as they are told what the wage is.'
+      reason: 'suggests that the wage is a disappointment, so that publishing it would deter applicants.'
+    - text: "People who know a job's wage before applying stay in the job considerably longer than those who learn it later."
+      reason: 'supports a prediction about keeping workers, not about the number who apply.'
+    - text: 'The few local employers that state wages, all of which pay far more than Hartwell, attract many applicants.'
+      reason: 'describes success that may be due to high pay and not to stating it.'
+    - text: "Hartwell's present employees would not demand raises on seeing the wage that is offered to newcomers."
+      reason: 'removes a possible drawback of the plan but gives no reason to expect more applications.'
   solution: >-
-    Information changes behavior when it differs from what people already assume. Stating
-    the wage will draw more applicants if the figure is better than they expected, and fewer
-    if it is worse. The key tells us that the surprise would be a pleasant one.
+    Information changes behavior when it differs from what people already assume. Stating the wage will draw more applicants if the figure is better than they expected, and fewer if it is worse. The key tells us that the surprise would be a pleasant one.
 
 - id: placebo-side-effects
   difficulty: 1.7
@@ -80,18 +72,15 @@
     reason: 'shows the benefit in patients who had no clue to their treatment.'
   distractors:
     - text: 'Among patients given the drug, those whose mouths became driest were the ones who reported the greatest improvement of all.'
-      reason: 'is just what would happen if the side effect raised expectations.'
-    - text: 'At the end of the trial, most of the patients were able to guess correctly which pill they had been given.'
-      reason: 'suggests that the concealment failed, which is the very worry.'
-    - text: 'The doctors who recorded the reports did not know which pill each patient had received.'
-      reason: 'removes bias in the doctors, while the concern is with the patients.'
-    - text: 'The two groups were equally fatigued when the trial began.'
-      reason: 'confirms a fair start but not what patients came to believe afterward.'
+      reason: 'looks like a dose effect but is just what expectation would produce, since these patients had the clearest clue.'
+    - text: 'Among patients given the inactive pill, those who happened to get a dry mouth improved as much as those given the drug.'
+      reason: "shows that believing oneself treated is enough, which undermines the researchers' position."
+    - text: 'Patients who got a dry mouth were no more likely than the others to stop taking their pills.'
+      reason: 'shows that the side effect was tolerable, not that it left expectations unchanged.'
+    - text: 'Patients given the drug said that they felt more energetic, but meters showed them to be no more active than before.'
+      reason: 'suggests a change in belief without a change in fact, as expectation would produce.'
   solution: >-
-    First see why the side effect matters: a dry mouth tells a patient that the pill is
-    real, and that knowledge alone can make people feel better. The patients who took the
-    drug but had no side effects received no such signal. If they improved just as much,
-    expectation cannot be what produced the result.
+    First see why the side effect matters: a dry mouth tells a patient that the pill is real, and that knowledge alone can make people feel better. The patients who took the drug but had no side effects received no such signal. If they improved just as much, expectation cannot be what produced the result.
 
 - id: parking-sensors-cruising
   difficulty: 0.0
@@ -103,43 +92,37 @@
     text: 'A third of the cars moving in the center are hunting for parking while some garages sit half empty.'
     reason: 'identifies traffic that the signs could remove.'
   distractors:
-    - text: "On weekday afternoons, every garage in the center is full by one o'clock and remains full until the evening."
-      reason: 'leaves the signs with no vacant spaces to point to.'
-    - text: 'Most of the cars in the center on weekday afternoons are passing through on their way to other parts of the city.'
-      reason: 'suggests that few drivers would have any use for the signs.'
-    - text: 'The owners of the garages have agreed to pay for part of the cost of the signs.'
-      reason: 'concerns financing and not the flow of traffic.'
-    - text: 'Congestion in the center is worse than it was five years ago.'
-      reason: 'shows that a remedy is wanted, not that this one will work.'
+    - text: 'Most cars in the center on weekday afternoons are circling because every garage there is already full.'
+      reason: 'leaves the signs with no vacant spaces to point to, so the circling would continue.'
+    - text: 'Drivers who park in the center mostly hold reserved spaces and go to them by the shortest route.'
+      reason: 'describes drivers who have nothing to learn from the signs.'
+    - text: 'Easier parking would not tempt any of the people who now take the bus to start driving in on weekends.'
+      reason: 'removes a worry about weekends, while the congestion occurs on weekday afternoons.'
+    - text: 'The time that drivers lose to congestion in one month is worth more than the signs would cost.'
+      reason: 'shows that a cure would be valuable, not that the signs would be one.'
   solution: >-
-    With the same number of trips, congestion can fall only if each car spends less time on
-    the street. The signs would achieve that if many drivers are circling in search of
-    spaces that exist but that they cannot find. The key establishes both parts: the
-    searching and the vacancies.
+    With the same number of trips, congestion can fall only if each car spends less time on the street. The signs would achieve that if many drivers are circling in search of spaces that exist but that they cannot find. The key establishes both parts: the searching and the vacancies.
 
 - id: ship-log-forgery
   difficulty: 1.1
   stem: |
-    A journal said to have been kept by a sailor on the Meridian's voyage of 1741 describes an eruption on a remote, uninhabited island. Some scholars suspect that the journal was forged shortly before it was first exhibited in 1890, noting that its account of the voyage could have been assembled from the captain's published memoirs. The library that owns it maintains that it is genuine.
+    A journal said to have been kept by a sailor on the Meridian's voyage of 1741 describes an eruption on a remote, uninhabited island. Some scholars suspect that the journal was forged shortly before it was first exhibited in 1890, noting that old paper was then easy to buy and that its account of the voyage could have been assembled from the captain's published memoirs. The library that owns it maintains that it is genuine.
 
     Which of the following, if true, most strongly supports the library's position?
   key:
     text: 'The eruption, recorded nowhere else, was recently dated to 1741 by geologists.'
     reason: 'credits the writer with knowledge that no forger could have had.'
   distractors:
-    - text: "The journal agrees with the captain's published memoirs on the date of every landfall of the voyage."
-      reason: 'is exactly what copying from the memoirs would produce.'
-    - text: 'The journal is written on paper of the 1730s, blank volumes of which were still on sale in 1890.'
-      reason: 'describes material that a forger could easily have bought.'
-    - text: 'The journal uses many nautical terms that appear in well-known novels of the eighteenth century.'
-      reason: 'cites period language that was available to any later reader.'
-    - text: "The ship's published crew list includes the sailor's name."
-      reason: 'gives a detail that a forger could have looked up.'
+    - text: "The journal repeats a wrong date that first arose as a misprint in the captain's memoirs."
+      reason: 'shows that the writer copied from the published memoirs, which indicates forgery.'
+    - text: "The journal's paper bears a watermark that was not used after the 1730s."
+      reason: 'dates only the paper, and the passage notes that a forger could have obtained old paper.'
+    - text: "A geologist's report of 1885 showed that the island had erupted in about 1741."
+      reason: 'confirms the eruption but makes it available to a forger working just before 1890.'
+    - text: "The journal agrees with the captain's memoirs on the date of every landfall of the voyage."
+      reason: 'is what a forger working from the memoirs would also have achieved.'
   solution: >-
-    Accuracy supports authenticity only when a forger could not have achieved it. Every
-    detail available in 1890 is as likely to appear in a careful fake as in the real thing.
-    A true fact that nobody ashore knew until recently is different: it points to someone
-    who was there.
+    Accuracy supports authenticity only when a forger could not have achieved it. Every detail available in 1890 is as likely to appear in a careful fake as in the real thing. A true fact that nobody ashore knew until recently is different: it points to someone who was there.
 
 - id: hedgerows-yield-complete
   difficulty: -0.5
@@ -151,19 +134,16 @@
     text: "bees that nest in such strips raise a field's yield by about a fifth"
     reason: 'supplies a gain that outweighs the lost land.'
   distractors:
-    - text: 'the government pays farmers a small subsidy for land that is left uncultivated'
-      reason: "adds to the growers' income but not to their harvest."
-    - text: 'the soil at the edges of a field is somewhat less fertile than the soil at its center'
-      reason: 'makes the loss smaller without turning it into a gain.'
-    - text: 'the strips shelter several kinds of birds that feed on ripening sunflower seeds'
-      reason: 'gives a reason to expect a smaller harvest.'
-    - text: 'the wild plants would grow back within two years without having to be sown'
-      reason: 'shows that restoration is easy, not that it increases the crop.'
+    - text: 'a subsidy for such strips is worth more than the seed that the land yields'
+      reason: 'shows that the growers would earn more, not that they would harvest more seed.'
+    - text: 'the edges of a field yield only half as much seed per acre as its center'
+      reason: 'makes the loss from restoring the strips smaller, but it is still a loss.'
+    - text: 'finches that nest in such strips feed mostly in the fields beside them'
+      reason: 'suggests that the strips would bring seed-eating birds and reduce the harvest.'
+    - text: 'the price of sunflower seed rises sharply whenever less of it is sown'
+      reason: 'concerns the value of the crop, while the claim concerns its size.'
   solution: >-
-    For less land to produce more seed, the remaining land must become more productive, and
-    by more than the 4 percent given up. A 20 percent rise in yield from better pollination
-    does that comfortably. Notice that the conclusion concerns the size of the harvest, so
-    financial benefits are beside the point.
+    For less land to produce more seed, the remaining land must become more productive, and by more than the 4 percent given up. A 20 percent rise in yield from better pollination does that comfortably. Notice that the conclusion concerns the size of the harvest, so financial benefits are beside the point.
 
 - id: ad-search-brand
   difficulty: 1.5
@@ -175,19 +155,16 @@
     text: "When a billing error suspended the advertisement in some regions for a month, Nordhem's total sales fell in those regions alone."
     reason: 'shows what happens to sales without the advertisement.'
   distractors:
-    - text: 'When the advertisement is shown, far more of the people who search for Nordhem click on it than click on the unpaid link.'
-      reason: 'may mean only that people click on whatever comes first.'
-    - text: 'People who click on the advertisement spend more per visit than people who reach the website in other ways.'
-      reason: 'is expected of people who were already looking for Nordhem by name.'
-    - text: "Nordhem's sales are highest in the months in which the advertisement receives the most clicks."
-      reason: 'could reflect seasonal demand that raises both clicks and sales.'
-    - text: "The advertisement costs less per click than Nordhem's other advertisements do."
-      reason: 'concerns price and not whether the clicks add any sales.'
+    - text: 'In regions where the advertisement was dropped for a month, purchases through the unpaid link rose by the whole amount lost.'
+      reason: 'shows that buyers simply use the free link instead, so the advertisement adds nothing.'
+    - text: 'People who click on the advertisement spend more, and return less of what they buy, than those who use the unpaid link.'
+      reason: 'compares two self-selected groups; the big spenders might have bought just as much without the advertisement.'
+    - text: "Month by month and region by region, Nordhem's total sales rise and fall with the number of clicks on the advertisement."
+      reason: 'would be true anyway, since people who intend to buy are the ones who search and click.'
+    - text: 'The figure for spending counts only purchases made within an hour of a click and excludes canceled orders.'
+      reason: 'makes the figure more exact without showing that the purchases depended on the advertisement.'
   solution: >-
-    People who search for a store by name may be on their way to it already and would use
-    the free link if the paid one vanished. Statistics about those who click cannot settle
-    this. Only removing the advertisement can, and the billing error did so: sales dropped
-    where it was missing and nowhere else.
+    People who search for a store by name may be on their way to it already and would use the free link if the paid one vanished. Statistics about those who click cannot settle this. Only removing the advertisement can, and the billing error did so: sales dropped where it was missing and nowhere else.
 
 - id: blind-cave-fish
   difficulty: 0.5
@@ -199,19 +176,16 @@
     text: 'Fish isolated for equally long in dark caves have kept their eyes where food is plentiful and lost them where it is scarce.'
     reason: 'links the loss to hunger rather than to darkness alone.'
   distractors:
-    - text: 'In every completely dark cave that has been studied, the fish have lost their eyes at about the same rate, whatever the supply of food.'
-      reason: 'suggests that saving energy is irrelevant and favors the other hypothesis.'
-    - text: 'The cave fish locates its prey by sensing vibrations in the water around it.'
-      reason: 'shows that it can manage without eyes, which both hypotheses accept.'
-    - text: 'Relatives of the cave fish that still live in surface streams have excellent eyesight.'
-      reason: 'is expected on either account, since sight is useful in the light.'
-    - text: 'The ancestors of the cave fish entered the caverns about a million years ago.'
-      reason: 'gives a date without indicating why the eyes disappeared.'
+    - text: "The genes for building eyes are damaged in a different, apparently random way in each of the caverns' separate populations of fish."
+      reason: 'is what the mere accumulation of mutations would produce, and so does not favor the biologist.'
+    - text: 'Fish have lost their eyes just as quickly in caves that bat droppings keep rich in food as in caves that are nearly barren.'
+      reason: 'shows that the food supply makes no difference, which counts against the saving of energy.'
+    - text: 'Sighted fish from surface streams find no more food in total darkness than they do when their eyes are covered.'
+      reason: 'confirms that eyes are useless in the dark, which both hypotheses assume.'
+    - text: 'Cave fish hatched and raised in full daylight, with plenty to eat, grow up just as blind as their parents.'
+      reason: 'shows that the blindness is inherited, which is true on either hypothesis.'
   solution: >-
-    Both hypotheses predict blindness in the dark, so we need a prediction on which they
-    differ. If mere disuse were the cause, the food supply should not matter. If saving
-    energy is the cause, eyes should go fastest where food is shortest. The key reports the
-    second pattern, with darkness and time held equal.
+    Both hypotheses predict blindness in the dark, so we need a prediction on which they differ. If mere disuse were the cause, the food supply should not matter. If saving energy is the cause, eyes should go fastest where food is shortest. The key reports the second pattern, with darkness and time held equal.
 
 - id: roundabout-except
   difficulty: -0.2
@@ -220,22 +194,19 @@
 
     Each of the following, if true, strengthens the engineer's argument EXCEPT:
   key:
-    text: 'A bypass that opens next year is expected to take most of the traffic away from the intersection.'
+    text: 'A bypass that opens next year will relieve the intersection of most of the traffic that now passes through it.'
     reason: 'shrinks the number of drivers who would benefit and so weakens the case.'
   distractors:
-    - text: 'Roundabouts in comparable towns have greatly reduced the number of collisions that require costly repairs.'
-      reason: 'strengthens it by adding a saving on accidents.'
-    - text: 'The existing signals will need expensive replacement soon if they are kept.'
-      reason: 'strengthens it, because building the roundabout avoids that expense.'
-    - text: 'Drivers burn less fuel at roundabouts, since they seldom have to stop and idle.'
-      reason: 'strengthens it with a saving that goes to residents.'
-    - text: 'Unlike signals, a roundabout needs no electricity to operate.'
-      reason: 'strengthens it by removing a running cost for thirty years.'
+    - text: 'Collisions are no less frequent at roundabouts than at signals, but they do far less damage to the cars involved.'
+      reason: 'strengthens the argument despite its opening words, since residents would pay less for repairs.'
+    - text: "The maker of the town's aging signals no longer supplies parts, so that repairs must be custom-made."
+      reason: 'strengthens the argument by adding to the cost of keeping the signals.'
+    - text: 'Cars cross a roundabout at lower speeds than they cross at a green light, but burn less fuel overall.'
+      reason: 'strengthens the argument: the saving in fuel is money kept by residents.'
+    - text: 'The roundabout would not need a strip of land that the town now leases for a turning lane.'
+      reason: 'strengthens the argument by identifying a yearly payment that could end.'
   solution: >-
-    The claim is that savings will exceed the cost of construction, so any new saving helps:
-    fewer collisions, no new signals, less fuel and no electricity. Most such savings grow
-    with the amount of traffic. A bypass that removes the traffic reduces them while leaving
-    the cost of building unchanged.
+    The claim is that savings will exceed the cost of construction, so any new saving helps, even one that is worded like a drawback: cheaper collisions, no signal repairs, less fuel and no lease. Most such savings grow with the amount of traffic. A bypass sounds like good news, but it reduces them while leaving the cost of building unchanged.
 
 - id: hygiene-threshold
   difficulty: 1.0
@@ -247,19 +218,16 @@
     text: 'Owners cannot predict or control their scores to within less than ten points.'
     reason: "rules out restaurants' aiming precisely at the threshold."
   distractors:
-    - text: 'Many owners study the scoring rules and make just enough improvements to reach a score of 90.'
-      reason: 'explains the cluster without any favoritism by inspectors.'
-    - text: 'Restaurants that display the sign attract considerably more customers than those that do not.'
-      reason: 'shows that the sign is valuable, which gives owners as much of a motive as inspectors.'
-    - text: 'Scores calculated automatically from instrument readings alone show the same cluster at 90.'
-      reason: 'finds the pattern where judgment plays no part, weakening the conclusion.'
-    - text: 'Fewer than half of the restaurants earn the sign.'
-      reason: 'gives an overall proportion that says nothing about borderline cases.'
+    - text: 'Scores computed from instrument readings alone show the same cluster at 90.'
+      reason: 'finds the cluster where no judgment is involved, which clears the inspectors.'
+    - text: 'Owners are given the checklist in advance and told what each item is worth.'
+      reason: 'would help owners to do just enough to reach 90, a rival explanation of the cluster.'
+    - text: 'Restaurants scoring 90 attract far more customers than those scoring 89 do.'
+      reason: 'shows that the sign is valuable, which gives owners as much reason to aim at 90 as anyone.'
+    - text: 'An owner who scores 88 or 89 may fix one fault and have the score replaced.'
+      reason: 'explains how near misses could turn into 90s with no nudging by inspectors.'
   solution: >-
-    A pile-up just above a threshold means that someone is steering toward it, but it might
-    be the owners, doing exactly enough to qualify. If owners cannot aim nearly that
-    accurately, their efforts would produce 88s and 89s about as often as 90s. The
-    inspectors are then the only people placed to create the cluster.
+    A pile-up just above a threshold means that someone is steering toward it, but it might be the owners, doing exactly enough to qualify. If owners cannot aim nearly that accurately, their efforts would produce 88s and 89s about as often as 90s. The inspectors are then the only people placed to create the cluster.
 
 - id: turtle-hatchlings
   difficulty: -1.3
@@ -271,15 +239,13 @@
     text: 'During a power failure at the hotel, the hatchlings all crawled to the ocean.'
     reason: 'shows the problem vanishing when the lights go out.'
   distractors:
-    - text: 'Hatchlings also crawl inland on a nearby beach that has no artificial lights of any kind.'
-      reason: 'suggests that something other than light is responsible.'
-    - text: 'When the hotel was built, the beach was reshaped so that it now slopes away from the water.'
-      reason: 'offers a rival explanation dating from the same time.'
-    - text: "Many of the hotel's guests choose to stay there in the hope of seeing the turtles hatch."
-      reason: "concerns the guests' interest and not the turtles' direction."
-    - text: 'Adult turtles have laid about the same number of eggs on the beach in each of the past five years.'
-      reason: 'concerns how many hatchlings there are, not which way they go.'
+    - text: 'Hatchlings crawl inland just as often from nests that a tall dune keeps in darkness.'
+      reason: 'finds the problem where the lights cannot be seen, which weakens the explanation.'
+    - text: "Hatchlings tend to crawl downhill, and the hotel's builders made the beach slope inland."
+      reason: 'supplies a different way in which building the hotel could have misled the hatchlings.'
+    - text: 'Adult turtles now avoid laying their eggs on the most brightly lit part of the beach.'
+      reason: 'concerns where adults nest, not which way hatchlings crawl.'
+    - text: 'Hatchlings that are found inland and carried to the water survive as well as any others.'
+      reason: 'shows that a rescue would work but not what draws the hatchlings inland.'
   solution: >-
-    A good test of a suspected cause is to remove it and see whether the effect stops. The
-    power failure did that while leaving the hotel, the sand and everything else in place.
-    The hatchlings' return to normal behavior in the dark points directly at the lights.
+    A good test of a suspected cause is to remove it and see whether the effect stops. The power failure did that while leaving the hotel, the sand and everything else in place. The hatchlings' return to normal behavior in the dark points directly at the lights.

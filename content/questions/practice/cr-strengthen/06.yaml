@@ -8,19 +8,16 @@
     text: 'In Norvian volleyball, whose youth age groups begin in October, professional players were most often born in the last three months of the year.'
     reason: 'shows the advantage moving with the cutoff date.'
   distractors:
-    - text: 'Professional players born early in the year also predominate in a neighboring country with the same climate and the same youth system.'
-      reason: 'repeats both possible causes and so cannot separate them.'
-    - text: "The best players on Norvia's youth handball teams usually go on to receive offers from professional clubs."
-      reason: 'would be true whichever factor had made them the best.'
-    - text: 'Norvian adults who were born early in the year are slightly taller, on average, than other adults.'
-      reason: 'suggests a lasting physical difference, which favors the physiologists.'
-    - text: 'Births in Norvia are spread about evenly across the months of the year.'
-      reason: 'confirms that there is something to explain but favors neither account.'
+    - text: 'In a neighboring country with the same climate, whose youth age groups begin in July, professional players were most often born early in the year.'
+      reason: 'shows the advantage staying with the season when the cutoff moves, which favors the physiologists.'
+    - text: 'In Norvian rowing, which people take up as adults and which has no youth teams, most champions were born early in the year.'
+      reason: 'finds the same pattern with no age groups at all, which counts against the sociologist.'
+    - text: 'In the Norvian population as a whole, no more people are born in the first three months of the year than in the last three.'
+      reason: 'confirms that there is something to explain but favors neither of the two explanations.'
+    - text: 'Among Norvian handball players, the excess of early birthdays is already as large at the age of sixteen as it is among professionals.'
+      reason: 'shows that the gap opens in childhood, as both infant nutrition and youth coaching would predict.'
   solution: >-
-    In handball, being born in winter and being the oldest in one's group coincide. To tell
-    them apart, find a case with the same seasons and a different cutoff. If the favored
-    months shift to follow the cutoff, then relative age, and not the season of birth, is
-    what matters.
+    In handball, being born in winter and being the oldest in one's group coincide. To tell them apart, find a case with the same seasons and a different cutoff. If the favored months shift to follow the cutoff, then relative age, and not the season of birth, is what matters.
 
 - id: corn-storage-sacks
   difficulty: -0.7
@@ -32,19 +29,16 @@
     text: "The farmers' main reason for selling early is that insects destroy most stored corn within months."
     reason: 'shows that the sacks remove the actual obstacle.'
   distractors:
-    - text: 'Most of the farmers must repay loans for seed and fertilizer within a few days of bringing in the harvest.'
-      reason: 'gives a reason for early selling that sacks would not affect.'
-    - text: 'The sacks can be manufactured in the region from materials that are readily available there.'
-      reason: 'concerns supply, not whether the farmers would change their habits.'
-    - text: 'Traders who buy the corn at harvest time store it in large, insect-proof warehouses.'
-      reason: 'describes what traders do without showing why farmers sell to them.'
-    - text: 'Corn is the most widely grown crop in the region.'
-      reason: "shows the plan's scope but not its chance of success."
+    - text: "The farmers' loans for seed and fertilizer fall due at harvest and can be repaid only by selling the crop."
+      reason: 'names a reason for selling early that the sacks would not remove.'
+    - text: 'The farmers who already own insect-proof bins sell their corn just as early as their neighbors do.'
+      reason: 'suggests that insects are not what makes farmers sell early, which weakens the prediction.'
+    - text: "The sacks cost the agency less than the food aid that it now sends to the region's towns each spring."
+      reason: "concerns the agency's budget and not what farmers will do with the sacks."
+    - text: 'Traders pay more at harvest for corn that is delivered to them already in airtight sacks.'
+      reason: 'gives the farmers a new reason to sell at once instead of waiting.'
   solution: >-
-    The farmers already have a strong incentive to wait, so something must be stopping them.
-    The plan will work if that something is insects and will fail if it is, say, an urgent
-    need for cash. Learning that insects are the main reason tells us that the agency has
-    aimed at the right problem.
+    The farmers already have a strong incentive to wait, so something must be stopping them. The plan will work if that something is insects and will fail if it is, say, an urgent need for cash. Learning that insects are the main reason tells us that the agency has aimed at the right problem.
 
 - id: court-mediation
   difficulty: 0.4
@@ -56,19 +50,16 @@
     text: 'Before the program began, very few small-debt cases were settled without a trial.'
     reason: 'shows that the settlements are trials avoided.'
   distractors:
-    - text: 'People who settle through mediation are more satisfied with the outcome than people who go to trial.'
-      reason: 'names a benefit to the parties, not a saving for the court.'
-    - text: 'In neighboring counties that have no mediators, about 60 percent of such cases are settled before trial.'
-      reason: 'suggests that the cases would have settled anyway, making mediation an added cost.'
-    - text: 'Cases that mediation fails to settle take longer to try than such cases used to.'
-      reason: 'adds an expense and so works against the conclusion.'
-    - text: "Most of the court's mediators are retired judges."
-      reason: 'describes their background without bearing on the amount spent.'
+    - text: 'Debts settled through mediation are repaid in full more often than debts that are decided at a trial.'
+      reason: "names a benefit to creditors, while the conclusion concerns the court's spending."
+    - text: 'In similar courts without mediators, about 60 percent of such cases settle before trial.'
+      reason: 'suggests that these cases would have settled anyway, so that mediation only adds a cost.'
+    - text: 'Fewer small-debt cases have been filed each year since the program was introduced.'
+      reason: "could lower the court's total spending but not what it spends on a typical case."
+    - text: 'The cases that mediation settles are those that would have been quickest to try.'
+      reason: 'shrinks the saving from each settlement, and so if anything weakens the conclusion.'
   solution: >-
-    The figure of 60 percent sounds impressive, but it means nothing without a baseline. If
-    just as many cases used to settle by themselves, the court is now paying mediators and
-    holding the same number of trials. Knowing that almost all cases formerly went to trial
-    shows that the program really has replaced costly trials with cheap sessions.
+    The figure of 60 percent sounds impressive, but it means nothing without a baseline. If just as many cases used to settle by themselves, the court is now paying mediators and holding the same number of trials. Knowing that almost all cases formerly went to trial shows that the program really has replaced costly trials with cheap sessions.
 
 - id: mammoth-bones-huts
   difficulty: 0.6
@@ -80,19 +71,16 @@
     text: 'The mammoths in any one hut died at dates spread over thousands of years.'
     reason: 'shows that most were dead long before the builders lived.'
   distractors:
-    - text: 'Broken stone spear points are lodged in several of the bones used in the huts.'
-      reason: 'is direct evidence of hunting and weakens the contention.'
-    - text: 'Few trees suitable for building grew in the region at the time the site was occupied.'
-      reason: 'explains why bones were used but not how they were obtained.'
-    - text: "The huts were built chiefly from skulls and leg bones, the largest in a mammoth's body."
-      reason: 'reflects what builders would choose from either kills or old skeletons.'
-    - text: 'The inhabitants also ate reindeer and hares.'
-      reason: 'shows that they took other game, which neither excludes nor implies mammoth hunting.'
+    - text: 'Most of the bones come from healthy adults, not from the very old or young.'
+      reason: 'is the reverse of what natural deaths would leave, and so suggests hunting.'
+    - text: "No trees large enough to build with grew within a week's walk of the site."
+      reason: 'explains why the builders used bone but not how they obtained it.'
+    - text: 'The bones bear none of the tooth marks that scavengers leave on carcasses.'
+      reason: 'suggests that people reached the animals first, as hunters would.'
+    - text: 'Many of the bones were still joined by sinew when they were set in place.'
+      reason: 'shows that the animals were freshly dead, which fits hunting better than gathering.'
   solution: >-
-    If the builders had killed the animals, the bones in a hut would all date from within a
-    lifetime or so. Bones collected from the landscape could be of any age. Dates that span
-    thousands of years cannot be the work of one band of hunters, so they strongly favor
-    gathering.
+    If the builders had killed the animals, the bones in a hut would all date from within a lifetime or so. Bones collected from the landscape could be of any age. Dates that span thousands of years cannot be the work of one band of hunters, so they strongly favor gathering.
 
 - id: garden-center-december
   difficulty: -1.4
@@ -104,19 +92,16 @@
     text: "Moderate sales would more than cover December's goods, wages and heating."
     reason: 'shows that the added revenue exceeds the added costs.'
   distractors:
-    - text: 'Two supermarkets near the garden center sell holiday wreaths at very low prices.'
-      reason: 'points to competition that would make a profit harder to earn.'
-    - text: 'The garden center makes more than half of its annual sales in April and in May.'
-      reason: 'concerns the spring and says nothing about December.'
-    - text: 'Heating the building in December would cost more than the rent for the whole winter.'
-      reason: 'reveals a large new expense and so weakens the expectation.'
-    - text: 'The owner has operated the garden center at the same location for almost twenty years.'
-      reason: 'shows experience with plants, not that decorations will pay.'
+    - text: "December's sales would come to more than one month's share of the annual rent."
+      reason: 'compares sales with the one cost that does not matter and ignores the costs that opening adds.'
+    - text: 'Most December customers would be spending money that they now spend there in spring.'
+      reason: 'means that sales would be moved and not added, while costs would rise.'
+    - text: 'No other garden center in the area has found it worthwhile to open in December.'
+      reason: 'may mean little competition, but suggests just as strongly that opening does not pay.'
+    - text: 'The center loses less money in winter than it earns in April and May alone.'
+      reason: 'shows that the business is profitable now, not that opening in December would add to the profit.'
   solution: >-
-    The owner is right to ignore the rent, which she pays whether or not she opens. But
-    opening brings other costs that she has not mentioned. Her expectation is well founded
-    if moderate sales would be enough to pay for all of those and leave something over,
-    which is what the key says.
+    The owner is right to ignore the rent, which she pays whether or not she opens. But opening brings other costs that she has not mentioned. Her expectation is well founded if moderate sales would be enough to pay for all of those and leave something over, which is what the key says.
 
 - id: bird-compass-magnet
   difficulty: 1.0
@@ -128,19 +113,16 @@
     text: 'Young warblers fitted in the same way with nonmagnetic pieces of brass of the same weight flew south as usual.'
     reason: 'shows that magnetism, and not the burden or handling, confused the birds.'
   distractors:
-    - text: 'The warblers fitted with magnets spent much of their time trying to scratch the magnets off their heads.'
-      reason: 'suggests that simple irritation could have disturbed their flight.'
-    - text: 'Untouched young warblers set off in random directions on nights when clouds hide the stars.'
-      reason: 'points to the stars rather than magnetism as their guide.'
-    - text: 'The experiment gave the same result when it was repeated with a larger number of birds.'
-      reason: 'confirms the effect without showing which feature of the treatment caused it.'
-    - text: 'Adult warblers follow the same route each year.'
-      reason: 'concerns experienced birds, which might rely on memory.'
+    - text: 'Young warblers carrying tiny glass beads of the same weight on their heads also set off in random directions.'
+      reason: 'shows that any object on the head confuses the birds, so magnetism need not be involved.'
+    - text: 'Young warblers raised indoors, with no contact with adults, flew south as usual when they were released.'
+      reason: 'shows that the direction is not taught, but not which sense the birds use to find it.'
+    - text: 'The warblers that had been given magnets flew south as usual once the magnets had been taken off.'
+      reason: 'is to be expected whether it was the magnetism or the burden that had upset them.'
+    - text: 'Untouched young warblers in a planetarium reversed their direction when the star pattern was reversed.'
+      reason: 'suggests that the birds steer by the stars, and so weakens the conclusion.'
   solution: >-
-    The two groups differed in more than magnetism: one had been handled and had objects
-    stuck to their heads. That alone might upset a bird. A third group that undergoes
-    everything except the magnetism isolates the factor that matters, and its normal flight
-    supports the researchers.
+    The two groups differed in more than magnetism: one had been handled and had objects stuck to their heads. That alone might upset a bird. A third group that undergoes everything except the magnetism isolates the factor that matters, and its normal flight supports the researchers.
 
 - id: speaking-course-cutoff
   difficulty: 1.9
@@ -152,19 +134,16 @@
     text: 'The last applicants to get places earn much more than those who applied minutes later and were refused.'
     reason: 'compares equally ambitious students with and without the course.'
   distractors:
-    - text: 'Students who applied but were refused a place earn about as much as the students who applied early enough to take the course.'
-      reason: 'indicates that applying, and not attending, predicts earnings, as the critic says.'
-    - text: 'Among those who took the course, the very earliest applicants now have the highest earnings.'
-      reason: 'links earnings to eagerness and so helps the critic.'
-    - text: 'Students who were refused a place earn considerably more than students who never applied.'
-      reason: 'shows an advantage without the course, which again suggests ambition.'
-    - text: 'Most graduates who took the course believe that it advanced their careers.'
-      reason: 'reports a belief that ambitious people might hold mistakenly.'
+    - text: 'Students who applied too late to get a place earn about 12 percent more than those who never applied at all.'
+      reason: 'finds the whole advantage in applicants who never took the course, just as the critic would predict.'
+    - text: 'Among those who took the course, the ones who attended the most sessions now have the highest earnings.'
+      reason: 'looks like a dose effect, but ambition could explain both the attendance and the earnings.'
+    - text: 'Students who took the course had the same grades and majors, on average, as students who did not.'
+      reason: "rules out differences in grades and field but leaves the critic's point about ambition untouched."
+    - text: 'The earnings gap is widest in professions such as law and sales, where promotion is most competitive.'
+      reason: 'fits the critic as well as the dean, since ambition would count for most in such fields.'
   solution: >-
-    To answer the critic, we need two groups that are equally ambitious and differ only in
-    having taken the course. Students on either side of the cutoff fit that description,
-    since a few minutes' difference in applying says almost nothing about character. A large
-    gap in their earnings is best explained by the course.
+    To answer the critic, we need two groups that are equally ambitious and differ only in having taken the course. Students on either side of the cutoff fit that description, since a few minutes' difference in applying says almost nothing about character. A large gap in their earnings is best explained by the course.
 
 - id: sleeper-train-complete
   difficulty: -0.5
@@ -176,18 +155,16 @@
     text: 'those who fly must arrive the night before, and rooms in Sele cost at least $120'
     reason: 'adds an expense that makes flying dearer in total.'
   distractors:
-    - text: 'most employees say that they sleep nearly as well on the train as they do in their own beds'
-      reason: 'concerns comfort, while the conclusion is about cost.'
-    - text: 'the train produces far less pollution for each passenger carried than the airplane does'
-      reason: 'gives an environmental reason and not a financial one.'
-    - text: 'the railway has not increased the price of a bed for several years'
-      reason: 'leaves the bed $50 more expensive than the flight.'
-    - text: 'the airline offers discounts to frequent travelers'
-      reason: 'makes flying cheaper still.'
+    - text: 'the first flight of the day lands well before the earliest meetings in Sele begin'
+      reason: 'means that fliers need no hotel room, so that flying remains the cheaper choice.'
+    - text: "the taxi from Sele's airport costs $20, whereas the station is a short walk from most offices"
+      reason: 'adds too little to the cost of flying to close a gap of $50.'
+    - text: 'those who take the train travel while asleep, and most of them arrive well rested'
+      reason: 'shows that the train is comfortable, not that it costs the company less.'
+    - text: 'the company pays for an extra dinner and breakfast whenever an employee is away overnight'
+      reason: 'adds a cost to the overnight train, which widens the gap instead of closing it.'
   solution: >-
-    The train's fare is $50 higher, so the blank must supply some other cost of flying that
-    exceeds $50 and applies particularly to early meetings. A night in a hotel does so: $90
-    plus $120 is well above $140, and the train's fare already includes the bed.
+    The train's fare is $50 higher, so the blank must supply some other cost of flying that exceeds $50 and applies particularly to early meetings. A night in a hotel does so: $90 plus $120 is well above $140, and the train's fare already includes the bed.
 
 - id: plant-warning-signals
   difficulty: 0.8
@@ -199,23 +176,21 @@
     text: 'Neighbors sealed in airtight bags respond unless the threads are cut.'
     reason: 'shows that air is unnecessary and the threads are necessary.'
   distractors:
-    - text: 'Neighbors downwind of an attacked plant respond sooner than those upwind.'
-      reason: 'is what an airborne scent would produce.'
-    - text: 'The closer a plant is to the one being attacked, the more strongly it responds.'
-      reason: 'is expected of a signal traveling by either route.'
-    - text: 'The fungus obtains most of its nourishment from the roots of the bean plants that it connects.'
-      reason: 'shows that the fungus benefits from the plants, not that it carries messages.'
-    - text: 'Plants in separate pots respond as strongly as others.'
-      reason: 'shows the signal arriving with no underground link, weakening the argument.'
+    - text: 'Neighbors respond sooner when they stand downwind of the attacked plant.'
+      reason: 'ties the signal to moving air, which favors the scent.'
+    - text: 'Neighbors respond even when their roots are in separate glazed pots.'
+      reason: 'shows the signal arriving with no underground connection.'
+    - text: "Neighbors do not respond when a plant's leaves are merely cut with scissors."
+      reason: 'shows what sets off the signal but not how the signal travels.'
+    - text: 'Plants joined by the threads grow faster than plants that are not joined.'
+      reason: 'shows that the fungus is useful to the plants, not that it carries warnings.'
   solution: >-
-    With two possible channels, the decisive test is to block each in turn. Bagging the
-    plants blocks the air, and the signal still arrives. Cutting the threads then stops it.
-    Together these results point to the fungus and away from the scent.
+    With two possible channels, the decisive test is to block each in turn. Bagging the plants blocks the air, and the signal still arrives. Cutting the threads then stops it. Together these results point to the fungus and away from the scent.
 
 - id: principle-medical-history
   difficulty: 0.2
   stem: |
-    A journalist obtained documents showing that the mayor of Dunholt had been treated for a serious illness fifteen years before taking office. The documents were genuine and had been obtained lawfully, and many readers would have been eager to see them. The mayor, however, had long since made a complete recovery. The newspaper's editor refused to publish the story, and she was right to do so.
+    A journalist obtained documents showing that the mayor of Dunholt had been treated for a serious illness fifteen years before taking office. The documents were genuine and had been obtained lawfully, and many readers would have been eager to see them. The mayor, however, had made a complete recovery long before being elected. The newspaper's editor refused to publish the story, and she was right to do so.
 
     Which of the following principles, if valid, most helps to justify the conclusion that the editor acted rightly?
   key:
@@ -224,17 +199,14 @@
   distractors:
     - text: 'A newspaper should publish information about an official if it bears on the performance of public duties.'
       reason: 'says when to publish and is silent about information that has no such bearing.'
-    - text: 'A newspaper should not publish documents unless it has taken reasonable steps to confirm that they are genuine.'
-      reason: 'raises no bar here, since nothing suggests that the documents were in doubt.'
-    - text: "An editor should give the interests of the newspaper's readers more weight than the wishes of public officials."
-      reason: 'would, if anything, favor publishing the story.'
-    - text: "Information about a person's health should be withheld from the public whenever it has been obtained illegally."
-      reason: 'does not apply, because the documents were obtained lawfully.'
+    - text: "Information about a person's health should be withheld, however eager readers are, if it was obtained unlawfully."
+      reason: 'does not apply, because these documents were obtained lawfully.'
+    - text: 'An editor may withhold an accurate story about an official only if its subject is an entirely private matter.'
+      reason: 'states a necessary condition for withholding, and meeting such a condition does not show an act to be right.'
+    - text: 'An illness from which an official recovered while in office should not be reported without his or her consent.'
+      reason: "covers illnesses during a term of office, whereas the mayor's came long before it."
   solution: >-
-    We need a principle that yields "do not publish" from these facts. "Publish only if it
-    affects present ability" does so, because an illness cured long ago fails the condition.
-    The similar-sounding "publish if it bears on public duties" does not: failing a
-    sufficient condition proves nothing.
+    We need a principle that yields "do not publish" from these facts. "Publish only if it affects present ability" does so, because an illness cured long ago fails the condition. The similar-sounding "publish if it bears on public duties" does not: failing a sufficient condition proves nothing.
 
 - id: recruit-heights
   difficulty: 1.4
@@ -243,22 +215,19 @@
 
     Which of the following, if true, most strengthens the historian's argument?
   key:
-    text: "Throughout the period, recruits were drawn by lot from all of the kingdom's young men, without exemptions."
+    text: "Throughout the period, recruits were drawn by lot from all the kingdom's young men, without exemptions."
     reason: 'makes the recruits a consistent sample of the population.'
   distractors:
-    - text: 'During the 1840s, rising factory wages drew many of the healthiest young men away from volunteering for the army.'
-      reason: 'explains shorter recruits without any change in the population.'
-    - text: 'In 1841 the army lowered its minimum height in order to increase the number of its recruits.'
-      reason: 'provides a rival cause for the fall in the average.'
-    - text: 'Recruits in the 1840s were better fed while in the army than earlier recruits had been.'
-      reason: 'concerns diet after they were measured, not in childhood.'
-    - text: "Lauden's recruits were shorter than those of neighboring kingdoms."
-      reason: 'compares countries and does not explain a change within one.'
+    - text: "During the 1840s, factories began to outbid the army for the tallest and strongest of the kingdom's young men."
+      reason: "explains shorter recruits by a change in who enlisted, with no change in children's diet."
+    - text: "Throughout the period, the army's daily ration for new recruits stayed the same in both quantity and quality."
+      reason: 'concerns food eaten after enlistment, while the argument concerns nutrition in childhood.'
+    - text: 'The decline was just as great among recruits from wealthy families, whose children never lacked for food.'
+      reason: 'finds the decline where diet cannot have worsened, which suggests another cause.'
+    - text: 'In the 1840s, for the first time, the army rejected no one for failing to reach a minimum height.'
+      reason: "would lower the recruits' average even if the population had not changed at all."
   solution: >-
-    The historian reasons from recruits to children in general. The danger is that the army
-    may have begun taking a different kind of man, so that recruits grew shorter while the
-    population did not. Selection by lot from everyone, throughout the period, removes that
-    danger.
+    The historian reasons from recruits to children in general. The danger is that the army may have begun taking a different kind of man, so that recruits grew shorter while the population did not. Selection by lot from everyone, throughout the period, removes that danger.
 
 - id: cafeteria-trays
   difficulty: 0.0
@@ -270,16 +239,13 @@
     text: 'The cafeteria serves as many diners each day as it did before May.'
     reason: 'turns a fall in the total into a fall per person.'
   distractors:
-    - text: 'Many employees, annoyed by the change, now eat lunch at nearby restaurants.'
-      reason: 'suggests that waste fell because there are fewer diners.'
-    - text: 'The cafeteria now uses less water and detergent because it has no trays to wash.'
-      reason: 'names a separate saving that does not involve food.'
-    - text: 'In May the cafeteria began serving its meat without bones and its fruit without peel.'
-      reason: 'could lighten the garbage without any change in how much food is wasted.'
-    - text: 'Salad is the food that diners most often discard.'
-      reason: 'identifies what is wasted but not whether the amount per diner has changed.'
+    - text: 'Few diners go back for a second plate, and many now eat elsewhere.'
+      reason: 'suggests that the total fell at least partly because there are fewer diners.'
+    - text: 'The kitchen has served its meat without bones since the start of May.'
+      reason: 'offers another reason for lighter garbage, with no less food wasted by anyone.'
+    - text: 'Diners say that they leave the cafeteria as full as they did before May.'
+      reason: 'suggests that people eat as much as before, which does not show how much each throws away.'
+    - text: 'The cafeteria pays as much per pound for its food as it did before May.'
+      reason: 'holds prices constant, but the waste was measured by weight and not by cost.'
   solution: >-
-    The evidence is a total, and the conclusion is about the typical individual. A total can
-    fall merely because fewer people contribute to it, which is a real possibility after an
-    inconvenient change. If the number of diners is the same, each must on average be
-    discarding less.
+    The evidence is a total, and the conclusion is about the typical individual. A total can fall merely because fewer people contribute to it, which is a real possibility after an inconvenient change. If the number of diners is the same, each must on average be discarding less.

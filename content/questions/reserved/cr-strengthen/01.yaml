@@ -5,17 +5,17 @@
 
     Which of the following, if true, most strengthens the manager's belief?
   key:
-    text: When the system is off, the air in the building grows damp enough to make wood swell.
+    text: 'When the system is off, the air inside the building grows damp enough to make wood swell.'
     reason: supplies the link between the shutdowns and the warping.
   distractors:
-    - text: The shutdowns have reduced the center's electricity bills by less than the manager had expected.
-      reason: concerns the savings and says nothing about the lanes.
-    - text: The roof above the lanes began to leak early last spring.
-      reason: offers another cause of the warping and so weakens the belief.
-    - text: Many newer bowling centers have lanes made of synthetic material.
-      reason: describes other centers without showing what harmed these lanes.
-    - text: Customers have complained that the warping makes it hard to bowl accurately.
-      reason: gives a result of the damage, not its cause.
+    - text: 'The warping is confined to the lanes beneath a part of the roof that began to leak last spring.'
+      reason: 'points to a leak, and not the shutdowns, as the source of the damage.'
+    - text: 'Repairing the lanes will cost more than the shutdowns could save in ten years.'
+      reason: 'would make the shutdowns a bad bargain if they caused the warping, but does not show that they did.'
+    - text: 'A nearby center that cools its wooden lanes all night also saw them warp last spring.'
+      reason: 'finds the same damage without any shutdowns, which suggests another cause.'
+    - text: 'The system uses as much power to cool the building each morning as it saves overnight.'
+      reason: 'shows that the shutdowns save nothing, not that they harm the lanes.'
   solution: 'So far the manager has only a sequence: first the shutdowns, then the warping. The best support shows how the one could produce the other. Damp air that swells wood completes the chain: the system goes off, moisture builds up overnight, and the lanes lose their shape.'
 - id: snail-shell-crabs
   difficulty: -0.5
@@ -24,17 +24,17 @@
 
     Which of the following, if true, provides the most support for the researcher's hypothesis?
   key:
-    text: Offspring of today's Pellam Bay snails, when raised in water free of crabs, grow shells as thin as those collected sixty years ago.
+    text: "Offspring of today's Pellam Bay snails, when they are raised in water free of crabs, grow shells as thin as those collected sixty years ago."
     reason: shows that the thickness disappears with the crabs, which an inherited change would not do.
   distractors:
-    - text: Crabs in Pellam Bay take considerably longer to break open a thick shell than to break open a thin one.
-      reason: shows that thick shells are useful, as both explanations assume.
-    - text: Snails in a neighboring bay that the crabs have never reached still have thin shells.
-      reason: ties thickness to crabs but fits genetic change equally well.
-    - text: The snails of Pellam Bay have passed through about thirty generations since the crabs first arrived.
-      reason: allows time for genetic change, which if anything helps the rival view.
-    - text: Snails with thick shells grow more slowly and produce fewer eggs than snails with thin shells do.
-      reason: names a cost of thickness without showing how the thickness arises.
+    - text: "Snails from a bay that the crabs have never reached still grow thin shells when they are raised in water that carries the crabs' scent."
+      reason: 'shows that detecting crabs is not enough to thicken a shell, which favors genetic change.'
+    - text: 'Snails in a neighboring bay, which has the same water and food but no crabs, have shells as thin as those collected sixty years ago.'
+      reason: 'confirms that crabs are the cause, which both explanations accept.'
+    - text: 'Crabs offered a choice of Pellam Bay snails eat the thin-shelled ones first, usually before those snails are old enough to breed.'
+      reason: 'describes just the selection that would produce a genetic change.'
+    - text: 'Snails collected at intervals since the crabs arrived have shells that are slightly thicker in each successive decade.'
+      reason: 'shows a gradual change over generations, which fits inheritance at least as well.'
   solution: Both explanations involve crabs, so look for a fact on which they disagree. Inherited thickness would persist when crabs are absent; a response to crabs would not. Raising today's snails without crabs is therefore the deciding test.
 - id: invoice-due-date
   difficulty: 0.3
@@ -46,14 +46,14 @@
     text: Okoro's customers paid their other suppliers late as often last year as they had before.
     reason: shows that better conditions did not make these same customers more punctual in general.
   distractors:
-    - text: Okoro issued considerably more invoices last year than it had issued in any previous year.
-      reason: changes the number of invoices, but the evidence is already a proportion.
-    - text: Early last year Okoro stopped accepting orders from several customers who habitually paid late.
-      reason: supplies another explanation of the decline.
-    - text: The invoices that were paid late last year were mostly for small amounts.
-      reason: describes the remaining late payments without explaining the drop.
-    - text: Other printers in the region also saw late payments decline last year.
-      reason: points toward business conditions, the rival explanation.
+    - text: 'Late payment fell just as much among customers who were still sent the old invoices.'
+      reason: 'finds the improvement without the new wording, which points to business conditions.'
+    - text: 'Okoro lost none of its punctual customers as a result of changing the wording.'
+      reason: 'shows that the change did no harm, not that it made anyone pay sooner.'
+    - text: 'Several customers that had habitually paid Okoro late took their business elsewhere last year.'
+      reason: 'explains the decline by a change in who the customers were.'
+    - text: 'The interest that Okoro gains from prompt payment far exceeds the cost of reprinting its invoices.'
+      reason: 'would make the change worthwhile if it worked, but is no evidence that it did.'
   solution: "The stimulus names the rival cause: customers had more money. If that were the reason, they would have paid everyone more promptly. Improvement on Okoro's invoices alone points to something about those invoices. The other suppliers serve as a control group: same customers, same economy, no new wording."
 - id: hillfort-seasonal-pigs
   difficulty: 1.2
@@ -65,14 +65,14 @@
     text: Pigs in the region at that time were nearly all born in early spring.
     reason: turns ages at death into dates, and both ages then fall in the same season.
   distractors:
-    - text: The enclosure is too exposed to the wind to have been a comfortable place to live in winter.
-      reason: hints at seasonal residence but does nothing to connect the pigs' ages with any season.
-    - text: Pigs of the ancient breed were at their best for roasting at nine months and for curing at twenty-one.
-      reason: explains the two ages without any seasonal slaughter, weakening the inference.
-    - text: Chemical traces in the jaws show that many of the pigs were raised far from the enclosure.
-      reason: shows where the pigs came from, not when they were killed.
-    - text: The refuse heaps contain far more bones from pigs than from cattle or sheep.
-      reason: shows what was eaten most but not at what time of year.
+    - text: 'Pigs of that breed were best for roasting at nine months and for curing at twenty-one.'
+      reason: 'explains the two ages without any season of slaughter, and so weakens the inference.'
+    - text: 'Sows of the ancient breed, unlike wild sows, bore litters in every month.'
+      reason: 'means that pigs of those two ages were available all year round.'
+    - text: 'The jaws of very young pigs survive in the heaps as well as those of older pigs.'
+      reason: 'confirms that the two ages are real, but ages alone do not fix a time of year.'
+    - text: 'Minerals in the teeth show that the pigs were raised far from the enclosure.'
+      reason: 'shows that the pigs were brought there, but not at what time of year.'
   solution: Ages twelve months apart suggest an annual event, but an age fixes a time of year only if the birth date is known. If births were spread through the year, nine-month-old pigs could have been killed in any month.
 - id: analyst-forecast-fatigue
   difficulty: 2
@@ -84,12 +84,12 @@
     text: Among equally skilled analysts forecasting the same company on the same day, those who have already issued more forecasts that day are less accurate.
     reason: holds the difficulty of the company constant and finds that the effect remains.
   distractors:
-    - text: The decline in accuracy from an analyst's first forecast of the day to the last is greatest on the days on which that analyst issues the largest number of forecasts.
-      reason: fits both views, since a longer list sorted from easy to hard also spans a wider range.
-    - text: Forecasts that come late in an analyst's daily sequence are more likely than early ones to stay close to what other analysts have predicted.
-      reason: could reflect either tiredness or the caution that a hard company invites.
-    - text: The decline in accuracy over the course of a day is about as large among highly experienced analysts as it is among those who are new to the profession.
-      reason: is neutral, since veterans might tire, or sort their work, just as novices do.
-    - text: Analysts generally spend more time preparing the last forecast that they issue in a day than preparing the first.
-      reason: fits the skeptics at least as well, because harder companies take longer.
+    - text: "The decline in accuracy from an analyst's first forecast of the day to the last is greatest on the days on which that analyst issues the largest number of forecasts."
+      reason: 'looks like a dose effect, but a longer list sorted from easy to hard would show it too.'
+    - text: 'Analysts whose employers require them to take companies in alphabetical order are as accurate in their last forecast of the day as in their first.'
+      reason: 'finds no decline when analysts cannot choose the order, which supports the skeptics.'
+    - text: 'The pattern holds among experienced analysts as well as new ones, and whether their first forecast is issued at dawn or in the afternoon.'
+      reason: 'rules out inexperience and the hour of the day, but not the habit of starting with easy companies.'
+    - text: "Investors who discount the forecasts that come late in an analyst's daily sequence earn higher returns than investors who give all forecasts equal weight."
+      reason: 'confirms that late forecasts are worse, which both sides accept, without showing why they are.'
   solution: The skeptics say that later forecasts concern harder companies. To answer them, compare forecasts that differ in position but not in company. Any choice that both explanations predict is no help.

@@ -5,17 +5,17 @@
 
     Which of the following, if true, most strongly supports the grower's hypothesis?
   key:
-    text: Greenhouse flowers that she pollinated by hand produced well-formed berries.
+    text: 'Greenhouse flowers that she pollinated by hand bore well-formed berries.'
     reason: shows that the problem disappears when pollination alone is improved.
   distractors:
-    - text: The air in the greenhouse is much more humid than the air in her outdoor fields.
-      reason: names another difference that might be the cause.
-    - text: Misshapen berries sell for less than half of the price that well-formed berries bring.
-      reason: shows why the problem matters, not what causes it.
-    - text: The plants in the greenhouse begin to flower several weeks before those outdoors do.
-      reason: reports a difference in timing that is not linked to pollination or shape.
-    - text: Insects damage the leaves of many of the plants in her outdoor fields.
-      reason: concerns leaves outdoors and says nothing about fruit indoors.
+    - text: 'Outdoor plants that she covered with insect netting bore well-formed berries.'
+      reason: 'shows good berries forming without insects, which weakens the hypothesis.'
+    - text: 'The misshapen berries grow mostly in the hottest corner of the greenhouse.'
+      reason: 'points to heat, and not a lack of pollination, as the cause.'
+    - text: 'Greenhouse plants suffer far less damage from leaf-eating insects than outdoor ones.'
+      reason: "confirms that insects are scarce indoors, which is given, without linking that to the berries' shape."
+    - text: 'A hive of bees would cost her less than she now loses on misshapen berries.'
+      reason: 'would make bees worth buying if the hypothesis is right, but is no evidence for it.'
   solution: The strongest support for a suspected cause is to change that one thing and see the effect vanish. Hand pollination does so while everything else about the greenhouse stays the same. Comparing the greenhouse with the fields could not do this, because they differ in heat and humidity as well as in insects.
 - id: telephone-interpreters
   difficulty: -0.1
@@ -27,14 +27,14 @@
     text: Processing times for applicants who speak English fluently did not fall last year.
     reason: rules out a general speedup that would have occurred without the service.
   distractors:
-    - text: The office hired several additional caseworkers at the beginning of last year.
-      reason: offers another explanation of the faster processing.
-    - text: Most applicants who have tried both kinds of interpretation prefer to have an interpreter in the room.
-      reason: concerns preference rather than speed.
-    - text: The telephone service charges the office less per hour than its other interpreters do.
-      reason: identifies a saving of money, not of time.
-    - text: The number of different languages spoken by the office's applicants has grown in recent years.
-      reason: suggests a need for the service without showing that it had any effect.
+    - text: 'Cases were processed just as much faster for applicants who declined to use the telephone service.'
+      reason: 'finds the same gain without the service, which points to some other change at the office.'
+    - text: 'Cases handled by telephone contained no more errors than those handled in person.'
+      reason: 'shows that the service is accurate, not that it is what shortened the wait.'
+    - text: "Last year the office began counting a case's length from the first interview, not the application."
+      reason: 'shortens the recorded times whether or not any case is really handled faster.'
+    - text: 'The telephone service charges by the minute, while other interpreters charge by the day.'
+      reason: 'suggests a saving in money, while the claim concerns time.'
   solution: "If the office had simply become faster, all applicants would have benefited. An improvement confined to those who use interpreters points to the change in interpretation. Fluent speakers are the control group: they share the office's staff and procedures but have no use for the new service."
 - id: stone-anchors-route
   difficulty: 0.4
@@ -46,14 +46,14 @@
     text: Equally thorough searches of the island's other coves, which are just as accessible but open to the north, have found no anchors.
     reason: shows that anchors occur only where there is the shelter that the hypothesis requires.
   distractors:
-    - text: The anchors are made of several kinds of stone, none of which occurs naturally on the island or on the seabed around it.
-      reason: shows that the ships came from elsewhere, as any explanation would suppose.
-    - text: Ancient merchant ships commonly carried ten or more stone anchors, so that a single wreck could leave many in one place.
-      reason: suggests that the anchors might come from a few wrecks.
-    - text: The most dangerous storms along that part of the trade route have always come from the south.
-      reason: reduces the value of a cove sheltered from the north.
-    - text: Stone anchors of the same design have been found in the harbors at both ends of the trade route.
-      reason: links the ships to the route but not their stop to northerly winds.
+    - text: 'The anchors lie in a single tight heap, and ships of the period commonly carried dozens of old anchors in their holds as ballast.'
+      reason: 'suggests that one wreck, and not many sheltering ships, left all of the anchors.'
+    - text: 'The anchors are made of several kinds of stone, each of which is quarried near a different port along the trade route.'
+      reason: 'indicates that trading ships left the anchors, but not that gales were why they stopped.'
+    - text: "The cove lies exactly one day's sail from the ports on either side of it, and ancient crews avoided sailing after dark."
+      reason: 'gives ships a reason to anchor there in any weather, a rival to the hypothesis.'
+    - text: "Anchors of the same kind are just as plentiful off the island's northern shore, which has no protection from the wind."
+      reason: 'finds anchors where there is no shelter, so shelter is unlikely to explain them.'
   solution: The hypothesis concerns why ships stopped at this spot. Comparing coves that differ only in their protection from the north isolates that reason.
 - id: grocery-unit-prices
   difficulty: 0.8
@@ -65,14 +65,14 @@
     text: Sales shifted toward small packages wherever those cost less per ounce.
     reason: shows shoppers following the figures even against the general belief.
   distractors:
-    - text: For most of the chain's products, the largest package has the lowest price per ounce.
-      reason: means that both explanations predict the same shift.
-    - text: Sales of large packages rose most in the stores whose customers have the lowest incomes.
-      reason: shows concern for economy, which either view can accommodate.
-    - text: Sales of large packages did not rise at competing chains that kept their old labels.
-      reason: confirms that the labels mattered, a point on which the two agree.
-    - text: Most of the chain's shoppers say that they noticed the change in the shelf labels.
-      reason: is required by both views and favors neither.
+    - text: 'Large packages gained as much when they cost more per ounce as when they cost less.'
+      reason: 'shows shoppers ignoring the figures, which supports the marketing director.'
+    - text: 'Large packages gained no sales at rival chains that kept their old labels.'
+      reason: 'shows that the labels had an effect, which both sides accept.'
+    - text: 'The shift was greatest in the stores whose customers have the lowest incomes.'
+      reason: 'shows that thrifty shoppers responded most, whether to the figures or to the reminder.'
+    - text: 'The chain changed none of its prices in the months after the labels appeared.'
+      reason: 'rules out a price change as the cause but does not show how the labels worked.'
   solution: The two views differ only where the rule of thumb is wrong. If shoppers read the figures, they will move to small packages when those are the better value; if they are merely reminded of the rule, they will not.
 - id: ant-rescue-signal
   difficulty: 1.6
@@ -84,12 +84,12 @@
     text: Rescuers try to lift every casualty but succeed only with those that hold still, as badly injured ants do not.
     reason: has rescuers treat all alike while the casualties' conduct settles the outcome.
   distractors:
-    - text: Lightly injured ants that are carried home nearly always recover and take part in later raids on termite colonies.
-      reason: shows that rescue is worthwhile, however the selection is made.
-    - text: Rescuers touch each casualty's wounds with their antennae for several seconds before either lifting it or moving on.
-      reason: looks like an assessment and so favors the older view.
-    - text: Badly injured ants that researchers carried back to the nest died there within a day in spite of being tended.
-      reason: confirms that abandoning them is efficient but not who determines it.
-    - text: Lightly injured and badly injured ants release the same chemical distress signal in equal amounts.
-      reason: removes one way in which the casualties might have determined the outcome.
+    - text: "Rescuers probe each casualty's wounds with their antennae for several seconds before either lifting it or moving on."
+      reason: "suggests that the rescuers do assess the injuries, contrary to the biologist's contention."
+    - text: 'When all the casualties are anesthetized and lie motionless, rescuers still carry home only the lightly injured.'
+      reason: "removes the casualties' behavior and finds the same selection, so the rescuers must be choosing."
+    - text: 'Badly injured ants that researchers carry back to the nest die within a day, even though nestmates tend them.'
+      reason: 'shows that leaving these ants is efficient, but not whose behavior brings that about.'
+    - text: "Rescuers ignore injured ants from other colonies, however slight those ants' injuries may be."
+      reason: 'shows that rescuers recognize nestmates, not how it is settled which nestmates are saved.'
   solution: "The biologist needs two things: rescuers that do not discriminate, and a difference in the casualties' behavior that produces the selective result. One choice supplies both."

@@ -8,14 +8,14 @@
     text: The neighborhood's other bakery closed in late March.
     reason: "supplies another cause with the right timing: the rival's customers needed somewhere else to buy bread."
   distractors:
-    - text: The awning cost more than the bakery earns in a typical month.
-      reason: concerns whether the awning paid for itself, not whether it drew customers.
-    - text: Several longtime customers have said that they preferred the old awning.
-      reason: reports the taste of people who still shop there and leaves the increase unexplained.
-    - text: The bakery usually serves more customers in spring than it does in winter.
-      reason: is already allowed for, since the owner compares the same months of two years.
-    - text: The new customers spend less per visit than established customers do.
-      reason: concerns how much the newcomers buy, not why they came.
+    - text: 'The bakery is always a quarter busier in spring than in winter.'
+      reason: 'would matter if spring had been compared with winter, but it was compared with the previous spring.'
+    - text: 'Total sales at the bakery rose by much less than a quarter.'
+      reason: 'concerns how much customers spent, while the conclusion concerns what drew them in.'
+    - text: 'A nearby bus stop was moved to another street in April.'
+      reason: 'should have reduced the number of passersby, which makes the awning look more effective.'
+    - text: 'An office building opened next to the bakery five years ago.'
+      reason: 'was there in both of the years compared, so it cannot explain the difference between them.'
   solution: The owner reasons that because customers increased after the awning went up, the awning caused the increase. Look for something else that changed at about the same time and could have had the same effect.
 
 - id: alumni-newsletter-survey
@@ -28,14 +28,14 @@
     text: The newsletter consists mainly of design industry news and is sent just to those graduates who ask each year to go on receiving it.
     reason: means that graduates who left the field were unlikely to see the questionnaire, so the sample overrepresents designers.
   distractors:
-    - text: Graduates who reported holding a job in design earn less, on average, than those who reported holding other jobs.
-      reason: compares pay, about which the conclusion says nothing.
-    - text: A rival school that surveyed its own graduates found that nearly 90 percent of them work in design.
-      reason: shows that another school may do better, which is consistent with Calder's doing well.
-    - text: Many of the graduates who replied had changed employers at least twice since leaving the institute.
-      reason: shows movement between employers, not out of the field.
-    - text: The questionnaire did not ask graduates how useful their training had been in their present work.
-      reason: notes the omission of a question that the conclusion does not need.
+    - text: 'Graduates with demanding jobs in design were less likely than other graduates to find the time to answer the questionnaire.'
+      reason: 'describes a bias against designers, so that the true figure would be even higher than 84 percent.'
+    - text: 'Most of the graduates who work in design already held jobs in that field before they enrolled at the institute.'
+      reason: 'would undercut a claim that the institute got them their jobs, but the conclusion is only that they hold such jobs.'
+    - text: 'The replies came disproportionately from recent graduates, who are neither more nor less likely than others to work in design.'
+      reason: 'identifies a way in which the sample is unusual but also tells us that it does not affect the result.'
+    - text: 'Graduates who run their own design studios were counted as self-employed and not as holding a job in design.'
+      reason: 'means that the survey undercounted those who work in design, which helps the conclusion.'
   solution: A large sample is worth little if it is drawn from the wrong group. The conclusion covers all 9,000 graduates, so ask whether those who replied were especially likely to be designers.
 
 - id: peninsula-campsites
@@ -48,14 +48,14 @@
     text: The sea around the peninsula stood far lower 14,000 years ago than it does today.
     reason: puts the ancient coast under water, so surveys of today's shoreline would miss any coastal camps.
   distractors:
-    - text: Deer and wild goats were more plentiful in the highlands 14,000 years ago than they are now.
-      reason: gives the inhabitants a reason to stay inland and so fits the conclusion.
-    - text: People who lived on the peninsula 5,000 years ago left large heaps of shells along its shore.
-      reason: describes people who lived 9,000 years later, and suggests that coastal living leaves visible traces.
-    - text: Several of the highland campsites appear to have been occupied by no more than a dozen people.
-      reason: gives the size of some camps without suggesting that any others lay on the coast.
-    - text: Fish are more abundant off the peninsula than off neighboring coasts.
-      reason: shows that a resource exists now, not that anyone used it then.
+    - text: "Bones and shells last longer in the shoreline's sand than in the highlands' acid soil."
+      reason: 'makes coastal sites the more likely to survive, so that their absence counts for more.'
+    - text: 'The highlands were covered by ice until about 16,000 years ago.'
+      reason: 'concerns a time two thousand years before the first inhabitants arrived.'
+    - text: 'People who lived on the peninsula 5,000 years ago left heaps of shells along its shore.'
+      reason: 'describes people who lived nine thousand years later and says nothing of the first inhabitants.'
+    - text: 'The highland campsites were occupied in every season of the year.'
+      reason: 'removes the possibility that people spent part of each year on the coast, which helps the argument.'
   solution: Finding nothing counts as evidence only if the search was made where the evidence would be. The surveys covered the present shoreline; the argument assumes that this was also the shoreline when the first inhabitants lived.
 
 - id: ladder-injuries
@@ -68,14 +68,14 @@
     text: Workers used stepladders about ten times as often as they used powered lifts last year.
     reason: 'reverses the comparison: ten times the use produced only about three times the injuries.'
   distractors:
-    - text: Powered lifts cost the company considerably more to buy and maintain than stepladders do.
-      reason: concerns expense, while the conclusion concerns safety.
-    - text: Most of the injuries in the warehouses last year involved neither stepladders nor powered lifts.
-      reason: brings in other injuries, which do not affect the comparison between these two devices.
-    - text: Fetching a powered lift usually takes longer than fetching a stepladder.
-      reason: shows that lifts are less convenient, not that they are more dangerous.
-    - text: Stepladder injuries were slightly less numerous last year than the year before.
-      reason: gives a small trend for one device and says nothing about the risk of each use.
+    - text: 'Workers made about three times as many trips on powered lifts as on stepladders last year.'
+      reason: "makes the lifts' record per use even better, and so strengthens the argument."
+    - text: 'Injuries on stepladders are more likely to go unreported than injuries on powered lifts.'
+      reason: 'means that stepladders are even more dangerous than the figures suggest.'
+    - text: 'Powered lifts are used mostly by the newest workers, who are the most prone to accidents of every kind.'
+      reason: 'shows lifts doing well despite having the riskiest users, which supports the officer.'
+    - text: 'A single accident with a powered lift can destroy a whole shelf of goods.'
+      reason: "concerns damage to property, while the conclusion concerns the worker's safety."
   solution: The officer compares numbers of injuries but draws a conclusion about risk. Risk is injuries per use, so the counts mean little until we know how often each kind of equipment was used.
 
 - id: worst-branches-coaching
@@ -88,14 +88,14 @@
     text: Before coaching was introduced, an office's rank in one year bore little relation to its rank in the next.
     reason: implies that most of the bottom thirty would have climbed out with no help at all.
   distractors:
-    - text: None of the offices that received coaching rose into the top tenth of this January's ranking.
-      reason: limits the size of the improvement, but coaching can be effective without producing leaders.
-    - text: Demand for insurance of the kind that Dunmore sells grew unusually quickly throughout the country last year.
-      reason: describes a condition that helps all offices alike, which the use of ranks already rules out.
-    - text: The six coached offices that stayed in the bottom tenth received as much coaching as the others.
-      reason: shows that coaching did not always succeed, but leaves the twenty-four improvements unexplained.
-    - text: Twenty-four offices that received no coaching fell into the bottom tenth of the ranking.
-      reason: 'adds nothing: if twenty-four offices left the bottom tenth, twenty-four others had to enter it.'
+    - text: "Demand for Dunmore's kind of insurance recovered strongly in every part of the country last year."
+      reason: 'describes a general improvement, which the passage says cannot affect a ranking because it helps all of the offices alike.'
+    - text: 'The offices ranked just above the bottom thirty, which got no coaching, mostly stayed about where they were.'
+      reason: 'suggests that low-ranked offices do not rebound by themselves, which supports the executives.'
+    - text: "The coached offices still sell less insurance in total than almost any of Dunmore's other offices."
+      reason: 'concerns the level of sales, whereas the ranking and the claimed effect concern growth.'
+    - text: 'Twenty-four offices that had ranked higher a year earlier have now fallen into the bottom tenth.'
+      reason: 'has to be true if twenty-four others climbed out, whatever the reason for their climb.'
   solution: Ask what would have happened without coaching. The offices were chosen for an extremely bad year. If yearly ranks are largely a matter of chance, about nine in ten of any thirty offices will land outside the bottom tenth next time, so twenty-four is no achievement.
 
 - id: winter-tomatoes
@@ -105,17 +105,17 @@
 
     Which of the following, if true, most calls the council member's conclusion into question?
   key:
-    text: Near Brackwater, winter tomatoes must be grown in oil-heated greenhouses.
+    text: 'Near Brackwater, winter tomatoes need oil-heated greenhouses.'
     reason: adds a use of fuel that the comparison of distances leaves out and that could outweigh the saving.
   distractors:
-    - text: The growers near Brackwater charge more for tomatoes than southern farms do in summer.
-      reason: concerns summer prices, not winter fuel.
-    - text: Tomatoes account for a small share of the produce that is trucked to Brackwater in winter.
-      reason: suggests that the saving would be modest, but the claim is merely that there would be one.
-    - text: Southern tomatoes are picked before they are ripe so that they can withstand the journey.
-      reason: bears on quality and has no evident connection with fuel.
-    - text: Trucks on the southern route burn slightly less fuel per mile than local delivery trucks do.
-      reason: cannot offset a journey that is forty-five times as long.
+    - text: 'Near Brackwater, winter tomatoes cost twice as much to grow because wages are higher.'
+      reason: 'gives a reason that local tomatoes cost more money, not more fuel.'
+    - text: 'The trucks that bring tomatoes from the south make the return trip empty.'
+      reason: 'means that southern tomatoes use even more fuel than the distance suggests.'
+    - text: 'Southern farms irrigate their tomatoes with water raised by diesel pumps.'
+      reason: 'adds a use of fuel on the southern side, which favors buying locally.'
+    - text: 'Shoppers burn more fuel driving to stores than trucks burn in supplying them.'
+      reason: 'names a use of fuel that would be the same wherever the tomatoes were grown.'
   solution: The evidence covers fuel used in transport, but the conclusion covers all the fuel used in supplying tomatoes. Look for a stage other than transport at which the local tomatoes need more.
 
 - id: songbird-territory
@@ -125,38 +125,38 @@
 
     Which of the following, if true, most seriously weakens the support for the ornithologist's hypothesis?
   key:
-    text: Males on poor territories that are given extra food soon begin to sing for as long each morning as males on rich territories do.
+    text: 'Males on poor territories that are supplied with extra food soon begin to sing for as long each morning as males on rich territories do.'
     reason: indicates that plentiful food produces long singing, rather than the other way around.
   distractors:
-    - text: Males on rich territories generally attract mates earlier in the spring than males on poor territories do.
-      reason: gives a benefit of holding a rich territory without showing how one is won.
-    - text: Males sing less often in late summer, after their young have left the nest, than they do in early spring.
-      reason: fits the idea that song matters most when territories are contested.
-    - text: When a male is removed from a rich territory, recordings of its song delay the arrival of rivals.
-      reason: confirms that song deters rivals and so lends the hypothesis some support.
-    - text: In several related species, males compete for territories chiefly by displaying their feathers.
-      reason: concerns other species and leaves the pattern in wrenlets unexplained.
+    - text: 'Males that sang longest in captivity, where all were fed alike, went on to claim the richest territories when they were released.'
+      reason: 'shows long singing coming before the territory, which supports the hypothesis.'
+    - text: 'Females choose their mates by the number of insects in a territory and pay no attention to how long its owner sings.'
+      reason: 'would undercut a claim that song attracts mates, but the hypothesis concerns contests between males.'
+    - text: 'Males that sing for the longest each morning are more likely than other males to be taken by hawks before autumn.'
+      reason: 'names a later cost of singing, which does not show that singing fails to win territories.'
+    - text: 'Males on rich territories sing for just as long as before when most of the insects there have been killed by a frost.'
+      reason: 'suggests that the food does not produce the singing, and so removes a rival explanation.'
   solution: Long singing and rich territories go together, and the ornithologist takes the singing to be the cause. But the birds were observed after they had their territories. Evidence that a good food supply lengthens song explains the correlation in the opposite direction.
 
-- id: painting-pigment
+- id: tram-door-counters
   difficulty: 0.5
   stem: |
-    An unsigned harbor scene has long been attributed to Maren Oskell, who died in 1791. A laboratory recently analyzed two flakes of paint taken from the sky near the picture's upper edge and found in both a synthetic blue pigment that was first manufactured in 1828. The museum that owns the picture has concluded that it cannot be Oskell's work and must have been painted by a later imitator.
+    Passengers on Kelmouth's trams pay by touching a card to a reader as they board, and no conductor checks that they have done so. Sensors above the doors, which have been shown to be accurate, counted ten million boardings last year, while the readers recorded only eight million payments. The transit authority concludes that about a fifth of all rides were taken by people who were evading the fare.
 
-    Which of the following, if true, most weakens the museum's argument?
+    Which of the following, if true, most weakens the transit authority's argument?
   key:
-    text: The borders of the canvas were repaired after its frame was scorched in a fire in 1870.
-    reason: suggests that the flakes, taken near an edge, came from a restorer's paint.
+    text: 'A passenger who changes trams within an hour need not pay a second time.'
+    reason: "shows that many boardings could lack a payment without anyone's cheating."
   distractors:
-    - text: Oskell is known to have experimented with new pigments more readily than her contemporaries did.
-      reason: cannot put into her hands a pigment first made decades after her death.
-    - text: The harbor in the picture is shown as it appeared during the last years of Oskell's working life.
-      reason: is just what a later imitator of Oskell would aim for.
-    - text: The synthetic pigment looks almost exactly like the natural blue that Oskell customarily used.
-      reason: explains why nobody noticed the pigment, not how it got there.
-    - text: Oskell's paintings were widely admired and fetched high prices in the 1830s.
-      reason: gives an imitator a motive and so supports the museum.
-  solution: The test dates two flakes; the conclusion dates the whole picture. Notice where the flakes came from. If that part was painted over later, the rest could still be Oskell's.
+    - text: 'The sensors do not register children under five, who are allowed to ride without paying.'
+      reason: 'concerns riders who appear in neither count and so cannot account for the gap.'
+    - text: 'Hiring conductors would cost the authority more than two million fares are worth.'
+      reason: 'bears on what to do about evasion, not on how much of it there is.'
+    - text: 'Passengers who are unsure that a payment went through often touch the reader again and are charged twice.'
+      reason: 'means that even fewer than eight million rides were paid for, which widens the gap.'
+    - text: 'Most of the unpaid rides are taken by a small number of people who ride many times a day.'
+      reason: 'would matter to a claim about the share of riders, but the conclusion concerns the share of rides.'
+  solution: The authority treats every boarding without a payment as an evaded fare. That follows only if every boarding calls for a payment. Look for a large group of people whom the sensors count but who owe nothing, such as those continuing a trip that they have already paid for.
 
 - id: helpline-complaints
   difficulty: -0.9
@@ -168,14 +168,14 @@
     text: Six months ago, Orvane closed its telephone line and began requiring complaints by mail.
     reason: makes complaining harder, so complaints could fall even if the trouble continued.
   distractors:
-    - text: The new latch costs Orvane somewhat more to manufacture than the old latch did.
-      reason: concerns cost, which has no bearing on how well the latch works.
-    - text: Complaints about the noise made by Orvane's dishwashers have held steady for the past six months.
-      reason: suggests that customers are as ready to complain as ever, which helps the engineers.
-    - text: Orvane's main competitor has used a latch of a very similar design for more than five years.
-      reason: shows that the design is not original, not that it is troublesome.
-    - text: Few shoppers examine the latch when deciding which dishwasher to buy.
-      reason: concerns choosing a machine, not the trouble that it gives afterward.
+    - text: "Six months ago, Orvane began printing its complaint line's number on every dishwasher door."
+      reason: 'makes complaining easier, so that the fall in complaints is all the more impressive.'
+    - text: "Complaints about Orvane's dish racks, which were not redesigned, have held steady."
+      reason: 'shows that customers still complain as readily as ever, which supports the engineers.'
+    - text: 'Most of the latch complaints still being received come from owners of machines with the old latch.'
+      reason: 'suggests that the new latch causes even less trouble than the figures show.'
+    - text: "The new latch adds more to Orvane's costs than it saves in repairs."
+      reason: 'questions whether the change pays, not whether customers have less trouble.'
   solution: Complaints received are only an indirect measure of trouble experienced. A change in how complaints are collected could lower the count without any improvement in the latch.
 
 - id: tax-amnesty-revenue
@@ -188,52 +188,52 @@
     text: Most of the money came from people whose hidden accounts had just been disclosed to tax auditors by foreign banks.
     reason: suggests that the treasury would have collected this tax anyway, with penalties on top.
   distractors:
-    - text: The amount collected was less than half of what the finance ministry had predicted when it announced the amnesty to the public.
-      reason: compares the result with a forecast, not with what would have happened without an amnesty.
-    - text: Most of the people who had concealed income chose not to come forward while the amnesty was in effect.
-      reason: shows that more was owed, but not that the sum collected was no gain.
-    - text: Surveys show that many honest taxpayers resented the lenient treatment given to those who came forward.
-      reason: goes to fairness, which the editorial concedes; other receipts were unaffected.
-    - text: The money collected was spent within the year on programs that the editorial's writer had opposed.
-      reason: concerns the use of the money, not the amount collected.
+    - text: 'Most of the money came from people whose unpaid taxes were about to become too old for the government to collect by law.'
+      reason: 'shows that the money would otherwise have been lost, which strengthens the argument.'
+    - text: 'The penalties waived, on income that auditors had no prospect of discovering, came to more than $400 million.'
+      reason: 'counts penalties that would never have been collected, so waiving them cost nothing.'
+    - text: 'Those who came forward accounted for less than a tenth of the income that is concealed in Veldania.'
+      reason: 'shows that much tax remains unpaid, but the claim is only that the treasury gained something.'
+    - text: 'Most of those who came forward raised the money by selling property that they held in other countries.'
+      reason: 'tells where the money came from but not whether the treasury would have received it anyway.'
   solution: The conclusion compares what happened with what would otherwise have happened. The $400 million is a gain only if it would have gone uncollected. If these people were about to be caught, the amnesty merely gave away their penalties.
 
 - id: night-shift-health
   difficulty: 2.1
   stem: |
-    A study of a steel mill's current employees found that those who had worked the night shift for ten years or more had no more sleep disorders or digestive ailments than did day-shift employees of the same age and length of service. The two groups do the same jobs and were examined by the same physicians. The mill's management concludes that, contrary to popular belief, night work does not contribute to such health problems.
+    A study of a steel mill's current employees found that those who had worked the night shift for ten years or more had no more sleep disorders or digestive ailments than did day-shift employees of the same age and length of service. The two groups do the same jobs and were examined by the same physicians. The mill's management concludes that, contrary to popular belief, night work does not contribute to either of these two kinds of health problem.
 
     Which of the following, if true, most seriously undermines management's conclusion?
   key:
-    text: The mill routinely grants employees' requests to move to the day shift for medical reasons.
+    text: 'The mill routinely grants requests to move to the day shift for medical reasons.'
     reason: means that people harmed by night work leave the night group and are counted in the day group.
   distractors:
-    - text: Employees on the night shift are paid a premium that many of them say they could not afford to give up.
-      reason: suggests that people stay on nights even when unwell, which would make any harm easier to detect.
-    - text: Sleep disorders are more common among the mill's employees than among the adult population of the region.
-      reason: points to something about mill work in general, not to a difference between shifts.
-    - text: The physicians who conducted the examinations were not told which shift each of the employees worked.
-      reason: removes a possible bias and so makes the study more trustworthy.
-    - text: Employees on the night shift report more difficulty in arranging family activities than other employees do.
-      reason: identifies a social drawback, not one of the ailments in question.
+    - text: "The mill's night shift is staffed mainly by people who slept poorly even before they were hired."
+      reason: 'should make the night group look worse, so that equal health supports management all the more.'
+    - text: 'Both kinds of ailment are much more common at the mill than in the surrounding population.'
+      reason: 'suggests that mill work may be unhealthy but does not distinguish night work from day work.'
+    - text: "The physicians knew each employee's shift and expected to find more illness among night workers."
+      reason: 'describes a bias toward finding harm, which makes the failure to find any more convincing.'
+    - text: 'Night-shift employees suffer considerably more heart disease than day-shift employees of the same age.'
+      reason: 'concerns a different illness; the conclusion covers only sleep disorders and digestive ailments.'
   solution: Ask how someone comes to be in each group. Ten-year veterans of the night shift are the people who could tolerate it. If those who fell ill transferred to days, the night group looks healthier and the day group sicker, hiding a real effect.
 
 - id: sheet-music-downloads
   difficulty: -0.1
   stem: |
-    A trade association for publishers of sheet music estimates that two million copies of its members' scores were downloaded from unauthorized websites last year. The average retail price of those scores is $9, and selling an additional digital copy costs a publisher almost nothing. The association concludes that unauthorized downloading deprived its members of about $18 million in income last year.
+    A trade association for publishers of sheet music estimates that two million copies of its members' scores were downloaded from unauthorized websites last year. The average price of an authorized download of those scores is $9, and selling an additional digital copy costs a publisher almost nothing. The association concludes that unauthorized downloading deprived its members of at least $18 million in income last year.
 
     Which of the following, if true, most seriously calls the association's conclusion into question?
   key:
     text: Most people who download scores without authorization take many more than they would be willing to buy at the retail price.
     reason: shows that many of the downloads did not replace a sale.
   distractors:
-    - text: Most of the unauthorized websites operate from countries in which publishers find it difficult to sue.
-      reason: concerns whether a loss can be recovered, not how large it is.
-    - text: The association's members earned more from sales of scores last year than they had the year before.
-      reason: is consistent with their having been able to earn $18 million more still.
-    - text: Some of the scores that were downloaded sell for considerably less than $9 in music stores.
-      reason: is already reflected in an average price of $9.
-    - text: The operators of the websites earned far less than $18 million from advertising last year.
-      reason: confuses what the sites gained with what the publishers lost.
+    - text: "The association's count omits scores that people download once without authorization and then copy for the rest of a choir or band."
+      reason: "suggests that the loss is, if anything, larger than the association's count implies."
+    - text: "The association's members earned more from the sale of scores last year than they had in any of the previous ten years."
+      reason: 'is compatible with their having lost $18 million, since they might have earned more still.'
+    - text: 'The unauthorized websites, which charge nothing for scores, took in less than $1 million from advertising last year.'
+      reason: 'concerns what the websites gained, which need not equal what the publishers lost.'
+    - text: 'Printing and shipping a paper copy of a score costs a publisher more than half of its retail price.'
+      reason: 'concerns paper copies, whereas the sales at issue are digital ones that cost almost nothing to supply.'
   solution: Multiplying downloads by price treats every download as a lost sale. The figure collapses if people who take a score for nothing would often have gone without it rather than pay.

@@ -1,21 +1,21 @@
 - id: bike-share-transfer
   difficulty: -0.8
   stem: |
-    The city of Halden introduced a bicycle rental program three years ago, and the bicycles are now used for 12,000 trips a day, mostly by commuters. The city of Corve has almost the same population as Halden, a similar average income, and equally congested streets. Corve's mayor therefore predicts that an identical program in Corve, charging the same fees, would be used about as heavily as Halden's is.
+    The city of Halden introduced a bicycle rental program three years ago, and the bicycles are now used for 12,000 trips a day, mostly by commuters. The city of Corve has almost the same population as Halden, a similar average income, and equally congested streets. Corve's mayor therefore predicts that an identical program in Corve, charging the same fees, would be used at least as heavily as Halden's is.
 
     Which of the following, if true, most weakens the basis for the mayor's prediction?
   key:
     text: Corve is built on steep hills, whereas Halden is almost entirely flat.
     reason: identifies a difference that directly affects how willing people are to cycle.
   distractors:
-    - text: Halden's program did not cover its operating costs until its third year.
-      reason: concerns finances, while the prediction concerns use.
-    - text: Corve's bus fares are somewhat higher than the bus fares charged in Halden.
-      reason: is a difference, but one that would make bicycles more attractive in Corve.
-    - text: Halden's streets are nearly as congested now as they were before its program began.
-      reason: questions the program's effect on traffic, not its popularity.
-    - text: Corve would buy its bicycles at a higher price than Halden paid.
-      reason: affects the city's costs, but riders would pay the same fees.
+    - text: 'Parking a car is expensive in Corve, whereas in Halden it is mostly free.'
+      reason: 'is a difference that should make the bicycles more attractive in Corve, not less.'
+    - text: "Halden's riders formerly took buses, so its streets are as congested as ever."
+      reason: "questions the program's benefit, while the prediction concerns only how much it will be used."
+    - text: "Bicycles rust in Corve's sea air and would need replacing sooner than Halden's."
+      reason: 'raises the cost of the program to Corve but gives no reason to expect fewer trips.'
+    - text: "Halden has icy winters, whereas Corve's weather is mild all year."
+      reason: 'is a difference that favors cycling in Corve and so makes the prediction safer.'
   solution: 'This is an argument by analogy: the cities are alike in several ways, so they will be alike in one more. To weaken it, find a difference that would discourage cycling in Corve.'
 
 - id: dialect-loanwords
@@ -28,14 +28,14 @@
     text: Merchants from a coastal kingdom once traveled the valleys on both sides of the range.
     reason: provides a third party from whom each people could have borrowed the same trade words.
   distractors:
-    - text: The passes through the mountain range are blocked by snow for about five months of every year.
-      reason: leaves seven months in which direct trade could have taken place.
-    - text: Salt is found naturally on just one side of the range, and copper on just the other.
-      reason: supplies a motive for trade and so, if anything, supports the linguist.
-    - text: The two languages use entirely different words for family members and for the parts of the human body.
-      reason: counts against a common ancestry, which the linguist does not claim.
-    - text: Neither language was written down until about two hundred years ago.
-      reason: explains the lack of records but not the shared words.
+    - text: 'Salt occurs naturally on just one side of the range, and copper on just the other.'
+      reason: 'gives the two peoples a reason to trade with each other, which supports the linguist.'
+    - text: 'A glacier has blocked the only pass through the range for the last three centuries.'
+      reason: 'explains why the peoples remember no contact but leaves earlier trade entirely possible.'
+    - text: 'Languages with a common ancestor usually share their words for the numbers below ten.'
+      reason: 'counts against common descent, since only the higher numbers match, and so removes a rival explanation.'
+    - text: 'The shared words follow the sound patterns of Oreni but not those of Belu.'
+      reason: 'suggests which people borrowed from the other, which is consistent with direct trade.'
   solution: The linguist rules out coincidence and jumps to direct contact. Two languages can also share words because both took them from a third. The shared words are those of commerce, so outside traders would account for them neatly.
 
 - id: standing-desks-volunteers
@@ -48,14 +48,14 @@
     text: The employees who asked for the desks were mostly those who had long exercised regularly.
     reason: suggests that this group was healthier before the desks arrived.
   distractors:
-    - text: Some of the employees who received standing desks complained of sore feet during the first few weeks.
-      reason: notes a passing discomfort and leaves the measured differences unexplained.
-    - text: A daily walk lowers blood pressure by more than standing at a desk could be expected to.
-      reason: shows that something else works better, not that the desks do nothing.
-    - text: The employees with standing desks were no more productive than their coworkers.
-      reason: concerns productivity rather than health.
-    - text: The employees with standing desks were about the same age as their coworkers.
-      reason: rules out age as an explanation and so helps the argument.
+    - text: 'The employees who asked for the desks were mostly those whose doctors had warned them about their weight.'
+      reason: 'suggests that this group began in worse health, which makes the result more impressive.'
+    - text: 'The company opened a gym that year, and the two groups used it about equally.'
+      reason: 'names a change that affected both groups alike and so cannot explain the difference.'
+    - text: 'A short daily walk lowers blood pressure more than standing all day does.'
+      reason: 'shows that something else works better, not that the desks do not work.'
+    - text: 'Employees with standing desks spend more of their evenings sitting than they used to.'
+      reason: "describes something that would reduce the desks' benefit, yet the difference appeared anyway."
   solution: The employees chose their own groups, and they were examined only afterward. If healthier people were the ones who wanted the desks, the same results would appear even if the desks had no effect.
 
 - id: drought-tree-rings
@@ -68,14 +68,14 @@
     text: Trees rooted in the floors of Sekhet's houses began growing in the 1130s.
     reason: shows that the houses were already deserted decades before the drought.
   distractors:
-    - text: Several other towns in the region were also abandoned during the twelfth century.
-      reason: fits a regional cause such as drought.
-    - text: The granaries of Sekhet were large enough to hold a two-year supply of grain.
-      reason: offers little protection against a drought of twenty-five years.
-    - text: The inhabitants took most of their tools and household goods with them when they left.
-      reason: suggests an orderly departure, which a long drought would allow.
-    - text: Sekhet remained inhabited throughout a three-year drought that occurred in the eleventh century.
-      reason: shows that the town could outlast a short drought, not one eight times as long.
+    - text: "The newest roof beams in Sekhet's houses were cut from trees felled in 1161."
+      reason: 'shows the town alive as the drought began and building no more afterward, which fits the conclusion.'
+    - text: 'Sekhet remained fully inhabited throughout a three-year drought in the 1090s.'
+      reason: 'concerns a far shorter drought, which stored grain could have outlasted.'
+    - text: 'Invaders burned several towns in the region, though not Sekhet, in the 1230s.'
+      reason: 'describes events that came after the century in which Sekhet was abandoned.'
+    - text: "Sekhet's people had time to take their tools and even their doors with them."
+      reason: 'indicates an orderly departure, which is just what a long drought would produce.'
   solution: A cause has to precede its effect. The drought is dated precisely, but the abandonment is placed only “sometime in the twelfth century.” Evidence that people left first rules the drought out.
 
 - id: loyalty-card-spending
@@ -88,14 +88,14 @@
     text: Payment records show that the club's members spent an average of about $300 a month at the chain before the club was introduced.
     reason: shows that the club mostly gives a discount on purchases that would have been made anyway.
   distractors:
-    - text: The club's members account for less than a quarter of the customers who shop at the chain's stores in a typical month.
-      reason: limits the club's size but not its profit on each member.
-    - text: A competing chain offers the members of its own club a discount of 7 percent on most of their purchases.
-      reason: describes a rival's offer without changing Greenmarket's figures.
-    - text: Many customers who have not joined the club say that they do not want their purchases to be tracked.
-      reason: explains why some stay out, not whether the club pays.
-    - text: The club's members continue to buy about a third of their groceries at stores outside the chain.
-      reason: shows that members could spend more still, not that the club failed to raise their spending.
+    - text: 'Payment records show that customers outside the club spend about as much each month now as they did before it was introduced.'
+      reason: 'describes the nonmembers and leaves open whether members changed their spending.'
+    - text: 'Members sometimes forget to present their cards, and their purchases on those visits are recorded as those of other customers.'
+      reason: 'means that the true gap between members and others is larger than reported, which helps the director.'
+    - text: "The discount is given on the whole of a member's monthly purchases and not just on the additional $190."
+      reason: 'puts the cost at about $16 a month, which the director has already weighed against the added sales.'
+    - text: "Most of the additional $190 is money that the club's members used to spend at competing grocery chains."
+      reason: 'shows that the sales really are new to Greenmarket, which strengthens the argument.'
   solution: The director treats the gap between members and other customers as sales created by the club. But heavy shoppers have the most reason to join. The right comparison is with what the same people spent before.
 
 - id: whale-sightings
@@ -105,17 +105,17 @@
 
     Which of the following, if true, most weakens the newspaper's argument?
   key:
-    text: Boat tours of the sound, once rare, now operate many times a day.
+    text: 'Boat tours of the sound, once rare, now run many times a day.'
     reason: means many more observers, so the same few whales could be reported again and again.
   distractors:
-    - text: Humpback whales leave the sound each autumn to breed in warmer waters.
-      reason: concerns other seasons and applies equally to both years.
-    - text: The small fish on which humpback whales feed have become more abundant in the sound.
-      reason: gives whales a reason to come and so supports the conclusion.
-    - text: Humpback whales are more numerous in two nearby bays than in the sound.
-      reason: compares places, while the conclusion compares times.
-    - text: The wildlife office has fewer employees than it once had.
-      reason: would not inflate the number of reports that the public sends in.
+    - text: 'The office now ignores repeat sightings of a whale, as it once did not.'
+      reason: "makes today's count the stricter one, so the rise is all the more telling."
+    - text: "The world's humpback population is no larger than it was twenty years ago."
+      reason: 'is compatible with many more of the whales choosing this one sound.'
+    - text: 'A ferry whose crew once made most of the reports has stopped running.'
+      reason: 'means fewer observers, which should have lowered the count instead of raising it.'
+    - text: "The sound's whales now leave for the south later in the autumn."
+      reason: 'concerns autumn, while both the reports and the conclusion concern summer.'
   solution: Sightings depend on the number of whales and on the number of people looking. A tenfold rise in reports need not mean more whales if far more people are now on the water.
 
 - id: training-lottery-completers
@@ -128,14 +128,14 @@
     text: Nearly half of the lottery's winners were dropped from the program for poor attendance.
     reason: means that the completers are a selected, more reliable group, no longer comparable with the losers.
   distractors:
-    - text: People who applied to the program were more motivated than unemployed people who did not apply.
-      reason: applies to winners and losers alike, since both groups applied.
-    - text: Some of those who lost the lottery obtained similar training from other organizations.
-      reason: would tend to shrink the gap and so make the training's effect look smaller than it is.
-    - text: Employment in Westmark rose considerably during the two years after the lottery was held.
-      reason: would help both groups and cannot explain a difference between them.
-    - text: Most of the employed graduates earn only slightly more than the minimum wage.
-      reason: concerns wages, while the claim concerns being employed.
+    - text: "Many of the lottery's losers went on to get similar training from other organizations."
+      reason: 'would narrow the gap between the groups, so that the true effect of training may be larger.'
+    - text: 'Applicants were much more motivated than unemployed people who did not enter the lottery.'
+      reason: 'is true of winners and losers alike, so it cannot explain the difference between them.'
+    - text: "Westmark's largest employer doubled its workforce in the year after the lottery was held."
+      reason: 'improved the prospects of both groups and so does not account for the gap.'
+    - text: 'Those who completed the program earn no more than the losers who found jobs.'
+      reason: 'concerns wages, while the difference to be explained is in employment.'
   solution: The lottery made winners comparable with losers, but the figure quoted is for those who completed the program. If the least dependable winners were weeded out and no one weeded the losers, the completers would do better even with useless training.
 
 - id: cheaper-printer-ink
@@ -148,35 +148,35 @@
     text: A toner cartridge for the Lexa costs the same as one for the Norrin but prints half as many pages.
     reason: doubles a running cost that, under heavy use, could far exceed the $500 saved.
   distractors:
-    - text: A third model, which prints somewhat more slowly than either of the others, can be bought for just $700.
-      reason: does not affect the comparison between the Lexa and the Norrin.
-    - text: The firm expects to print somewhat more pages in the next five years than in the past five.
-      reason: favors neither model unless their costs per page differ.
-    - text: The Norrin is the model that most other firms of a similar size have chosen.
-      reason: reports popularity without giving any reason connected with cost.
-    - text: The price of the paper used by both models is expected to rise sharply.
-      reason: adds the same amount to both sides.
+    - text: 'A toner cartridge for the Lexa costs twice as much as one for the Norrin and prints three times as many pages.'
+      reason: "makes the Lexa's toner cheaper per page, which strengthens the argument."
+    - text: 'The Lexa needs a $60 service each year, whereas the Norrin is serviced free of charge.'
+      reason: 'adds $300 over five years, which still leaves the Lexa $200 cheaper.'
+    - text: 'Over five years, the paper used by either model will cost far more than the printer itself.'
+      reason: 'names a large cost that is the same for both and so cannot change the comparison.'
+    - text: 'A third model that is just as fast and as durable as the other two sells for $700.'
+      reason: 'suggests a still better buy but does not affect the comparison of the Lexa with the Norrin.'
   solution: The evidence concerns purchase price, but the conclusion concerns all spending on printing over five years. A recurring cost that is higher for the cheaper machine could reverse the comparison.
 
-- id: moth-ears-bats
+- id: catalog-price-endings
   difficulty: 1.5
   stem: |
-    Most night-flying moths have ears tuned to the high-pitched calls of bats, which hunt them. On Ruanu Island, which has never had bats, the native moths have lived in isolation for a million years, yet their ears are as sensitive to high pitches as those of their mainland relatives. A biologist cites these moths as evidence against the widely held view that a sense organ deteriorates over many generations once it ceases to be useful.
+    It is widely held that shoppers buy more of a product when its price ends in 99 cents than when it is rounded up to the next dollar. Last spring the Ferrand mail-order company rounded up the price of every item in half of its catalogs, which were assigned to customers at random. Those customers ordered just as much as the customers whose catalogs kept the 99-cent endings. An economist cites this result as evidence against the widely held view.
 
-    Which of the following, if true, most seriously undermines the biologist's use of this evidence?
+    Which of the following, if true, most seriously undermines the economist's use of this evidence?
   key:
-    text: The island's male moths court females with bursts of high-pitched clicks.
-    reason: shows that the ears still have a use, so the moths are no test of what happens to useless organs.
+    text: "Ferrand's customers choose what to buy on its website, which shows the same prices to every one of them."
+    reason: 'means that the two groups made their decisions at the same prices, so the view was never tested.'
   distractors:
-    - text: On another island without bats, the native moths have become nearly deaf.
-      reason: supplies a case that fits the view but does nothing to explain away this apparent exception.
-    - text: The island's moths no longer dive when recordings of bat calls are played to them.
-      reason: concerns a behavior; the organ itself has still not deteriorated.
-    - text: The island's moths are preyed on by spiders that wait silently in their webs.
-      reason: names a predator against which hearing is of no use.
-    - text: Moths on the mainland are often caught by bats even though they can hear the bats approach.
-      reason: shows that ears are an imperfect defense elsewhere and says nothing of the island.
-  solution: The moths are a counterexample only if their ears have ceased to be useful. The biologist infers that from the absence of bats, assuming that detecting bats is the ears' one function.
+    - text: "Ferrand's total orders were much lower last spring than they had been the spring before."
+      reason: 'describes a decline that affected both random groups and so leaves the comparison intact.'
+    - text: "Customers sent the rounded prices rated Ferrand's goods no higher in quality than the others did."
+      reason: 'rules out a hidden advantage of round prices, which if anything supports the economist.'
+    - text: "Few of Ferrand's customers could afterward recall whether its prices had ended in 99 cents."
+      reason: 'concerns later memory; a price can influence a purchase without being remembered.'
+    - text: "The extra cent on each item added almost nothing to Ferrand's profit for the season."
+      reason: 'concerns profit, while the view at issue concerns how much shoppers buy.'
+  solution: The result counts against the view only if the two groups really faced different prices when they decided what to buy. Random assignment makes the groups alike, but it cannot ensure that the difference between the catalogs ever mattered. If everyone shops from the same prices online, equal orders are to be expected whether the view is true or false.
 
 - id: apprentice-wage-reply
   difficulty: 0.5
@@ -188,14 +188,14 @@
     text: Construction apprenticeships have fallen just as steeply over the past two years in neighboring provinces that left the wage unchanged.
     reason: shows the same effect without the supposed cause, pointing to an industry-wide reason.
   distractors:
-    - text: Apprentices who are paid the higher wage are more likely to say that they are satisfied with their training than earlier apprentices were.
-      reason: gives a benefit of the raise without questioning its effect on the number of places.
-    - text: Even after the increase, apprentices in the province earn less than half as much as fully trained construction workers do.
-      reason: does not show that firms find untrained workers worth the new rate.
-    - text: The number of young people applying for construction apprenticeships in the province has risen since the increase.
-      reason: concerns applicants, whereas Ines's evidence concerns places offered.
-    - text: Several of the largest construction firms in the province offer as many apprenticeships now as they did before.
-      reason: is compatible with the wage having forced the other firms to cut back.
+    - text: 'Construction apprenticeships have held steady over the past two years in a neighboring province that left its wage unchanged.'
+      reason: 'shows no decline where the supposed cause is absent, which supports Ines.'
+    - text: "So many fewer apprentices now quit that the province's firms produce as many qualified workers as they did before the increase."
+      reason: 'suggests that the cutback does little harm but does not dispute what caused it.'
+    - text: "The province's construction firms have had more orders, and have hired more workers of other kinds, in the past two years than ever before."
+      reason: 'rules out a building slump as the cause and so strengthens the argument.'
+    - text: 'The number of young people applying for construction apprenticeships has risen sharply since the wage was increased.'
+      reason: 'concerns how many people want places, while Ines is explaining how many the firms offer.'
   solution: 'Ines argues from timing alone. A comparison group tests such a claim: if apprenticeships fell equally where the wage did not rise, something else, such as a building slump, is probably responsible.'
 
 - id: novel-adaptation-except
@@ -205,18 +205,18 @@
 
     Each of the following, if true, weakens the president's argument EXCEPT:
   key:
-    text: The novel received less attention from critics than its author's earlier, slower-selling books did.
-    reason: "does not weaken: the argument rests on the book's many readers, whom it won without the critics."
+    text: 'The novel sold slowly at first, and most of its sales came only after readers began urging it on friends.'
+    reason: 'does not weaken: sales that come from recommendations suggest just the eager readers that the president expects.'
   distractors:
-    - text: Most copies of the novel were bought by students who were required to read it and who disliked it.
-      reason: weakens by cutting the link between sales and eager viewers.
-    - text: The novel's sea battles will make it several times as costly to film as the studio's last adaptation.
-      reason: weakens by showing a relevant difference in cost.
-    - text: The studio's last adaptation owed its audience mainly to a popular actor who will not be in the new film.
-      reason: weakens by tracing the earlier success to something that will be missing.
-    - text: Most of the studio's earlier adaptations of best sellers lost money.
-      reason: weakens by showing that the one case cited is unrepresentative.
-  solution: 'The argument has two supports: readers will become viewers, and the last adaptation is a good guide. Four choices attack one of those. The answer is the one that touches neither.'
+    - text: 'Most copies of the novel were bought by schools that assign it as required reading.'
+      reason: 'weakens the argument, since people who had to read a book may have no wish to see it filmed.'
+    - text: "Most of the novel's action consists of sea battles, whereas the last adaptation was set in a single house."
+      reason: 'weakens the comparison by suggesting that this film cannot be made on a modest budget.'
+    - text: "The studio's last adaptation starred the most popular actor of the decade, who has since retired from films."
+      reason: 'weakens the argument by crediting the earlier success to something that the new film will lack.'
+    - text: "The last adaptation was the studio's first in a dozen attempts to earn back its cost."
+      reason: 'weakens the argument by showing that the one example cited is an exception.'
+  solution: 'The argument has two supports: readers will become viewers, and the last adaptation is a good guide. Four choices attack one of those. The answer sounds unfavorable at first but in fact suggests that readers loved the book.'
 
 - id: fraud-detection-share
   difficulty: 2.3
@@ -228,12 +228,12 @@
     text: The bank seldom examines an employee's accounts unless coworkers have remarked on that person's wealth.
     reason: means that modest-living embezzlers would rarely be caught, however many there were.
   distractors:
-    - text: Most of the bank's employees who spend far beyond their salaries turn out to have inherited money or borrowed it.
-      reason: shows that most big spenders are innocent, but the auditor claims that most embezzlers are big spenders.
-    - text: The few embezzlers who were caught despite living modestly had taken smaller sums than the others.
-      reason: suggests that modest livers steal little, which fits the conclusion.
-    - text: Several of the employees who were caught had been spending conspicuously for years before the bank took any action.
-      reason: shows that the bank was slow, not that quiet embezzlers exist.
-    - text: Other banks of a similar size have caught fewer embezzlers than Tarn Bank has.
-      reason: gives totals that reveal nothing about how embezzlers live.
+    - text: 'Most employees who spend far beyond their salaries turn out to have inherited the money or borrowed it.'
+      reason: 'shows that big spenders are often innocent, but the conclusion concerns those who live modestly.'
+    - text: "The embezzlers were all caught by audits that cover every employee's accounts equally thoroughly."
+      reason: 'means that modest-living embezzlers would have been caught too, which supports the auditor.'
+    - text: 'Most of the employees who were caught had lived modestly until the time at which they began to embezzle.'
+      reason: "fits the auditor's view that embezzling leads to conspicuous spending."
+    - text: 'The bank examines the accounts of employees who live modestly more often than it examines those of its big spenders.'
+      reason: 'should have exposed modest-living embezzlers if there were many, so it strengthens the argument.'
   solution: The evidence describes embezzlers who were caught, and the conclusion describes embezzlers in general. If conspicuous spending is what triggers an investigation, then those caught will be big spenders no matter how the uncaught behave.

@@ -8,35 +8,35 @@
     text: Burglaries in the dimly lit districts that border Northgate have risen sharply in the past year.
     reason: suggests that the burglars moved a few streets away, leaving the city's total much as it was.
   distractors:
-    - text: The new streetlights use considerably more electricity than did the lights that they replaced.
-      reason: raises a cost, but the mayor's claim is about the number of burglaries.
-    - text: Most of the burglaries that are still committed in Northgate take place during the hours of daylight.
-      reason: is what one would expect if the lights were deterring burglars at night.
-    - text: Northgate had more burglaries than any other district before the lights were installed.
-      reason: explains why Northgate was chosen without showing that the decline is illusory.
-    - text: Some residents of Northgate say that they feel no safer than they did a year ago.
-      reason: reports feelings, which need not track the actual number of crimes.
+    - text: 'Burglaries in the districts that border Northgate have neither risen nor fallen in the past year.'
+      reason: 'suggests that the burglars did not simply move, which supports the mayor.'
+    - text: 'Residents of Northgate have become more willing to report burglaries since the lights went in.'
+      reason: 'means that the real decline is even greater than the recorded one.'
+    - text: "A larger share of Northgate's burglaries now take place in daylight than did a year ago."
+      reason: 'is just what would happen if the lights had prevented burglaries at night.'
+    - text: 'The lights cost the city more each year than the value of everything stolen in a hundred burglaries.'
+      reason: 'questions whether the lights are worth their cost, not whether they reduced burglaries.'
   solution: Compare the scope of the evidence with that of the claim. The figures come from one district, but the mayor speaks of the whole city. The lights may have worked perfectly in Northgate and still have prevented nothing, if the crimes were simply committed somewhere else.
 
-- id: executive-mentor-promotion
+- id: cheese-cave-shelves
   difficulty: 0.6
   stem: |
-    At Castellan Bank, senior executives may choose to act as mentors to junior managers. A review of personnel files shows that junior managers who had a mentor were promoted, on average, two years sooner than those who did not, even though mentors take no part in promotion decisions. The head of personnel concludes that the advice mentors give accelerates a junior manager's professional development.
+    At the Tarn Hollow dairy, wheels of cheese are aged either in a natural cave or in a refrigerated warehouse. All of the wheels are made from the same herd's milk and are aged for the same length of time. In blind tastings, judges consistently rate the wheels from the cave higher. The dairy's owner concludes that something about the cave improves the flavor of the cheese.
 
     Which of the following, if true, most seriously weakens the argument?
   key:
-    text: Executives prefer to mentor managers whose work is already outstanding.
-    reason: suggests that these managers were headed for early promotion with or without advice.
+    text: 'The cave has enough room only for those wheels that the cheesemaker considers most promising.'
+    reason: 'suggests that these wheels would have tasted better wherever they had been aged.'
   distractors:
-    - text: Junior managers who have no mentor often seek advice from colleagues of their own rank.
-      reason: shows that they get other advice, but they are still promoted later, so mentors may yet make the difference.
-    - text: Most mentors meet with the managers they advise no more than once or twice a month.
-      reason: limits the quantity of advice without offering any other reason for the two-year gap.
-    - text: Several of the bank's most senior executives never had mentors when they were junior managers.
-      reason: shows that a mentor is not essential, whereas the claim is only that a mentor helps.
-    - text: Managers who have had mentors are more likely than others to become mentors themselves.
-      reason: describes what happens afterward and has no bearing on why they were promoted.
-  solution: The argument moves from a correlation, mentors and early promotion, to a cause. It closes off one rival explanation, favoritism in promotion decisions. But the executives choose whom to mentor, and if they pick rising stars, talent explains both the mentoring and the promotion.
+    - text: 'The judges believe that cheese aged in caves is superior to cheese aged in warehouses.'
+      reason: 'could bias the ratings only if the judges knew which was which, and the tastings are blind.'
+    - text: 'The warehouse is kept at exactly the same temperature and humidity as the cave.'
+      reason: 'rules out two ways in which the cave might help but leaves others, such as its molds.'
+    - text: 'Wheels aged in the cave lose more weight and so earn the dairy less than the others do.'
+      reason: 'concerns profit, while the conclusion concerns flavor.'
+    - text: 'Cheese of this kind tastes better the longer it is aged, wherever it is kept.'
+      reason: 'cannot explain the difference, since all of the wheels are aged equally long.'
+  solution: The argument moves from a correlation, cave aging and high ratings, to a cause. It closes off differences in milk, in aging time and in the judges' expectations. It does not say how a wheel comes to be in the cave. If the best wheels are sent there, the cave may add nothing.
 
 - id: bronze-tools-graves
   difficulty: 1.1
@@ -48,14 +48,14 @@
     text: Many of the settlements contain hearths and molds of a type used for melting down and recasting worn metal objects.
     reason: suggests that old bronze tools were recycled, so that few would be found however many were used.
   distractors:
-    - text: The tin that the Veshti needed for making bronze had to be brought from mines several hundred miles away.
-      reason: gives a reason for bronze to have been scarce, which is in keeping with the conclusion.
-    - text: A neighboring people of the same period is known to have used bronze tools for most everyday tasks.
-      reason: describes another culture and does not explain why so little bronze turns up in this one.
-    - text: The few bronze tools that have been found would have cut more efficiently than the stone tools.
-      reason: shows that bronze was better, not that it was common.
-    - text: The stone tools found in the settlements were made from several different kinds of rock.
-      reason: adds detail about the stone tools and leaves the comparison untouched.
+    - text: 'The tin needed for making bronze had to be carried to the settlements from mines several hundred miles away.'
+      reason: "suggests that bronze was scarce, which supports the archaeologists' conclusion."
+    - text: 'Graves near the settlements contain large numbers of bronze bracelets, pins, and other personal ornaments.'
+      reason: 'shows bronze being used for display, while the conclusion concerns tools for daily work.'
+    - text: 'People who flee a settlement suddenly leave behind far more of their stone tools than people who leave gradually.'
+      reason: 'does not apply, since the passage says that none of these settlements was abandoned suddenly.'
+    - text: 'Cut marks on the timbers and animal bones in the settlements are of the ragged kind that is left by stone blades.'
+      reason: 'is direct evidence that daily work was done with stone, which strengthens the argument.'
   solution: What archaeologists find is what people threw away or left behind, which need not mirror what they used. A broken stone tool is trash, but a broken bronze tool is raw material. If bronze was routinely melted down, its rarity in the ruins says little about its use.
 
 - id: airline-seat-survey
@@ -68,14 +68,14 @@
     text: Meridale's few roomier seats, offered for $15 extra, usually go unsold.
     reason: shows that passengers refuse in practice a better deal than the one that they say they would accept.
   distractors:
-    - text: Passengers on long flights value legroom more than passengers on short flights do.
-      reason: divides the passengers into groups without showing that either would balk at $20.
-    - text: Meridale's seats now have the same amount of legroom as those of its competitors.
-      reason: means that the change would give Meridale a real advantage, which helps the president.
-    - text: Removing the seats would take each airplane out of service for about a week.
-      reason: identifies a one-time cost and says nothing about how customers will respond to the fares.
-    - text: Most of those surveyed would also like a wider choice of meals.
-      reason: shows that passengers want other things too, not that they would refuse to pay for legroom.
+    - text: "Meridale's few roomier seats, offered for $40 extra, are always the first to sell out."
+      reason: 'shows passengers really paying for legroom, which supports the president.'
+    - text: 'The survey was taken only on short flights, where legroom matters least.'
+      reason: "suggests that the survey understates passengers' willingness to pay, so that the president's case is stronger than it looks."
+    - text: 'Those who refused to pay more mostly fly routes that no competitor serves.'
+      reason: 'means that the unwilling minority has nowhere else to go, which helps the conclusion.'
+    - text: "Refitting the cabins would cost Meridale more than a year's profit."
+      reason: 'questions whether the change would pay, not whether customers would leave.'
   solution: The president's evidence is what passengers say they would do; the conclusion is about what they will do with their own money. Agreeing to a higher price in a survey costs nothing. Evidence of how the same people behave when really offered the choice outweighs the survey.
 
 - id: river-otters-factory
@@ -88,14 +88,14 @@
     text: Otters have declined just as much in nearby rivers that receive no wastewater.
     reason: shows the same decline where the supposed cause is absent, pointing to something regional such as disease.
   distractors:
-    - text: The mill employs more people than any other business along the lower Wyre River.
-      reason: shows that the mill matters to the economy, not that it is harmless.
-    - text: The government's standards were drawn up without any research on their effects on otters.
-      reason: makes it easier to believe that lawful wastewater could harm otters.
-    - text: Fish that otters eat have become less plentiful just downstream of the mill.
-      reason: suggests a way in which the mill might be hurting otters and so supports the society.
-    - text: The society opposed the mill before it was built.
-      reason: hints at bias but does nothing to account for the otters' decline.
+    - text: 'Otters are as common as ever on the stretch of the Wyre that lies above the mill.'
+      reason: 'shows otters thriving where the wastewater does not reach, which supports the society.'
+    - text: 'The wastewater is harmless to otters, though it kills the crayfish that they live on.'
+      reason: 'describes an indirect way in which the wastewater could be responsible after all.'
+    - text: 'A busy road that runs along the lower Wyre has had the same traffic for thirty years.'
+      reason: 'names a hazard that has not changed and so cannot explain a recent decline.'
+    - text: 'Otters from the lower Wyre have not died but have moved to cleaner rivers.'
+      reason: "is consistent with the wastewater's having driven them away."
   solution: "The society's only evidence is timing: the mill opened, and then the otters declined. A good test of such a claim is to look at similar places that lack the suspected cause. If otters fared just as badly there, the mill is probably not the explanation."
 
 - id: fund-family-record
@@ -108,14 +108,14 @@
     text: Ten years ago Larkspur offered forty stock funds, and it has started no new ones since then.
     reason: implies that twenty-eight funds were closed, so the twelve may simply be the lucky ones that were kept.
   distractors:
-    - text: Each of the twelve funds performed worse than the market average in at least two of the ten years.
-      reason: is compatible with skill, since even able managers have occasional bad years.
-    - text: The twelve funds are run by different managers and hold very few of the same stocks.
-      reason: makes the twelve results independent, so that luck becomes a less likely explanation.
-    - text: Stock prices in general rose more over the past ten years than in any earlier decade.
-      reason: cannot explain beating the market average, which reflects that same rise.
-    - text: Larkspur charges higher fees than most other investment companies do.
-      reason: makes the record more impressive, since the funds came out ahead after fees.
+    - text: 'Stock prices in general rose more over the past ten years than in any earlier decade.'
+      reason: 'cannot explain the record, since the funds are being compared with the market average.'
+    - text: 'Each of the twelve funds trailed the market average in at least three of the past ten years, taken singly.'
+      reason: 'is compatible with skill, since the claim concerns performance over the whole period.'
+    - text: 'The only fund that Larkspur has ever closed was beating the market at the time.'
+      reason: 'shows that no failures have been hidden, which strengthens the argument.'
+    - text: "Larkspur's funds hold less risky stocks than average, and such stocks ordinarily earn less."
+      reason: 'means that the funds won despite a handicap, which makes skill more likely and not less.'
   solution: Twelve out of twelve is remarkable only if twelve is the number of attempts. The advertisement describes the funds that Larkspur offers now. A company that starts with many funds and quietly closes the losers will end up with a perfect record through chance alone.
 
 - id: vineyard-label-tasting
@@ -125,17 +125,17 @@
 
     Which of the following, if true, most weakens the argument?
   key:
-    text: Each glass was labeled with the aging method used.
+    text: 'Each glass was labeled with the aging method.'
     reason: means that the ratings could reflect the merchants' expectations rather than anything that they tasted.
   distractors:
-    - text: Most consumers have less sensitive palates than wine merchants have.
-      reason: suggests that some people would miss a difference, not that there is none.
-    - text: The two wines were served at the same temperature and in random order.
-      reason: removes two possible sources of bias and so strengthens the result.
-    - text: Wine aged with oak chips is ready for sale several months sooner.
-      reason: gives the cheaper method a commercial advantage that has nothing to do with flavor.
-    - text: Some of the merchants who preferred the barrel-aged wine also sell the other kind.
-      reason: is unsurprising, since merchants sell wines at many levels of quality.
+    - text: 'The merchants could not say which wine was which.'
+      reason: "shows that they were not swayed by knowing the method; they still preferred one wine's taste."
+    - text: 'Half of the merchants tasted the barrel-aged wine first.'
+      reason: 'shows that the order was balanced, which makes the test fairer.'
+    - text: 'Few consumers would pay more for the barrel-aged wine.'
+      reason: 'concerns what the difference is worth, not whether it exists in the wine.'
+    - text: 'Most of the merchants sell only wine aged in steel tanks.'
+      reason: 'would incline them, if anything, toward the wine that they rated lower.'
   solution: The tasting is supposed to isolate one factor, the effect of the method on flavor. It does so only if the tasters had nothing but flavor to go on. Professionals who know which wine was made the prestigious way may rate it higher for that reason alone.
 
 - id: mine-safety-inspections
@@ -148,14 +148,14 @@
     text: Maintaining safe conditions costs operators much more than they would expect to pay in compensation for accidents.
     reason: indicates that it is the threat of fines, not self-interest, that keeps the mines safe.
   distractors:
-    - text: The agency's budget amounts to a very small fraction of what the government spends on regulation each year.
-      reason: shows that the saving would be small but not that abolition would endanger anyone.
-    - text: Most of the injuries that miners suffer result from mishaps that no safety regulation could have prevented.
-      reason: suggests that inspections have limited value, which leans toward the legislator's view.
-    - text: The agency's inspectors have less technical training than the safety engineers whom the mines employ.
-      reason: hints that violations were overlooked, but independent experts agree that there were almost none.
-    - text: Companies that insure mines conduct frequent safety inspections of their own.
-      reason: suggests that operators would stay careful without the agency and so supports the argument.
+    - text: "Insurers refuse to cover any mine that fails their own inspections, which are stricter than the agency's."
+      reason: 'supplies another force that would keep mines safe, which supports the legislator.'
+    - text: 'The fines that the agency has collected in the past five years amount to far less than the cost of running it.'
+      reason: 'follows from there being few violations and says nothing about what abolition would do.'
+    - text: 'Most of the injuries that miners now suffer result from mishaps that no safety regulation could have prevented.'
+      reason: 'describes injuries that would occur with or without the agency, so it gives no reason to think that abolition would add any danger.'
+    - text: 'Unsafe conditions cause stoppages that cost operators much more than it would cost to correct those conditions.'
+      reason: 'gives operators their own reason to stay safe, so that the agency is less needed.'
   solution: The legislator observes good behavior under surveillance and predicts the same behavior without it. But an absence of violations is just what a successful deterrent would produce. To weaken the argument, show that operators would have reason to cut corners once the inspections and fines were gone.
 
 - id: reading-app-test-change
@@ -165,38 +165,38 @@
 
     Which of the following, if true, most seriously weakens the superintendent's argument?
   key:
-    text: The state lowered the score needed to pass its reading test last year.
+    text: "The state lowered the test's passing score last year."
     reason: means that more children could pass without reading any better.
   distractors:
-    - text: Several of the district's teachers found the program difficult to use at first.
-      reason: describes an early inconvenience and leaves the higher pass rate unexplained.
-    - text: The district's third graders did no better in mathematics last year than the year before.
-      reason: suggests that this class was no abler in general, which helps the case for the program.
-    - text: A neighboring district has had a pass rate above 80 percent for many years.
-      reason: shows that another district does better, not that Millbrook failed to improve.
-    - text: The program is not designed for use beyond the third grade.
-      reason: limits where the program can be used, not how well it worked.
+    - text: 'The state made its reading test somewhat more difficult last year.'
+      reason: 'makes the higher pass rate more impressive, which strengthens the argument.'
+    - text: 'Pass rates in districts without the program did not change last year.'
+      reason: "suggests that the test was no easier, which supports the superintendent's explanation."
+    - text: "The district's weakest readers, once excused from the test, had to take it last year."
+      reason: 'should have lowered the pass rate, so that the rise is harder to explain away.'
+    - text: "The district's pass rate is still below the average for the state as a whole."
+      reason: "concerns the district's level, while the conclusion concerns its improvement."
   solution: Comparing two pass rates shows a change in ability only if passing meant the same thing in both years. The superintendent checks that teachers and class sizes were unchanged but not that the test was. If the bar was lowered, the rise needs no other explanation.
 
-- id: crater-ice-signal
+- id: night-flow-water-main
   difficulty: 0.9
   stem: |
-    A spacecraft orbiting the moon Thessa bounced radar signals off the floors of several deep craters near its north pole. The echoes were unusually bright, as echoes from thick deposits of ice are known to be. Because sunlight never reaches the floors of these craters, any ice there could last for billions of years. Mission scientists have concluded that the craters contain ice.
+    The Dunlow water utility measures the flow into each of its districts between 2 and 4 a.m., when nearly all residents are asleep. A leaking main loses water around the clock and so produces an unusually high flow at those hours. Since April, the nighttime flow into the Heathside district has usually been triple its former level. The utility's engineers conclude that a main in Heathside is leaking.
 
-    Which of the following, if true, most seriously undermines the scientists' conclusion?
+    Which of the following, if true, most seriously undermines the engineers' conclusion?
   key:
-    text: Equally bright echoes came from rocky craters at Thessa's equator that are too warm to hold ice.
-    reason: proves that something other than ice produces such echoes on this very moon.
+    text: "Heathside's nighttime flow falls to the usual level whenever it has rained during the day."
+    reason: 'points to automatic watering of lawns or fields, since a leak would not stop after rain.'
   distractors:
-    - text: Some of the shallower craters near the pole, which do receive sunlight, returned only faint echoes.
-      reason: is the pattern to be expected if the bright echoes come from ice.
-    - text: The radar cannot detect deposits of ice that are less than several inches thick.
-      reason: suggests that ice might be missed, not that it would be reported where there is none.
-    - text: Thessa has no atmosphere, but it has often been struck by comets that consist largely of frozen water.
-      reason: supplies a source for the ice and so makes the conclusion more plausible.
-    - text: The spacecraft's cameras were unable to photograph the floors of the craters.
-      reason: is to be expected in permanent darkness and counts neither for nor against ice.
-  solution: Ice produces bright echoes, but it does not follow that only ice does. The darkness of the craters shows merely that ice could survive there. The conclusion is badly shaken if the same signal appears where ice is impossible, since ordinary crater rock might then account for it.
+    - text: "Heathside's nighttime flow rises further whenever the utility raises the pressure in its mains."
+      reason: 'is what a leak would do, since higher pressure forces more water through a crack.'
+    - text: "Heathside's hospital has run its laundry at night, at a steady rate, for the past twenty years."
+      reason: 'names a use of water that has not changed and so cannot explain a flow that rose in April.'
+    - text: 'The meter that measures the flow into Heathside was tested in May and found to be accurate.'
+      reason: 'rules out a faulty instrument, which strengthens the conclusion.'
+    - text: 'No water has appeared on the streets of Heathside, which is built on deep, loose gravel.'
+      reason: 'is to be expected even with a leak, since water would drain away through the gravel.'
+  solution: 'A leak produces a high flow at night, but it does not follow that only a leak does. Test the explanation by what it predicts: a broken main loses water in any weather. A flow that began in spring and stops after rain looks like sprinklers on timers.'
 
 - id: rent-average-new-units
   difficulty: 1.9
@@ -208,14 +208,14 @@
     text: A quarter of Bellmoor's apartments are in luxury buildings completed in the past five years.
     reason: shows that the average could have risen by $300 with no increase in any older apartment's rent.
   distractors:
-    - text: People who have moved to Bellmoor in the past five years spend a smaller share of their incomes on food.
-      reason: concerns newcomers and a different expense, so it says nothing about longtime tenants' rent.
-    - text: Average rents have risen even faster in several nearby cities than they have in Bellmoor.
-      reason: shows that others may be worse off, not that Bellmoor's tenants are unharmed.
-    - text: Landlords' costs for taxes and repairs have risen faster than inflation in the past five years.
-      reason: gives landlords a reason to raise rents and so fits the conclusion.
-    - text: A few of those who were renting five years ago have since bought homes.
-      reason: removes a few people from the group and leaves the claim about the rest intact.
+    - text: "Bellmoor's most expensive apartments have been converted to offices in the past five years."
+      reason: 'would pull the average down, so that rents on the remaining apartments must have risen even more.'
+    - text: 'People who have moved to Bellmoor in the past five years earn far more than longtime tenants do.'
+      reason: "concerns newcomers' incomes, while the conclusion concerns longtime tenants."
+    - text: 'The prices of food and fuel in Bellmoor have fallen enough to offset a $300 increase in the rent.'
+      reason: 'suggests that tenants may be no worse off, but rent would still take a larger share of income.'
+    - text: "Landlords' taxes and repair bills have risen by more than $300 a month per apartment."
+      reason: 'may justify higher rents but does not suggest that tenants are not paying them.'
   solution: An average can rise because its members change rather than because any member's value does. The citywide figure covers all apartments, while the conclusion concerns people in the old ones. If three-quarters still rent for $1,000 and a new quarter rent for $2,200, the average is $1,300.
 
 - id: port-cargo-forecast
@@ -225,15 +225,15 @@
 
     Which of the following, if true, most weakens the chairman's argument?
   key:
-    text: The growth has consisted of materials for a dam that is nearly finished.
+    text: 'The growth has consisted of materials for a nearly finished dam.'
     reason: traces the trend to a temporary cause, so there is no reason to expect it to continue.
   distractors:
-    - text: A new terminal could not be completed in less than five years from the start of work.
-      reason: suggests that the remedy would come late, not that it is unnecessary.
-    - text: The fees that Selwick charges are lower than those of other ports on the same coast.
-      reason: gives shippers a reason to keep coming and so supports the forecast.
-    - text: Residents of Selwick have objected to the noise made by trucks traveling to and from the port.
-      reason: shows opposition to growth without showing that the cargo will not arrive.
-    - text: The ships that call at Selwick are larger, on average, than they were four years ago.
-      reason: changes how the cargo is carried, but the limit described is on the amount of cargo.
+    - text: 'A new terminal could not be completed in less than five years from now.'
+      reason: 'suggests that even building will come too late, not that the port can manage without it.'
+    - text: 'The growth occurred during a recession that is now coming to an end.'
+      reason: 'suggests that cargo may grow even faster, which strengthens the argument.'
+    - text: 'The fees from the added cargo would not cover the cost of a new terminal.'
+      reason: 'questions whether to build, not whether ships will otherwise be turned away.'
+    - text: 'The nearest rival port is about to close for several years of reconstruction.'
+      reason: 'would send still more ships to Selwick, which supports the forecast.'
   solution: The chairman extends a past trend into the future without asking what produced it. Such a projection is only as good as the assumption that the cause will persist. Look for evidence that the source of the growth is about to disappear.

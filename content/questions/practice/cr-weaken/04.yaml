@@ -8,35 +8,35 @@
     text: The Seabright's clerks mention the website only to those guests who say at checkout that they enjoyed their stay.
     reason: means that the Seabright's ratings come from a group picked for being pleased.
   distractors:
-    - text: The Seabright charges considerably more for a room with a view of the sea than the Harbor Inn does.
-      reason: compares prices, but guests can be more satisfied at a more expensive hotel.
-    - text: The Harbor Inn has more rooms than the Seabright and is fully booked on more nights of the year.
-      reason: shows that the inn is busier, which may reflect price or size rather than satisfaction.
-    - text: The website accepts ratings only from people who can prove that they stayed at the hotel.
-      reason: rules out fake ratings and so makes the comparison more trustworthy.
-    - text: A few of the Seabright's guests gave the hotel the lowest possible rating.
-      reason: is already reflected in the average of 4.8.
+    - text: 'The Harbor Inn offers a free night to any guest who gives it the highest rating, a practice that the Seabright forbids.'
+      reason: "inflates the rival's score, so that the true gap is probably even wider."
+    - text: "The Seabright's guests pay nearly twice as much for a room as the guests of the Harbor Inn do."
+      reason: 'may explain why they are better served but does not suggest that they are less satisfied.'
+    - text: 'The Harbor Inn has three times as many rooms as the Seabright and so has more satisfied guests in total.'
+      reason: 'concerns the number of satisfied guests, while the claim concerns how satisfied guests typically are.'
+    - text: 'At both hotels, about one guest in ten posts a rating, and the website verifies that each has stayed there.'
+      reason: 'treats the two hotels alike and gives no reason to think that the comparison is unfair.'
   solution: The ratings come from guests who chose to post them, while the conclusion covers all guests. The comparison is fair only if the raters are about equally representative at both hotels. A hotel that steers just its happy customers to the site will score well however the rest feel.
 
-- id: dinosaur-trackway-herd
+- id: customs-house-spectacles
   difficulty: 0.5
   stem: |
-    A slab of ancient mudstone in the Corrego Basin preserves the footprints of twenty-three plant-eating dinosaurs of a single species. The trails are closely spaced and nearly parallel, and all lead in the same direction. Since animals traveling together leave just such trails, paleontologists have concluded that dinosaurs of this species moved about in herds.
+    Beneath the floorboards of the old customs house at Verrin, restorers have found more than sixty pairs of spectacles made in the 1500s, nearly all with lenses of the kind needed by people over fifty. The clerks who worked there spent their days reading and writing, and small objects could easily slip between the boards. A historian concludes that most of the clerks of that period were over fifty.
 
-    Which of the following, if true, most seriously weakens the paleontologists' argument?
+    Which of the following, if true, most seriously weakens the historian's argument?
   key:
-    text: The mud lay on a narrow strip between a cliff and a lake and stayed soft for weeks.
-    reason: suggests that solitary animals, passing at different times, would have been channeled along the same line.
+    text: 'Lenses that correct the eyesight of younger people were not made in the region until the 1600s.'
+    reason: 'means that young clerks, however numerous, would have left no spectacles behind.'
   distractors:
-    - text: The footprints vary in size, indicating that both young and adult animals made them.
-      reason: is just what a herd containing families would leave.
-    - text: Meat-eating dinosaurs that lived in the same region are thought to have hunted alone rather than in packs.
-      reason: concerns other species and does not explain the parallel trails.
-    - text: Few skeletons of dinosaurs of this species have been discovered anywhere in the Corrego Basin.
-      reason: concerns the survival of bones, which says nothing about how the animals traveled.
-    - text: Some large plant-eating animals alive today do not live in herds.
-      reason: shows that herding is not universal, but the argument rests on the tracks.
-  solution: 'A herd would leave parallel trails, but the argument needs the reverse: that parallel trails imply a herd. That requires the prints to have been made at one time by animals free to go in any direction. A natural corridor that recorded passersby for weeks undercuts both points.'
+    - text: 'The floorboards were laid in 1500 and were not lifted again until the restorers began their work.'
+      reason: 'confirms that the spectacles were lost in the building, which helps the argument.'
+    - text: 'The merchants who visited the customs house were not admitted to the room where the spectacles lay.'
+      reason: 'rules out visitors as the owners, which ties the spectacles more firmly to the clerks.'
+    - text: 'Spectacles were so costly in the 1500s that few people ever owned more than a single pair.'
+      reason: 'suggests that the sixty pairs had many different owners, which helps the historian.'
+    - text: 'Clerks at the customs house were appointed for life and seldom left for other work.'
+      reason: "makes an elderly staff more likely, which supports the historian's conclusion."
+  solution: 'The spectacles are a sample of the clerks who wore spectacles, not of all the clerks. If only older people had any use for the lenses then available, the find would look the same whether the old were most of the staff or a small part of it.'
 
 - id: overtime-errors-hiring
   difficulty: 1.2
@@ -48,14 +48,14 @@
     text: In overtime weeks, the failure rate is as high on Monday morning as it is on Friday evening.
     reason: shows the problem at full strength before the long hours have been worked, which fatigue cannot explain.
   distractors:
-    - text: Employees are paid at a higher rate for overtime, and most of them welcome the chance to work it.
-      reason: shows that they are willing, but willing workers still get tired.
-    - text: The plant produces a considerably greater number of chairs in overtime weeks than it does in other weeks.
-      reason: would explain a greater number of failures but not a greater proportion.
-    - text: Even in weeks without overtime, some chairs fail inspection because of mistakes.
-      reason: shows that fatigue is not the only cause of errors, which the manager never claims.
-    - text: Overtime weeks seldom occur more than once in any two-month period.
-      reason: tells how often the problem arises, not what causes it.
+    - text: 'In overtime weeks, the failure rate is highest for chairs made in the last two hours of a shift.'
+      reason: 'is what fatigue would produce, and so strengthens the conclusion.'
+    - text: 'Inspectors examine a considerably greater number of chairs in overtime weeks than in other weeks.'
+      reason: 'would raise the number of failures but not the proportion that fail.'
+    - text: 'In overtime weeks, the plant hires no temporary workers and runs its line at the usual speed.'
+      reason: "removes two rival explanations, which helps the manager's case for fatigue."
+    - text: "Even after the failed chairs are deducted, overtime weeks are the plant's most profitable."
+      reason: 'suggests that overtime is worthwhile but does not dispute what causes the mistakes.'
   solution: Test a proposed cause by what it predicts. If long hours produce the mistakes, failures should be near normal when a busy week begins and climb as it wears on. A rate that is high from the first morning points to something else about busy weeks, such as a faster line.
 
 - id: private-label-cereal
@@ -68,14 +68,14 @@
     text: Many shoppers decide where to buy all of their groceries according to whether a store has their usual cereal.
     reason: suggests that Dalby would lose whole baskets of purchases for the sake of 25 cents a box.
   distractors:
-    - text: Dalby's own cereal is made in the same factories, and from the same ingredients, as several of the national brands.
-      reason: explains the taste tests and does not suggest that profits would fall.
-    - text: The national brands sell for a higher price per box than Dalby's own brand of cereal does.
-      reason: concerns price, but the profit on each box is already given.
-    - text: Breakfast cereal accounts for a smaller share of Dalby's sales than it did ten years ago.
-      reason: makes the gain smaller, perhaps, without turning it into a loss.
-    - text: Other supermarket chains earn even more per box on their own brands than Dalby does.
-      reason: compares chains and has no bearing on Dalby's choice.
+    - text: 'Shoppers who find their usual cereal missing nearly always take another from the same shelf and shop as before.'
+      reason: "suggests that buyers would move to Dalby's brand and stay with the store, which supports the consultant."
+    - text: "The national brands now outsell Dalby's own by three to one and so earn the chain more in total."
+      reason: "describes present sales, which would earn more still if they moved to Dalby's brand."
+    - text: "Dalby's own cereal sells for a dollar less a box, so the chain's revenue from cereal would fall."
+      reason: "concerns revenue, whereas the conclusion concerns profit, which is higher on each of Dalby's boxes."
+    - text: 'The makers of the national brands have recently stopped paying Dalby for space on its shelves.'
+      reason: 'removes a benefit of carrying the national brands, which favors dropping them.'
   solution: The consultant assumes that people who now buy national brands will switch cereals rather than switch stores. The conclusion is about overall profits, so anything that those customers would stop buying counts. Being unable to taste a difference does not prevent shoppers from being loyal to a brand.
 
 - id: poet-letters-silence
@@ -85,17 +85,17 @@
 
     Which of the following, if true, most seriously weakens the argument?
   key:
-    text: Marsh's heirs burned the letters in which she referred to the events of 1848.
+    text: "Marsh's heirs burned the letters that referred to the events of 1848."
     reason: explains how she could have written about the journey without any such letter surviving.
   distractors:
-    - text: The nephew wrote his memoir some forty years after the events that it describes.
-      reason: gives a reason to distrust the memoir and so supports the argument.
-    - text: Lisbon was a popular winter destination among writers of Marsh's nationality in the 1840s.
-      reason: makes the trip plausible in general but leaves her silence as puzzling as before.
-    - text: Several of Marsh's poems describe cities that she is known never to have visited.
-      reason: concerns her poems, on which neither side relies.
-    - text: The nephew's memoir is the sole source of several other stories that are often told about Marsh.
-      reason: shows that the memoir has been influential, not that it is accurate, and leaves her silence unexplained.
+    - text: "Marsh's letters from the winter of 1848 were all postmarked in her hometown."
+      reason: 'places her at home that winter, which strengthens the argument.'
+    - text: 'The nephew was a small child in 1848 and wrote his memoir sixty years later.'
+      reason: 'gives a further reason to distrust the memoir, which helps the argument.'
+    - text: 'Marsh wrote poems about Lisbon, as she did about many cities that she never saw.'
+      reason: 'is no evidence of a visit, since she wrote in the same way of places that she had not seen.'
+    - text: 'Marsh kept a copy of every letter that she sent, and none of the copies is missing.'
+      reason: 'makes the silence complete, and so more telling as evidence that she never went.'
   solution: 'The argument is from silence: had she gone, she would have written, and we have no such letter. That step requires the surviving letters to be a fair sample of those written. If letters from that very episode were deliberately removed, the silence is to be expected either way.'
 
 - id: helmet-injury-counts
@@ -108,14 +108,14 @@
     text: Deaths at the scene from blows to the head, once frequent at the quarry, have almost ceased in the past three years.
     reason: suggests that the additional patients are people who would formerly have been killed outright.
   distractors:
-    - text: Workers find the new helmets hotter than the old ones and more often remove them while they are working.
-      reason: offers a reason why the new helmets might in practice protect less, which supports the conclusion.
-    - text: Hospital admissions for injuries to workers' hands and feet have been steady over the past three years.
-      reason: suggests that admission practices have not changed, so the rise in head cases looks real.
-    - text: The new helmets are made of a material that is also used in helmets for racing drivers.
-      reason: sounds reassuring but does nothing to explain the increase in admissions.
-    - text: Workers who believe themselves well protected tend to spend more time beneath unstable rock.
-      reason: would matter if workers were being struck more often, but the passage says that they are not.
+    - text: "The quarry's clinic now treats on the spot many head injuries for which workers were formerly sent to the hospital."
+      reason: 'should have reduced admissions, so that the rise looks even worse for the helmets.'
+    - text: 'Workers who believe that they are well protected tend to spend more of their time beneath unstable rock.'
+      reason: 'would mean more blows, but the passage says that workers are struck no more often than before.'
+    - text: 'Hospital admissions for injuries to the hands and feet, once frequent at the quarry, have fallen in the past three years.'
+      reason: 'shows that the rise is peculiar to head injuries, which does nothing to clear the helmets.'
+    - text: 'Workers wear the new helmets for the whole of each shift, whereas they often took the old ones off.'
+      reason: 'means that injuries rose despite more constant use, which counts against the new helmets.'
   solution: 'Hospital admissions are the middle of a scale: below them are blows that do little harm, and above them are blows that kill. The count can rise because minor cases have become worse or because fatal cases have become survivable. The argument considers only the first possibility.'
 
 - id: garden-slug-copper
@@ -125,17 +125,17 @@
 
     Which of the following, if true, most weakens the gardener's conclusion?
   key:
-    text: A drought made slugs scarce throughout the area this summer.
+    text: 'A drought made slugs scarce in the area this summer.'
     reason: accounts for the undamaged lettuce whether or not copper has any effect.
   distractors:
-    - text: Copper strips cost more than most other methods of controlling slugs.
-      reason: concerns whether copper is a good buy, not whether it worked.
-    - text: Slugs badly damaged the unprotected cabbages in the next bed this summer.
-      reason: shows that slugs were present and avoided the copper, which supports her.
-    - text: Copper strips do nothing to protect lettuce from rabbits or from birds.
-      reason: concerns other pests, while her claim is about slugs.
-    - text: The copper had turned green by the end of the summer.
-      reason: describes a change in appearance that did not lead to any damage.
+    - text: 'Slugs ruined the cabbages in the very next bed this summer.'
+      reason: 'shows that slugs were about, which makes the copper look effective.'
+    - text: 'An unusually wet summer favored slugs throughout the area.'
+      reason: 'makes the undamaged lettuce more remarkable and so strengthens the conclusion.'
+    - text: "The toads that used to eat the garden's slugs vanished this spring."
+      reason: 'should have increased the damage, so it cannot explain the improvement.'
+    - text: 'Slugs that touch copper turn back but are not harmed by it in any way.'
+      reason: 'agrees with the conclusion, which is that copper keeps slugs away and not that it kills them.'
   solution: The gardener compares this summer with earlier ones and credits the one thing that she changed. But things that she did not control may also have changed. If there were hardly any slugs about this year, her lettuce would have thrived without the copper.
 
 - id: electric-bus-range
@@ -148,14 +148,14 @@
     text: The trials were held in mild weather, and heating a bus can consume a third of its charge.
     reason: implies a winter range of about 120 miles, too little for the longer routes.
   distractors:
-    - text: Northfield's buses are seldom full, and a lightly loaded bus uses less energy than a full one.
-      reason: suggests that the range in Northfield would exceed 180 miles.
-    - text: Recharging a bus during the day costs nearly twice as much as recharging the same bus overnight.
-      reason: would matter only if daytime charging were needed, which is the point in question.
-    - text: The diesel buses now used in Northfield can travel 400 miles on a tank of fuel.
-      reason: shows that diesels have range to spare, not that 180 miles is too little.
-    - text: A rival manufacturer's buses traveled 220 miles in similar trials.
-      reason: shows that a better bus may exist without showing that this one is inadequate.
+    - text: "The trials were held on steep hills, which drain a battery faster than Northfield's flat streets would."
+      reason: 'suggests that the range in Northfield would be greater than 180 miles.'
+    - text: 'The batteries lose a tenth of their capacity before they are due to be replaced.'
+      reason: 'leaves a range of 162 miles, which is still enough for the longest route.'
+    - text: "Northfield's buses stop at nearly every corner, and frequent stops greatly shorten a bus's range."
+      reason: 'names a condition that the trials, run in stop-and-go traffic, already included.'
+    - text: 'Charging the whole fleet overnight would cost more than the city now pays for diesel.'
+      reason: 'concerns cost, while the conclusion concerns only whether the buses can cover the routes.'
   solution: The official carries a test result over to daily service. The trials matched real conditions in load and traffic, but the conclusion says “year-round.” Look for a condition that the trials left out and that would use up more than the 30-mile margin.
 
 - id: language-school-refunds
@@ -168,14 +168,14 @@
     text: To obtain a refund, a student must first repeat the whole course and then travel to the school's head office.
     reason: suggests that many who failed to learn would not find a refund worth pursuing.
   distractors:
-    - text: Students who complete the course are generally unable to read newspapers or novels in the language that they studied.
-      reason: concerns reading, while the promise is about simple conversation.
-    - text: About a fifth of the students who enroll in the course drop out before they have completed it.
-      reason: concerns people outside the claim, which is limited to those who finish.
-    - text: Most of the students who received refunds had been studying the same language.
-      reason: shows where the few known failures occurred, not that there were more.
-    - text: Other language schools charge less than Summit does but do not offer refunds.
-      reason: compares terms of sale and has no bearing on what Summit's students learn.
+    - text: 'Every student is tested by an outside examiner on the last day, and those who fail are sent a refund automatically.'
+      reason: 'makes refunds an accurate count of failures, which supports the advertisements.'
+    - text: 'Nearly half of those who enroll, including most of the weakest students, leave before the course has ended.'
+      reason: 'would undercut a claim about all who enroll, but the claim is limited to those who complete the course.'
+    - text: 'Most of the students who received refunds could in fact converse and had only pretended otherwise.'
+      reason: 'means that real failures may be even fewer than fifteen.'
+    - text: 'Most students who complete the course forget much of what they learned within two years.'
+      reason: 'concerns how long the skill lasts, not whether it was learned.'
   solution: The school treats the number of refunds as the number of failures. The two match only if nearly everyone who fails asks for a refund and gets it. A burdensome procedure would keep refunds rare even if failure were common.
 
 - id: cats-and-songbirds
@@ -188,14 +188,14 @@
     text: The county's winter food supply can sustain only half of its songbirds.
     reason: means that birds spared by cats would starve instead, leaving the spring total unchanged.
   distractors:
-    - text: Cats bring home fewer than half of the birds and other animals that they kill.
-      reason: suggests that the toll is even higher than estimated, which would help the naturalist.
-    - text: Most cat owners in the county say that they would be unwilling to keep their cats indoors.
-      reason: doubts that the condition will be met, not what would happen if it were.
-    - text: Collisions with windows kill nearly as many of the county's songbirds as cats do.
-      reason: adds another cause of death without showing that birds saved from cats would die of it.
-    - text: Cats in the county kill a far greater number of mice and voles than of songbirds.
-      reason: does not make the number of birds killed any smaller.
+    - text: 'Cats bring home fewer than half of the songbirds that they actually kill.'
+      reason: 'means that the toll is greater than estimated, which helps the naturalist.'
+    - text: 'Many good nesting sites in the county go unoccupied each spring.'
+      reason: 'suggests that there is room for more breeding birds, which supports the argument.'
+    - text: 'The birds that cats kill are, on average, as healthy as those that they do not.'
+      reason: 'suggests that the victims were not doomed anyway, which strengthens the argument.'
+    - text: "Few of the county's cat owners would ever agree to keep their cats indoors."
+      reason: 'doubts that the step will be taken, while the claim concerns what would happen if it were.'
   solution: The naturalist assumes that each bird not killed by a cat is one more bird alive in spring. That fails if something else sets a ceiling on the population. When winter food can carry only a fixed number, removing one cause of death merely increases another.
 
 - id: turf-meeting-speakers
@@ -205,17 +205,17 @@
 
     Which of the following, if true, most weakens the letter's claim about the town's residents?
   key:
-    text: People who object to a proposal are much more likely to attend a meeting about it than are people who approve of it.
+    text: 'People who object to a proposal are much more likely to attend a public meeting about it than are people who approve of it.'
     reason: shows that the speakers were not a fair sample of the town.
   distractors:
-    - text: Artificial turf costs more to install than grass does, although it is less expensive to maintain afterward.
-      reason: bears on the merits of the plan, not on what residents think of it.
-    - text: The meeting was announced several weeks in advance in the newspaper and on the town's website.
-      reason: shows that anyone could have come, which does nothing to discredit the count.
-    - text: The residents who spoke against the plan gave several different reasons for opposing it.
-      reason: shows variety among opponents without suggesting that they are a minority.
-    - text: Two of the five residents who spoke in favor of the plan are soccer coaches.
-      reason: suggests that the supporters were unrepresentative, which if anything helps the writer.
+    - text: "The town's soccer clubs, which favor the plan, urged their members to attend the meeting and offered them rides to it."
+      reason: 'suggests that supporters were overrepresented, so that the opposition is all the more striking.'
+    - text: 'Most of those who spoke against the plan relied on an estimate of its cost that has since proved to be accurate.'
+      reason: 'suggests that the opponents were well informed, which does nothing to show that they are few.'
+    - text: 'The five residents who spoke in favor of the plan use the field far more often than any of those who spoke against it.'
+      reason: 'may give their views more weight but does not change how many residents hold each view.'
+    - text: 'The council is required to hold a public meeting on such a plan but is not bound by the opinions expressed there.'
+      reason: 'concerns what the council must do, not what most residents think.'
   solution: The writer generalizes from thirty-nine speakers to twelve thousand residents. Those speakers selected themselves. If opposition is what brings people to such meetings, a lopsided count is to be expected even when most of the town is content with the plan.
 
 - id: sweetened-drink-tax
@@ -228,12 +228,12 @@
     text: Sales in Denby's stores, long equal to Marlow's, rose by a fifth that year.
     reason: suggests that Marlow's residents bought the same drinks across the city line.
   distractors:
-    - text: Marlow's stores passed just three-quarters of the tax on to their customers.
-      reason: still leaves a price increase, and sales did fall.
-    - text: Sales of bottled water in Marlow's stores rose considerably during the same year.
-      reason: suggests that residents switched drinks, which supports the conclusion.
-    - text: The rate of obesity among Marlow's residents was no lower at the end of the year than before.
-      reason: concerns a slow-moving outcome with many causes; the claim is only about drinks consumed.
-    - text: The tax raised less revenue than Marlow's officials had predicted.
-      reason: is what would happen if people cut back more than expected.
+    - text: "Sales of bottled water in Marlow's stores rose by a fifth that year."
+      reason: 'suggests that residents switched to water, which supports the conclusion.'
+    - text: "Marlow's residents made up for the lost sugar by eating more candy that year."
+      reason: 'would undercut a claim about sugar or health, but the conclusion concerns only drinks.'
+    - text: "Sales to tourists, a tenth of Marlow's total, held steady throughout the year."
+      reason: 'means that the whole decline came from local buyers, which helps the argument.'
+    - text: "Marlow's stores passed only half of the tax on to their customers in higher prices."
+      reason: 'shows that even a small price increase was followed by lower sales.'
   solution: The evidence concerns sales in Marlow's stores, and the conclusion concerns consumption by Marlow's residents. Denby is offered as a control, but “did not fall” leaves room for a rise. If Denby gained just what Marlow lost, the tax changed where people shop and not what they drink.

@@ -8,14 +8,14 @@
     text: Most branch passengers go on to make long main-line trips that they would otherwise make by car.
     reason: shows that closing the branch would also cost the railroad main-line fares that the treasurer has not counted.
   distractors:
-    - text: Many residents of Ferris have no means of traveling to Stanton other than the branch line.
-      reason: describes a hardship for residents, while the conclusion concerns the company's finances.
-    - text: The railroad spent $8 million on rebuilding the bridges along the branch line only two years ago, using its own cash.
-      reason: cites money that is gone whether or not the branch closes.
-    - text: Two of the railroad's other branch lines lose considerably more money each year than the Ferris branch does.
-      reason: suggests further savings elsewhere but does not reduce this one.
-    - text: The number of passengers on the branch has been about the same for the past ten years.
-      reason: suggests that the $2 million figure is stable, which supports the calculation.
+    - text: 'Most branch passengers would drive to Stanton and take the same main-line trains if the branch were closed.'
+      reason: 'means that the railroad would keep its main-line fares, which supports the treasurer.'
+    - text: "The railroad still owes $8 million for rebuilding the branch's bridges and must repay it in any case."
+      reason: 'names a cost that is the same whether or not the branch closes.'
+    - text: "The branch's passengers spend more than $1 million a year in shops near the station in Stanton."
+      reason: 'describes a loss to local shops and not to the railroad, whose results are the subject of the conclusion.'
+    - text: "Two of the railroad's other branches lose considerably more each year than the Ferris branch."
+      reason: 'suggests other savings but does not make this one any smaller.'
   solution: 'The treasurer treats the branch as a separate business: lose $2 million in fares, save $3 million in costs. But a branch feeds passengers to the rest of a network. If their main-line fares would disappear too, the revenue lost could easily exceed the costs saved.'
 
 - id: crows-counting-cups
@@ -28,14 +28,14 @@
     text: The crow chose the fuller cup just as often when the cups had been filled out of its sight.
     reason: shows that it can succeed without seeing anything to count, presumably by smell or some other cue.
   distractors:
-    - text: The crow chose the fuller cup less reliably when each of the cups contained more than ten pieces.
-      reason: suggests a limit to its counting, not that it failed to count small numbers.
-    - text: The crow sometimes left some of the cheese in the chosen cup uneaten.
-      reason: concerns its appetite and does not explain how it made the choice.
-    - text: Pigeons given the same test chose the fuller cup in only half of the trials.
-      reason: shows that another species fails, which leaves the crow's success unexplained.
-    - text: The crow did equally well when odorless pellets were used in place of the cheese.
-      reason: rules out smell as the explanation and so strengthens the conclusion.
+    - text: 'The crow chose the fuller cup just as often when the researcher left the room before it made its choice.'
+      reason: 'rules out unintended signals from the researcher, which strengthens the conclusion.'
+    - text: 'The crow chose at random when each of the cups held more than a dozen pieces.'
+      reason: "shows a limit to the crow's ability, not that it fails to count smaller numbers."
+    - text: 'The crow chose the cup with more pieces even when that cup held less cheese by weight.'
+      reason: 'shows the crow attending to number and not amount, which supports the researcher.'
+    - text: 'The crow chose the fuller cup as often in its first trials as it did in its last ones.'
+      reason: 'shows that no training was needed but does not suggest any method other than counting.'
   solution: The crow's success shows that it had some way of telling the cups apart; counting is only one candidate. Counting requires watching the pieces go in. If performance is just as good when the crow cannot watch, it must be relying on something else.
 
 - id: temple-roof-beams
@@ -45,17 +45,17 @@
 
     Which of the following, if true, casts the most doubt on the archaeologists' conclusion?
   key:
-    text: Builders in the region often took timber from older ruins.
+    text: 'Local builders often took timber from older ruins.'
     reason: means that the beams could have been centuries old when the shrine was built.
   distractors:
-    - text: The stone used in the shrine's walls cannot be dated by any known method.
-      reason: leaves the beams as the best evidence without giving a reason to distrust them.
-    - text: Pottery made in the first century A.D. has been found on the shrine's floor.
-      reason: shows that the shrine was in use then, as an older building could have been.
-    - text: The trees from which the beams were cut grew in mountains far from the shrine.
-      reason: implies a journey of weeks or months, not a delay of five centuries.
-    - text: The trees were already about two hundred years old when they were cut down.
-      reason: is irrelevant, since the date given is that of the cutting.
+    - text: "Coins of the first century A.D. lie on the shrine's floor."
+      reason: 'shows that the shrine was in use then, as it could be if built centuries earlier.'
+    - text: 'The trees were five hundred years old when they were felled.'
+      reason: "is irrelevant, since the date given is that of the felling and not of the trees' first growth."
+    - text: 'Builders in the region often replaced the roofs of old shrines.'
+      reason: 'does not apply to these beams, which went in when the walls were raised.'
+    - text: 'Timber took up to two years to reach the desert from the coast.'
+      reason: 'allows a delay of two years, which is nothing beside a gap of five hundred.'
   solution: The test dates the felling of the trees, and the conclusion dates the building. The passage rules out the beams' having been added later, but not their having been used earlier somewhere else. In a desert, where wood is scarce and does not rot, reuse is a real possibility.
 
 - id: shelter-one-night-census
@@ -68,14 +68,14 @@
     text: The kennels that are not occupied by long-term residents are typically vacated by adoption and refilled every week.
     reason: means that short-stay dogs, though a minority on any day, are the great majority of those admitted in a year.
   distractors:
-    - text: The dogs that have been at the shelter for more than six months are mostly older and larger than the other dogs.
-      reason: describes which dogs wait but does not show what share of arrivals they are.
-    - text: Some of the dogs that had been at the shelter for less than six months went on to stay for more than a year.
-      reason: suggests that long stays are even more common, which would help the researcher.
-    - text: Shelters in neighboring counties find homes for most of their dogs within a month of the dogs' arrival.
-      reason: concerns other shelters, and Hollis County's may simply do worse.
-    - text: Dogs that are adopted after long stays are less likely to be returned than other dogs are.
-      reason: concerns what happens after adoption, not how long dogs wait for it.
+    - text: 'Many of the dogs that had been at the shelter for less than six months went on to stay there for more than a year.'
+      reason: 'suggests that long waits are even more common than the count showed.'
+    - text: "The shelter restarts a dog's record from zero whenever the dog is moved from one of its buildings to another."
+      reason: 'means that the records understate the waits, which helps the researcher.'
+    - text: 'Most of the dogs adopted in the county come from breeders or neighbors and have never been in the shelter.'
+      reason: 'concerns dogs outside the shelter, while the conclusion is limited to those brought to it.'
+    - text: "The dogs that have waited longest are often sent to board with volunteers and so were not counted on the researcher's visits."
+      reason: 'means that her count left out some long waits, so it does not suggest that she overstated them.'
   solution: A one-day count overrepresents long stays, because those dogs are present on every day that one might visit. Suppose that there are 100 kennels. Sixty hold the same dogs for most of a year, while the other 40, turning over weekly, house about 2,000. Nearly all arrivals then leave quickly.
 
 - id: currant-compound-mice
@@ -88,14 +88,14 @@
     text: The smallest effective dose equals forty pounds of currants a day for a person.
     reason: shows that a handful would supply far too little of the compound to matter.
   distractors:
-    - text: The compound is also found in several other fruits that are cheaper than black currants.
-      reason: suggests other sources but does not show that currants would fail.
-    - text: The mice that were given the compound lived no longer than the mice that were not given it.
-      reason: concerns length of life, whereas the claim is about memory.
-    - text: Researchers do not yet fully understand the process by which the compound affects brain cells.
-      reason: notes a gap in knowledge, but a substance can work before anyone knows how.
-    - text: Many people find black currants too sour to eat without sugar.
-      reason: doubts that people will follow the advice, not that it would help those who do.
+    - text: 'The compound is destroyed by the heat used in making black currant jam.'
+      reason: 'concerns jam, whereas the article recommends the fruit itself, uncooked.'
+    - text: 'The mice given the compound lived no longer than the mice that were not given it.'
+      reason: 'concerns length of life, while the conclusion concerns memory.'
+    - text: 'A handful of blueberries holds twice as much of the compound as one of currants.'
+      reason: 'suggests a better source without showing that currants would not work.'
+    - text: 'People absorb the compound from fruit more fully than the mice did from their doses.'
+      reason: 'makes it likelier that eating currants would help, which strengthens the argument.'
   solution: 'The passage closes the obvious gap, between mice and people. Another remains: the mice received a dose of the compound itself, while the article recommends a handful of fruit. The advice fails if a handful contains only a tiny fraction of the amount that has any effect.'
 
 - id: owned-building-florist
@@ -108,14 +108,14 @@
     text: Buildings like the florist's on Grand Avenue readily rent for $6,000 a month.
     reason: shows that staying means forgoing rental income three times the Mill Street rent.
   distractors:
-    - text: Rents on Mill Street are lower than those in any other commercial part of town.
-      reason: does not help, since even a low rent is more than the nothing that the florist now pays.
-    - text: Far fewer pedestrians pass along Mill Street than along Grand Avenue.
-      reason: is no argument for moving, and the florist has agreed that sales would be unaffected.
-    - text: The florist paid much less for the building than it cost the previous owner to construct.
-      reason: concerns a past transaction that is the same whichever choice is made now.
-    - text: The space on Mill Street is somewhat larger than the florist's shop.
-      reason: offers no financial gain, given that sales would be the same.
+    - text: 'Ten times as many people walk along Mill Street as along Grand Avenue.'
+      reason: 'matters little to a shop whose orders come by telephone, and equal sales are already agreed.'
+    - text: "The florist paid far more for the building than twenty years' rent on Mill Street."
+      reason: 'concerns money already spent, which is the same whether the florist moves or stays.'
+    - text: 'Heating the Mill Street space would cost $500 a month less than heating the shop.'
+      reason: 'offsets only a quarter of the rent, so the florist would still be worse off.'
+    - text: 'Spaces like the one on Mill Street usually rent for $3,000 a month.'
+      reason: 'makes the space a bargain among rentals, but it still costs $2,000 more than paying no rent.'
   solution: 'The florist counts only money paid out and so regards the building as free. But using a property has a cost: the income that it could earn from someone else. If moving frees the building to be leased for more than $2,000 a month, the accountant is right.'
 
 - id: cobalt-glaze-prices
@@ -128,14 +128,14 @@
     text: Wexley has a contract that fixes the price it pays for the mineral for three more years.
     reason: shields Wexley from the increase for longer than the increase is expected to last.
   distractors:
-    - text: Wexley's customers would be willing to pay somewhat more for the blue dishes than they do now.
-      reason: concerns the price that Wexley can charge, not what the dishes cost to make.
-    - text: Wexley's competitors use the same mineral to color their own blue dishes.
-      reason: shows that others face the same problem, not that Wexley will escape it.
-    - text: Wexley sells more white dishes each year than it sells blue ones.
-      reason: limits the importance of the blue dishes without changing their cost.
-    - text: The new mines may take somewhat longer than a year to open.
-      reason: would prolong the high price and so supports the prediction.
+    - text: 'Wexley has contracts that fix the prices at which it sells its blue dishes for three more years.'
+      reason: 'fixes what Wexley receives, while the conclusion concerns what it pays.'
+    - text: 'The mineral accounts for only a twentieth of what it costs Wexley to make a blue dish.'
+      reason: 'means that the rise in cost would be modest, but it would still be a rise.'
+    - text: 'Wexley buys the mineral each month from a local dealer and does not import it directly.'
+      reason: "offers no protection, since the dealer's supply comes from the same country."
+    - text: "Wexley's customers would buy just as many blue dishes at a much higher price."
+      reason: 'shows that Wexley could pass on a higher cost, not that it would avoid one.'
   solution: The newsletter moves from a rise in the market price of an ingredient to a rise in one company's costs. That follows only if the company will be buying at the market price during that period. A fixed-price contract or a large stockpile would break the link.
 
 - id: wind-farm-tourism-reply
@@ -145,19 +145,19 @@
 
     Devlin: But it would damage our tourist trade. In a survey, 15 percent of the visitors to our beaches said that they would not come back if turbines were visible from the shore. Our hotels would therefore have many more empty rooms each summer if the wind farm were built.
 
-    Which of the following, if true, would give Mara the strongest response to Devlin's objection?
+    Which of the following, if true, would give Mara the strongest grounds for rejecting Devlin's prediction about empty rooms?
   key:
     text: The hotels turn away one summer guest for every two they accept.
     reason: shows that any visitors who stayed away would be replaced, leaving no more rooms empty.
   distractors:
-    - text: The wind farm would supply enough power for every home in the county.
-      reason: repeats Mara's own point without addressing the effect on hotels.
-    - text: The visitors surveyed were shown accurate pictures of how the turbines would look.
-      reason: makes the survey more credible and so helps Devlin.
-    - text: Workers building the wind farm would stay in the hotels during one winter.
-      reason: offers a brief gain in another season, not an answer about summer vacancies.
-    - text: A large majority of the visitors surveyed said that they would still come back.
-      reason: merely restates the survey; losing the other 15 percent is Devlin's concern.
+    - text: "The wind farm's builders would fill the hotels for two winters."
+      reason: "concerns two winters, while Devlin's prediction concerns every summer."
+    - text: 'Those who said that they would stay away are mostly overnight guests.'
+      reason: 'means that the loss would fall squarely on the hotels, which helps Devlin.'
+    - text: 'Cheaper power would save the hotels more than they would lose.'
+      reason: 'suggests that hotels could afford empty rooms but concedes that the rooms would be empty.'
+    - text: "The survey's pictures made the turbines look smaller than they would be."
+      reason: 'suggests that even more visitors might stay away, which helps Devlin.'
   solution: Devlin assumes that each visitor lost means a room left empty. That is true only if there is nobody waiting to take the room. If demand already exceeds the hotels' capacity by half, a 15 percent drop would still leave them full.
 
 - id: allergy-diagnosis-rise
@@ -170,14 +170,14 @@
     text: Westria's schools began testing every pupil for food allergies ten years ago; before that, only severe cases were recorded.
     reason: means that the records could triple simply because mild cases that always existed are now found.
   distractors:
-    - text: Children in Westria who eat a great deal of processed food are no more likely to have allergies than those who eat little.
-      reason: attacks the link with diet, which the columnist expressly sets aside.
-    - text: Many of the children who are recorded as having a food allergy will outgrow it before they reach adulthood.
-      reason: concerns how long allergies last and applies to both periods.
-    - text: Food allergies are recorded less often in Westria than in most of the neighboring countries.
-      reason: compares countries, while the claim concerns change within one.
-    - text: The foods that most often cause allergies in Westria are the same as they were fifteen years ago.
-      reason: shows that the kinds of allergy are unchanged, not that their frequency is.
+    - text: 'Children in Westria who eat a great deal of processed food are no more likely to have allergies than those who eat little.'
+      reason: 'attacks a claim about diet, which the columnist expressly sets aside.'
+    - text: "Westria now records an allergy only after a laboratory test; fifteen years ago, a parent's report was enough."
+      reason: 'makes recording stricter, so that the real increase may be greater still.'
+    - text: 'Recorded food allergies have also tripled in neighboring countries where diets have not changed at all.'
+      reason: 'bears on the cause of the increase but does not suggest that there has been none.'
+    - text: 'The share of Westrian children who see a doctor each year has fallen steadily over the past fifteen years.'
+      reason: 'should mean that fewer allergies are detected, which makes the rise more convincing.'
   solution: 'Identify the conclusion precisely: it is that allergies have increased, not that processed food is to blame. The evidence is a rise in recorded cases. Records can grow because more cases exist or because a greater share of cases is detected, and universal testing points to the latter.'
 
 - id: flight-school-pass-rate
@@ -190,14 +190,14 @@
     text: Only Thorne makes passing a practice examination a condition of graduating.
     reason: shows that Thorne filters out likely failures at the exit, so its rate may owe nothing to teaching.
   distractors:
-    - text: Thorne's instructors have fewer years of flying experience than instructors elsewhere.
-      reason: describes the instructors but offers no other explanation for the pass rate.
-    - text: Thorne produces fewer graduates who pass the examination than several larger schools do.
-      reason: compares numbers, while the evidence is a rate.
-    - text: Most of those who fail the national examination pass it when they take it a second time.
-      reason: applies to all schools and leaves the gap between them unexplained.
-    - text: Thorne's students spend more hours with their instructors.
-      reason: suggests a way in which the instruction is better, supporting the conclusion.
+    - text: 'Only Thorne requires even its weakest graduates to take the national examination.'
+      reason: "should lower Thorne's rate relative to the others, which makes its record more impressive."
+    - text: 'Several larger schools each produce more licensed pilots than Thorne does.'
+      reason: 'compares numbers of pilots, while the argument rests on rates of passing.'
+    - text: 'Fewer students drop out of Thorne before graduating than drop out of other schools.'
+      reason: 'suggests that Thorne is not shedding its weak students, which strengthens the argument.'
+    - text: "Thorne's instructors have fewer years of flying experience than instructors elsewhere."
+      reason: "concerns the instructors' background, which need not reflect how well they teach."
   solution: "The argument carefully rules out selection at entry: Thorne's students start out no abler. But the statistic is about graduates, and selection can also happen on the way out. A school that graduates only those who have already passed a similar test will have a high pass rate however it teaches."
 
 - id: anonymous-expense-survey
@@ -210,14 +210,14 @@
     text: The representatives knew that inflating a claim is grounds for dismissal.
     reason: gives anyone who had cheated a strong reason to deny it.
   distractors:
-    - text: The three who admitted to inflating claims had done so by small amounts.
-      reason: concerns the size of the known exaggerations, not the number of hidden ones.
-    - text: Bexford's representatives travel more often than those of most other companies.
-      reason: shows that there are many claims, but not that any of them are inflated.
-    - text: Some representatives forget to claim small expenses that they are entitled to claim.
-      reason: describes errors in the opposite direction from exaggeration.
-    - text: The supervisors all asked the question in the same words.
-      reason: shows that the survey was uniform, which is no reason to doubt it.
+    - text: 'The three who admitted it had inflated their claims by thousands of dollars.'
+      reason: 'concerns the size of the exaggerations, while the conclusion concerns how common they are.'
+    - text: 'An audit of receipts turned up false claims from the same three people only.'
+      reason: 'confirms the survey by an independent method, which supports the controller.'
+    - text: "Exaggerated claims are common among Bexford's senior executives."
+      reason: 'concerns a different group from the one in the conclusion.'
+    - text: 'One of the three had misunderstood the question and was innocent.'
+      reason: 'makes exaggeration look rarer still, which helps the conclusion.'
   solution: The controller takes what the representatives said as a measure of what they did. People questioned face to face about their own misconduct may not answer truthfully, especially when a confession would be punished. In that case few admissions would be expected even if cheating were widespread.
 
 - id: hedgerow-pollination-yield
@@ -230,12 +230,12 @@
     text: Growers without hedges already remove many young apples because the trees set more than they can ripen.
     reason: shows that pollination is not what limits the harvest, so more bees would add no fruit.
   distractors:
-    - text: Newly planted hedges take three or four years to grow large enough to attract significant numbers of bees.
-      reason: delays the benefit without denying that there would be one.
-    - text: Some apple blossoms in the valley are pollinated by flies and beetles rather than by bees.
-      reason: is consistent with bees' being the most important pollinators.
-    - text: The hedges also shelter birds that feed on the caterpillars that damage apples.
-      reason: gives another way in which hedges could increase the harvest.
-    - text: Apples from the valley sell for lower prices in years when the harvest is unusually large.
-      reason: concerns growers' income, while the conclusion is about the number of apples.
+    - text: 'Growers without hedges who rent hives at blossom time harvest many more apples than those who do not.'
+      reason: 'shows that more bees do mean more apples, which supports the adviser.'
+    - text: 'Apple prices in the valley fall so far after a large harvest that growers earn less than after a small one.'
+      reason: 'concerns income, while the conclusion concerns the number of apples.'
+    - text: 'The orchards that have hedges lie on sunnier slopes, where bees might be expected to be more active.'
+      reason: 'suggests another reason for the bees, but experiments have confirmed that the hedges attract them.'
+    - text: 'Hedges shelter birds that feed heavily in the orchards, mostly on caterpillars that attack young fruit.'
+      reason: 'describes a further way in which hedges would increase the harvest.'
   solution: Pollination is necessary for fruit, but more of a necessary thing helps only when it is in short supply. The adviser never shows that orchards without hedges get too few bees. If their trees already set surplus fruit, the limit lies elsewhere and doubling the bees changes nothing.

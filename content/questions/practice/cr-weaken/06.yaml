@@ -5,17 +5,17 @@
 
     Which of the following, if true, most seriously weakens the argument?
   key:
-    text: As Rell's pupil in the 1860s, Voigt made copies of his unpublished sketches.
+    text: "As Rell's pupil in the 1860s, Voigt copied out his unpublished sketches."
     reason: opens a route by which the melody could have passed from Rell to Voigt before either work appeared.
   distractors:
-    - text: Rell publicly criticized other composers for borrowing melodies without acknowledgment.
-      reason: shows what he professed, which is weak evidence of what he did.
-    - text: The melody is played at a slower tempo in the symphony than it is in the sonata.
-      reason: notes a small difference, though the two are agreed to be too alike for coincidence.
-    - text: Voigt's sonata sold few copies and was seldom performed in public during Rell's lifetime.
-      reason: would matter if Rell's access were in doubt, but he owned a copy.
-    - text: Rell's symphony is far better known today than Voigt's sonata is.
-      reason: concerns later fame, not who had the melody first.
+    - text: "Rell's sketches for the symphony, begun in 1872, at first had a different melody."
+      reason: 'suggests that Rell adopted the melody after the sonata appeared, which supports the argument.'
+    - text: "Voigt attended the symphony's first performance and never complained of it."
+      reason: 'shows that she did not object, which is compatible with his having borrowed the melody.'
+    - text: 'Voigt wrote the sonata in 1860 but showed it to no one until it was published.'
+      reason: "makes Voigt's priority more secure and so strengthens the argument."
+    - text: "As Rell's pupil in the 1880s, Voigt often borrowed themes from his earlier works."
+      reason: 'describes borrowing that took place long after both works had appeared.'
   solution: Coincidence and a common public source are ruled out, so one composer borrowed from the other. The argument settles the direction by the dates on which the works became public. But a melody can be written long before it is performed, and someone with private access could have published it first.
 
 - id: paint-price-stockpiling
@@ -28,54 +28,54 @@
     text: Much of the paint that contractors bought in March and April is being stored for later jobs.
     reason: shows that they bought early to beat the increase, so later sales are likely to fall.
   distractors:
-    - text: Halcyon's main competitors are expected to raise their own prices before the end of the year.
-      reason: would help Halcyon keep its customers and so does not weaken the forecast.
-    - text: Homeowners buy a smaller share of Halcyon's paint than building contractors do.
-      reason: confirms that contractors are the customers who matter most.
-    - text: The factory could increase its output by a third without buying any new equipment.
-      reason: shows that expansion is feasible, not that it is unwise.
-    - text: Halcyon raised its prices because the cost of its raw materials had gone up.
-      reason: explains the price increase but not the surge in purchases.
+    - text: 'Contractors always buy more paint in March and April than they do in the winter months.'
+      reason: 'cannot explain the rise, since the comparison is with the same months of earlier years.'
+    - text: 'Contractors had less Halcyon paint on hand at the end of April than they had at the start of March.'
+      reason: 'shows that the paint was used and not stored, which supports the director.'
+    - text: "Contractors' total use of paint is flat, but many have switched to Halcyon from other brands."
+      reason: 'explains why their use of Halcyon paint is growing instead of denying that it is.'
+    - text: 'Homeowners bought no more Halcyon paint in March and April than they usually do.'
+      reason: 'concerns homeowners, while the argument concerns contractors.'
   solution: The surge came in exactly the window between the announcement of a price increase and its taking effect. Purchases are not the same as use. If contractors were stocking up at the old price, the extra sales were borrowed from later months rather than being a sign of growth.
 
 - id: background-music-average
   difficulty: 1.7
   stem: |
-    A publisher tested whether background music affects the accuracy of its proofreaders. Each of sixty proofreaders worked for a month with music and for a month in silence, in random order, on texts of equal difficulty. The total number of errors that the group missed was almost exactly the same under the two conditions. The publisher concludes that it makes no difference to any proofreader's accuracy whether music is played.
+    A publisher tested whether background music affects the accuracy of its proofreaders. Each of sixty proofreaders worked for a month with music and for a month in silence, in random order, on texts of equal difficulty. The proportion of errors that the group missed was almost exactly the same under the two conditions. The publisher concludes that it makes no difference to any proofreader's accuracy whether music is played.
 
     Which of the following, if true, most seriously weakens the publisher's conclusion?
   key:
     text: The proofreaders who did better with music did so again in each of several repetitions of the test.
     reason: indicates real individual effects, which were offset in the total by others who did worse.
   distractors:
-    - text: Most of the proofreaders said afterward that they had found the month with music more enjoyable than the other.
-      reason: concerns enjoyment, which need not affect accuracy.
-    - text: Few of the proofreaders missed exactly the same number of errors in the two months.
-      reason: is what chance variation alone would produce, even if music had no effect.
-    - text: Some of the proofreaders missed far more errors than others did under both conditions.
-      reason: shows that people differ in skill, not that music affects any of them.
-    - text: The proofreaders completed slightly fewer pages in the month with music.
-      reason: concerns speed, while the conclusion is limited to accuracy.
-  solution: No change in the total could mean that nobody is affected, or that some are helped and others hindered. The conclusion is about every individual, so it needs the first reading. Differences in a single test might be chance; differences that recur in the same people are real effects.
+    - text: 'Few of the proofreaders missed exactly the same number of errors in one month as in the other.'
+      reason: 'is what chance alone would produce, even if music affected no one.'
+    - text: 'The proofreaders who missed the most errors with music also missed the most errors in silence.'
+      reason: 'shows that proofreaders differ in skill, not that music affects any of them.'
+    - text: 'Nearly all of the proofreaders were more accurate in their second month, whichever condition came second.'
+      reason: 'describes an effect of practice, which the random order spreads evenly over both conditions.'
+    - text: 'The proofreaders completed fewer pages with music in each of several repetitions of the test.'
+      reason: 'shows an effect on speed, while the conclusion concerns accuracy.'
+  solution: No change for the group could mean that nobody is affected, or that some are helped and others hindered. The conclusion is about every individual, so it needs the first reading. Differences in a single test might be chance; differences that recur in the same people are real effects.
 
 - id: daycare-waiting-lists
   difficulty: 0.6
   stem: |
-    Each of the twenty child care centers in Brandon Falls is full and keeps a waiting list, and the lists, which are kept up to date, contain an average of fifty names each. A city council member concludes that about a thousand children in Brandon Falls are waiting for child care and that the city needs to create roughly that many new places in order to meet the demand.
+    Each of the twenty child care centers in Brandon Falls is full and keeps a waiting list, and the lists, which are kept up to date, contain an average of fifty names each. A city council member concludes that at least a thousand children in Brandon Falls are waiting for child care and that the city needs to create at least that many new places in order to meet the demand.
 
     Which of the following, if true, most seriously weakens the council member's argument?
   key:
-    text: Most parents seeking care apply to five or more centers.
+    text: 'Most parents apply to five or more centers.'
     reason: means that each child is counted several times, so the true number may be two hundred or fewer.
   distractors:
-    - text: Some centers have far more than fifty names on their lists.
-      reason: is already reflected in the average and does not change the total.
-    - text: The centers have had difficulty in hiring enough qualified staff.
-      reason: suggests that new places will be hard to create, not that they are unneeded.
-    - text: Most of the children on the lists are less than two years old.
-      reason: describes the children without reducing their number.
-    - text: The waiting lists are about as long now as they were three years ago.
-      reason: shows that the situation is stable, not that it has been mismeasured.
+    - text: 'Many parents see the long lists and do not bother to apply.'
+      reason: 'suggests that the need is even greater than the lists show.'
+    - text: 'The centers remove a name once the child finds a place.'
+      reason: 'shows that the lists are current, as the passage has already said.'
+    - text: 'A few centers account for most of the names on the lists.'
+      reason: 'changes how the names are distributed but not their total, which is all that the estimate uses.'
+    - text: 'Parents of twins usually enter only one name on a list.'
+      reason: 'means that the lists undercount the children who are waiting.'
   solution: Twenty lists of fifty names make a thousand entries. The council member takes that to mean a thousand children, which is true only if no child appears on more than one list. Parents facing long waits have every reason to sign up in several places.
 
 - id: bus-fare-predatory
@@ -88,14 +88,14 @@
     text: Crown's buses, which cost about the same to run whether full or empty, have carried twice as many riders since the fare was cut.
     reason: halves the cost per passenger to about $12, so that the $18 fare is profitable.
   distractors:
-    - text: Crown earns enough on its other routes to be able to withstand losses on the route between Alden and Brey for several years.
-      reason: shows that Crown could afford the alleged tactic and so supports the owner.
-    - text: Swift's own fare on the route is $20, and its cost per passenger is somewhat lower than that amount.
-      reason: describes Swift's position and does not show that Crown is covering its costs.
-    - text: Travelers between Alden and Brey have saved a great deal of money since Crown reduced its fare.
-      reason: notes a benefit to riders that would exist whatever Crown's motive.
-    - text: Crown has not reduced its fares on any of the routes on which it faces no competition.
-      reason: suggests that the cut is aimed at Swift, as the owner claims.
+    - text: "Crown's buses, which were already running full before the fare was cut, have since had to turn many would-be riders away."
+      reason: 'means that Crown cannot spread its costs over more riders, so $18 is still below cost.'
+    - text: "Swift, whose drivers are paid less than Crown's, makes a profit on the route while charging a fare of only $17."
+      reason: 'shows that Swift may survive, not that Crown is covering its costs or means no harm.'
+    - text: 'The $24 figure leaves out the wages of the additional staff whom Crown has hired on the route since Swift arrived.'
+      reason: "makes Crown's loss on each passenger larger, which strengthens the argument."
+    - text: 'Crown has cut its fares as deeply on two other routes in the past, and raised them again once a rival had withdrawn.'
+      reason: 'suggests a habit of driving out competitors, which supports the owner.'
   solution: The charge rests on the claim that $18 is below cost, and that rests on a cost per passenger measured before the cut. When most costs are fixed, cost per passenger depends on how many passengers there are. If the lower fare filled the buses, Crown may not be losing money at all.
 
 - id: tooth-enamel-migrants
@@ -105,38 +105,38 @@
 
     Which of the following, if true, most seriously undermines the researchers' conclusion?
   key:
-    text: Many households in Myrrhos lived chiefly on grain shipped from the delta.
+    text: 'Many families in Myrrhos lived chiefly on grain shipped from the delta.'
     reason: explains how people raised in the port could have the delta's minerals in their teeth.
   distractors:
-    - text: Many natives of Myrrhos spent years of their adult lives trading in the delta.
-      reason: cannot explain the enamel, which is fixed in childhood.
-    - text: The soil of the delta is unlike that of any other region known to the people of Myrrhos.
-      reason: makes the match with the delta more secure and so helps the researchers.
-    - text: Few of the people buried in the delta have enamel matching the soil around Myrrhos.
-      reason: shows little movement in the other direction, which the conclusion does not require.
-    - text: The cemetery was in use for more than three hundred years.
-      reason: spreads the burials over time without explaining the foreign minerals.
+    - text: 'Many natives of Myrrhos spent years of their adult lives trading in the delta.'
+      reason: 'cannot affect enamel, which is fixed in childhood.'
+    - text: 'Myrrhos shipped much of the grain grown around it to towns in the delta.'
+      reason: 'has the food going the wrong way; it would affect teeth in the delta, not in Myrrhos.'
+    - text: 'Foreigners who died in Myrrhos were often shipped home to be buried there.'
+      reason: 'means that the cemetery undercounts immigrants, which helps the conclusion.'
+    - text: 'People in Myrrhos ate from glazed dishes that imitated the style of the delta.'
+      reason: 'concerns the look of the dishes, while enamel reflects where the food was grown.'
   solution: "Read the first sentence closely: enamel records where a child's food was grown, not where the child lived. The researchers assume that the two are the same. In a port, that is doubtful, since the food may have crossed the sea while the people stayed home."
 
-- id: herbal-remedy-trial
+- id: mystery-shopper-visits
   difficulty: 1.4
   stem: |
-    In a trial of an herbal remedy for chronic fatigue, volunteers were randomly assigned to take either the remedy or an inactive pill of identical appearance, and neither they nor the researchers were told who had received which. After two months, those taking the remedy rated their energy considerably higher than the others did. Since both groups had the same reason to expect improvement, the difference must be due to a direct effect of the herb on fatigue.
+    To learn how its tellers treat ordinary customers, Corvane Bank hired inspectors to pose as customers at each of its branches. The visits took place on randomly chosen days, the inspectors were strangers to the tellers, and no branch was told when to expect one. The inspectors, who all followed the same script, rated the tellers as courteous in 98 percent of visits. The bank concludes that its tellers are almost always courteous to ordinary customers.
 
     Which of the following, if true, most seriously weakens the argument?
   key:
-    text: The herb causes a harmless tingling of the tongue, as all of the volunteers had been warned.
-    reason: let the volunteers work out which pill they had, so the groups' expectations were not the same.
+    text: 'The script, unchanged for years, asks about a kind of account that real customers hardly ever mention.'
+    reason: 'lets tellers recognize an inspector, so the visits need not show how ordinary customers are treated.'
   distractors:
-    - text: The volunteers who took the inactive pill also rated their energy higher than they had before the trial.
-      reason: shows that expectation has some effect but does not explain the gap between the groups.
-    - text: A few of the volunteers who took the remedy reported no improvement in their energy.
-      reason: is compatible with a real effect on the group as a whole.
-    - text: The volunteers had suffered from fatigue for widely differing lengths of time.
-      reason: describes variation that random assignment should have spread evenly.
-    - text: Several of the volunteers in each group occasionally forgot to take their pills.
-      reason: affects both groups and would tend to shrink a real difference.
-  solution: The argument depends on the claim that both groups had equal expectations, which holds only if nobody could tell the pills apart. Not being told is different from not knowing. A recognizable side effect reveals who has the real remedy, and self-rated energy is easily swayed by that knowledge.
+    - text: 'The script requires the inspector to be more impatient and demanding than real customers usually are.'
+      reason: 'makes the test harder than everyday work, so that the result is more impressive.'
+    - text: 'The inspectors receive an additional payment for each instance of discourtesy that they are able to report.'
+      reason: 'would incline them to find fault, which makes the high rating more convincing.'
+    - text: 'Tellers know that any customer might be an inspector and say that this is why they are polite to everyone.'
+      reason: 'explains why tellers are courteous to ordinary customers and so agrees with the conclusion.'
+    - text: 'Tellers who were rated as courteous gave the inspectors wrong information in a third of the visits.'
+      reason: 'concerns accuracy, while the conclusion concerns only courtesy.'
+  solution: The argument depends on tellers' treating inspectors just as they treat everyone else, which holds only if they cannot tell the two apart. Not being told of a visit is different from not knowing of it. A question that only inspectors ask announces the inspection as surely as a warning would.
 
 - id: popcorn-counter-staff
   difficulty: -1.3
@@ -148,54 +148,54 @@
     text: four are scheduled only when large crowds are expected
     reason: shows that the size of the audience explains both the staffing and the sales.
   distractors:
-    - text: popcorn earns the theater more profit than any other snack does
-      reason: explains why he wants to sell more, not why his reasoning is doubtful.
-    - text: some customers decide not to buy snacks when the line is long
-      reason: suggests that extra staff really would raise sales.
-    - text: the employees at the counter also sell candy and soft drinks
-      reason: adds other products without explaining the pattern in popcorn.
-    - text: several of the employees would prefer not to work additional evenings
-      reason: is an obstacle to his schedule rather than a reason to doubt the cause.
+    - text: 'customers often give up when the line for popcorn is long'
+      reason: 'suggests that more staff really would sell more, which supports the manager.'
+    - text: 'the evenings with four employees are now chosen by lot'
+      reason: 'rules out other differences between the evenings, which strengthens his conclusion.'
+    - text: 'two more employees cost more than the extra popcorn earns'
+      reason: 'questions whether the plan would pay, not whether more staff cause more sales.'
+    - text: 'audiences are no larger when four employees are working'
+      reason: 'removes the obvious rival explanation, and so supports the manager.'
   solution: More staff and more popcorn go together, and the manager assumes that the staff produce the sales. The blank needs another explanation of the link. If extra people are assigned on the nights that will be busy anyway, sales would be high on those nights regardless.
 
 - id: fishing-fleet-added-boat
   difficulty: 1.9
   stem: |
-    A cooperative owns all ten of the boats that fish for crab in Lorne Inlet. Each boat lands about $200,000 worth of crab a year and costs $150,000 a year to own and operate. The price of crab is set in a world market and would be unaffected by anything that the cooperative does. The cooperative's manager concludes that adding an eleventh boat, identical to the others, would raise the cooperative's annual profit by about $50,000.
+    A cooperative owns all ten of the boats that fish for crab in Lorne Inlet. Each boat lands about $200,000 worth of crab a year and costs $150,000 a year to own and operate. The price of crab is set in a world market and would be unaffected by anything that the cooperative does. The cooperative's manager concludes that adding an eleventh boat, identical to the others, would raise the cooperative's annual profit by $50,000 or more.
 
     Which of the following, if true, most seriously weakens the manager's argument?
   key:
     text: The ten boats already take nearly all of the crabs in the inlet that reach legal size each year.
     reason: means that the new boat's catch would come out of the others', adding cost but hardly any revenue.
   distractors:
-    - text: The world price of crab has risen in some recent years and fallen in others by as much as a tenth.
-      reason: adds uncertainty in both directions without showing that the estimate is too high.
-    - text: Boats that fish for crab in a neighboring inlet land considerably more than $200,000 worth a year.
-      reason: describes another fishery and has no effect on this calculation.
-    - text: The eleventh boat would be able to catch just as much crab as each of the other boats.
-      reason: sounds supportive, and in itself gives no reason to think that any boat's catch would fall.
-    - text: The profit would have to be divided among a large number of members.
-      reason: concerns how profit is shared, not how much there is.
+    - text: 'The ten boats leave untouched several parts of the inlet that are as rich in crab as those they fish.'
+      reason: 'suggests that there is plenty for another boat to catch, which supports the manager.'
+    - text: "The $150,000 includes each boat's share of the rent on a dock that has room for an eleventh at no charge."
+      reason: 'means that the new boat would add less than $150,000 in costs and so more profit.'
+    - text: 'An eleventh boat would increase by a tenth the amount of crab that the cooperative has to sell.'
+      reason: 'might suggest a lower price, but the passage says that the price would be unaffected.'
+    - text: "The eleventh boat's crew would join the cooperative, so each member's share would not rise."
+      reason: 'concerns profit per member, while the conclusion concerns total profit.'
   solution: The manager assumes that one more boat will add as much as the average boat now lands. That is so only if there are more crabs to be caught. If the total catch is already at its limit, eleven boats will share the same $2 million, and profit will fall by $150,000.
 
 - id: convention-center-except
   difficulty: 0
   stem: |
-    Mayor: Our city should pay to build a convention center. The city of Harwick built one six years ago, and spending by visitors to Harwick has since risen by a third. Our city is about the same size as Harwick, so we can expect that a convention center would bring a similar increase in spending by visitors here.
+    Mayor: Our city should pay to build a convention center. The nearby city of Harwick built one six years ago, and spending by visitors to Harwick has since risen by a third. Our city is about the same size as Harwick, so we can expect that a convention center would bring a similar increase in spending by visitors here.
 
     Each of the following, if true, weakens the mayor's argument EXCEPT:
   key:
-    text: Most of Harwick's additional visitors came to attend conventions.
-    reason: does not weaken; it confirms that the center was what increased Harwick's visitor spending.
+    text: "Harwick's hotels are full only in the weeks when conventions are held."
+    reason: 'does not weaken; it suggests that conventions really are what bring visitors to Harwick.'
   distractors:
-    - text: A popular amusement park opened just outside Harwick five years ago.
-      reason: weakens by offering another cause for Harwick's increase.
-    - text: Harwick has a major airport, whereas the mayor's city is hours from one.
-      reason: weakens by showing a difference that matters to convention planners.
-    - text: Visitor spending has also risen by a third in similar cities that built no center.
-      reason: weakens by suggesting that Harwick's increase would have happened anyway.
-    - text: The region now has more centers than conventions to fill them.
-      reason: weakens by showing that conditions have changed since Harwick built.
+    - text: 'A large amusement park opened just outside Harwick five years ago.'
+      reason: "weakens the argument by offering another cause of Harwick's gain."
+    - text: 'Harwick is the only city of its size in the region that has its own airport.'
+      reason: "weakens the comparison, since the mayor's city, in the same region, must be harder to reach."
+    - text: "Prices in Harwick's hotels and shops have risen by a third with inflation."
+      reason: 'weakens the argument, since the rise in spending may reflect no additional business at all.'
+    - text: "The region's conventions have all signed long contracts with existing centers."
+      reason: 'weakens the argument by suggesting that a new center would have little business to win.'
   solution: "The mayor makes two moves: the center caused Harwick's gain, and what worked there will work here. Two choices attack the first move and two attack the second. The remaining choice supports the causal claim, and a statement that strengthens an argument is a correct answer to an EXCEPT question of this kind."
 
 - id: antique-chairs
@@ -208,14 +208,14 @@
     text: Most chairs of that period broke within a few years and were used as firewood.
     reason: shows that the surviving chairs are the exceptional few and not typical ones.
   distractors:
-    - text: Chairs of that period took much longer to make than chairs made in factories today.
-      reason: suggests greater care in the past, which fits the conclusion.
-    - text: Antique chairs sell for considerably higher prices than most newly made chairs do.
-      reason: may reflect rarity or quality and does nothing to undercut the comparison.
-    - text: Many people find modern chairs more comfortable than antique ones.
-      reason: concerns comfort, while the argument is about sturdy construction.
-    - text: Some furniture makers today still use traditional methods.
-      reason: says nothing about the typical chair of either period.
+    - text: 'A chair of that period cost a worker as much as twenty chairs cost today.'
+      reason: 'may explain why old chairs were better made but does not deny that they were.'
+    - text: 'The old chairs in museums were in daily use for a century before being collected.'
+      reason: 'shows that they lasted despite hard use, which supports the homeowner.'
+    - text: 'The best chairs made today are sturdier than any that were made in that period.'
+      reason: 'compares the best chairs, while the conclusion compares typical ones.'
+    - text: 'The finest chairs of that period were exported, and only ordinary ones stayed here.'
+      reason: 'suggests that the chairs seen locally are not the pick of their time, which helps the argument.'
   solution: The homeowner compares all of today's chairs with only those old chairs that have lasted two centuries. Badly made old chairs are not in museums, because they fell apart long ago. If most were of that kind, the survivors give a false picture of the typical chair.
 
 - id: alarm-cancellations
@@ -228,12 +228,12 @@
     text: Cancellations at other alarm services doubled last year as cheap do-it-yourself systems appeared.
     reason: suggests that the rate would have risen without the program, so holding it steady was a real effect.
   distractors:
-    - text: Customers who received the maintenance visits generally rated the technicians as courteous and skillful.
-      reason: shows that the visits were pleasant, not that they kept anyone from canceling.
-    - text: The program cost somewhat less in its first year than the company had expected it to cost.
-      reason: concerns expense and does not show any effect on cancellations.
-    - text: The company signed up more new customers last year than it had the year before.
-      reason: concerns winning customers, while the program was meant to keep them.
-    - text: Most of the customers who canceled last year did so because they were moving away.
-      reason: suggests that cancellations are beyond the program's reach, which supports dropping it.
+    - text: 'Cancellations at alarm services that offer no maintenance visits fell by half over the same year.'
+      reason: 'suggests that the company did worse than its rivals, which supports the board member.'
+    - text: 'Customers who accepted the visits canceled at the same rate as similar customers who were never offered them.'
+      reason: 'is direct evidence that the visits made no difference, which strengthens the argument.'
+    - text: 'The company cut its monthly fee at the time that it introduced the maintenance visits.'
+      reason: 'should have lowered cancellations, so that an unchanged rate looks worse for the program.'
+    - text: 'The company had more customers last year, so the number who stayed was larger than before.'
+      reason: 'reflects the size of the company and not any success in keeping customers.'
   solution: The board member assumes that without the program the rate would have stayed at 10 percent. The right comparison is not with the previous year but with what would otherwise have happened this year. If some new force was pushing cancellations up, an unchanged rate is evidence of success.

@@ -8,14 +8,14 @@
     text: In most years, the store sells about 40 percent more paint in the spring than in the winter.
     reason: shows that the same increase would have been expected without the video.
   distractors:
-    - text: The screen cost more to install than the owner had originally planned to spend.
-      reason: concerns cost, not whether the video sold paint.
-    - text: Some of the store's employees find the sound of the video distracting.
-      reason: reports a drawback that has no bearing on why sales rose.
-    - text: The colors featured in the video were the ones whose sales rose most.
-      reason: suggests that the video did influence buyers.
-    - text: Paint accounts for less than a tenth of the store's total annual revenue.
-      reason: measures the importance of paint without explaining the increase.
+    - text: "Paint sales at the town's other hardware stores were flat over the same six months."
+      reason: 'suggests that there was no general rise in demand, which supports the owner.'
+    - text: 'The store raised its paint prices slightly in the week that the screen was installed.'
+      reason: 'should have reduced sales, so it cannot explain the increase.'
+    - text: 'Customers spend far less time waiting in other departments than at the paint counter.'
+      reason: 'bears on the plan for more screens, not on whether this video sold paint.'
+    - text: 'The profit on the additional paint was less than the cost of the screen and the video.'
+      reason: 'questions whether the video paid for itself, not whether it persuaded anyone.'
   solution: The owner compares spring with winter and credits the video for the difference. If the seasons always differ by that much, nothing is left for the video to explain. Whenever evidence compares a period before a change with a period after it, ask what else distinguishes the two periods.
 - id: black-uniforms
   difficulty: -0.6
@@ -24,37 +24,37 @@
 
     Which of the following, if true, most weakens the sportswriter's argument?
   key:
-    text: Observers who watched recordings altered to disguise the uniform colors identified about 25 percent more fouls by the teams that wear black.
+    text: 'Observers who watched recordings altered to disguise the colors of the uniforms identified about 25 percent more fouls by the teams that wear black.'
     reason: shows that those teams really do foul more, since the gap remains when color cannot matter.
   distractors:
-    - text: Several of the teams that wear black finished last season near the top of the league's standings.
-      reason: shows that the teams can win, which is possible even under biased refereeing.
-    - text: The league's referees are required to pass a written examination on the rules of the game before each season begins.
-      reason: shows knowledge of the rules, which does not prevent an unnoticed bias.
-    - text: Fewer than a quarter of the teams in the league wear uniforms that are black.
-      reason: concerns the number of teams, not the rate at which they are penalized.
-    - text: Players on the teams that wear black complain about the referees' decisions more often than other players do.
-      reason: is what one would expect if the bias were real.
+    - text: 'Teams that switched from black to another color in the middle of last season were penalized less afterward, though their play did not change.'
+      reason: 'shows penalties following the color and not the play, which supports the sportswriter.'
+    - text: "The league's referees, when interviewed, all sincerely denied that the color of a uniform has any influence on their decisions."
+      reason: 'shows only that any bias is unconscious, and the sportswriter does not say that it is deliberate.'
+    - text: 'The teams that wear black won just as many of their games last season as did the teams that wear other colors.'
+      reason: 'suggests that the penalties did little harm but does not show that they were deserved.'
+    - text: 'Black uniforms are harder to see in evening games, so that referees miss more of the fouls committed by players who wear them.'
+      reason: 'should lead to fewer penalties for teams in black, so it cannot explain why they get more.'
   solution: More penalties may mean harsher judging or rougher play. Evidence that the gap survives when nobody can see the colors points to the play. The conclusion is about the referees' judgment, so a fact showing that their calls were accurate strikes directly at it.
-- id: well-depth-abandonment
+- id: canal-and-railway
   difficulty: 0.5
-  stem: |-
-    The desert settlement of Tal Mirren was abandoned around A.D. 900. Excavators found that its only well is 18 meters deep, while geological evidence shows that by A.D. 900 the level of the groundwater there had fallen to 20 meters below the surface. Since no river or spring lies within several days' walk, the excavators conclude that the inhabitants left because the failure of the well deprived them of water.
+  stem: |
+    The Marlbrook Canal was built to carry coal from the mines at Denholm to the coast, and for sixty years coal provided nearly all of its income. In 1852 a railway opened along the same route, offering to carry coal faster and at a lower price. Three years later the canal company went bankrupt. A historian concludes that the company was ruined by losing its coal traffic to the railway.
 
-    Which of the following, if true, casts the most doubt on the excavators' conclusion?
+    Which of the following, if true, casts the most doubt on the historian's conclusion?
   key:
-    text: The lower half of the well was filled with household rubbish dating from around A.D. 700.
-    reason: shows that the settlement lived for two centuries without the well.
+    text: "The railway's accounts for its first five years show income from little but passengers and mail."
+    reason: 'shows that the railway did not get the coal, so the traffic must have been lost in some other way.'
   distractors:
-    - text: Wells more than 25 meters deep have been found at desert settlements founded several centuries later.
-      reason: shows what later people could dig, not what these inhabitants could.
-    - text: The groundwater at the site has since risen to within 15 meters of the surface.
-      reason: describes a recovery that came too late to matter.
-    - text: Few objects of value were left behind in the settlement's houses.
-      reason: suggests an orderly departure, which suits a gradual loss of water.
-    - text: A settlement beside a distant river was occupied until A.D. 1200.
-      reason: shows that a place with water lasted longer, which fits the conclusion.
-  solution: The argument assumes that the inhabitants still relied on the well in A.D. 900. If it had been a rubbish pit since 700, they had some other supply, such as stored rain, and the falling groundwater took nothing from them. A cause cannot explain an event if the supposed victims no longer depended on it.
+    - text: "The canal company cut its charges for coal by half within a month of the railway's opening."
+      reason: "suggests that the canal felt the railway's competition, which supports the historian."
+    - text: 'The mines at Denholm produced more coal in each year of the 1850s than in the year before.'
+      reason: 'rules out a failure of the mines, which strengthens the conclusion.'
+    - text: 'The railway company itself went bankrupt in 1870, after a second line was built to Denholm.'
+      reason: 'concerns a later event, which has no bearing on what ruined the canal.'
+    - text: 'Canals elsewhere in the country that faced no competition from railways prospered throughout the 1850s.'
+      reason: 'shows canals surviving where the supposed cause was absent, which helps the argument.'
+  solution: The historian has a sequence and a plausible motive for shippers to switch, but no evidence that they did. If the railway took the canal's coal, the coal should appear in the railway's accounts. Its absence points to another cause, such as the exhaustion of the mines.
 - id: headphone-returns
   difficulty: 1.3
   stem: |-
@@ -65,14 +65,14 @@
     text: Westbrook's output goes mainly to overseas customers, who must pay substantial postage to make a claim.
     reason: suggests that a smaller share of Westbrook's defective units is ever sent back.
   distractors:
-    - text: Eastfield produces more than twice as many units of the model each year as Westbrook does.
-      reason: would explain a greater number of returns, but not a greater percentage.
-    - text: The defects in units from Eastfield are generally less expensive to repair than the defects in units from Westbrook.
-      reason: concerns the seriousness of defects, while the conclusion concerns their frequency.
-    - text: Many customers who receive a defective unit throw it away rather than return it under the warranty.
-      reason: implies that both figures are too low, but gives no reason to think that the comparison is distorted.
-    - text: Eastfield's assembly equipment is considerably newer than the equipment that is used to make the model at Westbrook.
-      reason: does not show that Eastfield's output is better or account for its higher return rate.
+    - text: "Eastfield's output goes mainly to gift shops, whose customers seldom keep the receipt needed for a claim."
+      reason: "means that Eastfield's defects are the more underreported, which strengthens the argument."
+    - text: 'Eastfield makes more than twice as many units of the model each year as the Westbrook factory does.'
+      reason: "cannot explain the gap, since the figures are already percentages of each factory's output."
+    - text: 'About half of those who receive a defective unit, from either factory, throw it away instead of returning it.'
+      reason: 'describes underreporting that is equal for both factories and so leaves the comparison intact.'
+    - text: "The defects in Westbrook's units are generally much more serious than the defects in Eastfield's."
+      reason: 'concerns how bad the defects are, and serious ones are if anything more likely to be returned.'
   solution: Returns stand in for defects. The comparison fails only if the owners of one factory's defective units are less likely to return them. Underreporting in general is not enough; it has to be uneven.
 - id: naming-a-price-first
   difficulty: 2.1
@@ -84,12 +84,12 @@
     text: Buyers unwilling to pay well above appraised value usually break off talks if the owner names a price first, often leaving the owner to close the business at a loss.
     reason: shows that the tactic removes poor outcomes from the sample by turning them into even worse ones.
   distractors:
-    - text: Sellers who named a price first almost always ended up accepting an amount considerably lower than the one that they had named at the start of the negotiations.
-      reason: compares the final price with the opening one; those sellers still did better than the others.
-    - text: Buyers who made the first offer paid less, on average, relative to appraised value than did buyers who waited for the seller to name a price.
-      reason: restates the study's finding from the other side of the table.
-    - text: Appraisals of small businesses are imprecise, and two appraisers who examine the same business often arrive at values that differ from each other by more than 12 percent.
-      reason: adds random error, which averages out over thousands of sales and favors neither group.
-    - text: Some of the highest prices in the study, relative to appraised value, were obtained by sellers who had waited for the buyer's offer.
-      reason: cites exceptions that leave the average untouched.
+    - text: 'Sellers who named a price first almost always ended up accepting considerably less than they had asked, often after several weeks of further bargaining.'
+      reason: 'is compatible with their still obtaining 12 percent more than the other sellers.'
+    - text: 'Owners who wait for the buyer to make an offer are more likely than other owners to see the talks collapse and to end up with no sale at all.'
+      reason: 'adds a hidden cost to waiting, which strengthens the case for going first.'
+    - text: 'Appraisals of small businesses are imprecise, and two appraisers who examine the same business often arrive at values that differ, in either direction, by more than 12 percent.'
+      reason: 'describes random errors, which would cancel out over several thousand sales.'
+    - text: 'Sellers who named a price first were more often under pressure to sell quickly, a circumstance that ordinarily leads an owner to accept a lower price.'
+      reason: 'means that these sellers did better despite a handicap, which supports the advice.'
   solution: The study covers completed sales, but the advice is for anyone hoping to sell. If going first drives away all but the most generous buyers, the sales that remain will look excellent while the tactic leaves many owners worse off.

@@ -8,14 +8,14 @@
     text: Whether third-floor employees took fewer sick days than the other employees before the plants arrived
     reason: tests whether the difference is new. If it was there already, the plants did not produce it.
   distractors:
-    - text: Whether the plants on the third floor are of kinds that require frequent watering
-      reason: concerns upkeep, not any effect on health.
-    - text: Whether employees on the other floors have asked for plants of their own
-      reason: would show that plants are popular, not that they are healthful.
-    - text: Whether the firm allows more paid sick days than other accounting firms do
-      reason: compares firms, while the evidence compares floors under one policy.
-    - text: Whether the plants cost less than the firm saved through the reduction in sick days
-      reason: assumes that the plants worked and asks whether they were worth the money.
+    - text: "Whether the third floor has considerably fewer employees than each of the firm's other floors"
+      reason: 'cannot matter, since the sick days are already counted per person.'
+    - text: 'Whether employees throughout the firm take fewer sick days in summer than they do in winter'
+      reason: 'concerns a seasonal pattern that would affect all floors alike over the same six months.'
+    - text: 'Whether the plants do their work by cleaning the air rather than by putting people at ease'
+      reason: 'asks how the plants help, which takes for granted that they do.'
+    - text: 'Whether the time spent on caring for the plants exceeded the working time gained in sick days'
+      reason: 'bears on whether the plants were worthwhile, not on whether they improved health.'
   solution: The manager compares two groups only after the change. To credit the plants, we need to know that the groups did not already differ in the same way.
 
 - id: critic-funding
@@ -28,14 +28,14 @@
     text: treats a possible motive for making a claim as proof that the claim is false
     reason: 'names the error: Renn might profit from a new bridge and still be right about the old one.'
   distractors:
-    - text: relies on the opinion of an expert whose training lies in an unrelated field of study
-      reason: misdescribes the argument, which rejects an expert's opinion and relies on none.
-    - text: draws a conclusion about bridges in general from the condition of a single bridge
-      reason: fails because the conclusion concerns just the Mill Road bridge.
-    - text: assumes that replacing a bridge would cost more than maintaining it for five years
-      reason: brings in a cost comparison that the council member neither makes nor needs.
-    - text: overlooks the possibility that other firms would submit lower bids for the replacement
-      reason: concerns who would build a new bridge, not whether the old one is sound.
+    - text: 'accepts a claim solely because the person who makes it is an expert'
+      reason: "gets the argument backward: the council member rejects the expert's claim."
+    - text: 'infers that a structure is safe from the fact that it has not yet failed'
+      reason: "describes a different bad argument; the bridge's past record is never mentioned."
+    - text: 'rejects a whole report because one of its measurements is in error'
+      reason: 'is inaccurate, since the council member finds no error in any measurement.'
+    - text: 'denies that a problem exists on the ground that it would be costly to solve'
+      reason: "misstates the ground, which is Renn's possible gain and not the cost to the town."
   solution: The council member never addresses the measurements or photographs. A conflict of interest is a reason to check a report carefully, but it is no evidence that the opposite of the report is true.
 
 - id: beetle-traps
@@ -48,14 +48,14 @@
     text: Whether storms left many more pines in the valley damaged this summer than last
     reason: matters because real injured pines would compete with the bait and lower the catch even if beetles were as numerous.
   distractors:
-    - text: Whether the traps also catch insects that do no harm to the valley's pines
-      reason: concerns other insects, which are not part of the count.
-    - text: Whether the synthetic scent is more expensive to produce than an extract of real pines
-      reason: concerns cost, not what the catch reveals.
-    - text: Whether bark beetles in neighboring valleys breed in trees of species other than pine
-      reason: concerns beetles elsewhere and identifies no change between the two summers.
-    - text: Whether a healthy pine can survive an attack by a small number of beetles
-      reason: bears on the damage that beetles do, not on their numbers.
+    - text: 'Whether the beetles are much more numerous in some parts of the valley than they are in others'
+      reason: 'would matter if the traps had been moved, but they are set in the same places every summer.'
+    - text: "Whether the traps, in any summer, catch more than a tiny fraction of the valley's beetles"
+      reason: 'does not matter, since a small fraction can track the population if it stays the same.'
+    - text: 'Whether a smaller population of beetles could kill as many pines as a larger one'
+      reason: 'concerns the damage that beetles do, while the conclusion concerns their number.'
+    - text: 'Whether the beetles that enter the traps are mostly males rather than females of the species'
+      reason: "concerns a feature of the traps that would affect both summers' catches alike."
   solution: The catch reflects both how many beetles there are and how attractive the traps are compared with their surroundings. Find the question whose answer could show that the traps drew a smaller share of the beetles this year.
 
 - id: betting-on-one-product
@@ -65,17 +65,17 @@
 
     The columnist's argument is most vulnerable to the criticism that it
   key:
-    text: gives no information about the companies that made such a bet and did not prosper
+    text: 'gives no information about companies that made such a bet and did not prosper'
     reason: 'identifies the missing group: the same gamble may have ruined far more firms than it enriched.'
   distractors:
-    - text: fails to explain how nine of the fifty companies became valuable without making such a bet
-      reason: would matter if the bet were said to be necessary, but it is said merely to improve the odds.
-    - text: takes for granted that the advisers who urge caution have not founded companies of their own
-      reason: attributes to the columnist an attack on the advisers that is never made.
-    - text: overlooks the possibility that the fifty companies now sell a wide range of different products
-      reason: concerns what the firms did after succeeding, not what made them succeed.
-    - text: does not establish that the founders understood the risk that they were taking
-      reason: concerns the founders' state of mind, which does not affect whether the bet helps.
+    - text: 'counts as successes companies that grew quickly at first but have since lost most of their value'
+      reason: 'is inaccurate: the companies examined are the fifty most valuable.'
+    - text: 'takes a gamble that companies made after they had become secure to be the source of their security'
+      reason: 'alleges reversed timing, but a company staking all of its cash is hardly secure.'
+    - text: 'concludes that a practice is necessary for success when some succeeded without it'
+      reason: "overstates the conclusion, which is only that the bet improves a company's prospects."
+    - text: "dismisses the advisers' view because they have never run such a risk themselves"
+      reason: 'describes a personal attack that the columnist does not make; the advisers are answered with the record alone.'
   solution: "The sample was selected by outcome: it holds only winners. To learn whether a strategy improves a company's prospects, one must compare how all those who used it fared with how the others fared."
 
 - id: museum-free-friday
@@ -88,14 +88,14 @@
     text: Has attendance on the other days of the week fallen since the policy was introduced?
     reason: tests whether the Friday crowds are additional visits or visits moved from days that carry a charge.
   distractors:
-    - text: Do Friday visitors spend enough in the museum's shop to make up for the lost admission fees?
-      reason: concerns revenue, while the conclusion concerns the number of visits.
-    - text: Do visitors stay in the galleries as long on Fridays as they do on other days?
-      reason: concerns the length of visits, not how many there are.
-    - text: Has the museum had to hire additional guards to handle the Friday crowds?
-      reason: asks about a cost of the policy rather than its effect on attendance.
-    - text: Do other museums in the city charge more for admission than this one does?
-      reason: compares prices without revealing any change in this museum's total.
+    - text: 'Are the Friday visitors mostly people who had been to the museum in earlier years?'
+      reason: 'bears on the hope of reaching new people, but the conclusion concerns visits, whoever makes them.'
+    - text: 'Do Friday visitors spend enough in the shop to make up for the lost admission fees?'
+      reason: 'concerns revenue, while the conclusion concerns the number of visits.'
+    - text: 'Is Friday attendance much higher in some seasons of the year than it is in others?'
+      reason: 'cannot matter, since each of the two averages covers a full year.'
+    - text: 'Has the average Friday visit become shorter since the galleries grew more crowded on that day?'
+      reason: 'concerns the length of visits, and a short visit counts as much as a long one.'
   solution: The evidence is about Fridays, and the conclusion is about the whole week. If other days held steady, the total rose; if they lost 1,500 visits a week, it did not.
 
 - id: license-requirements
@@ -105,17 +105,17 @@
 
     Which of the following best describes a flaw in the argument?
   key:
-    text: It treats conditions that an applicant has to meet as though meeting them entitled the applicant to a license.
+    text: 'It treats conditions that an applicant is required to meet as though meeting them entitled the applicant to receive a license.'
     reason: 'is the error: the rules may contain further requirements, such as a medical test.'
   distractors:
-    - text: It assumes that applicants with longer service as officers tend to score higher on the examination.
-      reason: links two facts that the argument simply lists side by side.
-    - text: It concludes that the board generally ignores its rules on the basis of one decision.
-      reason: overstates the conclusion, which concerns this one case.
-    - text: It fails to consider whether the rules for licensing pilots are stricter than they need to be.
-      reason: raises the merits of the rules, when the issue is whether they were followed.
-    - text: It takes for granted that the board licensed other applicants who scored lower.
-      reason: describes an assumption that the argument does not use; it mentions no other decision.
+    - text: 'It concludes that an applicant failed to meet a requirement merely from the fact that the application was rejected.'
+      reason: 'reverses the argument, which insists that Ebrel did meet the requirements.'
+    - text: "It infers from the board's departure from its rules in one case that the board makes a practice of ignoring them."
+      reason: 'overstates the conclusion, which is only about this one decision by the board.'
+    - text: 'It assumes that exceeding one requirement can make up for falling short of another.'
+      reason: 'does not apply, since Ebrel falls short of neither stated requirement.'
+    - text: 'It judges a past decision by rules that were adopted only after the decision was made.'
+      reason: 'has no basis, since nothing suggests that the rules have changed.'
   solution: “Must have” introduces necessary conditions. Nothing says that they are the only ones, or that everyone who meets them gets a license, so the rejection need not break any rule.
 
 - id: screening-survival
@@ -128,14 +128,14 @@
     text: How many years typically pass before a tumor that the scan can reveal produces symptoms
     reason: shows how much earlier the five-year clock starts. A long interval could yield the better figure with no life extended.
   distractors:
-    - text: How many people must be given the scan in order for a single tumor of this kind to be found
-      reason: bears on the efficiency of scanning, not on whether those with tumors live longer.
-    - text: Whether the patients diagnosed from symptoms outnumber those whose tumors were found by the scan
-      reason: is unnecessary, since the comparison already uses percentages.
-    - text: Whether the scan can also reveal tumors in organs other than the kidney before symptoms appear
-      reason: concerns other diseases, which lie outside the conclusion.
-    - text: What proportion of patients diagnosed from symptoms had more than one symptom at the time
-      reason: subdivides one group without making the two groups any more comparable.
+    - text: 'How many healthy people must be given the scan for each tumor that it reveals'
+      reason: 'bears on whether scanning is worth its cost, not on whether those diagnosed live longer.'
+    - text: 'Whether the patients diagnosed from symptoms outnumber those whose tumors were found by the scan'
+      reason: 'cannot matter, because the survival figures are percentages of each group.'
+    - text: 'How often the scan raises a false alarm that further tests dispel before any diagnosis is made'
+      reason: 'concerns people who are never diagnosed and so are in neither group.'
+    - text: 'Whether patients who survive for five years after surgery are able to return to their former work'
+      reason: "concerns the quality of patients' lives, while the conclusion concerns their length."
   solution: Survival is counted from diagnosis, and the scan moves diagnosis earlier. Someone who will die at 70 either way is a five-year survivor if diagnosed at 62 but not if diagnosed at 67. We need to know how large that head start is.
 
 - id: orchestra-soloists
@@ -148,14 +148,14 @@
     text: assumes that a group will have a quality because each of its members has it
     reason: 'states the error: four excellent soloists may not play well together.'
   distractors:
-    - text: assumes that the finest musicians are those who attract the largest audiences
-      reason: introduces audience size, which the organizers never mention.
-    - text: fails to consider that the musicians might be paid more to perform at another festival
-      reason: concerns their fees, not how well the quartet will play.
-    - text: judges each of the musicians by the reputation of the whole group
-      reason: reverses the reasoning, which moves from the members to the group.
-    - text: relies on the success of past festivals to predict that of this one
-      reason: describes evidence that the organizers do not offer.
+    - text: 'assumes that a person who excels in one field will excel in an unrelated one'
+      reason: 'does not fit, since the four are being asked to play the instruments on which they excel.'
+    - text: "takes the fame of a performer as proof of that performer's ability"
+      reason: 'misdescribes the evidence, which is prizes for playing and not mere fame.'
+    - text: 'infers that something is excellent because it is better than what preceded it'
+      reason: 'describes a comparison with earlier concerts that the organizers never make.'
+    - text: 'treats a lack of evidence of discord as evidence of harmony'
+      reason: 'attributes to the organizers an appeal to missing evidence; they rely on the prizes.'
   solution: The premise is about the players one at a time, and the conclusion is about the ensemble. A quartet's quality depends also on coordination, which individual prizes do not guarantee.
 
 - id: shipwreck-coins
@@ -168,14 +168,14 @@
     text: Whether the rulers who came just after Odran issued coins in any quantity
     reason: tests the meaning of the absence. If they issued few or none, a purse filled decades later would look the same.
   distractors:
-    - text: Whether the coins made under Odran contain as much silver as the older coins do
-      reason: concerns the coins' metal, whereas they are dated by their stamps.
-    - text: Whether the purse belonged to a member of the crew rather than to one of the passengers
-      reason: makes no difference, since either owner was aboard when the ship sank.
-    - text: Whether the ship had been in service for many years before Odran came to the throne
-      reason: concerns when the ship was built, not when it was lost.
-    - text: Whether other ships are known to have sunk off Cape Ithra before the reign of Odran
-      reason: would show that the cape was dangerous without dating this wreck.
+    - text: 'Whether the oldest of the coins were made long before Odran came to the throne'
+      reason: 'concerns the oldest coins, but a purse is dated by its newest ones.'
+    - text: "Whether the ship's timbers came from trees that were felled before Odran's reign"
+      reason: 'could show when the ship was built, but a ship may sink at any time afterward.'
+    - text: "Whether Odran's coins were made at the beginning of his reign or toward the end"
+      reason: 'could shift the earliest date by six years at most and says nothing about the latest.'
+    - text: 'Whether the coins were the savings of a sailor rather than payment for the cargo'
+      reason: 'concerns who owned the coins, which does not affect their dates.'
   solution: Odran's coins prove that the ship sank no earlier than his reign. The claim that it sank no later rests on the lack of newer coins, and that lack is informative only if newer coins would soon have been in circulation.
 
 - id: share-of-budget
@@ -188,14 +188,14 @@
     text: the district's total budget is considerably larger now than it was five years ago
     reason: 'exposes the gap: 6 percent of a budget that has grown by more than a third exceeds 8 percent of the old one.'
   distractors:
-    - text: other districts devote an even smaller percentage of their budgets to music and art
-      reason: compares districts, while the conclusion compares years.
-    - text: students can receive instruction in music and art outside of school
-      reason: has no bearing on what the district spends.
-    - text: the superintendent was not in charge of the district five years ago
-      reason: concerns who is responsible, not whether spending fell.
-    - text: the quality of teaching depends on more than the money spent on it
-      reason: would answer a claim about quality, but the parent's claim is about spending.
+    - text: 'a fixed sum now buys much less instruction in music and art than it did five years ago'
+      reason: 'is excluded by the statement that prices have hardly risen.'
+    - text: "the district's spending is now divided among fewer students than it was five years ago"
+      reason: 'is excluded by the statement that enrollment is the same.'
+    - text: 'the district teaches music and art more efficiently now than it did five years ago'
+      reason: 'might excuse lower spending but would not show that spending is not lower.'
+    - text: 'private donors now pay for some of the lessons that the district once paid for'
+      reason: "concerns others' spending, while the conclusion concerns the district's own."
   solution: The evidence is a falling share, and the conclusion is a falling amount. The parent holds enrollment and prices constant but forgets the one number that links share to amount, the size of the budget.
 
 - id: ducks-in-rice-fields
@@ -208,14 +208,14 @@
     text: Whether ducks foraging in a flooded field eat or trample a significant number of young rice plants
     reason: determines whether the ducks destroy as much rice as they save.
   distractors:
-    - text: Whether farmers in the delta could earn additional income by selling duck eggs
-      reason: concerns income from another product, not the rice harvest.
-    - text: Whether a chemical treatment would kill a larger proportion of the snails than ducks do
-      reason: asks whether some new remedy is better still, not whether ducks help.
-    - text: Whether the snails are native to the delta or arrived there from another region
-      reason: concerns the origin of the pest, which does not affect the result.
-    - text: Whether the snails also feed on crops other than rice that are grown in the delta
-      reason: goes beyond the conclusion, which is limited to rice.
+    - text: "Whether the price of rice in the delta would fall if most farmers' harvests grew by a tenth"
+      reason: 'concerns income, while the conclusion concerns the size of the harvest.'
+    - text: 'Whether the ducks reduce the number of snails by eating the adults or by eating their eggs'
+      reason: 'asks how the ducks work, although the trial has shown that they do.'
+    - text: 'Whether the ducks would need purchased feed during the months between growing seasons'
+      reason: 'bears on the cost of keeping ducks, not on how much rice is harvested.'
+    - text: 'Whether a chemical treatment would kill the snails that the ducks fail to find'
+      reason: 'concerns a further improvement and not whether ducks alone increase the harvest.'
   solution: The trial measured snails, but the conclusion is about rice. Fewer snails mean more rice only if the remedy does no comparable damage of its own.
 
 - id: on-time-route-mix
@@ -228,12 +228,12 @@
     text: coastal routes make up a much larger share of the executive's airline's flights than of Skerry's
     reason: would weight this airline's average toward the delay-prone routes, so that it could lead on each kind and trail overall.
   distractors:
-    - text: mountain routes make up a much larger share of the executive's airline's flights than of Skerry's
-      reason: "has the mix backward: more of the easier routes would widen this airline's overall lead."
-    - text: Skerry operates a much larger total number of flights each year than the executive's airline does
-      reason: cannot by itself alter a comparison of percentages.
-    - text: Skerry's late flights are delayed by much less time, on average, than those of the executive's airline
-      reason: concerns the length of delays, while the report counts how often they occur.
-    - text: fog on the coastal routes has become much more common than it was in earlier years
-      reason: affects both airlines and does not show how their order could be reversed.
+    - text: "Skerry's late flights are delayed by much less time, on average, than those of the executive's airline"
+      reason: 'concerns how late flights are, which has no effect on the percentage that are on time.'
+    - text: "the executive's airline allows more time in its schedules than Skerry does for flights of the same length"
+      reason: 'might explain its lead on each kind of route but not how Skerry could lead overall.'
+    - text: "fog delays a much larger share of Skerry's coastal flights than of the executive's airline's"
+      reason: "agrees with the executive's figures and does nothing to put Skerry ahead."
+    - text: 'Skerry has recently dropped several mountain routes on which nearly all its flights were on time'
+      reason: "would pull Skerry's overall percentage down, which makes the newspaper's report harder to explain."
   solution: An overall rate is a weighted average. An airline that scores 95 percent in the mountains and 65 on the coast, flying mostly on the coast, averages near 65. A rival that scores 90 and 60, flying mostly in the mountains, averages near 90.

@@ -1,21 +1,21 @@
 - id: tire-test-track
   difficulty: -0.6
   stem: |
-    A delivery company tested a new brand of tire by fitting it to ten of its vans for a year. At the end of the year, the new tires had lost a third less tread than had the company's usual tires on ten other vans of the same model. The two brands sell for the same price. The fleet manager concludes that the new tires are more durable and recommends buying them for every van.
+    A delivery company tested a new brand of tire by fitting it to ten of its vans for a year. At the end of the year, the new tires had lost a third less tread than had the company's usual tires on ten other vans of the same model. The two brands sell for the same price. The fleet manager concludes that the new tires are more durable than the tires that the company usually buys.
 
     Which of the following would be most useful to determine in evaluating the fleet manager's conclusion?
   key:
-    text: Whether the two groups of vans were driven similar distances
+    text: 'Whether the two groups were driven similar distances'
     reason: tests the fairness of the trial, since tires driven less would wear less whatever their quality.
   distractors:
-    - text: Whether the new tires are sold by more than one dealer in the region
-      reason: concerns availability rather than durability.
-    - text: Whether the company plans to add more vans to its fleet in the coming year
-      reason: affects how many tires are needed, not which last longer.
-    - text: Whether the maker of the new tires also makes tires for heavy trucks
-      reason: concerns products that were not tested.
-    - text: Whether the drivers liked the look of the new tires
-      reason: has no bearing on how quickly tread wears.
+    - text: 'Whether the vans given the new tires were of a lighter model'
+      reason: 'is already answered, since all twenty vans were of the same model.'
+    - text: 'Whether the weather was milder that year than it usually is'
+      reason: 'cannot explain the difference, since both groups ran in the same year.'
+    - text: 'Whether vans use more fuel when fitted with the new tires'
+      reason: 'bears on the cost of using the tires, not on their durability.'
+    - text: 'Whether the usual tires could be bought in bulk at a lower price'
+      reason: 'concerns price, while the conclusion concerns how well the tires last.'
   solution: A comparison shows a difference between products only if they were used under similar conditions. The vans were the same model and ran for the same period, but we are not told how much each group was driven.
 
 - id: no-complaints-noise
@@ -28,14 +28,14 @@
     text: It takes the fact that harm has not been shown as showing that there is none.
     reason: 'is the flaw: with no study, there would be no evidence whether or not the birds were harmed.'
   distractors:
-    - text: It questions the motives of the residents instead of responding to their claim.
-      reason: describes a personal attack that the spokesperson does not make.
-    - text: It assumes that what is true of herons is also true of the other birds that nest in the marsh.
-      reason: fails because the conclusion is limited to herons.
-    - text: It relies on a study that was conducted before the flight path changed.
-      reason: contradicts the statement that no study was ever made.
-    - text: It infers that one event caused another merely because it came first.
-      reason: describes a causal claim, while the spokesperson denies one.
+    - text: 'It takes the fact that the herons remain in the marsh as showing that they are unharmed.'
+      reason: 'cites evidence that the spokesperson never offers; no one has observed the herons.'
+    - text: 'It dismisses a claim because those who make it have something to gain.'
+      reason: "is inaccurate, since the residents' motives are not mentioned."
+    - text: 'It relies on a study too brief to have revealed gradual harm.'
+      reason: 'is inaccurate, since there has been no study of any length.'
+    - text: 'It assumes that a harm is acceptable if it existed before the change.'
+      reason: 'misstates the conclusion, which denies any harm instead of excusing it.'
   solution: A lack of evidence is reassuring only if someone has looked. The spokesperson admits that nobody has, so the honest conclusion is that the effect on the herons is unknown.
 
 - id: insurance-dashcam-discount
@@ -48,14 +48,14 @@
     text: Whether the drivers who bought cameras filed claims more often before buying them than they have since
     reason: distinguishes a camera that changes driving from a camera that careful drivers happen to buy.
   distractors:
-    - text: Whether the drivers who bought cameras paid more for them than Fenwick would pay if it ordered them in bulk
-      reason: refines a cost that is already said to be small enough.
-    - text: Whether policyholders who have cameras make up more than a quarter of all of Fenwick's policyholders
-      reason: affects the scale of the giveaway, not whether each camera pays for itself.
-    - text: Whether other insurers have found that their own camera owners file fewer claims
-      reason: would repeat the correlation without showing what causes it.
-    - text: Whether accident claims cost Fenwick more each year than claims for theft do
-      reason: compares kinds of claim, though the saving on accidents is already given.
+    - text: "Whether drivers who buy cameras also file fewer claims at other insurance companies than those companies' other customers"
+      reason: "would only repeat the correlation, which careful drivers' buying cameras could explain anywhere."
+    - text: "Whether the drivers who bought cameras make up more than a quarter of all of Fenwick's policyholders"
+      reason: 'affects how many cameras would be given away but not whether each would save money.'
+    - text: 'Whether Fenwick could save still more by requiring its policyholders to buy cameras at their own expense'
+      reason: 'compares the plan with another one, but the conclusion is only that this plan would save money.'
+    - text: "Whether accident claims among all of Fenwick's policyholders have been falling in recent years"
+      reason: 'concerns a trend common to both groups, which cannot explain the gap between them.'
   solution: The analyst assumes that cameras cause the lower claim rate. If the owners' rate dropped when they got cameras, that is plausible; if it was always low, giving cameras to other drivers may achieve nothing.
 
 - id: either-raise-or-close
@@ -65,17 +65,17 @@
 
     The manager's argument is flawed in that it
   key:
-    text: ignores ways of ending the losses other than higher prices
+    text: 'ignores ways to end the losses besides higher prices'
     reason: 'identifies the false choice: costs might be cut, or donations or rentals increased.'
   distractors:
-    - text: assumes that the trustees who oppose the increase want the playhouse to close
-      reason: contradicts the manager's statement that none of them wants that.
-    - text: fails to specify which of the playhouse's costs have risen the most
-      reason: asks for a detail that the reasoning does not need.
-    - text: infers that costs will keep rising from the fact that they have risen so far
-      reason: describes a forecast that the manager does not make; the present losses are enough.
-    - text: relies on the opinions of people who have no experience in managing theaters
-      reason: misdescribes the argument, which appeals to nobody's opinion as evidence.
+    - text: 'assumes that a temporary loss will continue indefinitely'
+      reason: 'is unsupported, since nothing suggests that the rise in costs is temporary.'
+    - text: "counts ticket sales as the playhouse's only source of income"
+      reason: 'is inaccurate: the manager lists donations and rentals as well.'
+    - text: 'accuses the trustees of secretly wanting the playhouse to close'
+      reason: 'reverses what the manager says, that none of them wants it to close.'
+    - text: 'treats a step that is needed for survival as enough to ensure it'
+      reason: 'names the wrong error; the manager claims that the increase is needed and fails to show even that.'
   solution: The manager presents two options, raising prices or closing, as if there were no others. The passage itself mentions costs, donations and rentals, any of which might close the gap.
 
 - id: meteorite-amino-acids
@@ -88,14 +88,14 @@
     text: Whether the meteorite is porous enough for water from the soil to have seeped deep inside the stone
     reason: tests the one route of contamination that the precautions leave open.
   distractors:
-    - text: Whether the amino acids found are sufficient in variety to build a complete protein
-      reason: concerns what the compounds could do, not where they came from.
-    - text: Whether the meteorite came from the same asteroid as others that have fallen in the region
-      reason: traces the rock's origin without showing what it contained.
-    - text: Whether a second laboratory would use the same kind of tools to take its samples
-      reason: adds nothing, since the tools are known to have been sterile.
-    - text: Whether meteorites struck Earth more often before life arose than they do today
-      reason: bears on a theory of life's origin that the researchers do not advance.
+    - text: "Whether the researchers' instruments had earlier been used to analyze samples of living tissue"
+      reason: 'is made irrelevant by the finding that the equipment was free of such compounds.'
+    - text: "Whether the heat of a meteorite's fall destroys any amino acids that lie on its outer surface"
+      reason: 'concerns the surface, whereas the samples came from deep inside.'
+    - text: 'Whether amino acids that form in space are produced by living things or by simple chemistry'
+      reason: 'would matter to a claim about life in space, which the researchers do not make.'
+    - text: 'Whether meteorites brought enough amino acids to the early Earth to have helped life begin'
+      reason: 'concerns a much larger theory and not the origin of the compounds in this stone.'
   solution: The researchers have excluded contamination in the laboratory. But the stone lay in farm soil, which is full of amino acids, for eleven years. Sampling its interior helps only if nothing could get in.
 
 - id: most-accidents-near-shore
@@ -108,14 +108,14 @@
     text: how much of all small-boat sailing is done close to shore
     reason: is the missing base rate. If 99 percent of sailing is near shore, 85 percent of accidents implies lower risk there.
   distractors:
-    - text: how many accidents involve vessels other than small sailboats
-      reason: concerns boats outside the scope of the advice.
-    - text: why beginners are more afraid of open water than experienced sailors are
-      reason: concerns the source of the fear, not whether it is justified.
-    - text: what share of accidents occur between two and ten miles from shore
-      reason: can be roughly worked out from the figures and would not repair them.
-    - text: whether the total number of accidents has been rising
-      reason: concerns a trend, which does not affect where sailing is safer.
+    - text: 'how much longer a rescue takes when a boat is far from shore'
+      reason: 'concerns how an accident turns out, while the conclusion concerns avoiding one.'
+    - text: 'how many of the accidents near shore result in serious injury'
+      reason: 'concerns severity, which does not affect the chance of having an accident.'
+    - text: 'how often large ships have accidents in open water'
+      reason: 'concerns vessels that neither the figures nor the advice cover.'
+    - text: 'how much the number of small sailboats has grown over the years'
+      reason: 'concerns a trend over time, while the argument compares two places.'
   solution: Accidents happen where the boats are. To compare the danger of two areas, one needs accidents per hour of sailing in each, not each area's share of all accidents.
 
 - id: call-center-handle-time
@@ -128,14 +128,14 @@
     text: Has there been a change in the proportion of callers who have to call back about the same problem?
     reason: tests whether shorter calls have been offset by more of them.
   distractors:
-    - text: Do experienced agents consult the software's suggestions as often as newly hired agents consult them?
-      reason: concerns who uses the software, not the total time spent.
-    - text: Did the software cost Veridian more than it would have cost to hire several additional customer service agents?
-      reason: concerns value for money, which the conclusion does not address.
-    - text: Are calls about billing generally shorter than calls about technical problems?
-      reason: compares kinds of call without suggesting that the mix or number has changed.
-    - text: Do agents at other telephone companies take less than seven minutes on an average call?
-      reason: offers a benchmark that is irrelevant to Veridian's own total.
+    - text: 'Has there been a change in how long callers wait on hold before they are connected to an agent?'
+      reason: "concerns callers' time, during which no agent is on the telephone with them."
+    - text: 'Do agents now spend more time writing up their notes after they have finished with each call?'
+      reason: 'concerns time off the telephone, which the conclusion does not cover.'
+    - text: 'Has the length of calls fallen more for newly hired agents than it has for experienced agents?'
+      reason: 'asks who gained most, but total time depends only on the overall average and the number of calls.'
+    - text: 'Is the average pulled up by a small number of calls that last much longer than the rest?'
+      reason: 'does not matter, since total time is the average times the number of calls however lengths vary.'
   solution: Total time is the length of a call multiplied by the number of calls. The evidence gives just the first. If quick suggested answers leave problems unsolved, the same customers may be calling more often.
 
 - id: public-interest-programs
@@ -148,14 +148,14 @@
     text: shifts from one meaning of a key expression to another in the course of the argument
     reason: 'is right: “interest” means benefit in the law but curiosity in the evidence.'
   distractors:
-    - text: presumes that a practice must be beneficial to the public simply because the law permits it
-      reason: reverses the direction; legality is the conclusion, not a premise.
-    - text: draws a conclusion about licensed stations in general from the conduct of one
-      reason: fails because the conclusion concerns Channel 9 alone.
-    - text: rejects the critics' position by pointing out that they watch the programs
-      reason: describes a charge of hypocrisy that is never made.
-    - text: overlooks the chance that other programs would draw a larger audience still
-      reason: would not matter, since the lobbyist does not claim that the audience is the largest possible.
+    - text: 'takes the fact that a practice is legal as showing that the practice is beneficial'
+      reason: 'reverses the argument, in which legality is the conclusion and not the evidence.'
+    - text: "treats an effect of a program's popularity as though it were the cause of that popularity"
+      reason: 'alleges a causal error, but the lobbyist offers no account of why the programs are popular.'
+    - text: "defends one station's conduct by pointing out that others behave in the same way"
+      reason: "is inaccurate, since no other station's conduct is mentioned."
+    - text: 'infers that an audience is satisfied from the fact that it has not complained'
+      reason: 'misdescribes the evidence, which is the size of the audience.'
   solution: Compare the phrase in the rule with the phrase in the evidence. Serving the public interest is doing the public good. Large audiences show only that the public finds something interesting.
 
 - id: deer-and-willows
@@ -168,14 +168,14 @@
     text: Willow growth beside steep banks and willow growth on open ground in the park
     reason: 'tests the mechanism: fear predicts recovery mainly where escape is hard, while a cause such as wetter weather predicts it everywhere.'
   distractors:
-    - text: The number of deer in the park before the dogs' return and the number there today
-      reason: checks herd size, on which the hypothesis about fear does not rely.
-    - text: The height of the park's willows today and their height just before the dogs' return
-      reason: would merely confirm the recovery that needs explaining.
-    - text: The number of deer that the dogs kill and the number of smaller animals that they kill
-      reason: describes the dogs' diet rather than the behavior of the deer.
-    - text: The nutritional value of willow and that of the other plants on which the park's deer feed
-      reason: concerns a fact that did not change when the dogs arrived.
+    - text: "The size of the deer herd before the dogs' return and its size today"
+      reason: 'is already settled, since the dogs have not affected the size of the herd.'
+    - text: "Willow growth inside and outside deer-proof fences before the dogs' return"
+      reason: 'would confirm that deer kept the willows short, which is given, and not that fear freed them.'
+    - text: 'The age of the deer that the dogs kill and the age of the deer that escape them'
+      reason: 'concerns which deer die, while the hypothesis concerns where living deer feed.'
+    - text: 'Erosion of the stream banks where willows have recovered and where they have not'
+      reason: "concerns a result of the willows' recovery and not its cause."
   solution: 'A useful test is one whose result would differ depending on whether the hypothesis is true. This hypothesis makes a distinctive prediction about location: the willows should have recovered in the dangerous places and much less in the safe ones.'
 
 - id: gym-survey-members
@@ -188,14 +188,14 @@
     text: relies on the opinions of people who are likely to care more about exercise than most residents do
     reason: 'identifies the biased sample: people leaving a gym are unusually likely to want running trails.'
   distractors:
-    - text: fails to explain why a hundred of the people questioned did not support the tax
-      reason: asks for reasons, though the claim concerns only how many support it.
-    - text: assumes that running trails would be the least expensive way to improve residents' health
-      reason: attributes to her a claim about cost that she does not make.
-    - text: ignores the possibility that the council has the power to impose the tax without public support
-      reason: concerns the council's powers, not what residents think.
-    - text: treats a view held by a minority of those questioned as the view of the majority
-      reason: misreads the figures, since four hundred of five hundred is a majority.
+    - text: 'assumes that people who say that they would support a tax would also use the facilities that it pays for'
+      reason: 'attributes to her a claim about using the trails, which she does not make.'
+    - text: 'takes the fact that most residents favor a measure as showing that the measure would benefit the town'
+      reason: 'goes beyond her conclusion, which is only that residents favor the tax.'
+    - text: 'relies on a question that mentions the benefits of a proposal but not its cost'
+      reason: 'is inaccurate, since people were asked about the tax itself.'
+    - text: 'counts people who expressed no opinion among those who support the proposal'
+      reason: 'is inaccurate, since the four hundred said that they would support it.'
   solution: A survey supports a claim about a whole town only if those questioned resemble the town. Notice where this survey was taken and what it asked about.
 
 - id: import-tariff-jobs
@@ -208,14 +208,14 @@
     text: How the tariff has affected employment at Marovian firms that use aluminum
     reason: addresses the other side of the ledger, where costlier metal may have cost more than 3,000 jobs.
   distractors:
-    - text: How the wages paid at the reopened smelters compare with other manufacturing wages
-      reason: concerns the quality of the jobs rather than their number.
-    - text: How much revenue the government has collected from the tariff since imposing it
-      reason: concerns public finances, not employment.
-    - text: How many jobs have been lost at smelters in the countries that export aluminum to Marovia
-      reason: concerns jobs abroad, while the claim is about Marovia.
-    - text: How long the two smelters had been closed before they reopened
-      reason: is background that does not alter the count of jobs.
+    - text: "How the tariff has affected employment at the ports that handle Marovia's imports"
+      reason: 'concerns jobs outside manufacturing, which the claim does not cover.'
+    - text: 'How much Marovian consumers pay in higher prices for each job at the smelters'
+      reason: 'bears on whether the jobs are worth their cost, not on how many there are.'
+    - text: 'How many jobs have been lost at the foreign smelters that supplied Marovia'
+      reason: 'concerns other countries, while the claim concerns Marovia.'
+    - text: "How the smelters' wages compare with those paid before they closed"
+      reason: 'concerns the quality of the jobs and not their number.'
   solution: The evidence covers one industry, and the claim covers all of manufacturing. A higher price helps those who sell aluminum and hurts those who buy it, so the net effect depends on the buyers.
 
 - id: refuted-study-conclusion
@@ -228,12 +228,12 @@
     text: It concludes that a belief is mistaken when it has shown just that certain support for it is weak.
     reason: 'is the error: a confounded study leaves the question open rather than settling it the other way.'
   distractors:
-    - text: It infers that lack of sleep causes weight gain from the fact that the two were associated in one study.
-      reason: misreads a premise; the effect of sleep is presented as independently known.
-    - text: It overlooks the possibility that some of the early eaters in the study also gained some weight.
-      reason: is compatible with everything said, since the study compared amounts gained.
-    - text: It takes for granted that the researchers who conducted the study deliberately concealed the facts about sleep.
-      reason: imputes an accusation that the nutritionist never makes.
-    - text: It assumes that people who are watching their weight get more sleep than others do.
-      reason: describes a comparison on which nothing in the argument depends.
+    - text: 'It infers that one thing causes another from the fact that the two were associated in a single study.'
+      reason: 'describes the error that the nutritionist criticizes; the effect of sleep is said to be known independently.'
+    - text: "It rejects a study's findings because of who conducted the study and not because of how it was conducted."
+      reason: "is inaccurate, since the objection is precisely to the study's design."
+    - text: 'It applies to people who are watching their weight a finding that holds only for people who are not.'
+      reason: "has no basis, since we are told nothing about whether the study's subjects were dieting."
+    - text: 'It treats a factor that contributes to an outcome as though that factor guaranteed the outcome.'
+      reason: 'is inaccurate: lack of sleep is said to promote weight gain, not to ensure it.'
   solution: 'The criticism of the study is sound: sleep might explain its result. But that shows only that the study fails to prove an effect of late eating. The nutritionist goes on to assert that there is no effect.'

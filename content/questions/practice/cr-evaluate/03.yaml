@@ -8,14 +8,14 @@
     text: Whether other resorts in the region that did not advertise more had similar increases
     reason: provides a comparison group. If they did, good snow or some other shared cause is the likelier explanation.
   distractors:
-    - text: Whether the revenue from the additional tickets exceeded the cost of the additional advertising
-      reason: asks whether the advertising was profitable, which presupposes that it caused the sales.
-    - text: Whether the resort spent more on radio advertisements than on printed ones
-      reason: concerns how the money was divided, not whether any of it had an effect.
-    - text: Whether the resort intends to spend as much on advertising next autumn
-      reason: concerns a future decision, which cannot explain last winter's sales.
-    - text: Whether the resort sold more lift tickets on weekends than it did on weekdays
-      reason: describes a pattern likely to hold in any winter, with or without advertising.
+    - text: 'Whether the additional skiers would otherwise have gone to other resorts in the region'
+      reason: 'would not matter, since drawing skiers from rivals is one way for advertising to work.'
+    - text: 'Whether the revenue from the additional tickets exceeded the cost of the advertising'
+      reason: 'concerns whether the advertising paid, not whether it caused the increase.'
+    - text: 'Whether the resort normally sells more tickets in winter than it does in autumn'
+      reason: 'cannot matter, since one winter is being compared with another and not with the autumn.'
+    - text: 'Whether doubling the advertising again would bring a further increase'
+      reason: "concerns a future step and not the cause of last winter's increase."
   solution: The manager credits the advertising because sales rose afterward. To evaluate that, we need some idea of what sales would have done anyway. Resorts that shared the same weather and economy but did not add advertising offer the best indication.
 
 - id: data-backup-advice
@@ -25,17 +25,17 @@
 
     The reasoning above is flawed because it
   key:
-    text: rejects advice on the ground that its giver does not follow it
+    text: 'rejects advice because its giver does not follow it'
     reason: "is the error: Dr. Amsel's carelessness does not make a single copy any safer."
   distractors:
-    - text: assumes that a central server is less likely to fail than a laptop is
-      reason: describes something closer to Dr. Amsel's view than to the speaker's.
-    - text: draws a conclusion about an entire department from the habits of one of its members
-      reason: fails because the speaker makes no claim about the department's habits.
-    - text: accuses Dr. Amsel of having something to gain if her advice is followed
-      reason: describes a charge of self-interest, whereas the charge made is inconsistency.
-    - text: treats an event that is merely possible as though it were certain to occur
-      reason: does not fit, since the speaker dismisses a risk rather than exaggerating one.
+    - text: 'rejects advice on the ground that its giver stands to profit from it'
+      reason: 'names the wrong personal attack; no gain for Dr. Amsel is suggested.'
+    - text: 'concludes that a loss will not occur because it has not occurred yet'
+      reason: 'relies on a record of safety that the speaker never cites; the only evidence is her behavior.'
+    - text: 'dismisses a precaution because it would not prevent every loss'
+      reason: 'is inaccurate, since the speaker says nothing about how well the server would work.'
+    - text: "takes one person's habits to be typical of a whole department"
+      reason: "is inaccurate, since no conclusion is drawn about the department's habits."
   solution: 'Dr. Amsel gave a reason: a single copy can be lost. The speaker says nothing about that reason and points instead to her behavior. A person can fail to act on perfectly good advice, so showing that she is inconsistent does not show that she is wrong.'
 
 - id: medieval-wills-books
@@ -48,14 +48,14 @@
     text: Whether wills in Aldmere customarily listed individual possessions only if they were of considerable monetary value
     reason: matters because printing made books cheap, so they might vanish from wills while becoming more common.
   distractors:
-    - text: Whether a greater number of wills has survived from the later period than from the earlier period
-      reason: is unnecessary, because the comparison uses percentages rather than counts.
-    - text: Whether the books mentioned in the later wills were more often on religious subjects than the earlier ones
-      reason: concerns what people read, not how many of them owned books.
-    - text: Whether residents of Aldmere who were too poor to make wills owned books in either period
-      reason: goes outside the conclusion, which is limited to the kind of people who left wills.
-    - text: Whether books were more often left to relatives than to churches or schools
-      reason: concerns who received the books; they would be mentioned in either case.
+    - text: 'Whether a much greater number of wills has survived from the later period than has survived from the earlier one'
+      reason: 'cannot matter by itself, since the figures are percentages of each set.'
+    - text: 'Whether residents of Aldmere who were too poor to make wills began to acquire books once printing had become widespread'
+      reason: 'concerns a different class of people from the one in the conclusion.'
+    - text: 'Whether the people of Aldmere who owned books in the earlier period were generally able to read them'
+      reason: 'concerns literacy, while the conclusion concerns ownership, and a person can own a book without reading it.'
+    - text: 'Whether the books mentioned in the later wills were printed in Aldmere rather than brought from other towns'
+      reason: 'concerns where books came from, not how many people had them.'
   solution: 'The evidence is about mentions in wills, and the conclusion is about ownership. The one tracks the other only if an owned book was equally likely to be mentioned in both periods. The reference to printing is the clue: a possession that has become cheap may no longer seem worth listing.'
 
 - id: fire-engines-damage
@@ -65,17 +65,17 @@
 
     The analyst's argument is most vulnerable to criticism on the grounds that it overlooks the possibility that
   key:
-    text: the size of a fire determines both the response and the losses
+    text: "a fire's size determines both response and losses"
     reason: identifies a common cause that would produce the pattern even if every added engine reduced the damage.
   distractors:
-    - text: some fires to which just one engine was sent caused very heavy losses
-      reason: notes exceptions, which an argument about averages can accommodate.
-    - text: fire departments have goals other than limiting damage to property
-      reason: might be a reason to reject the advice, but the claim is only that losses would fall.
-    - text: warehouses contain goods that are more easily ruined by water than by smoke
-      reason: would, if anything, support the idea that firefighting adds to the damage.
-    - text: fires in warehouses are rarer than fires in homes
-      reason: compares kinds of building, while the argument is confined to warehouses.
+    - text: 'a few very costly fires account for most of the losses'
+      reason: 'concerns how losses are distributed and leaves their link with the number of engines unexplained.'
+    - text: 'firefighters themselves cause part of the damage at a fire'
+      reason: 'is not overlooked; the analyst relies on this very point about water and forced entry.'
+    - text: 'engines sent to one fire are unavailable for other emergencies'
+      reason: 'would be a further reason to send fewer engines, not an objection.'
+    - text: 'owners overstate their losses by a similar proportion after every fire'
+      reason: 'would inflate both averages alike and leave the pattern as it is.'
   solution: More engines go with more damage, and the analyst infers that the engines do the damage. But engines are not sent at random. Large fires draw many engines and also destroy more, so the figures would look like this whether extra engines helped or hurt.
 
 - id: cargo-sails-fuel
@@ -88,14 +88,14 @@
     text: Whether winds on the test route are typical of those on the company's other routes
     reason: tests whether the result can be generalized; an unusually windy route would overstate the saving.
   distractors:
-    - text: Whether the price of fuel is likely to rise or fall during the useful life of the sails
-      reason: affects the money saved, but the conclusion concerns the amount of fuel.
-    - text: Whether the freighter with sails could have made its voyages without using its engine at all
-      reason: goes beyond the claim, which is only that sails reduce the engine's work.
-    - text: Whether the sails can be fitted without taking a freighter out of service
-      reason: concerns the inconvenience of installation rather than its effect.
-    - text: Whether the company's fleet burns more fuel than the fleets of its competitors
-      reason: makes a comparison that has no bearing on the percentage saved.
+    - text: 'Whether the freighter with sails saved fuel by traveling more slowly than the other ship'
+      reason: 'is already answered, since the two ships kept the same schedule.'
+    - text: 'Whether the fuel saved over the life of the sails would repay the cost of fitting them'
+      reason: 'concerns whether the sails would pay, while the conclusion concerns fuel use.'
+    - text: 'Whether the freighter with sails had a newer engine than the ship without them'
+      reason: 'is already answered, since the two ships were identical in everything except the sails.'
+    - text: "Whether fuel costs more at Port Ansel than at the company's other ports"
+      reason: 'concerns the price of fuel, not the amount that is burned.'
   solution: 'The trial itself was well controlled: same ship design, route and schedule. The weak step is the extension from one route to a worldwide fleet. Sails depend on wind, so the question to ask is whether the route tested is representative in that respect.'
 
 - id: every-expense-small
@@ -108,14 +108,14 @@
     text: savings that are insignificant one at a time may be significant when they are added together
     reason: 'is the flaw: cutting eighty of the small items might remove a fifth of the budget.'
   distractors:
-    - text: items that account for a small share of a budget may nonetheless be essential to a department's work
-      reason: gives a reason against cutting, which would not undermine the department head's position.
-    - text: other departments may have been asked to make even larger reductions
-      reason: concerns fairness among departments, not whether this one can cut.
-    - text: the finance office may have good reasons for wanting spending to be reduced
-      reason: is beside the point, since the argument disputes whether cuts are possible, not whether they are desirable.
-    - text: some of the items in the budget may cost several times as much as others
-      reason: is consistent with every item's being under 1 percent and leaves the reasoning untouched.
+    - text: 'an item that is a small part of a budget may be essential to the work that the budget supports'
+      reason: 'gives a reason not to cut items, which would not count against the department head.'
+    - text: 'a reduction that is substantial for one department may be trivial for the organization as a whole'
+      reason: 'shifts to the whole organization, while the argument concerns only this department.'
+    - text: 'spending that is eliminated in one year may have to be restored in a later year'
+      reason: 'concerns whether savings would last, not whether they are possible in the first place, which is what the department head denies.'
+    - text: 'the largest items in a budget may not be the ones that are easiest to eliminate'
+      reason: 'concerns which items to cut, but the argument denies that any cuts could matter.'
   solution: 'The premise is about each item taken alone: no single cut would matter. The conclusion is about any combination of cuts. What is true of each part need not be true of a collection of parts; after all, these same small items add up to the entire budget.'
 
 - id: antibiotic-farm-wells
@@ -125,17 +125,17 @@
 
     Which of the following would be most useful in evaluating the researchers' conclusion?
   key:
-    text: Testing soil that was collected in the valley fifty years ago
+    text: 'Testing soil collected in the valley fifty years ago'
     reason: shows whether resistance was widespread before the drug was used, as it may be where soil microbes make similar compounds.
   distractors:
-    - text: Testing soil from the few farms in the valley that have not yet been sampled
-      reason: would refine the estimate of how widespread resistance is, without revealing its cause.
-    - text: Testing whether the resistant bacteria can cause disease in cattle or in people
-      reason: concerns how dangerous the bacteria are, not why they are there.
-    - text: Comparing the growth of cattle that are given veramycin with that of cattle that are not
-      reason: measures the drug's benefit to farmers rather than its effect on the soil.
-    - text: Testing soil in a second valley where veramycin has been used for equally long
-      reason: adds another exposed site, when what is lacking is a site or time without exposure.
+    - text: 'Testing soil in a second valley where the drug is used in feed'
+      reason: 'adds more exposed soil and so gives no idea of what unexposed soil is like.'
+    - text: 'Testing whether the resistant bacteria can infect people'
+      reason: 'would show whether resistance is dangerous, not what made it common.'
+    - text: 'Retesting the same samples of soil at an independent laboratory'
+      reason: 'could confirm that resistance is widespread but not why it is, since the same exposed soil would be examined again.'
+    - text: "Testing whether the valley's cattle grow as quickly without the drug"
+      reason: 'would show whether the drug is needed, not what it has done to the soil.'
   solution: Every observation so far comes from soil exposed to the drug. Without a baseline, we cannot tell whether the feed made resistance common or whether it always was. The most informative test looks at soil that was never exposed; more samples of exposed soil cannot supply that contrast.
 
 - id: forged-signature-test
@@ -148,14 +148,14 @@
     text: It ignores the possibility that the drawing is neither a work of Brandt's nor a forgery of his work.
     reason: "is the gap: any other artist of Brandt's time would also have used paper that does not glow."
   distractors:
-    - text: It ignores the possibility that a small proportion of modern paper does not glow.
-      reason: is already allowed for by the words “nearly all” and “almost certainly.”
-    - text: It takes for granted that a drawing that glows under ultraviolet light is not by Brandt.
-      reason: describes something that follows from the premises, and this drawing does not glow anyway.
-    - text: It fails to consider that forgers may be able to imitate Brandt's style very closely.
-      reason: is irrelevant to a test that relies on paper rather than style.
-    - text: It assumes that drawings sold at estate sales are less often forged than other drawings are.
-      reason: treats a passing detail as a premise; the owner relies only on the test.
+    - text: "It ignores the possibility that some of Brandt's genuine drawings would fail the ultraviolet test."
+      reason: "is excluded by the statement that Brandt's own paper never glows under ultraviolet light."
+    - text: "It ignores the possibility that a forger could imitate Brandt's style closely enough to deceive an expert."
+      reason: 'is beside the point, since the argument rests on paper and not on style.'
+    - text: 'It takes the absence of a signature as evidence that no one intended to deceive a buyer.'
+      reason: 'is inaccurate, since the owner draws nothing from the lack of a signature.'
+    - text: "It establishes the test's accuracy by using drawings that were authenticated by the same test."
+      reason: 'alleges circularity, but the test is justified by facts about paper.'
   solution: At best, the test shows that the paper is old and so that the drawing is not a modern forgery. The owner then leaps to “by Brandt,” as though genuine Brandts and forged Brandts were the only drawings in existence. An unsigned old drawing could be by anyone.
 
 - id: four-day-week-applicants
@@ -165,17 +165,17 @@
 
     The answer to which of the following questions would be most useful in evaluating the director's conclusion?
   key:
-    text: Did any large employer in the area lay off workers around March?
+    text: 'Did any large local employer lay off workers in or near March?'
     reason: 'looks for another cause: a wave of layoffs would raise applications whatever the schedule.'
   distractors:
-    - text: Do the center's employees accomplish as much in four days as they did in five?
-      reason: concerns productivity, while the conclusion is about what attracts applicants.
-    - text: How many of the new applicants will Tolliver be able to hire this year?
-      reason: concerns what happens to applications after they arrive, not why they came.
-    - text: Does Tolliver plan to offer the four-day schedule to its office employees as well?
-      reason: concerns a future decision about a different group of workers.
-    - text: Is the center open on more than four days a week?
-      reason: is an operating detail that does not explain the rise in applications.
+    - text: 'Were applicants drawn by the prospect of working fewer hours?'
+      reason: 'is already answered, since the advertised hours were the same as before.'
+    - text: 'Do employees accomplish as much in four days as they did in five?'
+      reason: 'concerns productivity, while the conclusion concerns what attracts job seekers.'
+    - text: 'Will those who are hired stay longer than earlier employees did?'
+      reason: 'concerns keeping workers and not attracting them.'
+    - text: 'Would a raise in pay have attracted even more applications?'
+      reason: 'asks whether something else attracts people too, which would not show that the schedule does not.'
   solution: Applications doubled after the schedule changed, and the director assumes that the schedule was the reason. The useful question is one that could uncover a different reason arising at the same time. A yes would weaken the conclusion, and a no would strengthen it.
 
 - id: straw-man-homework
@@ -187,17 +187,17 @@
 
     Mr. Lund's response is most vulnerable to the criticism that it
   key:
-    text: argues against a more extreme proposal than the one that was made
+    text: 'argues against a more extreme proposal than the one made'
     reason: 'is right: she proposed a limit in two grades, and he attacks the abolition of homework.'
   distractors:
-    - text: disputes the findings of the studies without offering any studies of its own
-      reason: misdescribes him, since he never mentions or contests the studies.
-    - text: attacks Ms. Okafor's qualifications rather than the substance of her argument
-      reason: describes a personal attack, and he makes none.
-    - text: assumes that each student who struggles in high school did too little homework
-      reason: reverses his claim, which is that lack of independent work leads to struggling.
-    - text: relies on a single example that is unlikely to be typical
-      reason: fails because he cites no example at all.
+    - text: 'assumes that what benefits older students must also benefit younger ones'
+      reason: 'misdescribes him: he speaks of preparing for high school, not of copying its methods.'
+    - text: 'rejects the findings of studies on the basis of his own experience'
+      reason: 'is inaccurate, since he mentions neither the studies nor any experience of his own.'
+    - text: 'treats a result of struggling in school as though it were the cause'
+      reason: 'alleges a reversal, but a lack of early practice cannot result from later struggles.'
+    - text: 'defends a practice solely on the ground that it is traditional'
+      reason: 'is inaccurate, since he defends homework by its results.'
   solution: Set the two positions side by side. Ms. Okafor would keep homework but cap it for the youngest children. Mr. Lund describes the dangers of “doing away with homework” all the way to high school. Even if he is right about that, he has not addressed her proposal.
 
 - id: surgical-gloves
@@ -210,14 +210,14 @@
     text: the new gloves have to be replaced during operations more often than the old ones did
     reason: bears on the number of pairs used, which could rise enough to cancel the lower price.
   distractors:
-    - text: surgical gloves account for a significant share of the hospital's total spending on supplies
-      reason: affects how important a saving would be, but not whether there has been one.
-    - text: a third brand that meets the same standards is available at a still lower price
-      reason: would show that more could be saved, not that nothing has been.
-    - text: the hospital's surgeons were consulted before the new brand was chosen
-      reason: concerns how the decision was made rather than its financial result.
-    - text: infections cost the hospital more to treat now than they did a year ago
-      reason: concerns a different expense, and one that the gloves have not affected.
+    - text: 'the new gloves take surgeons longer to put on before an operation than the old ones did'
+      reason: 'concerns a cost in time, while the conclusion concerns spending on gloves.'
+    - text: 'infections are more costly for the hospital to treat now than they were before the change'
+      reason: 'concerns a different expense, and the rate of infections has not changed.'
+    - text: 'the hospital could have saved still more by switching to a third brand of gloves'
+      reason: 'asks whether the saving was the largest possible, not whether there was one.'
+    - text: 'the supplier of the old gloves has since raised its prices for masks and gowns'
+      reason: "bears on the hospital's other spending and not on what it spends for gloves."
   solution: Spending equals price per pair times pairs used. We know that the price fell and that the number of operations stayed the same, but not the number of pairs per operation. If flimsier gloves raise that number by a quarter or more, the saving disappears.
 
 - id: self-confirming-interviews
@@ -227,15 +227,15 @@
 
     The hiring manager's argument is most vulnerable to criticism on the grounds that it
   key:
-    text: offers no evidence about how the rejected applicants would have done
+    text: 'gives no evidence of how rejected applicants would have done'
     reason: 'identifies the missing comparison: if 80 percent of them would also have succeeded, the interviews distinguish nothing.'
   distractors:
-    - text: does not account for the failure of a fifth of those hired to meet their targets
-      reason: demands perfection, though a method can be effective while making some mistakes.
-    - text: fails to show that interviews are more accurate than any other method of selection
-      reason: holds the manager to a claim of superiority that was never made.
-    - text: assumes that applicants who are impressive in an interview are trying to make a good impression
-      reason: names something that the argument has no need to assume.
-    - text: overlooks the possibility that the qualities that impress the manager also impress customers
-      reason: describes a possibility that would explain why the interviews work, not one that casts doubt on them.
+    - text: "relies on the manager's own impressions to judge who has succeeded"
+      reason: 'is inaccurate, since success is measured by sales targets.'
+    - text: 'overlooks the chance that what impresses the manager also impresses customers'
+      reason: 'describes a way in which the interviews might really work, which is no criticism.'
+    - text: 'offers no evidence that interviews are more accurate than written tests'
+      reason: 'demands too much, since the claim is that interviews work and not that they work best.'
+    - text: 'does not explain why a fifth of those hired failed to meet their targets'
+      reason: 'demands perfection, though a method can be effective without being infallible.'
   solution: To distinguish is to separate two groups that then fare differently. The manager sees the results of just one group, those hired. Eighty percent sounds high, but it may simply be the rate at which any applicant would meet these targets, in which case a coin toss would have the same record.

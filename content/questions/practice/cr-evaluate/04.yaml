@@ -8,14 +8,14 @@
     text: Whether oysters tend to establish reefs in those parts of the bay that are naturally sheltered from waves
     reason: 'tests for a common cause: calm water might produce both the reefs and the low erosion.'
   distractors:
-    - text: Whether the hurricane was more powerful than most of the storms that have struck the bay in the past
-      reason: concerns the storm as a whole, which struck both kinds of shoreline.
-    - text: Whether a concrete barrier would absorb more of the force of the waves than a reef does
-      reason: asks whether something else would work better, not whether the reefs worked.
-    - text: Whether the oysters on the reefs were still fit to be harvested after the hurricane
-      reason: concerns the effect of the storm on the oysters rather than on the land.
-    - text: Whether more of the bay's shoreline lies behind reefs than lies in the open
-      reason: is unnecessary, since the figures are averages for each kind of shoreline.
+    - text: 'Whether the land behind the reefs is held together by more deeply rooted plants than the rest of the shoreline is'
+      reason: 'is already answered, since vegetation is much the same all around the bay.'
+    - text: 'Whether the hurricane did so much damage to the reefs that they would be of little use in another storm'
+      reason: 'concerns the future, while the conclusion concerns what happened last year.'
+    - text: 'Whether artificial reefs built along the unprotected stretches would attract oysters of their own'
+      reason: 'bears on a possible plan and not on why the land eroded unevenly.'
+    - text: "Whether a much greater length of the bay's shoreline lies in the open than lies behind reefs"
+      reason: 'cannot matter, since the figures are averages and not totals for the whole shoreline.'
   solution: The reefs were not placed at random; they grew where oysters thrive. If those spots are sheltered to begin with, the land there would have eroded less with or without reefs. If reefs grow just as readily in exposed spots, the engineer's explanation gains force.
 
 - id: holiday-eve-request
@@ -28,14 +28,14 @@
     text: gives no reason to think that one step would lead to the next
     reason: 'is the flaw: the whole case rests on a chain of consequences that is merely asserted.'
   distractors:
-    - text: assumes that the employees who made the request are the firm's least productive
-      reason: attributes to the manager a judgment about individuals that is never made.
-    - text: takes a result of the firm's difficulties to be the cause of those difficulties
-      reason: describes reversed causation, but no present difficulties are mentioned.
-    - text: relies on the experience of other firms that may differ from this one
-      reason: fails because the manager cites no other firms.
-    - text: defends a policy solely because it is traditional
-      reason: misdescribes the argument, which appeals to consequences rather than custom.
+    - text: 'judges a request by the motives of the people who made it'
+      reason: "is inaccurate: the manager predicts later requests but does not attack anyone's motives."
+    - text: 'assumes that what is true of one employee is true of them all'
+      reason: 'describes a generalization from one case, and no case is cited.'
+    - text: "takes a symptom of the firm's troubles to be their cause"
+      reason: 'does not fit, since the firm is not said to have any troubles now.'
+    - text: 'relies on the experience of firms that may be unlike this one'
+      reason: 'is inaccurate, since no other firm is mentioned in the argument.'
   solution: The manager does not object to the request itself, only to a disaster said to lie several steps beyond it. Such an argument needs evidence for each step. Nothing shows that the firm could not grant this request and refuse the next one.
 
 - id: podcast-ad-codes
@@ -48,14 +48,14 @@
     text: How many of the customers found the code by searching online after deciding to buy?
     reason: tests whether the sales were caused by the advertisements or would have occurred anyway, at full price.
   distractors:
-    - text: How many of the people who heard the advertisements did not buy a mattress last year?
-      reason: concerns the response rate, which does not matter if the buyers were numerous enough.
-    - text: Did the customers who used the code choose cheaper mattresses than the company's other customers did?
-      reason: is already reflected in the stated profit on their purchases.
-    - text: Would advertisements on television have reached a larger audience?
-      reason: asks whether another medium is better, not whether this one paid for itself.
-    - text: Did the company's total advertising budget increase last year?
-      reason: concerns other spending; the cost of these advertisements is already known.
+    - text: 'How many of the customers chose a cheaper mattress than other buyers typically do?'
+      reason: 'cannot matter, since the profit on their actual purchases has already been counted.'
+    - text: 'How much of the profit on these sales was used up by the $50 discount?'
+      reason: 'is already allowed for, since the profit was figured after the discount.'
+    - text: 'How many people heard the advertisements but did not buy a mattress?'
+      reason: 'concerns the rate of response, which does not affect whether the sales covered the cost.'
+    - text: 'Would the same sum have brought in more customers if it had been spent on television?'
+      reason: 'asks whether the advertisements were the best choice, not whether they paid for themselves.'
   solution: The key word is “additional.” The director counts every use of the code as a sale that the advertisements created. If most users were already at the checkout page and simply looked up a discount, the advertisements brought in little and gave away $50 a time.
 
 - id: circular-reliable-guide
@@ -68,14 +68,14 @@
     text: It dismisses evidence against a claim by relying on the truth of that very claim.
     reason: "is the error: the catalog's completeness is used to prove the catalog's completeness."
   distractors:
-    - text: It assumes that dealers who offer fakes for sale are aware that the prints are not authentic.
-      reason: concerns the dealers' honesty, on which the collector takes no position.
-    - text: It concludes that a group of prints are fakes because a few of them are.
-      reason: describes a generalization from a sample, but no print has been examined.
-    - text: It overlooks the possibility that some prints in the catalog are fakes.
-      reason: raises a different issue; a catalog can include fakes and still omit nothing authentic.
-    - text: It makes two claims that cannot both be true.
-      reason: is wrong, because the claims are perfectly consistent and merely lack support.
+    - text: 'It infers that everything on a list is authentic from the claim that everything authentic is on it.'
+      reason: 'describes a reversal that the collector does not make; nothing is concluded about the listed prints.'
+    - text: "It rejects the dealers' claims on the ground that the dealers profit from making them."
+      reason: "is inaccurate, since the dealers' motives play no part in the argument."
+    - text: 'It concludes that all of a group of prints are fakes because some have proved to be.'
+      reason: 'is inaccurate, since no print has been independently shown to be a fake.'
+    - text: 'It relies on an authority whose expertise lies in the work of another artist.'
+      reason: 'has no basis, since the catalog is devoted to Verlin and to no one else.'
   solution: Follow the support. The catalog is complete because the unlisted prints are fakes, and the unlisted prints are fakes because the catalog is complete. Each claim rests on the other, so no possible discovery could count against the catalog, and nothing has been shown.
 
 - id: bilingual-dementia-onset
@@ -88,14 +88,14 @@
     text: Whether the two groups' symptoms were equally advanced at diagnosis
     reason: tests whether the bilingual patients fell ill later or merely came to the clinic later.
   distractors:
-    - text: Whether the clinic has more patients who speak one language than patients who speak two
-      reason: concerns the sizes of the groups, which do not affect a comparison of average ages.
-    - text: Whether the bilingual patients responded better to treatment after they were diagnosed
-      reason: concerns the course of the disease, whereas the conclusion is about when it begins.
-    - text: Whether the patients who speak one language had ever wished to learn a second
-      reason: concerns wishes, which could have no effect on the comparison.
-    - text: Whether dementia is diagnosed at a later age in Aldport than in other cities
-      reason: compares cities, while the evidence compares two groups within one clinic.
+    - text: 'Whether the bilingual patients had spent more years in school'
+      reason: 'is already answered, since the groups had similar levels of education to begin with.'
+    - text: 'Whether the two groups responded equally well to drugs given after diagnosis'
+      reason: 'concerns treatment, while the conclusion concerns when the disease begins.'
+    - text: 'Whether the clinic has equal numbers of patients in the two groups'
+      reason: 'does not matter, since average ages can be compared in groups of different sizes.'
+    - text: 'Whether strokes and diabetes were rarer among the bilingual patients'
+      reason: 'is already answered, since the groups had similar rates of other illnesses.'
   solution: The evidence is age at diagnosis; the conclusion is age at onset. The two differ by however long people wait before seeking help, and immigrant families might wait longer. If the bilingual patients arrived with more advanced symptoms, the four years may be delay in diagnosis and nothing more.
 
 - id: fifty-year-flood
@@ -108,14 +108,14 @@
     text: treats a statement about how often an event occurs on average as if it described a regular schedule
     reason: "is the error: the chance next year is still one in fifty, regardless of last year's flood."
   distractors:
-    - text: accepts the estimate of the engineers without asking how they arrived at that estimate
-      reason: faults a reasonable reliance on experts; the trouble is that the homeowner misapplies their figure.
-    - text: assumes that a future flood would do no more damage than last year's flood did
-      reason: is not assumed, since the homeowner expects no flood at all.
-    - text: fails to consider that the price of flood insurance may have risen since last year
-      reason: concerns the cost of insurance, while the conclusion is about being safe without it.
-    - text: infers from a single recent flood that floods are becoming more frequent
-      reason: describes the opposite of the homeowner's inference.
+    - text: 'takes the most recent occurrence of an event as evidence that such events are becoming more frequent'
+      reason: "reverses the homeowner's reaction, which is to think another flood less likely."
+    - text: 'accepts an estimate of how likely an event is as if it were also an estimate of how severe the event will be'
+      reason: 'is inaccurate, since the homeowner says nothing about severity.'
+    - text: 'assumes that a risk that applies to a neighborhood as a whole applies equally to each house in it'
+      reason: 'describes a step that plays no part in the inference about the coming decades.'
+    - text: 'relies on an estimate that was made before conditions along the river had changed'
+      reason: 'has no basis, since no change in the river is mentioned by the homeowner or the engineers.'
   solution: A one-in-fifty annual chance means that floods average one per fifty years over the long run, not that they are spaced fifty years apart. The homeowner has even accepted that the years are independent, so last year's flood buys no period of safety.
 
 - id: tablet-menus
@@ -125,17 +125,17 @@
 
     Which of the following would be most useful to know in evaluating the owner's conclusion?
   key:
-    text: Whether the two restaurants attract similar kinds of customers
+    text: 'Whether the two restaurants attract similar customers'
     reason: 'tests the comparison: students in a hurry and couples at a formal dinner may feel very differently.'
   distractors:
-    - text: Whether the Lantern bought its tablets or leases them from a supplier
-      reason: concerns financing, which has no effect on what diners like.
-    - text: Whether the Copper Kettle has been in business longer than the Lantern has
-      reason: identifies a difference with no clear connection to diners' attitudes.
-    - text: Whether the tablets would allow the Copper Kettle to employ fewer servers
-      reason: concerns a saving for the owner, while the conclusion is about customers' reactions.
-    - text: Whether printed menus have become more costly
-      reason: might be a motive for changing but does not show that customers would approve.
+    - text: "Whether the Lantern's tablets have paid for themselves"
+      reason: 'concerns cost, while the conclusion concerns what customers would welcome.'
+    - text: 'Whether diners order more expensive dishes when using a tablet'
+      reason: 'concerns what diners spend and not whether they like the tablets themselves.'
+    - text: 'Whether the two restaurants could buy tablets at similar prices'
+      reason: "compares the restaurants in a respect that would not affect customers' reactions."
+    - text: "Whether the Copper Kettle's cooks would welcome the tablets"
+      reason: 'concerns the staff, whereas the conclusion concerns the customers.'
   solution: "The owner reasons by analogy: the Lantern's customers liked tablets, so hers will. An analogy is as strong as the similarity between the cases in the respect that matters. Here what matters is whether the two sets of customers want the same things from a meal."
 
 - id: top-scorers-practice
@@ -148,14 +148,14 @@
     text: It judges the importance of a factor from a group in which everyone has that factor to a high degree.
     reason: 'is the flaw: the sample contains nobody who practiced little, so it cannot show what practice contributes.'
   distractors:
-    - text: It takes for granted that the violinists who have practiced the most are those who most enjoy playing.
-      reason: introduces enjoyment, which plays no part in the reasoning.
-    - text: It concludes that one thing causes another merely because the two are found together in a particular group.
-      reason: describes the reverse of this argument, which denies a cause because a correlation is absent.
-    - text: It fails to identify the factor that does determine how good a violinist becomes.
-      reason: demands too much; one can rule out a cause without naming the true one.
-    - text: It overlooks the possibility that practice matters more for some instruments than for others.
-      reason: goes beyond the conclusion, which is confined to violinists.
+    - text: 'It overlooks the possibility that children who are already talented are the ones most willing to practice intensively.'
+      reason: 'would explain away a link between practice and skill, but the teacher denies that there is one.'
+    - text: 'It concludes that because practice does not guarantee admission, practice is not required for admission.'
+      reason: 'misstates the conclusion, which concerns skill; the teacher agrees that admission requires practice.'
+    - text: 'It relies on ratings given by judges who already knew how much each of the violinists had practiced.'
+      reason: 'assumes something that the passage does not say about the faculty.'
+    - text: 'It draws a conclusion about players of all instruments from evidence about players of just one.'
+      reason: 'is inaccurate, since the conclusion is limited to violinists.'
   solution: Everyone at the conservatory has practiced enormously. That extra hours make no visible difference within this group is compatible with practice making all the difference between them and ordinary children. In the same way, height may predict little among professional basketball players.
 
 - id: desalination-brine
@@ -168,14 +168,14 @@
     text: Whether similar pipes that discharge nothing attract more fish than bare, sandy seabed does
     reason: tests the comparison site. If structures normally draw crowds of fish, a merely equal count suggests that the brine repels them.
   distractors:
-    - text: Whether the plant could dilute the salty water before discharging it without greatly increasing its costs
-      reason: concerns a remedy, not whether there is any harm to remedy.
-    - text: Whether the fish counted at the two sites belong to species that are caught commercially
-      reason: concerns the economic value of the fish rather than their response to salt.
-    - text: Whether the plant discharges more salty water than other plants on the same coast
-      reason: compares plants and does not help interpret the counts at this one.
-    - text: Whether fish are harmed when seawater is drawn into the plant
-      reason: raises a different hazard; the conclusion is about the discharge.
+    - text: 'Whether the salty water harms clams and other animals that are unable to move away from the outlet'
+      reason: 'concerns other marine life, while the conclusion is only that fish are not driven away.'
+    - text: 'Whether fish have become scarcer along the whole of the Marn coast as a result of overfishing'
+      reason: 'concerns a change that would affect both sites alike.'
+    - text: 'Whether the fish that live near the outlet lay as many eggs as those at the distant site'
+      reason: 'might reveal a different harm but not whether fish are driven away.'
+    - text: 'Whether the method of counting misses the same small share of fish at every site'
+      reason: 'concerns an error that would leave the comparison unchanged.'
   solution: A comparison site should differ from the test site only in the factor being studied. These two differ in salt and also in the presence of a large structure. If fish gather around structures, two opposite effects may be canceling out, and the equal counts would conceal real avoidance.
 
 - id: average-house-price
@@ -188,14 +188,14 @@
     text: individual prices may lie far from the average
     reason: 'is the oversight: a small, run-down house in Linden Park could well cost under $450,000.'
   distractors:
-    - text: some houses in Carver Hill may cost more than $450,000
-      reason: is true enough, but it does not affect the conclusion about Linden Park.
-    - text: houses in Linden Park may rise in value faster than others
-      reason: concerns investment returns, which do not help a buyer who cannot meet the price.
-    - text: the client may prefer Carver Hill for reasons other than price
-      reason: would give another reason to skip Linden Park rather than expose an error.
-    - text: there may be neighborhoods that are cheaper than either of the two
-      reason: adds options but leaves the reasoning about Linden Park untouched.
+    - text: 'a cheap house may be expensive to repair'
+      reason: 'would give a further reason not to look in Linden Park, so it is no objection.'
+    - text: 'prices in the two areas may rise at different rates'
+      reason: 'concerns the future, while the client is buying now and needs to know what is affordable today.'
+    - text: 'an affordable area may still be undesirable'
+      reason: "concerns Carver Hill's appeal, but the conclusion is about Linden Park."
+    - text: 'sellers may get more than the price they ask'
+      reason: 'would put Linden Park further out of reach, which helps the agent.'
   solution: An average describes a group, not each of its members. The agent concludes that no house in Linden Park is affordable from the fact that the average one is not. The client's willingness to take a small house needing repair makes the low end of the range especially relevant.
 
 - id: child-allowance-births
@@ -205,17 +205,17 @@
 
     Which of the following would it be most useful to determine in evaluating the economist's prediction?
   key:
-    text: Whether the additional births were mainly to couples who had been intending to have a child a few years later
+    text: 'Whether the additional births were mainly to couples who had already been intending to have a child a few years later'
     reason: tests whether the allowance added children or just brought forward births that would have occurred anyway.
   distractors:
-    - text: Whether the allowance is large enough to cover the whole of the cost of raising a child in Pavonia
-      reason: is unnecessary, since a partial subsidy can influence decisions and evidently has.
-    - text: Whether any of the neighboring countries are considering introducing allowances of their own
-      reason: concerns future policy elsewhere, which does not affect Pavonian families.
-    - text: Whether Pavonia's population would continue to grow if immigration were to cease
-      reason: concerns total population rather than the number of children per woman.
-    - text: Whether parents spend most of the allowance on goods and services for their children
-      reason: concerns the use of the money, not its effect on family size.
+    - text: 'Whether the region that includes Pavonia and its neighbors enjoyed unusual prosperity during those two years'
+      reason: 'is dealt with by the comparison, since births in the neighboring countries did not rise.'
+    - text: 'Whether the additional children will eventually pay enough in taxes to cover the cost of the allowance'
+      reason: 'concerns whether the policy pays, not how many children women will have.'
+    - text: 'Whether the number of Pavonian women of childbearing age will be smaller in the next generation than it is now'
+      reason: "concerns future totals, while the prediction concerns the families of today's women."
+    - text: 'Whether parents spend the allowance mainly on their children rather than on other household needs'
+      reason: 'concerns how the money is used, which does not affect the count of births.'
   solution: Grant that the allowance caused the two-year rise. The prediction goes further, to lifetime family size. A burst of births can reflect a change in timing alone, in which case it will be followed by a dip and families will end up no larger.
 
 - id: two-majorities
@@ -225,15 +225,15 @@
 
     The consultant's reasoning is most vulnerable to criticism because it overlooks the possibility that
   key:
-    text: the two majorities have relatively few members in common
+    text: 'the two majorities have few members in common'
     reason: 'is the gap: groups of 55 percent each might overlap in just 10 percent of the staff.'
   distractors:
-    - text: the bonus is worth considerably more money than the free parking is
-      reason: does not matter, since the employees have stated their willingness whatever the values.
-    - text: some employees would give up neither benefit for more vacation
-      reason: is consistent with a conclusion about most employees.
-    - text: no employee at all belongs to both of the majorities in the survey
-      reason: is not a possibility, because two majorities of one group must share at least one member.
-    - text: the company cannot afford to grant more vacation
-      reason: concerns whether a trade will be offered, not what employees would accept.
+    - text: 'no employee at all belongs to both of the majorities'
+      reason: 'is impossible, since two majorities of the same group must overlap.'
+    - text: 'those who answered one question did not all answer the other'
+      reason: 'is excluded, since every employee answered both questions, so both majorities are of the same group.'
+    - text: 'employees value the bonus far more highly than the parking'
+      reason: 'could be true even if most were willing to give up each of them.'
+    - text: 'what employees say differs from what they really prefer'
+      reason: 'disputes a premise, their truthfulness, instead of the step from premises to conclusion.'
   solution: 'From “most are A” and “most are B” it follows that some are both, but not that most are both. Picture 100 employees: the first 55 would give up the bonus, and the last 55 would give up the parking. Each is a majority, yet only 10 people are in both groups.'

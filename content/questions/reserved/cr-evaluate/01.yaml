@@ -1,22 +1,22 @@
-- id: dog-park-petition
+- id: scarf-display
   difficulty: -1.5
-  stem: |-
-    A member of the Ferndale town council wanted to know whether residents favor spending town funds to enlarge the dog park. On three Saturday mornings she interviewed people as they entered the dog park, and 90 percent of them said that they favored the spending. She reported to the council that a large majority of Ferndale's residents want the park enlarged.
+  stem: |
+    Shop owner: On the first of December I moved the display of scarves and gloves from the back of my clothing store to the shelves beside the fitting rooms. In the four weeks that followed, I sold three times as many scarves and gloves as I had in any earlier month of the year. Moving the display obviously produced the increase, so I intend to leave it where it is.
 
-    The council member's reasoning is most vulnerable to the criticism that it
+    The shop owner's reasoning is most vulnerable to the criticism that it
   key:
-    text: relies on the views of people who are unlikely to be typical of the town's residents
-    reason: 'identifies the flaw: users of the park have a special interest in enlarging it.'
+    text: 'credits a change with a result that the time of year could explain'
+    reason: 'identifies the flaw: cold weather and holiday shopping would raise these sales wherever the display stood.'
   distractors:
-    - text: fails to specify how much the enlargement of the park would cost
-      reason: names a detail that a report of residents' wishes need not include.
-    - text: assumes that a policy must be wise if a large majority of residents are in favor of it
-      reason: misstates the conclusion, which says what residents want and not what is wise.
-    - text: treats an effect of the park's popularity as though it were the cause
-      reason: describes a causal error, but no causal claim is made.
-    - text: questions the motives of the residents who oppose the spending
-      reason: describes an attack that she never makes.
-  solution: Compare the people asked with the people in the conclusion. She asked visitors to the dog park and drew a conclusion about the whole town. Residents who own no dog, and who might oppose the spending, had almost no chance of being interviewed, however many Saturdays she spent there.
+    - text: 'assumes that a rise in the sales of an item must bring a rise in profit'
+      reason: 'attributes to the owner a claim about profit, but the conclusion concerns only sales.'
+    - text: 'assumes that what worked for one kind of product will work for any other'
+      reason: 'is inaccurate, since the owner draws no conclusion about other products.'
+    - text: 'compares the sales of a long period with those of a much shorter one'
+      reason: 'is inaccurate, since four weeks are compared with single months.'
+    - text: 'relies on what customers say about their reasons for making a purchase'
+      reason: 'is inaccurate, since the owner cites sales figures and has asked no one.'
+  solution: The owner's only evidence is that sales rose after the display was moved. Ask what else changed on the first of December. Winter weather and the season for gifts arrived at the same moment, and either could triple the sales of scarves and gloves. A fair comparison would be with earlier Decembers.
 - id: goat-feed
   difficulty: -0.5
   stem: |-
@@ -27,14 +27,14 @@
     text: Whether goats that eat the mixture give as much milk as they did before
     reason: tests the revenue side of profit, about which the trials say nothing.
   distractors:
-    - text: Whether other dairy farmers in Valcourt have considered using brewery grain
-      reason: asks what others have thought about, which does not affect her result.
-    - text: Whether the brewery would discard the grain if no farmer bought it
-      reason: concerns the brewery's options, while the price is already given.
-    - text: Whether sheep will eat the mixture as readily as goats do
-      reason: concerns animals that play no part in the plan.
-    - text: Whether her second-largest expense is labor or the upkeep of her buildings
-      reason: ranks costs that the change would leave as they are.
+    - text: 'Whether goats must eat more of the mixture to feel equally full'
+      reason: 'is already answered, since the goats eat the same total weight as before.'
+    - text: 'Whether goats that eat the mixture need a veterinarian more often'
+      reason: 'is already answered by the trials, in which the goats remained healthy.'
+    - text: 'Whether replacing a fifth of the feed would save more than replacing a tenth'
+      reason: 'asks whether another plan is better, not whether this one would raise profit.'
+    - text: 'Whether she could earn more by making cheese than by selling the milk'
+      reason: 'concerns a different business, while the conclusion concerns profit from milk.'
   solution: 'Profit is revenue less cost. The argument establishes that cost will fall and takes for granted that revenue will hold. If milk output drops, the saving could vanish. Try both answers to the question: yes means that profit rises, and no means that it may fall. A useful question swings the conclusion in this way.'
 - id: foreign-office-partners
   difficulty: 0.4
@@ -46,14 +46,14 @@
     text: treats something required for promotion as though it ensured promotion
     reason: identifies the move from "no partnership without it" to "partnership with it."
   distractors:
-    - text: overlooks the possibility that some partners spent more than three years abroad
-      reason: raises a possibility that "at least two years" already allows and that exposes no error.
-    - text: assumes that Ms. Adeyemi went to Lisbon in order to improve her chance of promotion
-      reason: attributes a motive on which the argument does not rely.
-    - text: draws a conclusion about the firm's policy from the career of a single employee
-      reason: reverses the direction; the policy is inferred from twelve cases and applied to one.
-    - text: takes for granted that experience abroad makes a person a more effective partner
-      reason: concerns the merit of the policy, whereas the argument merely predicts its outcome.
+    - text: 'treats a result of being promoted as though it were the cause'
+      reason: 'alleges a reversal, but the service abroad came before the promotions.'
+    - text: 'assumes that what the firm rewards is what the firm ought to reward'
+      reason: 'attributes a judgment of merit to the recruiter, who only predicts what will happen.'
+    - text: 'infers a general policy from the career of one exceptional employee'
+      reason: 'is inaccurate, since the policy is inferred from twelve careers and not from just one.'
+    - text: 'presumes that more of a useful experience is always better than less'
+      reason: 'is inaccurate, since nothing is made of her having three years instead of two.'
   solution: Even if all partners served abroad, many people who served abroad may never have become partners. Meeting a requirement keeps Ms. Adeyemi eligible and no more. To justify confidence, the recruiter would need to know what share of those who served abroad were promoted.
 - id: warbler-survey-hearing
   difficulty: 1.2
@@ -65,14 +65,14 @@
     text: Is the warbler's song unusual in being pitched in a range to which people grow less sensitive with age?
     reason: tests whether the observers, rather than the birds, have changed.
   distractors:
-    - text: Have the volunteers recorded any species in recent years that they did not record in the survey's first years?
-      reason: asks about newcomers, whose presence or absence would not show whether the warbler count is accurate.
-    - text: Do the volunteers hear every warbler that is present along the routes on the days of the survey?
-      reason: demands too much; missing a constant share of birds would leave the trend intact.
-    - text: Does the warbler spend the winter in the same region as most of the forest's other birds?
-      reason: looks for the cause of a decline before the decline has been established.
-    - text: Was the warbler among the most numerous species in the forest when the survey began?
-      reason: concerns the starting level, not the reliability of the change.
+    - text: 'Do the volunteers, in any given year, fail to hear some of the warblers that are present along the routes?'
+      reason: 'does not matter by itself, since missing a steady share would not produce a decline.'
+    - text: "Does the warbler sing less often at the hour of the survey than most of the forest's other birds do?"
+      reason: 'concerns a constant feature, since the hours of the survey have never varied.'
+    - text: "Is the warbler's decline due to changes in the forest rather than to changes where it spends the winter?"
+      reason: 'asks for the cause of a decline, which takes for granted that there has been one.'
+    - text: 'Is the warbler unusual in that only the males of the species sing during the month of June?'
+      reason: 'would lower the count equally in every year and so could not explain its fall.'
   solution: The argument lists what has stayed constant, but the same volunteers are now thirty years older. If this one song is especially hard for older ears, its count would fall while other counts held steady, with no loss of birds.
 - id: late-flights-crew-share
   difficulty: 2
@@ -84,12 +84,12 @@
     text: The percentage of last year's punctual flights on which the two pilots had flown together before
     reason: supplies the comparison without which the 70 percent means nothing.
   distractors:
-    - text: The percentage of all the flights that the airline operated last year that were delayed for any reason
-      reason: gives the overall delay rate, which cannot show which kind of crew has the higher one.
-    - text: The average length of last year's delays on flights whose two pilots had never flown together before
-      reason: concerns how long delays last, not how likely they are.
-    - text: The percentage of delayed flights in earlier years on which the two pilots had flown together before
-      reason: repeats the same one-sided statistic for other years.
-    - text: The number of flights that the familiar pairs of pilots had previously made together
-      reason: refines the meaning of familiarity but still looks only at delayed flights.
+    - text: 'The percentage of all the flights that the airline operated last year that were delayed for any reason'
+      reason: 'gives the overall delay rate, which cannot show which kind of crew has the higher one.'
+    - text: "The percentage of last year's delayed flights that the reviewers were unable to examine"
+      reason: 'is already known to be zero, since every delayed flight was reviewed.'
+    - text: "The percentage of the union's members who would prefer to fly with the same partner on every trip"
+      reason: "might reveal a motive for the union's claim but not what the review shows."
+    - text: "The percentage of last year's delays on flights with familiar pilots that lasted for more than an hour"
+      reason: 'concerns how long delays last, while the conclusion concerns how likely a delay is.'
   solution: Familiar crews flew 70 percent of delayed flights. If they flew 90 percent of punctual ones, they are delayed less often than other crews and the union is right; if 50 percent, the executive has a case. The missing figure is their share of the flights that were not delayed.

@@ -5,17 +5,17 @@
 
     Which of the following, if true, casts the most doubt on whether the plan will achieve its goal?
   key:
-    text: Most students depend on buses that stop running at 8 p.m.
+    text: 'Most students rely on buses that stop running at 8 p.m.'
     reason: means that most students could not get home if they used the added hours.
   distractors:
-    - text: The library's collection is smaller than that of the state university.
-      reason: concerns books, while the students want a quiet place to work.
-    - text: The library is at its most crowded in the hour just before noon.
-      reason: describes daytime use, which the plan is not meant to change.
-    - text: Staff members who work after 8 p.m. must be paid at a higher rate.
-      reason: raises the cost of the plan without keeping any student away.
-    - text: Some students prefer studying in groups to studying on their own.
-      reason: leaves untouched the many who say that they need somewhere quiet.
+    - text: 'Most students do not get off work until shortly before 8 p.m.'
+      reason: 'suggests that the present closing time is the obstacle, which supports the plan.'
+    - text: 'Most students who study at the library never borrow its books.'
+      reason: 'concerns borrowing, while the goal is to have more students study there.'
+    - text: 'The only café where students can study closes at 8 p.m.'
+      reason: 'leaves students with no other place to go, which makes the later hours more useful.'
+    - text: 'Staff members must be paid double for hours worked after 8 p.m.'
+      reason: "raises the plan's cost but gives no reason to think that students will stay away."
   solution: The plan assumes that closing time is what keeps students away. If another obstacle would remain after the hours were extended, longer hours would accomplish little.
 
 - id: lionfish-on-menus
@@ -25,17 +25,17 @@
 
     Which of the following, if true, most seriously threatens the success of the government's plan?
   key:
-    text: The island's lionfish are replenished chiefly by adults that breed at depths well beyond the reach of spearfishers.
+    text: "The island's lionfish are replenished chiefly by adults that live and breed at depths well beyond the reach of local spearfishers."
     reason: means that the fish removed will be replaced from a stock that the plan cannot touch.
   distractors:
-    - text: Lionfish have venomous spines that kitchen workers must be trained to remove before the fish can be cooked.
-      reason: identifies a manageable chore that has not discouraged the chefs.
-    - text: Spearfishers who turn to lionfish will catch fewer of the native fish that they now supply to restaurants.
-      reason: describes a side effect that would, if anything, help the reefs.
-    - text: Restaurants on neighboring islands have expressed interest in buying lionfish caught off Santa Irena.
-      reason: adds demand and so strengthens the incentive.
-    - text: Native fish on the reefs are also threatened by sediment that washes into the sea from building sites.
-      reason: names another threat to native fish, but the stated goal is fewer lionfish.
+    - text: 'Lionfish stay in shallow water throughout their lives and make no attempt to flee when a spearfisher approaches them.'
+      reason: 'makes the whole population easy to catch, which favors the plan.'
+    - text: 'Spearfishers who turn to lionfish will stop catching the native groupers that are the only local predators of young lionfish.'
+      reason: 'means that more predators will survive, which would reduce the lionfish further.'
+    - text: 'Restaurants will pay the most for the largest lionfish, which are the ones that produce most of the eggs.'
+      reason: 'directs the fishing at the main breeders, which helps the plan.'
+    - text: 'The native fish would go on declining without lionfish, because sediment is smothering the reefs.'
+      reason: 'concerns the native fish, while the stated goal is fewer lionfish.'
   solution: The passage establishes that people will want to catch lionfish. The remaining link is that catching them will shrink the population. Look for a reason why heavy fishing might leave the numbers much as they are.
 
 - id: spill-free-bonus
@@ -45,17 +45,17 @@
 
     The plan is most vulnerable to which of the following objections?
   key:
-    text: It gives crews a reason to withhold information that helps prevent accidents.
+    text: 'It gives crews a reason to withhold reports that prevent accidents.'
     reason: 'identifies the backfire: the easiest way to have no spill recorded is not to report one.'
   distractors:
-    - text: It offers the same reward to large crews as to crews that have only a few members.
-      reason: raises a question of fairness on details that the passage does not give.
-    - text: It does not distinguish between spills of costly chemicals and spills of cheap ones.
-      reason: concerns the value of what is lost, while the goal is safety.
-    - text: It rewards crews for care that they are already paid to exercise.
-      reason: objects on principle without suggesting that accidents will not decline.
-    - text: It makes no provision for compensating workers who are injured in serious accidents.
-      reason: concerns what follows an accident, not how to prevent one.
+    - text: 'It gives crews a reason to work more slowly than the company would like.'
+      reason: 'names a cost in output, which would not make serious accidents any more likely.'
+    - text: 'It pays some crews for care that they would have taken without any reward.'
+      reason: 'shows that some of the money is wasted, not that safety will fail to improve.'
+    - text: 'It encourages crews to report trivial spills that are not worth investigating.'
+      reason: 'has the incentive backward, since any recorded spill costs a crew its bonus.'
+    - text: 'It lets a crew that has had a spill in one quarter earn the bonus in the next.'
+      reason: 'describes a feature that keeps the incentive alive and is no objection.'
   solution: Ask what behavior the bonus really pays for. It pays for an empty record, and the crews control the record. If reports dry up, faulty equipment goes unrepaired and serious accidents may become more likely.
 
 - id: hotel-towel-losses
@@ -68,14 +68,14 @@
     text: Whether the outside laundry that the hotel uses returns as many towels as it is sent
     reason: tests the diagnosis. If towels vanish at the laundry, warning guests will not help.
   distractors:
-    - text: Whether the hotel could buy towels of similar quality at a lower price from another supplier
-      reason: concerns the cost of each loss, not the number of towels lost.
-    - text: Whether guests who stay for several nights use more towels per day than other guests do
-      reason: concerns the use of towels rather than their disappearance.
-    - text: Whether the hotel also loses items such as bathrobes and hair dryers
-      reason: goes beyond the plan, which deals with towels.
-    - text: Whether the cards can be printed on the hotel's own equipment
-      reason: is a minor detail that does not affect how anyone behaves.
+    - text: 'Whether guests who are charged for a towel are less likely to stay at the hotel again'
+      reason: 'concerns a side effect on business, not whether fewer towels will be lost.'
+    - text: "Whether housekeepers could tell which of a room's successive guests had taken a towel"
+      reason: 'is already settled, since towels will be counted as soon as each party leaves.'
+    - text: 'Whether the charge will be high enough to cover the cost of counting the towels'
+      reason: 'concerns whether the plan will pay for itself, not whether it will cut the losses.'
+    - text: "Whether guests who leave the towels alone will take the hotel's bathrobes instead"
+      reason: 'concerns other property, while the goal is limited to towels.'
   solution: The plan is aimed at guests because the manager believes that they are responsible, but no evidence is given for that belief. Find out whether the towels are going missing somewhere else.
 
 - id: reservoir-shade-panels
@@ -88,14 +88,14 @@
     text: The town makes up for the water that evaporates by buying water from another district at a high price.
     reason: turns the water saved into a recurring cash saving that can offset the installation cost.
   distractors:
-    - text: The price of solar panels of the kind that the town intends to buy has fallen by half during the past ten years.
-      reason: applies on land and water alike and so favors neither site.
-    - text: The town owns a large tract of unused land that receives as much sunlight as the reservoir.
-      reason: makes the land option cheap and so counts against the prediction.
-    - text: Electricity from the array will cost the town less than the electricity that it now buys.
-      reason: supports building an array somewhere, not floating it.
-    - text: Floating panels must be serviced by technicians who have been trained to work from boats.
-      reason: suggests a further expense for the floating array.
+    - text: 'Electricity from the array will cost the town far less than the electricity that it now buys from a utility.'
+      reason: 'is equally true of panels on land and so does not favor the floating ones.'
+    - text: 'The reservoir refills to overflowing each spring and has never come close to running short of water.'
+      reason: 'suggests that the water saved would be worth little, which weakens the prediction.'
+    - text: 'The land on which the panels would otherwise stand belongs to the town and has no other possible use.'
+      reason: 'means that floating the panels frees nothing of value, which favors the site on land.'
+    - text: "Farms downstream, which take the reservoir's surplus free of charge, would profit from extra water."
+      reason: 'names a gain for the farms, for which the town would receive nothing.'
   solution: The comparison is between floating panels and panels on land, not between panels and none. Support must show a financial benefit that belongs to the floating array alone.
 
 - id: village-milk-chillers
@@ -108,14 +108,14 @@
     text: The added supply will not drive milk prices down so far as to cancel the gain.
     reason: 'is required: if prices fell that far, more milk would bring no more income.'
   distractors:
-    - text: The farmers will use part of any additional income to enlarge their dairy herds.
-      reason: concerns how a gain is spent, which the plan leaves open.
-    - text: Milk collected in the evening is richer in fat than milk collected in the morning.
-      reason: is unnecessary; evening milk need only be salable.
-    - text: Sending a second truck each evening would cost more than providing the chillers.
-      reason: would matter to a claim that the plan is the cheapest, not to whether it works.
-    - text: The farmers have no significant source of income other than the sale of their milk.
-      reason: is not needed, since more milk revenue raises income whatever else they earn.
+    - text: 'The villages will not lose their connection to the power grid at night.'
+      reason: 'is not needed, since the chillers run on solar power.'
+    - text: 'Repairs to the chillers will not cost more than the added milk is worth.'
+      reason: "is not needed for farmers' incomes to rise, since the agency pays for maintenance."
+    - text: 'A second daily truck would not save as much milk as the chillers at a lower cost.'
+      reason: 'is not needed, since a plan can succeed without being the cheapest way.'
+    - text: 'The largest farms will not receive most of the additional income from the milk.'
+      reason: 'concerns how the gain is shared, not whether there is one.'
   solution: The chillers deliver more milk, but the goal is more income, which is quantity times price. Deny the assumption about price and the plan fails even though every chiller works.
 
 - id: port-morning-fee
@@ -128,14 +128,14 @@
     text: Trucking firms bill port fees to cargo owners, who set delivery times and would have to spend far more than $60 a load to staff warehouses at night.
     reason: shows that the fee lands on people for whom paying it is cheaper than switching.
   distractors:
-    - text: Trucking firms pay their drivers by the hour, including the hours that the drivers spend waiting in line at the gates of the port.
-      reason: gives firms a further reason to prefer the empty night gates.
-    - text: Several of the smaller trucking firms would respond to the fee by taking their morning business to a different port.
-      reason: would shorten the morning lines, which is the goal.
-    - text: The revenue from the fee would fall short of what the port now spends to keep its gates open throughout the night.
-      reason: judges the fee as a source of money, which is not its purpose.
-    - text: Trucks that carry fresh produce, about one in twenty of those using the port, have to enter in the morning.
-      reason: exempts a small fraction and leaves the rest free to move.
+    - text: 'Trucking firms are barred by their contracts from passing port fees on to cargo owners, most of whose warehouses already accept deliveries around the clock.'
+      reason: 'leaves the firms bearing the fee and free to switch, which supports the officials.'
+    - text: 'So many firms would move their trips to avoid the fee that it would bring in less than the port will have to spend on collecting it.'
+      reason: 'describes the plan working; its aim is shorter lines and not revenue.'
+    - text: 'Drivers must be paid about $15 more for a trip made at night, and trucking firms would have no way of recovering that sum from their customers.'
+      reason: 'names a cost of switching that is far smaller than the $60 fee.'
+    - text: 'Trucks carrying fresh produce, about one in twenty of those using the port, must enter in the morning whatever fee is charged.'
+      reason: 'concerns a small minority and leaves the rest free to switch.'
   solution: A charge changes behavior only if the person who chooses the behavior finds it cheaper to change than to pay. The officials compare the fee with the truckers' profit; check whether the truckers really bear the fee or pick the hour.
 
 - id: museum-moth-control
@@ -145,17 +145,17 @@
 
     Which of the following plans, if feasible, would best meet the curators' requirements?
   key:
-    text: Sealing the tapestries at room temperature in an inert gas that suffocates insects and their eggs
+    text: 'Sealing the tapestries at room temperature in an inert gas that suffocates both insects and their eggs'
     reason: kills every stage without residue, moisture or extreme temperature.
   distractors:
-    - text: Hanging traps near the tapestries that use a scent to attract and capture the adult moths in the galleries
-      reason: spares the fabric but leaves the eggs and larvae alive.
-    - text: Wrapping the tapestries in dry plastic and keeping them in a deep freezer until the eggs have been killed
-      reason: violates the limit on temperature.
-    - text: Dusting the tapestries with a powder that stays in the fibers and kills the larvae as they hatch
-      reason: leaves a chemical residue.
-    - text: Passing a gentle vacuum over the surface of the tapestries every week to remove any insects that are visible
-      reason: would miss the eggs deep in the fabric.
+    - text: 'Sealing the tapestries in dry plastic and keeping them in a deep freezer until the eggs have died'
+      reason: 'kills every stage but exposes the tapestries to extreme cold.'
+    - text: 'Releasing sterile male moths in the galleries so that the females lay no more fertile eggs'
+      reason: 'prevents new eggs but does not kill the eggs and larvae already in the fabric.'
+    - text: 'Treating the tapestries at room temperature with a plant oil that stays in the fibers and kills eggs'
+      reason: 'leaves a chemical residue, however natural its source.'
+    - text: 'Passing a cool mist of purified water through the fabric to flush out both larvae and eggs'
+      reason: 'avoids chemicals and heat but exposes the tapestries to moisture.'
   solution: 'List the conditions: kill all stages, leave no residue, add no moisture, and avoid heat and cold. Eliminate each plan as soon as it breaks one of them.'
 
 - id: software-free-tier
@@ -168,14 +168,14 @@
     text: Schools, whose rankings depend on job placement, teach whichever software most firms currently use.
     reason: "breaks the first link: schools follow firms, so a free copy will not get Quillon's product taught."
   distractors:
-    - text: Schools currently account for less than 2 percent of the revenue that Quillon earns from its software.
-      reason: shows that the giveaway sacrifices little, a point in the plan's favor.
-    - text: Graduates usually work for several years before they are given any authority over their firms' purchases.
-      reason: misses the mechanism, which depends on graduates' skills and not on their authority.
-    - text: Most drafting at architecture firms is done by employees hired within the past five years.
-      reason: makes graduates' skills more important to firms and so helps the plan.
-    - text: Quillon's software takes students about as long to learn as the rival's product does.
-      reason: gives neither product an advantage.
+    - text: 'Graduates have no say in what their firms buy, although firms choose software so as to minimize training.'
+      reason: 'leaves the plan intact, since firms would still follow what graduates know.'
+    - text: 'Schools, whose budgets are tight, teach whichever professional software they can obtain most cheaply.'
+      reason: 'suggests that schools will adopt the free product, which supports the plan.'
+    - text: 'Most drafting at firms is done by recent graduates, who seldom stay for more than three years.'
+      reason: "means that graduates' skills will soon dominate at firms, which helps the plan."
+    - text: "Schools that now pay for Quillon's software will stop doing so once it is offered free."
+      reason: 'names a cost, while the goal is to increase sales to firms.'
   solution: 'Trace the chain: free software, so schools teach it, so graduates know it, so firms buy it. The plan needs influence to run from schools to firms. If it runs the other way, the chain never starts.'
 
 - id: street-tree-watering
@@ -185,17 +185,17 @@
 
     Which of the following, if true, most strongly indicates that the plan will succeed?
   key:
-    text: Residents responded readily to similar tags asking them to clear storm drains.
+    text: 'Residents readily obeyed similar tags asking them to clear storm drains.'
     reason: shows that these residents act on this kind of request.
   distractors:
-    - text: The species planted in Dunhollow can live for eighty years once established.
-      reason: describes the reward for success, not its likelihood.
-    - text: Saplings planted in the city's parks survive at a higher rate than those along its streets.
-      reason: compares locations without showing that anyone will water the street trees.
-    - text: Houses on streets lined with mature trees are assessed at higher values for property tax.
-      reason: offers at most a distant and mixed incentive to look after a sapling.
-    - text: The parks department intends to plant more saplings next year than it did this year.
-      reason: changes the number of trees, not the share that survive.
+    - text: "Saplings given two buckets a week in the city's nursery almost all survive."
+      reason: 'confirms that water works but not that residents will supply it.'
+    - text: 'Most new trees are planted on blocks lined with warehouses and parking lots.'
+      reason: 'suggests that few people live near enough to help, which weakens the plan.'
+    - text: 'Residents who see a tag on a tree generally assume that a neighbor is tending it.'
+      reason: 'gives each resident a reason to do nothing, which counts against the plan.'
+    - text: 'A tag costs the department less than a single visit from one of its watering crews.'
+      reason: 'shows that the plan is cheap, not that it will keep any tree alive.'
   solution: We already know that water is what the saplings lack. The open question is whether people will do what a tag asks, and the best evidence is that they have done so before.
 
 - id: tortoise-farms
@@ -208,14 +208,14 @@
     text: A tortoise costs much more to raise to salable size than to take from the wild, and its origin cannot afterward be determined.
     reason: gives dealers both the motive and the means to sell poached animals as farmed ones.
   distractors:
-    - text: A small number of collectors value a tortoise more highly if it has come from the wild and would continue to seek such animals.
-      reason: leaves some poaching in place but is consistent with a large reduction.
-    - text: The farms would obtain their first breeding animals from among the tortoises that police have already seized from dealers.
-      reason: shows that the farms can start without taking more from the wild.
-    - text: Tortoises that have been raised on farms lack the skills that they would need to survive if released into the wild.
-      reason: would matter to a restocking plan, but these animals are to be sold.
-    - text: The wild population is also declining because the scrubland in which the tortoises live is being cleared for pasture.
-      reason: names a second threat, whereas the goal is to reduce poaching.
+    - text: 'Tortoises raised on farms lose their fear of predators within a generation and could never be used to restock the wild population.'
+      reason: 'concerns restocking, which is no part of a plan to reduce poaching.'
+    - text: 'Legal sales would attract many new collectors, all of whom the farms could supply at prices lower than poachers can afford to accept.'
+      reason: 'has farms undercutting poachers even as demand grows, which supports the plan.'
+    - text: 'Farmed tortoises develop smoother shells than wild ones, a difference that inspectors can see but that collectors do not care about.'
+      reason: 'would keep poached animals out of the legal trade, which helps the plan.'
+    - text: 'A small number of collectors prize a tortoise only if it has come from the wild, and they would go on buying from poachers.'
+      reason: 'shows that some poaching would remain, but the aim is to reduce it.'
   solution: Grant that collectors will move to the legal market. Poaching falls only if that market is really supplied by farms. If wild animals are cheaper and cannot be identified, legal sales give poachers a safer outlet than they have now.
 
 - id: clinic-no-shows
@@ -225,15 +225,15 @@
 
     The success of the plan depends most directly on which of the following?
   key:
-    text: The clinic's being able to predict which appointments will be missed
+    text: "The clinic's being able to predict which slots will be missed"
     reason: 'is essential: otherwise two patients arrive for one slot while another slot stays empty.'
   distractors:
-    - text: The clinic's being able to charge a fee to patients who miss appointments
-      reason: describes a different remedy that this plan does not need.
-    - text: The dentists' being willing to lengthen their working day by two appointments
-      reason: is unnecessary if the plan works, since the extra patients fill vacated slots.
-    - text: The patients' being more likely to miss morning appointments
-      reason: is too specific; the plan could work whenever the absences fall.
-    - text: The clinic's having a lower rate of missed appointments than other clinics have
-      reason: makes a comparison that has no effect on the clinic's schedule.
+    - text: "The clinic's being able to collect a fee from patients who fail to appear"
+      reason: 'would recover some money but is not needed to keep the dentists occupied.'
+    - text: "The clinic's being able to reduce the share of appointments that are missed"
+      reason: 'would actually upset the plan, since more than twenty patients would then arrive.'
+    - text: "The missed appointments' being scattered at random through the day"
+      reason: 'is just what would defeat the plan, since the doubled slots would seldom be the vacant ones.'
+    - text: "The dentists' being willing to stay late to see patients who are waiting"
+      reason: 'would deal with a backlog, but the goal is that patients not wait longer at all.'
   solution: 'On average the numbers match: two absences and two extra patients. But the goal includes no added waiting, and that requires the extra patients to be placed in the very slots that turn out to be vacant.'

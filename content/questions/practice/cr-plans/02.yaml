@@ -8,14 +8,14 @@
     text: Most of the laptops can run for six hours or more on a charge.
     reason: means that people who arrive at ten can stay right through lunch without an outlet.
   distractors:
-    - text: Lunch customers spend three times as much as laptop users do.
-      reason: shows why the goal is worthwhile, not that the plan will miss it.
-    - text: The electricity used by laptops costs the café very little each month.
-      reason: concerns a saving that is not the plan's purpose.
-    - text: A nearby public library offers free outlets and tables to people with laptops.
-      reason: gives laptop users somewhere else to go, which helps the plan.
-    - text: The café is seldom full in the late afternoon.
-      reason: concerns a time of day that the plan does not address.
+    - text: 'Most of the laptop users arrive with their batteries nearly drained.'
+      reason: 'means that they would have to leave before lunch, which supports the plan.'
+    - text: 'The laptop users would take their business to a rival café nearby.'
+      reason: 'describes the plan working, since their tables would be freed.'
+    - text: "The laptop users are the café's only customers in midmorning."
+      reason: 'suggests some lost sales, but the goal is to free tables at lunch.'
+    - text: 'Most lunch customers stay at a table for under half an hour.'
+      reason: 'suggests that each freed table would serve several customers, which favors the plan.'
   solution: 'The plan works only if batteries give out before lunch. Check the timing: the users arrive at ten, so the batteries would have to fail within two or three hours.'
 
 - id: buyback-old-boats
@@ -28,14 +28,14 @@
     text: About a quarter of the licensed boats are old vessels that seldom leave port.
     reason: identifies the boats whose owners will take a fixed price, and scrapping them removes almost no catch.
   distractors:
-    - text: The price offered is well below what it would cost to build a new fishing boat.
-      reason: does not matter, since enough owners are willing and no new licenses will be issued.
-    - text: Some owners who sell their boats intend to use the money to open businesses on shore.
-      reason: shows people leaving the fishery, as the plan intends.
-    - text: The boats that remain are already catching as much as they are able to.
-      reason: helps the plan, because those boats cannot make up the difference.
-    - text: Fish processors near the gulf would lay off workers if the catch fell.
-      reason: describes a cost of success, not a reason to expect failure.
+    - text: 'The boats that remain are already catching as much as they are able to.'
+      reason: 'means that the others cannot take up the slack, which supports the plan.'
+    - text: 'Many of the owners hope to use the payment to buy newer and larger boats.'
+      reason: 'is no threat, since no new licenses will be issued for such boats.'
+    - text: 'The owners most eager to sell are those whose boats are worn from constant use.'
+      reason: 'suggests that the busiest boats will go, so the catch should fall by at least a fifth.'
+    - text: 'A smaller catch would raise the price of fish by considerably more than a fifth.'
+      reason: 'concerns the value of the catch, while the aim concerns its size.'
   solution: A fifth of the boats equals a fifth of the catch only if the boats scrapped are typical. With a voluntary sale at one price, the sellers will be those whose boats earn least.
 
 - id: school-breakfast-stigma
@@ -48,14 +48,14 @@
     text: Most eligible children ride school buses that arrive just as classes are about to begin.
     reason: reveals an obstacle to the present program that the new timing removes.
   distractors:
-    - text: Children who eat breakfast tend to score higher on tests of attention than children who do not.
-      reason: supports the goal but does not show that this plan will reach it.
-    - text: Most children from higher-income families already eat breakfast before leaving home.
-      reason: concerns children who are not the plan's target.
-    - text: The classroom breakfast will consist of the same foods that the cafeteria serves.
-      reason: identifies something unchanged, which gives no reason to expect improvement.
-    - text: The number of eligible children in the district has risen in recent years.
-      reason: shows a growing need, not that the method will work.
+    - text: 'Most eligible children who skip the breakfast say that they dislike the foods that it includes.'
+      reason: 'names an obstacle that a new time and place would not remove.'
+    - text: 'Most children from higher-income families would eat a breakfast served in class.'
+      reason: 'concerns children other than those whom the plan is meant to reach.'
+    - text: 'Eligible children who eat the present breakfast do better in class than those who do not.'
+      reason: 'shows why the goal matters, not that the plan will reach it.'
+    - text: 'Serving every child would spare the district the cost of checking family incomes.'
+      reason: 'names a saving, which does not show that more poor children will eat.'
   solution: A plan is supported by evidence that it removes the actual cause of the problem. The plan changes when and where breakfast is served, so look for a sign that time or place is what now keeps children from eating.
 
 - id: airline-overhead-fee
@@ -65,17 +65,17 @@
 
     Which of the following would be most important to determine in assessing whether the plan will achieve its goal?
   key:
-    text: Whether loading the added checked bags would hold up flights
+    text: 'Whether loading more checked bags would hold up flights'
     reason: tests whether the delay would simply move from the cabin to the cargo hold.
   distractors:
-    - text: Whether higher fares could make up for the loss of revenue from the fee
-      reason: concerns paying for the plan, while the goal is punctuality.
-    - text: Whether competing airlines charge more than $30 for a checked bag
-      reason: has no bearing on how quickly Tessair's planes depart.
-    - text: Whether some passengers would carry bags aboard even if checking were free
-      reason: is already answered, since half of the carry-on bags are expected to remain.
-    - text: Whether passengers are more annoyed by late departures than by luggage fees
-      reason: concerns preferences rather than whether delays will fall.
+    - text: 'Whether higher fares could make up for the loss of the fee'
+      reason: 'concerns revenue, while the goal is fewer late departures.'
+    - text: 'Whether passengers would wait longer for bags after landing'
+      reason: 'concerns a delay after arrival, which does not make a departure late.'
+    - text: 'Whether some travelers would carry bags aboard even with no fee'
+      reason: 'is already allowed for, since carry-on bags are expected to fall only by half.'
+    - text: 'Whether flights that leave late can make up the time in the air'
+      reason: 'concerns arrivals, while the goal concerns departures.'
   solution: The passage grants that boarding will be faster. A plane leaves only when both passengers and luggage are aboard, so the open question is whether the plan slows the other process.
 
 - id: refuge-rows-resistance
@@ -88,35 +88,35 @@
     text: Bollworms that survive on the new cotton reach mating age only after those on ordinary cotton have mated and died.
     reason: leaves the resistant survivors with no partners but one another.
   distractors:
-    - text: Bollworms will destroy a considerable part of the crop in the fields that are planted with ordinary cotton.
-      reason: is a cost of the plan, but planting is required and the goal is to delay resistance.
-    - text: The offspring of one resistant and one nonresistant parent are killed by the toxin in the new cotton.
-      reason: is the very fact that makes the plan work.
-    - text: Adult bollworms commonly fly across several fields before they settle down to choose a mate.
-      reason: promotes the mixing that the plan needs.
-    - text: Resistant bollworms lay fewer eggs than nonresistant bollworms do when both feed on ordinary cotton.
-      reason: puts resistance at a disadvantage and so helps delay it.
+    - text: 'Bollworms that inherit the resistance gene from just one parent are killed by the toxin as readily as those that lack it.'
+      reason: 'is what makes the plan work, since the offspring of mixed matings will die.'
+    - text: 'Bollworms that mature on the new cotton usually fly to a neighboring field before they begin to search for a mate.'
+      reason: 'carries the survivors to the nonresistant population, which helps the plan.'
+    - text: 'Bollworms will destroy so much of the ordinary cotton that those fields will earn farmers almost nothing.'
+      reason: 'names a cost of a required measure, not a reason that resistance would spread.'
+    - text: 'Resistant bollworms that feed on ordinary cotton lay fewer eggs than the nonresistant bollworms around them.'
+      reason: 'puts the resistance gene at a disadvantage, which would slow its spread.'
   solution: The plan depends on the two populations interbreeding. Planting the fields side by side brings them together in space, but they must also be ready to mate at the same time.
 
-- id: pharmacy-text-reminders
+- id: recycling-bin-labels
   difficulty: -1.2
   stem: |
-    Many patients of the Oakhurst Clinic who have been prescribed daily medicine for high blood pressure stop taking it within a year, and their health suffers as a result. In order to increase the number who continue their treatment, the clinic plans to send each patient a text message every morning with a reminder to take the medicine. Nearly all of the patients own mobile phones.
+    At the Oakhurst office park, so much ordinary trash is dropped into the recycling bins that the recycling company often refuses to take their contents. In order to reduce the amount of trash in these bins, the park's manager plans to attach to each one a large label with pictures of the items that belong in it. A trash can already stands beside every recycling bin.
 
-    The clinic's plan assumes which of the following?
+    The manager's plan assumes which of the following?
   key:
-    text: Forgetfulness is part of the reason that patients stop.
-    reason: is required, since a reminder cannot help someone who stops because of cost or side effects.
+    text: 'Some of the misplaced trash comes from people unsure of what belongs.'
+    reason: 'is required, since a label cannot change the behavior of people who know and do not care.'
   distractors:
-    - text: Patients would rather get text messages than telephone calls.
-      reason: is unnecessary; texts can work even if calls would be preferred.
-    - text: High blood pressure is the most common condition among the patients.
-      reason: is irrelevant to whether reminders help those who have it.
-    - text: The medicine is more effective in the morning than in the evening.
-      reason: is not needed, as long as it can be taken in the morning.
-    - text: Other clinics have tried sending similar reminders.
-      reason: need not be true for the plan to work here.
-  solution: A remedy assumes a diagnosis. Reminders cure forgetting, so the plan takes for granted that at least some patients lapse because they forget.
+    - text: 'The recycling company will not accept a bin that holds any trash at all.'
+      reason: 'is not needed, since the goal is only to reduce the amount of trash.'
+    - text: 'Labels with pictures are not more expensive than labels with words alone.'
+      reason: 'concerns cost, which does not affect whether the labels will work.'
+    - text: 'People will not respond to the labels by recycling more paper than before.'
+      reason: 'denies a result that would do the plan no harm at all.'
+    - text: 'Most of what is now put in the trash cans could not be recycled.'
+      reason: 'concerns what goes into the trash cans, while the goal concerns what goes into the bins.'
+  solution: A remedy assumes a diagnosis. Labels supply information, so the plan takes for granted that a lack of information is at least part of the problem. If everyone already knows what belongs in the bins, pictures will change nothing.
 
 - id: premium-brand-discount-line
   difficulty: 0.9
@@ -128,14 +128,14 @@
     text: Aurelle's present customers value its emblem chiefly because so few people are seen with it.
     reason: suggests that they will desert the brand once it is common, costing Aurelle its existing profits.
   distractors:
-    - text: The profit on each $300 bag would be less than a tenth of the profit on each of the $2,000 bags.
-      reason: does not matter if the new sales are additional and numerous.
-    - text: Few buyers of the $300 bags would ever be able to afford one of Aurelle's more expensive handbags.
-      reason: removes a bonus on which the plan does not rely.
-    - text: The $300 bags would be made of less durable materials than the $2,000 bags are.
-      reason: is to be expected, and research already shows that the bags would sell.
-    - text: Several other companies already sell handbags at prices close to $300.
-      reason: describes competition that the sales forecast has already faced.
+    - text: "Aurelle's present customers would be unable to tell the new bags from the $2,000 bags by touch."
+      reason: 'might suggest trading down, but the research shows that they would not buy the cheaper bags.'
+    - text: "Few buyers of the new bags would ever move up to one of Aurelle's $2,000 handbags."
+      reason: 'denies an extra benefit on which the plan does not rely.'
+    - text: 'The new line would lower the average profit that Aurelle earns on each bag that it sells.'
+      reason: 'concerns profit per bag, which can fall while total profit rises.'
+    - text: "Most buyers of the new bags would be people who now buy illegal copies of Aurelle's handbags."
+      reason: 'means that the sales would come at the expense of counterfeiters and not of Aurelle.'
   solution: 'The research closes one route to harm: present customers will not trade down. It leaves another open, since they may stop buying Aurelle altogether. Total profit includes what happens to the old line.'
 
 - id: road-salt-brine
@@ -148,14 +148,14 @@
     text: much of the dry salt that is scattered bounces off the pavement, so that extra must be spread
     reason: explains how brine can put the same amount on the street while less is released in total.
   distractors:
-    - text: the trucks that now scatter dry salt can be converted at little expense to carry and spray the brine
-      reason: shows that the plan is affordable, not that less salt will reach the lake.
-    - text: salt that is already dissolved in brine flows into storm drains as readily as dry salt does
-      reason: gives brine no advantage.
-    - text: the concentration of salt in the lake is still below the level considered unsafe
-      reason: concerns the urgency of the problem, not the effect of the plan.
-    - text: brine begins to melt ice somewhat sooner than dry salt does
-      reason: is a benefit to drivers, but the amount of salt needed is said to be the same.
+    - text: 'brine is mostly water, so that a ton of it contains far less salt than a ton of dry salt does'
+      reason: 'ignores the premise that a street needs the same amount of salt either way.'
+    - text: 'brine can be made from a cheaper grade of salt than the grade that must be used for scattering dry'
+      reason: 'names a saving in money and not in the amount of salt.'
+    - text: 'brine must be sprayed whenever a storm is forecast, including storms that never arrive'
+      reason: 'suggests that more salt would be used, not less.'
+    - text: 'salt that is already dissolved reaches the lake sooner than dry salt does'
+      reason: 'concerns when the salt arrives and gives no reason to expect less of it.'
   solution: The amount needed on the street is equal for both methods, so any saving must lie in the difference between what is spread and what stays on the street.
 
 - id: engineer-referral-bonus
@@ -168,14 +168,14 @@
     text: The engineers know few other engineers besides former classmates.
     reason: means that referrals will reproduce the narrow background that the firm wants to widen.
   distractors:
-    - text: The bonuses would cost the firm more per hire than the advertisements did.
-      reason: concerns expense rather than the stated goal.
-    - text: Engineers hired through referrals tend to stay longer than other engineers.
-      reason: is a general advantage of referrals and no obstacle to variety.
-    - text: The three universities are regarded as having the country's best engineering programs.
-      reason: questions the goal, perhaps, but not whether the plan will reach it.
-    - text: Some of the engineers would recommend acquaintances even without a bonus.
-      reason: suggests that some of the money is unnecessary, not that the hires will be alike.
+    - text: 'The engineers would recommend only people whose work they respect.'
+      reason: 'suggests that the referrals would be good ones, wherever the people were trained.'
+    - text: 'The engineers met most of their acquaintances at international conferences.'
+      reason: 'suggests a varied pool of acquaintances, which favors the plan.'
+    - text: 'Some engineers would have recommended acquaintances without any bonus.'
+      reason: 'shows that some bonuses are unnecessary, not that the hires will lack variety.'
+    - text: 'The few who answered the advertisements came from the same three universities.'
+      reason: 'shows that dropping the advertisements sacrifices no variety.'
   solution: "Keep the exact goal in view: more varied engineers, not simply more of them. A referral plan draws on the present staff's circle, and that circle may be as narrow as the staff."
 
 - id: monday-password-calls
@@ -188,14 +188,14 @@
     text: Canceling each password on the weekday on or just before its ninetieth day rather than on Sunday night
     reason: spreads the same calls across the week, when staff are idle, and extends no password.
   distractors:
-    - text: Canceling old passwords in a single operation on the last Sunday night of each month
-      reason: lets passwords last longer and makes one Monday far worse.
-    - text: Hiring temporary workers to answer calls about passwords on Monday mornings
-      reason: adds staff hours, which the firm has ruled out.
-    - text: Playing a recording that tells Monday callers how many people are ahead of them in line
-      reason: informs callers, who still need their passwords restored.
-    - text: Requiring users to choose longer passwords that are more difficult for others to guess
-      reason: may improve security but does nothing about the Monday peak.
+    - text: 'Giving users whose passwords expire on Sunday night until the following Friday to choose new ones'
+      reason: 'would spread the calls but lets passwords remain valid longer.'
+    - text: 'Bringing in part-time workers on Monday mornings to handle nothing but calls about expired passwords'
+      reason: 'would shorten the waits but adds staff hours.'
+    - text: 'Canceling passwords each Sunday night once they are sixty days old instead of ninety days old'
+      reason: 'makes passwords expire more often and so adds to the Monday calls.'
+    - text: "Answering Monday's calls about passwords first and other calls in the order received"
+      reason: 'changes who waits without reducing the number of calls or the average wait.'
   solution: The help desk has enough capacity over the week; the trouble is that one batch operation bunches the calls. The best plan removes the bunching while respecting both restrictions.
 
 - id: high-yield-cacao
@@ -208,14 +208,14 @@
     text: Farmers can sell any amount of cacao at the world price and clear land whenever it will repay the labor.
     reason: means that doubling the yield makes more of the forest worth clearing.
   distractors:
-    - text: Farmers in the region typically stop expanding their fields once their income reaches a customary level.
-      reason: suggests that higher yields would end the clearing sooner, as intended.
-    - text: The new variety takes a year longer than the present variety does to produce its first crop after being planted.
-      reason: delays the effect rather than reversing it.
-    - text: Much of the forest lost in the region each year is cut by logging companies rather than by cacao farmers.
-      reason: limits what the plan can achieve but does not make it increase clearing.
-    - text: Many farmers are reluctant to plant a variety that they have not seen their neighbors grow.
-      reason: suggests that the plan may have little effect, not an opposite one.
+    - text: 'Farmers clear land only until their income reaches a customary level and then prefer leisure to more work.'
+      reason: 'means that higher yields would end clearing sooner, as the group hopes.'
+    - text: 'Most of the forest lost each year is cut by logging companies that have no interest in growing cacao.'
+      reason: 'limits what the plan can achieve but does not suggest that it will increase clearing.'
+    - text: 'The new variety yields well only in the shade of mature forest trees and fails on cleared land.'
+      reason: 'gives farmers a reason to keep trees standing, the reverse of a backfire.'
+    - text: 'Farmers distrust unfamiliar varieties and will go on planting the kind that they have always grown.'
+      reason: 'suggests that the plan will have no effect, not the opposite effect.'
   solution: The group assumes that farmers want a fixed amount of cacao. If instead they want as much profit as they can get, a more productive acre is a stronger reason to clear another. Note that the question asks for a backfire, not mere failure.
 
 - id: blood-donor-except
@@ -225,15 +225,15 @@
 
     Each of the following, if true, casts doubt on the plan's prospects EXCEPT:
   key:
-    text: Hospitals served by the bank use no more blood in August than in other months.
-    reason: 'casts no doubt: the shortage comes from low supply, and steady demand makes it no harder to fix.'
+    text: 'Local hospitals schedule fewer operations in August than in June.'
+    reason: 'casts no doubt: lower demand in August would make the shortage easier to prevent.'
   distractors:
-    - text: Donated blood cannot be used after it has been stored for more than six weeks.
-      reason: casts doubt, since blood from early June would expire before August.
-    - text: Most of the university's students leave town when the spring term ends in the middle of May.
-      reason: casts doubt, because the intended donors will be gone.
-    - text: The bank's refrigerators are normally filled to capacity throughout June and July.
-      reason: casts doubt by leaving nowhere to keep the extra blood.
-    - text: Offers of movie tickets have failed to attract student donors in the past.
-      reason: casts doubt on the incentive.
+    - text: 'Donated blood keeps for no more than six weeks in storage.'
+      reason: 'casts doubt, since blood given in early June would be unusable by August.'
+    - text: "The university's spring term ends in the middle of May."
+      reason: 'casts doubt, since few students would be on campus in June.'
+    - text: "The bank's refrigerators are normally full throughout June and July."
+      reason: 'casts doubt, since there would be nowhere to keep the extra blood.'
+    - text: "Students at the university are admitted to the town's cinemas free of charge."
+      reason: 'casts doubt, since a movie ticket would then be no incentive.'
   solution: The plan needs students to be present, to be willing, and to give blood that can be stored until August. Four choices each break one of those links; the answer breaks none.

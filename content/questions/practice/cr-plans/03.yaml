@@ -8,14 +8,14 @@
     text: Many of the store's customers say that they would buy more fruit than they do if it cost less.
     reason: points to unmet demand at a lower price, so the bags should sell without leaving other fruit unsold.
   distractors:
-    - text: The store pays a private hauler a fixed monthly fee to take away the food and packaging that it discards.
-      reason: concerns the cost of disposal and says nothing about whether the fruit will sell.
-    - text: The store discards a larger quantity of vegetables each week than it does of fruit.
-      reason: points to another problem that this plan does not address.
-    - text: Blemished fruit spoils more quickly in a bag than it does on an open shelf.
-      reason: gives a reason to expect more waste, not less.
-    - text: The store's suppliers remove the most badly damaged fruit before shipping.
-      reason: describes what already happens and gives no sign that a discount will work.
+    - text: "Shoppers who buy the bags would otherwise have bought the same amount of the store's unblemished fruit."
+      reason: 'means that other fruit would go unsold instead, so waste might not fall.'
+    - text: 'Even at 40 percent off, the price of the fruit would be more than the store pays its suppliers for it.'
+      reason: 'shows that any sales would be profitable, not that shoppers will buy.'
+    - text: 'Most shoppers who pass over blemished fruit believe that it is unsafe to eat at any price.'
+      reason: 'names an objection that a discount would not overcome.'
+    - text: 'The store pays a hauler by the pound to take away the fruit that it discards.'
+      reason: 'shows why the store wants less waste, not that the plan will reduce it.'
   solution: The plan reduces waste only if a lower price leads shoppers to take home fruit that would otherwise be left. The best support is evidence that price is what holds these shoppers back and that they would buy more in total if it fell.
 
 - id: salamander-tunnels
@@ -28,14 +28,14 @@
     text: Predators will not gather at the tunnels and kill as many salamanders as cars now do.
     reason: 'is required: if they did, the plan would change the cause of the deaths without reducing them.'
   distractors:
-    - text: The salamanders that cross Route 16 are more numerous than the toads that use the tunnels elsewhere.
-      reason: is unnecessary, since the tunnels could work for a population of any size.
-    - text: Traffic on Route 16 will not increase significantly in the years after the tunnels are built.
-      reason: is not needed, because animals passing under the road are safe however heavy the traffic.
-    - text: Closing Route 16 on spring nights would not be a more effective way to protect the salamanders.
-      reason: concerns whether another plan is better, not whether this one will work.
-    - text: The salamanders do not face any serious dangers during the months that they spend in the woods.
-      reason: goes beyond the goal, which is to reduce deaths during the crossing.
+    - text: 'Traffic on Route 16 will not grow heavier in the years after the tunnels are built.'
+      reason: 'is not needed, since salamanders in tunnels are safe however heavy the traffic.'
+    - text: 'The salamanders will not take longer to pass through a tunnel than to cross the road.'
+      reason: 'is not needed, since a slower crossing could still be a much safer one.'
+    - text: 'No salamanders will be able to climb over the wall and reach the surface of the road.'
+      reason: 'is too strong, since deaths would fall even if a few got over the wall while the rest used the tunnels.'
+    - text: 'The wall will not keep other small animals from reaching the ponds where they feed.'
+      reason: "concerns a side effect on other species, not the salamanders' deaths."
   solution: Negate each choice and see whether the plan collapses. Funneling thousands of small animals through three openings keeps them off the road, but it also concentrates them. If that merely creates a feeding station for predators, as many die on the journey as before.
 
 - id: retirement-default-rate
@@ -45,17 +45,17 @@
 
     Which of the following, if true, most seriously calls into question whether the plan will achieve its purpose?
   key:
-    text: Employees who are enrolled automatically nearly always keep the preset rate, taking it to be the amount that their employer recommends.
+    text: 'Employees who are enrolled automatically nearly always keep the preset rate, since they take it to be the amount that their employer recommends.'
     reason: means that people who would have chosen 9 percent will save 3, outweighing the gain in participation.
   distractors:
-    - text: Employees who do not sign up under the present system most often say that they have simply never found the time to complete the forms.
-      reason: suggests that automatic enrollment will reach these people, which favors the plan.
-    - text: The employees most likely to withdraw after being enrolled automatically are those whose pay is lowest.
-      reason: describes the 5 percent who leave, who are already allowed for.
-    - text: Financial advisers generally recommend that workers save at least 12 percent of their pay for retirement.
-      reason: suggests that savings will be inadequate, but the goal is only to increase them.
-    - text: Norcross's present employees will not be enrolled automatically, even if they have never signed up.
-      reason: is irrelevant to a goal that concerns future employees.
+    - text: 'Employees who would have signed up on their own nearly always raise a preset rate to the rate that they would otherwise have chosen.'
+      reason: 'means that keen savers lose nothing while others begin saving, which supports the plan.'
+    - text: 'Employees who would never have signed up on their own seldom raise their contributions above the rate at which they were enrolled.'
+      reason: 'still has these employees saving 3 percent instead of nothing, which raises the total.'
+    - text: 'A worker who contributes 3 percent of pay throughout a career will have far less at retirement than financial advisers consider adequate.'
+      reason: 'shows that the saving may be too little, but the purpose is only to increase it.'
+    - text: 'The few employees who withdraw after being enrolled automatically are mostly those whose pay is lowest and who have no other savings.'
+      reason: 'concerns a small group who would presumably save nothing under either system.'
   solution: The goal is total saving, not participation. At present, 60 percent of employees saving 9 percent amounts to about 5.4 percent of payroll. If 95 percent save just 3 percent, the total is under 3 percent. The plan needs the keen savers to go on choosing high rates.
 
 - id: counterfeit-medicine-codes
@@ -68,14 +68,14 @@
     text: Making each code unique and warning buyers if it has been checked before
     reason: stops counterfeiters from copying one valid code onto thousands of fake packages.
   distractors:
-    - text: Printing the codes in large type so that they can be read without opening the package
-      reason: is convenient, but it makes valid codes even easier for counterfeiters to copy.
-    - text: Including in each reply a reminder to take the full course of pills as directed
-      reason: may improve treatment but does nothing to distinguish real pills from fakes.
-    - text: Lengthening the codes so that a valid one would be nearly impossible to guess
-      reason: blocks guessing, but a counterfeiter can simply read a valid code from a real package.
-    - text: Redesigning the package when the codes are introduced
-      reason: helps only briefly against people who are able to copy packaging exactly.
+    - text: 'Making the codes so long that a valid one could never be guessed'
+      reason: 'stops guessing, but counterfeiters can simply copy a code from a real package.'
+    - text: 'Printing the codes in an ink that cannot be rubbed off or altered'
+      reason: 'protects codes on real packages but does not stop their being copied onto fakes.'
+    - text: 'Rewarding buyers with a small credit for each code that they send in'
+      reason: 'would increase checking, but a copied code would still be confirmed as issued.'
+    - text: 'Keeping the list of issued codes on a computer that outsiders cannot reach'
+      reason: 'guards the list, although valid codes can be read from any real package on sale.'
   solution: Find the hole in the plan before reading the choices. The counterfeiters already copy the package exactly, so they will copy a real code too, and the reply will confirm that it was issued. The system works only if a copied code can be recognized as a copy.
 
 - id: rural-doctor-scholarships
@@ -88,14 +88,14 @@
     text: Rural students who qualify for medical school often cannot afford it, and those who do attend mostly return home to practice.
     reason: shows both that scholarships will add rural graduates and that such graduates stay.
   distractors:
-    - text: Students from rural districts who attend medical school earn grades that are, on average, as high as those of students from cities.
-      reason: shows that they are capable, but not where they will choose to work.
-    - text: Physicians who leave rural districts after three years most often say that they are moving in order to earn a higher income in a city.
-      reason: identifies a lure that might draw the scholarship students away as well.
-    - text: The money now spent on each bonus would be enough to pay for one student's entire medical education.
-      reason: shows that the plan is affordable without showing that its graduates will settle in the countryside.
-    - text: Residents of rural districts say that they prefer to be treated by physicians who grew up nearby.
-      reason: reports what patients want, not what physicians will do.
+    - text: 'Nearly all rural students who are admitted to medical school already attend, with the help of loans that they repay without difficulty.'
+      reason: 'suggests that the scholarships would go to people who would have become physicians anyway.'
+    - text: 'Physicians who leave rural districts after three years say that a larger bonus would not have persuaded them to stay any longer.'
+      reason: 'shows that the old approach cannot be rescued, not that the new one will work.'
+    - text: 'Students from rural districts who attend medical school graduate at the same rate as others and are sought after by city hospitals.'
+      reason: 'shows that they become physicians but suggests, if anything, that they will work in cities.'
+    - text: 'The money now spent on each bonus would be enough to pay for the entire medical education of two students.'
+      reason: 'shows that the plan is affordable, not that its graduates will settle in rural districts.'
   solution: Two links must hold. The scholarships must produce physicians who would not otherwise have been trained, and those physicians must go back to rural districts and remain. The best support speaks to these links rather than to the plan's cost or popularity.
 
 - id: price-match-guarantee
@@ -108,14 +108,14 @@
     text: A price cut benefits Dray's only when it wins over Voltmart's shoppers, who do not switch stores when prices are equal.
     reason: means that instant matching removes Dray's whole reason for cutting prices.
   distractors:
-    - text: Shoppers who see a promise to match prices generally assume that the store making it has lower costs than its competitors have.
-      reason: may improve Voltmart's image, but it gives Dray's no reason to stop cutting.
-    - text: Dray's pays its suppliers somewhat less for most appliances than Voltmart pays for the same models.
-      reason: shows that Dray's has room for further cuts, which is no comfort to Voltmart.
-    - text: Lower prices at the two stores have attracted many shoppers who used to buy appliances in other towns.
-      reason: gives Dray's a motive for cutting that would survive Voltmart's promise.
-    - text: Voltmart can change the prices displayed in its store at almost no expense.
-      reason: makes the promise easy to carry out but does not show that prices will stop falling.
+    - text: 'Shoppers who see a promise to match prices seldom claim it, and they go on buying wherever the posted price is lowest.'
+      reason: "leaves Dray's with the same reward for cutting prices as before, since a lower posted price would still win over Voltmart's shoppers."
+    - text: "Dray's pays its suppliers less than Voltmart does and could make a profit at prices that would force Voltmart to close."
+      reason: "gives Dray's a reason to keep cutting even if every cut is matched."
+    - text: 'A promise to match prices would bring Voltmart enough new shoppers to make up for what it loses on each sale.'
+      reason: "concerns Voltmart's profit, while her goal is that prices stop falling."
+    - text: "Each round of price cuts has drawn to Dray's many shoppers who used to buy their appliances in other towns."
+      reason: "gives Dray's a gain from cutting that matching would not remove."
   solution: The promise looks aggressive, but consider how the rival will respond. Dray's has been cutting prices to enjoy a few weeks of being cheaper. If every cut is matched at once, it gains no customers and merely earns less on each sale, so it has no reason to cut at all.
 
 - id: stadium-cup-deposit
@@ -125,17 +125,17 @@
 
     Which of the following, if true, most seriously threatens the success of the plan?
   key:
-    text: Few spectators will stand in a line after a game to recover a dollar.
+    text: 'Few spectators will stand in line after a game to recover a dollar.'
     reason: means that the cups will be left under the seats just as before.
   distractors:
-    - text: Reusable cups cost the stadium several times as much as disposable cups do.
-      reason: concerns expense, while the stated goal is to reduce the work of cleaning up.
-    - text: Some spectators will take the cups home as souvenirs instead of returning them.
-      reason: still gets those cups out of the stands, which serves the goal.
-    - text: Children at other stadiums gather abandoned cups in order to claim the deposits.
-      reason: suggests that even abandoned cups will be cleared at no cost to the stadium.
-    - text: Spectators buy more drinks at day games than at night games.
-      reason: describes a variation that exists with or without the deposit.
+    - text: 'Many spectators will give up the dollar and take the cup home as a souvenir.'
+      reason: 'still removes the cups from the stands, which is the goal.'
+    - text: 'Children will gather cups that others leave in order to claim the deposits.'
+      reason: 'gets the cups collected at no cost to the stadium, which helps the plan.'
+    - text: 'Spectators will buy fewer drinks once a dollar is added to the price.'
+      reason: 'may reduce sales but would mean fewer cups to collect, so it does not threaten the goal of less cleanup.'
+    - text: 'A reusable cup costs the stadium more than the dollar deposit.'
+      reason: "concerns the plan's cost and not the work of collecting cups."
   solution: 'The plan relies on an incentive: a dollar must be enough to make people carry a cup to the booth. If claiming the refund is more trouble than it is worth, behavior will not change. Note that the goal is fewer cups in the stands, not more cups returned.'
 
 - id: peak-power-batteries
@@ -148,14 +148,14 @@
     text: How much power the volunteers' air conditioners will draw when they all restart at 7 p.m.
     reason: tests whether the plan will just create a new and possibly higher peak as hot houses cool down.
   distractors:
-    - text: Whether the volunteers' total use of electricity over a whole summer will be lower than before
-      reason: concerns total consumption, while the aim is to lower the maximum at any moment.
-    - text: Whether the households that volunteered have higher incomes than the households that did not
-      reason: describes the volunteers, though their effect on demand is already known.
-    - text: How the payments to the volunteers will compare with the cost of enlarging the grid
-      reason: bears on whether the plan is economical, not on whether it lowers the peak.
-    - text: How much electricity the town uses between 4 and 7 p.m. on mild days
-      reason: concerns days on which the grid is in no danger.
+    - text: 'How much revenue the utility will lose on the power that the volunteers do not use'
+      reason: "concerns the plan's cost, while the aim is a lower peak in the demand on the grid."
+    - text: "Whether the volunteers' total use of electricity over a whole summer will be lower than before"
+      reason: 'concerns total use, which can stay the same while the peak falls.'
+    - text: 'Whether the volunteers would have agreed to take part in return for a smaller payment'
+      reason: 'asks whether the plan could be cheaper, not whether it will work.'
+    - text: 'How much of the demand between 4 and 7 p.m. comes from businesses and not households'
+      reason: 'is unnecessary, since the size of the cut in those hours is already known.'
   solution: The aim is to lower the day's highest demand, whenever it occurs. The passage guarantees a reduction only from 4 to 7. Cooling that is postponed is not canceled, and if thousands of overheated houses start their machines together, the peak may simply move.
 
 - id: library-fines-amnesty
@@ -168,14 +168,14 @@
     text: Nearby libraries that canceled fines for a week saw no later increase in the share of books kept past their due dates.
     reason: offers direct evidence that the feared change in behavior does not occur.
   distractors:
-    - text: Replacing the missing books would cost the library considerably more than the total of the fines that it is proposing to cancel.
-      reason: shows a benefit of the plan but does not address how borrowers will behave afterward.
-    - text: Most of the missing books have been overdue for more than two years and are no longer available from publishers.
-      reason: makes recovery more desirable while leaving the trustee's prediction untouched.
-    - text: The library intends to repeat the offer each May if it brings back a large number of books.
-      reason: gives borrowers just the expectation that the trustee fears.
-    - text: Borrowers who owe fines are not permitted to take out additional books until they pay.
-      reason: describes the present rule and says nothing about the effect of canceling fines.
+    - text: 'Nearby libraries that canceled fines for a week got back more than half of the books that they had been missing.'
+      reason: 'shows that the plan recovers books, which the trustee does not deny.'
+    - text: 'Almost none of the fines that the library proposes to cancel would ever have been collected in any case.'
+      reason: 'shows that the plan costs little now, but the objection concerns later behavior.'
+    - text: "Borrowers who have always returned their books on time say that they would not resent the cancellation of others' fines."
+      reason: 'answers an objection about fairness, which is not the one that the trustee made.'
+    - text: 'The library will announce that the offer is to be repeated each May if it brings back enough books.'
+      reason: 'gives borrowers just the expectation that the trustee fears, and so strengthens the objection.'
   solution: 'The objection is a specific prediction: forgiving fines once will encourage lateness later. An answer must give a reason to doubt that prediction. Choices that merely praise the plan on other grounds, however true, leave the objection standing.'
 
 - id: island-rat-eradication
@@ -188,14 +188,14 @@
     text: The cats feed mainly on rats, which also eat petrel eggs.
     reason: suggests that removing the cats will release a larger population of another nest predator.
   distractors:
-    - text: Petrels lay just one egg a year, so colonies grow slowly.
-      reason: means that recovery will take time, not that it will fail to occur.
-    - text: The last few cats will be far more costly to trap than the first.
-      reason: concerns expense, and the passage says that complete removal can be done.
-    - text: Petrels on islands without cats sometimes lose chicks to severe storms.
-      reason: names an occasional hazard that healthy colonies withstand.
-    - text: The cats also prey on several other species of birds that nest on the island.
-      reason: points to an additional benefit of the plan rather than an obstacle.
+    - text: 'The rats eat only seeds, which petrels do not eat.'
+      reason: 'means that more rats would do the petrels no harm, which supports the plan.'
+    - text: 'Petrels lay one egg a year, so colonies grow slowly.'
+      reason: 'means that recovery will take time, not that it will fail to occur.'
+    - text: 'The cats kill adult petrels as well as eggs and chicks.'
+      reason: 'makes removing the cats even more beneficial to the colony.'
+    - text: 'Cats that have once escaped a trap are hard to catch again.'
+      reason: 'suggests a difficulty, but the passage says that every cat can be removed.'
   solution: The passage assures us that the cats can be removed, so any failure must come afterward. Ask what else the cats were doing. If they kept down a second enemy of the petrels, taking them away could leave the birds worse off than before.
 
 - id: factory-spare-parts-printing
@@ -208,14 +208,14 @@
     text: A plastic copy typically withstands about two weeks of normal operation before it has to be replaced.
     reason: shows that a copy will last long enough to keep the machine running until the metal part arrives.
   distractors:
-    - text: The plastic from worn-out copies can be melted down and used again to make other parts.
-      reason: lowers the cost of materials but does not show that a copy keeps a machine running.
-    - text: The printer costs less than the revenue that Ostrander loses in a single week's stoppage.
-      reason: shows that the plan would pay if it worked, not that it will work.
-    - text: Ostrander's machines break down less often than those of most other mills.
-      reason: concerns the frequency of stoppages, whereas the aim is to shorten them.
-    - text: The overseas supplier has recently raised the prices of its metal parts.
-      reason: makes an alternative attractive without showing that plastic is adequate.
+    - text: 'A plastic copy of a part costs Ostrander less than a twentieth as much as the metal original does.'
+      reason: 'concerns the cost of parts, not whether a copy can keep a machine running.'
+    - text: "The printer costs less than the revenue that Ostrander loses in a single week's stoppage."
+      reason: 'shows that the printer would pay if it worked, but not that it will work.'
+    - text: 'The parts that break most often are those that run too hot for any plastic to be used in them.'
+      reason: 'suggests that copies would be useless in most breakdowns at the mill.'
+    - text: 'A metal part that has been replaced once seldom needs to be replaced again for many years.'
+      reason: 'concerns the life of the metal parts, while the drawback is the life of the plastic ones.'
   solution: The copies do not have to be as good as the originals. To shorten a stoppage, a copy needs only to bridge the week until the real part comes. Look for the choice that measures the life of a plastic part against that requirement.
 
 - id: downtown-vacancy-tax
@@ -228,12 +228,12 @@
     text: Several owners have found no takers even at a rent of zero.
     reason: shows that high rent is not what keeps tenants away, so lowering it will not fill the stores.
   distractors:
-    - text: Most of the owners live outside the town and cannot vote in its elections.
-      reason: affects the politics of the tax but not the owners' incentive to avoid it.
-    - text: The tax will raise little revenue if most of the storefronts are rented.
-      reason: describes what happens if the plan succeeds; revenue is not the goal.
-    - text: Businesses already on the avenue may ask for lower rents when their leases end.
-      reason: is a side effect for owners and would not leave more stores empty.
-    - text: The vacant storefronts are about the same size as the occupied ones.
-      reason: removes one possible obstacle to renting them, which slightly favors the plan.
+    - text: 'The tax will raise almost nothing if owners cut their rents.'
+      reason: 'describes the plan working, since its aim is occupancy and not revenue.'
+    - text: 'Present tenants will demand lower rents if newcomers get them.'
+      reason: 'names a cost to owners that a heavy tax is designed to outweigh.'
+    - text: 'Several owners would sooner halve their rents than pay the tax.'
+      reason: 'is just the response that officials hope for, so it suggests that the tax will bring rents down as the plan intends.'
+    - text: 'Many merchants have been put off by the rents on the avenue.'
+      reason: "confirms the officials' diagnosis and so supports the plan."
   solution: The tax can push owners to cut rents, but that fills the storefronts only if businesses want them at a lower price. The plan rests on the officials' belief about the cause. Evidence that the space cannot even be given away shows that belief to be wrong.

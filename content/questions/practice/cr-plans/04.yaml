@@ -8,14 +8,14 @@
     text: Whether the local honeybees become active when their hives are shaken during the hours of darkness
     reason: matters because the raids occur at night; bees that stay quiet then would deter nothing.
   distractors:
-    - text: Whether the farmers would be able to sell the honey from the hives at a profit in nearby towns
-      reason: concerns a side benefit, not the protection of the crops.
-    - text: Whether the elephants prefer the farmers' crops to the plants that grow within the reserve
-      reason: would explain the raids but not whether bees will stop them.
-    - text: Whether the number of elephants in the reserve has increased in recent years
-      reason: concerns the history of the problem rather than the remedy.
-    - text: Whether elephants also avoid the sounds made by other stinging insects
-      reason: is irrelevant to a plan that uses honeybees.
+    - text: 'Whether the honey from the hives could be sold for enough to repay the cost of the posts and wire'
+      reason: 'concerns cost, while the question is whether the crops will be protected.'
+    - text: 'Whether the stings of the local honeybees are able to pierce the skin of a fully grown elephant'
+      reason: 'is unnecessary, since elephants are known to avoid the mere sound of the bees.'
+    - text: "Whether the farmers' crops are of kinds that yield more when they are visited by honeybees"
+      reason: 'concerns a side benefit and not protection from elephants.'
+    - text: 'Whether the elephants do more of their damage by trampling the crops than they do by eating them'
+      reason: 'does not matter, since a fence that kept elephants out would prevent both kinds of damage.'
   solution: Match the remedy to the details of the problem. The elephants come at night, and the fence works only if shaken bees respond. If they do so after dark, the plan looks sound; if they are sluggish then, the elephants will walk straight through.
 
 - id: ambulance-response-target
@@ -28,14 +28,14 @@
     text: Moving rural ambulances into towns would turn many nine-minute waits into eight, while tripling rural waits.
     reason: shows that the target can be met by tiny gains for some at the price of great losses for others.
   distractors:
-    - text: Several of the services have already tried and failed to reach 80 percent of their calls within eight minutes.
-      reason: doubts that the bonus will be earned, but the question supposes that it is.
-    - text: Some of the people who call for an ambulance have conditions so severe that they would die however soon it arrived.
-      reason: limits the number who can be saved without suggesting that faster service saves no one.
-    - text: The services could shorten nearly all waits by about a minute by adopting a faster method of dispatching their crews.
-      reason: describes a way of earning the bonus that would really save lives.
-    - text: The bonus would cost the ministry more than buying several additional ambulances would.
-      reason: suggests that another plan might be better value, not that this one will save no lives.
+    - text: 'A faster method of dispatching would earn the bonus by cutting just one minute from the wait for every call.'
+      reason: 'describes a real gain for every caller, which would reduce deaths.'
+    - text: 'Many of the calls that are now reached in nine or ten minutes could not be reached sooner without more vehicles.'
+      reason: 'suggests that the bonus will be hard to earn, but the question supposes that it is earned.'
+    - text: 'Some of the people who call an ambulance are so ill that they would die however soon it arrived.'
+      reason: 'shows that not every death can be prevented, not that none can be by faster service.'
+    - text: 'The services would spend the bonus on higher pay for their managers instead of on medical equipment.'
+      reason: 'concerns the use of the reward, which does not undo the faster responses that earned it.'
   solution: 'The purpose is fewer deaths, which depends on every minute of every wait. The bonus depends only on how many waits fall under a threshold. Look for a way to improve the second while worsening the first: shaving seconds from near misses and abandoning calls that would miss anyway.'
 
 - id: bookstore-author-events
@@ -48,14 +48,14 @@
     text: At least a hundred people who now buy nothing would pay to attend, and the store would clear $5 on each after the voucher.
     reason: yields at least $500 of new profit per talk, which covers the $400 cost.
   distractors:
-    - text: Most of the people who now attend the talks say that they later buy the author's book from an online retailer at a lower price.
-      reason: explains the present problem but does not show that these people would pay for admission.
-    - text: Authors generally prefer speaking to a small audience of committed readers to speaking to a large audience of casual listeners.
-      reason: concerns the authors' satisfaction rather than the store's costs.
-    - text: The people most willing to pay for admission are the few who already buy a book at each talk that they attend.
-      reason: suggests that vouchers will go toward purchases that would have been made anyway.
-    - text: The public library, which is two blocks from the store, also holds free talks by authors.
-      reason: gives the audience a free alternative and so counts against the plan.
+    - text: 'At least fifty people would pay to attend each talk, and all would use their vouchers on books that cost the store $7 apiece.'
+      reason: 'leaves $3 a person, or about $150 a talk, which is well short of $400.'
+    - text: 'The people most willing to pay for admission are the ones who already spend at least $10 on books at each talk that they attend.'
+      reason: 'means that the vouchers would replace present purchases and add nothing.'
+    - text: 'Authors would rather speak to a small audience that has paid than to a large one that has come for nothing.'
+      reason: "concerns the authors' preferences and not whether the talks will cover their cost."
+    - text: 'About thirty people would pay to attend each talk, and none of them would remember to use the voucher before leaving.'
+      reason: 'lets the store keep every dollar, but $300 a talk still falls short of the $400 cost.'
   solution: 'The goal is specific: each talk must bring in $400 that the store would not otherwise have. That depends on how many people will still come, whether their purchases are new, and what the store keeps after honoring the vouchers. The best support addresses all three.'
 
 - id: aquifer-drip-subsidy
@@ -68,14 +68,14 @@
     text: Nearly all of the floodwater that the crops do not take up seeps back down into the underground reserve.
     reason: means that the “wasted” half was never lost, so the net withdrawal will be unchanged.
   distractors:
-    - text: Farmers in other regions who installed drip systems used the water that they saved to irrigate additional land.
-      reason: describes a response that this plan expressly forbids.
-    - text: Drip systems have to be replaced about every ten years, at a cost that few farmers could afford.
-      reason: raises a future expense, which the government might meet as it does the first.
-    - text: Towns in the basin also draw water from the reserve, though much less than the farms do.
-      reason: names a smaller user and leaves the farms' reduction intact.
-    - text: Much of the water that is applied to flooded fields evaporates before the crops can use it.
-      reason: shows that flooding really loses water, which supports the plan.
+    - text: 'Nearly all of the floodwater that the crops do not take up evaporates from the fields within a few days.'
+      reason: 'means that the unused water really is lost now, so the plan would save it.'
+    - text: 'Farmers elsewhere who were given drip systems used the water that they saved to grow thirstier crops.'
+      reason: 'describes a response that this plan forbids.'
+    - text: 'Rain adds less water to the reserve each year than the farmers would pump even with drip systems.'
+      reason: 'means that the decline will continue, but the aim is only to slow it.'
+    - text: 'Farmers pay nothing for the water that they pump and so have no reason to buy drip systems themselves.'
+      reason: 'explains why the government must pay, which the plan already provides for.'
   solution: "The reserve's level depends on what is taken out minus what goes back. The plan halves pumping, but the crops consume as much as ever. Whether anything is saved depends on where the unused half used to go: if into the air, the plan helps; if back underground, it does not."
 
 - id: symphony-discount
@@ -88,14 +88,14 @@
     text: Few young people came to the orchestra's well-publicized free concerts.
     reason: indicates that price is not what keeps them away, so a discount will not bring them.
   distractors:
-    - text: Some older members of the audience think that they too deserve a discount.
-      reason: reports a complaint that does not affect whether young people will come.
-    - text: Ticket sales cover less than half of the orchestra's annual operating expenses.
-      reason: concerns the orchestra's finances rather than the age of its audience.
-    - text: The concert hall is within walking distance of two of the city's largest colleges.
-      reason: makes attendance easier for students and so favors the plan.
-    - text: The audiences of orchestras in many other cities have also been growing older.
-      reason: shows that the problem is common, not that this remedy will fail.
+    - text: 'Young people who now attend would also get the discount.'
+      reason: 'means some lost revenue but does not suggest that no others will come.'
+    - text: "Young people who like the orchestra's music mostly find its tickets too costly."
+      reason: 'suggests that price is the obstacle, which supports the plan to lower it.'
+    - text: 'Half-price tickets would not cover the cost of putting on a concert.'
+      reason: 'concerns finances, while the goal is to attract younger listeners.'
+    - text: 'Young listeners seldom make donations, as older ones often do.'
+      reason: 'questions the value of the goal and not whether it will be reached.'
   solution: A discount helps only if cost is the obstacle. The managers are changing nothing else, so evidence that young people stay away even when the concerts cost nothing shows that the plan is aimed at the wrong cause.
 
 - id: satellite-debris-bond
@@ -108,14 +108,14 @@
     text: Companies that would otherwise abandon satellites will not all simply arrange to launch them from other countries.
     reason: 'is required: if they all went elsewhere, just as many satellites would be abandoned.'
   distractors:
-    - text: Satellites launched from Aurelia account for most of those that have been abandoned in orbit up to now.
-      reason: is unnecessary; the plan can reduce the number even if Aurelia's share is modest.
-    - text: The government will use any deposits that are forfeited to pay for removing abandoned satellites.
-      reason: would be a useful addition, but the deposit deters abandonment however it is spent.
-    - text: Abandoned satellites pose a greater danger to spacecraft than natural objects such as meteoroids do.
-      reason: concerns the importance of the goal, not whether it will be reached.
-    - text: The cost of removing a satellite from orbit will not fall in the coming years.
-      reason: has it backward, since cheaper removal would make compliance more attractive.
+    - text: 'Satellites that have already been abandoned will not remain in orbit long enough to endanger spacecraft launched in the future.'
+      reason: 'concerns existing debris, while the goal concerns satellites abandoned in the future.'
+    - text: 'Companies will not pass the cost of removing their satellites on to the customers who use those satellites.'
+      reason: 'is not needed, since satellites would be removed whoever finally pays.'
+    - text: 'The government will not spend forfeited deposits on purposes other than removing satellites from orbit.'
+      reason: 'is not needed, since the deposit works by giving companies a reason to act.'
+    - text: 'The cost of removing a satellite from orbit will not fall far below the amount of the deposit.'
+      reason: 'denies something that would only make removal more attractive, so the plan does not need it.'
   solution: The passage shows that a company that has paid the deposit will remove its satellite. What it does not show is that companies will pay the deposit rather than avoid it. The rule applies only to launches from Aurelia, while the orbit is shared by everyone.
 
 - id: hospital-quiet-hours
@@ -125,17 +125,17 @@
 
     Which of the following plans would best meet the administrators' requirements?
   key:
-    text: Sending each alarm to a vibrating pager that nurses notice as reliably as a sound
+    text: 'Sending each alarm to a silent pager that nurses notice as reliably as a sound'
     reason: removes the noise from the bedside while every alarm still reaches a nurse.
   distractors:
-    - text: Adjusting the alarms so that they sound only after a change has lasted for five minutes
-      reason: would cut false alarms but delay the response to real emergencies.
-    - text: Closing the doors of patients' rooms at night so that alarms do not carry into the corridor
-      reason: leaves each patient's own alarm audible and makes it harder for nurses to hear.
-    - text: Assigning additional nurses to the night shift and making the alarms easier to hear from a distance
-      reason: protects safety but makes the noise worse.
-    - text: Switching off the alarms of the patients who seem least likely to have an emergency
-      reason: accepts a greater risk that an unexpected emergency will be missed.
+    - text: 'Setting each alarm to sound only after a change has lasted for five minutes'
+      reason: 'would silence most false alarms but delay the warning of a real emergency.'
+    - text: "Closing patients' doors at night so that no alarm can be heard from the corridor"
+      reason: 'leaves the noise beside the patient and makes it harder for nurses to hear.'
+    - text: "Adding a light at the nurses' station that flashes whenever a bedside alarm sounds"
+      reason: 'keeps nurses informed but does nothing to reduce the noise.'
+    - text: 'Switching off the alarms of those patients whose past alarms have all been harmless'
+      reason: 'reduces noise but would leave a first real emergency undetected.'
   solution: There is one goal, less noise for patients, and one constraint, no loss of prompt warning. Most of the plans trade one for the other. The best plan notices that the alarm is meant for the nurse, so the patient need not hear it at all.
 
 - id: coffee-shop-subscription
@@ -148,14 +148,14 @@
     text: Pass holders would come in about twice as often, and on most visits customers buy a highly profitable pastry.
     reason: supplies another source of profit that grows with visits and can outweigh the loss on coffee.
   distractors:
-    - text: Customers who now come in every day would be considerably more likely to buy the pass than other customers would.
-      reason: identifies the people on whom the chain would lose the most.
-    - text: The chain's cost for each cup of coffee is lower than the cost that most of its competitors incur.
-      reason: is already reflected in the figures and does not offset the conceded loss.
-    - text: Most of the customers who bought the pass would renew it month after month.
-      reason: prolongs the arrangement without showing that it is profitable.
-    - text: In surveys, customers say that they would regard the pass as an excellent value.
-      reason: shows that the pass would sell, but each sale reduces the profit on coffee.
+    - text: 'Pass holders would come in about twice as often, and the chain could serve them without hiring any more staff.'
+      reason: 'means more cups given for the same $20, with no new source of profit.'
+    - text: 'Most pass holders would renew month after month, even in months when they came in only twelve times.'
+      reason: 'leaves the chain with $20 for cups that now bring in $36.'
+    - text: 'Pass holders would stop buying the pastries that they now buy, on which the chain earns very little.'
+      reason: 'removes a small profit and adds none, leaving nothing to make up for what the pass loses on coffee.'
+    - text: 'The pass would appeal most strongly to the few customers who now buy a cup every day of the month.'
+      reason: 'identifies the customers on whom the pass would lose the most.'
   solution: The executives admit that the pass loses money on coffee, so its popularity alone cannot help them. For total profit to rise, the pass must bring in money some other way. Look for additional purchases that come with the additional visits.
 
 - id: graffiti-rapid-removal
@@ -168,14 +168,14 @@
     text: the vandals' main aim is to have their work seen by the public
     reason: shows that the plan removes the reward, leaving no reason to paint.
   distractors:
-    - text: the authority has few spare trains to use while others are being cleaned
-      reason: is an obstacle to carrying out the plan rather than a reason for it to work.
-    - text: passengers say that they feel less safe on trains that are covered with graffiti
-      reason: explains why the authority cares, not why vandals would stop.
-    - text: the penalties for vandalism were increased several years ago
-      reason: cannot explain the success of a plan that catches no one.
-    - text: most of the graffiti is painted between midnight and dawn
-      reason: tells when the vandals work but not what would discourage them.
+    - text: 'fresh paint is much cheaper to remove than paint that has aged'
+      reason: 'names a saving in cleaning, not a reason for vandals to stop.'
+    - text: 'the vandals prize a clean surface more than any other kind'
+      reason: 'suggests that cleaning would attract the vandals instead of discouraging them.'
+    - text: "the vandals' main pleasure lies in getting past the fences"
+      reason: 'identifies a reward that the plan leaves untouched.'
+    - text: 'passengers feel safer on trains that carry no graffiti at all'
+      reason: 'names a benefit of clean trains but no reason that vandals would be discouraged.'
   solution: People can be deterred by making an act harder, making it riskier, or making it pointless. The passage rules out the first two, so the completion must supply the third. If painted trains never leave the yard, vandals who want an audience gain nothing.
 
 - id: fiftieth-employee-credit
@@ -185,17 +185,17 @@
 
     Which of the following, if true, most seriously undermines the legislator's prediction?
   key:
-    text: A firm that hires a fiftieth worker must provide the benefits, at $2,000 a year each, to its entire staff.
+    text: 'A firm that hires a fiftieth worker must provide the benefits, at $2,000 a year per person, to its entire staff.'
     reason: makes the fiftieth hire cost about $100,000 a year, against a credit of $1,000.
   distractors:
-    - text: Firms with fewer than ten employees account for most of the province's small businesses.
-      reason: concerns other firms, whereas the prediction is about those with forty-nine workers.
-    - text: Many of the firms with forty-nine employees have more orders than they are able to fill.
-      reason: shows that these firms would like to grow, which favors the prediction.
-    - text: The credit would cost the province more than it would collect in taxes from the new workers.
-      reason: concerns the public budget, not how the firms will respond.
-    - text: Firms that already have more than fifty employees would be eligible for the credit too.
-      reason: widens the program without making it less attractive to the firms in question.
+    - text: 'Many firms with forty-nine employees now pay heavy overtime because they have more orders than they can fill.'
+      reason: 'suggests that these firms are eager to hire, which favors the prediction.'
+    - text: 'Most of the credit would be paid to large firms for workers whom they would have hired in any case.'
+      reason: 'shows that the credit is wasteful but not how firms of forty-nine will respond.'
+    - text: 'A firm that falls back below fifty employees is at once released from providing the benefits.'
+      reason: 'makes expanding less risky, which if anything helps the prediction.'
+    - text: 'Firms with only a handful of employees seldom have enough work to keep an additional person busy.'
+      reason: 'concerns very small firms, while the prediction concerns those that have stopped at forty-nine.'
   solution: 'The firms have stopped at forty-nine for a reason: the next hire triggers a large cost. An incentive will move them only if it outweighs that cost. Compare a credit paid on the new worker alone with an obligation that extends to every worker.'
 
 - id: banana-fungus-stations
@@ -208,14 +208,14 @@
     text: A river that floods Almira's fields each year carries silt from infected areas.
     reason: gives infected soil a route into the district that bypasses both stations.
   distractors:
-    - text: The disinfectant cannot cure banana plants that have already been infected by the fungus.
-      reason: does not matter in a district where no plants are infected yet.
-    - text: Washing each vehicle will delay trucks entering the district by about twenty minutes.
-      reason: is an inconvenience that does not let the fungus through.
-    - text: The variety of banana grown in Almira is the same as that grown in the infected areas.
-      reason: shows why protection is needed, not that the barrier will fail.
-    - text: The fungus can survive in the soil of a plantation for decades.
-      reason: makes an outbreak more serious but no more likely to get past the stations.
+    - text: 'A river that rises in Almira flows through infected plantations downstream.'
+      reason: 'carries soil away from Almira and not into it, so it opens no route for the fungus.'
+    - text: "The disinfectant cannot kill the fungus once it has entered a plant's roots."
+      reason: 'concerns curing plants, while the plan is to keep infected soil out.'
+    - text: "Many of Almira's workers travel by road each day from infected districts."
+      reason: 'describes just the traffic that the stations will disinfect.'
+    - text: 'Trucks leaving Almira pick up infected soil at the port where they unload.'
+      reason: 'is no threat, since the trucks will be washed on their way back in.'
   solution: A barrier works only if it covers every way in. The fungus travels in soil, and the plan deals with the soil that arrives by road. Look for another means by which soil from infected plantations could reach the district.
 
 - id: staggered-school-start
@@ -228,12 +228,12 @@
     text: Buses now carry students of all ages together, and their number is set by the distances to be covered, not by seating.
     reason: means that each of the two runs must still cover nearly all sixty routes, with emptier buses.
   distractors:
-    - text: Buses that make two trips every morning will wear out in considerably fewer years than buses that make only a single trip.
-      reason: affects how often buses are replaced, not how many are needed at one time.
-    - text: High school students who have to start school earlier are more likely to be driven there by their parents.
-      reason: would reduce the number of riders and so make the goal easier to reach.
-    - text: Drivers would have to be paid for more hours each day than they are paid for at present.
-      reason: reduces the money saved, but the goal is stated in buses.
-    - text: Most of the district's buses are now filled to capacity by the time that they reach a school.
-      reason: suggests that seats are the constraint, in which case halving the riders per run would work.
+    - text: 'Buses now fill every seat within a few blocks, and each carries students to just one school, not to several.'
+      reason: 'means that half of the buses now serve each level, so that thirty could do both jobs in turn.'
+    - text: 'Buses that make two trips every morning will use as much fuel in total as twice as many buses making one trip each.'
+      reason: 'concerns running costs, while the goal is to need fewer buses in the fleet.'
+    - text: 'High school students who have to start earlier are more likely to be driven to school by their parents than to ride a bus.'
+      reason: 'would reduce the number of riders, which makes the goal easier to reach.'
+    - text: 'Many parents rely on their older children to look after the younger ones until the two leave for school together.'
+      reason: 'names an inconvenience for families, not a need for more buses.'
   solution: The plan assumes that half the students need half the buses. That is true if the fleet's size is determined by seats. If it is determined by geography, with sixty routes needed to reach scattered homes in time, then splitting riders by age just means driving every route twice.

@@ -8,14 +8,14 @@
     text: Whether roadside dumping rose in similar towns that began charging by the bag
     reason: tests whether trash will shift to a channel that costs the town even more per ton.
   distractors:
-    - text: Whether large households would pay more in charges than they would get back in their shares
-      reason: concerns how the burden is distributed, not the town's total spending.
-    - text: Whether residents would rather pay by the bag or by the weight of their trash each week
-      reason: asks about preferences between designs rather than the effect of this one.
-    - text: Whether the landfill that the town uses also accepts trash from other towns
-      reason: has no bearing on how much trash Wickford's residents will produce.
-    - text: Whether the shares will be paid out monthly or once a year
-      reason: is an administrative detail that leaves the incentive unchanged.
+    - text: 'Whether large households would pay more in charges than they would get back'
+      reason: "concerns fairness among residents, not the town's spending on collecting and disposing of waste."
+    - text: 'Whether the charge would bring in more money than the town now spends on waste'
+      reason: 'cannot matter, since all of the money will be returned to residents.'
+    - text: 'Whether residents of similar towns objected at first to being charged by the bag'
+      reason: "concerns the plan's popularity and not its effect on spending."
+    - text: 'Whether the town pays more per ton for disposal than neighboring towns do'
+      reason: 'compares prices, but fewer tons would save money at any price.'
   solution: A charge on collected bags rewards any way of putting out fewer bags. Recycling is one such way, and dumping is another. Since dumped trash costs the town much more per ton, even a modest increase in dumping could wipe out the saving.
 
 - id: late-project-new-hires
@@ -28,14 +28,14 @@
     text: Programmers new to the system need a month of guidance from the team before they can contribute.
     reason: means that the newcomers add little within six weeks and slow the others in the meantime.
   distractors:
-    - text: The division from which the four programmers will be taken has an important deadline of its own next year.
-      reason: points to a possible cost elsewhere, not to this deadline's being missed.
-    - text: The remaining work consists of many small tasks that can be done independently of one another.
-      reason: makes it easier to use extra people and so favors the plan.
-    - text: The team fell behind because the customer changed its requirements early in the project.
-      reason: explains the past delay without suggesting that it will recur.
-    - text: The four programmers are paid more than the members of the present team.
-      reason: concerns cost, whereas the goal is finishing on time.
+    - text: 'The remaining work consists of many small tasks that need no knowledge of the rest of the system.'
+      reason: 'means that newcomers can be useful at once, which supports the plan.'
+    - text: 'Moving the four programmers will cause their own division to miss an equally important deadline.'
+      reason: 'names a cost elsewhere, while the goal is to meet this deadline.'
+    - text: 'The team fell behind because of changes that the customer has now agreed to stop making.'
+      reason: 'suggests that the pace may improve, which favors the plan.'
+    - text: 'The penalty for finishing three weeks late is less than the cost of the four programmers.'
+      reason: 'questions whether the deadline is worth meeting, not whether it will be met.'
   solution: "The arithmetic leaves no slack: twelve people finish in exactly six weeks only if all twelve are fully productive from the first day. Anything that delays the newcomers' contribution, or takes the original team away from its work, means that the deadline will be missed."
 
 - id: flexible-start-elevators
@@ -48,14 +48,14 @@
     text: Employees will differ in the starting times that they choose.
     reason: is required; if they all chose alike, the crowd would be as large as ever.
   distractors:
-    - text: Employees will accomplish more if they can choose their own hours.
-      reason: concerns productivity, which is not the goal of the plan.
-    - text: Most employees would rather start work before 9 a.m. than after it.
-      reason: is unnecessary, since arrivals can spread out in either direction.
-    - text: Installing an additional elevator would be too expensive for the company.
-      reason: concerns an alternative and not whether this plan will work.
-    - text: Employees who work on the lower floors will begin to use the stairs.
-      reason: describes a different remedy on which the plan does not rely.
+    - text: 'Most employees would rather start work before 9 a.m.'
+      reason: 'is not needed, since later starts would thin the crowd just as well.'
+    - text: 'No employees will go on choosing to start work at 9 a.m.'
+      reason: 'is too strong, since the waits would shrink even if many kept that hour.'
+    - text: 'Employees will not all choose to leave for lunch at the same time.'
+      reason: 'concerns another time of day, while the plan addresses the morning waits.'
+    - text: 'Employees who start at different times can still work together well.'
+      reason: 'concerns a side effect and not whether the waits will be shorter.'
   solution: The waits are caused by everyone's arriving at once. Permitting different starting times helps only if people actually use the freedom to arrive at different times. Negate the assumption, so that all still choose the same hour, and the plan accomplishes nothing.
 
 - id: old-pine-logging-ban
@@ -68,14 +68,14 @@
     text: Owners now let most pines grow for eighty years but could earn nearly as much by cutting them at fifty-five.
     reason: means that owners will cut early, so no new stands will replace the old ones as they die.
   distractors:
-    - text: Owners of stands that are already more than sixty years old will lose much of the value of their land.
-      reason: describes a burden on owners, but those stands will still be preserved.
-    - text: The woodpeckers feed in pines of all ages, although they build their nests only in the older ones.
-      reason: adds a fact about feeding, while the goal concerns nesting habitat.
-    - text: Pines on public land, where cutting is already prohibited, are mostly less than sixty years old.
-      reason: suggests that more habitat will appear in time, which does not hurt the plan.
-    - text: Sawmills that depend on large logs will have to import them from other countries.
-      reason: is an economic side effect that leaves the habitat intact.
+    - text: 'Owners of stands that are already over sixty years old would cut them at once if given any advance warning.'
+      reason: 'is no threat, since the prohibition takes effect immediately and without warning.'
+    - text: 'Pines younger than sixty are too slender to be sold, and the land on which they grow has no other profitable use.'
+      reason: 'removes any gain from cutting early, which supports the plan.'
+    - text: 'Sawmills that need large logs will import them from countries where the woodpecker does not live.'
+      reason: "shifts logging to places that contain none of this bird's habitat."
+    - text: 'The fine for cutting a protected stand is only slightly more than twice what its timber would sell for.'
+      reason: 'still makes illegal cutting a losing proposition, given effective enforcement.'
   solution: The law protects today's old stands, but habitat over decades depends on younger stands growing old. The law makes a tree worthless to its owner on its sixtieth birthday. If cutting just before then costs owners little, stands that would have provided twenty years of nesting will provide none.
 
 - id: coffee-capsule-machine
@@ -88,14 +88,14 @@
     text: Other firms are free to make capsules of that shape and sell them for less.
     reason: means that Brewell may bear the loss on each machine while rivals collect the capsule sales.
   distractors:
-    - text: Other firms sell coffee machines that have more features than Brewell's machine has.
-      reason: describes competition that the forecast of many buyers already takes in.
-    - text: Some buyers will use the machine so rarely that Brewell will never recover its $30 from them.
-      reason: concerns exceptions; the typical buyer would repay the loss in about three months.
-    - text: Coffee made from capsules costs more per cup than coffee made by traditional methods.
-      reason: does not undercut research showing that buyers will use the capsules anyway.
-    - text: The machine typically wears out after about three years of use.
-      reason: leaves time for some $375 of capsule profit on a $30 loss.
+    - text: "Other firms' machines will also be able to use the capsules that Brewell sells."
+      reason: "widens the market for Brewell's profitable capsules, which helps the plan."
+    - text: 'Some buyers will use the machine too rarely for Brewell to recover its $30.'
+      reason: 'concerns a few buyers, while the typical one repays the loss in three months.'
+    - text: 'Buyers seldom consider the price of capsules when they choose a machine.'
+      reason: 'is just what makes a cheap machine with costly capsules attractive.'
+    - text: "Other firms will raise the prices of their own capsules to match Brewell's."
+      reason: "would leave Brewell's capsules no dearer than any others, which makes the plan safer."
   solution: The plan accepts a loss on the machine in order to profit on what it consumes. The research says that buyers will use five hundred capsules a year, but not that they will buy them from Brewell. The plan is sound only if Brewell can keep that business to itself.
 
 - id: coral-nursery-heat
@@ -108,14 +108,14 @@
     text: The surviving colonies were exposed to water just as hot as that which killed their neighbors.
     reason: indicates that they survived through their own tolerance, which their fragments should share.
   distractors:
-    - text: The surviving colonies are found mainly in spots where cool water wells up from the ocean floor.
-      reason: suggests that they were merely lucky in their location, so that transplants would die.
-    - text: Fragments grow into young colonies about twice as quickly in a nursery as they do on the open reef.
-      reason: speeds the planting but does not show that the coral will outlast a heat wave.
-    - text: The damaged parts of the reef once supported a greater variety of fish than they do now.
-      reason: gives a reason to want the reef restored, not a reason to expect success.
-    - text: Volunteer divers have offered to attach the young colonies without pay.
-      reason: lowers the cost without affecting whether the colonies survive.
+    - text: 'The surviving colonies are clustered in the few spots where cool water wells up from the ocean floor.'
+      reason: 'suggests that they survived by location, which their fragments will not share.'
+    - text: 'Colonies transplanted to another reef thrived for ten years in which no heat wave occurred.'
+      reason: 'shows success only in the absence of the very threat that Tavira faces.'
+    - text: 'The damaged parts of the reef receive too few drifting larvae to recover without help.'
+      reason: 'shows that something must be done, not that this plan will produce lasting coral.'
+    - text: 'Fragments from the surviving colonies lose their tolerance of heat after a season in a nursery.'
+      reason: 'means that the young colonies would lack the very trait that they need, which weakens the prediction.'
   solution: The goal is coral that will last through future heat waves. Breeding from survivors makes sense only if they survived because of something in themselves rather than because of where they happened to be. Evidence that they endured the full heat rules out the second possibility.
 
 - id: cannery-return-bonus
@@ -128,14 +128,14 @@
     text: most of the workers take permanent jobs in distant cities once the season has ended
     reason: shows that they will not be available to return, bonus or no bonus.
   distractors:
-    - text: workers in their second season can process considerably more fruit per hour than beginners
-      reason: gives a further reason to want them back, not a reason that they will stay away.
-    - text: the bonus would cost the cannery less than training a new worker does
-      reason: suggests that the plan would save money if workers accepted.
-    - text: most of the workers live nearby and have no other summer employment
-      reason: makes them more likely to return and so points the wrong way.
-    - text: peaches and tomatoes are canned with different equipment
-      reason: concerns the content of the training, not whether workers will come back.
+    - text: 'most of the workers are local students who look for a job every summer for several years'
+      reason: 'describes people who are available to return, so a bonus might well sway them.'
+    - text: 'workers who return after eight months away remember nearly all of their training'
+      reason: 'means that each returning worker would save training costs, which favors the plan.'
+    - text: 'the few workers who already come back are the fastest that the cannery has'
+      reason: 'shows that returning workers are valuable, not that a bonus will fail to attract more.'
+    - text: 'the only other summer employer in the valley pays just what the cannery does'
+      reason: 'suggests that a bonus would tip workers toward the cannery.'
   solution: The blank must give a reason that the bonus will fail to bring workers back. A seasonal employer leaves its people without work for eight months. If they fill that gap by settling into year-round jobs far away, a one-time bonus is unlikely to make them quit and return.
 
 - id: loan-officer-commission
@@ -145,17 +145,17 @@
 
     Which of the following plans would be most likely to achieve Meridian's objective?
   key:
-    text: Paying the commission only on loans that are repaid
+    text: 'Paying commissions only on loans that are repaid'
     reason: makes officers use their private knowledge to reject bad risks while still rewarding every sound loan.
   distractors:
-    - text: Limiting the number of loans that each officer may approve in a month
-      reason: cuts volume without giving officers any reason to drop the bad loans rather than the good.
-    - text: Having a committee review the written application for each approved loan
-      reason: relies on documents that often fail to reveal the risk.
-    - text: Raising the minimum income that applicants must have in order to qualify
-      reason: would turn away sound borrowers with modest incomes along with unsound ones.
-    - text: Training the officers to recognize the signs that an applicant is a poor risk
-      reason: supplies a skill that they already have; what they lack is a motive to use it.
+    - text: 'Paying officers a fixed salary and dismissing any whose loan fails'
+      reason: 'would make officers so cautious that they would refuse many sound loans too.'
+    - text: 'Having a committee review each written application'
+      reason: 'adds reviewers who lack the knowledge that only the interview provides.'
+    - text: 'Paying a larger commission on loans at higher interest rates'
+      reason: 'still rewards approving bad loans and may reward the riskiest most.'
+    - text: 'Paying a bonus for each application that is rejected'
+      reason: 'rewards officers for turning down sound applicants just as much as poor ones.'
   solution: Diagnose the problem first. The officers know which loans are bad but are paid to approve them anyway, so the fault lies in incentives and not in information. The best plan makes a bad loan worthless to the officer while leaving a sound loan as rewarding as before.
 
 - id: vaccine-bait-raccoons
@@ -165,17 +165,17 @@
 
     Which of the following, if true, most seriously weakens the prospects for the plan's success?
   key:
-    text: Opossums, which are numerous in the strip, usually find and eat about half of any bait that is left for raccoons.
+    text: 'Opossums, which are numerous in the strip, usually find and eat about half of any bait that has been left out for raccoons.'
     reason: leaves enough bait for at most half of the raccoons, well short of 70 percent.
   distractors:
-    - text: The vaccine has no effect on a raccoon that has already been infected with rabies by the time it eats the bait.
-      reason: matters little in a strip that the disease has not yet reached.
-    - text: Trapping raccoons and vaccinating them by injection gives longer protection than the oral vaccine does.
-      reason: shows that another method has an advantage, not that this one will fail.
-    - text: Raccoons seldom travel more than a small fraction of the width of the strip in their lifetimes.
-      reason: makes it unlikely that an infected animal will cross the strip, which helps the plan.
-    - text: About a tenth of the baits are likely to land in places that raccoons cannot reach.
-      reason: still leaves enough bait for 90 percent of the raccoons.
+    - text: 'About a tenth of the baits will land in ponds or on rooftops, where no raccoon will be able to reach them.'
+      reason: 'still leaves enough bait for 90 percent of the raccoons, well above what is needed.'
+    - text: 'A raccoon that has eaten one bait dislikes the aftertaste so much that it will never touch another of the same kind.'
+      reason: 'spreads the baits among more animals, and one is enough, so this helps the plan.'
+    - text: 'The vaccine does nothing for raccoons that are already infected, as many of those far to the west now are.'
+      reason: 'concerns animals outside the strip, which the plan does not try to cure.'
+    - text: 'Raccoons that live in the interior of the county, east of the strip, will not receive any of the vaccine.'
+      reason: 'is no weakness, since the strip is meant to keep the disease from reaching them.'
   solution: 'The plan has a numerical requirement: 70 percent of the raccoons must eat a bait. With just one bait per animal, no more than 30 percent of the baits can go astray. Check each loss against that margin; a tenth is tolerable, but a half is fatal.'
 
 - id: first-home-grant
@@ -188,14 +188,14 @@
     text: A fixed number of row houses come up for sale each year, and first-time buyers already buy them all.
     reason: means that the grant will only bid up prices; the same number of families will end up buying.
   distractors:
-    - text: Many of the families who would receive the grant would have been able to buy a row house even without it.
-      reason: shows that some of the money is wasted, but others could still be helped to buy.
-    - text: Most young families in the city fall short of the price of a row house by much more than $20,000.
-      reason: is compatible with there being many who fall just short.
-    - text: The grants will be paid for by a small increase in the tax on commercial property throughout the city.
-      reason: identifies who pays without affecting the number of buyers.
-    - text: Builders can quickly put up more row houses whenever demand for them rises.
-      reason: means that new demand will produce new homes, which supports the plan.
+    - text: 'Many of the families who will receive the grant would have been able to buy a row house without it.'
+      reason: 'shows that some grants are wasted, but others could still create new owners.'
+    - text: 'Builders put up more row houses whenever the price rises even slightly above its present level.'
+      reason: 'means that added demand will bring added houses, which supports the plan.'
+    - text: 'Many row houses are now bought by landlords, who would drop out of the bidding if prices rose at all.'
+      reason: 'means that families could win houses from other buyers, which helps the plan.'
+    - text: 'Families who buy with the help of a grant tend to sell their houses sooner than other owners do.'
+      reason: 'concerns how long families stay and would, if anything, put more row houses on the market.'
   solution: A grant helps one family to outbid others, but here every competing family gets it. More families can become owners only if more houses are sold to them, whether newly built or won from other kinds of buyer. If neither is possible, the money goes to sellers as higher prices.
 
 - id: archive-digitizing-format
@@ -208,14 +208,14 @@
     text: Most visitors want only to read the text, which is clearer in the images.
     reason: shows that the images will serve most visitors better than the originals would.
   distractors:
-    - text: Most visitors come to study the paper and the wax seals rather than the writing.
-      reason: suggests that they will go on asking for the originals.
-    - text: The letters can be photographed for less than it would cost to repair the damaged ones.
-      reason: concerns the plan's cost, not what visitors will request.
-    - text: The society receives more visitors now than it did ten years ago.
-      reason: shows that the problem is growing without showing that images will solve it.
-    - text: Some of the letters were written by well-known people.
-      reason: might, if anything, make visitors keener to see the originals.
+    - text: 'Most visitors come to study watermarks, which do not show in photographs.'
+      reason: 'gives visitors a reason to go on asking for the originals.'
+    - text: 'Photographing a letter harms it less than a single reading by a visitor does.'
+      reason: 'shows that making the images is safe, not that visitors will be content with them.'
+    - text: 'Seeing an image of a letter often makes a visitor eager to hold the letter itself.'
+      reason: 'suggests that the images could increase requests for the originals.'
+    - text: 'Most of the damage has been done to a few letters by famous people.'
+      reason: 'tells which letters are handled but not whether images would satisfy their readers.'
   solution: Since the originals will remain available, handling will fall only if visitors are content with the substitute. That depends on what they come for. If they want the words, and the images show the words more clearly, they will have no reason to request the letters themselves.
 
 - id: two-supplier-resilience
@@ -228,12 +228,12 @@
     text: Whether the two suppliers obtain any essential component of the sensors from the same plant
     reason: tests whether a single site could still stop both suppliers at once.
   distractors:
-    - text: Whether the second supplier's factory is located in a region where floods are as common as in the first's
-      reason: matters little, since a flood there would leave the first supplier able to fill the orders.
-    - text: Whether dividing the orders will cause Arden to lose the discount that it gets for volume
-      reason: concerns the price of the protection, not whether it works.
-    - text: Whether the first supplier has built barriers to protect its factory from future floods
-      reason: is unnecessary, because the plan is designed to work even if that factory closes.
-    - text: Whether Arden buys any of its other parts from a single supplier
-      reason: goes beyond the aim, which is limited to the supply of sensors.
+    - text: "Whether the second supplier's factory stands in a region where floods are as common as in the first's"
+      reason: 'matters little, since one flood could not strike factories on two continents.'
+    - text: 'Whether either supplier could raise its output quickly if the other were forced to shut down'
+      reason: "is already answered by the agreement to keep spare capacity for all of Arden's orders."
+    - text: 'Whether any of the other parts that Arden needs are made at just a single factory'
+      reason: 'concerns other parts, while the aim is limited to the supply of sensors.'
+    - text: 'Whether dividing its orders will cost Arden more each year than the flood cost it last year'
+      reason: 'concerns whether the plan is worth its price, not whether it will work.'
   solution: A backup protects against failure only if it would not fail for the same reason. Two distant factories with spare capacity can cover for each other, so a disaster at either is harmless. The danger that remains is a site farther up the chain on which both depend.

@@ -1,22 +1,22 @@
-- id: water-bill-comparison
+- id: posted-donation-average
   difficulty: 0.8
   stem: |
-    To reduce total residential water use, the Pinecrest water utility plans to print on each household's bill the average amount used by similar households nearby. The utility's managers cite research showing that people tend to adjust their behavior toward what they learn is typical of their neighbors. They expect that households that discover that they use more than the average will cut back.
+    To increase the total amount that visitors put in its donation box, the Pinecrest Museum, where admission is free and nearly every visitor gives something, plans to post a sign stating that the average gift is $6. The museum's managers cite research showing that people tend to adjust their behavior toward what they learn is typical of others. They expect that visitors who would have given only a dollar or two will give more.
 
     The research cited by the managers gives most reason for concern that the plan will be undermined in which of the following ways?
   key:
-    text: Households that use less than the average will begin to use more.
-    reason: follows from the same tendency and could cancel the savings made by heavy users.
+    text: 'Visitors who would have given $10 or $20 will give less.'
+    reason: 'follows from the same tendency and could cancel the gain from the small givers.'
   distractors:
-    - text: Households that use more than the average will doubt that the figures are accurate.
-      reason: is conceivable, but the research suggests that people respond to such figures.
-    - text: Households will object to having information about their use shared with neighbors.
-      reason: misreads the plan, which reveals only an average.
-    - text: Households that cut back will pay less, reducing the revenue of the utility.
-      reason: describes a result of success rather than a threat to the goal.
-    - text: Households will conserve water but use more electricity.
-      reason: has no basis in the research and would not affect water use.
-  solution: The research says that people move toward the average, and the managers apply it only to those above the average. Many households are below it, and they too will learn what is typical. If both groups drift toward the middle, total use may not fall at all.
+    - text: "Visitors who give more will spend less in the museum's shop."
+      reason: 'is not suggested by the research and would not reduce the amount in the box.'
+    - text: 'Visitors who cannot afford $6 will be too embarrassed to give at all.'
+      reason: 'has people moving away from what is typical, the reverse of what the research found.'
+    - text: 'Visitors will conclude that a museum so well supported needs no help.'
+      reason: 'is a conceivable reaction, but the research predicts imitation of others and not reliance on them.'
+    - text: 'Visitors will resent the sign as a disguised charge for admission.'
+      reason: 'raises a worry that has no basis in the research cited.'
+  solution: The research says that people move toward the average, and the managers apply it only to those below the average. Other visitors are above it, and they too will learn what is typical. If both groups drift toward $6, the total may not rise at all.
 
 - id: station-parcel-lockers
   difficulty: -1.2
@@ -28,14 +28,14 @@
     text: Most customers who miss deliveries pass through one of the stations daily.
     reason: shows that the lockers are convenient for exactly the people who cause repeat visits.
   distractors:
-    - text: Most customers who are at home during the day prefer delivery to their door.
-      reason: concerns people whose packages are already delivered on the first attempt.
-    - text: The number of packages that Corrigan handles has grown in each of the past five years.
-      reason: shows that the problem may grow, not that lockers will solve it.
-    - text: Many of the packages that Corrigan delivers are too large for a locker.
-      reason: limits the use of the lockers and so counts against the plan.
-    - text: Corrigan's drivers are paid by the hour rather than by the package.
-      reason: helps explain why repeat visits are costly but not whether they will decline.
+    - text: 'The customers most eager to use the lockers are those who are home all day.'
+      reason: 'concerns people who cause no repeat visits in the first place.'
+    - text: 'A locker costs less to maintain for a month than a single repeat visit costs.'
+      reason: 'shows that lockers would pay if used, not that the right customers will use them.'
+    - text: 'Most packages that need a repeat visit are too bulky to carry onto a train.'
+      reason: 'suggests that the lockers will not suit the very packages that cause the problem.'
+    - text: 'Most repeat visits succeed because customers stay home to wait for them.'
+      reason: 'describes how repeat visits end and not whether lockers would prevent them.'
   solution: Using a locker is voluntary, so the plan works only if the customers who are out during the day choose it. The best support shows that this particular group would find the lockers handy. Facts about other customers, or about the size of the problem, do not help.
 
 - id: sterile-moth-release
@@ -48,14 +48,14 @@
     text: Wild females will not consistently reject laboratory-reared males in favor of wild ones.
     reason: is required; if they did, the sterile males would prevent no eggs from hatching, however numerous.
   distractors:
-    - text: Laboratory-reared males are at least as attractive to wild females as wild males of the species are.
-      reason: is stronger than needed, since at twenty to one even less attractive males would win most matings.
-    - text: The moth's larvae do not feed on any of the valley's crops other than apples.
-      reason: is unnecessary, because sterile matings reduce the population whatever the larvae eat.
-    - text: Releasing sterile males costs less than spraying the orchards with insecticide.
-      reason: compares methods, while the question is whether this one will reduce the population.
-    - text: Each of the released males will mate with more than one wild female.
-      reason: is not needed when the released males so greatly outnumber the wild ones.
+    - text: 'Laboratory-reared males are at least as attractive to wild females as wild males of the species are.'
+      reason: 'is stronger than needed, since at twenty to one even less attractive males would win most matings.'
+    - text: 'Wild males will not go on mating with females after the sterile males have been released.'
+      reason: 'is too strong, since the population will fall even if some wild males still mate.'
+    - text: 'The released males will not die sooner after mating than wild males of the species usually do.'
+      reason: 'is not needed, since releases continue all season and a female mates only once in any case.'
+    - text: 'Other insects that damage apples will not multiply once the moths have become scarce.'
+      reason: "concerns the apple crop, while the stated goal is to reduce the moth's population."
   solution: The plan needs a good share of females to mate with sterile males. Two choices address that, and the negation test separates them. If the released males are somewhat less attractive, their numbers make up for it; if females always refuse them, the plan fails. Only the weaker claim is necessary.
 
 - id: inn-november-rate
@@ -65,17 +65,17 @@
 
     The Tern Island Inn is full all summer but nearly empty in November. To increase its annual profit, the owner plans to offer November stays at $70 a night. Her bookkeeper objects that the inn's total yearly costs come to $95 for each night that a room is occupied, so that every such stay would lose money. The plan may nevertheless succeed, since ______.
   key:
-    text: most of the inn's costs are the same whether or not rooms are occupied
+    text: "most of the inn's costs are the same whether or not rooms are used"
     reason: means that an extra guest adds far less than $95 in costs, so $70 can be mostly profit.
   distractors:
-    - text: other inns on the island charge considerably more than $70 a night in November
-      reason: suggests that guests will come but does not answer the claim that each stay loses money.
-    - text: the inn's summer guests pay more than twice as much as November guests would
-      reason: shows that the inn could absorb a loss, not that the plan would add to profit.
-    - text: some guests who now come in summer would come in November instead at the lower rate
-      reason: does not show that a November stay brings in more than it costs.
-    - text: the number of guests attracted by the offer is likely to be very large indeed
-      reason: would only multiply the loss if the bookkeeper were right.
+    - text: 'the offer would attract enough guests to fill every room in November'
+      reason: 'does not answer the bookkeeper, since more stays at a loss would mean a greater loss.'
+    - text: 'many guests who now come in summer would gladly come in November instead'
+      reason: 'moves guests to a cheaper month without showing that a $70 stay covers its cost.'
+    - text: "the inn's summer profits are large enough to cover any losses in November"
+      reason: 'shows that the inn could survive the plan, not that the plan would add to profit.'
+    - text: 'heating an occupied room costs more in November than at any other time of year'
+      reason: 'raises the cost of a November stay, which supports the bookkeeper.'
   solution: The bookkeeper's $95 is an average that includes the mortgage, insurance and other costs that must be paid anyway. What matters for the decision is the additional cost of one more occupied room. If that is only laundry and breakfast, a $70 stay increases profit.
 
 - id: customs-search-profile
@@ -88,14 +88,14 @@
     text: Smugglers soon learn which shipments are being searched and can easily change their routes and declarations.
     reason: means that contraband will move to containers that now face no risk of a search.
   distractors:
-    - text: Most of the containers that are declared as furniture and shipped from the three countries hold no contraband.
-      reason: is compatible with their being much better targets than containers chosen at random.
-    - text: Importers of furniture from the three countries will suffer delays that their competitors do not.
-      reason: raises a question of fairness but does not affect the amount seized.
-    - text: Some contraband has been found in containers that were declared as clothing or as machinery.
-      reason: shows that the plan will miss some contraband, as any 5 percent search must.
-    - text: Containers that fit the description make up about 5 percent of those that arrive.
-      reason: shows that the agency could search nearly all of them, which favors the plan.
+    - text: 'Most of the containers that are declared as furniture and shipped from the three countries hold no contraband.'
+      reason: 'is compatible with their holding it far more often than other containers do.'
+    - text: 'Smugglers use furniture because no other kind of cargo has hollow spaces large enough to conceal their goods.'
+      reason: 'suggests that smugglers cannot easily switch, which supports the plan.'
+    - text: 'Containers that fit the description are so numerous that officers could search only about half of them.'
+      reason: 'still lets every search be spent on the likeliest containers, so it gives no reason to expect fewer seizures.'
+    - text: 'Honest importers of furniture will face delays from which importers of other goods will be entirely free.'
+      reason: 'raises a question of fairness, not of how much will be seized.'
   solution: The records describe how smugglers behaved when searches were random. The plan assumes that they will go on behaving that way once searches become predictable. Against an opponent who adapts, a fixed profile tells smugglers exactly how to be safe, and without random searches the agency would not discover the new pattern.
 
 - id: recess-before-lunch
@@ -105,17 +105,17 @@
 
     Which of the following, if true, provides the strongest support for the principal's plan?
   key:
-    text: Many children leave food uneaten in order to get to the playground sooner.
+    text: 'Many children leave food uneaten so as to get to the playground sooner.'
     reason: identifies a cause of the waste that the new schedule would remove.
   distractors:
-    - text: Many children say that they dislike the taste of the vegetables that the school serves.
-      reason: points to a cause that changing the schedule would leave in place.
-    - text: Children who eat vegetables regularly are absent from school less often than others.
-      reason: shows that the goal is worthwhile, not that the plan will achieve it.
-    - text: The change would not require the school's kitchen staff to work any additional hours.
-      reason: shows that the plan is easy to adopt without showing that it will work.
-    - text: The school spends more on vegetables than it does on fruit.
-      reason: concerns the budget and has no bearing on what children eat.
+    - text: 'Most children who leave their vegetables stay at the table until lunch ends.'
+      reason: 'suggests that hurrying to recess is not why vegetables are left.'
+    - text: 'Children who eat their vegetables are more attentive in afternoon classes.'
+      reason: 'shows why the goal matters, not that the new schedule will achieve it.'
+    - text: 'Children who play just after eating often complain of stomachaches.'
+      reason: 'gives a different reason for the change, unrelated to eating vegetables.'
+    - text: 'The children leave just as many vegetables on days when recess is canceled.'
+      reason: 'indicates that recess is not the cause of the waste, which weakens the plan.'
   solution: The plan changes only the order of lunch and recess, so it will help only if that order is part of the problem. If children abandon their meals because play is waiting, then putting play first takes away the reason to hurry.
 
 - id: voluntary-buyout-talent
@@ -125,17 +125,17 @@
 
     Which of the following, if true, most strongly suggests that the plan will not meet the directors' objectives?
   key:
-    text: Other firms in the area are hiring, but only engineers of exceptional ability.
+    text: 'Other local firms are hiring, but only engineers of exceptional ability.'
     reason: means that the offer appeals most to the best employees, who can take the money and a new job.
   distractors:
-    - text: The payments will cost Brandywell more in the first year than dismissals would have.
-      reason: concerns expense, which is not among the stated objectives.
-    - text: More than a tenth of the employees have said that they would consider accepting the offer.
-      reason: suggests that the target can be reached and says nothing about who will leave.
-    - text: Employees with poor performance reviews are the least satisfied with their jobs.
-      reason: suggests that weaker employees will volunteer, which would suit the directors.
-    - text: Brandywell's competitors have also reduced their staffs in recent years.
-      reason: describes the industry without indicating which employees would resign.
+    - text: 'Far more than a tenth of the employees would like to accept the offer.'
+      reason: 'shows that the target will be met and says nothing about who will go.'
+    - text: 'The employees with the poorest reviews expect to be dismissed if they stay.'
+      reason: 'gives the weakest employees the most reason to volunteer, which helps the plan.'
+    - text: 'The ablest engineers hold valuable stock options that they would lose by resigning.'
+      reason: "gives the best employees a reason to stay, which supports the plan's aim."
+    - text: 'The payments will cost more in the first year than the smaller staff will save.'
+      reason: "concerns cost, which is not among the directors' stated objectives."
   solution: "With a voluntary offer, the employees decide who goes. The directors' aim is met only if the volunteers are no abler than those who stay. Ask who gains most from resigning: people who can step straight into another job. If those are the best engineers, average ability will fall."
 
 - id: prescribed-grazing-firebreak
@@ -148,14 +148,14 @@
     text: Will the goats eat the flammable brush when other plants on the hills are available to them?
     reason: tests whether their appetite will be spent on the plants that actually fuel fires.
   distractors:
-    - text: Have other towns in the region used goats for purposes besides reducing the danger of wildfires?
-      reason: concerns other uses, which do not bear on this one.
-    - text: Would goats cost less than mowing machines on ground that is level enough for both?
-      reason: makes a comparison that does not apply to these steep hills.
-    - text: Are most of the wildfires near Corvell started by people rather than by lightning?
-      reason: concerns how fires begin, while the plan addresses what they burn.
-    - text: Can the milk from the goats be sold to offset the cost of the herd?
-      reason: concerns financing rather than the effect on fire.
+    - text: 'Will the goats be able to reach the brush on slopes where mowing machines cannot be used?'
+      reason: 'is already answered, since goats climb steep slopes easily.'
+    - text: 'Will removing the brush make the hills more likely to give way in mudslides during the winter?'
+      reason: 'concerns a different danger, while the question is about fire.'
+    - text: 'Will the brush that the goats eat in one spring have grown back by the following spring?'
+      reason: 'matters little, since the herd is to return every spring.'
+    - text: 'Are most of the wildfires near Corvell started by people rather than by lightning?'
+      reason: 'concerns how fires start, but less fuel helps whatever the spark.'
   solution: The passage shows that the goats can reach the brush and can eat enough vegetation. It does not show that they will choose the right vegetation. If they prefer green, moist plants and leave the dry brush standing, the hills will be as flammable as ever.
 
 - id: marketplace-two-sides
@@ -168,14 +168,14 @@
     text: Rentals seldom occur until a city has a thousand members.
     reason: means that the plan would yield almost no rentals, whereas concentrating on twenty cities could.
   distractors:
-    - text: Advertising costs about the same per member recruited in every city.
-      reason: gives no reason to prefer one distribution of the advertising to another.
-    - text: Most people who own power tools use them only a few times in a year.
-      reason: suggests that there are idle tools to rent, which favors the business in general.
-    - text: Residents of large cities are less likely to own tools than to need them.
-      reason: indicates demand in the cities chosen and does not tell against spreading the effort.
-    - text: Members who have rented a tool once usually go on to rent others.
-      reason: is encouraging under any plan for recruiting them.
+    - text: 'Each new member in a city costs more to recruit than the last.'
+      reason: 'makes a few members in many cities the cheapest approach, which favors the plan.'
+    - text: "A city's first hundred members are its most active renters."
+      reason: 'suggests that spreading the advertising widely will yield the most rentals.'
+    - text: 'Most members will rent a tool only once or twice in a year.'
+      reason: 'limits rentals however the members are distributed among cities, so it favors no other plan.'
+    - text: "The fee on a typical rental will not cover Toolshare's costs."
+      reason: "concerns profit, while the founders' goal is the number of rentals."
   solution: The founders treat members as equally valuable wherever they are. But a rental needs a lender and a borrower close to each other, so the value of a member depends on how many others are nearby. If there is a minimum workable size, spreading thin leaves every city below it.
 
 - id: antibiotic-exclusive-rights
@@ -188,14 +188,14 @@
     text: In choosing which drugs to develop, companies give almost no weight to revenue expected more than fifteen years ahead.
     reason: means that the added years, however lucrative, will not influence the decision that the plan targets.
   distractors:
-    - text: Extending the period of exclusive rights would keep the prices of new antibiotics high for five additional years.
-      reason: describes a cost to buyers, and is in fact how the plan is meant to reward inventors.
-    - text: Hospitals would go on holding new antibiotics in reserve even if the period of exclusive rights were extended.
-      reason: is what the legislator expects, and is her reason for adding years at the end.
-    - text: Most of the antibiotics that are now in common use were developed more than twenty-five years ago.
-      reason: illustrates the lack of new drugs without showing that the incentive will fail.
-    - text: Companies that already hold rights to antibiotics would not be eligible for the extension on those drugs.
-      reason: is no obstacle, since the aim is to encourage new drugs rather than to reward old ones.
+    - text: 'Hospitals would go on holding new antibiotics in reserve for just as many years if the period of exclusive rights were extended.'
+      reason: 'leaves the added years as ones of high sales, which is what the legislator expects.'
+    - text: "Once exclusive rights to an antibiotic expire, competitors' copies take nearly all of its sales within a few months."
+      reason: 'shows that exclusive rights are valuable, which supports extending them.'
+    - text: 'Bacteria seldom develop resistance to an antibiotic held in reserve until it has been on sale for thirty years.'
+      reason: 'means that the drug would still sell during the added years, which helps the proposal.'
+    - text: 'Small companies that invent antibiotics usually sell their rights at once, for a price that reflects every year of expected sales.'
+      reason: 'means that the added years would reward inventors immediately, which supports the proposal instead of undermining it.'
   solution: The legislator shows that the five extra years would bring substantial revenue. But an incentive works only if it matters to the decision maker at the moment of deciding. A reward that arrives twenty years later does nothing if companies' planning does not look that far ahead.
 
 - id: trail-erosion-options
@@ -205,17 +205,17 @@
 
     Which of the following plans is most likely to achieve the managers' goal?
   key:
-    text: Blocking the shortcut with rocks and marking the trail at the fork
+    text: "Blocking the shortcut with rocks and marking the trail's fork"
     reason: removes the confusion at the place where it arises and turns no one away.
   distractors:
-    - text: Issuing a limited number of permits to climb the mountain on each day
-      reason: reduces the number of climbers, which the managers wish to avoid.
-    - text: Imposing a heavy fine on any hiker who is found to have taken the shortcut
-      reason: deters deliberate acts, but these hikers do not know that they have left the trail.
-    - text: Displaying posters at the visitor center about the rarity of the alpine plants
-      reason: may make hikers care more without helping them recognize the right path.
-    - text: Making the official trail shorter and less winding
-      reason: would help if hikers were trying to save time, but they are simply lost.
+    - text: 'Fining hikers heavily if they are found to have taken the shortcut'
+      reason: 'works on motives, but the hikers do not know that they have left the trail.'
+    - text: 'Making the official trail quicker to climb than the shortcut is'
+      reason: 'would help if hikers were trying to save time, but they go wrong by mistake.'
+    - text: 'Putting up a tall marker at the summit that can be seen from the fork'
+      reason: 'fails in the frequent fog and would not show which path is the trail.'
+    - text: 'Posting photographs of the damaged plants at the start of the trail'
+      reason: "appeals to hikers' concern without helping them to recognize the right path."
   solution: Fit the remedy to the cause. The hikers are not lazy or indifferent; they cannot tell which path is the trail. Penalties and appeals work on people's motives, and so miss the point. The effective plan makes the correct route obvious at the fork.
 
 - id: grain-reserve-price-floor
@@ -228,12 +228,12 @@
     text: Merchants bear the cost of storing wheat only because they can occasionally sell it at very high prices.
     reason: means that the pledge removes their motive, so two million private tons may give way to one million public.
   distractors:
-    - text: The government's purchases for the reserve will raise the price of wheat slightly while the reserve is being built.
-      reason: describes a small, temporary effect that would not empty private warehouses.
-    - text: Storing a ton of wheat for a year will cost the government considerably more than it costs the private merchants.
-      reason: shows that the plan is inefficient, not that total stocks will fall.
-    - text: Poor harvests occur in Belisar about once in six years and seldom come two years in a row.
-      reason: tells how often the reserve will be needed but not how merchants will react.
-    - text: A small part of any wheat that is kept in storage is lost each year to insects and mold.
-      reason: applies to all stocks, with or without the plan.
+    - text: 'Merchants store wheat chiefly to fill long-term contracts with mills at prices that are fixed in advance.'
+      reason: 'gives merchants a reason for storing that the pledge would not affect.'
+    - text: 'The government will stock its reserve by buying wheat that merchants would otherwise have stored themselves.'
+      reason: 'would at worst move wheat from private to public hands, leaving the total unchanged.'
+    - text: 'A single poor harvest can leave the country short by considerably more than three million tons of wheat.'
+      reason: 'suggests that the reserve is too small, not that storage will decline.'
+    - text: 'Storing a ton of wheat for a year will cost the government twice as much as it costs the merchants.'
+      reason: 'shows that the plan is inefficient but not that less wheat will be stored.'
   solution: The government assumes that its reserve will be added to what merchants hold. But merchants store wheat for a reason, and the plan may destroy that reason. If the pledge prevents the price spikes from which they profit, they will stop storing, and the loss could exceed the public reserve.

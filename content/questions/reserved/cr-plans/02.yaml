@@ -8,14 +8,14 @@
     text: Hardly any of the town's teenagers ever enter the library.
     reason: means that the intended readers will not see the posters.
   distractors:
-    - text: Some of the novels are also popular with adult readers.
-      reason: suggests additional borrowers without keeping teenagers away.
-    - text: The library bought few novels for teenagers in past years.
-      reason: suggests that the plan addresses a real gap.
-    - text: The novels cost more in bookstores than most teenagers can afford.
-      reason: gives teenagers a reason to borrow them.
-    - text: The posters will be designed by a member of the library's staff.
-      reason: has no evident bearing on their effect.
+    - text: 'Teenagers who borrow books often return them late.'
+      reason: 'concerns returns, while the goal is to increase borrowing.'
+    - text: 'Many teenagers pass the desk daily to use the computers.'
+      reason: 'means that teenagers will see the posters, which supports the plan.'
+    - text: 'The novels cost more in stores than most teenagers can pay.'
+      reason: 'gives teenagers a reason to borrow the novels, which favors the plan.'
+    - text: 'Teenagers who read such novels seldom go on to harder books.'
+      reason: 'questions the value of the reading, not whether borrowing will rise.'
   solution: "The plan needs teenagers to learn of the books, and its only publicity is inside the building. It fails if they never go in. List the steps that must occur: teenagers hear of the novels, want them, and borrow them. The novels' popularity secures the second step but not the first."
 - id: moved-shipping-lane
   difficulty: -0.2
@@ -24,17 +24,17 @@
 
     Which of the following, if true, most strongly supports the prediction that the plan will succeed?
   key:
-    text: The whales' food is concentrated by the shape of the seabed and stays in the same place from year to year.
+    text: "The whales' food is concentrated by the shape of the seabed and stays in the same place from one year to the next."
     reason: indicates that the whales will remain where the new lane mostly avoids them.
   distractors:
-    - text: The additional fuel that ships will burn on the longer route is a very small part of the cost of a voyage.
-      reason: shows that the plan is cheap, not that it will separate ships from whales.
-    - text: The number of whales that feed along the edge of the shelf has been increasing for more than a decade.
-      reason: suggests, if anything, more strikes.
-    - text: The crews of large ships are frequently unaware that their vessel has struck a whale.
-      reason: concerns the detection of strikes rather than their prevention.
-    - text: Ships' captains are likely to make up for the longer route by traveling faster as they approach the port.
-      reason: introduces a new danger to the whales.
+    - text: 'The whales gather wherever passing ships stir up the small animals on which they feed.'
+      reason: 'suggests that the whales would follow the ships to the new lane.'
+    - text: 'The additional fuel that ships will burn on the longer route will be paid for by a grant from the government.'
+      reason: 'concerns who bears the cost and not whether fewer whales will be struck.'
+    - text: 'Whales that feed beside the present lane have learned to avoid ships, as those elsewhere in the band have not.'
+      reason: 'suggests that the new lane will meet less wary whales, which counts against the plan.'
+    - text: 'Ship strikes kill more of the whales that feed near Calder than all other causes of death combined.'
+      reason: 'shows that the goal is important, not that moving the lane will achieve it.'
   solution: Moving the lane helps only if the whales do not move too. A reason to think that the feeding band is fixed secures the plan's main assumption. Crossing a narrow band at a right angle then replaces forty miles of danger with a very short stretch.
 - id: unsold-drills
   difficulty: 0.4
@@ -43,17 +43,17 @@
 
     Which of the following plans would best serve the manufacturer's aims?
   key:
-    text: Offering stores a full refund on any drills that remain unsold when a model is replaced
+    text: 'Offering stores a full refund on any drills that remain unsold at the time a model is replaced'
     reason: removes the stores' risk at little cost and leaves the price of drills that sell untouched.
   distractors:
-    - text: Giving a substantial discount on orders above a certain size
-      reason: encourages stocking but reduces the income on each drill.
-    - text: Replacing its models more frequently than it now does
-      reason: increases the risk that makes stores cautious.
-    - text: Raising the price that it charges stores for its most popular drills
-      reason: makes each unsold drill a greater loss to the store.
-    - text: Enlarging its factory so that more drills can be produced
-      reason: addresses supply, although the obstacle is the stores' unwillingness to order.
+    - text: 'Giving stores a substantial discount on every drill in any order above a certain size'
+      reason: 'would enlarge orders but reduces the income on each drill that is sold.'
+    - text: 'Paying consumers a rebate on the old model whenever a new one is about to be introduced'
+      reason: 'helps to clear leftovers but cuts the income on drills that consumers buy.'
+    - text: 'Requiring stores to pay in advance for drills in return for a guarantee of prompt delivery'
+      reason: "adds to the stores' risk and so gives them no reason to hold more."
+    - text: 'Introducing new models more often so that the drills in stores are always up to date'
+      reason: 'makes leftovers more frequent, so that stores would order even fewer.'
   solution: Find the cause and respect the constraint. Stores fear leftovers, and the manufacturer will not cut its price. Because drills are cheap to make, it can afford to absorb the leftovers itself. A returned drill costs the manufacturer only what it cost to make, whereas a sale lost to an empty shelf costs its whole margin.
 - id: cataract-wait
   difficulty: 0.8
@@ -62,17 +62,17 @@
 
     The success of the plan depends on which of the following assumptions?
   key:
-    text: The clinic can obtain more operating room time than it now uses.
+    text: 'The clinic can get more operating room time than it now uses.'
     reason: is needed if the surgeons' free hours are to become operations.
   distractors:
-    - text: Optometrists can conduct the examinations as quickly as surgeons can.
-      reason: is unnecessary, since optometrists are readily available.
-    - text: Most patients have no preference about who conducts their examinations.
-      reason: need not hold, as patients may accept what they would not prefer.
-    - text: Optometrists are paid less per hour than the clinic's surgeons are.
-      reason: concerns cost, whereas the goal is a shorter wait.
-    - text: The wait at the clinic is longer than that at other clinics in the region.
-      reason: makes a comparison on which the plan does not rely.
+    - text: 'Optometrists will not take longer over the examinations than surgeons do.'
+      reason: "is not needed, since the surgeons' hours are freed however long the optometrists take."
+    - text: "Hiring optometrists will not raise the clinic's cost per patient."
+      reason: 'concerns cost, while the goal is a shorter wait.'
+    - text: 'No patient will need to see a surgeon again after an operation.'
+      reason: 'is too strong, since a few such visits would leave most of the time freed.'
+    - text: 'Surgeons do not find operations more tiring than examinations to perform.'
+      reason: 'is not needed, since surgeons could find operations more tiring and still perform more of them.'
   solution: The plan treats surgeons' time as the limit on operations. If operating rooms are already used to the full and no more can be had, the freed surgeons will have nowhere to operate. Deny the key, and the number of operations cannot rise, so the wait stays at five months.
 - id: cartel-leniency
   difficulty: 1.7
@@ -81,15 +81,15 @@
 
     Which of the following, if true, most strongly indicates that the plan will fail to achieve its goal?
   key:
-    text: The prospect of fines is the main thing that now deters firms from fixing prices.
+    text: 'The prospect of fines is what mainly deters firms from fixing prices.'
     reason: shows that a waiver available to all, at any time, would remove the chief deterrent.
   distractors:
-    - text: Firms that confess under the plan will often supply evidence that investigators already have.
-      reason: makes some confessions redundant but does not suggest more conspiracies.
-    - text: The fines now collected from price-fixing firms are a minor source of government revenue.
-      reason: indicates that the plan would cost little.
-    - text: In countries that waive fines only for the first firm to confess, some conspiracies still go undetected.
-      reason: shows that a different plan is imperfect.
-    - text: Firms that fix prices generally have little confidence in one another's loyalty.
-      reason: suggests that conspiracies are fragile, which does nothing to count against the plan.
+    - text: "Firms that fix prices generally have little confidence in one another's loyalty."
+      reason: 'would if anything make conspiracies more fragile, and so does not point to failure.'
+    - text: 'Firms that confess will still lose many customers once their conduct becomes known.'
+      reason: 'leaves price fixing with a cost, so it does not show that conspiring will become safer.'
+    - text: 'The evidence supplied by a second firm to confess seldom adds to that of the first.'
+      reason: 'shows that some waivers buy little, not that conspiracies will be as common as ever.'
+    - text: 'The fines now collected from price-fixing firms pay for several popular programs.'
+      reason: 'names a loss of revenue, while the goal is fewer conspiracies.'
   solution: The goal is fewer conspiracies, not more confessions. Under this plan a firm can conspire, wait to be caught, and then confess at no cost. If fines were what held firms back, price fixing becomes safer than before.

@@ -153,7 +153,7 @@
     - text: 'Having a committee review each written application'
       reason: 'adds reviewers who lack the knowledge that only the interview provides.'
     - text: 'Paying a larger commission on loans at higher interest rates'
-      reason: 'still rewards approving bad loans and may reward the riskiest most.'
+      reason: 'still rewards approving bad loans and may reward the riskiest most, since those carry the highest rates.'
     - text: 'Paying a bonus for each application that is rejected'
       reason: 'rewards officers for turning down sound applicants just as much as poor ones.'
   solution: Diagnose the problem first. The officers know which loans are bad but are paid to approve them anyway, so the fault lies in incentives and not in information. The best plan makes a bad loan worthless to the officer while leaving a sound loan as rewarding as before.

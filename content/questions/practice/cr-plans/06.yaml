@@ -56,7 +56,7 @@
       reason: 'is not needed, since releases continue all season and a female mates only once in any case.'
     - text: 'Other insects that damage apples will not multiply once the moths have become scarce.'
       reason: "concerns the apple crop, while the stated goal is to reduce the moth's population."
-  solution: The plan needs a good share of females to mate with sterile males. Two choices address that, and the negation test separates them. If the released males are somewhat less attractive, their numbers make up for it; if females always refuse them, the plan fails. Only the weaker claim is necessary.
+  solution: The plan needs a good share of females to mate with sterile males. Several choices address that, and the negation test separates them. If the released males are somewhat less attractive, their numbers make up for it; if females always refuse them, the plan fails. Only the weaker claim is necessary.
 
 - id: inn-november-rate
   difficulty: 0.1

@@ -121,7 +121,7 @@
 - id: whose-for-things
   difficulty: 0.7
   stem: >-
-    The agency has published a list of forty dams <u>whose spillways are too small to handle a major flood, having mostly been built</u> before reliable rainfall records were kept.
+    The agency has published a list of forty dams <u>with spillways too small to handle a major flood, having in most cases been built</u> before reliable rainfall records were kept.
   key:
     text: whose spillways are too small to handle a major flood, most of them built
     reason: >-

@@ -64,9 +64,9 @@
     - text: and to allow young salmon to reach
       reason: >-
         states the second purpose as an infinitive, although the first is a "so that" clause.
-    - text: and allow young salmon to get to
+    - text: and young salmon making their way to
       reason: >-
-        pairs "allow" with "be flushed," so that the sediment is what lets the salmon pass.
+        gives "young salmon" only a participle, where a full verb is needed to match "can be flushed."
   solution: >-
     The gates are opened for two purposes, and the first is expressed as a clause: sediment can be flushed. The second should be a clause too. A single "so that" can introduce both, just as one preposition can take two objects.
 
@@ -247,9 +247,9 @@
     reason: >-
       lets one "has" govern three participles: "toured," "been," and "doubled."
   distractors:
-    - text: has toured on four continents, praised by critics everywhere, and doubled
+    - text: has toured on four continents and praised by critics everywhere, doubling
       reason: >-
-        makes the three participles look alike, but "has praised by critics" lacks the "been" of a passive.
+        makes "toured" and "praised" look alike, but "has praised by critics" lacks the "been" of a passive.
     - text: has been touring on four continents, praised by critics everywhere, and doubled
       reason: >-
         shares "has been" among all three items, producing "has been doubled its income."

@@ -145,7 +145,7 @@
 - id: otherwise-would
   difficulty: 1.4
   stem: >-
-    The ship's cook had packed several barrels of pickled cabbage; otherwise, the surgeon later wrote, the crew <u>had fallen ill with scurvy long before they sighted</u> land in March 1794.
+    The ship's cook had packed several barrels of pickled cabbage; otherwise, the surgeon recalled decades later, the crew <u>had fallen ill with scurvy long before they sighted</u> land in March 1794.
   key:
     text: would have fallen ill with scurvy long before they sighted
     reason: >-

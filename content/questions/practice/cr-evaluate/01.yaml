@@ -170,8 +170,8 @@
   distractors:
     - text: 'Whether the oldest of the coins were made long before Odran came to the throne'
       reason: 'concerns the oldest coins, but a purse is dated by its newest ones.'
-    - text: "Whether the ship's timbers came from trees that were felled before Odran's reign"
-      reason: 'could show when the ship was built, but a ship may sink at any time afterward.'
+    - text: 'Whether the coins of the rulers who came just before Odran were of purer silver than his'
+      reason: 'concerns the quality of older coins, while the conclusion rests on the absence of newer ones.'
     - text: "Whether Odran's coins were made at the beginning of his reign or toward the end"
       reason: 'could shift the earliest date by six years at most and says nothing about the latest.'
     - text: 'Whether the coins were the savings of a sailor rather than payment for the cargo'

@@ -188,8 +188,8 @@
     text: 'Residents readily obeyed similar tags asking them to clear storm drains.'
     reason: shows that these residents act on this kind of request.
   distractors:
-    - text: "Saplings given two buckets a week in the city's nursery almost all survive."
-      reason: 'confirms that water works but not that residents will supply it.'
+    - text: 'Residents say that they value street trees and want the city to hire crews to water them.'
+      reason: 'shows that residents want the trees watered, but by someone else.'
     - text: 'Most new trees are planted on blocks lined with warehouses and parking lots.'
       reason: 'suggests that few people live near enough to help, which weakens the plan.'
     - text: 'Residents who see a tag on a tree generally assume that a neighbor is tending it.'

@@ -34,8 +34,8 @@
       reason: 'is no threat, since no new licenses will be issued for such boats.'
     - text: 'The owners most eager to sell are those whose boats are worn from constant use.'
       reason: 'suggests that the busiest boats will go, so the catch should fall by at least a fifth.'
-    - text: 'A smaller catch would raise the price of fish by considerably more than a fifth.'
-      reason: 'concerns the value of the catch, while the aim concerns its size.'
+    - text: 'Scrapping the boats would put considerably more than a fifth of the crews out of work.'
+      reason: 'names a cost of the plan, while the aim concerns the size of the catch.'
   solution: A fifth of the boats equals a fifth of the catch only if the boats scrapped are typical. With a voluntary sale at one price, the sellers will be those whose boats earn least.
 
 - id: school-breakfast-stigma

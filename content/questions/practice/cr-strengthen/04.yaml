@@ -115,8 +115,8 @@
   distractors:
     - text: 'Agents selling their own homes accept an offer after about five weeks on the market, on average.'
       reason: 'shows agents treating themselves just as they treat clients, which weakens the claim.'
-    - text: 'Agents earn more in a year by closing many sales quickly than by seeking the best price on each.'
-      reason: 'restates the motive without showing that agents act on it or that clients lose by it.'
+    - text: 'Clients who accept the first offer that they receive are mostly those who must move for a job.'
+      reason: 'gives those clients a reason of their own to sell quickly, and says nothing about what agents urge.'
     - text: 'Buyers assume that a home still unsold after five weeks has a defect, and they lower their offers to match.'
       reason: "suggests that accepting an early offer is in the client's interest after all."
     - text: 'Owners who sell without an agent wait longer for a buyer and end up with no higher a price.'

@@ -128,8 +128,8 @@
     text: 'Each glass was labeled with the aging method.'
     reason: means that the ratings could reflect the merchants' expectations rather than anything that they tasted.
   distractors:
-    - text: 'The merchants could not say which wine was which.'
-      reason: "shows that they were not swayed by knowing the method; they still preferred one wine's taste."
+    - text: 'The merchants were not told which wine was which.'
+      reason: 'shows that they were not swayed by knowing the method, which strengthens the argument.'
     - text: 'Half of the merchants tasted the barrel-aged wine first.'
       reason: 'shows that the order was balanced, which makes the test fairer.'
     - text: 'Few consumers would pay more for the barrel-aged wine.'

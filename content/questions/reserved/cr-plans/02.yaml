@@ -86,8 +86,8 @@
   distractors:
     - text: "Firms that fix prices generally have little confidence in one another's loyalty."
       reason: 'would if anything make conspiracies more fragile, and so does not point to failure.'
-    - text: 'Firms that confess will still lose many customers once their conduct becomes known.'
-      reason: 'leaves price fixing with a cost, so it does not show that conspiring will become safer.'
+    - text: "The number of conspiracies that come to light will rise sharply in the plan's first year."
+      reason: 'shows that more conspiracies will be detected, not that more will be formed.'
     - text: 'The evidence supplied by a second firm to confess seldom adds to that of the first.'
       reason: 'shows that some waivers buy little, not that conspiracies will be as common as ever.'
     - text: 'The fines now collected from price-fixing firms pay for several popular programs.'

@@ -69,8 +69,8 @@
       reason: 'explains the two ages without any season of slaughter, and so weakens the inference.'
     - text: 'Sows of the ancient breed, unlike wild sows, bore litters in every month.'
       reason: 'means that pigs of those two ages were available all year round.'
-    - text: 'The jaws of very young pigs survive in the heaps as well as those of older pigs.'
-      reason: 'confirms that the two ages are real, but ages alone do not fix a time of year.'
+    - text: 'The heaps hold about as many jaws of nine-month-old pigs as of the older pigs.'
+      reason: 'compares the numbers killed at the two ages, but ages alone do not fix a time of year.'
     - text: 'Minerals in the teeth show that the pigs were raised far from the enclosure.'
       reason: 'shows that the pigs were brought there, but not at what time of year.'
   solution: Ages twelve months apart suggest an annual event, but an age fixes a time of year only if the birth date is known. If births were spread through the year, nine-month-old pigs could have been killed in any month.

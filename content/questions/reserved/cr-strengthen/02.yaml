@@ -48,8 +48,8 @@
   distractors:
     - text: 'The anchors lie in a single tight heap, and ships of the period commonly carried dozens of old anchors in their holds as ballast.'
       reason: 'suggests that one wreck, and not many sheltering ships, left all of the anchors.'
-    - text: 'The anchors are made of several kinds of stone, each of which is quarried near a different port along the trade route.'
-      reason: 'indicates that trading ships left the anchors, but not that gales were why they stopped.'
+    - text: 'Northerly gales in the region are violent but blow only in winter, when ancient merchant ships stayed in port.'
+      reason: 'means that no ships were passing when the gales blew, which weakens the hypothesis.'
     - text: "The cove lies exactly one day's sail from the ports on either side of it, and ancient crews avoided sailing after dark."
       reason: 'gives ships a reason to anchor there in any weather, a rival to the hypothesis.'
     - text: "Anchors of the same kind are just as plentiful off the island's northern shore, which has no protection from the wind."

@@ -46,8 +46,8 @@
     text: "The railway's accounts for its first five years show income from little but passengers and mail."
     reason: 'shows that the railway did not get the coal, so the traffic must have been lost in some other way.'
   distractors:
-    - text: "The canal company cut its charges for coal by half within a month of the railway's opening."
-      reason: "suggests that the canal felt the railway's competition, which supports the historian."
+    - text: "The canal company's income from goods other than coal rose slightly after the railway opened."
+      reason: 'concerns a tiny part of its income, and leaves the loss of coal as the likely cause.'
     - text: 'The mines at Denholm produced more coal in each year of the 1850s than in the year before.'
       reason: 'rules out a failure of the mines, which strengthens the conclusion.'
     - text: 'The railway company itself went bankrupt in 1870, after a second line was built to Denholm.'

@@ -86,8 +86,8 @@
   distractors:
     - text: 'The answers fell well short of 100 percent when spouses gave their shares of responsibility for starting quarrels.'
       reason: 'shows people claiming too little of something unflattering, just as the researchers would predict.'
-    - text: 'The answers exceeded 100 percent by as much when spouses were promised a cash reward for being accurate.'
-      reason: "confirms that the overestimates are sincere, which is part of the researchers' view."
+    - text: 'The answers exceeded 100 percent by as much among newlyweds as among couples married for thirty years.'
+      reason: 'shows that the overestimate is widespread, but says nothing about its cause.'
     - text: 'Diaries kept by the couples showed that in most of the households one spouse did far more of the housework than the other.'
       reason: 'concerns the true shares, which must total 100 percent however unequal they are.'
     - text: 'Spouses who regarded housework as nothing to be proud of gave accurate estimates of their own shares.'

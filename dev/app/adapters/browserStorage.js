@@ -25,7 +25,10 @@ export const browserDatabases = {
     for (const staleName of listOtherDatabases(name).slice(MAX_DATABASE_COUNT - 1))
       await browserDatabases.remove(staleName);
     saveDatabaseNames([name, ...listOtherDatabases(name)]);
-    return sqliteDatabases.open(name);
+    const connection = await sqliteDatabases.open(name);
+    // A browser has no shared memory, so WAL needs this. The tab lock makes it safe.
+    await connection.execAsync('PRAGMA locking_mode = EXCLUSIVE');
+    return connection;
   },
   async remove(name) {
     saveDatabaseNames(listOtherDatabases(name));

@@ -79,6 +79,8 @@ export const getDatabaseName = (userId) => `ascentile-${userId}.db`;
  * keeps an unrelated statement from joining a transaction that then rolls back.
  */
 export async function openDatabase(connection, migrations = MIGRATIONS) {
+  // A commit then appends to one file, where the default journal writes each page twice.
+  await connection.execAsync('PRAGMA journal_mode = WAL');
   await migrate(connection, migrations);
   const sql = createExecutor(connection);
   const mutex = new Mutex();

@@ -54,7 +54,10 @@ async function start(options) {
     controlPort: Number(PORT) + 1,
     allowedOrigins: [appUrl],
   });
+  // Sample data is written in the past, where a sweep would find it overdue.
+  server.sweepJob.pause();
   await seedSampleData(server.context);
+  server.sweepJob.resume();
 
   const apiUrl = `http://${hostname}:${server.port}`;
   const expo = spawnExpo(

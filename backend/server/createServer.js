@@ -40,6 +40,7 @@ export async function createServer({ settings, mail, billing = null, videoCall =
     context,
     port: httpServer.address().port,
     sweep,
+    sweepJob,
     async close() {
       sweepJob.stop();
       await lastSweep;

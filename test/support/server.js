@@ -29,6 +29,8 @@ export async function startServer({ databaseUrl, standIns: overrides, environmen
     environment: { DATABASE_URL: database.url, PORT: '0', LOG_LEVEL: 'error', ...environment },
     standIns,
   });
+  // Tests call `server.sweep()` themselves, so that a timer cannot race them.
+  server.sweepJob.pause();
   const { context } = server;
   const url = `http://127.0.0.1:${server.port}`;
 

@@ -249,6 +249,10 @@ test('two people publish, book, join, follow up, and the focus topic enters the 
     const learner = await createLearnerWithMiss(server);
     await completeAllLessons(learner);
     await openToday(learnerDevice, learner);
+    // With permission given beforehand, the reminder is scheduled before the booking is confirmed.
+    await learnerDevice.page.evaluate(() =>
+      localStorage.setItem('ascentile.notifications', 'granted'),
+    );
     await learnerDevice.tap('Tutors', 'tab');
     await learnerDevice.tap('13:30 with Sam Carter');
     await learnerDevice.fill('Note for your tutor (optional)', 'I run out of time in Quant.');
@@ -260,10 +264,13 @@ test('two people publish, book, join, follow up, and the focus topic enters the 
   });
 
   await test.step('both are reminded', async () => {
+    // A reply that arrived while only one clock had moved would skew the app's clock offset.
+    for (const device of devices) await device.setOffline(true);
     await advanceClocks(server, '2027-03-01T18:26:00Z', devices);
     for (const device of devices) {
       await device.expectText('Your session starts in 15 minutes');
       await device.tap('Dismiss');
+      await device.setOffline(false);
     }
   });
 

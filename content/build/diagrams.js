@@ -1,5 +1,6 @@
 // Renders a lesson's diagram as SVG, and rejects clipped shapes and overlapping labels.
 import { estimateTextWidth, expandShape, FONT_SIZE } from './diagramShapes.js';
+import { outlineText } from './outlines.js';
 
 const IMAGE_PALETTE = {
   background: '#ffffff',
@@ -16,6 +17,9 @@ const THEMED_PALETTE = {
 };
 const ANCHOR_OFFSETS = { start: 0, middle: 0.5, end: 1 };
 const BASELINE_OFFSET = FONT_SIZE * 0.36;
+
+// Inter is wide, so at FONT_SIZE its labels would exceed estimateTextWidth.
+const OUTLINE_FONT_SIZE = 13;
 
 const roundCoordinate = (value) => Math.round(value * 10) / 10;
 
@@ -80,12 +84,24 @@ function formatStroke({ color, thick, dashed }, palette) {
   return `stroke="${palette[color]}" stroke-width="${thick ? 4 : 1.5}" stroke-linejoin="round"${dashes}`;
 }
 
-function renderPrimitive(primitive, palette) {
-  if (primitive.kind === 'text') {
-    const { at, text, anchor, bold, color } = primitive;
-    const [x, y] = [at[0], at[1] + BASELINE_OFFSET].map(roundCoordinate);
-    return `<text x="${x}" y="${y}" font-size="${FONT_SIZE}" font-weight="${bold ? 700 : 400}" text-anchor="${anchor}" fill="${palette[color]}">${escapeXml(text)}</text>`;
-  }
+function renderText({ at, text, anchor, bold, color }, palette) {
+  const [x, y] = [at[0], at[1] + BASELINE_OFFSET].map(roundCoordinate);
+  return `<text x="${x}" y="${y}" font-size="${FONT_SIZE}" font-weight="${bold ? 700 : 400}" text-anchor="${anchor}" fill="${palette[color]}">${escapeXml(text)}</text>`;
+}
+
+function renderOutlinedText({ at: [x, y], text, anchor, bold, color }, palette) {
+  const pathData = outlineText({
+    text,
+    bold,
+    fontSize: OUTLINE_FONT_SIZE,
+    x,
+    y: y + BASELINE_OFFSET,
+    anchorOffset: ANCHOR_OFFSETS[anchor],
+  });
+  return `<path d="${pathData}" fill="${palette[color]}"/>`;
+}
+
+function renderGeometry(primitive, palette) {
   const paint = `${formatFill(primitive, palette)} ${formatStroke(primitive, palette)}`;
   if (primitive.kind === 'circle') {
     const [x, y] = primitive.at;
@@ -95,9 +111,13 @@ function renderPrimitive(primitive, palette) {
   return `<path d="M${vertices.join('L')}${primitive.closed ? 'Z' : ''}" ${paint}/>`;
 }
 
-function renderShapes(diagram, palette) {
+function renderShapes(diagram, palette, renderLabel) {
   return listPrimitives(diagram)
-    .map((primitive) => renderPrimitive(primitive, palette))
+    .map((primitive) =>
+      primitive.kind === 'text'
+        ? renderLabel(primitive, palette)
+        : renderGeometry(primitive, palette),
+    )
     .join('');
 }
 
@@ -110,14 +130,11 @@ function wrapSvg([width, height], body) {
 export function renderImage(diagram) {
   const [width, height] = diagram.size;
   const background = `<rect width="${width}" height="${height}" fill="${IMAGE_PALETTE.background}"/>`;
-  const shapes = renderShapes(diagram, IMAGE_PALETTE);
-  return wrapSvg(
-    diagram.size,
-    `${background}<g font-family="Helvetica, Arial, sans-serif">${shapes}</g>`,
-  );
+  const shapes = renderShapes(diagram, IMAGE_PALETTE, renderOutlinedText);
+  return wrapSvg(diagram.size, background + shapes);
 }
 
 /** Returns `{ svg, width, height }` in `currentColor`, which the app sets from its theme. */
 export function renderThemedFigure(diagram) {
-  return wrapSvg(diagram.size, renderShapes(diagram, THEMED_PALETTE));
+  return wrapSvg(diagram.size, renderShapes(diagram, THEMED_PALETTE, renderText));
 }

@@ -16,8 +16,17 @@ test('a themed figure has no fixed colour', () => {
   assert.doesNotMatch(renderThemedFigure(diagram).svg, /#/);
 });
 
-test('label text is escaped', () => {
-  assert.match(renderImage(createDiagram(createLabel('x < 3', [50, 50]))).svg, />x &lt; 3</);
+test('an image draws a label as a path', () => {
+  const { svg } = renderImage(createDiagram(createLabel('Rate', [50, 50])));
+  assert.deepEqual(svg.match(/<\w+/g), ['<svg', '<rect', '<path']);
+});
+
+test('rejects a label with a character that the font lacks', () => {
+  assert.throws(() => renderImage(createDiagram(createLabel('山', [50, 50]))), /no glyph for "山"/);
+});
+
+test('the label of a themed figure is escaped', () => {
+  assert.match(renderThemedFigure(createDiagram(createLabel('x < 3', [50, 50]))).svg, />x &lt; 3</);
 });
 
 test('an arc runs counterclockwise from the east', () => {

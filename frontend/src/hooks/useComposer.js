@@ -4,6 +4,15 @@ import { useAccount } from './useAccount.js';
 import { useDraft } from './useDraft.js';
 import { useGatedAction } from './useGatedAction.js';
 
+// A draft can outlive its thread, so it holds nothing about the other person.
+const pickSubject = ({ id, title, lessonId, stepIndex, questionId }) => ({
+  id,
+  title,
+  lessonId,
+  stepIndex,
+  questionId,
+});
+
 /** Holds the message being typed in `thread`, which is kept if the user leaves. */
 export function useComposer(thread) {
   const { messaging, notifications } = useAccount();
@@ -12,7 +21,8 @@ export function useComposer(thread) {
   const body = normalizeText(text);
   const inputError = findMessageError(body);
 
-  const setText = (value) => draft.save(value === '' ? null : { thread, text: value });
+  const setText = (value) =>
+    draft.save(value === '' ? null : { thread: pickSubject(thread), text: value });
 
   // The field empties at once, so that the next message can be typed during the write.
   const send = useGatedAction('study', async () => {

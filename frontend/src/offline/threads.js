@@ -20,6 +20,8 @@ const THREAD_COLUMNS = [
   'changeId',
 ];
 const MESSAGE_COLUMNS = ['threadId', 'position', 'senderId', 'clientId', 'body', 'sentAt'];
+const RESET_COUNTS = `messageCount = 0, receivedCount = 0, readCount = 0,
+  storedCount = 0, seenCount = 0, notifiedCount = 0`;
 
 const pickColumns = (row, columns) =>
   Object.fromEntries(columns.map((column) => [column, row[column]]));
@@ -64,10 +66,7 @@ export async function saveMessages(sql, threadId, messages) {
 export async function clearThreads(sql) {
   await sql.run('DELETE FROM messages');
   await sql.run('DELETE FROM threads WHERE id NOT IN (SELECT threadId FROM message_outbox)');
-  await sql.run(
-    `UPDATE threads SET changeId = 0, messageCount = 0, receivedCount = 0, readCount = 0,
-       storedCount = 0, seenCount = 0, notifiedCount = 0`,
-  );
+  await sql.run(`UPDATE threads SET changeId = 0, ${RESET_COUNTS}`);
 }
 
 /** Has no effect while some of the thread's messages are not on the phone. */
@@ -83,6 +82,28 @@ export const markThreadNotified = (sql, { id, receivedCount }) =>
 /** For a thread that another tutor took, or whose learner deleted their account. */
 export const markThreadUnavailable = (sql, threadId) =>
   sql.run('UPDATE threads SET isUnavailable = 1 WHERE id = ? AND changeId > 0', [threadId]);
+
+/** Erases what the server sent about the learner. Unsent replies stay, for the tutor to delete. */
+export async function eraseThreadContent(sql, threadId) {
+  await sql.run('DELETE FROM messages WHERE threadId = ?', [threadId]);
+  await sql.run(
+    `UPDATE threads SET learnerName = NULL, preview = NULL, ${RESET_COUNTS} WHERE id = ?`,
+    [threadId],
+  );
+}
+
+export const listThreadIds = async (sql) =>
+  (await sql.all('SELECT id FROM threads')).map(({ id }) => id);
+
+export const listUnsentThreadIds = async (sql) =>
+  (await sql.all('SELECT DISTINCT threadId FROM message_outbox')).map(({ threadId }) => threadId);
+
+/** Has no effect on a thread with unsent messages. */
+export async function deleteThread(sql, threadId) {
+  if (await sql.get('SELECT 1 FROM message_outbox WHERE threadId = ?', [threadId])) return;
+  await sql.run('DELETE FROM messages WHERE threadId = ?', [threadId]);
+  await sql.run('DELETE FROM threads WHERE id = ?', [threadId]);
+}
 
 export const listIncompleteThreads = (sql, limit) =>
   sql.all(

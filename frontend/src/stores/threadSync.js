@@ -2,9 +2,13 @@
 import { pullChangeFeed } from '../offline/changeFeed.js';
 import {
   clearThreads,
+  deleteThread,
+  eraseThreadContent,
   listIncompleteThreads,
+  listThreadIds,
   listThreadsToNotify,
   listThreadsToReport,
+  listUnsentThreadIds,
   markThreadNotified,
   markThreadSeen,
   markThreadUnavailable,
@@ -61,7 +65,10 @@ export function createThreadSync(account) {
       return more;
     } catch (error) {
       if (error.code !== 'not_found') throw error;
-      await database.write((sql) => markThreadUnavailable(sql, threadId));
+      await database.write(async (sql) => {
+        await markThreadUnavailable(sql, threadId);
+        if (role === 'tutor') await eraseThreadContent(sql, threadId);
+      });
       return false;
     }
   }
@@ -111,13 +118,22 @@ export function createThreadSync(account) {
     return database.read((sql) => readThread(sql, threadId));
   }
 
-  async function pullThreadList() {
-    if (role === 'tutor') {
-      // The open thread may be unassigned, and so in no list of the tutor's own.
-      if (openThreadId) await pullMessages(openThreadId);
-      const page = await api.messaging.listInbox('mine');
-      return database.write((sql) => saveThreadList(sql, page));
-    }
+  /** Keeps only threads that the server confirms, so a deleted learner's messages leave the phone. */
+  async function pullTutorThreads() {
+    const storedIds = await database.read(listThreadIds);
+    const page = await api.messaging.listInbox('mine');
+    const listedIds = page.threads.map(({ id }) => id);
+    const unlistedIds = storedIds.filter((id) => !listedIds.includes(id) && id !== openThreadId);
+    await database.write(async (sql) => {
+      await saveThreadList(sql, page);
+      for (const id of unlistedIds) await deleteThread(sql, id);
+    });
+    // These stay even if unlisted, so each is confirmed by itself.
+    if (openThreadId) await pullMessages(openThreadId);
+    for (const id of await database.read(listUnsentThreadIds)) await pullMessages(id);
+  }
+
+  function pullLearnerThreads() {
     return pullChangeFeed(database, {
       cursorKey: 'threadCursor',
       fetchPage: api.messaging.listChangedThreads,
@@ -153,7 +169,7 @@ export function createThreadSync(account) {
     if (isForeground && openThreadId) recordView();
   }
 
-  lifecycle.onCatchUp(pullThreadList);
+  lifecycle.onCatchUp(role === 'tutor' ? pullTutorThreads : pullLearnerThreads);
   lifecycle.onCatchUp(reconcile);
   lifecycle.onStart(() => [
     realtime.subscribe('message.new', handleUpdate),

@@ -23,7 +23,7 @@ function getInvitation({ lessonId, questionId }) {
 
 function EmptyThread({ thread, query }) {
   const navigation = useNavigation();
-  if (!thread) {
+  if (!thread || thread.isUnavailable) {
     return (
       <EmptyState
         icon="checkmark-done-outline"

@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { after, before, test } from 'node:test';
 import { HOUR_MS, MINUTE_MS } from '@ascentile/rules/time';
+import { listDrafts } from '../../frontend/src/offline/drafts.js';
 import { readTestHistory } from '../../frontend/src/offline/exams.js';
 import { startTaker } from '../support/exams.js';
 import { createPhone } from '../support/phone.js';
@@ -147,6 +148,35 @@ test('finishing an essay that the server has already closed moves on', async (te
   await taker.callRoute('put', '/essay', { body: 'Sent once.', isFinal: true });
   await getLiveTest().finishEssay('Sent once.');
   assert.equal(getLiveTest().store.getState().test.sectionId, 'ir');
+});
+
+async function listDraftBodies({ account: { database } }) {
+  return (await database.read((sql) => listDrafts(sql, 'essay'))).map(({ body }) => body);
+}
+
+test('essay text that is unsent when its section ends becomes a draft', async (testContext) => {
+  const { phone, taker, getLiveTest } = await openSitting(testContext);
+  await taker.callRoute('put', '/essay', { body: 'Sent.', isFinal: true });
+  getLiveTest().editEssay('Sent. Typed with no signal.');
+  await getLiveTest().refreshTest();
+  assert.deepEqual(await listDraftBodies(phone), ['Sent. Typed with no signal.']);
+});
+
+test('essay text that is unsent when a pause runs out becomes a draft', async (testContext) => {
+  const { phone, getLiveTest, closeScreen } = await openSitting(testContext);
+  getLiveTest().editEssay('Typed just before leaving.');
+  await getLiveTest().leaveTest();
+  closeScreen();
+  server.clock.advance(HOUR_MS);
+  await phone.account.queue.catchUp();
+  assert.deepEqual(await listDraftBodies(phone), ['Typed just before leaving.']);
+});
+
+test('essay text that the server received leaves no draft', async (testContext) => {
+  const { phone, getLiveTest } = await openSitting(testContext);
+  getLiveTest().editEssay('Sent in time.');
+  await getLiveTest().finishEssay('Sent in time.');
+  assert.deepEqual(await listDraftBodies(phone), []);
 });
 
 test('essay text typed offline survives a restart', async (testContext) => {

@@ -1,6 +1,7 @@
 // What the phone stores about practice tests. It never stores their questions.
 import { sortBy } from '@ascentile/rules/collections';
 import { readDocument, writeDocument } from './documents.js';
+import { readDraft, writeDraft } from './drafts.js';
 
 /** Returns the learner's tests, newest first. */
 export const readTestHistory = async (sql) => (await readDocument(sql, 'testHistory')) ?? [];
@@ -12,7 +13,14 @@ export async function saveTestSummary(sql, { question, essayDraft, ...summary })
   await writeTestHistory(sql, sortBy([summary, ...others], ({ startedAt }) => startedAt).reverse());
 }
 
-/** Returns `{ testId, leave, answer, essayBody }`: what the server has yet to receive. */
+/** Returns `{ testId, leave, answer, essayBody, essayPrompt }`: what the server has yet to receive. */
 export const readTestOutbox = (sql) => readDocument(sql, 'testOutbox');
 
 export const writeTestOutbox = (sql, outbox) => writeDocument(sql, 'testOutbox', outbox);
+
+/** Stores a test's essay among the learner's drafts, after any text already drafted for `prompt`. */
+export async function appendEssayDraft(sql, { id, prompt, body }) {
+  const existing = await readDraft(sql, 'essay', prompt.id);
+  const fullBody = existing ? `${existing.body}\n\n${body}` : body;
+  await writeDraft(sql, 'essay', prompt.id, { id, prompt, body: fullBody, elapsedMs: 0 });
+}

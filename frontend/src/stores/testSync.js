@@ -4,7 +4,7 @@ import { isLive } from '@ascentile/rules/examClock';
 import { toIsoString } from '@ascentile/rules/time';
 import { Mutex } from 'async-mutex';
 import { createStore } from 'zustand/vanilla';
-import { readTestOutbox, writeTestOutbox } from '../offline/exams.js';
+import { appendEssayDraft, readTestOutbox, writeTestOutbox } from '../offline/exams.js';
 
 const EMPTY_OUTBOX = { leave: null, answer: null, essayBody: null };
 
@@ -12,6 +12,7 @@ export function createTestSync({ api: { exams: api }, clock, createId, database 
   const store = createStore(() => ({
     testId: null,
     test: null,
+    essayPrompt: null,
     isOpen: false,
     appState: 'active',
     error: null,
@@ -21,6 +22,7 @@ export function createTestSync({ api: { exams: api }, clock, createId, database 
   const mutex = new Mutex();
   const storeError = (error) => setState({ error });
 
+  const isInProgress = () => getState().test?.status === 'in_progress';
   const createLeave = () => ({ pauseId: createId(), leftAt: toIsoString(clock.now()) });
 
   /** Whether the test's clock is running on this phone's screen. */
@@ -35,19 +37,30 @@ export function createTestSync({ api: { exams: api }, clock, createId, database 
    */
   function saveOutbox() {
     const writeOutbox = (sql) => {
-      const { testId, leave, answer, essayBody } = getState();
+      const { testId, leave, answer, essayBody, essayPrompt } = getState();
       const storedLeave = isRunning() ? createLeave() : leave;
-      return writeTestOutbox(sql, { testId, leave: storedLeave, answer, essayBody });
+      return writeTestOutbox(sql, { testId, leave: storedLeave, answer, essayBody, essayPrompt });
     };
     return database.write(writeOutbox).catch(storeError);
+  }
+
+  /** Call it before the outbox drops essay text that the server did not accept. */
+  async function keepUnsentEssay() {
+    const { essayBody: body, essayPrompt: prompt } = getState();
+    if (!body) return;
+    const draft = { id: createId(), prompt, body };
+    await database.write((sql) => appendEssayDraft(sql, draft)).catch(storeError);
   }
 
   /** Stores the server's `test`. `sentField` names the outbox entry that the server has dealt with. */
   async function receiveTest({ test }, sentField) {
     const previousStatus = getState().test?.status;
+    const isEssayRefused = sentField === 'essayBody' && !test.essayDraft;
+    if (isEssayRefused || !isLive(test)) await keepUnsentEssay();
     setState({
       test,
       error: null,
+      ...(test.essayDraft && { essayPrompt: test.essayDraft.prompt }),
       ...(sentField && { [sentField]: null }),
       ...(!isLive(test) && EMPTY_OUTBOX),
     });
@@ -62,6 +75,7 @@ export function createTestSync({ api: { exams: api }, clock, createId, database 
       return await sendRequest(testId);
     } catch (error) {
       if (error.code === 'out_of_turn') return api.getTest(testId);
+      if (error.code === 'not_found') await keepUnsentEssay();
       setState({ error, ...(error.code === 'not_found' && EMPTY_OUTBOX) });
       throw error;
     }
@@ -76,7 +90,10 @@ export function createTestSync({ api: { exams: api }, clock, createId, database 
 
   async function sendOutbox() {
     await sendEntry('leave', api.pauseTest);
-    if (getState().test?.status !== 'in_progress') return;
+    // Essay text waits through a pause, which may have ended the test by now.
+    if (getState().essayBody !== null && !isInProgress())
+      await receiveTest(await fetchReply(api.getTest));
+    if (!isInProgress()) return;
     await sendEntry('answer', api.sendAnswer);
     await sendEntry('essayBody', (testId, body) => api.saveEssay(testId, { body }));
   }

@@ -16,6 +16,8 @@ function createProject(platform, testMatch) {
     testMatch,
     setupFiles: ['react-native-gesture-handler/jestSetup'],
     setupFilesAfterEnv: ['<rootDir>/test/native/support/setup.js'],
+    // The build for phones needs XMLHttpRequest, which Jest lacks.
+    moduleNameMapper: { '^axios$': require.resolve('axios') },
     transformIgnorePatterns: [
       `/node_modules/(?!${TRANSFORMED_PACKAGES.join('|')})`,
       '/node_modules/@react-native/babel-preset/',

@@ -6,7 +6,7 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
 import { Screen } from './components/navigation/Screen.js';
-import { ErrorState } from './components/ui/index.js';
+import { EmptyState, ErrorState } from './components/ui/index.js';
 import { SessionContext } from './hooks/useSession.js';
 import { AccountProvider } from './navigation/AccountProvider.js';
 import { RootNavigator } from './navigation/RootNavigator.js';
@@ -17,6 +17,18 @@ SplashScreen.preventAutoHideAsync();
 
 function Content({ session, linking }) {
   const { account, restoreError } = useStore(session.store);
+  if (!session.adapters.apiUrl) {
+    return (
+      <Screen>
+        <EmptyState
+          icon="construct-outline"
+          tone="notice"
+          title="This build has no server"
+          message="Set EXPO_PUBLIC_API_URL to the server’s address and build the app again."
+        />
+      </Screen>
+    );
+  }
   if (restoreError) {
     return (
       <Screen>

@@ -1,9 +1,23 @@
 import { readFileSync } from 'node:fs';
 import { groupBy, indexBy } from '@ascentile/rules/collections';
 import { render } from '@testing-library/react-native';
+import { View } from 'react-native';
 import { Explanation } from '../../frontend/src/components/content/Explanation.js';
 import { LessonStep } from '../../frontend/src/components/content/LessonStep.js';
 import { QuestionView } from '../../frontend/src/components/content/QuestionView.js';
+
+// Jest resolves a module on every read of a React Native export, and its mocks record every call.
+// Over the whole course that takes minutes, so the few primitives in use are plain values here.
+jest.mock('react-native', () => {
+  const primitives = {
+    Pressable: 'Pressable',
+    Text: 'Text',
+    View: 'View',
+    useColorScheme: () => 'light',
+    useWindowDimensions: () => ({ width: 390, height: 844, fontScale: 1 }),
+  };
+  return Object.setPrototypeOf(primitives, jest.requireActual('react-native'));
+});
 
 const RAW_MARKUP = /\*\*|<\/?u>|\\[a-z()]|!\[|\|\s*-{3}|\^|\[object|\bNaN\b/;
 
@@ -41,8 +55,13 @@ test.each([...groupBy(questions, ({ topicId }) => topicId)])(
   'every question of %s renders without raw markup',
   (_topicId, topicQuestions) => {
     for (const question of topicQuestions) {
-      expectCleanText(question.id, <QuestionView question={question} />);
-      expectCleanText(question.id, <Explanation question={question} />);
+      expectCleanText(
+        question.id,
+        <View>
+          <QuestionView question={question} />
+          <Explanation question={question} />
+        </View>,
+      );
     }
   },
 );

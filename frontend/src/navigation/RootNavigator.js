@@ -3,30 +3,24 @@ import {
   NavigationContainer,
   useNavigationContainerRef,
 } from '@react-navigation/native';
-import { useEffect } from 'react';
-import { useSession } from '../hooks/useSession.js';
 import { useColors } from '../styles/theme.js';
 import { AuthStack } from './AuthStack.js';
 import { LearnerStack } from './LearnerStack.js';
 import { TutorStack } from './TutorStack.js';
+import { useNoticeTaps } from './useNoticeTaps.js';
 
 const STACKS = { learner: LearnerStack, tutor: TutorStack };
 const DOCUMENT_TITLE = { formatter: () => 'Ascentile' };
 
 /** Shows the stack for `role`, or sign-in without one. */
 export function RootNavigator({ role, linking }) {
-  const { notifier } = useSession().adapters;
   const navigationRef = useNavigationContainerRef();
   const theme = {
     ...DefaultTheme,
     colors: { ...DefaultTheme.colors, background: useColors().page },
   };
   const Stack = STACKS[role] ?? AuthStack;
-
-  useEffect(() => {
-    if (!role) return undefined;
-    return notifier.subscribeToTaps(({ screen, params }) => navigationRef.navigate(screen, params));
-  }, [role, notifier, navigationRef]);
+  useNoticeTaps(navigationRef);
 
   return (
     <NavigationContainer

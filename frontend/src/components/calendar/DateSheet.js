@@ -1,7 +1,7 @@
 import { addDays } from '@ascentile/rules/time';
 import { useState } from 'react';
 import { formatDateKey } from '../../utils/dates.js';
-import { IconButton, Row, Sheet, Text } from '../ui/index.js';
+import { Column, IconButton, Row, Sheet, Text } from '../ui/index.js';
 import { MonthGrid } from './MonthGrid.js';
 
 const LONGEST_MONTH_DAYS = 31;
@@ -21,9 +21,9 @@ export function DateSheet({ title, value, minDate, onSelect, onClose, footer }) 
           disabled={monthStart <= minDate}
           onPress={() => moveMonth(-1)}
         />
-        <Text weight="semibold" aria-live="polite">
-          {formatDateKey(monthStart, 'MMMM yyyy')}
-        </Text>
+        <Column accessible aria-live="polite">
+          <Text weight="semibold">{formatDateKey(monthStart, 'MMMM yyyy')}</Text>
+        </Column>
         <IconButton
           icon="chevron-forward"
           label="Next month"

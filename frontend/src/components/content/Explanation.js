@@ -2,6 +2,7 @@ import { CHOICE_LETTERS } from '@ascentile/rules/questionTypes';
 import { createStyles } from '../../styles/theme.js';
 import { RADIUS, SPACE } from '../../styles/tokens.js';
 import { Column, Icon, Row, Text } from '../ui/index.js';
+import { useAnnouncement } from '../ui/useAnnouncement.js';
 import { RichText } from './RichText.js';
 
 function describeVerdict(chosenIndex, correctIndex) {
@@ -15,6 +16,7 @@ function describeVerdict(chosenIndex, correctIndex) {
 export function Explanation({ question, chosenIndex, onLayout }) {
   const styles = useStyles();
   const { tone, icon, text } = describeVerdict(chosenIndex, question.correctIndex);
+  useAnnouncement(Number.isInteger(chosenIndex) && text);
   return (
     <Column gap="sm" onLayout={onLayout} style={styles.panel}>
       <Row accessible role="alert" aria-live="assertive">

@@ -24,9 +24,11 @@ export function Stepper({ label, hint, error, value, min, max, step, onChange })
           onPress={() => onChange(Math.max(min, value - step))}
           {...buttonProps}
         />
-        <Text variant="heading" align="center" aria-live="polite" style={styles.value}>
-          {value}
-        </Text>
+        <Column accessible aria-live="polite" style={styles.value}>
+          <Text variant="heading" align="center">
+            {value}
+          </Text>
+        </Column>
         <IconButton
           icon="add"
           label={`Increase ${label.toLowerCase()}`}

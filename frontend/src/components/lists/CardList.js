@@ -30,6 +30,7 @@ export function CardList({ query, items = [], renderCard, header, empty, onEndRe
       ListEmptyComponent={<Placeholder query={query} empty={empty} />}
       onEndReached={onEndReached}
       onEndReachedThreshold={1}
+      keyboardShouldPersistTaps="handled"
       contentContainerStyle={CONTENT_STYLE}
     />
   );

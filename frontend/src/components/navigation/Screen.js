@@ -1,7 +1,8 @@
-import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
+import { KeyboardAvoidingView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { createStyles } from '../../styles/theme.js';
 import { SIZE, SPACE } from '../../styles/tokens.js';
+import { ContentScrollView } from '../ui/ContentScrollView.js';
 
 const COLUMN_STYLE = { width: '100%', maxWidth: SIZE.column, alignSelf: 'center' };
 
@@ -24,14 +25,9 @@ export function Screen({ header, footer, tabBar, plain, scroll = true, scrollRef
     >
       {header}
       {scroll ? (
-        <ScrollView
-          ref={scrollRef}
-          tabIndex={0}
-          keyboardShouldPersistTaps="handled"
-          contentContainerStyle={CONTENT_STYLE}
-        >
+        <ContentScrollView ref={scrollRef} contentContainerStyle={CONTENT_STYLE}>
           {children}
-        </ScrollView>
+        </ContentScrollView>
       ) : (
         <View style={styles.fill}>{children}</View>
       )}

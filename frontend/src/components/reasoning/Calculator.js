@@ -3,6 +3,7 @@ import { useReducer } from 'react';
 import { createStyles } from '../../styles/theme.js';
 import { RADIUS, SIZE, SPACE } from '../../styles/tokens.js';
 import { Column, Icon, Row, Text, Touchable } from '../ui/index.js';
+import { useAnnouncement } from '../ui/useAnnouncement.js';
 
 const KEY_ROWS = [
   ['7', '8', '9', '÷', 'C'],
@@ -53,6 +54,7 @@ function Key({ symbol, onPress }) {
 export function Calculator({ isOpen }) {
   const styles = useStyles();
   const [{ display, operator }, pressKey] = useReducer(pressCalculatorKey, INITIAL_CALCULATOR);
+  useAnnouncement(isOpen && display);
   if (!isOpen) return null;
   return (
     <Column role="group" aria-label="Calculator" gap="xs">
@@ -60,9 +62,11 @@ export function Calculator({ isOpen }) {
         <Text variant="heading" color="muted" maxFontSizeMultiplier={1.3}>
           {operator}
         </Text>
-        <Text role="status" aria-live="polite" variant="title" maxFontSizeMultiplier={1.1}>
-          {display.replace(/^-/, '−')}
-        </Text>
+        <Column accessible role="status" aria-live="polite">
+          <Text variant="title" maxFontSizeMultiplier={1.1}>
+            {display.replace(/^-/, '−')}
+          </Text>
+        </Column>
       </Row>
       {KEY_ROWS.map((symbols) => (
         <Row key={symbols[0]} gap="xs">

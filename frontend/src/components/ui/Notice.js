@@ -5,6 +5,7 @@ import { Column } from './Column.js';
 import { Icon } from './Icon.js';
 import { Row } from './Row.js';
 import { Text } from './Text.js';
+import { useAnnouncement } from './useAnnouncement.js';
 
 export function Notice({
   title,
@@ -14,6 +15,7 @@ export function Notice({
   ...props
 }) {
   const backgroundColor = useColors()[`${tone}Tint`];
+  useAnnouncement(props['aria-live'] && [title, message].filter(Boolean).join('. '));
   return (
     <Row accessible align="flex-start" style={[styles.notice, { backgroundColor }]} {...props}>
       <Icon name={icon} color={tone} />

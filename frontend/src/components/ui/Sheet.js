@@ -1,17 +1,31 @@
-import { KeyboardAvoidingView, Modal, ScrollView, StyleSheet, View } from 'react-native';
+import { use, useEffect } from 'react';
+import { Keyboard, KeyboardAvoidingView, Modal, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { createStyles } from '../../styles/theme.js';
 import { RADIUS, SIZE, SPACE } from '../../styles/tokens.js';
 import { Column } from './Column.js';
+import { ContentScrollView } from './ContentScrollView.js';
 import { IconButton } from './IconButton.js';
 import { Row } from './Row.js';
+import { ScreenFocusContext } from './ScreenFocusContext.js';
 import { Text } from './Text.js';
 import { Touchable } from './Touchable.js';
 
-/** A bottom sheet, open while mounted. Its content scrolls above a fixed `footer`. */
+/**
+ * A bottom sheet, open while mounted. Its content scrolls above a fixed `footer`. For a second step,
+ * change its content: iOS cannot present one sheet while another is open or closing.
+ */
 export function Sheet({ title, onClose, footer, children }) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+
+  // KeyboardAvoidingView does not see a keyboard that opened before it mounted.
+  useEffect(() => {
+    Keyboard.dismiss();
+  }, []);
+
+  // A Modal is drawn above every screen, including one that a paywall or a notification pushes.
+  if (!use(ScreenFocusContext)) return null;
   return (
     <Modal
       transparent
@@ -23,9 +37,17 @@ export function Sheet({ title, onClose, footer, children }) {
     >
       <KeyboardAvoidingView
         behavior="padding"
+        keyboardVerticalOffset={-insets.bottom}
+        onAccessibilityEscape={onClose}
         style={[styles.backdrop, { paddingTop: insets.top + SPACE.xxl }]}
       >
-        <Touchable aria-hidden tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />
+        <Touchable
+          accessible={false}
+          aria-hidden
+          tabIndex={-1}
+          onPress={onClose}
+          style={StyleSheet.absoluteFill}
+        />
         <View style={[styles.sheet, { paddingBottom: insets.bottom + SPACE.lg }]}>
           <Row style={styles.header}>
             <Text role="heading" aria-level={2} variant="heading" style={styles.title}>
@@ -33,13 +55,7 @@ export function Sheet({ title, onClose, footer, children }) {
             </Text>
             <IconButton icon="close" label="Close" onPress={onClose} />
           </Row>
-          <ScrollView
-            tabIndex={0}
-            keyboardShouldPersistTaps="handled"
-            contentContainerStyle={styles.content}
-          >
-            {children}
-          </ScrollView>
+          <ContentScrollView contentContainerStyle={styles.content}>{children}</ContentScrollView>
           {footer && (
             <Column gap="sm" style={styles.footer}>
               {footer}

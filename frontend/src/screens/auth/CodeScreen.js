@@ -86,6 +86,7 @@ export function CodeScreen({ route }) {
       {lastSend.isResend && (
         <Notice
           role="status"
+          aria-live="polite"
           tone="right"
           icon="checkmark-circle-outline"
           message="A new code is on its way. The old one no longer works."

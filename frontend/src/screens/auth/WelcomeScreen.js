@@ -1,6 +1,6 @@
 import { findEmailError, normalizeEmail } from '@ascentile/rules/accounts';
 import { useState } from 'react';
-import { View } from 'react-native';
+import { Keyboard, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
 import { TextField } from '../../components/forms/TextField.js';
@@ -24,6 +24,8 @@ export function WelcomeScreen({ navigation }) {
     const error = findEmailError(email);
     setEmailError(error);
     if (error) return;
+    // On Android, a keyboard that stayed open would cover the next screen's footer.
+    Keyboard.dismiss();
     await session.requestCode(email);
     navigation.navigate('Code', { email });
   });

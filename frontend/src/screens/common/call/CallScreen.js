@@ -8,9 +8,8 @@ import { useCall } from '../../../hooks/useCall.js';
 import { useNow } from '../../../hooks/useNow.js';
 import { explainOutcome, getSessionTitle } from '../../../utils/bookings.js';
 import { StackScreen } from '../StackScreen.js';
-import { CallControls } from './CallControls.js';
 import { CallEnded } from './CallEnded.js';
-import { CallStage } from './CallStage.js';
+import { ConnectedCall } from './ConnectedCall.js';
 import { PermissionPrompt } from './PermissionPrompt.js';
 
 function Call({ booking }) {
@@ -21,11 +20,7 @@ function Call({ booking }) {
 
   switch (call.phase) {
     case 'connected':
-      return (
-        <StackScreen title={title} closable footer={<CallControls call={call} />}>
-          <CallStage call={call} booking={booking} now={now} />
-        </StackScreen>
-      );
+      return <ConnectedCall title={title} call={call} booking={booking} now={now} />;
     case 'needs_permission':
       return <PermissionPrompt title={title} call={call} />;
     case 'left':

@@ -1,7 +1,6 @@
 import { GRADING_TARGET_MS } from '@ascentile/rules/essays';
 import { HOUR_MS } from '@ascentile/rules/time';
 import { useState } from 'react';
-import { Keyboard } from 'react-native';
 import { Button, ConfirmSheet, IconButton, Row } from '../../../components/ui/index.js';
 
 const CONFIRMATIONS = {
@@ -22,12 +21,6 @@ const CONFIRMATIONS = {
 export function EssayActions({ form }) {
   const [pendingAction, setPendingAction] = useState(null);
 
-  function askToConfirm(action) {
-    Keyboard.dismiss();
-    setPendingAction(action);
-  }
-
-  // The sheet closes first, because it would cover a paywall that submitting opens.
   function confirm() {
     setPendingAction(null);
     if (pendingAction === 'submit') form.submit.run();
@@ -41,13 +34,13 @@ export function EssayActions({ form }) {
         label="Delete draft"
         color="muted"
         disabled={form.body === '' || form.submit.isBusy}
-        onPress={() => askToConfirm('discard')}
+        onPress={() => setPendingAction('discard')}
       />
       <Button
         label="Submit"
         fill
         busy={form.submit.isBusy}
-        onPress={() => form.validate() && askToConfirm('submit')}
+        onPress={() => form.validate() && setPendingAction('submit')}
       />
       {pendingAction && (
         <ConfirmSheet

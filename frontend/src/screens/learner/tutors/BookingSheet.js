@@ -1,5 +1,5 @@
 import { getEffectiveStatus } from '@ascentile/rules/access';
-import { useIsFocused, useNavigation } from '@react-navigation/native';
+import { useNavigation } from '@react-navigation/native';
 import { StyleSheet } from 'react-native';
 import { TextField } from '../../../components/forms/TextField.js';
 import { Avatar } from '../../../components/ui/Avatar.js';
@@ -90,8 +90,6 @@ export function BookingSheet(props) {
   const now = useAgendaTime();
   const form = useBookingForm(props);
   const labels = movedBookingId ? RESCHEDULE_LABELS : BOOKING_LABELS;
-  // A sheet would cover the paywall that confirming can open.
-  if (!useIsFocused()) return null;
 
   function openSession() {
     onClose();

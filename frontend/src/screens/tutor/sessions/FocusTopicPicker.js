@@ -3,7 +3,6 @@ import { sortBy } from '@ascentile/rules/collections';
 import { getMasteryShare, isKnown } from '@ascentile/rules/mastery';
 import { QUESTION_TYPES } from '@ascentile/rules/questionTypes';
 import { useState } from 'react';
-import { Keyboard } from 'react-native';
 import { ListCard } from '../../../components/lists/ListCard.js';
 import { ListRow } from '../../../components/lists/ListRow.js';
 import { Button, Column, Icon, IconButton, Sheet } from '../../../components/ui/index.js';
@@ -32,11 +31,6 @@ export function FocusTopicPicker({ topics, selectedIds, onChange }) {
   );
   const removeTopic = (topic) => onChange(selectedIds.filter((id) => id !== topic.id));
 
-  function openSheet() {
-    Keyboard.dismiss();
-    setIsPicking(true);
-  }
-
   function addTopic(topic) {
     onChange([...selectedTopics, topic].map(({ id }) => id));
     setIsPicking(false);
@@ -63,7 +57,12 @@ export function FocusTopicPicker({ topics, selectedIds, onChange }) {
         </ListCard>
       )}
       {selectedTopics.length < MAX_FOCUS_TOPICS && (
-        <Button label="Add a focus topic" variant="outline" icon="add" onPress={openSheet} />
+        <Button
+          label="Add a focus topic"
+          variant="outline"
+          icon="add"
+          onPress={() => setIsPicking(true)}
+        />
       )}
       {isPicking && (
         <Sheet title="Topics, weakest first" onClose={() => setIsPicking(false)}>

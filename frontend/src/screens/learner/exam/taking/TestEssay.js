@@ -1,7 +1,6 @@
 import { findEssayError } from '@ascentile/rules/essays';
 import { findEssayDraftError } from '@ascentile/rules/examEssay';
 import { useState } from 'react';
-import { Keyboard } from 'react-native';
 import { EssayEditor } from '../../../../components/forms/EssayEditor.js';
 import { Button, ConfirmSheet, Notice } from '../../../../components/ui/index.js';
 import { useAccount } from '../../../../hooks/useAccount.js';
@@ -35,18 +34,13 @@ export function TestEssay({ test }) {
     if (!findEssayDraftError(text)) liveTest.editEssay(text);
   }
 
-  function askToFinish() {
-    Keyboard.dismiss();
-    setIsFinishing(true);
-  }
-
   return (
     <TestFrame
       test={test}
       title="Essay"
       plain
       scroll={false}
-      footer={<Button label="Finish the essay" onPress={askToFinish} />}
+      footer={<Button label="Finish the essay" onPress={() => setIsFinishing(true)} />}
     >
       <EssayEditor
         prompt={test.essayDraft.prompt}

@@ -1,0 +1,28 @@
+import { usePreventRemove } from '@react-navigation/native';
+import { useState } from 'react';
+import { ConfirmSheet } from '../../../components/ui/index.js';
+import { StackScreen } from '../StackScreen.js';
+import { CallControls } from './CallControls.js';
+import { CallStage } from './CallStage.js';
+
+/** Asks before Close or Android's Back ends the call, since a stray edge swipe counts as Back. */
+export function ConnectedCall({ title, call, booking, now }) {
+  const [isLeaving, setIsLeaving] = useState(false);
+  usePreventRemove(true, () => setIsLeaving(true));
+  return (
+    <StackScreen title={title} closable footer={<CallControls call={call} />}>
+      <CallStage call={call} booking={booking} now={now} />
+      {isLeaving && (
+        <ConfirmSheet
+          title="Leave the call?"
+          message="You can rejoin until the session ends."
+          confirmLabel="Leave the call"
+          cancelLabel="Stay"
+          destructive
+          action={{ run: call.leave }}
+          onClose={() => setIsLeaving(false)}
+        />
+      )}
+    </StackScreen>
+  );
+}

@@ -1,0 +1,65 @@
+// Runs the real App, with real stores, against the seeded server.
+import { act, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
+import axios from 'axios';
+import { loadAsync } from 'expo-font';
+import { App } from '../../../frontend/src/App.js';
+import { FONT_ASSETS } from '../../../frontend/src/styles/fonts.js';
+import { createPhone } from '../../support/phone.js';
+import { listNativeFaults } from './nativeFaults.js';
+
+const SERVER = { url: process.env.API_URL, clock: Date };
+
+// With its fonts already loaded, App shows a signed-in session on its first render.
+beforeAll(() => loadAsync(FONT_ASSETS));
+
+export const controlApi = axios.create({ baseURL: process.env.CONTROL_URL, proxy: false });
+
+export const createSignedOutPhone = (adapterOverrides) =>
+  createPhone(SERVER, { VideoPlayer: 'VideoPlayer', ...adapterOverrides });
+
+/** `email` is one of the test logins. */
+export async function signIn({ session }, email) {
+  await session.restore();
+  await session.acceptGrant((await controlApi.post('/sign-in', { email })).data);
+}
+
+/** Returns a phone that already holds the history of `email`. */
+export async function createSignedInPhone(email, adapterOverrides) {
+  const phone = createSignedOutPhone(adapterOverrides);
+  await signIn(phone, email);
+  await phone.account.queue.catchUp();
+  return phone;
+}
+
+export const renderApp = (phone) => render(<App session={phone.session} />);
+
+export function tapNotice(phone, routeName, params) {
+  act(() => phone.adapters.notifier.tap({ screen: routeName, params }));
+}
+
+export async function pressText(text) {
+  fireEvent.press(await screen.findByText(text));
+}
+
+/** Waits until the top screen has loaded and shows `text`, then checks its native views. */
+export async function expectScreen(text) {
+  await screen.findAllByText(text);
+  await waitFor(() => expect(screen.queryAllByLabelText('Loading').length).toBe(0));
+  expect(screen.queryByText('Try again')).not.toBeOnTheScreen();
+  expect(listNativeFaults(screen.toJSON())).toEqual([]);
+}
+
+/** Fails each test of the calling file that logs an error or a warning. */
+export function failOnConsoleOutput() {
+  let spies;
+  beforeEach(() => {
+    // Real stores update at any time, so React must not expect each update inside act().
+    globalThis.IS_REACT_ACT_ENVIRONMENT = false;
+    spies = [jest.spyOn(console, 'error'), jest.spyOn(console, 'warn')];
+  });
+  afterEach(() => {
+    const calls = spies.flatMap((spy) => spy.mock.calls);
+    spies.forEach((spy) => spy.mockRestore());
+    expect(calls).toEqual([]);
+  });
+}

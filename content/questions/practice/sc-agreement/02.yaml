@@ -193,26 +193,26 @@
 - id: dairy-subsidies
   difficulty: 1.2
   stem: >-
-    A series of reports commissioned by the two farm ministries <u>suggests that the subsidies meant to preserve small dairies have instead hastened their</u> sale to larger operators.
+    A review of reports commissioned by the two farm ministries <u>suggests that the subsidies meant to preserve small dairies have instead hastened their</u> sale to larger operators.
   key:
     original: true
     reason: >-
-      matches "suggests" to "a series," "have" to "subsidies," and "their" to "dairies."
+      matches "suggests" to "a review," "have" to "subsidies," and "their" to "dairies."
   distractors:
     - text: suggest that the subsidies meant to preserve small dairies have instead hastened their
       reason: >-
-        matches "suggest" to "reports" or "ministries," although the subject is the singular "a series."
+        matches "suggest" to "reports" or "ministries," although the subject is the singular "a review."
     - text: suggest that the subsidy meant to preserve small dairies has instead hastened their
       reason: >-
-        keeps the inner clause consistent but gives "a series" the plural verb "suggest."
+        keeps the inner clause consistent but gives "a review" the plural verb "suggest."
     - text: suggests that the subsidies meant to preserve the small dairy have instead hastened their
       reason: >-
         has the right verbs, but with "dairy" singular, "their sale" can only be the sale of the subsidies.
     - text: suggesting that a subsidy meant to preserve small dairies has instead hastened their
       reason: >-
-        avoids the question of number by using a participle, which leaves "a series" with no main verb.
+        avoids the question of number by using a participle, which leaves "a review" with no main verb.
   solution: >-
-    Three agreements are in play, each with a different noun. "A series" is one set of reports, so it suggests. Inside the "that" clause, "meant to preserve small dairies" is only a modifier, and the subject of "have hastened" is "subsidies." The things sold are the dairies.
+    Three agreements are in play, each with a different noun. "A review" is one document, however many reports it covers, so it suggests. Inside the "that" clause, "meant to preserve small dairies" is only a modifier, and the subject of "have hastened" is "subsidies." The things sold are the dairies.
 
 - id: every-bolt-and-rivet
   difficulty: 0.5

@@ -169,7 +169,7 @@
 - id: do-so-not-do-it
   difficulty: 1.1
   stem: >-
-    Although the city's charter allows the mayor to veto individual items in the budget, no mayor has <u>done it since 1974, and the council has come to regard them as its</u> own preserve.
+    Although the city's charter allows the mayor to veto individual items in the budget, no mayor has <u>done it since 1974, and the council have come to regard them as its</u> own preserve.
   key:
     text: done so since 1974, and the council has come to regard spending decisions as its
     reason: >-
@@ -177,10 +177,10 @@
   distractors:
     - original: true
       reason: >-
-        uses "it" to stand for an action, "to veto individual items," when the only singular nouns available are the charter, mayor, and budget.
-    - text: done it since 1974, and the council has come to regard the budget as its
+        gives "council" the plural verb "have" and then the singular pronoun "its."
+    - text: done so since 1974, the council has come to regard the budget as its
       reason: >-
-        names the budget but uses "it" for the act of vetoing, which no noun in the sentence expresses.
+        has sound pronouns but drops "and," joining two complete sentences with only a comma.
     - text: done so since 1974, and council members have come to regard the budget as its
       reason: >-
         uses "done so" correctly but leaves the singular "its" to refer to the plural "members."
@@ -188,7 +188,7 @@
       reason: >-
         makes "it" the whole budget or the charter, although the power in question is to veto individual items.
   solution: >-
-    The pronoun "it" replaces a noun. To refer back to an action, formal English uses "do so." The second half tests a collective noun: whichever verb the council takes, the pronoun must agree, and in American usage both are singular.
+    "Done so" refers back to the whole action, vetoing individual items, whereas "vetoed it" points to a single noun. The second half tests a collective noun: whichever verb the council takes, the pronoun must agree, and in American usage both are singular.
 
 - id: more-than-one
   difficulty: 1.6

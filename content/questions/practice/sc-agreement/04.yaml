@@ -265,7 +265,7 @@
 - id: subject-complement-trap
   difficulty: 2.0
   stem: >-
-    What has most puzzled historians of the expedition <u>are not the routes that its leaders chose but their reasons for ignoring</u> the advice of every guide they hired.
+    What has most puzzled historians of the expedition <u>are not the route that its leaders chose but their reason for ignoring</u> the advice of every guide they hired.
   key:
     text: is not the route that its leaders chose but their reasons for ignoring
     reason: >-
@@ -273,15 +273,15 @@
   distractors:
     - original: true
       reason: >-
-        matches "are" to the plural nouns after it, although "what has puzzled" is marked as singular.
+        matches "are" to "historians," although "what has puzzled," "route," and "reason" are all singular.
     - text: is not the route their leaders chose but their reasons for ignoring
       reason: >-
         uses "their leaders," making them the leaders of the historians.
-    - text: have been not the route its leaders chose but their reasons for ignoring
+    - text: have been not the route its leaders chose but their reason for ignoring
       reason: >-
         changes the tense but again uses a plural verb for a singular subject.
-    - text: are not the routes its leaders chose but their reason for ignoring
+    - text: being not the routes its leaders chose but their reason for ignoring
       reason: >-
-        lets the plural "routes" choose the verb, although the subject is the singular "what" clause.
+        avoids the question of number with a participle, which leaves the sentence without a main verb.
   solution: >-
-    A "what" clause can be a subject, and its own verb shows its number: "what has puzzled" is singular. The linking verb must follow suit even if a plural comes after it. Then sort the pronouns: the expedition is "it," and the leaders are "they."
+    A "what" clause can be a subject, and its own verb shows its number: "what has puzzled" is singular. The linking verb can stay singular even if a plural comes after it. Then sort the pronouns: the expedition is "it," and the leaders are "they."

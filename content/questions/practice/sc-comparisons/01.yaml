@@ -217,7 +217,7 @@
 - id: older-of-two-bridges
   difficulty: 0.2
   stem: >-
-    Of the two bridges that cross the gorge at Pellam, the iron one is <u>the oldest, but it carries a heavier load of traffic than</u> the concrete one does.
+    Of the two bridges that cross the gorge at Pellam, the iron one is <u>the more older, but it carries a heavier load of traffic than</u> the concrete one does.
   key:
     text: the older, but it carries more traffic than
     reason: >-
@@ -225,10 +225,10 @@
   distractors:
     - original: true
       reason: >-
-        uses the superlative "oldest," although the opening phrase limits the group to two bridges.
-    - text: the oldest, but it carries more traffic than
+        doubles the comparative by using both "more" and "-er."
+    - text: the older, but it carries as much traffic than
       reason: >-
-        tightens the second half but keeps a superlative for two bridges.
+        has the right adjective but completes "as much" with "than."
     - text: the older, but its traffic is heavier than
       reason: >-
         compares traffic with a bridge and leaves the closing "does" with no verb to stand for.
@@ -236,7 +236,7 @@
       reason: >-
         has the comparative, but "is used" gives the closing "does" no action verb to replace.
   solution: >-
-    Count the things compared. Two bridges call for "older," not "oldest." Then read on past the underline: "the concrete one does" needs an earlier action verb, "carries," whose subject is the other bridge.
+    Count the things compared. Two bridges call for "older," which is already a comparative and takes no "more." Then read on past the underline: "the concrete one does" needs an earlier action verb, "carries," whose subject is the other bridge.
 
 - id: number-greater
   difficulty: 0.9

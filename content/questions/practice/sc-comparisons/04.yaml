@@ -16,9 +16,9 @@
     - text: conventional borrowers, who reduce their debt with each monthly payment,
       reason: >-
         contrasts people, the borrowers, with the debt on a reverse mortgage.
-    - text: with a conventional mortgage, on which the debt shrinks with each payment,
+    - text: those on a conventional mortgage, which shrinks with each payment,
       reason: >-
-        follows "unlike" with a prepositional phrase instead of with a noun that matches "debt."
+        uses the plural "those" to point ahead to the singular "debt."
   solution: >-
     The word "debt" appears on both sides of the original, which makes it look balanced. But only the noun directly after "unlike" counts. Delete the middle clause and read "Unlike a conventional mortgage, the debt," and the mismatch is plain.
 
@@ -232,9 +232,9 @@
     - text: Mira's technique is generally thought to be more polished than that of Dalia's, whose playing is more
       reason: >-
         marks possession twice, with both "that of" and an apostrophe.
-    - text: Mira is generally thought to have a more polished technique than Dalia, whose playing is by far the most
+    - text: Mira is generally thought to have a more polished technique as Dalia, whose playing is by far the more
       reason: >-
-        compares the sisters correctly but uses the superlative "most" for a group of two.
+        compares one sister with the other but completes "more polished" with "as."
   solution: >-
     With "Mira's technique" as the subject, the comparison needs "Dalia's" or "that of Dalia," but not both. Another way out is to make Mira herself the subject, so that one person is compared with another and "whose" has a name to follow.
 

@@ -82,9 +82,9 @@
     - original: true
       reason: >-
         uses a superlative for two methods and doubles the comparative in "more longer."
-    - text: the cheapest, but it takes much longer than
+    - text: the cheaper, but it takes twice as long than
       reason: >-
-        removes the doubling but keeps the superlative.
+        has the right first adjective but completes "as long" with "than."
     - text: the cheaper, but it takes much more longer than
       reason: >-
         corrects the first adjective but keeps "more longer."
@@ -229,12 +229,12 @@
     - text: more so, refusing more applications in a year than his partner was
       reason: >-
         has an acceptable comparative but uses "was," which cannot stand for the action verb "refused."
-    - text: the most so, refusing more applications in one year than his partner refused
+    - text: the more so, refusing as many applications in one year than his partner refused
       reason: >-
-        compares refusals with refusals but uses the superlative for only two founders.
-    - text: the most cautious, refusing more applications in a year than his partner did
+        compares refusals with refusals but completes "as many" with "than."
+    - text: the more cautious, refusing more applications in a year as his partner did
       reason: >-
-        compares the same act for both men but uses the superlative for a group of two.
+        compares the same act for both men but completes "more applications" with "as."
   solution: >-
     "Both" tells you that there are two founders, so the comparative is required. The closing phrase is offered as evidence of greater caution, so it must compare the same act for both men: Harmon refused more than his partner refused.
 

@@ -217,7 +217,7 @@
 - id: delayed-atlas
   difficulty: 1.4
   stem: >-
-    <u>The decision of the publisher to delay the atlas was not because of any error in the maps but because</u> two of the countries shown in it had changed their names.
+    <u>The decision of the publisher to delay the atlas was not because of the maps had any error but because</u> two of the countries shown in it had changed their names.
   key:
     text: The publisher decided to delay the atlas not because the maps contained any error but because
     reason: >-
@@ -225,7 +225,7 @@
   distractors:
     - original: true
       reason: >-
-        says that a decision "was because," and sets "because of" plus a noun against "because" plus a clause.
+        follows the preposition "because of" with a full clause, "the maps had any error."
     - text: The publisher decided to delay the atlas not because of any error in the maps but because of
       reason: >-
         puts the preposition "because of" before the full clause that follows the underline.

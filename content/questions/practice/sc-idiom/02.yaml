@@ -145,7 +145,7 @@
 - id: economic-economical
   difficulty: 1.0
   stem: >-
-    The mayor defended the smaller buses as <u>the most economic way to serve outlying districts, where the number of riders is</u> too low to fill a standard vehicle.
+    The mayor defended the smaller buses as <u>the most economic way to serve outlying districts, where the number of riders are</u> too low to fill a standard vehicle.
   key:
     text: the most economical way to serve outlying districts, where the number of riders is
     reason: >-
@@ -153,7 +153,7 @@
   distractors:
     - original: true
       reason: >-
-        counts the riders correctly but uses "economic," which does not mean "thrifty."
+        gives the singular "the number" a plural verb; "economical" is also the usual word for "thrifty."
     - text: the most economical way of serving outlying districts, where the amount of riders is
       reason: >-
         chooses the right adjective but uses "amount" with a plural noun.
@@ -164,7 +164,7 @@
       reason: >-
         chooses the right words but joins a second sentence with only a comma.
   solution: >-
-    "Economic" means "having to do with the economy," while "economical" means "costing little." "Way of serving" and "way to serve" are both correct, so ignore that split. The words after the underline, "too low," must describe a number.
+    "Economic" usually means "having to do with the economy," while "economical" means "costing little." "Way of serving" and "way to serve" are both correct, so ignore that split. The words after the underline, "too low," must describe a number.
 
 - id: aimed-at
   difficulty: 0.5
@@ -181,9 +181,9 @@
     - text: aimed at persuading landlords into insulating their buildings rather than pass
       reason: >-
         follows "persuade" with "into" and sets "insulating" against the bare verb "pass."
-    - text: with the aim to persuade landlords to insulate their buildings rather than pass
+    - text: with the aim for persuading landlords to insulate their buildings rather than pass
       reason: >-
-        has a sound ending, but the noun "aim" takes "of persuading" in this phrase.
+        has a sound ending, but "with the aim" takes "of" and not "for."
     - text: aimed at persuading landlords to insulate their buildings rather than charge
       reason: >-
         has sound idioms, but "charge" cannot go with the later words "on to their tenants."
@@ -241,7 +241,7 @@
 - id: enough-to
   difficulty: 0.4
   stem: >-
-    The ice on the lake is seldom <u>thick enough so that it supports trucks before January, so supplies must</u> be flown to the mine during the first months of winter.
+    The ice on the lake is seldom <u>thick enough as to support trucks before January, so supplies must</u> be flown to the mine during the first months of winter.
   key:
     text: thick enough to support trucks before January, so supplies must
     reason: >-
@@ -249,7 +249,7 @@
   distractors:
     - original: true
       reason: >-
-        splices "enough" to "so that," mixing two frames for degree.
+        blends "enough to" with "so ... as to," mixing two frames for degree.
     - text: too thick to support trucks before January, so supplies must
       reason: >-
         is a real idiom with the wrong meaning, implying that thickness keeps ice from bearing weight.

@@ -193,7 +193,7 @@
 - id: doubt-that
   difficulty: 1.1
   stem: >-
-    Few geologists now <u>doubt whether the valley was carved by one flood, but there is little agreement about where</u> the water came from.
+    Few geologists now <u>doubt about the valley was carved by one flood, but there is little agreement about where</u> the water came from.
   key:
     text: doubt that the valley was carved by a single flood, but there is little agreement about where
     reason: >-
@@ -201,7 +201,7 @@
   distractors:
     - original: true
       reason: >-
-        has the second idiom right but uses "whether" for a doubt that "few" denies.
+        has the second idiom right but introduces a clause with the preposition "about" instead of "that."
     - text: doubt that the valley was carved by a single flood, but there is little agreement of where
       reason: >-
         has the first idiom right but uses "agreement of" where a topic needs "about" or "on."
@@ -212,7 +212,7 @@
       reason: >-
         has both idioms right but joins two sentences with a comma and "however."
   solution: >-
-    Real uncertainty can take "doubt whether," but when the doubt is denied, as with "no one doubts" or "few doubt," the idiom is "doubt that." People agree with one another, but they agree on or about a question.
+    The verb "doubt" takes a clause with no preposition: few doubt that the valley was carved by a flood. People agree with one another, but they agree on or about a question.
 
 - id: allow-for
   difficulty: -0.5

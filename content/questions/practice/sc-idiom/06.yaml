@@ -169,7 +169,7 @@
 - id: with-a-view-to
   difficulty: 1.3
   stem: >-
-    The family bought the neighboring farm <u>with a view to planting it with walnuts and is committed to keep</u> it in cultivation for at least thirty years.
+    The family bought the neighboring farm <u>with a view to planting it with walnuts and looks forward to keep</u> it in cultivation for at least thirty years.
   key:
     text: with a view to planting it with walnuts and has promised to keep
     reason: >-
@@ -177,7 +177,7 @@
   distractors:
     - original: true
       reason: >-
-        has the first idiom right but treats the "to" after "is committed" as part of an infinitive.
+        has the first idiom right but treats the "to" of "looks forward to" as part of an infinitive.
     - text: with a view to plant it with walnuts and is committed to keeping
       reason: >-
         uses "committed to keeping" correctly but follows "with a view to" with a bare verb.
@@ -188,7 +188,7 @@
       reason: >-
         follows "insists" with an infinitive, although that verb takes "on keeping."
   solution: >-
-    Sometimes "to" is a preposition, and the test is whether a noun can follow it. One can act "with a view to profit" and be "committed to a plan," so both phrases take "-ing" forms. "Promise" takes a true infinitive.
+    Sometimes "to" is a preposition, and the test is whether a noun can follow it. One can act "with a view to profit" and "look forward to a harvest," so both phrases take "-ing" forms. "Promise" takes a true infinitive.
 
 - id: noun-heavy
   difficulty: 0.7

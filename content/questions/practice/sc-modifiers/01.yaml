@@ -49,7 +49,7 @@
 - id: which-whole-clause
   difficulty: 0.2
   stem: >-
-    The airline moved its overnight maintenance work to a hangar beside the main terminal, <u>which cut the time spent towing aircraft</u> and allowed the first flights of the day to leave earlier.
+    The airline moved its overnight maintenance work to a hangar beside the main terminal, <u>by which cut the time spent towing aircraft</u> and allowed the first flights of the day to leave earlier.
   key:
     text: a change that cut the time spent towing aircraft
     reason: >-
@@ -57,7 +57,7 @@
   distractors:
     - original: true
       reason: >-
-        uses "which" for the act of moving, although it can refer only to a noun such as "terminal."
+        makes "which" the object of "by," leaving "cut" and "allowed" with no subject.
     - text: cutting the time spent towing aircraft
       reason: >-
         would express a result well, but without a closing comma it is paired with the finite verb "allowed."
@@ -68,7 +68,7 @@
       reason: >-
         begins a second complete sentence after a comma, with a "this" that has no noun to refer to.
   solution: >-
-    In formal writing, "which" refers to a noun, not to the action of a whole clause. To comment on the action, use a comma plus "-ing," or name the action with a summarizing noun such as "a change."
+    "Cut" and "allowed" need a subject. On the exam, "which" refers to a noun, not to the action of a whole clause. To comment on the action, use a comma plus "-ing," or name the action with a summarizing noun such as "a change."
 
 - id: nearly-doubled
   difficulty: 0.5
@@ -241,7 +241,7 @@
 - id: vital-modifier-between
   difficulty: 1.7
   stem: >-
-    In 1911 the company patented <u>a method of drying timber with steam, which remained in use for sixty years, and this made</u> its inventor, a former sawmill hand, a wealthy man.
+    In 1911 the company patented <u>a method of drying timber with steam, which remained in use for sixty years, this made</u> its inventor, a former sawmill hand, a wealthy man.
   key:
     text: a method of drying timber with steam, a process that remained in use for sixty years and that made
     reason: >-
@@ -249,7 +249,7 @@
   distractors:
     - original: true
       reason: >-
-        lets "which" attach to "steam" and adds a "this" that refers to no particular noun.
+        lets "which" attach to "steam" and adds a second sentence with only a comma.
     - text: a method of drying timber with steam that remained in use for sixty years, which made
       reason: >-
         suggests that the same steam was used for sixty years and leaves "which" with no noun to refer to.
@@ -274,9 +274,9 @@
     - text: stranding some two hundred hikers and eventually flying them out by helicopters borrowed
       reason: >-
         makes "flying" a second action of the landslide, which thus rescues the hikers.
-    - text: which stranded some two hundred hikers, who were eventually flown out by helicopters borrowed
+    - text: this stranded some two hundred hikers, who were eventually flown out by helicopters borrowed
       reason: >-
-        attaches "which" to the valley or the road, although the blockage is what stranded the hikers.
+        states the result as a second complete sentence, attached by only a comma.
     - text: stranding some two hundred hikers, eventually flown out by helicopters, who were borrowed
       reason: >-
         places "who were borrowed" so that the hikers, and not the helicopters, came from the company.

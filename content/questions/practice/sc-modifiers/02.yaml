@@ -25,7 +25,7 @@
 - id: where-for-situation
   difficulty: 0.3
   stem: >-
-    The two airlines have signed an agreement <u>where each may sell seats on the other's flights, giving</u> travelers from smaller cities a much wider choice of connections.
+    The two airlines have signed an agreement <u>which each may sell seats on the other's flights, giving</u> travelers from smaller cities a much wider choice of connections.
   key:
     text: under which each may sell seats on the other's flights, giving
     reason: >-
@@ -33,10 +33,10 @@
   distractors:
     - original: true
       reason: >-
-        uses "where" for an agreement, which is not a place.
-    - text: where each may sell seats on the other's flights and thereby give
+        omits the preposition, so that "which" has no role in a clause that already has a subject and an object.
+    - text: by which each may sell seats on the other's flights and thus giving
       reason: >-
-        has a sound pair of verbs but uses "where" for an agreement, which is not a place.
+        joins the participle "giving" to the full verb "may sell."
     - text: when each may sell seats on the other's flights, giving
       reason: >-
         uses "when," which makes the clause tell the time of the signing instead of the agreement's terms.
@@ -44,7 +44,7 @@
       reason: >-
         uses the right connector but adds the result as a second sentence after a comma.
   solution: >-
-    In formal writing, "where" modifies places only. For an agreement, a rule, or a situation, use a preposition with "which": the airlines may sell seats under the agreement, so it is an agreement under which they may do so.
+    To attach a complete clause to an agreement, a rule, or a situation, use a preposition with "which": the airlines may sell seats under the agreement, so it is an agreement under which they may do so.
 
 - id: appositive-first
   difficulty: 0.0
@@ -73,7 +73,7 @@
 - id: with-absolute
   difficulty: 1.3
   stem: >-
-    The desert tortoise of the Karsh basin passes the hottest months underground, <u>which slows its heartbeat to a few beats a minute and draws</u> on water stored during the spring.
+    The desert tortoise of the Karsh basin passes the hottest months underground, <u>its heartbeat slowing to a few beats a minute and drawing</u> on water stored during the spring.
   key:
     text: its heartbeat slowed to a few beats a minute and its body drawing
     reason: >-
@@ -81,7 +81,7 @@
   distractors:
     - original: true
       reason: >-
-        gives "which" no noun to refer to, and has that missing thing draw on the stored water.
+        gives both participles to "heartbeat," so that the heartbeat draws on the stored water.
     - text: its heartbeat slows to a few beats a minute while its body draws
       reason: >-
         has two sound clauses but splices them to the main clause with only a comma.
@@ -145,26 +145,26 @@
 - id: based-on-judging
   difficulty: 1.6
   stem: >-
-    <u>Based on the growth rings in the roof beams, the researchers have concluded that the barn was built</u> in 1487, some eighty years earlier than the farmhouse beside it.
+    <u>Having counted the growth rings in the roof beams, the researchers' conclusion is that the barn was built</u> in 1487, some eighty years earlier than the farmhouse beside it.
   key:
     text: Based on the growth rings in the roof beams, the researchers' conclusion is that the barn was built
     reason: >-
-      follows "based on" with "conclusion," the one thing here that can be based on evidence.
+      says that the conclusion rests on the growth rings and gives "conclusion" a main verb.
   distractors:
     - original: true
       reason: >-
-        attaches "based on" to the researchers, as though they themselves rested on the growth rings.
-    - text: On the basis of the growth rings in its roof beams, the barn was built, researchers conclude,
+        has the conclusion counting the rings; the researchers appear only as a possessive.
+    - text: After counting the growth rings in its roof beams, the barn was built, researchers conclude,
       reason: >-
-        attaches the opening phrase to "was built," so that the rings become the reason for building.
+        attaches "after counting" to the barn, as though it counted the rings and was then built.
     - text: On the basis of the growth rings in the roof beams, researchers have concluded the barn to be built
       reason: >-
         opens correctly, but "concluded the barn to be built" is unidiomatic and loses the past time.
-    - text: Researchers have concluded that, on the basis of the growth rings in its beams, the barn was built
+    - text: Based on the growth rings in the roof beams, the researchers' conclusion that the barn was built
       reason: >-
-        moves the phrase inside the "that" clause, where it explains the building instead of the conclusion.
+        attaches the opening phrase sensibly but leaves "conclusion" without a main verb.
   solution: >-
-    "Based on" is a participle and must describe a noun, such as a conclusion or an estimate. To describe how someone acts, use "on the basis of," and keep it with the verb that it explains. The rings are the basis for concluding, not for building.
+    Test each opening phrase against the subject that follows it. A conclusion can be based on growth rings, but neither a conclusion nor a barn can count them. Then check that the subject has a main verb and that the building stays in the past.
 
 - id: that-versus-which
   difficulty: 0.6

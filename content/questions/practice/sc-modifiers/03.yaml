@@ -265,7 +265,7 @@
 - id: including-placement
   difficulty: 0.8
   stem: >-
-    <u>Several of the region's oldest trees were toppled by the storm, including a yew that was</u> thought to have been planted before the abbey beside it was founded.
+    <u>Several of the region's oldest trees were toppled by the storm, which included a yew that was</u> thought to have been planted before the abbey beside it was founded.
   key:
     text: The storm toppled several of the region's oldest trees, including a yew
     reason: >-
@@ -273,7 +273,7 @@
   distractors:
     - original: true
       reason: >-
-        puts "including" after "the storm," which does not include a yew.
+        attaches "which included" to "the storm," although a storm does not include a yew.
     - text: Several of the region's oldest trees, including a yew, were toppled by the storm, which was
       reason: >-
         says that the storm was thought to have been planted.

@@ -25,7 +25,7 @@
 - id: which-after-date
   difficulty: 0.4
   stem: >-
-    The town council voted to close the municipal swimming pool in <u>June, which angered many parents, who had</u> already paid for their children's summer lessons.
+    The town council voted to close the municipal swimming pool in <u>June, which angered many parents, whom had</u> already paid for their children's summer lessons.
   key:
     text: June, to the anger of many parents who had
     reason: >-
@@ -33,10 +33,10 @@
   distractors:
     - original: true
       reason: >-
-        uses "which" for the council's action, though the noun before it is "June."
-    - text: June, which angered many parents, having
+        uses the object form "whom" as the subject of "had paid."
+    - text: June, angered by many parents who had
       reason: >-
-        keeps the loose "which" and no longer says clearly who had paid.
+        uses the passive "angered by," so that the council is angry with the parents for having paid.
     - text: June, thereby angering many parents, having
       reason: >-
         states the result well, but "having paid" attaches to the council instead of to the parents.
@@ -44,7 +44,7 @@
       reason: >-
         adds a second sentence with only a comma, using a "this" that refers to no noun.
   solution: >-
-    What angered the parents was the vote, and "voted" is a verb. In formal writing "which" must refer to a noun. A participle such as "angering" or a phrase such as "to the anger of" can comment on an entire clause.
+    What angered the parents was the vote, and "voted" is a verb. The parents had paid, so that clause needs the subject form "who." A participle such as "angering" or a phrase such as "to the anger of" can comment on an entire clause.
 
 - id: youngest-judge
   difficulty: 0.1

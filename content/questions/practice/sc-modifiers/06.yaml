@@ -193,7 +193,7 @@
 - id: bending-glass
   difficulty: 0.0
   stem: >-
-    The manual describes a technique <u>where a worker, heating the glass unevenly, can bend a tube without collapsing it</u>, a skill that once took years to acquire.
+    The manual describes a technique <u>of which a worker, heating the glass unevenly, can bend a tube without collapsing it</u>, a skill that once took years to acquire.
   key:
     text: by which a worker, heating the glass unevenly, can bend a tube without collapsing it
     reason: >-
@@ -201,7 +201,7 @@
   distractors:
     - original: true
       reason: >-
-        uses "where" for a technique, although that word can modify only a place.
+        uses the wrong preposition; a worker bends a tube by a technique, not of one.
     - text: that, by heating the glass unevenly, a worker can bend a tube without collapsing it
       reason: >-
         lacks the preposition "by" before the pronoun, so that "that" has no job in its own clause.

@@ -217,7 +217,7 @@
 - id: where-and-where
   difficulty: 0.8
   stem: >-
-    The company is looking for a site where land is cheap, where the power supply is reliable, and <u>with a technical college nearby that can train and supply</u> machinists.
+    The company is looking for a site where land is cheap, where the power supply is reliable, and <u>where a technical college nearby that can train and supply</u> machinists.
   key:
     text: where a nearby technical college can train and supply
     reason: >-
@@ -225,13 +225,13 @@
   distractors:
     - original: true
       reason: >-
-        ends a series of "where" clauses with a prepositional phrase.
-    - text: with a nearby technical college to train and supply
+        repeats "where," but the added "that" leaves "college" without a verb of its own.
+    - text: where a nearby technical college to train and supply
       reason: >-
-        is tighter but still sets a "with" phrase against two clauses.
-    - text: having a technical college nearby for training and supplying
+        gives the third "where" clause only an infinitive in place of a full verb.
+    - text: where a technical college nearby can train and supplying
       reason: >-
-        sets a participial phrase against two "where" clauses.
+        joins "train" to "supplying," which cannot follow "can."
     - text: a nearby technical college can train and supply
       reason: >-
         is a complete clause but drops the "where" that was repeated before the second item.

@@ -58,9 +58,9 @@
     - text: in order to reduce its electric bill, make intersections safer,
       reason: >-
         omits "to" from the second item, although the third item repeats it.
-    - text: as a way of reducing its electric bill, making intersections safer,
+    - text: as a way of reducing its electric bill, make intersections safer,
       reason: >-
-        matches two "-ing" forms with each other but not with the fixed "to cut."
+        leaves the bare verb "make" with no earlier "to" to share, producing "a way of make."
     - text: for the sake of a lower electric bill, safer intersections,
       reason: >-
         lists two nouns, which the infinitive "to cut" cannot continue.
@@ -73,7 +73,7 @@
 - id: evidence-that-and-that
   difficulty: 1.2
   stem: >-
-    The excavation has produced evidence that the settlement was occupied all year round <u>and of its inhabitants trading</u> with communities as far away as the coast.
+    The excavation has produced evidence that the settlement was occupied all year round <u>and that its inhabitants trading</u> with communities as far away as the coast.
   key:
     text: and that the people who lived there traded
     reason: >-
@@ -81,18 +81,18 @@
   distractors:
     - original: true
       reason: >-
-        pairs a "that" clause with an "of" phrase.
-    - text: and of its inhabitants' trade
+        repeats "that" but gives the clause a participle in place of a full verb.
+    - text: and that its inhabitants' trade
       reason: >-
-        tidies the phrase but still sets it against a clause.
+        makes "trade" a noun, so that the second "that" clause has no verb.
     - text: and its inhabitants trading
       reason: >-
         joins a noun and a participle to a complete clause.
-    - text: as well as of its inhabitants' trading
+    - text: as well as of its inhabitants traded
       reason: >-
-        changes the connector but still sets an "of" phrase against the "that" clause.
+        follows the preposition "of" with a subject and a verb.
   solution: >-
-    "Evidence" can be followed by "of" or by "that," so each half of the original is acceptable alone. Joined by "and," however, the two must take the same form. The first half is not underlined and is a clause, so the second must be a clause with its own subject and verb.
+    "Evidence" can be followed by "of" and a noun or by "that" and a clause, but the two patterns cannot be blended. The first finding is a "that" clause, so look for a second one, and check that it has its own subject and a full verb.
 
 - id: ellipsis-verb
   difficulty: 1.8
@@ -226,9 +226,9 @@
     - original: true
       reason: >-
         makes "served" a main verb, so that "are now protected" follows it without a conjunction.
-    - text: built as lookouts in the sixteenth century and which farmers later used
+    - text: built as lookouts in the sixteenth century and which farmers later used them
       reason: >-
-        pairs the participle "built" with a relative clause, so that "and which" has no earlier "which" to join.
+        gives "used" two objects, "which" and "them."
     - text: built as lookouts in the sixteenth century, were later used by farmers
       reason: >-
         reads as a whole sentence and leaves "are now protected" with nothing to join it.
@@ -236,7 +236,7 @@
       reason: >-
         joins an independent clause to the "which" clause in the middle of the sentence.
   solution: >-
-    "And which" is correct only when an earlier "which" clause is there to be joined. The two descriptions of the towers can both be participles or can both be clauses. One passive verb and one active verb may share a single "which."
+    The main verb is "are now protected," so everything between the commas must be a modifier. The two descriptions of the towers can both be participles or can both be clauses. One passive verb and one active verb may share a single "which."
 
 - id: comparison-of-gerunds
   difficulty: 0.3

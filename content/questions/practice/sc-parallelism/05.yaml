@@ -49,7 +49,7 @@
 - id: dam-gates
   difficulty: 1.1
   stem: >-
-    The dam's gates are opened each spring so that sediment can be flushed from the reservoir <u>and for allowing young salmon to reach</u> the sea without passing through the turbines.
+    The dam's gates are opened each spring so that sediment can be flushed from the reservoir <u>and allows young salmon to reach</u> the sea without passing through the turbines.
   key:
     text: and young salmon can make their way to
     reason: >-
@@ -57,18 +57,18 @@
   distractors:
     - original: true
       reason: >-
-        pairs a "so that" clause with a "for" phrase.
-    - text: and allowing young salmon to reach
+        uses the singular "allows," which agrees with "sediment" but not with "gates."
+    - text: and thus allow young salmon reaching
       reason: >-
-        joins a participle to a clause.
-    - text: and to allow young salmon to reach
+        follows "allow young salmon" with an "-ing" form, although it needs an infinitive.
+    - text: and young salmon can be reached by
       reason: >-
-        states the second purpose as an infinitive, although the first is a "so that" clause.
+        copies the passive of "can be flushed," and so has the sea travel to the salmon.
     - text: and young salmon making their way to
       reason: >-
         gives "young salmon" only a participle, where a full verb is needed to match "can be flushed."
   solution: >-
-    The gates are opened for two purposes, and the first is expressed as a clause: sediment can be flushed. The second should be a clause too. A single "so that" can introduce both, just as one preposition can take two objects.
+    The gates are opened for two purposes, and the first is expressed as a clause: sediment can be flushed. A second clause needs its own subject and a full verb, which must be active because the salmon do the traveling. A single "so that" can introduce both, just as one preposition can take two objects.
 
 - id: first-then-finally
   difficulty: -0.5
@@ -106,12 +106,12 @@
     - text: as their school, their hospital,
       reason: >-
         omits "as" from the middle item, although the last item repeats it.
-    - text: by teaching, by nursing the sick,
+    - text: as a school, nursed the sick,
       reason: >-
-        matches two "by" phrases with each other but not with the fixed "as" phrase.
-    - text: with a school, with a hospital,
+        puts a main verb between two "as" phrases, with no conjunction to join it to "served."
+    - text: as a school, it was a hospital,
       reason: >-
-        lists two things that the abbey had, although the last item names a role that it played.
+        drops a complete sentence into the middle of the list of roles.
     - text: not only as a school, a hospital,
       reason: >-
         opens with "not only," which is never answered by "but," and skips the second "as."
@@ -121,7 +121,7 @@
 - id: what-and-what
   difficulty: 1.3
   stem: >-
-    The biography is less interesting for what it reveals about the general's campaigns, which have been described many times, <u>than because it tells how he governed and his reasons for resigning</u>.
+    The biography is less interesting for what it reveals about the general's campaigns, which have been described many times, <u>than for what it says about how did he govern and why did he resign</u>.
   key:
     text: than for what it says about how he governed and why he resigned
     reason: >-
@@ -129,7 +129,7 @@
   distractors:
     - original: true
       reason: >-
-        answers "less for" with a "because" clause and joins the clause "how he governed" to the noun phrase "his reasons."
+        completes the frame but gives both indirect questions the word order of direct ones.
     - text: than its account of how he governed and why he resigned
       reason: >-
         drops "for," so that the biography is compared with its own account.

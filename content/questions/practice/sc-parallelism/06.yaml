@@ -55,9 +55,9 @@
     reason: >-
       matches "for the quarrels that she had" with "for the houses that she built."
   distractors:
-    - text: as because she built houses
+    - text: as for the houses were built
       reason: >-
-        sets a clause against a prepositional phrase.
+        puts a subject and a verb after the preposition "for," which needs a noun to match "the quarrels."
     - text: than for the houses that she designed
       reason: >-
         repeats "for" and matches the clauses but completes "as much" with "than."
@@ -226,22 +226,22 @@
     - original: true
       reason: >-
         matches "resigned," but the list of main verbs then ends with the participle "denying."
-    - text: because her health was poor
+    - text: her health had been poor
       reason: >-
-        gives a reason in a clause, which leaves "and denying" with no participle to join.
+        attaches a second sentence with only a comma and leaves "and denying" with no participle to join.
     - text: when she cited poor health
       reason: >-
         pairs the finite verb "cited" with the participle "denying" inside the "when" clause.
-    - text: for health reasons
+    - text: was citing ill health
       reason: >-
-        uses a prepositional phrase, which "and" cannot join to the participle "denying."
+        matches "denying," but "was" makes a second main verb with no conjunction to join it to "resigned."
   solution: >-
     Two structures could report these events: she resigned, cited, and denied; or she resigned, citing and denying. The verb before the underline invites the first, but the fixed words "and denying" allow only the second.
 
 - id: some-others
   difficulty: 0.4
   stem: >-
-    Of the settlers who abandoned the colony in its first decade, some were driven out by debt, others by disease, and <u>still others because of being homesick</u>, according to the governor's letters.
+    Of the settlers who abandoned the colony in its first decade, some were driven out by debt, others by disease, and <u>still others drove out by homesickness</u>, according to the governor's letters.
   key:
     text: still others by mere homesickness
     reason: >-
@@ -249,16 +249,16 @@
   distractors:
     - original: true
       reason: >-
-        replaces "by" and a noun with "because of" and an "-ing" phrase.
+        uses the active "drove," although these settlers too were driven out.
     - text: homesickness driving out still others
       reason: >-
         reverses the order and uses a participle with no finite verb.
     - text: by homesickness
       reason: >-
         omits the third subject, so that the list of groups is never completed.
-    - text: still others owing to homesickness
+    - text: still others by simply homesick
       reason: >-
-        replaces "by" with "owing to," so that the third item no longer matches the first two.
+        repeats "by" but follows it with an adjective instead of a noun.
   solution: >-
     The first item gives the full pattern, "some were driven out by debt," and the second shortens it by omitting the verb. Such an omission works only if each later item keeps the remaining parts in the same form: a subject, then "by," then a noun.
 

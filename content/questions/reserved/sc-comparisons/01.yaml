@@ -25,8 +25,8 @@
       reason: contrasts an atlas with a publisher and has the publisher corrected.
     - text: Unlike printing an atlas, which is out of date almost as soon as it appears, a digital map
       reason: contrasts an activity with a map.
-    - text: Unlike with a printed atlas, out of date almost as soon as it appears, a digital map
-      reason: adds "with," so that a phrase is contrasted with a noun.
+    - text: Unlike the owner of a printed atlas, out of date almost as soon as it appears, a digital map
+      reason: contrasts a person, the owner, with a map.
     - text: While a printed atlas, which is out of date almost as soon as it appears, a digital map
       reason: opens a "While" clause and gives it no verb.
   solution: '"Unlike" takes a noun, and that noun is compared with the subject of the main clause. The two must be things of the same kind. Skip the "which" clause and the frame is "Unlike a printed atlas, a digital map can be corrected." The subject must also suit the verb that follows the underline, and only a map can be corrected.'

@@ -96,20 +96,20 @@
   solution: 'Check the skeleton first: "The parrots ... owe their survival to a schoolteacher." The material between the commas must be a modifier, and the idiom must keep the debt running the right way. The main verb must also agree with "parrots."The past perfect is right with "by 1990," and the present "owe" is right because the parrots survive today.'
 - id: not-because-but
   difficulty: 1.7
-  stem: <u>Just because a drug lowers cholesterol does not mean that it prevents</u> heart attacks, as regulators learned when several promising compounds failed in large clinical trials.
+  stem: <u>Just because of a drug lowers cholesterol does not mean that it prevents</u> heart attacks, as regulators learned when several promising compounds failed in large clinical trials.
   key:
     text: That a drug lowers cholesterol does not mean that it prevents
     reason: uses a noun clause as the subject of "does not mean."
   distractors:
     - original: true
-      reason: makes an adverbial "because" clause the subject, which formal English does not allow.
+      reason: puts a clause after the preposition "because of" and gives "does not mean" no subject.
     - text: Because a drug lowers cholesterol, it does not prevent
       reason: claims that lowering cholesterol is the reason a drug fails.
     - text: A drug that lowers cholesterol does not mean that it prevents
       reason: says that the drug, rather than the fact, "does not mean" something.
     - text: Although a drug lowers cholesterol does not mean that it prevents
-      reason: changes the conjunction, but an "although" clause can no more be a subject than a "because" clause can.
-  solution: '"Does not mean" needs a subject that names a fact. A clause beginning with "That" does this, stiff though it sounds; "Just because" is common in speech but cannot serve as a subject in formal writing. Read the opening as short for "The fact that a drug lowers cholesterol." The sentence denies that one fact proves another; it does not claim that one fact causes the other to be false.'
+      reason: opens with an "although" clause, which cannot be the subject of "does not mean."
+  solution: '"Does not mean" needs a subject that names a fact. A clause beginning with "That" does this, stiff though it sounds. Read the opening as short for "The fact that a drug lowers cholesterol." The sentence denies that one fact proves another; it does not claim that one fact causes the other to be false.'
 - id: such-was-demand
   difficulty: 2.3
   stem: <u>So great was the demand for the first pocket calculators, and so few the factories able to make their chips, that</u> some retailers had waiting lists six months long.

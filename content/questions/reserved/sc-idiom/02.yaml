@@ -96,7 +96,7 @@
   solution: In "object to," the word "to" is a preposition, so an "-ing" form follows. The verb must also match "concede," to which "but" joins it. "Her taking" is a possessive with a gerund, like "her decision," and names the act to which the critics object. The simple past "began" suits the definite time given at the end of the sentence.
 - id: too-few-to
   difficulty: 1.3
-  stem: The surviving fragments of the poem are <u>too few, and their order is too uncertain, so that scholars cannot reconstruct</u> its plot with any confidence.
+  stem: The surviving fragments of the poem are <u>too few, and their order is too uncertain, that scholars cannot reconstruct</u> its plot with any confidence.
   key:
     text: too few, and their order is too uncertain, for scholars to reconstruct
     reason: completes "too" with "for ... to."
@@ -109,7 +109,7 @@
       reason: completes "so ... that" but omits the negative, so that scarcity makes the task possible.
     - text: so few, and their order so uncertain, as not to reconstruct
       reason: uses "so ... as to," which makes the fragments the ones who would do the reconstructing.
-  solution: 'There are two patterns for a result: "too X for someone to do" and "so X that someone cannot do." The interruption makes it easy to begin one and finish the other. Remove the words between the commas and read what is left. "Too few so that scholars cannot" is plainly wrong, while "too few for scholars to reconstruct" already carries the negative meaning without any "not."'
+  solution: 'There are two patterns for a result: "too X for someone to do" and "so X that someone cannot do." The interruption makes it easy to begin one and finish the other. Remove the words between the commas and read what is left. "Too few that scholars cannot" is plainly wrong, while "too few for scholars to reconstruct" already carries the negative meaning without any "not."'
 - id: risk-that-failure
   difficulty: 1.8
   stem: The regulation is aimed at <u>reducing the risk that a bank's failure will spread to other banks rather than at preventing failures altogether, a goal that regulators regard</u> impossible.

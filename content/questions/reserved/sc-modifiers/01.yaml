@@ -48,20 +48,20 @@
   solution: Two modifiers need homes. "Working" must be followed by the people who worked, and the clause about the oak must stand next to "canoe." The date at the end must also attach to the hollowing, not to anything that the students did.
 - id: rate-cut-which
   difficulty: 0.2
-  stem: The central bank unexpectedly lowered interest rates in March, <u>which weakened the currency and made</u> the country's exports cheaper in nearly all of its principal markets.
+  stem: The central bank unexpectedly lowered interest rates in March, <u>which it weakened the currency and made</u> the country's exports cheaper in nearly all of its principal markets.
   key:
     text: a move that weakened the currency and made
     reason: sums up the action in a noun that the following clause can describe.
   distractors:
     - original: true
-      reason: uses "which" for the whole preceding action, so that it seems to refer to "March."
-    - text: which weakened the currency, making
-      reason: changes the second verb but leaves "which" without a noun to refer to.
+      reason: adds "it," so that "which" is neither the subject nor the object of "weakened."
+    - text: which weakened the currency, made
+      reason: drops "and," leaving "made" with no conjunction to join it to an earlier verb.
     - text: the move weakened the currency and so made
       reason: names the action but begins a second sentence with it, attached by only a comma.
     - text: when it weakened the currency and making
       reason: pairs the finite verb "weakened" with the participle "making" across "and."
-  solution: 'In formal written English "which" refers to a noun, not to a whole clause. To comment on an action, use a participle or a summarizing noun such as "a move." What weakened the currency was the lowering of rates, and the original has no noun that names it. Once "a move" supplies one, the two verbs after "that" must match: weakened and made.'
+  solution: 'On the exam, "which" refers to a noun, not to a whole clause. To comment on an action, use a participle or a summarizing noun such as "a move." What weakened the currency was the lowering of rates, and the original has no noun that names it. Once "a move" supplies one, the two verbs after "that" must match: weakened and made.'
 - id: trained-as-a-chemist
   difficulty: 0.7
   stem: Trained as a chemist, <u>Ruth Okafor's photographs were printed on papers that she coated herself, giving</u> them a range of tones that commercial materials could not match.

@@ -48,20 +48,20 @@
   solution: Adjectives describe nouns, and adverbs describe verbs and adjectives. The sensors are "cheap"; they are "comparatively" so; and they are installed "quickly." To choose a form, ask what the word is describing. It is not the sensors that are comparative, but their cheapness; and it is the installing, not the sensors, that is quick.
 - id: era-in-which
   difficulty: 0
-  stem: The historian's latest book examines the 1840s, <u>a decade where cheap postage, recently introduced by the government, transformed</u> the way that ordinary families kept in touch.
+  stem: The historian's latest book examines the 1840s, <u>a decade when cheap postage, recently introduced by the government, transforming</u> the way that ordinary families kept in touch.
   key:
     text: a decade in which cheap postage, recently introduced by the government, transformed
     reason: uses "in which" for a period and keeps the participle beside "postage."
   distractors:
     - original: true
-      reason: uses "where" for a period of time, although that word can modify only a place.
+      reason: opens a "when" clause but gives "postage" only participles and no full verb.
     - text: a decade, recently introduced by the government, when cheap postage transformed
       reason: says that the government introduced the decade.
     - text: a decade which cheap postage, recently introduced by the government, transformed
       reason: makes "decade" the object of "transformed," which already has one.
     - text: a decade in which the government, recently introduced by cheap postage, transformed
       reason: has the right connector but reverses the nouns, so that postage introduced the government.
-  solution: '"Where" is for places. A period takes "when" or "in which," and the clause that follows needs its own subject and verb. Since both "when" and "in which" are acceptable, that difference decides nothing. Look instead at what the government introduced, which must be the postage, and at whether "transformed" survives as a verb.'
+  solution: 'A period takes "when" or "in which," and the clause that follows needs its own subject and verb. Since both "when" and "in which" are acceptable, that difference decides nothing. Look instead at what the government introduced, which must be the postage, and at whether "transformed" survives as a verb.'
 - id: by-comparing-coins
   difficulty: 0.4
   stem: By comparing the wear on thousands of coins, <u>it has been estimated by economists</u> how quickly money changed hands in the towns of the late empire.
@@ -80,13 +80,13 @@
   solution: '"By comparing" implies someone who compares, and that someone must be the subject of the main clause. A mention in a "by" phrase or a possessive does not count. Put the subject in front of the phrase as a test. "Economists, by comparing the wear" makes sense, whereas "estimates, by comparing the wear" does not.'
 - id: portable-furnace
   difficulty: 0.8
-  stem: The company has patented <u>a furnace for melting scrap aluminum that is small enough to fit on a truck, allowing it to be driven</u> from one demolition site to the next.
+  stem: The company has patented <u>a furnace for melting scrap aluminum that is small enough to fit on a truck, allowing it being driven</u> from one demolition site to the next.
   key:
     text: an aluminum-melting furnace so small that it can be carried by truck
     reason: attaches the smallness to the furnace and gives "it" a clear referent.
   distractors:
     - original: true
-      reason: lets "that is small enough" attach to the aluminum and leaves "it" unclear.
+      reason: follows "allowing it" with "being" instead of "to be," and lets "that is small enough" attach to the aluminum.
     - text: an aluminum-melting furnace, being small enough to be carried by truck
       reason: attaches "being small enough" to the company.
     - text: a furnace for melting scrap aluminum, which is small enough to be driven
@@ -96,20 +96,20 @@
   solution: When a noun has two modifiers and the second could attach to the wrong word, move one in front of the noun. Then only the furnace can be what is small and what is carried. In the original, a reader meets "scrap aluminum that is small enough to fit on a truck" and naturally takes the scrap to be small. "So small that" also states the result more directly.
 - id: resulting-from-thaw
   difficulty: 1.3
-  stem: The permafrost beneath the northern highway has begun to thaw, <u>which buckles the pavement and forces engineers to redo</u> sections that were completed only recently.
+  stem: The permafrost beneath the northern highway has begun to thaw, <u>which buckles the pavement and forcing engineers to redo</u> sections that were completed only recently.
   key:
     text: buckling the pavement and forcing engineers to rebuild
     reason: uses two participles to state the results of the whole clause.
   distractors:
     - original: true
-      reason: has matching verbs, but "which" follows the verb "thaw" and has no noun to refer to.
-    - text: which has buckled the pavement, forcing crews to redo
-      reason: uses "forcing" properly but still makes "which" stand for the action of a whole clause.
+      reason: joins the full verb "buckles" to the participle "forcing."
+    - text: buckled by the pavement and forcing road crews to redo
+      reason: uses the passive "buckled by," so that the pavement damages the permafrost instead of the reverse.
     - text: having buckled the pavement and forced crews to redo
       reason: uses "having," which places the damage before the thaw that caused it.
     - text: buckling the pavement and then rebuilding
       reason: has two participles, but the second makes the permafrost do the rebuilding.
-  solution: 'A result of an entire clause is expressed by a comma and an "-ing" form. "Which" needs a noun before it, and "thaw" here is a verb. There are two results, joined by "and," so they need the same form: buckling and forcing. Matching verbs after "which" do not supply the missing noun.'
+  solution: 'A comma and an "-ing" form can express the result of an entire clause. There are two results, joined by "and," so they need the same form: buckling and forcing. Both must be things that the thaw does, and both must come after it.'
 - id: although-written-for
   difficulty: 1.8
   stem: Although intended for sailors and containing little but tables of tides, <u>farmers bought the almanac in such numbers</u> that its publisher added a section on planting.

@@ -96,20 +96,20 @@
   solution: 'The frame is "not so much X as Y." X begins with "to," so both parts of Y should as well: to the railroads and to the postal service. The "which" clauses are asides and can be skipped. What remains is "due not so much to the quality as to the railroads and to the postal service," in which every part fits after "due."'
 - id: language-spoken-by
   difficulty: 1.7
-  stem: Linguists are hurrying to record Teshic, a language <u>once spoken throughout the highlands but now surviving in only three villages</u> and whose grammar resembles that of no other in the region.
+  stem: Linguists are hurrying to record Teshic, a language <u>that once spoken throughout the highlands but now survives in only three villages</u> and whose grammar resembles that of no other in the region.
   key:
     text: that was once spoken throughout the highlands but now survives in only three villages
     reason: joins two verbs within one relative clause and then adds a second relative clause.
   distractors:
     - original: true
-      reason: balances two participles but gives "and whose" no earlier relative clause to join.
-    - text: once spoken throughout the highlands but that now survives in only three villages
-      reason: uses "but" to join a participial phrase to a relative clause.
+      reason: omits "was," so that "but" joins a bare participle to the full verb "survives."
+    - text: once spoken throughout the highlands but it now survives in only three villages
+      reason: breaks into an independent clause, which "and whose" cannot continue.
     - text: that was once spoken throughout the highlands but now surviving in three villages
       reason: opens a relative clause but pairs "was spoken" with the participle "surviving."
-    - text: once common throughout the highlands but now confined to only three villages
-      reason: balances two descriptions, but neither is a clause that "and whose" could match.
-  solution: 'Work backward from "and whose," which needs an earlier relative clause to match. Within that clause, "but" must join like forms: "was once spoken" and "now survives." One may be passive and the other active. The finished structure is "a language that ... and whose ...," with both clauses describing the language. The shorter opening "once spoken" is tempting, but it leaves the later parts with nothing to match.'
+    - text: that was once common throughout the highlands but now confines to only three villages
+      reason: pairs two full verbs, but the active "confines" has no object; the language "is confined."
+  solution: 'Work backward from "and whose," which adds a second description of the language, so no new sentence can begin before it. Within the first description, "but" must join complete verbs: "was once spoken" and "now survives." One may be passive and the other active. The finished structure is "a language that ... and whose ...," with both clauses describing the language.'
 - id: dam-neither-designed
   difficulty: 2.1
   stem: The commission concluded that the dam <u>neither had been designed to withstand so large a flood</u> nor maintained well enough to do so and that its owners had known of both failings.

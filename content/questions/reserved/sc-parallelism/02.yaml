@@ -64,13 +64,13 @@
   solution: 'The advertisement must state three things, each expressed as a question word followed by a clause: who paid, how much it cost, whether anyone approved. An indirect question keeps the word order of a statement, and one that expects yes or no begins with "whether." Each item should read smoothly after "to state," as all three do in the original.'
 - id: from-and-from
   difficulty: 0.4
-  stem: The novelist drew her plots less from her own experience, which was uneventful, <u>than because she had heard the stories of</u> the patients in her father's waiting room.
+  stem: The novelist drew her plots less from her own experience, which was uneventful, <u>than she had heard the stories of</u> the patients in her father's waiting room.
   key:
     text: than from the stories that she heard told by
     reason: answers "less from" with "than from."
   distractors:
     - original: true
-      reason: answers the phrase "from her own experience" with a "because" clause.
+      reason: answers the phrase "from her own experience" with a bare clause, which cannot follow "drew her plots."
     - text: but from the stories that were told by
       reason: answers "less" with "but."
     - text: than listening to the stories of

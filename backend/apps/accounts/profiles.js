@@ -2,7 +2,7 @@ import { DENIAL_MESSAGES, findAccessDenial, getEffectiveStatus } from '@ascentil
 import { findGoalErrors } from '@ascentile/rules/goal';
 import { tz } from '@date-fns/tz';
 import { format } from 'date-fns/format';
-import { ApiError, createInputError } from '../../server/errors.js';
+import { ApiError, createInputError, createNotFoundError } from '../../server/errors.js';
 
 export function serializeProfile({ clock }, profile) {
   return profile && { ...profile, subscriptionStatus: getEffectiveStatus(profile, clock.now()) };
@@ -15,6 +15,13 @@ export function getProfile({ models }, userId, transaction) {
     transaction,
     lock: Boolean(transaction),
   });
+}
+
+/** Returns a learner's locked profile, or throws a 404 if the account has just been deleted. */
+export async function lockProfile(context, userId, transaction) {
+  const profile = await getProfile(context, userId, transaction);
+  if (!profile) throw createNotFoundError('account');
+  return profile;
 }
 
 export async function updateProfile({ models }, userId, changes, transaction) {

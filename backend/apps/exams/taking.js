@@ -17,7 +17,7 @@ import { QUESTION_SECTIONS } from '@ascentile/rules/examFormat';
 import { listRemainingQuestions } from '@ascentile/rules/examSelection';
 import { SECOND_MS } from '@ascentile/rules/time';
 import { createConflictError, createInputError } from '../../server/errors.js';
-import { assertAccess, getProfile, updateProfile } from '../accounts/service.js';
+import { assertAccess, lockProfile, updateProfile } from '../accounts/service.js';
 import { pickEssayPrompt } from '../essays/service.js';
 import { changeStoredTest, changeTest, refreshTest, sweepTests } from './changes.js';
 import { attachQuestions, listCandidates, listParts } from './pool.js';
@@ -60,7 +60,7 @@ async function createTest(context, userId, transaction) {
 export async function startTest(context, userId) {
   await sweepTests(context, { userId });
   const { id } = await context.database.transaction(async (transaction) => {
-    await getProfile(context, userId, transaction);
+    await lockProfile(context, userId, transaction);
     const where = { userId, status: LIVE_STATUSES };
     const liveTest = await context.models.PracticeTest.findOne({ where, transaction });
     return liveTest ?? createTest(context, userId, transaction);

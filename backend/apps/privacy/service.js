@@ -1,5 +1,6 @@
 // Export and deletion of a learner's records. Each domain contributes its own part.
 import { toIsoString } from '@ascentile/rules/time';
+import { runTransaction } from '../../server/transactions.js';
 import { deleteUser, getProfile, serializeProfile, serializeUser } from '../accounts/service.js';
 
 export async function exportAccount(context, user) {
@@ -15,7 +16,7 @@ export async function exportAccount(context, user) {
 }
 
 export async function deleteAccount(context, user) {
-  await context.database.transaction(async (transaction) => {
+  await runTransaction(context.database, async (transaction) => {
     // Locking the profile waits for a sync or a booking that is under way, and holds off new ones.
     await getProfile(context, user.id, transaction);
     for (const beforeUserDeletion of context.listDomainParts('beforeUserDeletion')) {

@@ -3,6 +3,7 @@
 import { findSettlement } from '@ascentile/rules/bookings';
 import { Op } from 'sequelize';
 import { createNotFoundError } from '../../server/errors.js';
+import { runAfterCommit, runTransaction } from '../../server/transactions.js';
 import { getProfile, updateProfile } from '../accounts/service.js';
 import { sendBookingMail } from './bookingMail.js';
 import {
@@ -24,7 +25,7 @@ const MAILED_CHANGES = ['booked', 'cancelled'];
 export async function publishChange(context, row, event, transaction) {
   const usersById = await loadParticipants(context, [row], transaction);
   const booking = serializeBooking(row, usersById);
-  transaction.afterCommit(() => {
+  runAfterCommit(transaction, () => {
     for (const user of usersById.values()) {
       context.realtime.emitToUser(user.id, 'booking.updated', { booking, ...event });
       if (MAILED_CHANGES.includes(event.change)) sendBookingMail(context, user, booking);
@@ -61,7 +62,7 @@ export async function settleDueBookings(context, user) {
     },
   });
   for (const dueBooking of startedBookings.filter(getSettlement)) {
-    await context.database.transaction(async (transaction) => {
+    await runTransaction(context.database, async (transaction) => {
       const booking = await lockBooking(context, dueBooking, transaction);
       const settlement = booking && getSettlement(booking);
       if (settlement) await closeBooking(context, booking, settlement, transaction);
@@ -78,7 +79,7 @@ export async function getSettledBooking(context, user, bookingId) {
 /** Runs `task(booking, transaction)` on a booking of `user`, settled and locked. */
 export async function changeBooking(context, user, bookingId, task) {
   const unlockedBooking = await getSettledBooking(context, user, bookingId);
-  return context.database.transaction(async (transaction) => {
+  return runTransaction(context.database, async (transaction) => {
     const booking = await lockBooking(context, unlockedBooking, transaction);
     if (!booking) throw createNotFoundError('session');
     return task(booking, transaction);

@@ -32,8 +32,8 @@ export async function loadParticipants(context, bookings, transaction) {
 export function serializeBooking(booking, usersById) {
   return {
     ...booking.get(),
-    // A learner has no name until onboarding is finished.
-    learnerName: usersById.get(booking.learnerId).displayName || 'A learner',
+    // A learner has no name until onboarding is finished, and no row once they are deleted.
+    learnerName: usersById.get(booking.learnerId)?.displayName || 'A learner',
     tutorName: usersById.get(booking.tutorId).displayName,
   };
 }

@@ -9,7 +9,8 @@ import {
 } from '@ascentile/rules/bookings';
 import { Op } from 'sequelize';
 import { ApiError } from '../../server/errors.js';
-import { assertAccess, getProfile, updateProfile } from '../accounts/service.js';
+import { runTransaction } from '../../server/transactions.js';
+import { assertAccess, lockProfile, updateProfile } from '../accounts/service.js';
 import {
   changeBooking,
   closeBooking,
@@ -29,7 +30,7 @@ async function getSlot({ models }, slotId, transaction) {
 
 /** Locks the learner and then the tutor, so the checks hold until the commit. Returns the profile. */
 async function assertBookable(context, learnerId, slot, transaction) {
-  const profile = await getProfile(context, learnerId, transaction);
+  const profile = await lockProfile(context, learnerId, transaction);
   const upcomingBookings = await context.models.Booking.findAll({
     where: { learnerId, status: 'booked' },
     transaction,
@@ -79,7 +80,7 @@ async function createBooking(context, learnerId, { slotId, note }, transaction) 
 
 export async function bookSlot(context, learner, input) {
   await settleDueBookings(context, learner);
-  return context.database.transaction((transaction) =>
+  return runTransaction(context.database, (transaction) =>
     createBooking(context, learner.id, input, transaction),
   );
 }

@@ -184,9 +184,9 @@
     - text: with the aim for persuading landlords to insulate their buildings rather than pass
       reason: >-
         has a sound ending, but "with the aim" takes "of" and not "for."
-    - text: aimed at persuading landlords to insulate their buildings rather than charge
+    - text: aimed at persuading landlords that they insulate their buildings rather than pass
       reason: >-
-        has sound idioms, but "charge" cannot go with the later words "on to their tenants."
+        uses "persuade that," which means to convince someone of a fact. Urging an action takes "persuade to."
   solution: >-
     A measure is aimed at doing something, and one persuades someone to do something. "Rather than" can join two bare verbs, as in "insulate rather than pass," but "instead of" must be followed by a noun or an "-ing" form.
 

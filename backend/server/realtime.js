@@ -18,7 +18,11 @@ export function createRealtime({ settings, logger }) {
     recoveryTimer = setTimeout(() => io.local.emit('events.missed'), RELAY_RECOVERY_MS);
   }
 
-  const { adapter, pool } = createSocketAdapter({ settings, logger, onConnectionLost });
+  const { adapter, pool, waitForListener } = createSocketAdapter({
+    settings,
+    logger,
+    onConnectionLost,
+  });
   const io = new Server({
     adapter,
     serveClient: false,
@@ -35,6 +39,7 @@ export function createRealtime({ settings, logger }) {
     listLocalSessions: () => Array.from(io.sockets.sockets.values(), ({ data }) => data.tokenHash),
     /** Also closes the HTTP server that `io` is attached to. */
     async close() {
+      await waitForListener();
       await io.close();
       await pool.end();
       clearTimeout(recoveryTimer);

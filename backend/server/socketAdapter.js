@@ -3,8 +3,8 @@ import pg from 'pg';
 import { CONNECTION_TIMEOUT_MS, resolveDatabaseUrl } from './database.js';
 
 /**
- * Returns the socket.io `adapter` that relays events between processes, and its own `pool`.
- * `onConnectionLost` means that events from other processes may have been missed.
+ * Returns the socket.io `adapter` that relays events between processes, its own `pool`, and
+ * `waitForListener`. `onConnectionLost` means that events from other processes may have been missed.
  */
 export function createSocketAdapter({ settings, logger, onConnectionLost }) {
   const logError = (error) => logger.warn({ err: error }, 'socket adapter lost its connection');
@@ -30,5 +30,17 @@ export function createSocketAdapter({ settings, logger, onConnectionLost }) {
     });
   });
 
-  return { adapter: createAdapter(pool, { errorHandler: logError }), pool };
+  // The adapter calls `connect` only for its listening client.
+  let listenerPromise;
+  const adapterPool = {
+    query: (sql, values) => pool.query(sql, values),
+    connect: () => (listenerPromise = pool.connect()),
+  };
+
+  // An adapter that is closed before its LISTEN completes never releases the client, so the pool
+  // could not end. This query is queued behind that LISTEN.
+  const waitForListener = () =>
+    listenerPromise.then((client) => client.query('SELECT')).catch(logError);
+
+  return { adapter: createAdapter(adapterPool, { errorHandler: logError }), pool, waitForListener };
 }

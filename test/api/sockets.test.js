@@ -109,3 +109,9 @@ describe('between processes', () => {
     assert.equal((await createHttpClient(otherProcess.url).get('/health')).status, 200);
   });
 });
+
+test('a server that is closed as soon as it starts shuts down', { timeout: 20_000 }, async () => {
+  const newServer = await startServer({ databaseUrl: server.databaseUrl });
+  await newServer.close();
+  await assert.rejects(newServer.anonymous.get('/health'), { message: 'fetch failed' });
+});

@@ -1,12 +1,13 @@
 // Sums the hours of a usual path through the course.
 import { mean, sumBy } from '@ascentile/rules/collections';
+import { EXAM_SECTIONS } from '@ascentile/rules/examFormat';
 import { QUESTION_TYPES } from '@ascentile/rules/questionTypes';
 
 export const USUAL_TEST_COUNT = 4;
 export const USUAL_QUESTION_COUNT = 1600;
 
-// The essay, Integrated Reasoning, Quant and Verbal, without breaks or review.
-const TEST_MINUTES = 30 + 30 + 62 + 65;
+// Breaks and review are not counted.
+const TEST_MINUTES = sumBy(EXAM_SECTIONS, ({ minutes }) => minutes);
 
 /** `total` is the usual path. `wholeBank` is every practice question. */
 export function computeStudyHours({ topics, lessons, questions }) {

@@ -17,6 +17,8 @@ CREATE TABLE attempts (
   PRIMARY KEY (user_id, id)
 );
 CREATE INDEX ON attempts (user_id, change_id);
+CREATE INDEX ON attempts (user_id, question_id);
+CREATE INDEX ON attempts (user_id, answered_at);
 
 CREATE TABLE mastery (
   user_id uuid NOT NULL REFERENCES users ON DELETE CASCADE,

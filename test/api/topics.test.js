@@ -44,3 +44,12 @@ test('the diagnostic has 10 Quant and 10 Verbal questions from 20 topics and all
   assert.equal(new Set(questions.map(({ topicId }) => topicId)).size, 20);
   assert.equal(new Set(questions.map(({ type }) => type)).size, 5);
 });
+
+test('no diagnostic question is a lesson’s check', async () => {
+  const { questions } = (await learner.get('/diagnostic')).body;
+  const steps = contents.flatMap(({ lessons }) => lessons.flatMap((lesson) => lesson.steps));
+  assert.deepEqual(
+    questions.filter(({ id }) => steps.some(({ questionId }) => questionId === id)),
+    [],
+  );
+});

@@ -2,16 +2,17 @@ import { createHash, randomBytes } from 'node:crypto';
 import { DAY_MS } from '@ascentile/rules/time';
 import { Op } from 'sequelize';
 import { selectRows } from '../../server/database.js';
+import { markPrepared } from '../../server/driver.js';
 import { ApiError } from '../../server/errors.js';
 
 const LIFETIME_MS = 90 * DAY_MS;
 
 // Raw SQL because it runs on every request.
-const SELECT_SESSION = `
+const SELECT_SESSION = markPrepared(`
   SELECT id, email, role, display_name AS "displayName", timezone, created_at AS "createdAt",
     expires_at AS "expiresAt"
   FROM sessions JOIN users ON users.id = sessions.user_id
-  WHERE token_hash = $tokenHash`;
+  WHERE token_hash = $tokenHash`);
 
 const hashToken = (token) => createHash('sha256').update(token).digest('base64url');
 

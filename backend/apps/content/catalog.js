@@ -1,6 +1,7 @@
 // Reads the course. Reserved questions leave here only through getQuestions.
 import { selectDiagnostic } from '@ascentile/rules/diagnostic';
 import { selectRows } from '../../server/database.js';
+import { Op } from 'sequelize';
 import { createNotFoundError } from '../../server/errors.js';
 
 const LESSON_SUMMARY_FIELDS = ['id', 'topicId', 'title', 'order', 'level', 'estMinutes'];
@@ -73,9 +74,14 @@ export async function getQuestions(context, questionIds, transaction) {
 }
 
 export async function getDiagnostic(context) {
+  // A lesson's check would be spoiled by meeting it here first.
+  const lessons = await context.models.Lesson.findAll({ attributes: ['steps'], raw: true });
+  const checkIds = lessons.flatMap(({ steps }) =>
+    steps.flatMap(({ questionId }) => questionId ?? []),
+  );
   const candidates = await context.models.Question.findAll({
     attributes: ['id', 'topicId', 'difficulty'],
-    where: { reserved: false },
+    where: { reserved: false, id: { [Op.notIn]: checkIds } },
     raw: true,
   });
   const selected = selectDiagnostic(await listTopics(context), candidates);

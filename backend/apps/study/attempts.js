@@ -1,10 +1,11 @@
 import { selectRows } from '../../server/database.js';
+import { markPrepared } from '../../server/driver.js';
 import { getQuestions } from '../content/service.js';
 import { aggregateJson, ATTEMPT_COLUMNS, MASTERY_COLUMNS } from './columns.js';
 import { updateMastery } from './mastery.js';
 
 // Reserved questions can be answered only in a test, or else sync would reveal their keys.
-const INSERT_ATTEMPTS = `
+const INSERT_ATTEMPTS = markPrepared(`
   WITH marked AS (
     SELECT input.*, topic_id, family_id, difficulty, "chosenIndex" = correct_index AS correct
     FROM json_to_recordset($attempts) AS input (id text, "questionId" text, "chosenIndex" integer,
@@ -22,7 +23,7 @@ const INSERT_ATTEMPTS = `
   SELECT ARRAY(SELECT id FROM marked WHERE topic_id IS NULL) AS "rejectedIds",
     ${aggregateJson(`SELECT ${ATTEMPT_COLUMNS} FROM inserted`)} AS inserted,
     ${aggregateJson(`SELECT ${MASTERY_COLUMNS} FROM mastery
-      WHERE user_id = $userId AND topic_id IN (SELECT topic_id FROM inserted)`)} AS masteries`;
+      WHERE user_id = $userId AND topic_id IN (SELECT topic_id FROM inserted)`)} AS masteries`);
 
 /**
  * Marks and stores `attempts` and updates mastery. An id that is already stored changes nothing.

@@ -2,13 +2,14 @@
 import { groupBy, indexBy } from '@ascentile/rules/collections';
 import { advanceMastery, createMastery, replayMastery } from '@ascentile/rules/mastery';
 import { selectRows } from '../../server/database.js';
+import { markPrepared } from '../../server/driver.js';
 import { listTopics } from '../content/service.js';
 import { ATTEMPT_COLUMNS } from './columns.js';
 
 const SELECT_TOPIC_ATTEMPTS = `
   SELECT ${ATTEMPT_COLUMNS} FROM attempts WHERE user_id = $userId AND topic_id = ANY($topicIds)`;
 
-const UPSERT_MASTERY = `
+const UPSERT_MASTERY = markPrepared(`
   INSERT INTO mastery (user_id, change_id, topic_id, theta, attempts, correct_count, seconds_spent,
     updated_at, last_attempt_id)
   SELECT $userId, $changeId, * FROM json_to_recordset($rows) AS item ("topicId" text,
@@ -17,7 +18,7 @@ const UPSERT_MASTERY = `
   ON CONFLICT (user_id, topic_id) DO UPDATE SET change_id = excluded.change_id,
     theta = excluded.theta, attempts = excluded.attempts, correct_count = excluded.correct_count,
     seconds_spent = excluded.seconds_spent, updated_at = excluded.updated_at,
-    last_attempt_id = excluded.last_attempt_id`;
+    last_attempt_id = excluded.last_attempt_id`);
 
 const getTopicId = ({ topicId }) => topicId;
 

@@ -19,6 +19,13 @@ const listOtherDatabases = (name) =>
 const saveDatabaseNames = (names) =>
   localStorage.setItem(DATABASE_NAMES_KEY, JSON.stringify(names));
 
+/** A phone has SQLite built in. A browser must fetch it, which would hang once offline. */
+export async function loadSqliteEngine() {
+  const start = performance.now();
+  await (await sqliteDatabases.open(':memory:')).closeAsync();
+  performance.measure('sqlite-engine', { start });
+}
+
 /** Keeps the databases of the accounts that were used last. */
 export const browserDatabases = {
   async open(name) {

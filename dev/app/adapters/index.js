@@ -8,7 +8,7 @@ import { createSocket } from '@ascentile/frontend/src/adapters/socket.js';
 import { Platform } from 'react-native';
 import { devConfig } from '../config.js';
 import { devStore } from '../devStore.js';
-import { browserDatabases, browserTokenStore } from './browserStorage.js';
+import { browserDatabases, browserTokenStore, loadSqliteEngine } from './browserStorage.js';
 import { httpAdapter, wrapNetwork, wrapSocket } from './offlineSwitch.js';
 import { createTimerNotifier } from './timerNotifier.js';
 import { ExpoVideoPlayer } from '@ascentile/frontend/src/adapters/ExpoVideoPlayer.js';
@@ -40,7 +40,10 @@ function createBrowserAdapters(apiUrl) {
 }
 
 async function createPlatformAdapters(apiUrl) {
-  if (Platform.OS === 'web') return createBrowserAdapters(apiUrl);
+  if (Platform.OS === 'web') {
+    await loadSqliteEngine();
+    return createBrowserAdapters(apiUrl);
+  }
   // Some of the phone's modules warn or throw when a browser loads them.
   const { createPhoneAdapters } = await import('@ascentile/frontend/src/adapters/index.js');
   return createPhoneAdapters(apiUrl);

@@ -3,6 +3,8 @@ import { useEffect, useState } from 'react';
 import { AccountContext } from '../hooks/useAccount.js';
 import { LOCAL_QUERY_KEY } from '../hooks/useQueries.js';
 
+const RENDER_DELAY_MS = 100;
+
 // The API client, not react-query, decides what "offline" means.
 const createQueryClient = () =>
   new QueryClient({
@@ -26,13 +28,22 @@ function keepQueriesFresh(queryClient, { database, connection, adapters }) {
   ];
 }
 
+/** Waits behind the first screen's reads and its render. Returns the function that stops the work. */
+function startAfterFirstScreen({ database, lifecycle }) {
+  let isCancelled = false;
+  database.read(() => setTimeout(() => !isCancelled && lifecycle.start(), RENDER_DELAY_MS));
+  return () => {
+    isCancelled = true;
+    lifecycle.stop();
+  };
+}
+
 /** Runs the account's background work while it is mounted. Each account has its own query cache. */
 export function AccountProvider({ account, children }) {
   const [queryClient] = useState(createQueryClient);
 
   useEffect(() => {
-    const cleanups = [...keepQueriesFresh(queryClient, account), account.lifecycle.stop];
-    account.lifecycle.start();
+    const cleanups = [...keepQueriesFresh(queryClient, account), startAfterFirstScreen(account)];
     return () => cleanups.forEach((cleanup) => cleanup());
   }, [account, queryClient]);
 

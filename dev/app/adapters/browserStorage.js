@@ -7,6 +7,8 @@ const DATABASE_NAMES_KEY = 'ascentile.databases';
 // In a browser expo-sqlite has room for six files, and a write needs one for its journal.
 const MAX_DATABASE_COUNT = 4;
 
+const LOCK_POLL_MS = 50;
+
 export const browserTokenStore = {
   read: async () => localStorage.getItem(TOKEN_KEY),
   write: async (value) => localStorage.setItem(TOKEN_KEY, value),
@@ -19,9 +21,29 @@ const listOtherDatabases = (name) =>
 const saveDatabaseNames = (names) =>
   localStorage.setItem(DATABASE_NAMES_KEY, JSON.stringify(names));
 
+async function isFileLocked(fileHandle) {
+  try {
+    await (await fileHandle.createWritable()).abort();
+    return false;
+  } catch (error) {
+    return error.name === 'NoModificationAllowedError';
+  }
+}
+
+// After a reload the old page's worker can hold the files a moment longer, and expo-sqlite gives up.
+async function waitUntilFilesUnlocked() {
+  const root = await navigator.storage.getDirectory();
+  const directory = await root.getDirectoryHandle('expo-sqlite', { create: true });
+  for (const fileHandle of await Array.fromAsync(directory.values())) {
+    while (await isFileLocked(fileHandle))
+      await new Promise((resolve) => setTimeout(resolve, LOCK_POLL_MS));
+  }
+}
+
 /** A phone has SQLite built in. A browser must fetch it, which would hang once offline. */
 export async function loadSqliteEngine() {
   const start = performance.now();
+  await waitUntilFilesUnlocked();
   await (await sqliteDatabases.open(':memory:')).closeAsync();
   performance.measure('sqlite-engine', { start });
 }

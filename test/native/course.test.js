@@ -7,17 +7,25 @@ import { LessonStep } from '../../frontend/src/components/content/LessonStep.js'
 import { QuestionView } from '../../frontend/src/components/content/QuestionView.js';
 
 // Jest resolves a module on every read of a React Native export, and its mocks record every call.
-// Over the whole course that takes minutes, so the few primitives in use are plain values here.
+// Over the whole course that takes minutes, so the exports in most use are plain values here.
 jest.mock('react-native', () => {
-  const primitives = {
+  const actual = jest.requireActual('react-native');
+  const plainExports = {
+    Platform: actual.Platform,
+    processColor: actual.processColor,
+    StyleSheet: actual.StyleSheet,
     Pressable: 'Pressable',
     Text: 'Text',
     View: 'View',
     useColorScheme: () => 'light',
     useWindowDimensions: () => ({ width: 390, height: 844, fontScale: 1 }),
   };
-  return Object.setPrototypeOf(primitives, jest.requireActual('react-native'));
+  return Object.setPrototypeOf(plainExports, actual);
 });
+
+// For every element, React's development build reads this mocked clock and captures a stack trace.
+performance.now = Date.now;
+Error.stackTraceLimit = 0;
 
 const RAW_MARKUP = /\*\*|<\/?u>|\\[a-z()]|!\[|\|\s*-{3}|\^|\[object|\bNaN\b/;
 
@@ -40,47 +48,45 @@ function collectText(node) {
   return typeof node === 'string' ? node : (node.children ?? []).map(collectText).join('');
 }
 
-function renderText(element) {
-  const view = render(element);
-  const text = collectText(view.toJSON());
-  view.unmount();
-  return text;
+/** Renders each `{ id, element }` in one tree, since an update costs far less than a mount. */
+function expectCleanText(items) {
+  const view = render(<View />);
+  for (const { id, element } of items) {
+    view.rerender(element);
+    expect(`${id}: ${collectText(view.toJSON())}`).not.toMatch(RAW_MARKUP);
+  }
 }
 
-function expectCleanText(id, element) {
-  expect(`${id}: ${renderText(element)}`).not.toMatch(RAW_MARKUP);
+function createQuestionItem(question) {
+  const element = (
+    <View>
+      <QuestionView question={question} />
+      <Explanation question={question} />
+    </View>
+  );
+  return { id: question.id, element };
+}
+
+/** A step with media is shown both with it and without it. */
+function createStepItem(step, index) {
+  const question = step.question ?? questionsById.get(step.questionId);
+  expect(step.kind === 'check').toBe(Boolean(question));
+  const element = (
+    <View>
+      <LessonStep step={{ ...step, question }} />
+      {step.mediaId && (
+        <LessonStep step={step} mediaUri={`file:///${step.mediaId}`} VideoPlayer="VideoPlayer" />
+      )}
+    </View>
+  );
+  return { id: `step ${index + 1}`, element };
 }
 
 test.each([...groupBy(questions, ({ topicId }) => topicId)])(
   'every question of %s renders without raw markup',
-  (_topicId, topicQuestions) => {
-    for (const question of topicQuestions) {
-      expectCleanText(
-        question.id,
-        <View>
-          <QuestionView question={question} />
-          <Explanation question={question} />
-        </View>,
-      );
-    }
-  },
+  (_topicId, topicQuestions) => expectCleanText(topicQuestions.map(createQuestionItem)),
 );
 
-test.each(readPackFile('lessons'))(
-  'every step of $id renders without raw markup',
-  ({ id, steps }) => {
-    for (const step of steps) {
-      const question = step.question ?? questionsById.get(step.questionId);
-      expect(step.kind === 'check').toBe(Boolean(question));
-      expectCleanText(
-        id,
-        <LessonStep
-          step={{ ...step, question }}
-          mediaUri={step.mediaId && `file:///${step.mediaId}`}
-          VideoPlayer="VideoPlayer"
-        />,
-      );
-      if (step.mediaId) expectCleanText(id, <LessonStep step={step} />);
-    }
-  },
+test.each(readPackFile('lessons'))('every step of $id renders without raw markup', ({ steps }) =>
+  expectCleanText(steps.map(createStepItem)),
 );

@@ -1,16 +1,29 @@
 // Runs the real App, with real stores, against the seeded server.
+import { Agent } from 'node:http';
+import { timeoutManager } from '@tanstack/react-query';
 import { act, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
 import axios from 'axios';
-import { loadAsync } from 'expo-font';
 import { App } from '../../../frontend/src/App.js';
-import { FONT_ASSETS } from '../../../frontend/src/styles/fonts.js';
 import { createPhone } from '../../support/phone.js';
 import { listNativeFaults } from './nativeFaults.js';
 
 const SERVER = { url: process.env.API_URL, clock: Date };
 
-// With its fonts already loaded, App shows a signed-in session on its first render.
-beforeAll(() => loadAsync(FONT_ASSETS));
+// The query cache's five-minute timers would keep Jest running after its last test.
+timeoutManager.setTimeoutProvider({
+  setTimeout: (callback, delayMs) => setTimeout(callback, delayMs).unref(),
+  clearTimeout,
+  setInterval,
+  clearInterval,
+});
+
+// While Jest blocks on loading a file, it misses the server closing an idle connection.
+axios.defaults.httpAgent = new Agent({ keepAlive: false });
+
+// Real stores update at any time, so React must not expect each update inside act().
+beforeEach(() => {
+  globalThis.IS_REACT_ACT_ENVIRONMENT = false;
+});
 
 export const controlApi = axios.create({ baseURL: process.env.CONTROL_URL, proxy: false });
 
@@ -53,8 +66,6 @@ export async function expectScreen(text) {
 export function failOnConsoleOutput() {
   let spies;
   beforeEach(() => {
-    // Real stores update at any time, so React must not expect each update inside act().
-    globalThis.IS_REACT_ACT_ENVIRONMENT = false;
     spies = [jest.spyOn(console, 'error'), jest.spyOn(console, 'warn')];
   });
   afterEach(() => {

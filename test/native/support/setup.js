@@ -1,7 +1,12 @@
 import { configure } from '@testing-library/react-native';
+import { loadAsync } from 'expo-font';
+import { FONT_ASSETS } from '../../../frontend/src/styles/fonts.js';
 
 // Screens wait for a real server.
 configure({ asyncUtilTimeout: 10_000 });
+
+// With the fonts loaded, App and icons show their content on the first render.
+beforeAll(() => loadAsync(FONT_ASSETS));
 
 // These throw on import without their native half.
 jest.mock('expo-video', () => ({ useVideoPlayer: jest.fn(), VideoView: 'VideoView' }));
@@ -16,3 +21,6 @@ jest.mock(
   'react-native-safe-area-context',
   () => require('react-native-safe-area-context/jest/mock.tsx').default,
 );
+
+// Misled by Jest's mock version number, the stack navigator would read this deprecated export.
+Object.defineProperty(require('react-native'), 'InteractionManager', { value: undefined });

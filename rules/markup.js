@@ -96,12 +96,19 @@ export function convertTexToText(tex) {
     .replace(/\\(left|right|text|[,;!])|[\\{}]/g, ' ');
 }
 
-/** Returns `text` on one line without markup, for previews and accessibility labels. */
-export function convertToPlainText(text) {
+function joinBlocks(blocks) {
   const convertLeaf = (span) => (span.type === 'formula' ? convertTexToText(span.tex) : span.text);
-  return parseMarkup(text)
+  return blocks
     .map((block) => listLeafSpans(block).map(convertLeaf).join(''))
     .join(' ')
     .replace(/\s+/g, ' ')
     .trim();
+}
+
+/** Returns `text` on one line without markup. A figure becomes its description. */
+export const convertToPlainText = (text) => joinBlocks(parseMarkup(text));
+
+/** Like convertToPlainText, without the figures and tables, which do not read as sentences. */
+export function convertToPreview(text) {
+  return joinBlocks(parseMarkup(text).filter(({ type }) => type !== 'figure' && type !== 'table'));
 }

@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { convertToPlainText, parseMarkup } from './markup.js';
+import { convertToPlainText, convertToPreview, parseMarkup } from './markup.js';
 
 for (const text of [
   'If x<y and y>z',
@@ -33,4 +33,9 @@ test('figures, lists and tables become blocks, with either line end', () => {
     ['figure', 'list', 'table'],
   );
   assert.deepEqual(parseMarkup(source.replaceAll('\n', '\r\n')), parseMarkup(source));
+});
+
+test('a preview leaves out figures and tables', () => {
+  const stem = '![A right triangle](triangle)\n\n| a | b |\n|---|---|\n| 3 | 4 |\n\nWhat is **c**?';
+  assert.equal(convertToPreview(stem), 'What is c?');
 });

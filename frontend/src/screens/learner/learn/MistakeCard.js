@@ -1,4 +1,4 @@
-import { convertToPlainText } from '@ascentile/rules/markup';
+import { convertToPreview } from '@ascentile/rules/markup';
 import { CHOICE_LETTERS } from '@ascentile/rules/questionTypes';
 import { useNavigation } from '@react-navigation/native';
 import { TimeSpent } from '../../../components/content/TimeSpent.js';
@@ -33,7 +33,7 @@ export function MistakeCard({ mistake, topic }) {
           {secondsSpent !== null && <TimeSpent seconds={secondsSpent} />}
         </Row>
         <Text numberOfLines={2} color={question ? 'text' : 'muted'}>
-          {question ? convertToPlainText(question.stem) : 'This question is not on this phone yet.'}
+          {question ? convertToPreview(question.stem) : 'This question is not on this phone yet.'}
         </Text>
         <Row>
           <Icon name={answer.icon} size={16} color={answer.color} />

@@ -1,4 +1,4 @@
-import { convertToPlainText } from '@ascentile/rules/markup';
+import { convertToPreview } from '@ascentile/rules/markup';
 import { useNavigation } from '@react-navigation/native';
 import { ListCard } from '../../../components/lists/ListCard.js';
 import { ListRow } from '../../../components/lists/ListRow.js';
@@ -25,8 +25,8 @@ export function AnswerList({ run, questions, topics }) {
                     size={36}
                   />
                 }
-                title={`${index + 1}. ${question ? convertToPlainText(question.stem) : topics[topicId]?.name}`}
-                titleLines={1}
+                title={`${index + 1}. ${question ? convertToPreview(question.stem) : topics[topicId]?.name}`}
+                titleLines={2}
                 subtitle={joinDetails(
                   correct ? 'Right' : 'Wrong',
                   formatSeconds(secondsSpent),

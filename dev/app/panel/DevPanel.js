@@ -1,9 +1,12 @@
 import { Icon, Notice, Text, Touchable } from '@ascentile/frontend/src/components/ui/index.js';
 import { SPACE } from '@ascentile/frontend/src/styles/tokens.js';
 import { joinDetails } from '@ascentile/frontend/src/utils/format.js';
+import { MINUTE_MS } from '@ascentile/rules/time';
 import { useState } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { initialWindowMetrics } from 'react-native-safe-area-context';
+import { useStore } from 'zustand';
+import { devStore } from '../devStore.js';
 import { DevControls } from './DevControls.js';
 import { useControlState } from './useControlState.js';
 
@@ -11,7 +14,14 @@ import { useControlState } from './useControlState.js';
 export function DevPanel({ session, isWide }) {
   const state = useControlState(session);
   const [isUnfolded, setIsUnfolded] = useState(false);
+  const isOffline = useStore(devStore, (devState) => devState.isOffline);
   const latestCode = state?.messages[0]?.code;
+  const barLabel = joinDetails(
+    'Dev panel',
+    isOffline && 'offline',
+    state?.clockOffsetMs > MINUTE_MS && 'clock ahead',
+    latestCode && `latest code ${latestCode}`,
+  );
   return (
     <View role="complementary" aria-label="Dev panel" style={isWide ? styles.side : styles.top}>
       {!isWide && (
@@ -20,8 +30,8 @@ export function DevPanel({ session, isWide }) {
           onPress={() => setIsUnfolded(!isUnfolded)}
           style={styles.bar}
         >
-          <Text variant="caption" weight="semibold">
-            {joinDetails('Dev panel', latestCode && `latest code ${latestCode}`)}
+          <Text variant="caption" weight="semibold" style={styles.barLabel}>
+            {barLabel}
           </Text>
           <Icon name={isUnfolded ? 'chevron-up' : 'chevron-down'} size={16} />
         </Touchable>
@@ -50,5 +60,6 @@ const styles = StyleSheet.create({
     gap: SPACE.xs,
     padding: SPACE.sm,
   },
+  barLabel: { flexShrink: 1 },
   content: { padding: SPACE.lg, gap: SPACE.md },
 });

@@ -20,10 +20,10 @@ export function useControlState(session) {
   useEffect(() => {
     if (!(Math.abs(serverOffsetMs - devStore.getState().clockOffsetMs) > POLL_INTERVAL_MS)) return;
     session.clock.setOffset(0);
-    devStore.setState(({ launchCount }) => ({
-      clockOffsetMs: serverOffsetMs,
-      launchCount: launchCount + 1,
-    }));
+    devStore.setState({ clockOffsetMs: serverOffsetMs });
+    // Remounting an app that is still restoring its session would open its database twice.
+    if (session.store.getState().isRestored)
+      devStore.setState(({ launchCount }) => ({ launchCount: launchCount + 1 }));
   }, [session, serverOffsetMs]);
 
   return state;

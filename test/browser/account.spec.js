@@ -90,7 +90,7 @@ test('the name, the goal and the exam switch can be edited', async ({ device, se
   await device.tap(/^Goal: 700/);
   await device.fill('Your name', 'Alexandra Morgan-Whitfield');
   await device.tap('Increase target score');
-  await device.tap('Today’s exam only', 'switch');
+  await device.tap('Current exam only', 'switch');
   await device.checkScreen('edit-goal');
 
   await device.tap('Back');
@@ -108,6 +108,8 @@ test('a learner whose access has ended exports their data and deletes the accoun
   server,
 }) => {
   await openSampleLearner(device, server, 'expired@example.com');
+  await device.expectText('Pick up where you left off');
+  await device.checkScreen('today-expired');
   await device.tap('Account');
   const downloadEvent = device.page.waitForEvent('download');
   await device.tap(/^Export my data/);

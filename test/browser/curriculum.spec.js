@@ -38,6 +38,25 @@ test('the curriculum suggests skipping a known topic, and offers Test out for an
   await openTopic(device, await server.models.Topic.findByPk('sc-idiom'));
   await tapRow(device, 'Test out');
   await device.expectText('Question 1 of 16');
+  await device.checkScreen('practice-sentence');
+});
+
+test('offline, a topic that is not stored says so before a lesson is opened', async ({
+  device,
+  server,
+}) => {
+  const { topic, lesson } = await findLesson(server, 'RC');
+  // Keeps the plan's prefetching from storing the topic.
+  await device.page.route(`**/${topic.id}/content`, (route) => route.abort());
+  await openLearn(device, await server.createLearner());
+  await device.setOffline(true);
+
+  await openTopic(device, topic);
+  await device.expectText('This topic is not on your phone');
+  await device.checkScreen('topic-offline');
+  await tapRow(device, lesson.title);
+  await device.expectText('Needs a connection');
+  await device.checkScreen('lesson-offline');
 });
 
 test('a failed download leaves the toggle off, and a finished one can be removed in Storage', async ({

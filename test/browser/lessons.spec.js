@@ -67,7 +67,8 @@ test('a downloaded lesson plays its video and finishes offline, after a restart'
 
   await device.blockApi();
   await device.restart();
-  await device.tap('Start');
+  await device.expectText(`Lesson, at step ${firstStepIndex}`);
+  await device.tap('Continue');
   await expect(device.getByRole('button', 'Play')).toBeEnabled();
   await device.tap('1.5×', 'tab');
   await expect(device.page.locator('video')).toHaveJSProperty('playbackRate', 1.5);
@@ -89,7 +90,7 @@ test('offline, a video that is not downloaded gives way to its transcript', asyn
   await device.expectText('Ready offline');
 
   await device.setOffline(true);
-  await device.tap('Start');
+  await device.tap('Continue');
   await device.expectText('This video is not on your phone');
   await device.expectText('Transcript');
   await device.checkScreen('lesson-video-offline');

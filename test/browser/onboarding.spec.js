@@ -30,7 +30,7 @@ test('acceptance 1, trial start: a new address finishes onboarding and Home list
   await device.checkScreen('diagnostic');
   await device.tap('Start');
   expect(await answerQuestions(device)).toBe(20);
-  await device.expectText('Your plan starts with');
+  await device.expectText('Where you can gain most');
   await device.checkScreen('diagnostic-result');
   await device.tap('See today’s plan');
 

@@ -86,6 +86,34 @@ test('a set explains each answer and ends in a summary that reopens its question
   await device.checkScreen('question');
 });
 
+test('a double tap on Confirm does not skip the explanation', async ({ device, server }) => {
+  await openPlanOfSets(device, server);
+  await device.tap('Start');
+  await device.tap(/^B: /, 'radio');
+  // Next appears over the right half of Confirm.
+  const { x, y, width, height } = await device.getByRole('button', 'Confirm').boundingBox();
+  const tapRightHalf = () => device.page.mouse.click(x + 0.75 * width, y + height / 2);
+
+  await device.page.clock.pauseAt(Date.now() + 5000);
+  await tapRightHalf();
+  await device.expectText(/The answer is [A-E]/);
+  await tapRightHalf();
+  await device.page.clock.resume();
+
+  await expect(device.getByRole('heading', /^Question 1 of/)).toBeVisible();
+});
+
+test('a finished task leads to the next one, which closes to Today', async ({ device, server }) => {
+  await openPlanOfSets(device, server);
+  await device.tap('Start');
+  await answerQuestions(device);
+
+  await device.tap('Next task');
+  await device.expectText(/Question 1 of/);
+  await device.tap('Close');
+  await expect(device.getByRole('button', /, done$/)).toHaveCount(1);
+});
+
 test('a question keeps its choice and crossings after a restart', async ({ device, server }) => {
   await openPlanOfSets(device, server);
   await device.tap('Start');
@@ -146,6 +174,7 @@ test('signing out with unsent answers gives their count and offers to stay', asy
   await device.setOffline(true);
   await finishNextTask(device, 2);
   await device.tap('Account');
+  await device.checkScreen('account-offline');
   await device.tap('Sign out');
 
   await device.expectText('2 answers that we could not send');

@@ -7,6 +7,19 @@ import { useAccount, useIdentity, useIsOnline } from './useAccount.js';
 import { useNow } from './useNow.js';
 import { useLocalQuery } from './useQueries.js';
 
+function useDayQuery(date) {
+  const { profile } = useIdentity();
+  return useLocalQuery(['today', date, profile.daysPerWeek], (sql) =>
+    readToday(sql, profile, date),
+  );
+}
+
+/** Returns today's tasks, or none while they load. It never builds a plan. */
+export function useTodayTasks() {
+  const date = getLocalDateKey(useNow(MINUTE_MS));
+  return useDayQuery(date).data?.tasks ?? [];
+}
+
 /** Reads today's plan, and builds it when a study day has none yet. */
 export function useToday() {
   const { plan } = useAccount();
@@ -14,9 +27,7 @@ export function useToday() {
   const isOnline = useIsOnline();
   const now = useNow(MINUTE_MS);
   const date = getLocalDateKey(now);
-  const query = useLocalQuery(['today', date, profile.daysPerWeek], (sql) =>
-    readToday(sql, profile, date),
-  );
+  const query = useDayQuery(date);
 
   const isExpired = findAccessDenial(profile, 'study', now) !== null;
   const needsPlan = query.data?.tasks.length === 0 && !query.data.isRestDay && !isExpired;

@@ -7,6 +7,9 @@ import { readCatalog, readLesson, readQuestions } from './content.js';
 import { saveLocalRow } from './mutableRows.js';
 import { completeTask, listTasks } from './tasks.js';
 
+export const readLessonProgress = (sql, lessonId) =>
+  sql.get('SELECT * FROM progress WHERE lessonId = ?', [lessonId]);
+
 async function attachCheckQuestions(sql, steps) {
   const questionIds = steps.flatMap(({ questionId }) => questionId ?? []);
   const questions = await readQuestions(sql, questionIds);
@@ -26,7 +29,7 @@ export async function readLessonDetails(sql, lessonId) {
   return {
     lesson: { ...lesson, steps: await attachCheckQuestions(sql, lesson.steps) },
     topic: topics.find(({ id }) => id === lesson.topicId),
-    progress: await sql.get('SELECT * FROM progress WHERE lessonId = ?', [lessonId]),
+    progress: await readLessonProgress(sql, lessonId),
     nextLesson: lessons.find(
       ({ topicId, order }) => topicId === lesson.topicId && order > lesson.order,
     ),

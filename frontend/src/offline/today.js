@@ -4,6 +4,7 @@ import { isRestDay } from '@ascentile/rules/planDays';
 import { getWeekStart } from '@ascentile/rules/time';
 import { listDiagnosticAttempts } from './attempts.js';
 import { readCatalog, readTopicVersions } from './content.js';
+import { readLessonProgress } from './lessons.js';
 import { attachMastery } from './mastery.js';
 import { findTaskTopic, readFocusTopics, readPartialPlanId } from './plan.js';
 import { readRun } from './runs.js';
@@ -21,6 +22,7 @@ async function describeTasks(sql, tasks) {
       ...task,
       topic,
       lesson: lessons.find(({ id }) => id === task.refId),
+      lessonProgress: await readLessonProgress(sql, task.refId),
       tutorName: focusTopics.find(({ topicId }) => topicId === topic?.id)?.tutorName,
       answers: (await readRun(sql, task.id))?.answers ?? [],
       isStored: !topic || versions.has(topic.id),

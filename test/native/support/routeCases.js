@@ -77,7 +77,7 @@ const LEARNER_CASES = {
   ...COMMON_CASES,
   Today: { text: /Today’s plan|Rest day/ },
   Diagnostic: { text: 'Find your starting point' },
-  DiagnosticResult: { text: 'Your plan starts with', getParams: findDiagnostic },
+  DiagnosticResult: { text: 'Where you can gain most', getParams: findDiagnostic },
   Practice: { text: 'Confirm', getParams: startSet },
   Summary: { text: 'Mastery', getParams: finishSet },
   Question: { text: /The answer is [A-E]/, getParams: findAttempt },

@@ -1,5 +1,5 @@
 import { CHOICE_LETTERS } from '@ascentile/rules/questionTypes';
-import { Column } from '../ui/index.js';
+import { Column, Text } from '../ui/index.js';
 import { Choice } from './Choice.js';
 import { Passage } from './Passage.js';
 import { RichText } from './RichText.js';
@@ -19,10 +19,15 @@ export function QuestionView({
   onChoose,
   onCross,
 }) {
-  const { passage, stem, choices, graphics, correctIndex } = question;
+  const { type, passage, stem, choices, graphics, correctIndex } = question;
   return (
     <Column gap="lg">
       {passage && <Passage passage={passage} initiallyOpen={isPassageOpen} />}
+      {type === 'SC' && (
+        <Text variant="small" color="muted">
+          Choose the best version of the underlined part. Choice A leaves it unchanged.
+        </Text>
+      )}
       <RichText text={stem} graphics={graphics} />
       <Column role="radiogroup" aria-label="Answer choices" gap="sm">
         {choices.map((text, index) => (

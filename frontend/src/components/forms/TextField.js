@@ -17,7 +17,14 @@ export function TextField({ label, hideLabel, hint, error, icon, inputStyle, ...
           {label}
         </Text>
       )}
-      <Row style={[styles.box, isFocused && styles.focused, Boolean(error) && styles.invalid]}>
+      <Row
+        style={[
+          styles.box,
+          isFocused && styles.focused,
+          Boolean(error) && styles.invalid,
+          isFocused && Boolean(error) && styles.invalidFocused,
+        ]}
+      >
         {icon && <Icon name={icon} color="muted" />}
         <TextInput
           aria-label={label}
@@ -50,6 +57,7 @@ const useStyles = createStyles((colors) => ({
   },
   focused: { borderColor: colors.brand, boxShadow: `0 0 0 1px ${colors.brand}` },
   invalid: { borderColor: colors.wrong },
+  invalidFocused: { boxShadow: `0 0 0 1px ${colors.wrong}` },
   // The box draws the focus ring.
   input: {
     flex: 1,

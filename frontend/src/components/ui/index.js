@@ -4,6 +4,7 @@ export { Card } from './Card.js';
 export { Column } from './Column.js';
 export { ConfirmSheet } from './ConfirmSheet.js';
 export { CountBadge } from './CountBadge.js';
+export { DoubleTapGuard } from './DoubleTapGuard.js';
 export { EmptyState } from './EmptyState.js';
 export { ErrorNotice } from './ErrorNotice.js';
 export { ErrorState } from './ErrorState.js';

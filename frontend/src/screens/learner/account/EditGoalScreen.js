@@ -8,7 +8,7 @@ import { StackScreen } from '../../common/StackScreen.js';
 import { GoalFields } from '../onboarding/GoalFields.js';
 
 function CurrentExamSwitch({ form: { values, setValue } }) {
-  const label = 'Today’s exam only';
+  const label = 'Current exam only';
   return (
     <ListCard>
       <ListRow

@@ -16,7 +16,7 @@ function describeSync({ unsentCount, unsentAnswerCount, lastSyncedAt, error }, i
       icon: 'cloud-upload-outline',
       tone: 'notice',
       title: `${work} to send`,
-      subtitle: 'Safe on this phone until then',
+      subtitle: isOnline ? 'Safe on this phone until then' : 'Waiting for a connection',
     };
   }
   if (!isOnline) {

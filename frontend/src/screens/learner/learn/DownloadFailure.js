@@ -1,9 +1,13 @@
-import { RequestError } from '../../../api/client.js';
+import { isOfflineError, RequestError } from '../../../api/client.js';
 import { Notice } from '../../../components/ui/index.js';
 import { describeError } from '../../../utils/errors.js';
 
-const TRANSFER_FAILURE =
-  'The download was interrupted. Check your signal and free space, and try again.';
+// The message stays until the next try, so it must still be true once the connection is back.
+function describeFailure(error) {
+  if (isOfflineError(error)) return 'There was no connection. Switch it on to try again.';
+  if (error instanceof RequestError) return describeError(error).message;
+  return 'The download was interrupted. Check your signal and free space, and try again.';
+}
 
 /** Says why a download toggle went off by itself. Renders nothing otherwise. */
 export function DownloadFailure({ download: { status, error } }) {
@@ -16,7 +20,6 @@ export function DownloadFailure({ download: { status, error } }) {
     );
   }
   if (status !== 'failed') return null;
-  const message = error instanceof RequestError ? describeError(error).message : TRANSFER_FAILURE;
   return (
     <Notice
       role="alert"
@@ -24,7 +27,7 @@ export function DownloadFailure({ download: { status, error } }) {
       tone="wrong"
       icon="alert-circle-outline"
       title="Not downloaded"
-      message={message}
+      message={describeFailure(error)}
     />
   );
 }

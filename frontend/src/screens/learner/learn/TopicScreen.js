@@ -6,9 +6,11 @@ import {
   Button,
   EmptyState,
   ErrorNotice,
+  Notice,
   QueryView,
   SectionTitle,
 } from '../../../components/ui/index.js';
+import { useIsOnline } from '../../../hooks/useAccount.js';
 import { useCurriculum } from '../../../hooks/useCurriculum.js';
 import { useOpenLesson } from '../../../hooks/useOpenLesson.js';
 import { useStartSet } from '../../../hooks/useStartSet.js';
@@ -16,6 +18,7 @@ import { useStartTopicSet } from '../../../hooks/useStartTopicSet.js';
 import { startTestOut } from '../../../stores/extraSets.js';
 import { SECTION_TONES } from '../../../styles/tokens.js';
 import { getTopicLook } from '../../../utils/topics.js';
+import { ConnectionBanner } from '../../common/ConnectionBanner.js';
 import { StackScreen } from '../../common/StackScreen.js';
 import { DownloadCard } from './DownloadCard.js';
 import { LessonList } from './LessonList.js';
@@ -39,6 +42,7 @@ function MainAction({ lessons, onPractise, busy }) {
 }
 
 function TopicPage({ topic }) {
+  const isOnline = useIsOnline();
   const practise = useStartTopicSet();
   const testOut = useStartSet(startTestOut);
   const footer = (
@@ -52,8 +56,15 @@ function TopicPage({ topic }) {
     </>
   );
   return (
-    <StackScreen title={topic.name} footer={footer}>
+    <StackScreen title={topic.name} subheader={<ConnectionBanner />} footer={footer}>
       <TopicHero topic={topic} />
+      {!isOnline && !topic.isStored && (
+        <Notice
+          icon="cloud-offline-outline"
+          title="This topic is not on your phone"
+          message="Download it when you are back online, and it will open anywhere."
+        />
+      )}
       {topic.lessons.length > 0 && (
         <>
           <SectionTitle title="Lessons" />

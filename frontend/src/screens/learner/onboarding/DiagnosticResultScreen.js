@@ -43,7 +43,7 @@ function ScoreCard({ run: { answers }, topics }) {
   );
 }
 
-function StartingTopics({ weakTopics }) {
+function WeakTopics({ weakTopics }) {
   return (
     <ListCard>
       {weakTopics.slice(0, 3).map((topic) => (
@@ -81,9 +81,9 @@ export function DiagnosticResultScreen({ route }) {
         {(details) => (
           <>
             <ScoreCard {...details} />
-            <SectionTitle title="Your plan starts with" />
+            <SectionTitle title="Where you can gain most" />
             <QueryView query={diagnosticQuery}>
-              {(diagnostic) => <StartingTopics {...diagnostic} />}
+              {(diagnostic) => <WeakTopics {...diagnostic} />}
             </QueryView>
             <AnswerList {...details} />
           </>

@@ -2,7 +2,13 @@ import { Explanation } from '../../../components/content/Explanation.js';
 import { QuestionView } from '../../../components/content/QuestionView.js';
 import { TimeSpent } from '../../../components/content/TimeSpent.js';
 import { TopicTag } from '../../../components/content/TopicTag.js';
-import { Button, ErrorNotice, ProgressBar, Row } from '../../../components/ui/index.js';
+import {
+  Button,
+  DoubleTapGuard,
+  ErrorNotice,
+  ProgressBar,
+  Row,
+} from '../../../components/ui/index.js';
 import { useQuestionDraft } from '../../../hooks/useQuestionDraft.js';
 import { useScrollIntoView } from '../../../hooks/useScrollIntoView.js';
 import { StackScreen } from '../../common/StackScreen.js';
@@ -23,14 +29,16 @@ export function PracticeQuestion({ run, question, topic, isPassageNew, onNext })
   const chosenIndex = result?.attempt.chosenIndex ?? draft.chosenIndex;
 
   const footer = result ? (
-    <Row gap="md">
-      <AskTutorButton questionId={question.id} fill />
-      <Button
-        label={result.run.current ? 'Next' : 'See results'}
-        fill
-        onPress={() => onNext(result.run)}
-      />
-    </Row>
+    <DoubleTapGuard>
+      <Row gap="md">
+        <AskTutorButton questionId={question.id} fill />
+        <Button
+          label={result.run.current ? 'Next' : 'See results'}
+          fill
+          onPress={() => onNext(result.run)}
+        />
+      </Row>
+    </DoubleTapGuard>
   ) : (
     <>
       <ErrorNotice error={confirm.error} />

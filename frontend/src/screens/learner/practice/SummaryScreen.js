@@ -1,7 +1,6 @@
 import { mean, sumBy } from '@ascentile/rules/collections';
 import { QUESTION_TYPES } from '@ascentile/rules/questionTypes';
 import {
-  Button,
   Card,
   EmptyState,
   ProgressBar,
@@ -14,6 +13,7 @@ import {
 import { useRun } from '../../../hooks/useRun.js';
 import { formatPercent, formatSeconds } from '../../../utils/format.js';
 import { StackScreen } from '../../common/StackScreen.js';
+import { CompletionFooter } from '../today/CompletionFooter.js';
 import { AnswerList } from './AnswerList.js';
 import { MasteryChange } from './MasteryChange.js';
 
@@ -82,14 +82,11 @@ function Summary({ run, questions, topics }) {
 }
 
 /** Sums up the finished run with `runId`. */
-export function SummaryScreen({ route, navigation }) {
-  const query = useRun(route.params.runId);
+export function SummaryScreen({ route }) {
+  const { runId } = route.params;
+  const query = useRun(runId);
   return (
-    <StackScreen
-      title="Set complete"
-      closable
-      footer={<Button label="Done" onPress={navigation.goBack} />}
-    >
+    <StackScreen title="Set complete" closable footer={<CompletionFooter runId={runId} />}>
       <QueryView query={query}>{(details) => <Summary {...details} />}</QueryView>
     </StackScreen>
   );

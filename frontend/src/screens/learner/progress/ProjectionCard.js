@@ -38,14 +38,16 @@ function ScoreRange({ low, high }) {
   );
 }
 
-function PooledRange({ range, attemptCount }) {
+function PooledRange({ score, range, attemptCount }) {
+  const isScoreOutsideRange = score < range.low || score > range.high;
   return (
     <Column>
       <Text variant="small" color="muted">
+        {isScoreOutsideRange && 'This score is still adjusting to you. '}
         Your {formatCount(attemptCount, 'answer')} point to <ScoreRange {...range} />.
       </Text>
       <Text variant="small" color="muted">
-        That is <ScoreRange {...getCurrentScaleRange(range.low, range.high)} /> on today’s exam.
+        That is <ScoreRange {...getCurrentScaleRange(range.low, range.high)} /> on the current exam.
       </Text>
     </Column>
   );
@@ -113,7 +115,7 @@ export function ProjectionCard({ projection, attemptCount, targetScore }) {
         share={getScaleShare(score)}
         targetShare={getScaleShare(targetScore)}
       />
-      <PooledRange range={range} attemptCount={attemptCount} />
+      <PooledRange score={score} range={range} attemptCount={attemptCount} />
     </Card>
   );
 }

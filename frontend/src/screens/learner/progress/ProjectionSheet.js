@@ -22,7 +22,7 @@ export function ProjectionSheet({ onClose }) {
         <ListRow
           icon="swap-horizontal-outline"
           tone="notice"
-          title="Today’s exam"
+          title="The current exam"
           subtitle="Scored from 205 to 805. We show the scores that rank the same among test takers."
         />
       </Column>

@@ -6,7 +6,9 @@ export function PlanProgress({ tasks, weekSummary, openTask }) {
   const totalMinutes = sumMinutes(tasks);
   const openTasks = tasks.filter(({ done }) => !done);
   const doneMinutes = totalMinutes - sumMinutes(openTasks);
-  const startedTask = openTasks.find(({ answers }) => answers.length > 0);
+  const startedTask = openTasks.find(
+    ({ answers, lessonProgress }) => answers.length > 0 || lessonProgress,
+  );
   const nextTask = startedTask ?? openTasks[0];
   return (
     <Column gap="md">

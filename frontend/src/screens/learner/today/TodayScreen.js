@@ -1,5 +1,6 @@
 import {
   Button,
+  Column,
   ErrorNotice,
   ErrorState,
   LoadingState,
@@ -15,24 +16,34 @@ import { PlanProgress } from './PlanProgress.js';
 import { TaskList } from './TaskList.js';
 import { TodayHero } from './TodayHero.js';
 import { LiveTestCard } from '../exam/LiveTestCard.js';
+import { MistakesLink } from '../learn/MistakesLink.js';
 import { NextSession } from '../tutors/NextSession.js';
 import { Reminders } from './Reminders.js';
 
 function HeroMessage({ title, message, children }) {
   return (
-    <>
-      <Text variant="title" color="onHero">
-        {title}
-      </Text>
-      <Text color="heroMuted">{message}</Text>
+    <Column gap="md">
+      <Column gap="xs">
+        <Text variant="title" color="onHero">
+          {title}
+        </Text>
+        <Text color="heroMuted">{message}</Text>
+      </Column>
       {children}
-    </>
+    </Column>
   );
+}
+
+function describeWeek(studiedDayCount, daysPerWeek) {
+  const goal = formatCount(daysPerWeek, 'study day');
+  return studiedDayCount < daysPerWeek
+    ? `That makes ${studiedDayCount} of your ${goal} this week.`
+    : `You have met this week’s goal of ${goal}.`;
 }
 
 function HeroContent({ today, day, openTask, navigation }) {
   const { profile, isExpired, isBuilding, buildPlan } = today;
-  const weekSummary = `You have studied on ${formatCount(day.planDates.length, 'day')} this week, with a goal of ${profile.daysPerWeek}.`;
+  const weekSummary = describeWeek(day.planDates.length, profile.daysPerWeek);
   if (isExpired) {
     return (
       <HeroMessage
@@ -78,9 +89,9 @@ function Plan({ today, day, openTask }) {
       </>
     );
   }
-  if (today.isExpired) return null;
+  if (today.isExpired) return <MistakesLink />;
   if (today.buildError) return <ErrorState error={today.buildError} onRetry={today.buildPlan} />;
-  return day.isRestDay ? null : <LoadingState />;
+  return day.isRestDay ? <MistakesLink /> : <LoadingState />;
 }
 
 export function TodayScreen({ navigation }) {

@@ -12,8 +12,9 @@ export function getTaskLook({ kind, topic }) {
   return kind === 'lesson' ? { ...getTopicLook(topic), icon: 'book-outline' } : getTopicLook(topic);
 }
 
-function describeContent({ kind, done, answers, questionCount }) {
-  if (kind === 'lesson') return 'Lesson';
+function describeContent({ kind, done, answers, questionCount, lessonProgress }) {
+  if (kind === 'lesson')
+    return lessonProgress && !done ? `Lesson, at step ${lessonProgress.stepIndex}` : 'Lesson';
   if (answers.length === 0) return formatCount(questionCount, 'question');
   if (!done) return `${answers.length} of ${questionCount} answered`;
   return `${answers.filter(({ correct }) => correct).length} of ${answers.length} right`;

@@ -3,7 +3,6 @@ import { useNavigation } from '@react-navigation/native';
 import { ListCard } from '../../../../components/lists/ListCard.js';
 import { ListRow } from '../../../../components/lists/ListRow.js';
 import {
-  Button,
   Card,
   ErrorNotice,
   Icon,
@@ -15,6 +14,7 @@ import { useStartTopicSet } from '../../../../hooks/useStartTopicSet.js';
 import { formatCount, joinDetails } from '../../../../utils/format.js';
 import { getTopicLook } from '../../../../utils/topics.js';
 import { StackScreen } from '../../../common/StackScreen.js';
+import { CompletionFooter } from '../../today/CompletionFooter.js';
 
 /** `answers` holds the checks of this sitting alone, so there may be none. */
 function CheckScore({ steps, answers }) {
@@ -44,7 +44,7 @@ function NextSteps({ topic, nextLesson }) {
   if (!topic && !nextLesson) return null;
   return (
     <>
-      <SectionTitle title="Keep going" />
+      <SectionTitle title="Go further" />
       <ListCard>
         {topic && (
           <ListRow
@@ -70,12 +70,11 @@ function NextSteps({ topic, nextLesson }) {
 }
 
 export function LessonComplete({ details: { lesson, topic, nextLesson }, answers }) {
-  const navigation = useNavigation();
   return (
     <StackScreen
       title="Lesson complete"
       closable
-      footer={<Button label="Done" onPress={navigation.goBack} />}
+      footer={<CompletionFooter lessonId={lesson.id} />}
     >
       <Card hero>
         <Icon name="checkmark-circle" size={44} color="accent" />

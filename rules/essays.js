@@ -1,5 +1,5 @@
 // Each `find…Error` returns a message for the user, or null when its normalized input is valid.
-import { countCodePoints } from './text.js';
+import { countCodePoints, normalizeText } from './text.js';
 import { HOUR_MS, MINUTE_MS, toEpochMs } from './time.js';
 
 export const MIN_ESSAY_WORDS = 50;
@@ -27,6 +27,8 @@ const WORD_SEPARATOR = /[\s\u0085\u200b—…]|--/;
 const UNSPACED_CHARACTER = /[\u3040-\u30ff\u3400-\u9fff\u{20000}-\u{2ffff}]/gu;
 
 const LETTER_OR_DIGIT = /[\p{L}\p{N}]/u;
+
+const LIST_MARKER = /^([-–*•]|\d{1,2}[.)])(\s+|$)/;
 
 const formatNumber = (value) => value.toLocaleString('en-US');
 
@@ -64,6 +66,14 @@ export function findFeedbackError(feedback) {
     return `Use at most ${formatNumber(MAX_FEEDBACK_LENGTH)} characters.`;
   }
   return null;
+}
+
+/** Returns one tip for each line of `text` that is not blank, without its bullet or number. */
+export function parseTips(text) {
+  return normalizeText(text)
+    .split('\n')
+    .map((line) => normalizeText(line).replace(LIST_MARKER, ''))
+    .filter(Boolean);
 }
 
 export function findTipsError(tips) {

@@ -5,6 +5,7 @@ import {
   findEssayError,
   findScoreError,
   findTipsError,
+  parseTips,
   settleClaim,
 } from './essays.js';
 
@@ -54,6 +55,20 @@ describe('findScoreError', () => {
   for (const score of [-0.5, 6.5, 4.25, NaN, null]) {
     test(`refuses ${score}`, () => assert.match(findScoreError(score), /from 0 to 6/));
   }
+});
+
+describe('parseTips', () => {
+  test('skips blank lines', () => {
+    assert.deepEqual(parseTips('Plan.\n \nCheck.\n'), ['Plan.', 'Check.']);
+  });
+
+  test('removes bullets and list numbers', () => {
+    assert.deepEqual(parseTips('- Plan.\n • Write.\n3) Check.'), ['Plan.', 'Write.', 'Check.']);
+  });
+
+  test('keeps a number that is part of the tip', () => {
+    assert.deepEqual(parseTips('2.5 minutes is enough.'), ['2.5 minutes is enough.']);
+  });
 });
 
 describe('findTipsError', () => {

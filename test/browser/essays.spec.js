@@ -27,8 +27,7 @@ async function openGrading(device, server) {
   await device.tap('Grading', 'tab');
 }
 
-async function writeGrade(device) {
-  await device.tap('Claim this essay');
+async function fillGrade(device) {
   await device.tap('Grade it');
   await device.tap('4.5', 'radio');
   await device.fill('Tips', GRADE.tips.join('\n'));
@@ -87,7 +86,8 @@ test('acceptance 7, essay grading: a score of 4.5 reaches the learner with a not
   await tutor.expectText('A resort gains passengers every summer');
   await tutor.checkScreen('grading-rubric');
   await tutor.tap('Close');
-  await writeGrade(tutor);
+  await tutor.tap('Claim this essay');
+  await fillGrade(tutor);
   await tutor.checkScreen('grading-form');
   await sendGrade(tutor);
 
@@ -139,7 +139,8 @@ test('a late return is refused, and the tutor’s text is kept for a new claim',
   const { id } = await submitEssay(await server.createLearner());
   await openGrading(device, server);
   await device.tap(/^City bus fares/);
-  await writeGrade(device);
+  await device.tap('Claim this essay');
+  await fillGrade(device);
   await expectAboveKeyboard(device, device.getByRole('textbox', 'Feedback'), [
     device.getByRole('button', 'Return essay'),
   ]);
@@ -155,6 +156,26 @@ test('a late return is refused, and the tutor’s text is kept for a new claim',
   await sendGrade(device);
   await device.tap('Done');
   expect(await server.models.Essay.findByPk(id, { raw: true })).toMatchObject(GRADE);
+});
+
+test('Today offers a tutor’s claimed essay first, and “Next essay” opens the queued one', async ({
+  device,
+  server,
+}) => {
+  await submitEssay(await server.createLearner());
+  const claimedEssay = await submitEssay(await server.createLearner());
+  const tutor = await server.createTutor();
+  await tutor.post(`/essays/${claimedEssay.id}/claim`);
+  await device.signIn(tutor.email);
+
+  await device.tap(/Claimed by you$/);
+  await fillGrade(device);
+  await sendGrade(device);
+  await device.expectText('Scored 4.5');
+  await device.checkScreen('grading-returned');
+  await device.tap('Next essay');
+
+  await expect(device.getByRole('button', 'Claim this essay')).toBeVisible();
 });
 
 test('grading needs a connection', async ({ device, server }) => {

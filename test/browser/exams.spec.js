@@ -124,6 +124,7 @@ test('acceptance 9, pause limit: leaving a second time abandons the test', async
   await leaveAndReturn(device);
 
   await device.expectText('This test was abandoned');
+  await expect(device.getByRole('button', 'Review')).toBeHidden();
   await device.checkScreen('test-abandoned');
   expect((await server.models.PracticeTest.findOne()).status).toBe('abandoned');
 });
@@ -147,6 +148,8 @@ test('an answer confirmed without a connection is sent when it returns', async (
   await expect(device.getByRole('group', 'Calculator').getByRole('status')).toHaveText('12');
   await device.checkScreen('test-calculator');
   await device.tap('Calculator');
+  await device.page.getByRole('radio').first().click();
+  await expect(device.getByRole('button', 'Answer 2 more parts')).toBeDisabled();
   await chooseOptions(device, 'TA');
 
   await device.setOffline(true);
@@ -157,6 +160,20 @@ test('an answer confirmed without a connection is sent when it returns', async (
 
   await device.expectText('Question 4 of 12');
   expect((await taker.refreshTest()).pauseUsed).toBe(false);
+});
+
+test('“See all” lists the tests that the Exam tab has no room for', async ({ device, server }) => {
+  const testCount = 4;
+  const learner = await server.createLearner({ subscriptionStatus: 'active' });
+  for (let index = 0; index < testCount; index++) {
+    const taker = await startTaker(server, learner);
+    await taker.callRoute('post', '/quit');
+  }
+  await openToday(device, learner);
+  await device.tap('Exam', 'tab');
+  await device.tap('See all');
+  await expect(device.getByRole('button', /Abandoned/)).toHaveCount(testCount);
+  await device.checkScreen('test-list');
 });
 
 test('the Exam tab says that a test needs a connection', async ({ device, server }) => {

@@ -94,6 +94,7 @@ test('messages written offline survive a restart and are sent in order', async (
 }) => {
   await openToday(device, await server.createLearner());
   await device.tap('Messages');
+  await device.expectText('No messages yet');
   await device.checkScreen('messages-empty');
   await device.setOffline(true);
   await device.tap('Ask a question');

@@ -66,6 +66,8 @@ test('acceptance 5, trial booking limit: no academic session, and one strategy s
   await device.expectText('You are booked');
   await device.checkScreen('booking-done');
   await device.tap('Done');
+  await expect(device.getByRole('button', /^Today, 15:00/)).toBeVisible();
+  await device.checkScreen('tutors-booked');
 
   await device.tap(/^Helen Marsh/);
   await device.expectText(QUANT_PROFILE.bio);
@@ -103,9 +105,13 @@ test('a learner who loses a slot while rescheduling picks another and keeps the 
   server,
 }) => {
   const { learner, tutor } = await createBookedPair(server);
+  await createBookableTutor(server, { displayName: 'Aaron Bell' });
   await openToday(device, learner);
   await device.tap(/^Tomorrow, 05:00/);
   await device.tap('Reschedule');
+  await expect(device.getByRole('button', /^15:00 with/).first()).toHaveAccessibleName(
+    /Sam Carter/,
+  );
   await device.checkScreen('reschedule');
   await device.tap('15:00 with Sam Carter');
   await device.fill('Note for your tutor (optional)', 'Pacing in Quant');
@@ -191,16 +197,17 @@ test('a tutor edits their profile, takes a day off and cancels its session', asy
 }) => {
   const { learner, tutor, path } = await createBookedPair(server);
   await device.signIn(tutor.email);
-  await device.tap('Availability', 'tab');
-  await device.tap(/^Your profile/);
+  await device.tap(/^Complete your profile/);
   await device.fill('Credentials', 'GMAT 770');
   await device.tap('Back');
   await device.tap('Keep editing');
   await device.checkScreen('tutor-profile');
   await device.tap('Save profile');
 
+  await device.tap('Availability', 'tab');
   await device.tap('Add a day off');
   await device.tap('2 March 2027');
+  await device.checkScreen('day-off-editor');
   await device.tap('Take this day off');
   await device.expectText('1 session is still booked outside your hours');
   await device.checkScreen('availability-day-off');
@@ -211,10 +218,31 @@ test('a tutor edits their profile, takes a day off and cancels its session', asy
   await device.tap(/^05:00 · Alex Morgan/);
   await device.tap('Cancel session');
   await device.fill('Reason', 'I am travelling that day.');
+  await device.checkScreen('tutor-cancel');
   await device.tap('Yes, cancel it');
   await device.expectText('You cancelled this session.');
   expect((await learner.get(path)).body.booking.cancelReason).toBe('I am travelling that day.');
   expect((await learner.get('/slots')).body.tutors[0].credentials).toBe('GMAT 770');
+});
+
+test('offline, a tutor’s sessions stay readable and their other tabs need a connection', async ({
+  device,
+  server,
+}) => {
+  const { tutor } = await createBookedPair(server);
+  await device.signIn(tutor.email);
+  await device.expectText('Alex Morgan');
+  await device.blockApi();
+  await device.restart();
+
+  await device.expectText('Alex Morgan');
+  await device.checkScreen('tutor-today-offline');
+  await device.tap('Availability', 'tab');
+  await device.expectText('Needs a connection');
+  await device.checkScreen('availability-offline');
+  await device.tap('Inbox', 'tab');
+  await device.expectText('Needs a connection');
+  await device.checkScreen('inbox-offline');
 });
 
 test('two people publish, book, join, follow up, and the focus topic enters the plan', async ({
@@ -233,6 +261,8 @@ test('two people publish, book, join, follow up, and the focus topic enters the 
 
   await test.step('the tutor publishes hours in London', async () => {
     await tutorDevice.signIn((await server.createTutor({ timezone: 'Europe/London' })).email);
+    await tutorDevice.expectText('Complete your profile');
+    await tutorDevice.checkScreen('tutor-today-empty');
     await tutorDevice.tap('Publish your hours');
     await tutorDevice.checkScreen('availability-empty');
     await tutorDevice.tap('Add hours');
@@ -295,6 +325,15 @@ test('two people publish, book, join, follow up, and the focus topic enters the 
     await learnerDevice.checkScreen('call-left');
     await learnerDevice.tap('Rejoin');
     await tutorDevice.expectText('Alex Morgan is here');
+  });
+
+  await test.step('the tutor opens the brief without leaving the call', async () => {
+    await tutorDevice.tap('Mute');
+    await tutorDevice.tap('Brief');
+    await tutorDevice.expectText('Recent misses');
+    await tutorDevice.tap('Back to the call');
+    // A second connection would start unmuted.
+    await expect(tutorDevice.getByRole('button', 'Unmute')).toBeVisible();
   });
 
   await test.step('the tutor sends notes, and the learner rates the session', async () => {

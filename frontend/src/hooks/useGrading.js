@@ -1,4 +1,9 @@
-import { findFeedbackError, findScoreError, findTipsError } from '@ascentile/rules/essays';
+import {
+  findFeedbackError,
+  findScoreError,
+  findTipsError,
+  parseTips,
+} from '@ascentile/rules/essays';
 import { normalizeText } from '@ascentile/rules/text';
 import { useQueryClient } from '@tanstack/react-query';
 import { useState } from 'react';
@@ -13,7 +18,7 @@ const EMPTY_VALUES = { score: null, feedback: '', tips: '' };
 const toGrade = ({ score, feedback, tips }) => ({
   score,
   feedback: normalizeText(feedback),
-  tips: normalizeText(tips).split('\n').map(normalizeText).filter(Boolean),
+  tips: parseTips(tips),
 });
 
 const findGradeErrors = ({ score, feedback, tips }) => ({

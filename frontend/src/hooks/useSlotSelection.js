@@ -18,6 +18,7 @@ export function useSlotSelection(kind, movedBookingId) {
   const selectSlot = useGatedAction(accessAction, (tutor, slot) => setSelection({ tutor, slot }));
   return {
     directory,
+    movedBooking,
     selectSlot: selectSlot.run,
     /** The props of BookingSheet, or null while no slot is selected. */
     sheetProps: selection && {

@@ -16,8 +16,18 @@ export const formatKind = (kind) =>
 export const formatTimeRange = (session) =>
   `${formatTime(session.startsAt)}–${formatTime(getEndTime(session))}`;
 
+// Intl reports these zones under the former names of their cities.
+const CURRENT_CITY_NAMES = {
+  'Asia/Calcutta': 'Kolkata',
+  'Asia/Katmandu': 'Kathmandu',
+  'Asia/Rangoon': 'Yangon',
+  'Asia/Saigon': 'Ho Chi Minh',
+  'Europe/Kiev': 'Kyiv',
+};
+
 /** "America/New_York" gives "New York". */
-export const formatTimeZone = (timezone) => timezone.split('/').at(-1).replaceAll('_', ' ');
+export const formatTimeZone = (timezone) =>
+  CURRENT_CITY_NAMES[timezone] ?? timezone.split('/').at(-1).replaceAll('_', ' ');
 
 function getBookedTag(booking, now) {
   const minutesToStart = Math.ceil((getStartTime(booking) - now) / MINUTE_MS);

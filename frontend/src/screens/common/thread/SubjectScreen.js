@@ -19,7 +19,7 @@ function Subject({ step, mediaPath, question, attempt }) {
     return (
       <>
         <QuestionView question={question} chosenIndex={attempt?.chosenIndex} isMarked />
-        <Explanation question={question} chosenIndex={attempt?.chosenIndex} />
+        <Explanation question={question} />
       </>
     );
   }

@@ -7,6 +7,8 @@ import { ScoreSummary } from './ScoreSummary.js';
 import { TestEssayRow } from './TestEssayRow.js';
 import { ABANDON_REASONS } from './testText.js';
 
+const hasReachedQuestions = ({ sectionId }) => sectionId !== 'essay';
+
 function FinishedResult({ test }) {
   return (
     <>
@@ -23,13 +25,16 @@ function FinishedResult({ test }) {
 }
 
 function AbandonedResult({ test }) {
+  const consequence = hasReachedQuestions(test)
+    ? 'It has no score, but you can review every question that you reached.'
+    : 'It has no score, and no questions to review.';
   return (
     <>
       <EmptyState
         icon="stop-circle-outline"
         tone="notice"
         title="This test was abandoned"
-        message={`${ABANDON_REASONS[test.abandonReason]} It has no score, but you can review every question that you reached.`}
+        message={`${ABANDON_REASONS[test.abandonReason]} ${consequence}`}
       />
       {test.essayId && (
         <ListCard>
@@ -42,7 +47,8 @@ function AbandonedResult({ test }) {
 
 export function TestResultScreen({ route, navigation }) {
   const { testId } = route.params;
-  const footer = (
+  const query = useTestResult(testId);
+  const footer = query.data && (
     <Row gap="md">
       <Button
         label="See progress"
@@ -50,12 +56,16 @@ export function TestResultScreen({ route, navigation }) {
         fill
         onPress={() => openTab(navigation, 'Progress')}
       />
-      <Button label="Review" fill onPress={() => navigation.navigate('TestReview', { testId })} />
+      {hasReachedQuestions(query.data) ? (
+        <Button label="Review" fill onPress={() => navigation.navigate('TestReview', { testId })} />
+      ) : (
+        <Button label="Done" fill onPress={navigation.goBack} />
+      )}
     </Row>
   );
   return (
     <StackScreen title="Your result" closable footer={footer}>
-      <QueryView query={useTestResult(testId)}>
+      <QueryView query={query}>
         {(test) =>
           test.status === 'finished' ? (
             <FinishedResult test={test} />

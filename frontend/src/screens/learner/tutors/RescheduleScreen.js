@@ -1,22 +1,34 @@
 import { Notice } from '../../../components/ui/index.js';
+import { useAccount } from '../../../hooks/useAccount.js';
 import { useSlotSelection } from '../../../hooks/useSlotSelection.js';
+import { formatDayAndTime } from '../../../utils/dates.js';
 import { StackScreen } from '../../common/StackScreen.js';
 import { BookingSheet } from './BookingSheet.js';
 import { TutorList } from './TutorList.js';
 
+function CurrentTimeNotice({ booking: { startsAt, tutorName } }) {
+  const { clock } = useAccount();
+  return (
+    <Notice
+      tone="brand"
+      icon="calendar-outline"
+      title={`${formatDayAndTime(startsAt, clock.now())} with ${tutorName}`}
+      message="You keep this time until you confirm a new one."
+    />
+  );
+}
+
 export function RescheduleScreen({ route }) {
   const { bookingId, kind } = route.params;
-  const { directory, selectSlot, sheetProps } = useSlotSelection(kind, bookingId);
+  const { directory, movedBooking, selectSlot, sheetProps } = useSlotSelection(kind, bookingId);
   return (
     <StackScreen title="Choose a new time" scroll={false}>
       <TutorList
-        header={
-          <Notice tone="brand" message="You keep your current time until you confirm a new one." />
-        }
+        header={movedBooking && <CurrentTimeNotice booking={movedBooking} />}
         kind={kind}
         directory={directory}
         selectSlot={selectSlot}
-        movedBookingId={bookingId}
+        movedBooking={movedBooking}
       />
       {sheetProps && <BookingSheet {...sheetProps} />}
     </StackScreen>

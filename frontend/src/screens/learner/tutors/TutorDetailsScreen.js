@@ -28,9 +28,10 @@ export function TutorDetailsScreen({ route }) {
   const { daySlots, dayStripProps } = useSlotDays(slots);
   const [firstSlot] = daySlots;
 
+  const verb = movedBookingId ? 'Move to' : 'Book';
   const footer = isOnline && firstSlot && (
     <Button
-      label={`Book ${formatDayAndTime(firstSlot.startsAt, clock.now())}`}
+      label={`${verb} ${formatDayAndTime(firstSlot.startsAt, clock.now())}`}
       onPress={() => selectSlot(tutor, firstSlot)}
     />
   );

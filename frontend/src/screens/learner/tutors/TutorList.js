@@ -1,4 +1,4 @@
-import { groupBy } from '@ascentile/rules/collections';
+import { groupBy, sortBy } from '@ascentile/rules/collections';
 import { useNavigation } from '@react-navigation/native';
 import { useMemo } from 'react';
 import { FlatList } from 'react-native';
@@ -13,8 +13,11 @@ import { SlotChips } from './SlotChips.js';
 import { TimeZoneCaption } from './TimeZoneCaption.js';
 import { TutorSummary } from './TutorSummary.js';
 
-/** `header`, a day strip, then a card for each tutor who has slots of `kind` on the selected day. */
-export function TutorList({ header, kind, directory, selectSlot, movedBookingId }) {
+/**
+ * `header`, a day strip, then a card for each tutor who has slots of `kind` on the selected day.
+ * The tutor of `movedBooking`, the booking that is being rescheduled, comes first.
+ */
+export function TutorList({ header, kind, directory, selectSlot, movedBooking }) {
   const navigation = useNavigation();
   const { data } = directory;
   const isOnline = useIsOnline();
@@ -24,9 +27,10 @@ export function TutorList({ header, kind, directory, selectSlot, movedBookingId 
   );
   const { daySlots, dayStripProps } = useSlotDays(slots);
   const slotsByTutor = groupBy(daySlots, ({ tutorId }) => tutorId);
+  const availableTutors = data?.tutors.filter(({ id }) => slotsByTutor.has(id)) ?? [];
 
   const openTutor = (tutorId) =>
-    navigation.navigate('TutorDetails', { tutorId, kind, movedBookingId });
+    navigation.navigate('TutorDetails', { tutorId, kind, movedBookingId: movedBooking?.id });
   const renderTutor = ({ item: tutor }) => (
     <Card>
       <Touchable onPress={() => openTutor(tutor.id)}>
@@ -53,7 +57,7 @@ export function TutorList({ header, kind, directory, selectSlot, movedBookingId 
   );
   return (
     <FlatList
-      data={data?.tutors.filter(({ id }) => slotsByTutor.has(id))}
+      data={sortBy(availableTutors, ({ id }) => id !== movedBooking?.tutorId)}
       renderItem={renderTutor}
       ListHeaderComponent={listHeader}
       ListEmptyComponent={emptyState}

@@ -1,12 +1,14 @@
 import { findAccessDenial, getEffectiveStatus } from '@ascentile/rules/access';
-import { SESSION_KINDS } from '@ascentile/rules/bookings';
+import { listUpcomingBookings, SESSION_KINDS } from '@ascentile/rules/bookings';
 import { MINUTE_MS } from '@ascentile/rules/time';
 import { useState } from 'react';
 import { SegmentedControl } from '../../../components/forms/SegmentedControl.js';
 import { SectionTitle, Text } from '../../../components/ui/index.js';
 import { useIdentity } from '../../../hooks/useAccount.js';
+import { useAgendaTime, useStoredAgenda } from '../../../hooks/useAgenda.js';
 import { useNow } from '../../../hooks/useNow.js';
 import { useSlotSelection } from '../../../hooks/useSlotSelection.js';
+import { BookingCard } from '../../common/sessions/BookingCard.js';
 import { TabScreen } from '../../common/TabScreen.js';
 import { BookingSheet } from './BookingSheet.js';
 import { TutorList } from './TutorList.js';
@@ -42,11 +44,18 @@ function KindPicker({ kind, onChange }) {
   );
 }
 
+function NextBookingCard() {
+  const now = useAgendaTime();
+  const [booking] = listUpcomingBookings(useStoredAgenda().data?.bookings ?? [], now);
+  return booking ? <BookingCard booking={booking} now={now} /> : null;
+}
+
 export function TutorsScreen({ navigation }) {
   const [kind, setKind] = useState('strategy');
   const { directory, selectSlot, sheetProps } = useSlotSelection(kind);
   const header = (
     <>
+      <NextBookingCard />
       <SectionTitle
         title="Book a session"
         actionLabel="My sessions"

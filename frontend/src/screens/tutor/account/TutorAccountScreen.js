@@ -2,6 +2,7 @@ import { ListCard } from '../../../components/lists/ListCard.js';
 import { ListRow } from '../../../components/lists/ListRow.js';
 import { SectionTitle } from '../../../components/ui/index.js';
 import { useIdentity } from '../../../hooks/useAccount.js';
+import { formatTimeZone } from '../../../utils/bookings.js';
 import { ConnectionBanner } from '../../common/ConnectionBanner.js';
 import { NotificationsRow } from '../../common/NotificationsRow.js';
 import { ProfileRow } from '../../common/ProfileRow.js';
@@ -20,7 +21,7 @@ export function TutorAccountScreen({ navigation }) {
           icon="globe-outline"
           tone="verbal"
           title="Time zone"
-          subtitle={timezone.replaceAll('_', ' ')}
+          subtitle={formatTimeZone(timezone)}
           onPress={openEditor}
         />
       </ListCard>

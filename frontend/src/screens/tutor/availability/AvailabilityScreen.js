@@ -1,7 +1,13 @@
 import { useState } from 'react';
 import { ListCard } from '../../../components/lists/ListCard.js';
 import { ListRow } from '../../../components/lists/ListRow.js';
-import { Button, EmptyState, Notice, QueryView } from '../../../components/ui/index.js';
+import {
+  Button,
+  EmptyState,
+  Notice,
+  QueryView,
+  SectionTitle,
+} from '../../../components/ui/index.js';
 import { useAvailability } from '../../../hooks/useAvailability.js';
 import { formatCount } from '../../../utils/format.js';
 import { TabScreen } from '../../common/TabScreen.js';
@@ -46,6 +52,7 @@ export function AvailabilityScreen({ navigation }) {
                 message="Add the hours you teach each week. Learners see them in their own time zone, four weeks ahead."
               />
             )}
+            <SectionTitle title="About you" />
             <ListCard>
               <ListRow
                 icon="person-outline"

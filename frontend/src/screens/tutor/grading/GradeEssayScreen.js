@@ -25,11 +25,8 @@ function EssayPane({ essay }) {
   const now = useNow(MINUTE_MS);
   return (
     <>
-      {essay.status === 'returned' ? (
-        <EssayGrade essay={essay} now={now} />
-      ) : (
-        <RowCard {...describeEssay(essay, now)} />
-      )}
+      <RowCard {...describeEssay(essay, now)} />
+      {essay.status === 'returned' && <EssayGrade essay={essay} now={now} />}
       <EssayText essay={essay} title="The essay" />
     </>
   );
@@ -94,5 +91,5 @@ export function GradeEssayScreen({ route }) {
 }
 
 const styles = StyleSheet.create({
-  panes: { ...CONTENT_STYLE, flexGrow: 0, paddingTop: SPACE.sm, paddingBottom: 0 },
+  panes: { ...CONTENT_STYLE, flexGrow: 0, paddingTop: SPACE.sm, paddingBottom: SPACE.sm },
 });

@@ -2,12 +2,12 @@ import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { Keyboard } from 'react-native';
 import { Button, ConfirmSheet, Row } from '../../../components/ui/index.js';
-import { useGradingQueue } from '../../../hooks/useLiveList.js';
+import { useNextEssay } from '../../../hooks/useNextEssay.js';
 import { formatEssayScore } from '../../../utils/rubric.js';
 
 function NextEssayButton({ essayId }) {
   const navigation = useNavigation();
-  const next = useGradingQueue('queue').query.data?.items.find(({ id }) => id !== essayId);
+  const next = useNextEssay(essayId);
   if (!next) return <Button label="Done" onPress={navigation.goBack} />;
   return (
     <Button

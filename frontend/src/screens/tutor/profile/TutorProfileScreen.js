@@ -14,7 +14,7 @@ import { ListCard } from '../../../components/lists/ListCard.js';
 import { ListRow } from '../../../components/lists/ListRow.js';
 import { QueryView } from '../../../components/ui/index.js';
 import { useAccount } from '../../../hooks/useAccount.js';
-import { useServerQuery } from '../../../hooks/useQueries.js';
+import { useTutorProfile } from '../../../hooks/useTutorProfile.js';
 import { formatCount } from '../../../utils/format.js';
 import { StackScreen } from '../../common/StackScreen.js';
 import { FormScreen, LONG_TEXT_STYLE } from '../FormScreen.js';
@@ -75,6 +75,7 @@ function ProfileForm({ query }) {
       />
       <TextField
         label="How you teach"
+        placeholder="What can a learner expect from a session with you?"
         multiline
         inputStyle={LONG_TEXT_STYLE}
         {...getTextProps('bio')}
@@ -102,10 +103,7 @@ function ProfileForm({ query }) {
 }
 
 export function TutorProfileScreen() {
-  const query = useServerQuery(
-    ['tutorProfile'],
-    async (api) => (await api.tutoring.getProfile()).tutor,
-  );
+  const query = useTutorProfile();
   if (query.data) return <ProfileForm query={query} />;
   return (
     <StackScreen title={TITLE}>

@@ -43,7 +43,7 @@ export function RecentMisses({ misses, topics, now }) {
             isMarked
             isPassageOpen={false}
           />
-          <Explanation question={openMiss.question} chosenIndex={openMiss.chosenIndex} />
+          <Explanation question={openMiss.question} />
         </Sheet>
       )}
     </>

@@ -16,8 +16,9 @@ import { GradingPreview } from '../grading/GradingPreview.js';
 import { GradingTile } from '../grading/GradingTile.js';
 import { InboxPreview } from '../inbox/InboxPreview.js';
 import { InboxTile } from '../inbox/InboxTile.js';
-import { NextSessionHero, NoSessionHero } from './TutorHero.js';
 import { PendingNotes } from './PendingNotes.js';
+import { ProfilePrompt } from './ProfilePrompt.js';
+import { NextSessionHero, NoSessionHero } from './TutorHero.js';
 
 function Sessions({ bookings }) {
   const navigation = useNavigation();
@@ -28,6 +29,7 @@ function Sessions({ bookings }) {
   return (
     <>
       {nextBooking ? <NextSessionHero booking={nextBooking} now={now} /> : <NoSessionHero />}
+      <ProfilePrompt />
       <Row align="stretch">
         <StatTile
           icon="videocam-outline"
@@ -38,7 +40,7 @@ function Sessions({ bookings }) {
         <InboxTile />
       </Row>
       <SectionTitle
-        title="Also today"
+        title={todayBookings.includes(nextBooking) ? 'Also today' : 'Today’s sessions'}
         actionLabel="Week"
         onAction={() => navigation.navigate('Sessions')}
       />
@@ -48,7 +50,7 @@ function Sessions({ bookings }) {
       {otherBookings.length === 0 && (
         <Card>
           <Text color="muted">
-            {todayBookings.length > 0 ? 'No other sessions today.' : 'No sessions today.'}
+            {todayBookings.length > 0 ? 'No other sessions today.' : 'Nothing is booked today.'}
           </Text>
         </Card>
       )}

@@ -13,9 +13,17 @@ import {
   Tag,
 } from '../../../../components/ui/index.js';
 import { useAccount } from '../../../../hooks/useAccount.js';
+import { formatCount } from '../../../../utils/format.js';
 import { SufficiencyHelp } from '../../practice/SufficiencyHelp.js';
 import { SECTION_LOOKS } from '../testText.js';
 import { TestFrame } from './TestFrame.js';
+
+// An unanswered part may be scrolled out of view, so the disabled button says what is missing.
+function getConfirmLabel(responses) {
+  const missingCount = responses.filter((response) => response === null).length;
+  const isPartlyAnswered = missingCount > 0 && missingCount < responses.length;
+  return isPartlyAnswered ? `Answer ${formatCount(missingCount, 'more part')}` : 'Confirm';
+}
 
 function QuestionFooter({ hasCalculator, error, ...confirmProps }) {
   const [isCalculatorOpen, setIsCalculatorOpen] = useState(false);
@@ -34,7 +42,7 @@ function QuestionFooter({ hasCalculator, error, ...confirmProps }) {
             onPress={() => setIsCalculatorOpen(!isCalculatorOpen)}
           />
         )}
-        <Button label="Confirm" fill {...confirmProps} />
+        <Button fill {...confirmProps} />
       </Row>
     </>
   );
@@ -52,6 +60,7 @@ export function TestQuestion({ test, draft, isSending, error }) {
     <QuestionFooter
       hasCalculator={kind === 'reasoning'}
       error={error}
+      label={getConfirmLabel(responses)}
       disabled={!draft.isComplete}
       busy={isSending}
       onPress={() => liveTest.submitAnswer({ sectionId, number, responses })}

@@ -14,11 +14,9 @@ const createQueryClient = () =>
   });
 
 function keepQueriesFresh(queryClient, { database, connection, adapters }) {
-  // Invalidating does not restart a query's first fetch, which could have read before the write.
-  async function refreshLocalQueries() {
-    await queryClient.cancelQueries({ queryKey: [LOCAL_QUERY_KEY] });
-    await queryClient.invalidateQueries({ queryKey: [LOCAL_QUERY_KEY] });
-  }
+  // Reads and writes share one queue, so a read that is pending at a commit already sees it.
+  const refreshLocalQueries = () =>
+    queryClient.invalidateQueries({ queryKey: [LOCAL_QUERY_KEY] }, { cancelRefetch: false });
   return [
     database.subscribe(refreshLocalQueries),
     connection.subscribe(

@@ -30,7 +30,8 @@ test('the dashboard of a learner five weeks in works with no connection', async 
   await scrollToSection(device, 'Hours against plan');
   await device.checkScreen('progress-hours-offline');
 
-  await device.tap(/^Practise your weakest topic/);
+  // The sample history follows the course, so its lowest topic may be an untried one.
+  await device.tap(/^Practise (your weakest|a new) topic/);
   await device.expectText(/Question 1 of/);
 });
 

@@ -22,7 +22,7 @@ import { tutoring } from '../apps/tutoring/index.js';
  */
 
 /** @type {Domain[]} */
-export const DOMAINS = [
+const DOMAINS = [
   accounts,
   subscriptions,
   content,

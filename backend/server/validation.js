@@ -22,7 +22,7 @@ export const checkRule = (findError) => (value, context) => {
   if (message) context.addIssue({ code: 'custom', message });
 };
 
-export function listFieldErrors(zodError) {
+function listFieldErrors(zodError) {
   const issues = zodError.issues.slice(0, MAX_REPORTED_FIELDS);
   return Object.fromEntries(issues.map(({ path, message }) => [path.join('.') || 'body', message]));
 }

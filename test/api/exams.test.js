@@ -1,13 +1,10 @@
 import assert from 'node:assert/strict';
 import { after, before, describe, test } from 'node:test';
-import { groupBy, mean } from '@ascentile/rules/collections';
-import { totalScore } from '@ascentile/rules/scoring';
-import { HOUR_MS, MINUTE_MS, SECOND_MS, toIsoString } from '@ascentile/rules/time';
-import { GRADABLE_ESSAY, startTaker } from '../support/exams.js';
+import { HOUR_MS, MINUTE_MS, SECOND_MS } from '@ascentile/rules/time';
+import { createTaker, GRADABLE_ESSAY, startTaker } from '../support/exams.js';
 import { createHttpClient } from '../support/http.js';
 import { startServer } from '../support/server.js';
 import { startServerProcess } from '../support/serverProcess.js';
-import { createAttempt } from '../support/study.js';
 
 let server;
 
@@ -17,12 +14,6 @@ before(async () => {
 });
 
 after(() => server.close());
-
-async function createTaker(sectionId) {
-  const taker = await startTaker(server, await server.createLearner());
-  if (sectionId) await taker.reachSection(sectionId);
-  return taker;
-}
 
 const pauseTest = (taker, pauseId) => taker.callRoute('post', '/pause', { pauseId });
 
@@ -51,7 +42,7 @@ describe('starting', () => {
   });
 
   test('an abandoned test counts against the trial', async () => {
-    const taker = await createTaker();
+    const taker = await createTaker(server);
     await taker.callRoute('post', '/quit');
     const { status, body } = await taker.learner.post('/tests');
     assert.deepEqual(
@@ -84,7 +75,7 @@ describe('starting', () => {
   });
 
   test('another learner’s test is not found', async () => {
-    const { path } = await createTaker();
+    const { path } = await createTaker(server);
     const stranger = await server.createLearner();
     const replies = [
       await stranger.get(path),
@@ -100,14 +91,14 @@ describe('starting', () => {
 
 describe('answering', () => {
   test('a repeated answer changes nothing', async () => {
-    const taker = await createTaker('ir');
+    const taker = await createTaker(server, 'ir');
     const rightAnswer = await taker.createAnswer();
     await taker.sendAnswer({ correct: false });
     await assertAnswerChangesNothing(taker, rightAnswer);
   });
 
   test('simultaneous copies of an answer count once', async () => {
-    const taker = await createTaker('ir');
+    const taker = await createTaker(server, 'ir');
     const answer = await taker.createAnswer();
     const replies = await Promise.all(
       [1, 2, 3].map(() => taker.learner.post(`${taker.path}/answers`, answer)),
@@ -116,27 +107,27 @@ describe('answering', () => {
   });
 
   test('a late answer changes nothing', async () => {
-    const taker = await createTaker('ir');
+    const taker = await createTaker(server, 'ir');
     server.clock.advance(30 * MINUTE_MS);
     await assertAnswerChangesNothing(taker, await taker.createAnswer());
   });
 
   test('an out-of-turn answer changes nothing', async () => {
-    const taker = await createTaker('ir');
+    const taker = await createTaker(server, 'ir');
     const answer = await taker.createAnswer();
     await assertAnswerChangesNothing(taker, { ...answer, number: 2 });
     await assertAnswerChangesNothing(taker, { ...answer, sectionId: 'quant' });
   });
 
   test('an answer during the pause changes nothing', async () => {
-    const taker = await createTaker('ir');
+    const taker = await createTaker(server, 'ir');
     const answer = await taker.createAnswer();
     await pauseTest(taker, 'first');
     await assertAnswerChangesNothing(taker, answer);
   });
 
   test('malformed responses are refused with a 400', async () => {
-    const taker = await createTaker('ir');
+    const taker = await createTaker(server, 'ir');
     const answer = await taker.createAnswer();
     for (const responses of [[0], [0, 9], [0, -1], [0, 0.5], 'AB', null]) {
       await assertAnswerChangesNothing(taker, { ...answer, responses }, 400);
@@ -164,14 +155,14 @@ describe('answering', () => {
 
 describe('the clock', () => {
   test('a paused test withholds its question and returns the same one', async () => {
-    const taker = await createTaker('ir');
+    const taker = await createTaker(server, 'ir');
     const { question } = taker.test;
     assert.equal((await pauseTest(taker, 'first')).question, undefined);
     assert.deepEqual((await taker.callRoute('post', '/resume')).question, question);
   });
 
   test('time on a question excludes the pause', async () => {
-    const taker = await createTaker('ir');
+    const taker = await createTaker(server, 'ir');
     server.clock.advance(40 * SECOND_MS);
     await pauseTest(taker, 'first');
     server.clock.advance(8 * MINUTE_MS);
@@ -183,7 +174,7 @@ describe('the clock', () => {
   });
 
   test('the sweep abandons an overlong pause with no call from the phone', async () => {
-    const taker = await createTaker();
+    const taker = await createTaker(server);
     await pauseTest(taker, 'first');
     server.clock.advance(8 * MINUTE_MS + 1);
     await server.sweep();
@@ -191,7 +182,7 @@ describe('the clock', () => {
   });
 
   test('a test whose sections all run out gets the lowest scores', async () => {
-    const taker = await createTaker();
+    const taker = await createTaker(server);
     server.clock.advance(4 * HOUR_MS);
     const { status, irScore, quantScaled, verbalScaled } = await taker.refreshTest();
     assert.deepEqual([status, irScore, quantScaled, verbalScaled], ['finished', 1, 6, 6]);
@@ -200,7 +191,7 @@ describe('the clock', () => {
 
 describe('the essay', () => {
   test('the last draft is sent for grading when time runs out', async () => {
-    const taker = await createTaker();
+    const taker = await createTaker(server);
     await taker.callRoute('put', '/essay', { body: `${GRADABLE_ESSAY} It costs $1.` });
     server.clock.advance(4 * HOUR_MS);
     const { status, body } = await server.models.Essay.findByPk(
@@ -210,213 +201,15 @@ describe('the essay', () => {
   });
 
   test('an essay under 50 words stays a draft', async () => {
-    const taker = await createTaker();
+    const taker = await createTaker(server);
     await taker.reachSection('ir', { essayBody: 'Too short to grade.' });
     await taker.callRoute('post', '/quit');
     assert.equal((await taker.refreshTest()).essayStatus, 'draft');
   });
 
   test('an essay over the character limit is refused with its cause', async () => {
-    const { learner, path } = await createTaker();
+    const { learner, path } = await createTaker(server);
     const { body } = await learner.put(`${path}/essay`, { body: 'x'.repeat(20_001) });
     assert.match(body.error.fields.body, /20,000 characters/);
-  });
-});
-
-describe('before a test ends', () => {
-  let taker;
-  let question;
-
-  before(async () => {
-    taker = await createTaker('quant');
-    question = await server.models.Question.findByPk((await taker.readKey()).questionId);
-    await taker.sendAnswer();
-  });
-
-  test('its replies hold no key, explanation, verdict or difficulty', async () => {
-    const replies = [];
-    await (
-      await createTaker()
-    ).advanceUntil((reply) => {
-      replies.push(reply);
-      return reply.question?.type === 'RC';
-    });
-    assert.doesNotMatch(
-      JSON.stringify(replies),
-      /"(correct|correctIndex|explanation|difficulty|questionId|familyId)":/,
-    );
-  });
-
-  test('it cannot be reviewed', async () => {
-    assert.equal((await taker.learner.get(`${taker.path}/review`)).status, 409);
-  });
-
-  test('sync carries none of its answers', async () => {
-    const { attempts, mastery } = (await taker.learner.post('/sync', {})).body.changes;
-    assert.deepEqual([attempts, mastery], [[], []]);
-  });
-
-  test('sync neither marks nor flags a reserved question', async () => {
-    const flag = {
-      questionId: question.id,
-      flagged: true,
-      updatedAt: toIsoString(server.clock.now()),
-    };
-    const { body } = await taker.learner.post('/sync', {
-      attempts: [createAttempt(server, question)],
-      flags: [flag],
-    });
-    assert.equal(body.rejected.length, 2);
-  });
-
-  test('no download, lookup or export holds its question', async () => {
-    const { learner } = taker;
-    const replies = [
-      await learner.get(`/topics/${question.topicId}/content`),
-      await learner.get('/diagnostic'),
-      await learner.post('/me/questions/lookup', { ids: [question.id] }),
-      await learner.get('/me/export'),
-    ];
-    for (const { status, body } of replies) {
-      assert.equal(status, 200);
-      assert.ok(!JSON.stringify(body).includes(question.id));
-    }
-  });
-});
-
-describe('after a test ends', () => {
-  test('an abandoned test’s answers reach mastery', async () => {
-    const taker = await createTaker('quant');
-    await taker.sendAnswer();
-    await taker.callRoute('post', '/quit');
-    const { attempts, mastery } = (await taker.learner.post('/sync', {})).body.changes;
-    assert.deepEqual(
-      attempts.map(({ context, correct }) => [context, correct]),
-      [['test', true]],
-    );
-    assert.ok(mastery[0].theta > 0);
-  });
-
-  test('an abandoned test’s review explains every question that it showed', async () => {
-    const taker = await createTaker('ir');
-    await taker.sendAnswer();
-    await taker.callRoute('post', '/quit');
-    const items = await taker.listReviewItems();
-    assert.deepEqual(
-      items.map(({ correct }) => correct),
-      [true, null],
-    );
-    assert.ok(items.every(({ question }) => question.explanation.length > 0));
-  });
-
-  test('an Integrated Reasoning item with one wrong part is wrong', async () => {
-    const taker = await createTaker('ir');
-    const { rightResponses, wrongResponses } = await taker.readKey();
-    await taker.callRoute('post', '/answers', {
-      sectionId: 'ir',
-      number: 1,
-      responses: [rightResponses[0], wrongResponses[1]],
-    });
-    await taker.callRoute('post', '/quit');
-    assert.equal((await taker.listReviewItems())[0].correct, false);
-  });
-});
-
-describe('four tests by one subscriber', () => {
-  const ANSWER_PATTERNS = [
-    () => true,
-    () => false,
-    ({ number }) => number % 2 > 0,
-    ({ number }) => number % 3 > 0,
-  ];
-  const sittings = [];
-  let learner;
-
-  before(async () => {
-    learner = await server.createLearner({ subscriptionStatus: 'active' });
-    for (const isCorrect of ANSWER_PATTERNS) {
-      const taker = await startTaker(server, learner);
-      sittings.push({
-        taker,
-        result: await taker.finishTest({ isCorrect }),
-        items: await taker.listReviewItems(),
-      });
-      server.clock.advance(HOUR_MS);
-    }
-  });
-
-  test('each has the exam’s mix of types', () => {
-    for (const { items } of sittings) {
-      const counts = [...groupBy(items, ({ type }) => type)].map(([type, { length }]) => [
-        type,
-        length,
-      ]);
-      assert.deepEqual(Object.fromEntries(counts), {
-        MSR: 3,
-        TA: 3,
-        GI: 3,
-        TPA: 3,
-        PS: 18,
-        DS: 13,
-        RC: 13,
-        CR: 10,
-        SC: 13,
-      });
-    }
-  });
-
-  test('each covers all 36 topics', () => {
-    assert.deepEqual(
-      sittings.map(({ items }) =>
-        countDistinct(items.flatMap(({ question }) => question.topicId ?? [])),
-      ),
-      [36, 36, 36, 36],
-    );
-  });
-
-  test('none uses a family twice', () => {
-    assert.deepEqual(
-      sittings.map(({ items }) =>
-        countDistinct(items.flatMap(({ question }) => question.familyId ?? [])),
-      ),
-      [67, 67, 67, 67],
-    );
-  });
-
-  test('no question or passage is repeated', () => {
-    const items = sittings.flatMap((sitting) => sitting.items);
-    assert.equal(countDistinct(items.map(({ questionId }) => questionId)), 4 * 79);
-    assert.equal(countDistinct(items.flatMap(({ question }) => question.passageId ?? [])), 4 * 4);
-  });
-
-  test('right answers draw harder questions than wrong ones', () => {
-    const [allRight, allWrong] = sittings.map(({ items }) =>
-      mean(items.map(({ question }) => question.difficulty)),
-    );
-    assert.ok(allRight - allWrong > 1, `mean difficulties are ${allRight} and ${allWrong}`);
-  });
-
-  test('all right scores 800 and all wrong scores 200', () => {
-    assert.deepEqual(
-      sittings.slice(0, 2).map(({ result }) => result.totalScore),
-      [800, 200],
-    );
-  });
-
-  test('each total follows from its scaled scores', () => {
-    for (const { result } of sittings)
-      assert.equal(result.totalScore, totalScore(result.quantScaled, result.verbalScaled));
-  });
-
-  test('a fifth test avoids the questions of the test that was just reviewed', async () => {
-    const reviewedIds = (await sittings[0].taker.listReviewItems()).map(
-      ({ questionId }) => questionId,
-    );
-    const taker = await startTaker(server, learner);
-    await taker.finishTest();
-    const repeats = (await taker.listReviewItems()).filter(({ questionId }) =>
-      reviewedIds.includes(questionId),
-    );
-    assert.deepEqual(repeats, []);
   });
 });

@@ -1,26 +1,11 @@
-import { DENIAL_MESSAGES } from '@ascentile/rules/access';
 import { getStartTime } from '@ascentile/rules/bookings';
 import { MINUTE_MS } from '@ascentile/rules/time';
-import { createAttempt, getWrongIndex, listQuestions } from '../support/study.js';
-import {
-  createBookableTutor,
-  createBookedPair,
-  listSlots,
-  START_TIME,
-} from '../support/tutoring.js';
+import { createLearnerWithMiss } from '../support/study.js';
+import { createBookableTutor, createBookedPair, START_TIME } from '../support/tutoring.js';
 import { expect, test } from './support/fixtures.js';
 import { completeAllLessons, openToday } from './support/practice.js';
 
 const MEDIA_PERMISSIONS = ['camera', 'microphone'];
-
-const QUANT_PROFILE = {
-  displayName: 'Helen Marsh',
-  timezone: 'UTC',
-  credentials: 'GMAT 770, MSc Mathematics',
-  bio: 'We start from your own wrong answers and find the one habit behind them.',
-  yearsTeaching: 8,
-  specialities: ['PS', 'DS'],
-};
 
 test.beforeEach(({ server }) => server.clock.set(START_TIME));
 
@@ -33,124 +18,6 @@ async function advanceClocks(server, instant, devices) {
     await setBackground(false);
   }
 }
-
-async function createLearnerWithMiss(server) {
-  const learner = await server.createLearner();
-  const [question] = await listQuestions(server, 'ps-rates');
-  const attempt = createAttempt(server, question, { chosenIndex: getWrongIndex(question) });
-  await learner.post('/sync', { attempts: [attempt] });
-  return learner;
-}
-
-test('acceptance 5, trial booking limit: no academic session, and one strategy session', async ({
-  device,
-  server,
-}) => {
-  await createBookableTutor(server, { displayName: 'Aaron Bell' });
-  await (await createBookableTutor(server)).put('/tutor/profile', QUANT_PROFILE);
-  await openToday(device, await createLearnerWithMiss(server));
-  await device.tap('Tutors', 'tab');
-  await device.expectText('Teaches your weak topic: Rates and work');
-  await device.checkScreen('tutors');
-
-  await device.tap('Academic', 'tab');
-  await device.tap('18:00 with Helen Marsh');
-  await device.expectText(DENIAL_MESSAGES.subscribers_only);
-  await device.tap('Close');
-
-  await device.tap('Strategy', 'tab');
-  await device.tap('15:00 with Helen Marsh');
-  await device.expectText('With less than 12 hours to go, this session cannot be cancelled');
-  await device.checkScreen('booking-confirm');
-  await device.tap('Book session');
-  await device.expectText('You are booked');
-  await device.checkScreen('booking-done');
-  await device.tap('Done');
-  await expect(device.getByRole('button', /^Today, 15:00/)).toBeVisible();
-  await device.checkScreen('tutors-booked');
-
-  await device.tap(/^Helen Marsh/);
-  await device.expectText(QUANT_PROFILE.bio);
-  await device.checkScreen('tutor-details');
-  await device.tap('Book Today, 15:30');
-  await device.expectText(DENIAL_MESSAGES.trial_session_used);
-  expect(await server.models.Booking.count()).toBe(1);
-});
-
-test('acceptance 11, cancellation refund: a strategy session can be booked again', async ({
-  device,
-  server,
-}) => {
-  const { learner, path } = await createBookedPair(server, { hoursAhead: 20 });
-  await openToday(device, learner);
-  await device.tap(/^Tomorrow, 05:00/);
-  await device.expectText('You can cancel or move it until Mon 1 Mar, 17:00');
-  await device.checkScreen('session');
-
-  await device.tap('Cancel session');
-  await device.tap('Yes, cancel it');
-  await device.expectText('You cancelled this session.');
-  await device.checkScreen('session-cancelled');
-  expect((await learner.get(path)).body.booking.status).toBe('cancelled');
-
-  await device.tap('Back');
-  await device.tap(/^Book a tutor/);
-  await device.tap('15:00 with Sam Carter');
-  await device.tap('Book session');
-  await device.expectText('You are booked');
-});
-
-test('a learner who loses a slot while rescheduling picks another and keeps the note', async ({
-  device,
-  server,
-}) => {
-  const { learner, tutor } = await createBookedPair(server);
-  await createBookableTutor(server, { displayName: 'Aaron Bell' });
-  await openToday(device, learner);
-  await device.tap(/^Tomorrow, 05:00/);
-  await device.tap('Reschedule');
-  await expect(device.getByRole('button', /^15:00 with/).first()).toHaveAccessibleName(
-    /Sam Carter/,
-  );
-  await device.checkScreen('reschedule');
-  await device.tap('15:00 with Sam Carter');
-  await device.fill('Note for your tutor (optional)', 'Pacing in Quant');
-
-  const [contestedSlot] = await listSlots(tutor);
-  await (await server.createLearner()).post('/bookings', { slotId: contestedSlot.id });
-  await device.tap('Move session');
-  await device.tap('Choose another time');
-  await expect(device.getByRole('button', '15:00 with Sam Carter')).toBeHidden();
-
-  await device.tap('15:30 with Sam Carter');
-  await device.tap('Move session');
-  await device.tap('Done');
-  await expect(device.getByRole('heading', 'Session')).toBeVisible();
-  await device.expectText('15:30–16:00');
-  await device.expectText('Pacing in Quant');
-});
-
-test('offline, booking needs a connection and booked sessions stay readable', async ({
-  device,
-  server,
-}) => {
-  const { learner } = await createBookedPair(server, { note: 'Pacing in Quant' });
-  await openToday(device, learner);
-  await device.expectText('Tomorrow, 05:00');
-  await device.blockApi();
-  await device.restart();
-
-  await device.tap('Tutors', 'tab');
-  await device.expectText('Needs a connection');
-  await device.checkScreen('tutors-offline');
-  await device.tap('My sessions');
-  await device.tap('Past', 'tab');
-  await device.checkScreen('sessions-empty');
-  await device.tap('See upcoming sessions');
-  await device.checkScreen('sessions-offline');
-  await device.tap(/^Tomorrow, 05:00/);
-  await device.expectText('Pacing in Quant');
-});
 
 test('Join appears by itself, and a denied camera leads to an audio-only call', async ({
   openDevice,

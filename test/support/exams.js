@@ -59,3 +59,10 @@ export async function startTaker(server, learner) {
     listReviewItems: async () => (await learner.get(`${path}/review`)).body.items,
   });
 }
+
+/** Starts a test for a new learner, and moves on to `sectionId` if it is given. */
+export async function createTaker(server, sectionId) {
+  const taker = await startTaker(server, await server.createLearner());
+  if (sectionId) await taker.reachSection(sectionId);
+  return taker;
+}

@@ -19,3 +19,11 @@ export function createAttempt(server, question, overrides) {
 }
 
 export const getWrongIndex = ({ correctIndex }) => (correctIndex + 1) % 5;
+
+export async function createLearnerWithMiss(server) {
+  const learner = await server.createLearner();
+  const [question] = await listQuestions(server, 'ps-rates');
+  const attempt = createAttempt(server, question, { chosenIndex: getWrongIndex(question) });
+  await learner.post('/sync', { attempts: [attempt] });
+  return learner;
+}

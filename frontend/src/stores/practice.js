@@ -9,7 +9,7 @@ import { listReviewQuestions } from '../offline/review.js';
 import { answerRun, createRun, readRun, saveDraft } from '../offline/runs.js';
 import { readTask } from '../offline/tasks.js';
 
-export const DIAGNOSTIC_RUN_ID = 'diagnostic';
+const DIAGNOSTIC_RUN_ID = 'diagnostic';
 
 export function createPractice({ api, database, clock, course, createId }) {
   const getEnvironment = () => ({ now: clock.now(), createId });

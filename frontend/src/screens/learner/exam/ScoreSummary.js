@@ -88,7 +88,7 @@ export function ScoreSummary({ test }) {
           icon="swap-horizontal-outline"
           tone="verbal"
           value={formatRange(low, high)}
-          caption="on today’s scale"
+          caption="on the current exam"
         />
       </Row>
       <Card>

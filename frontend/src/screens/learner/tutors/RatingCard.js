@@ -18,9 +18,11 @@ export function RatingCard({ booking }) {
   return (
     <Card>
       <Column align="center" gap="xs">
-        <Text weight="semibold" align="center" aria-live="polite">
-          {rating && !rate.isBusy ? 'Thanks for your rating' : 'How was your session?'}
-        </Text>
+        <Column accessible aria-live="polite">
+          <Text weight="semibold" align="center">
+            {rating && !rate.isBusy ? 'Thanks for your rating' : 'How was your session?'}
+          </Text>
+        </Column>
         <Row role="radiogroup" aria-label="Rating" gap="xs">
           {RATINGS.map((value) => (
             <IconButton

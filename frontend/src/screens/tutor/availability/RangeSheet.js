@@ -4,7 +4,7 @@ import { ChipGroup } from '../../../components/forms/ChipGroup.js';
 import { FieldError } from '../../../components/forms/FieldError.js';
 import { SegmentedControl } from '../../../components/forms/SegmentedControl.js';
 import { TimeField } from '../../../components/forms/TimeField.js';
-import { Button, ErrorNotice, Sheet, Text } from '../../../components/ui/index.js';
+import { Button, Column, ErrorNotice, Sheet, Text } from '../../../components/ui/index.js';
 import { useSaveAvailability } from '../../../hooks/useAvailability.js';
 import { useRangeForm } from '../../../hooks/useRangeForm.js';
 import { formatKind } from '../../../utils/bookings.js';
@@ -22,11 +22,13 @@ const WEEKDAY_OPTIONS = WEEKDAYS.map((value) => ({
 function Summary({ form: { values, ranges, sessionCount, error } }) {
   if (error) return <FieldError message={error} />;
   return (
-    <Text variant="small" color="muted" align="center" aria-live="polite">
-      {ranges.length === 0
-        ? 'Choose at least one day.'
-        : `${values.start}–${values.end} · ${formatCount(sessionCount * ranges.length, 'session')} a week`}
-    </Text>
+    <Column accessible aria-live="polite">
+      <Text variant="small" color="muted" align="center">
+        {ranges.length === 0
+          ? 'Choose at least one day.'
+          : `${values.start}–${values.end} · ${formatCount(sessionCount * ranges.length, 'session')} a week`}
+      </Text>
+    </Column>
   );
 }
 

@@ -55,9 +55,11 @@ function WeekAgenda({ bookings, now }) {
         onPress={() => setDayOffset(dayOffset - WEEK_DAYS)}
       />
       <Column fill>
-        <Text weight="semibold" align="center" aria-live="polite">
-          {formatDateKey(dates[0], 'd MMM')} – {formatDateKey(dates.at(-1), 'd MMM')}
-        </Text>
+        <Column accessible aria-live="polite">
+          <Text weight="semibold" align="center">
+            {formatDateKey(dates[0], 'd MMM')} – {formatDateKey(dates.at(-1), 'd MMM')}
+          </Text>
+        </Column>
       </Column>
       <IconButton
         icon="chevron-forward"

@@ -37,6 +37,7 @@ export function CheckStep({ details, player }) {
       details={details}
       player={player}
       mainAction={isMarked || isSkippable ? undefined : confirmAction}
+      isGuarded={isMarked}
       headerRight={questionId && <CheckFlagButton questionId={questionId} />}
       scrollRef={scrollRef}
     >

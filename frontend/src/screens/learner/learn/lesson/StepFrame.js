@@ -1,5 +1,6 @@
 import {
   Button,
+  DoubleTapGuard,
   ErrorNotice,
   IconButton,
   ProgressBar,
@@ -11,11 +12,15 @@ import { RADIUS, SECTION_TONES, SIZE } from '../../../../styles/tokens.js';
 import { StackScreen } from '../../../common/StackScreen.js';
 import { AskTutorButton } from '../../messages/AskTutorButton.js';
 
-/** The screen around one step. `mainAction` holds Button props that replace those of Next. */
+/**
+ * The screen around one step. `mainAction` holds Button props that replace those of Next.
+ * `isGuarded` is set once Next has replaced Confirm.
+ */
 export function StepFrame({
   details: { lesson, topic },
   player,
   mainAction,
+  isGuarded,
   children,
   ...screenProps
 }) {
@@ -50,7 +55,7 @@ export function StepFrame({
       closable
       plain
       subheader={<ProgressBar thin label="Lesson progress" share={stepIndex / stepCount} />}
-      footer={footer}
+      footer={isGuarded ? <DoubleTapGuard>{footer}</DoubleTapGuard> : footer}
       {...screenProps}
     >
       <Row>

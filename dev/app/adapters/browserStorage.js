@@ -57,6 +57,8 @@ export const browserDatabases = {
     const connection = await sqliteDatabases.open(name);
     // A browser has no shared memory, so WAL needs this. The tab lock makes it safe.
     await connection.execAsync('PRAGMA locking_mode = EXCLUSIVE');
+    // Each page is a separate write, and a private window makes every write slow.
+    await connection.execAsync('PRAGMA page_size = 32768');
     return connection;
   },
   async remove(name) {

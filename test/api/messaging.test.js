@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { after, afterEach, beforeEach, describe, test } from 'node:test';
 import { HOUR_MS } from '@ascentile/rules/time';
-import { appendAttempts, beginChange } from '../../backend/apps/study/service.js';
+import { appendAttempts } from '../../backend/apps/study/service.js';
 import { importSampleCourse, LESSON, QUESTIONS } from '../support/sampleCourse.js';
 import { startServer } from '../support/server.js';
 import { connectSocket } from '../support/sockets.js';
@@ -124,9 +124,7 @@ describe('a reserved question', () => {
   test('can be named after it was answered in a test', async () => {
     const { context } = server;
     const attempt = createAttempt(server, RESERVED_QUESTION, { context: 'test' });
-    await context.database.transaction(async (transaction) =>
-      appendAttempts(context, await beginChange(context, learner.id, transaction), [attempt]),
-    );
+    await appendAttempts(context, learner.id, [attempt]);
     const { thread } = await learner.sendMessage({ questionId: RESERVED_QUESTION.id });
     assert.equal(thread.questionId, RESERVED_QUESTION.id);
   });

@@ -4,7 +4,7 @@ import { listRemainingQuestions } from '@ascentile/rules/examSelection';
 import { scoreTest } from '@ascentile/rules/scoring';
 import { MAX_QUESTION_SECONDS } from '@ascentile/rules/selection';
 import { saveTestEssay } from '../essays/service.js';
-import { appendAttempts, beginChange } from '../study/service.js';
+import { appendAttempts } from '../study/service.js';
 import { listCandidates } from './pool.js';
 import { isAnswered, listItems } from './rows.js';
 
@@ -19,7 +19,7 @@ async function recordAttempts(context, test, answers, transaction) {
       context: 'test',
       answeredAt,
     }));
-  await appendAttempts(context, await beginChange(context, test.userId, transaction), attempts);
+  await appendAttempts(context, test.userId, attempts, transaction);
 }
 
 async function submitEssay(context, { userId, essayPrompt, essayBody }, transaction) {

@@ -18,7 +18,7 @@ const RAISE_COUNTER = markPrepared(`
   RETURNING change_counter AS "changeId"`);
 
 /**
- * Must precede every write to a learner's synced rows. The row lock lasts until the commit, so
+ * Must precede every write to flags, progress or tasks. The row lock lasts until the commit, so
  * counter order is commit order and a reader that follows the counter misses nothing.
  * @returns {Promise<{ userId, changeId, transaction }>} The `change` that writers take.
  */

@@ -1,5 +1,6 @@
 // What other domains may use.
-export { appendAttempts, listAttempts } from './attempts.js';
+export { appendAttempts } from './attemptLog.js';
+export { listAttempts } from './attempts.js';
 export { beginChange, listChanges } from './changes.js';
 export { listTopicMasteries } from './mastery.js';
 export { saveFlags, saveProgress, saveTasks } from './mutableRows.js';

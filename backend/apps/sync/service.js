@@ -30,46 +30,56 @@ function parseRows(request) {
   return { rows, rejected };
 }
 
-/** Stores `rows` and returns the verdicts for those that refer to nothing. */
-async function pushRows(context, user, rows, transaction) {
-  const change = await beginChange(context, user.id, transaction);
-  const timeRange = [toEpochMs(user.createdAt), context.clock.now()];
-  const clampUpdatedAt = (row) => ({
-    ...row,
-    updatedAt: toIsoString(clamp(toEpochMs(row.updatedAt), ...timeRange)),
-  });
-  const rejected = [];
-  const rejectRows = (kind, ids, reason) =>
-    rejected.push(...ids.map((id) => ({ kind, id, reason })));
+const UNKNOWN_QUESTION = 'questionId: No such question.';
 
-  if (rows.attempts.length > 0) {
-    const ids = await appendAttempts(
-      context,
-      change,
-      clampAttemptTimes(rows.attempts, ...timeRange),
-    );
-    rejectRows('attempts', ids, 'questionId: No such question.');
-  }
-  if (rows.flags.length > 0) {
-    const ids = await saveFlags(context, change, rows.flags.map(clampUpdatedAt));
-    rejectRows('flags', ids, 'questionId: No such question.');
-  }
-  if (rows.progress.length > 0) {
-    const ids = await saveProgress(context, change, rows.progress.map(clampUpdatedAt));
-    rejectRows('progress', ids, 'lessonId: No such lesson.');
-  }
-  if (rows.tasks.length > 0) await saveTasks(context, change, rows.tasks.map(clampUpdatedAt));
-  return rejected;
+const createVerdicts = (kind, ids, reason) => ids.map((id) => ({ kind, id, reason }));
+
+/** Stores the rows and returns the verdicts for those that refer to nothing. */
+function pushMutableRows(context, userId, { flags, progress, tasks }, timeRange) {
+  const clampTimes = (rows) =>
+    rows.map((row) => ({
+      ...row,
+      updatedAt: toIsoString(clamp(toEpochMs(row.updatedAt), ...timeRange)),
+    }));
+
+  return context.database.transaction(async (transaction) => {
+    const change = await beginChange(context, userId, transaction);
+    const saveRows = (save, rows) =>
+      rows.length > 0 ? save(context, change, clampTimes(rows)) : [];
+    await saveRows(saveTasks, tasks);
+    return [
+      ...createVerdicts('flags', await saveRows(saveFlags, flags), UNKNOWN_QUESTION),
+      ...createVerdicts(
+        'progress',
+        await saveRows(saveProgress, progress),
+        'lessonId: No such lesson.',
+      ),
+    ];
+  });
+}
+
+/** The page for a phone that lacked nothing but `change`, which needs no further query. */
+function createPage({ changeId, attemptCount, attempts, mastery }) {
+  const changes = { attempts, mastery, progress: [], flags: [], tasks: [] };
+  return { cursor: changeId, more: false, reset: false, attemptCount, changes };
 }
 
 export async function syncLearner(context, user, request) {
+  const cursor = request.cursor ?? 0;
   const { rows, rejected } = parseRows(request);
-  if (Object.values(rows).some((list) => list.length > 0)) {
-    rejected.push(
-      ...(await context.database.transaction((transaction) =>
-        pushRows(context, user, rows, transaction),
-      )),
+  const timeRange = [toEpochMs(user.createdAt), context.clock.now()];
+  const hasMutableRows = Object.keys(MUTABLE_KINDS).some((kind) => rows[kind].length > 0);
+
+  if (rows.attempts.length > 0) {
+    const { rejectedIds, change } = await appendAttempts(
+      context,
+      user.id,
+      clampAttemptTimes(rows.attempts, ...timeRange),
     );
+    rejected.push(...createVerdicts('attempts', rejectedIds, UNKNOWN_QUESTION));
+    if (!hasMutableRows && change?.changeId === cursor + 1)
+      return { ...createPage(change), rejected };
   }
-  return { ...(await listChanges(context, user.id, request.cursor ?? 0)), rejected };
+  if (hasMutableRows) rejected.push(...(await pushMutableRows(context, user.id, rows, timeRange)));
+  return { ...(await listChanges(context, user.id, cursor)), rejected };
 }

@@ -23,11 +23,12 @@ import { tutoring } from '../apps/tutoring/index.js';
 
 /** @type {Domain[]} */
 const DOMAINS = [
+  // Routers are tried in this order, so the busiest comes first.
+  sync,
   accounts,
   subscriptions,
   content,
   study,
-  sync,
   tutoring,
   messaging,
   essays,

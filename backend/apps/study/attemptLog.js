@@ -1,29 +1,32 @@
 // Appends attempts. This is the busiest write, so it is one read and one atomic statement.
-import { sumBy } from '@ascentile/rules/collections';
 import { selectRows } from '../../server/database.js';
 import { markPrepared } from '../../server/driver.js';
 import { createNotFoundError } from '../../server/errors.js';
-import { aggregateJson, MASTERY_COLUMNS } from './columns.js';
+import { aggregateJson, ATTEMPT_COUNT, MASTERY_COLUMNS } from './columns.js';
 import { deriveMastery } from './mastery.js';
 
 // Reserved questions can be answered only in a test, or else sync would reveal their keys.
 // LIMIT keeps each lookup on its index, whatever PostgreSQL estimates for the input.
 const MARK_ATTEMPTS = markPrepared(`
-  SELECT change_counter AS "changeCounter",
-    ${aggregateJson(`SELECT ${MASTERY_COLUMNS} FROM mastery WHERE user_id = $userId`)} AS masteries,
-    ${aggregateJson(`
-      SELECT DISTINCT ON (input.id) input.*, question.*
-      FROM json_to_recordset($attempts) AS input (id text, "questionId" text, "chosenIndex" integer,
-        "secondsSpent" integer, context text, "answeredAt" text)
-      LEFT JOIN LATERAL (
-        SELECT topic_id AS "topicId", family_id AS "familyId", difficulty,
-          correct_index = "chosenIndex" AS correct, true AS synced
-        FROM questions WHERE id = "questionId" AND (NOT reserved OR context = 'test') LIMIT 1
-      ) question ON true
-      LEFT JOIN LATERAL (
-        SELECT id FROM attempts WHERE user_id = $userId AND id = input.id LIMIT 1
-      ) stored ON true
-      WHERE stored.id IS NULL`)} AS "newAttempts"
+  WITH marked AS (
+    SELECT DISTINCT ON (input.id) input.*, question.*
+    FROM json_to_recordset($attempts) AS input (id text, "questionId" text, "chosenIndex" integer,
+      "secondsSpent" integer, context text, "answeredAt" text)
+    LEFT JOIN LATERAL (
+      SELECT topic_id AS "topicId", family_id AS "familyId", difficulty,
+        correct_index = "chosenIndex" AS correct, true AS synced
+      FROM questions WHERE id = "questionId" AND (NOT reserved OR context = 'test') LIMIT 1
+    ) question ON true
+    LEFT JOIN LATERAL (
+      SELECT id FROM attempts WHERE user_id = $userId AND id = input.id LIMIT 1
+    ) stored ON true
+    WHERE stored.id IS NULL
+  ), touched AS (
+    SELECT ${MASTERY_COLUMNS} FROM mastery
+    WHERE user_id = $userId AND topic_id = ANY(ARRAY(SELECT "topicId" FROM marked))
+  )
+  SELECT change_counter AS "changeCounter", ${ATTEMPT_COUNT} AS "attemptCount",
+    ${aggregateJson('TABLE touched')} AS masteries, ${aggregateJson('TABLE marked')} AS "newAttempts"
   FROM learner_profiles WHERE user_id = $userId`);
 
 // Writes nothing if the counter has moved since MARK_ATTEMPTS read it.
@@ -72,6 +75,6 @@ export async function appendAttempts(context, userId, inputs, transaction) {
     mastery: JSON.stringify(mastery),
   });
   if (!stored) return appendAttempts(context, userId, inputs, transaction);
-  const attemptCount = sumBy(masteries, (row) => row.attempts) + attempts.length;
+  const attemptCount = snapshot.attemptCount + attempts.length;
   return { rejectedIds, change: { changeId: stored.changeId, attempts, mastery, attemptCount } };
 }

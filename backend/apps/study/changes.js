@@ -5,6 +5,7 @@ import { createNotFoundError } from '../../server/errors.js';
 import {
   aggregateJson,
   ATTEMPT_COLUMNS,
+  ATTEMPT_COUNT,
   FLAG_COLUMNS,
   MASTERY_COLUMNS,
   PROGRESS_COLUMNS,
@@ -45,7 +46,7 @@ const SELECT_PAGE = markPrepared(`
     FROM learner_profiles WHERE user_id = $userId
   )
   SELECT change_counter AS "changeCounter", last_change_id AS "lastChangeId",
-    (SELECT coalesce(sum(attempts), 0)::integer FROM mastery WHERE user_id = $userId) AS "attemptCount",
+    ${ATTEMPT_COUNT} AS "attemptCount",
     ${selectPageRows('attempts', ATTEMPT_COLUMNS)} AS attempts,
     ${selectPageRows('mastery', MASTERY_COLUMNS)} AS mastery,
     ${selectPageRows('lesson_progress', PROGRESS_COLUMNS)} AS progress,

@@ -20,6 +20,10 @@ export const TASK_COLUMNS = `id, plan_id AS "planId", date, position, kind, ref_
   minutes, question_count AS "questionCount", reason, done,
   to_iso_string(updated_at) AS "updatedAt"`;
 
+// Summing mastery costs the same however long the history is.
+export const ATTEMPT_COUNT =
+  '(SELECT coalesce(sum(attempts), 0)::integer FROM mastery WHERE user_id = $userId)';
+
 /** Returns an SQL expression for the rows of `query` as a JSON array. */
 export const aggregateJson = (query) =>
   `(SELECT coalesce(json_agg(item), '[]') FROM (${query}) item)`;

@@ -9,9 +9,9 @@ const VIEWPORTS = [
 // Sheets fade in and explanations scroll into view.
 const ANIMATION_MS = 400;
 
-// Runs in the page. A frame delivers the change of scheme or size, and React has finished by the next idle time.
-const waitForRender = () =>
-  new Promise((resolve) => requestAnimationFrame(() => requestIdleCallback(resolve)));
+// Runs in the page. A change of scheme or size arrives with a frame, and React renders after it.
+const waitForRender = (delayMs) =>
+  new Promise((resolve) => requestAnimationFrame(() => setTimeout(resolve, delayMs)));
 
 async function expectAccessible(page, label) {
   const { violations } = await new AxeBuilder({ page }).setLegacyMode().analyze();
@@ -32,7 +32,7 @@ export async function checkScreen(page, name) {
     await page.emulateMedia({ colorScheme });
     for (const viewport of VIEWPORTS) {
       await page.setViewportSize(viewport);
-      await page.evaluate(waitForRender);
+      await page.evaluate(waitForRender, ANIMATION_MS / 2);
       await page.screenshot({ path: `screenshots/${name}.${colorScheme}.${viewport.width}.png` });
     }
     if (colorScheme === 'dark') await expectAccessible(page, `${name} in dark`);

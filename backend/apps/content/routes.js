@@ -10,6 +10,7 @@ import {
   listLessonSummaries,
   listTopics,
 } from './catalog.js';
+import { recordDownload } from './downloads.js';
 import { createMediaRouter } from './mediaRoutes.js';
 import { saveReport } from './reports.js';
 
@@ -19,10 +20,13 @@ export function createRouter(context) {
   const router = Router();
   const requireStudyAccess = [requireUser(context), requireAccess(context, 'study')];
 
+  // Express answers 304 to a matching ETag. That counts as a download too, since the cached copy
+  // may be from another account on the same phone.
   async function sendContent(request, response, { topicId, version }) {
+    const content = await getTopicContent(context, topicId);
+    await recordDownload(context, request.user.id, content.questions);
     response.set({ ETag: `"${version}"`, 'Cache-Control': 'private, no-cache' });
-    if (request.fresh) return response.status(304).end();
-    response.json({ version, ...(await getTopicContent(context, topicId)) });
+    response.json({ version, ...content });
   }
 
   router.get('/topics', requireUser(context), async (request, response) => {
@@ -44,7 +48,9 @@ export function createRouter(context) {
   });
 
   router.get('/diagnostic', requireStudyAccess, async (request, response) => {
-    response.json(await getDiagnostic(context));
+    const diagnostic = await getDiagnostic(context);
+    await recordDownload(context, request.user.id, diagnostic.questions);
+    response.json(diagnostic);
   });
 
   // Not paywalled: explanations in the learner's own records stay readable after expiry.

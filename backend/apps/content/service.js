@@ -2,12 +2,14 @@
 export {
   findLessonIds,
   findPracticeQuestionIds,
+  getDiagnostic,
   getLesson,
   getQuestions,
   getTopicContent,
   listLessonSummaries,
   listTopics,
 } from './catalog.js';
+export { listDownloadedIds, recordDownload } from './downloads.js';
 export { importPack } from './importer.js';
 export { createMediaPath } from './media.js';
 export { definePackModel } from './models.js';

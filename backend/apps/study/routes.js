@@ -3,7 +3,7 @@ import { Router } from 'express';
 import { z } from 'zod';
 import { requireUser } from '../../server/guards.js';
 import { idSchema, parseInput } from '../../server/validation.js';
-import { getSeenQuestions } from './attempts.js';
+import { getSeenQuestions } from './seenQuestions.js';
 
 const lookupSchema = z.object({ ids: z.array(idSchema).max(MAX_SYNC_ROWS) });
 

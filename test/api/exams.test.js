@@ -89,6 +89,14 @@ describe('starting', () => {
   });
 });
 
+test('a history of 150 tests is listed whole', async () => {
+  const taker = await createTaker(server);
+  await taker.callRoute('post', '/quit');
+  const [{ id, ...fields }] = await readStoredRows(taker);
+  await server.models.PracticeTest.bulkCreate(Array(149).fill(fields));
+  assert.equal((await taker.learner.get('/tests')).body.tests.length, 150);
+});
+
 describe('answering', () => {
   test('a repeated answer changes nothing', async () => {
     const taker = await createTaker(server, 'ir');

@@ -8,14 +8,11 @@ import { attachQuestions } from './pool.js';
 import { convertDates, listItems } from './rows.js';
 import { serializeReviewItem, serializeSummary } from './views.js';
 
-const MAX_LISTED_TESTS = 100;
-
-async function listSummaries({ models }, userId, limit) {
+async function listSummaries({ models }, userId) {
   const rows = await models.PracticeTest.findAll({
     attributes: { exclude: ['essayPrompt', 'essayBody'] },
     where: { userId },
     order: [['startedAt', 'DESC']],
-    limit,
     raw: true,
   });
   return rows.map((row) => serializeSummary(convertDates(row)));
@@ -23,7 +20,7 @@ async function listSummaries({ models }, userId, limit) {
 
 export async function listTests(context, userId) {
   await sweepTests(context, { userId });
-  return listSummaries(context, userId, MAX_LISTED_TESTS);
+  return listSummaries(context, userId);
 }
 
 /** Adds the essay's status and score, which a tutor supplies after the test has ended. */

@@ -1,8 +1,13 @@
 import { countCodePoints } from './text.js';
 
-export const MAX_MESSAGE_LENGTH = 2000;
-export const MAX_SEND_TRIES = 3;
+/** How many of a learner's threads may await a first reply. */
+export const MAX_WAITING_THREADS = 20;
 
+/** How many messages a learner may send in any 24 hours. */
+export const MAX_DAILY_MESSAGES = 300;
+
+const MAX_MESSAGE_LENGTH = 2000;
+const MAX_SEND_TRIES = 3;
 const PREVIEW_LENGTH = 140;
 
 /** Returns a message for the user, or null when the normalized `body` is valid. */

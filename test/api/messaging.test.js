@@ -1,7 +1,8 @@
 import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { after, afterEach, beforeEach, describe, test } from 'node:test';
-import { HOUR_MS } from '@ascentile/rules/time';
+import { MAX_DAILY_MESSAGES, MAX_WAITING_THREADS } from '@ascentile/rules/messages';
+import { DAY_MS, HOUR_MS } from '@ascentile/rules/time';
 import { appendAttempts } from '../../backend/apps/study/service.js';
 import { importSampleCourse, LESSON, QUESTIONS } from '../support/sampleCourse.js';
 import { startServer } from '../support/server.js';
@@ -42,6 +43,8 @@ const getThread = async (threadId) => (await learner.get(`/threads/${threadId}`)
 
 const listInboxIds = async (caller, view = 'unanswered') =>
   (await caller.get(`/tutor/threads?view=${view}`)).body.threads.map(({ id }) => id);
+
+const getOutcome = ({ error }) => error?.code ?? 'sent';
 
 const waitForEvent = (caller, event) => waitUntil(() => caller.listEvents(event)[0]);
 
@@ -188,10 +191,70 @@ describe('the inbox', () => {
     const threadId = await startThread();
     const tutors = [tutor, await connectTutor()];
     const replies = await Promise.all(tutors.map(({ sendMessage }) => sendMessage({ threadId })));
-    assert.deepEqual(replies.map(({ error }) => error?.code ?? 'sent').sort(), [
-      'not_found',
-      'sent',
-    ]);
+    assert.deepEqual(replies.map(getOutcome).sort(), ['not_found', 'sent']);
+  });
+});
+
+describe('with 20 threads that await a first reply', () => {
+  let threadId;
+  beforeEach(async () => {
+    for (let count = 0; count < MAX_WAITING_THREADS; count++) threadId = await startThread();
+  });
+
+  test('another thread is refused', async () => {
+    assert.equal(getOutcome(await learner.sendMessage()), 'too_many_threads');
+  });
+
+  test('a follow-up is accepted', async () => {
+    assert.equal(getOutcome(await learner.sendMessage({ threadId })), 'sent');
+  });
+
+  test('a reply makes room for one of two threads that are sent at once', async () => {
+    await tutor.sendMessage({ threadId });
+    const senders = [learner, await connectCaller(learner)];
+    const replies = await Promise.all(senders.map(({ sendMessage }) => sendMessage()));
+    assert.deepEqual(replies.map(getOutcome).sort(), ['sent', 'too_many_threads']);
+  });
+
+  test('a resolved thread that was never answered cannot be reopened', async () => {
+    await learner.post(`/threads/${threadId}/close`);
+    await startThread();
+    assert.equal(getOutcome(await learner.sendMessage({ threadId })), 'too_many_threads');
+  });
+});
+
+describe('after 300 messages', () => {
+  /** Returns the fields of the last message. The others are inserted directly, which is faster. */
+  async function reachDailyLimit(sender) {
+    const fields = { threadId: await startThread(), senderId: sender.id, body: 'And this?' };
+    const sentCount = await server.models.Message.count({ where: { senderId: sender.id } });
+    await server.models.Message.bulkCreate(
+      Array.from({ length: MAX_DAILY_MESSAGES - sentCount - 1 }, (_, index) => ({
+        ...fields,
+        clientId: randomUUID(),
+        position: MAX_DAILY_MESSAGES + index,
+        sentAt: server.clock.now(),
+      })),
+    );
+    const { thread, clientId } = await sender.sendMessage({ threadId: fields.threadId });
+    return { threadId: thread.id, clientId };
+  }
+
+  test('a learner is refused until 24 hours have passed', async () => {
+    const { threadId } = await reachDailyLimit(learner);
+    server.clock.advance(DAY_MS - 1);
+    assert.equal(getOutcome(await learner.sendMessage({ threadId })), 'rate_limited');
+    server.clock.advance(1);
+    assert.equal(getOutcome(await learner.sendMessage({ threadId })), 'sent');
+  });
+
+  test('a repeat of the last one is still acknowledged', async () => {
+    assert.equal(getOutcome(await learner.sendMessage(await reachDailyLimit(learner))), 'sent');
+  });
+
+  test('a tutor can go on', async () => {
+    const { threadId } = await reachDailyLimit(tutor);
+    assert.equal(getOutcome(await tutor.sendMessage({ threadId })), 'sent');
   });
 });
 

@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import { after, describe, test } from 'node:test';
+import { MAX_WAITING_THREADS } from '@ascentile/rules/messages';
 import { MINUTE_MS } from '@ascentile/rules/time';
 import { createEmitterSocket } from '../support/emitterSocket.js';
 import {
@@ -128,6 +129,20 @@ describe('the message queue', { concurrency: true }, () => {
     await phone.account.messaging.retryMessage(failed.clientId);
     await waitForEmptyOutbox(phone);
     assert.deepEqual(await listStoredBodies(server, thread.id), ['Refused', 'Behind']);
+  });
+
+  test('keeps a message that is over the thread limit until there is room for it', async (t) => {
+    const phone = await openRunningPhone(t, server, await server.createLearner());
+    const threads = [];
+    while (threads.length <= MAX_WAITING_THREADS)
+      threads.push(await queueMessages(phone, ['Why?']));
+    const { clientId, failure } = await waitForFailure(phone);
+    assert.match(failure, /^You have 20 questions waiting for a tutor/);
+
+    await phone.account.messaging.closeThread(threads[0].id);
+    await phone.account.messaging.retryMessage(clientId);
+    await waitForEmptyOutbox(phone);
+    assert.deepEqual(await listStoredBodies(server, threads.at(-1).id), ['Why?']);
   });
 
   test('moves on when a failed message is deleted', async (t) => {

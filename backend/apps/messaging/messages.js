@@ -2,6 +2,7 @@ import { getThreadChanges } from '@ascentile/rules/messages';
 import { UniqueConstraintError } from 'sequelize';
 import { createNotFoundError } from '../../server/errors.js';
 import { assertAccess } from '../accounts/service.js';
+import { assertBelowLimits } from './limits.js';
 import { attachNames, serializeMessage, serializeThread } from './serializers.js';
 import { resolveSubject } from './subjects.js';
 import { emitToSide, lockThread, saveThread } from './threads.js';
@@ -25,6 +26,7 @@ async function storeMessage(context, sender, input, transaction) {
 
   await assertAccess(context, sender.id, 'study', transaction);
   const row = storedRow ?? (await buildThread(context, sender.id, input, transaction));
+  if (sender.role === 'learner') await assertBelowLimits(context, row, transaction);
   const position = row.learnerMessageCount + row.tutorMessageCount + 1;
   const fields = { ...key, position, body, sentAt: context.clock.now() };
   const changes = { ...getThreadChanges(row, sender, fields), changeId };

@@ -32,6 +32,8 @@ export async function deleteOpenRows({ server: { models }, learner, tutor }) {
   await models.Booking.destroy({ where: { tutorId: tutor.id, status: 'booked' } });
   await models.Essay.destroy({ where: { userId: learner.id, status: PENDING_STATUSES } });
   await models.PracticeTest.destroy({ where: { userId: learner.id, status: LIVE_STATUSES } });
+  await models.Thread.destroy({ where: { learnerId: learner.id, status: 'open' } });
+  await models.Message.destroy({ where: { senderId: learner.id } });
 }
 
 /** Returns the cursor of a phone that has pulled every change. */

@@ -1,0 +1,1 @@
+CREATE INDEX ON messages (sender_id, sent_at);

@@ -3,6 +3,7 @@ import closeWithGrace from 'close-with-grace';
 import { createSmtpMail } from './adapters/smtpMail.js';
 import { systemClock } from './adapters/systemClock.js';
 import { createServer } from './server/createServer.js';
+import { describeFailure } from './server/database.js';
 import { readProductionSettings } from './server/settings.js';
 
 try {
@@ -19,6 +20,6 @@ try {
   });
   logger.info({ host: settings.host, port: server.port }, 'listening');
 } catch (error) {
-  console.error(`Cannot start: ${error.message}`);
+  console.error(`Cannot start: ${describeFailure(error)}`);
   process.exit(1);
 }

@@ -1,9 +1,9 @@
 // Usage: npm run dev [-- --lan] [-- --reset]
-import { networkInterfaces } from 'node:os';
 import { parseArgs } from 'node:util';
 import closeWithGrace from 'close-with-grace';
 import pg from 'pg';
 import { spawnExpo } from './expoCli.js';
+import { assertPortFree, findLanAddress } from './network.js';
 import { getDatabaseUrl, prepareDatabase, withAdminClient } from './postgres.js';
 import { seedSampleData, TEST_LOGINS } from './seed/index.js';
 import { createDevServer } from './server/createDevServer.js';
@@ -11,14 +11,7 @@ import { createStandIns } from './server/standIns.js';
 
 const DEFAULT_DATABASE_NAME = 'ascentile_dev';
 const { APP_PORT = '8081', DATABASE_URL, PORT = '4000' } = process.env;
-
-function findLanAddress() {
-  const entry = Object.values(networkInterfaces())
-    .flat()
-    .find(({ family, internal }) => family === 'IPv4' && !internal);
-  if (!entry) throw new Error('--lan needs a network connection');
-  return entry.address;
-}
+const CONTROL_PORT = Number(PORT) + 1;
 
 async function setUpDatabase({ reset }) {
   if (reset && DATABASE_URL)
@@ -39,19 +32,35 @@ function printDirections({ appUrl, apiUrl }) {
   console.log(`Test logins, one tap in the dev panel:\n${logins.join('\n')}\n`);
 }
 
-async function start(options) {
+/** Ends both on a signal, on an uncaught error, or when Expo exits. */
+function registerShutdown(server, expo) {
+  const shutdown = closeWithGrace(async ({ err: error }) => {
+    if (error) console.error(error);
+    expo.off('exit', shutdown.close).kill();
+    await server.close();
+    if (expo.exitCode) process.exit(expo.exitCode);
+  });
+  expo.on('exit', shutdown.close);
+}
+
+async function startDevelopment(options) {
+  const host = options.lan ? '0.0.0.0' : '127.0.0.1';
+  await assertPortFree(host, PORT, 'PORT');
+  await assertPortFree(host, CONTROL_PORT, 'PORT');
+  await assertPortFree(host, APP_PORT, 'APP_PORT');
+
   const hostname = options.lan ? findLanAddress() : 'localhost';
   const appUrl = `http://${hostname}:${APP_PORT}`;
   const server = await createDevServer({
     environment: {
       DATABASE_URL: await setUpDatabase(options),
-      HOST: options.lan ? '0.0.0.0' : '127.0.0.1',
+      HOST: host,
       PORT,
     },
     standIns: createStandIns({
       onMail: ({ to, subject, text }) => console.log(`\nMail to ${to}: ${subject}\n${text}\n`),
     }),
-    controlPort: Number(PORT) + 1,
+    controlPort: CONTROL_PORT,
     allowedOrigins: [appUrl],
   });
   // Sample data is written in the past, where a sweep would find it overdue.
@@ -70,16 +79,12 @@ async function start(options) {
       },
     },
   );
-  const shutdown = closeWithGrace(async () => {
-    expo.kill();
-    await server.close();
-  });
-  expo.on('exit', () => shutdown.close());
+  registerShutdown(server, expo);
   printDirections({ appUrl, apiUrl });
 }
 
 try {
-  await start(
+  await startDevelopment(
     parseArgs({ options: { lan: { type: 'boolean' }, reset: { type: 'boolean' } } }).values,
   );
 } catch (error) {

@@ -1,5 +1,6 @@
 import { systemClock } from '../adapters/systemClock.js';
 import { createContext } from '../server/context.js';
+import { describeFailure } from '../server/database.js';
 import { assertMigrated } from '../server/migrations.js';
 import { readDatabaseSettings } from '../server/settings.js';
 
@@ -11,7 +12,7 @@ export async function runCommand(command, { requiresSchema = true } = {}) {
     if (requiresSchema) await assertMigrated(context.database);
     await command(context);
   } catch (error) {
-    console.error(error.message);
+    console.error(describeFailure(error));
     process.exitCode = 1;
   } finally {
     await context?.database.close();

@@ -41,6 +41,13 @@ export function isConnectionFailure(error) {
   return error instanceof DatabaseError;
 }
 
+/** Returns one line about `error` for an operator. */
+export function describeFailure(error) {
+  if (!(error instanceof ConnectionError)) return error.message;
+  // The message is empty when the host has several addresses, as localhost often does.
+  return `no connection to DATABASE_URL: ${error.message || error.parent.code}`;
+}
+
 /** Runs `sql`, whose `$name` parameters come from `bind`, and returns its rows. */
 export function selectRows(database, sql, bind, transaction) {
   return database.query(sql, { bind, transaction, type: QueryTypes.SELECT });

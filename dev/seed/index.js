@@ -6,13 +6,20 @@ import { seedTutors, TUTORS } from './tutors.js';
 
 export const TEST_LOGINS = [...LEARNERS, ...TUTORS];
 
+// Created last, so that an interrupted run is repeated.
+const MARKER_TABLE = 'sample_data_complete';
+
 /** Adds the sample people and their history, once for each database. */
 export async function seedSampleData(serverContext) {
   const context = { ...serverContext, mail: { async send() {} } };
-  if (await context.models.User.findOne({ where: { email: LEARNERS[0].email } })) return;
+  const { database, models } = context;
+  if (await database.getQueryInterface().tableExists(MARKER_TABLE)) return;
+  await models.User.destroy({ where: { email: TEST_LOGINS.map(({ email }) => email) } });
+
   const learners = [];
   for (const learner of LEARNERS) learners.push(await seedLearner(context, learner));
   const tutors = await seedTutors(context, { learners });
   for (const seed of [seedMessages, seedEssays, seedExams])
     await seed(context, { learners, tutors });
+  await database.query(`CREATE TABLE ${MARKER_TABLE} ()`);
 }

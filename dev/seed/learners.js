@@ -3,6 +3,7 @@ import {
   updateProfile,
   updateUser,
 } from '@ascentile/backend/apps/accounts/service.js';
+import { TRIAL_MS } from '@ascentile/rules/access';
 import { addDays, DAY_MS, getLocalDateKey } from '@ascentile/rules/time';
 import { seedHistory } from './history.js';
 
@@ -54,6 +55,9 @@ export async function seedLearner(
   await updateProfile(context, user.id, {
     ...GOAL,
     testDate: addDays(getLocalDateKey(now), 63),
+    // An interrupted run may have used up this address's trial.
+    subscriptionStatus: 'trialing',
+    trialEndsAt: pastContext.clock.now() + TRIAL_MS,
     ...(isSubscribed && { subscriptionStatus: 'active', periodEndsAt: now + 23 * DAY_MS }),
   });
   await seedHistory(context, user, { dayCount, ability, goal: GOAL });

@@ -1,6 +1,7 @@
 // Parses the course's Markdown subset into a small tree. The content build validates this tree and
 // the app renders it, so both agree on what a string means.
 import { Marked } from 'marked';
+import { curlQuotes } from './typography.js';
 
 const formulaExtension = {
   name: 'formula',
@@ -108,7 +109,8 @@ function joinBlocks(blocks) {
 /** Returns `text` on one line without markup. A figure becomes its description. */
 export const convertToPlainText = (text) => joinBlocks(parseMarkup(text));
 
-/** Like convertToPlainText, without the figures and tables, which do not read as sentences. */
+/** Like convertToPlainText, for display. Figures and tables do not read as sentences, so they go. */
 export function convertToPreview(text) {
-  return joinBlocks(parseMarkup(text).filter(({ type }) => type !== 'figure' && type !== 'table'));
+  const blocks = parseMarkup(text).filter(({ type }) => type !== 'figure' && type !== 'table');
+  return curlQuotes(joinBlocks(blocks));
 }

@@ -2,6 +2,8 @@ import { fireEvent, render, screen } from '@testing-library/react-native';
 import { createRef } from 'react';
 import { AccessibilityInfo, Platform, TextInput } from 'react-native';
 import { Figure } from '../../frontend/src/components/content/Figure.js';
+import { EssayText } from '../../frontend/src/components/content/EssayText.js';
+import { RichText } from '../../frontend/src/components/content/RichText.js';
 import { FieldError } from '../../frontend/src/components/forms/FieldError.js';
 import { ContentScrollView } from '../../frontend/src/components/ui/ContentScrollView.js';
 import { FONTS } from '../../frontend/src/styles/tokens.js';
@@ -17,6 +19,21 @@ describe('a figure label', () => {
   test('inherits the app font', () => {
     const { font } = renderFigure().root.findByType('RNSVGGroup').props;
     expect(font.fontFamily).toBe(FONTS.regular);
+  });
+});
+
+describe('text with quotes and maths', () => {
+  const text = 'So "x = 5" holds';
+  const exactMatch = { normalizer: (value) => value };
+
+  test('is typeset when it comes from the course', () => {
+    render(<RichText text={text} />);
+    expect(screen.getByText('So “x\u00a0=\u00a05” holds', exactMatch)).toBeOnTheScreen();
+  });
+
+  test('stays as typed when a user wrote it', () => {
+    render(<EssayText essay={{ prompt: 'An argument.', body: text, wordCount: 5 }} />);
+    expect(screen.getByText(text, exactMatch)).toBeOnTheScreen();
   });
 });
 

@@ -27,7 +27,7 @@ jest.mock('react-native', () => {
 performance.now = Date.now;
 Error.stackTraceLimit = 0;
 
-const RAW_MARKUP = /\*\*|<\/?u>|\\[a-z()]|!\[|\|\s*-{3}|\^|\[object|\bNaN\b/;
+const RAW_MARKUP = /\*\*|<\/?u>|\\[a-z()]|!\[|\|\s*-{3}|\^|\[object|\bNaN\b|['"]/;
 
 function readPackFile(name) {
   return readFileSync(`content/dist/${name}.jsonl`, 'utf8')

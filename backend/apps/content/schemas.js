@@ -1,5 +1,6 @@
 import { SKILLS_TOPIC_ID } from '@ascentile/rules/curriculum';
 import { QUESTION_TYPES, SECTION_NAMES } from '@ascentile/rules/questionTypes';
+import { curlQuotes } from '@ascentile/rules/typography';
 import { z } from 'zod';
 import { idSchema, textSchema } from '../../server/validation.js';
 
@@ -116,7 +117,8 @@ const mediaFileSchema = z
 const lessonSchema = z.object({
   id: idSchema,
   topicId: idSchema.nullable(),
-  title: requiredTextSchema,
+  // The app typesets markup, but shows a title as it is stored.
+  title: requiredTextSchema.transform(curlQuotes),
   order: z.int32().default(1),
   level: levelSchema.default(0),
   steps: z.array(stepSchema).min(1),

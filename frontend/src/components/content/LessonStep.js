@@ -1,3 +1,4 @@
+import { curlQuotes } from '@ascentile/rules/typography';
 import { useState } from 'react';
 import { Button, Column, Notice, Text } from '../ui/index.js';
 import { Explanation } from './Explanation.js';
@@ -20,7 +21,7 @@ function ImageBody({ step, mediaUri, isMediaPending, mediaFallback, onMediaError
             tone="muted"
             icon="image-outline"
             title="What the picture shows"
-            message={step.alt}
+            message={curlQuotes(step.alt)}
           />
         </>
       )}
@@ -93,7 +94,7 @@ export function LessonStep({ step, ...mediaProps }) {
     <Column gap="md">
       {Boolean(step.title) && (
         <Text role="heading" aria-level={2} variant="title">
-          {step.title}
+          {curlQuotes(step.title)}
         </Text>
       )}
       <Body step={step} {...mediaProps} />

@@ -1,4 +1,5 @@
 import { convertTexToText } from '@ascentile/rules/markup';
+import { typesetSpans } from '@ascentile/rules/typography';
 import { StyleSheet, Text as NativeText, useWindowDimensions, View } from 'react-native';
 import { useColors } from '../../styles/theme.js';
 import { FONTS, MAX_FONT_SCALE, TYPE } from '../../styles/tokens.js';
@@ -6,12 +7,25 @@ import { Text } from '../ui/index.js';
 import { Formula } from './Formula.js';
 
 const SPACE_WIDTH_EM = 0.28;
+const MATHS_CHARACTER_WIDTH_EM = 0.58;
+
+// The text of an answer choice on a phone that is 320 points wide.
+const DEFAULT_MIN_WIDTH = 190;
 
 /** Returns the leaves of `spans`, each with the styles of the spans around it. */
 function flattenSpans(spans, style = []) {
   return spans.flatMap((span) =>
     span.spans ? flattenSpans(span.spans, [...style, styles[span.type]]) : { ...span, style },
   );
+}
+
+function typesetLeaves(leaves, maxExpressionLength) {
+  // A formula counts as one operand.
+  const texts = typesetSpans(
+    leaves.map(({ text }) => text ?? 'x'),
+    maxExpressionLength,
+  );
+  return leaves.map((leaf, index) => (leaf.tex ? leaf : { ...leaf, text: texts[index] }));
 }
 
 /** Groups `leaves` into runs without spaces, so that punctuation stays with its formula. */
@@ -29,10 +43,8 @@ function groupWords(leaves) {
 
 // A phone's Text clips an inline view that is taller than its line, so a paragraph with a formula
 // is laid out as wrapping words instead.
-function FormulaParagraph({ leaves, graphics, variant, color = 'text', ...textProps }) {
+function FormulaParagraph({ leaves, graphics, fontSize, color = 'text', ...textProps }) {
   const colors = useColors();
-  const fontSize =
-    TYPE[variant].fontSize * Math.min(useWindowDimensions().fontScale, MAX_FONT_SCALE);
   const label = leaves.map(({ text, tex }) => text ?? convertTexToText(tex)).join('');
   return (
     <View
@@ -53,13 +65,7 @@ function FormulaParagraph({ leaves, graphics, variant, color = 'text', ...textPr
                 color={colors[color]}
               />
             ) : (
-              <Text
-                key={index}
-                variant={variant}
-                color={color}
-                {...textProps}
-                style={[textProps.style, style]}
-              >
+              <Text key={index} color={color} {...textProps} style={[textProps.style, style]}>
                 {text}
               </Text>
             ),
@@ -70,14 +76,23 @@ function FormulaParagraph({ leaves, graphics, variant, color = 'text', ...textPr
   );
 }
 
-/** Renders the `spans` of a parsed block. Other props go to Text. */
-export function Paragraph({ spans, graphics, ...textProps }) {
+/**
+ * Renders the `spans` of a parsed block. `minWidth` is the least width that it can be given, which
+ * limits how much maths is kept on one line. Other props go to Text.
+ */
+export function Paragraph({ spans, graphics, minWidth = DEFAULT_MIN_WIDTH, ...textProps }) {
+  const fontScale = Math.min(useWindowDimensions().fontScale, MAX_FONT_SCALE);
+  const fontSize = TYPE[textProps.variant].fontSize * fontScale;
   // A pack from an outside editor may hold TeX that was never typeset.
-  const leaves = flattenSpans(spans).map((leaf) =>
+  const drawableLeaves = flattenSpans(spans).map((leaf) =>
     leaf.tex && !graphics?.formulas[leaf.tex] ? { text: convertTexToText(leaf.tex) } : leaf,
   );
-  if (leaves.some(({ tex }) => tex))
-    return <FormulaParagraph leaves={leaves} graphics={graphics} {...textProps} />;
+  const leaves = typesetLeaves(drawableLeaves, minWidth / (fontSize * MATHS_CHARACTER_WIDTH_EM));
+  if (leaves.some(({ tex }) => tex)) {
+    return (
+      <FormulaParagraph leaves={leaves} graphics={graphics} fontSize={fontSize} {...textProps} />
+    );
+  }
   return (
     <Text {...textProps}>
       {leaves.map(({ text, style }, index) => (

@@ -1,3 +1,4 @@
+import { sumBy } from '@ascentile/rules/collections';
 import { listLeafSpans } from '@ascentile/rules/markup';
 import { ScrollView, View } from 'react-native';
 import { createStyles } from '../../styles/theme.js';
@@ -6,6 +7,9 @@ import { Paragraph } from './Paragraph.js';
 
 const CHARACTER_WIDTH = 9;
 const FORMULA_STAND_IN = 'formula';
+
+// Inside an explanation on a phone that is 320 points wide.
+const MIN_TABLE_WIDTH = 262;
 
 function getCellText(spans) {
   return listLeafSpans({ type: 'paragraph', spans })
@@ -22,11 +26,21 @@ function getColumnStyle(cells) {
   return { width, flexGrow: getMaxLength(texts) };
 }
 
+/** Returns the width that each column leaves for text in the narrowest table. */
+function listMinTextWidths(columnStyles) {
+  const spareWidth = Math.max(0, MIN_TABLE_WIDTH - sumBy(columnStyles, ({ width }) => width));
+  const totalGrowth = sumBy(columnStyles, ({ flexGrow }) => flexGrow);
+  return columnStyles.map(
+    ({ width, flexGrow }) => width + (spareWidth * flexGrow) / totalGrowth - 2 * SPACE.sm,
+  );
+}
+
 /** Scrolls sideways when its columns cannot fit. */
 export function Table({ header, rows, graphics }) {
   const styles = useStyles();
   const allRows = [header, ...rows];
   const columnStyles = header.map((_, index) => getColumnStyle(allRows.map((row) => row[index])));
+  const minTextWidths = listMinTextWidths(columnStyles);
   return (
     <ScrollView horizontal tabIndex={0} style={styles.frame} contentContainerStyle={styles.fill}>
       <View role="table" style={styles.fill}>
@@ -41,6 +55,7 @@ export function Table({ header, rows, graphics }) {
                 <Paragraph
                   spans={spans}
                   graphics={graphics}
+                  minWidth={minTextWidths[index]}
                   variant="small"
                   weight={rowIndex === 0 ? 'semibold' : 'regular'}
                 />

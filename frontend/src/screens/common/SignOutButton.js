@@ -1,6 +1,7 @@
-import { Button, ConfirmSheet, ErrorNotice } from '../../components/ui/index.js';
+import { ConfirmSheet } from '../../components/ui/index.js';
 import { useSignOut } from '../../hooks/useSignOut.js';
 import { formatCount } from '../../utils/format.js';
+import { ActionButton } from './ActionButton.js';
 
 function describeUnsent({ unsentCount, unsentAnswerCount, unsentMessageCount }) {
   const parts = [
@@ -15,8 +16,7 @@ export function SignOutButton({ variant = 'outline' }) {
   const { request, unsent, force, cancel } = useSignOut();
   return (
     <>
-      <ErrorNotice error={request.error} />
-      <Button label="Sign out" variant={variant} onPress={request.run} busy={request.isBusy} />
+      <ActionButton label="Sign out" variant={variant} action={request} />
       {unsent && (
         <ConfirmSheet
           title="Sign out with unsent work?"

@@ -13,7 +13,7 @@ export function TabScreen(screenProps) {
   const navigation = useNavigation();
   const { name } = useRoute();
   const { role } = useAccount();
-  const tabs = TABS[role].filter(({ route }) => navigation.getState().routeNames.includes(route));
+  const tabs = TABS[role];
 
   const header = (
     <>

@@ -15,8 +15,8 @@ export const TABS = {
 };
 
 /** Shows a tab without growing the stack. Today stays beneath it, so Back leads there. */
-export function openTab(navigation, name, params) {
+export function openTab(navigation, name) {
   const [today] = navigation.getState().routes;
-  const routes = name === today.name ? [today] : [today, { name, params }];
+  const routes = name === today.name ? [today] : [today, { name }];
   navigation.reset({ index: routes.length - 1, routes });
 }

@@ -1,9 +1,10 @@
-import { useEffect, useRef } from 'react';
 import { Toggle } from '../../../components/forms/Toggle.js';
 import { ListCard } from '../../../components/lists/ListCard.js';
 import { ListRow } from '../../../components/lists/ListRow.js';
-import { Button, ConfirmSheet, ErrorNotice, Text } from '../../../components/ui/index.js';
-import { useGoalEditor } from '../../../hooks/useGoalEditor.js';
+import { Text } from '../../../components/ui/index.js';
+import { useGoalForm } from '../../../hooks/useGoalForm.js';
+import { ActionButton } from '../../common/ActionButton.js';
+import { LeaveGuard } from '../../common/LeaveGuard.js';
 import { StackScreen } from '../../common/StackScreen.js';
 import { GoalFields } from '../onboarding/GoalFields.js';
 
@@ -27,39 +28,19 @@ function CurrentExamSwitch({ form: { values, setValue } }) {
 }
 
 export function EditGoalScreen() {
-  const { form, isLeaving, discard, keepEditing } = useGoalEditor();
-  const scrollRef = useRef(null);
-
-  // The name is the first field, so its error may be scrolled out of view.
-  useEffect(() => {
-    if (form.errors.displayName) scrollRef.current.scrollTo({ y: 0 });
-  }, [form.errors.displayName]);
-
-  const footer = (
-    <>
-      <ErrorNotice error={form.save.error} />
-      <Button label="Save" onPress={form.save.run} busy={form.save.isBusy} />
-    </>
-  );
-
+  const { scrollRef, ...form } = useGoalForm();
   return (
-    <StackScreen title="Name and goal" footer={footer} scrollRef={scrollRef}>
+    <StackScreen
+      title="Name and goal"
+      footer={<ActionButton label="Save" action={form.save} />}
+      scrollRef={scrollRef}
+    >
       <GoalFields form={form} />
       <CurrentExamSwitch form={form} />
       <Text variant="small" color="muted">
         Today’s plan stays as it is. Changes apply from your next one.
       </Text>
-      {isLeaving && (
-        <ConfirmSheet
-          title="Discard your changes?"
-          message="Your name and goal will stay as they were."
-          confirmLabel="Discard"
-          cancelLabel="Keep editing"
-          destructive
-          action={discard}
-          onClose={keepEditing}
-        />
-      )}
+      <LeaveGuard isDirty={form.isDirty} isSaved={form.isSaved} />
     </StackScreen>
   );
 }

@@ -1,9 +1,10 @@
 import { MAX_PAUSE_MINUTES } from '@ascentile/rules/examClock';
 import { ListCard } from '../../../components/lists/ListCard.js';
 import { ListRow } from '../../../components/lists/ListRow.js';
-import { Button, ErrorNotice, Notice, SectionTitle } from '../../../components/ui/index.js';
+import { Notice, SectionTitle } from '../../../components/ui/index.js';
 import { useAccount, useIdentity } from '../../../hooks/useAccount.js';
 import { useGatedAction } from '../../../hooks/useGatedAction.js';
+import { ActionButton } from '../../common/ActionButton.js';
 import { StackScreen } from '../../common/StackScreen.js';
 import { SectionList } from './SectionList.js';
 import { TEST_LENGTH } from './testText.js';
@@ -29,12 +30,7 @@ export function TestIntroScreen({ navigation }) {
     navigation.replace('Test', { testId: id });
   });
 
-  const footer = (
-    <>
-      <ErrorNotice error={start.error} />
-      <Button label="Start the test" icon="play" busy={start.isBusy} onPress={start.run} />
-    </>
-  );
+  const footer = <ActionButton label="Start the test" icon="play" action={start} />;
   return (
     <StackScreen title="Before you start" footer={footer}>
       {isTrial && (

@@ -1,11 +1,12 @@
 import { MAX_REDO_LENGTH } from '@ascentile/rules/curriculum';
 import { FlatList, StyleSheet } from 'react-native';
 import { CONTENT_STYLE } from '../../../components/navigation/Screen.js';
-import { Button, EmptyState, ErrorNotice, QueryView } from '../../../components/ui/index.js';
+import { EmptyState, QueryView } from '../../../components/ui/index.js';
 import { useMistakes } from '../../../hooks/useMistakes.js';
 import { useStartSet } from '../../../hooks/useStartSet.js';
 import { startRedoSet } from '../../../stores/extraSets.js';
 import { SPACE } from '../../../styles/tokens.js';
+import { ActionButton } from '../../common/ActionButton.js';
 import { StackScreen } from '../../common/StackScreen.js';
 import { MistakeCard } from './MistakeCard.js';
 import { TopicFilter } from './TopicFilter.js';
@@ -13,17 +14,14 @@ import { TopicFilter } from './TopicFilter.js';
 function RedoButton({ log: { topicId, matchCount } }) {
   const redo = useStartSet(startRedoSet);
   return (
-    <>
-      <ErrorNotice error={redo.error} />
-      <Button
-        label={
-          matchCount > MAX_REDO_LENGTH ? `Redo these, ${MAX_REDO_LENGTH} at a time` : 'Redo these'
-        }
-        icon="refresh"
-        onPress={() => redo.run(topicId)}
-        busy={redo.isBusy}
-      />
-    </>
+    <ActionButton
+      label={
+        matchCount > MAX_REDO_LENGTH ? `Redo these, ${MAX_REDO_LENGTH} at a time` : 'Redo these'
+      }
+      icon="refresh"
+      action={redo}
+      onPress={() => redo.run(topicId)}
+    />
   );
 }
 

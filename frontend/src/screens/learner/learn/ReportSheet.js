@@ -2,16 +2,12 @@ import { REPORT_REASONS } from '@ascentile/rules/questionReports';
 import { Chip } from '../../../components/forms/Chip.js';
 import { FieldError } from '../../../components/forms/FieldError.js';
 import { TextField } from '../../../components/forms/TextField.js';
-import { Button, ErrorNotice, Row, Sheet } from '../../../components/ui/index.js';
+import { Row, Sheet } from '../../../components/ui/index.js';
+import { ActionButton } from '../../common/ActionButton.js';
 
 /** `form` comes from useQuestionReport. */
 export function ReportSheet({ form: { values, errors, setValue, submit }, onClose }) {
-  const footer = (
-    <>
-      <ErrorNotice error={submit.error} />
-      <Button label="Send report" onPress={submit.run} busy={submit.isBusy} />
-    </>
-  );
+  const footer = <ActionButton label="Send report" action={submit} />;
   return (
     <Sheet title="Report a problem" onClose={onClose} footer={footer}>
       <Row role="radiogroup" aria-label="What is wrong" wrap>

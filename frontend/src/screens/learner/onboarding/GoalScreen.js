@@ -1,29 +1,20 @@
-import { useEffect, useRef } from 'react';
 import { Header } from '../../../components/navigation/Header.js';
 import { Screen } from '../../../components/navigation/Screen.js';
-import { Button, ErrorNotice, Text } from '../../../components/ui/index.js';
+import { Text } from '../../../components/ui/index.js';
 import { useGoalForm } from '../../../hooks/useGoalForm.js';
+import { ActionButton } from '../../common/ActionButton.js';
 import { SignOutButton } from '../../common/SignOutButton.js';
 import { ExamFormatNotice } from './ExamFormatNotice.js';
 import { GoalFields } from './GoalFields.js';
 
 export function GoalScreen() {
-  const form = useGoalForm();
-  const scrollRef = useRef(null);
-
-  // The name is the first field, so its error may be scrolled out of view.
-  useEffect(() => {
-    if (form.errors.displayName) scrollRef.current.scrollTo({ y: 0 });
-  }, [form.errors.displayName]);
-
-  const footer = (
-    <>
-      <ErrorNotice error={form.save.error} />
-      <Button label="Continue" onPress={form.save.run} busy={form.save.isBusy} />
-    </>
-  );
+  const { scrollRef, ...form } = useGoalForm();
   return (
-    <Screen header={<Header title="Set your goal" />} footer={footer} scrollRef={scrollRef}>
+    <Screen
+      header={<Header title="Set your goal" />}
+      footer={<ActionButton label="Continue" action={form.save} />}
+      scrollRef={scrollRef}
+    >
       <Text color="muted">
         Your plan is sized to the time you have. You can change any of this later.
       </Text>

@@ -1,7 +1,7 @@
-import { StyleSheet } from 'react-native';
+import { WeekdayLabels } from '../../../components/calendar/WeekdayLabels.js';
 import { BarChart } from '../../../components/charts/BarChart.js';
 import { ChartPager } from '../../../components/charts/ChartPager.js';
-import { Card, Column, QueryView, Row, SectionTitle, Text } from '../../../components/ui/index.js';
+import { Card, Column, QueryView, SectionTitle, Text } from '../../../components/ui/index.js';
 import { useStudyWeek } from '../../../hooks/useStudyWeek.js';
 import { formatDateKey } from '../../../utils/dates.js';
 import { formatCount } from '../../../utils/format.js';
@@ -34,20 +34,7 @@ function DayBars({ days, minutesPerDay }) {
         referenceShare={minutesPerDay / scaleMinutes}
         height={CHART_HEIGHT}
       />
-      <Row aria-hidden style={styles.labels}>
-        {days.map(({ date }) => (
-          <Text
-            key={date}
-            variant="caption"
-            color="muted"
-            align="center"
-            maxFontSizeMultiplier={1.3}
-            style={styles.label}
-          >
-            {formatDateKey(date, 'EEE')}
-          </Text>
-        ))}
-      </Row>
+      <WeekdayLabels dates={days.map(({ date }) => date)} />
     </Column>
   );
 }
@@ -77,5 +64,3 @@ export function HoursCard({ currentWeekStart, profile: { daysPerWeek, minutesPer
     </Card>
   );
 }
-
-const styles = StyleSheet.create({ labels: { gap: 0 }, label: { flex: 1 } });

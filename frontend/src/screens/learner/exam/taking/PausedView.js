@@ -6,7 +6,6 @@ import { StyleSheet } from 'react-native';
 import {
   Button,
   Card,
-  ErrorNotice,
   Notice,
   ProgressBar,
   Row,
@@ -17,6 +16,7 @@ import { useAccount } from '../../../../hooks/useAccount.js';
 import { useAction } from '../../../../hooks/useAction.js';
 import { useSecondsLeft } from '../../../../hooks/useSecondsLeft.js';
 import { formatSeconds } from '../../../../utils/format.js';
+import { ActionButton } from '../../../common/ActionButton.js';
 import { StackScreen } from '../../../common/StackScreen.js';
 import { SectionList } from '../SectionList.js';
 import { QuitSheet } from './LeaveSheets.js';
@@ -51,8 +51,7 @@ export function PausedView({ test, endsAt }) {
   const [isQuitting, setIsQuitting] = useState(false);
   const footer = (
     <>
-      <ErrorNotice error={resume.error} />
-      <Button label="Resume" icon="play" busy={resume.isBusy} onPress={resume.run} />
+      <ActionButton label="Resume" icon="play" action={resume} />
       <Button label="End the test" variant="quietDanger" onPress={() => setIsQuitting(true)} />
     </>
   );

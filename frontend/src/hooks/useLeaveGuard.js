@@ -1,20 +1,17 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
-import { shallow } from 'zustand/shallow';
+import { Keyboard } from 'react-native';
 import { useAction } from './useAction.js';
-import { useGoalForm } from './useGoalForm.js';
 
-/** A goal `form` that closes its screen once saved. Leaving with changes sets `isLeaving` instead. */
-export function useGoalEditor() {
+/** Closes a form's screen once it `isSaved`. Leaving while it `isDirty` sets `isLeaving` instead. */
+export function useLeaveGuard({ isDirty, isSaved }) {
   const navigation = useNavigation();
-  const [isSaved, setIsSaved] = useState(false);
   const [blockedAction, setBlockedAction] = useState(null);
-  const form = useGoalForm(() => setIsSaved(true));
-  const [initialValues] = useState(form.values);
 
-  usePreventRemove(!isSaved && !shallow(form.values, initialValues), ({ data }) =>
-    setBlockedAction(data.action),
-  );
+  usePreventRemove(isDirty && !isSaved, ({ data }) => {
+    Keyboard.dismiss();
+    setBlockedAction(data.action);
+  });
 
   // Going back must wait for the render that lifts the guard.
   useEffect(() => {
@@ -27,5 +24,5 @@ export function useGoalEditor() {
     navigation.dispatch(blockedAction);
   });
 
-  return { form, isLeaving: blockedAction !== null, discard, keepEditing };
+  return { isLeaving: blockedAction !== null, discard, keepEditing };
 }

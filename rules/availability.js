@@ -1,6 +1,6 @@
 // A tutor's weekly hours, in wall-clock time. The server converts them to instants.
 import { SESSION_KINDS } from './bookings.js';
-import { addDays, getWeekday } from './time.js';
+import { addDays, countDaysBetween, getWeekday } from './time.js';
 
 /**
  * @typedef {object} WeeklyRange The half-open interval from `start` to `end`, both "HH:mm".
@@ -62,6 +62,26 @@ function listStartMinutes({ start, end, kind }) {
 
 export const listDates = (firstDate, dayCount) =>
   Array.from({ length: dayCount }, (_, index) => addDays(firstDate, index));
+
+export const countPeriodDays = ({ firstDate, lastDate }) =>
+  countDaysBetween(firstDate, lastDate) + 1;
+
+export const removePeriod = (dates, { firstDate, lastDate }) =>
+  dates.filter((date) => date < firstDate || date > lastDate);
+
+/** Returns `dates` with every date of `period`, sorted and without duplicates. */
+export const addPeriod = (dates, period) =>
+  [...removePeriod(dates, period), ...listDates(period.firstDate, countPeriodDays(period))].sort();
+
+/** Groups sorted `dates` into periods of consecutive days, each `{ firstDate, lastDate }`. */
+export function listPeriods(dates) {
+  const periods = [];
+  for (const date of dates) {
+    if (periods.at(-1)?.lastDate === addDays(date, -1)) periods.at(-1).lastDate = date;
+    else periods.push({ firstDate: date, lastDate: date });
+  }
+  return periods;
+}
 
 /** Returns `{ date, minuteOfDay, kind }` for each whole session that fits the hours on `dates`. */
 export function listWallClockSlots({ weekly, daysOff }, dates) {

@@ -1,6 +1,13 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { findRangeError, formatTimeOfDay, listWallClockSlots } from './availability.js';
+import {
+  addPeriod,
+  findRangeError,
+  formatTimeOfDay,
+  listPeriods,
+  listWallClockSlots,
+  removePeriod,
+} from './availability.js';
 
 const MONDAY = '2027-03-01';
 
@@ -58,4 +65,22 @@ test('adjacent ranges do not overlap', () => {
 test('ranges on different weekdays do not overlap', () => {
   const tuesdayRange = createRange('18:00', '19:00', { weekday: 2 });
   assert.equal(findRangeError(createRange('18:00', '19:00'), [tuesdayRange]), null);
+});
+
+const PERIOD = { firstDate: '2027-02-28', lastDate: '2027-03-02' };
+const PERIOD_DATES = ['2027-02-28', '2027-03-01', '2027-03-02'];
+
+test('adding a period that overlaps a day off lists each date once', () => {
+  assert.deepEqual(addPeriod(['2027-03-01'], PERIOD), PERIOD_DATES);
+});
+
+test('removing a period keeps the other days off', () => {
+  assert.deepEqual(removePeriod([...PERIOD_DATES, '2027-03-04'], PERIOD), ['2027-03-04']);
+});
+
+test('consecutive days off form one period', () => {
+  assert.deepEqual(listPeriods([...PERIOD_DATES, '2027-03-04']), [
+    PERIOD,
+    { firstDate: '2027-03-04', lastDate: '2027-03-04' },
+  ]);
 });

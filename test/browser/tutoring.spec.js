@@ -58,7 +58,7 @@ test.describe('on a server without a video provider', () => {
   });
 });
 
-test('a tutor edits their profile, takes a day off and cancels its session', async ({
+test('a tutor edits their profile, takes two weeks off and cancels a session in them', async ({
   device,
   server,
 }) => {
@@ -72,11 +72,15 @@ test('a tutor edits their profile, takes a day off and cancels its session', asy
   await device.tap('Save profile');
 
   await device.tap('Availability', 'tab');
-  await device.tap('Add a day off');
+  await device.tap('Add days off');
   await device.tap('2 March 2027');
+  await expect(device.getByRole('button', 'Take 1 day off')).toBeEnabled();
+  await device.tap('15 March 2027');
   await device.checkScreen('day-off-editor');
-  await device.tap('Take this day off');
+  await device.tap('Take 14 days off');
   await device.expectText('1 session is still booked outside your hours');
+  await device.getByRole('button', 'Add days off').scrollIntoViewIfNeeded();
+  await device.expectText('2 Mar to 15 Mar');
   await device.checkScreen('availability-day-off');
 
   await device.tap('Today', 'tab');

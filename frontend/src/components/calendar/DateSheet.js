@@ -8,8 +8,11 @@ const LONGEST_MONTH_DAYS = 31;
 
 const getMonthStart = (date) => `${date.slice(0, 7)}-01`;
 
-/** Picks one date on or after `minDate`. Dates are "YYYY-MM-DD" keys. */
-export function DateSheet({ title, value, minDate, onSelect, onClose, footer }) {
+/**
+ * Picks a date on or after `minDate`. With `endValue`, the days from `value` to it show as selected.
+ * Dates are "YYYY-MM-DD" keys.
+ */
+export function DateSheet({ title, value, endValue = value, minDate, onSelect, onClose, footer }) {
   const [monthStart, setMonthStart] = useState(getMonthStart(value ?? minDate));
   const moveMonth = (dayCount) => setMonthStart(getMonthStart(addDays(monthStart, dayCount)));
   return (
@@ -30,7 +33,13 @@ export function DateSheet({ title, value, minDate, onSelect, onClose, footer }) 
           onPress={() => moveMonth(LONGEST_MONTH_DAYS)}
         />
       </Row>
-      <MonthGrid monthStart={monthStart} value={value} minDate={minDate} onSelect={onSelect} />
+      <MonthGrid
+        monthStart={monthStart}
+        value={value}
+        endValue={endValue}
+        minDate={minDate}
+        onSelect={onSelect}
+      />
     </Sheet>
   );
 }

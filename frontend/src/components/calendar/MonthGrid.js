@@ -4,6 +4,7 @@ import { createStyles } from '../../styles/theme.js';
 import { RADIUS, SIZE } from '../../styles/tokens.js';
 import { formatDateKey } from '../../utils/dates.js';
 import { Text, Touchable } from '../ui/index.js';
+import { WeekdayLabels } from './WeekdayLabels.js';
 
 // Six rows fit any month, so the sheet keeps its height from one month to the next.
 const WEEK_COUNT = 6;
@@ -16,42 +17,34 @@ function listWeeks(monthStart) {
   );
 }
 
-function Day({ date, isSelected, isDisabled, onSelect }) {
+function Day({ date, isSelected, isEndpoint, isDisabled, onSelect }) {
   const styles = useStyles();
   return (
     <Touchable
       aria-label={`${formatDateKey(date)}${isSelected ? ', selected' : ''}`}
       disabled={isDisabled}
       onPress={() => onSelect(date)}
-      style={[styles.day, isSelected && styles.selected, isDisabled && styles.disabled]}
+      style={[
+        styles.day,
+        isSelected && styles.selected,
+        isEndpoint && styles.endpoint,
+        isDisabled && styles.disabled,
+      ]}
     >
-      <Text color={isSelected ? 'onBrand' : 'text'} maxFontSizeMultiplier={1.3}>
+      <Text color={isEndpoint ? 'onBrand' : 'text'} maxFontSizeMultiplier={1.3}>
         {formatDateKey(date, 'd')}
       </Text>
     </Touchable>
   );
 }
 
-export function MonthGrid({ monthStart, value, minDate, onSelect }) {
+export function MonthGrid({ monthStart, value, endValue, minDate, onSelect }) {
   const styles = useStyles();
   const weeks = listWeeks(monthStart);
   const isInMonth = (date) => date.slice(0, 7) === monthStart.slice(0, 7);
   return (
     <View>
-      <View aria-hidden style={styles.week}>
-        {weeks[0].map((date) => (
-          <Text
-            key={date}
-            variant="caption"
-            color="muted"
-            align="center"
-            maxFontSizeMultiplier={1.3}
-            style={styles.weekday}
-          >
-            {formatDateKey(date, 'EEE')}
-          </Text>
-        ))}
-      </View>
+      <WeekdayLabels dates={weeks[0]} />
       {weeks.map((dates) => (
         <View key={dates[0]} style={styles.week}>
           {dates.map((date) =>
@@ -59,7 +52,8 @@ export function MonthGrid({ monthStart, value, minDate, onSelect }) {
               <Day
                 key={date}
                 date={date}
-                isSelected={date === value}
+                isSelected={Boolean(value) && date >= value && date <= endValue}
+                isEndpoint={date === value || date === endValue}
                 isDisabled={date < minDate}
                 onSelect={onSelect}
               />
@@ -75,7 +69,6 @@ export function MonthGrid({ monthStart, value, minDate, onSelect }) {
 
 const useStyles = createStyles((colors) => ({
   week: { flexDirection: 'row' },
-  weekday: { flex: 1 },
   day: {
     flex: 1,
     height: SIZE.touch,
@@ -83,6 +76,7 @@ const useStyles = createStyles((colors) => ({
     justifyContent: 'center',
     borderRadius: RADIUS.pill,
   },
-  selected: { backgroundColor: colors.brand },
+  selected: { backgroundColor: colors.brandTint },
+  endpoint: { backgroundColor: colors.brand },
   disabled: { opacity: 0.3 },
 }));

@@ -1,12 +1,20 @@
 // A learner's own test records. None of this is paywalled.
 import { isLive } from '@ascentile/rules/examClock';
-import { QUESTION_SECTIONS } from '@ascentile/rules/examFormat';
+import { getSection, QUESTION_SECTIONS } from '@ascentile/rules/examFormat';
+import { selectRows } from '../../server/database.js';
 import { createConflictError } from '../../server/errors.js';
 import { getEssay } from '../essays/service.js';
 import { refreshTest, sweepTests } from './changes.js';
 import { attachQuestions } from './pool.js';
 import { convertDates, listItems } from './rows.js';
 import { serializeReviewItem, serializeSummary } from './views.js';
+
+const SELECT_REASONING_ANSWER = `
+  SELECT question_id AS "questionId", responses, seconds_spent AS "secondsSpent"
+  FROM practice_tests JOIN test_items ON test_id = id
+  WHERE user_id = $userId AND status IN ('finished', 'abandoned')
+    AND section_id = 'ir' AND question_id = $questionId AND answered_at IS NOT NULL
+  ORDER BY answered_at DESC LIMIT 1`;
 
 async function listSummaries({ models }, userId) {
   const rows = await models.PracticeTest.findAll({
@@ -45,6 +53,14 @@ export async function reviewTest(context, userId, testId) {
     items.push(...(await attachQuestions(context, section, sectionItems)));
   }
   return { test, items: items.map(serializeReviewItem) };
+}
+
+/** Returns the latest answer to an Integrated Reasoning item in an ended test, or null. */
+export async function findReasoningAnswer(context, userId, questionId, transaction) {
+  const bind = { userId, questionId };
+  const items = await selectRows(context.database, SELECT_REASONING_ANSWER, bind, transaction);
+  const [answer] = await attachQuestions(context, getSection('ir'), items, transaction);
+  return answer ?? null;
 }
 
 /** A live test's answers are left out, because they say which were right. */

@@ -3,18 +3,23 @@ import { useIsFocused } from '@react-navigation/native';
 import { Explanation } from '../../../components/content/Explanation.js';
 import { LessonStep } from '../../../components/content/LessonStep.js';
 import { QuestionView } from '../../../components/content/QuestionView.js';
+import { ReasoningSolution } from '../../../components/reasoning/ReasoningSolution.js';
 import { Button, Notice, QueryView, Row, Tag } from '../../../components/ui/index.js';
 import { useAccount } from '../../../hooks/useAccount.js';
 import { useServerQuery } from '../../../hooks/useQueries.js';
 import { formatSeconds } from '../../../utils/format.js';
 import { StackScreen } from '../StackScreen.js';
 
-const describeAttempt = ({ chosenIndex, secondsSpent }) =>
-  `Chose ${CHOICE_LETTERS[chosenIndex]} in ${formatSeconds(secondsSpent)}`;
+function describeAttempt({ chosenIndex, responses, secondsSpent }) {
+  const answer = responses ? 'Answered' : `Chose ${CHOICE_LETTERS[chosenIndex]}`;
+  return `${answer} in ${formatSeconds(secondsSpent)}`;
+}
 
 function Subject({ step, mediaPath, question, attempt }) {
   const { apiUrl, VideoPlayer } = useAccount().adapters;
   const isFocused = useIsFocused();
+  if (question?.parts)
+    return <ReasoningSolution question={question} responses={attempt.responses} />;
   if (question) {
     return (
       <>

@@ -1,9 +1,8 @@
 import { getSection, getTypeName } from '@ascentile/rules/examFormat';
 import { Explanation } from '../../../../components/content/Explanation.js';
 import { QuestionView } from '../../../../components/content/QuestionView.js';
-import { RichText } from '../../../../components/content/RichText.js';
 import { TimeSpent } from '../../../../components/content/TimeSpent.js';
-import { ReasoningView } from '../../../../components/reasoning/ReasoningView.js';
+import { ReasoningSolution } from '../../../../components/reasoning/ReasoningSolution.js';
 import { Button, Column, Notice, QueryView, Row, Tag } from '../../../../components/ui/index.js';
 import { useTestReview, useTopicsById } from '../../../../hooks/useTests.js';
 import { StackScreen } from '../../../common/StackScreen.js';
@@ -26,9 +25,10 @@ function ReasoningAnswer({ item }) {
   const { icon, tone } = getOutcome(item);
   return (
     <>
-      <ReasoningView question={question} responses={responses ?? []} isMarked />
-      <Notice icon={`${icon}-circle`} tone={tone} message={describeParts(item)} />
-      <RichText text={question.explanation} graphics={question.graphics} variant="body" />
+      <ReasoningSolution question={question} responses={responses}>
+        <Notice icon={`${icon}-circle`} tone={tone} message={describeParts(item)} />
+      </ReasoningSolution>
+      {responses && <AskTutorButton questionId={question.id} />}
     </>
   );
 }

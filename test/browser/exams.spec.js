@@ -1,4 +1,4 @@
-import { QUESTION_SECTIONS } from '@ascentile/rules/examFormat';
+import { getSection, QUESTION_SECTIONS } from '@ascentile/rules/examFormat';
 import { MINUTE_MS, SECOND_MS } from '@ascentile/rules/time';
 import { GRADABLE_ESSAY, startTaker } from '../support/exams.js';
 import { expect, test } from './support/fixtures.js';
@@ -44,7 +44,7 @@ async function answerSection(device, server, { id, slots }) {
   }
 }
 
-test('a whole test runs from the start to its review', async ({ device, server }) => {
+test('a whole test runs from the start to its review', async ({ device, openDevice, server }) => {
   const learner = await openExamTab(device, server);
   await device.checkScreen('exam-empty');
   await device.tap('Take a practice test');
@@ -78,6 +78,22 @@ test('a whole test runs from the start to its review', async ({ device, server }
   await device.tap('Previous');
   await device.expectText(/^Part 2: /);
   await device.checkScreen('test-answer-reasoning');
+
+  await test.step('a tutor sees the Integrated Reasoning item that is asked about', async () => {
+    await device.tap('Ask a tutor');
+    await device.fill('Message', 'Why is the second part wrong?');
+    await device.tap('Send');
+    await device.expectText('Question · Two-Part Analysis');
+    await device.tap('Back');
+    await device.getByRole('heading', 'Question 12 of 12').waitFor();
+
+    const tutorDevice = await openDevice();
+    await tutorDevice.signIn(tutor.email);
+    await tutorDevice.tap(/Why is the second part wrong/);
+    await tutorDevice.tap('Question · Two-Part Analysis');
+    await expect(tutorDevice.page.getByRole('radio', { checked: true })).toHaveCount(2);
+    await tutorDevice.checkScreen('thread-subject-reasoning');
+  });
 
   await device.tap('Back');
   await device.getByRole('heading', 'Review').waitFor();
@@ -127,6 +143,29 @@ test('acceptance 9, pause limit: leaving a second time abandons the test', async
   await expect(device.getByRole('button', 'Review')).toBeHidden();
   await device.checkScreen('test-abandoned');
   expect((await server.models.PracticeTest.findOne()).status).toBe('abandoned');
+});
+
+test('essay text that misses its deadline offline is kept, and the test says where', async ({
+  device,
+  server,
+}) => {
+  await openExamTab(device, server);
+  await startTest(device);
+  await device.setOffline(true);
+  await device.fill('Your essay', GRADABLE_ESSAY);
+  server.clock.advance(getSection('essay').minutes * MINUTE_MS);
+  await device.setOffline(false);
+  await device.expectText('as a draft under Essays');
+  await device.checkScreen('test-essay-unsent');
+
+  await leaveAndReturn(device);
+  await device.tap('Resume');
+  await device.getByRole('button', 'Start now').waitFor();
+  await leaveAndReturn(device);
+  await device.expectText('This test was abandoned');
+  await device.checkScreen('test-result-essay-unsent');
+  await device.tap(/words so far/);
+  await expect(device.getByRole('textbox', 'Your essay')).toHaveValue(GRADABLE_ESSAY);
 });
 
 test('an answer confirmed without a connection is sent when it returns', async ({

@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { after, before, test } from 'node:test';
 import { HOUR_MS, MINUTE_MS } from '@ascentile/rules/time';
 import { listDrafts } from '../../frontend/src/offline/drafts.js';
-import { readTestHistory } from '../../frontend/src/offline/exams.js';
+import { findTestEssayDraft, readTestHistory } from '../../frontend/src/offline/exams.js';
 import { startTaker } from '../support/exams.js';
 import { createPhone } from '../support/phone.js';
 import { startServer } from '../support/server.js';
@@ -170,6 +170,15 @@ test('essay text that is unsent when a pause runs out becomes a draft', async (t
   server.clock.advance(HOUR_MS);
   await phone.account.queue.catchUp();
   assert.deepEqual(await listDraftBodies(phone), ['Typed just before leaving.']);
+});
+
+test('the draft of unsent essay text is found by its test', async (testContext) => {
+  const { phone, taker, getLiveTest } = await openSitting(testContext);
+  await taker.callRoute('post', '/quit');
+  getLiveTest().editEssay('Typed with no signal.');
+  await getLiveTest().refreshTest();
+  const draft = await phone.account.database.read((sql) => findTestEssayDraft(sql, taker.test.id));
+  assert.equal(draft.body, 'Typed with no signal.');
 });
 
 test('essay text that the server received leaves no draft', async (testContext) => {

@@ -2,7 +2,7 @@ import { indexBy } from '@ascentile/rules/collections';
 import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, useEffect } from 'react';
 import { readCatalog } from '../offline/content.js';
-import { readTestHistory } from '../offline/exams.js';
+import { findTestEssayDraft, readTestHistory } from '../offline/exams.js';
 import { useAccount } from './useAccount.js';
 import { useLocalQuery, useServerQuery } from './useQueries.js';
 
@@ -31,6 +31,10 @@ export function useTestResult(testId) {
   useEffect(() => realtime.subscribe('essay.returned', () => refetch()), [realtime, refetch]);
   return { data: data?.test ?? stored, error, refetch };
 }
+
+/** Queries the draft that holds a test's essay text which never reached the server. */
+export const useUnsentEssay = (testId) =>
+  useLocalQuery(['unsentEssay', testId], (sql) => findTestEssayDraft(sql, testId));
 
 /** Queries `{ test, items }` for an ended test, which no longer changes. */
 export const useTestReview = (testId) =>

@@ -46,9 +46,9 @@ export function createTestSync({ api: { exams: api }, clock, createId, database 
 
   /** Call it before the outbox drops essay text that the server did not accept. */
   async function keepUnsentEssay() {
-    const { essayBody: body, essayPrompt: prompt } = getState();
+    const { testId, essayBody: body, essayPrompt: prompt } = getState();
     if (!body) return;
-    const draft = { id: createId(), prompt, body };
+    const draft = { id: createId(), testId, prompt, body };
     await database.write((sql) => appendEssayDraft(sql, draft)).catch(storeError);
   }
 

@@ -4,7 +4,7 @@ import { ListRow } from '../../../components/lists/ListRow.js';
 import { formatCount } from '../../../utils/format.js';
 
 function describeEssay({ essayId, essayStatus, essayScore }) {
-  if (!essayId) return 'Not written';
+  if (!essayId) return 'None received';
   switch (essayStatus) {
     case 'draft':
       return `Not graded: it needed ${MIN_ESSAY_WORDS} to ${formatCount(MAX_ESSAY_WORDS, 'word')}`;

@@ -6,6 +6,7 @@ import { openTab } from '../../common/tabs.js';
 import { ScoreSummary } from './ScoreSummary.js';
 import { TestEssayRow } from './TestEssayRow.js';
 import { ABANDON_REASONS } from './testText.js';
+import { UnsentEssayNotice } from './UnsentEssayNotice.js';
 
 const hasReachedQuestions = ({ sectionId }) => sectionId !== 'essay';
 
@@ -16,6 +17,7 @@ function FinishedResult({ test }) {
       <ListCard>
         <TestEssayRow test={test} />
       </ListCard>
+      <UnsentEssayNotice test={test} />
       <Text variant="small" color="muted">
         These scores are estimates from one sitting, not official results. The total comes from
         Quant and Verbal alone.
@@ -41,6 +43,7 @@ function AbandonedResult({ test }) {
           <TestEssayRow test={test} />
         </ListCard>
       )}
+      <UnsentEssayNotice test={test} />
     </>
   );
 }

@@ -2,12 +2,14 @@ import { EXAM_SECTIONS, getSection } from '@ascentile/rules/examFormat';
 import { getPaceSeconds } from '@ascentile/rules/examReview';
 import { ListCard } from '../../../../components/lists/ListCard.js';
 import { ListRow } from '../../../../components/lists/ListRow.js';
-import { Button, Card, ErrorNotice, Row, Tag, Text } from '../../../../components/ui/index.js';
+import { Card, Row, Tag, Text } from '../../../../components/ui/index.js';
 import { useAccount } from '../../../../hooks/useAccount.js';
 import { useAction } from '../../../../hooks/useAction.js';
 import { useSecondsLeft } from '../../../../hooks/useSecondsLeft.js';
 import { formatSeconds } from '../../../../utils/format.js';
+import { ActionButton } from '../../../common/ActionButton.js';
 import { describeSectionSize, SECTION_LOOKS } from '../testText.js';
+import { UnsentEssayNotice } from '../UnsentEssayNotice.js';
 import { TestFrame } from './TestFrame.js';
 
 const ADAPTIVE_DIRECTION = {
@@ -52,12 +54,7 @@ export function SectionDirections({ test }) {
   const section = getSection(test.sectionId);
   const { tone } = SECTION_LOOKS[section.id];
   const begin = useAction(() => liveTest.beginSection(section.id));
-  const footer = (
-    <>
-      <ErrorNotice error={begin.error} />
-      <Button label="Start now" icon="play" busy={begin.isBusy} onPress={begin.run} />
-    </>
-  );
+  const footer = <ActionButton label="Start now" icon="play" action={begin} />;
   return (
     <TestFrame
       test={test}
@@ -76,6 +73,7 @@ export function SectionDirections({ test }) {
           {section.name}
         </Text>
       </Card>
+      {section.id === 'ir' && <UnsentEssayNotice test={test} />}
       <ListCard>
         {DIRECTIONS[section.id].map((direction) => (
           <ListRow key={direction.title} tone={tone} {...direction} />

@@ -1,12 +1,13 @@
 import { MINUTE_MS } from '@ascentile/rules/time';
 import { useState } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { EssayGrade } from '../../../components/content/EssayGrade.js';
 import { EssayText } from '../../../components/content/EssayText.js';
 import { RubricButton } from '../../../components/content/RubricButton.js';
 import { SegmentedControl } from '../../../components/forms/SegmentedControl.js';
 import { RowCard } from '../../../components/lists/RowCard.js';
 import { CONTENT_STYLE } from '../../../components/navigation/Screen.js';
+import { ContentScrollView } from '../../../components/ui/ContentScrollView.js';
 import { ErrorNotice, QueryView } from '../../../components/ui/index.js';
 import { useGrading } from '../../../hooks/useGrading.js';
 import { useNow } from '../../../hooks/useNow.js';
@@ -67,14 +68,9 @@ function Grader({ essay, grading }) {
         </>
       }
     >
-      <ScrollView
-        key={pane}
-        tabIndex={0}
-        keyboardShouldPersistTaps="handled"
-        contentContainerStyle={CONTENT_STYLE}
-      >
+      <ContentScrollView key={pane} contentContainerStyle={CONTENT_STYLE}>
         {pane === 'grade' ? <GradeForm form={grading.form} /> : <EssayPane essay={essay} />}
-      </ScrollView>
+      </ContentScrollView>
     </StackScreen>
   );
 }

@@ -1,4 +1,6 @@
 import { DENIAL_MESSAGES } from '@ascentile/rules/access';
+import { DAY_MS } from '@ascentile/rules/time';
+import { HISTORY_PAGE_SIZE } from '../../backend/apps/tutoring/bookingLists.js';
 import { createLearnerWithMiss } from '../support/study.js';
 import {
   createBookableTutor,
@@ -17,6 +19,30 @@ const QUANT_PROFILE = {
   yearsTeaching: 8,
   specialities: ['PS', 'DS'],
 };
+
+/** Stores a completed copy of `booking` in each of the `weekCount` weeks before it. */
+async function createPastSessions({ models: { Booking } }, booking, weekCount) {
+  const { id, startsAt, endsAt, ...fields } = await Booking.findByPk(booking.id, { raw: true });
+  await Booking.bulkCreate(
+    Array.from({ length: weekCount }, (_, index) => ({
+      ...fields,
+      status: 'completed',
+      isTrialSession: false,
+      startsAt: startsAt - (index + 1) * 7 * DAY_MS,
+      endsAt: endsAt - (index + 1) * 7 * DAY_MS,
+    })),
+  );
+}
+
+/** Scrolls a virtualised list down until it has rendered `locator`. */
+async function scrollToRow({ page }, locator) {
+  await page.mouse.move(160, 320);
+  await expect(async () => {
+    await page.mouse.wheel(0, 10_000);
+    expect(await locator.count()).toBe(1);
+  }).toPass({ intervals: [100] });
+  await locator.scrollIntoViewIfNeeded();
+}
 
 test.beforeEach(({ server }) => server.clock.set(START_TIME));
 
@@ -59,7 +85,8 @@ test('acceptance 11, cancellation refund: a strategy session can be booked again
   device,
   server,
 }) => {
-  const { learner, path } = await createBookedPair(server, { hoursAhead: 20 });
+  const { learner, booking, path } = await createBookedPair(server, { hoursAhead: 20 });
+  await createPastSessions(server, booking, HISTORY_PAGE_SIZE);
   await openToday(device, learner);
   await device.tap(/^Tomorrow, 05:00/);
   await device.expectText('You can cancel or move it until Mon 1 Mar, 17:00');
@@ -76,6 +103,21 @@ test('acceptance 11, cancellation refund: a strategy session can be booked again
   await device.tap('15:00 with Sam Carter');
   await device.tap('Book session');
   await device.expectText('You are booked');
+
+  await test.step('the cancellation moves the oldest session to an earlier page', async () => {
+    const oldestSession = device.getByRole('button', /^Tue 17 Mar/);
+    await device.tap('Done');
+    await device.tap('My sessions');
+    await device.tap('Past', 'tab');
+    await scrollToRow(device, device.getByRole('button', /^Tue 24 Mar/));
+    await expect(oldestSession).toBeHidden();
+    await device.getByRole('button', 'Show earlier sessions').scrollIntoViewIfNeeded();
+    await device.checkScreen('sessions-past');
+    await device.tap('Show earlier sessions');
+    await scrollToRow(device, oldestSession);
+    await expect(device.getByRole('button', 'Show earlier sessions')).toBeHidden();
+    await device.checkScreen('sessions-earlier');
+  });
 });
 
 test('a learner who loses a slot while rescheduling picks another and keeps the note', async ({

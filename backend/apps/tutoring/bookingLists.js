@@ -2,7 +2,7 @@ import { Op } from 'sequelize';
 import { getSettledBooking, settleDueBookings } from './bookingChanges.js';
 import { getOwnBooking, getParticipantFilter, serializeBookings } from './bookingRecords.js';
 
-const HISTORY_PAGE_SIZE = 50;
+export const HISTORY_PAGE_SIZE = 50;
 
 async function getCursorFilter(context, user, cursor) {
   const { id, startsAt } = await getOwnBooking(context, user, cursor);

@@ -7,6 +7,10 @@ import { createSession } from './src/stores/session.js';
 
 const session = createSession({
   ...createPhoneAdapters(process.env.EXPO_PUBLIC_API_URL),
+  legalUrls: {
+    terms: process.env.EXPO_PUBLIC_TERMS_URL,
+    privacy: process.env.EXPO_PUBLIC_PRIVACY_URL,
+  },
   // docs/production.md explains how to supply these two providers.
   billing: null,
   videoCall: null,

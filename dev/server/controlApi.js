@@ -20,6 +20,11 @@ const SHOWN_MAIL_COUNT = 3;
 // It hands out codes and tokens, so pages from other sites must not be able to read it.
 const LOCAL_ORIGIN = /^http:\/\/(localhost|127\.0\.0\.1)(:\d+)?$/;
 
+const LEGAL_URL_SETTINGS = {
+  '/terms': 'EXPO_PUBLIC_TERMS_URL',
+  '/privacy': 'EXPO_PUBLIC_PRIVACY_URL',
+};
+
 const loginSchema = z.object({ email: z.enum(TEST_LOGINS.map(({ email }) => email)) });
 const clockSchema = z.object({ durationMs: z.int() });
 
@@ -54,6 +59,12 @@ export function createControlApi(context, allowedOrigins = []) {
       profile,
     });
   });
+
+  for (const [path, setting] of Object.entries(LEGAL_URL_SETTINGS)) {
+    app.get(path, (request, response) => {
+      response.type('text').send(`In a release, this link opens the address in ${setting}.`);
+    });
+  }
 
   app.use(createBillingRouter(context));
   app.use(createRoomRouter());

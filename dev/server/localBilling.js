@@ -7,6 +7,8 @@ import { z } from 'zod';
 
 export const BILLING_PERIOD_MS = 30 * DAY_MS;
 
+const SAMPLE_OFFER = { price: '$49.00', period: 'month' };
+
 const statusSchema = z.object({ status: z.enum(['active', 'past_due', 'canceled', 'expired']) });
 
 /**
@@ -46,6 +48,8 @@ export function createLocalBilling(clock) {
 /** The store as the app's stand-in sees it. */
 export function createBillingRouter(context) {
   const router = Router();
+
+  router.get('/offer', (request, response) => response.json(SAMPLE_OFFER));
 
   router.get('/billing/:userId', async (request, response) => {
     const subscription = await context.billing?.getSubscription(request.params.userId);

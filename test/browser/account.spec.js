@@ -2,13 +2,21 @@ import { json } from 'node:stream/consumers';
 import { TRIAL_MS } from '@ascentile/rules/access';
 import { expect, test } from './support/fixtures.js';
 import { openSampleLearner } from './support/history.js';
-import { answerQuestions, completeAllLessons, openToday } from './support/practice.js';
+import { answerQuestion, completeAllLessons, openToday } from './support/practice.js';
 
 async function openAccount(device, server, profile) {
   const learner = await server.createLearner(profile);
   await openToday(device, learner);
   await device.tap('Account');
   return learner;
+}
+
+async function expectLinkToOpen(device, name, expectedText) {
+  const pageEvent = device.page.context().waitForEvent('page');
+  await device.tap(name, 'link');
+  const openedPage = await pageEvent;
+  await expect(openedPage.getByText(expectedText)).toBeVisible();
+  await openedPage.close();
 }
 
 test('expire, subscribe, carry on: a set that the trial’s end cut short resumes', async ({
@@ -20,12 +28,19 @@ test('expire, subscribe, carry on: a set that the trial’s end cut short resume
   await openToday(device, learner);
   await device.expectText('Ready offline');
   await device.tap('Start');
-  await answerQuestions(device, 1);
-  await device.tap('Close');
+  await device.expectText(/Question 1 of/);
 
   await device.setOffline(true);
   server.clock.advance(TRIAL_MS);
   await device.page.clock.setSystemTime(server.clock.now());
+  await answerQuestion(device);
+  await device.tap('Next');
+  await device.expectText('Trial ended');
+  await device.tap('Close');
+  await device.getByRole('heading', /Question 1 of/).waitFor();
+  await device.checkScreen('practice-expired');
+  await device.tap('Close');
+
   await device.tap(/1 of \d+ answered/);
   await device.expectText('Needs a connection');
   await device.checkScreen('paywall-offline');
@@ -61,14 +76,35 @@ test('a 403 opens the paywall, and checkout resumes the refused action', async (
 });
 
 test('Account follows a subscription through all five statuses', async ({ device, server }) => {
-  await openAccount(device, server);
+  const learner = await openAccount(device, server);
   await device.expectText('Free trial');
   await device.checkScreen('account');
 
-  await device.tap('Subscribe');
-  await device.expectText('$49.00 every month');
-  await device.tap('Subscribe');
-  await device.expectText(/Renews on \d+ \w+ \d{4}/);
+  await expectLinkToOpen(device, 'Privacy policy', 'EXPO_PUBLIC_PRIVACY_URL');
+  await device.getByRole('button', 'Sign out').scrollIntoViewIfNeeded();
+  await device.checkScreen('account-legal');
+
+  await test.step('the price fails to load, and loads on a retry', async () => {
+    await device.page.route(`${server.controlUrl}/offer`, (route) => route.abort());
+    await device.tap('Subscribe');
+    await device.expectText('We could not get the price');
+    await device.checkScreen('paywall-no-price');
+    await device.page.unroute(`${server.controlUrl}/offer`);
+    await device.tap('Try again');
+    await device.expectText('$49.00 every month');
+  });
+
+  await expectLinkToOpen(device, 'Terms of use', 'EXPO_PUBLIC_TERMS_URL');
+
+  await test.step('a purchase is restored once the store has one', async () => {
+    await device.tap('Restore a purchase');
+    await device.expectText('The store has no active subscription');
+    await device.checkScreen('paywall-restore-missing');
+    server.billing.setStatus(learner.id, 'active');
+    await device.tap('Restore a purchase');
+    await device.expectText(/Renews on \d+ \w+ \d{4}/);
+    await device.checkScreen('account-restored');
+  });
 
   await device.tap('Manage subscription');
   await device.tap('Fail the renewal payment');
@@ -88,6 +124,12 @@ test('Account follows a subscription through all five statuses', async ({ device
 test('the name, the goal and the exam switch can be edited', async ({ device, server }) => {
   const learner = await openAccount(device, server);
   await device.tap(/^Goal: 700/);
+  await device.fill('Your name', ' ');
+  await device.page.setViewportSize({ width: 320, height: 480 });
+  await device.getText('Changes apply from your next one').scrollIntoViewIfNeeded();
+  await device.tap('Save');
+  await expect(device.getByRole('textbox', 'Your name')).toBeInViewport();
+
   await device.fill('Your name', 'Alexandra Morgan-Whitfield');
   await device.tap('Increase target score');
   await device.tap('Current exam only', 'switch');

@@ -1,3 +1,4 @@
+import { TRIAL_MS } from '@ascentile/rules/access';
 import { MIN_PROJECTION_ATTEMPTS } from '@ascentile/rules/projection';
 import { QUESTION_TYPES } from '@ascentile/rules/questionTypes';
 import { toIsoString } from '@ascentile/rules/time';
@@ -122,6 +123,30 @@ test('acceptance 10, expired access: the dashboard loads and a lesson shows the 
   await openTopic(device, topic);
   await tapRow(device, lesson.title);
   await closePaywall(device);
+});
+
+test('a trial that ends in a lesson shows the paywall, and checkout leads to the next step', async ({
+  device,
+  server,
+}) => {
+  const learner = await server.createLearner();
+  const { lesson } = await findLesson(server, 'PS');
+  await planLesson(server, learner, lesson);
+  await device.signIn(learner.email);
+  await device.expectText('Ready offline');
+  await tapRow(device, lesson.title);
+  await device.expectText(`Step 1 of ${lesson.steps.length}`);
+
+  // A reply that arrived while only one clock had moved would skew the app's clock offset.
+  await device.setOffline(true);
+  server.clock.advance(TRIAL_MS);
+  await device.page.clock.setSystemTime(server.clock.now());
+  await device.setOffline(false);
+  await device.tap('Next');
+  await device.expectText('Trial ended');
+  await device.checkScreen('paywall-in-lesson');
+  await device.tap('Subscribe');
+  await device.expectText(`Step 2 of ${lesson.steps.length}`);
 });
 
 test('a lesson that the server refuses shows the paywall, and opens after checkout', async ({

@@ -6,14 +6,17 @@ import { TEST_LOGINS } from '../../dev/seed/index.js';
 import { exportApp } from '../support/exportApp.js';
 
 const PLATFORMS = ['ios', 'android'];
+const SETTINGS = {
+  EXPO_PUBLIC_API_URL: 'https://api.example.com',
+  EXPO_PUBLIC_TERMS_URL: 'https://example.com/terms',
+  EXPO_PUBLIC_PRIVACY_URL: 'https://example.com/privacy',
+};
 
 // Without bytecode the bundles can be searched as text.
 const build = await exportApp(
   'frontend',
   [...PLATFORMS.flatMap((platform) => ['--platform', platform]), '--source-maps', '--no-bytecode'],
-  {
-    EXPO_PUBLIC_API_URL: 'https://api.example.com',
-  },
+  SETTINGS,
 );
 after(build.remove);
 
@@ -31,6 +34,14 @@ for (const platform of PLATFORMS) {
       sources.filter((source) => source.startsWith('/')).map((source) => source.split('/')[1]),
     );
     assert.deepEqual([...directories].sort(), ['frontend', 'node_modules', 'rules']);
+  });
+
+  test(`the ${platform} bundle holds the address from each build setting`, () => {
+    const bundle = readOutput(platform, '.js');
+    assert.deepEqual(
+      Object.values(SETTINGS).filter((url) => !bundle.includes(url)),
+      [],
+    );
   });
 
   test(`the ${platform} bundle holds no test login and no dev panel`, () => {

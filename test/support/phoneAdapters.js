@@ -98,6 +98,7 @@ export function createNodeAdapters(server, conditions) {
     notifier: createNotifier(),
     tokenStore: createTokenStore(),
     fileStore: createMemoryFileStore(conditions),
+    legalUrls: {},
     billing: null,
     videoCall: null,
   };

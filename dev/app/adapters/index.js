@@ -5,7 +5,7 @@ import {
   deviceNetwork,
 } from '@ascentile/frontend/src/adapters/device.js';
 import { createSocket } from '@ascentile/frontend/src/adapters/socket.js';
-import { Platform } from 'react-native';
+import { Linking, Platform } from 'react-native';
 import { devConfig } from '../config.js';
 import { devStore } from '../devStore.js';
 import { browserDatabases, browserTokenStore, loadSqliteEngine } from './browserStorage.js';
@@ -34,6 +34,7 @@ function createBrowserAdapters(apiUrl) {
     fileStore: browserFileStore,
     mediaPermissions,
     openSettings: async () => alert('Change this site’s permissions beside the address bar.'),
+    openUrl: (url) => Linking.openURL(url),
     shareFile: downloadFile,
     VideoPlayer: ExpoVideoPlayer,
   };
@@ -55,6 +56,10 @@ export async function createDevAdapters() {
     ...adapters,
     clock,
     httpAdapter,
+    legalUrls: {
+      terms: `${devConfig.controlUrl}/terms`,
+      privacy: `${devConfig.controlUrl}/privacy`,
+    },
     billing: localBilling,
     videoCall: placeholderVideoCall,
     createSocket: (options) => wrapSocket(adapters.createSocket(options)),

@@ -2,8 +2,6 @@
 import { createStore } from 'zustand/vanilla';
 import { controlClient } from '../controlClient.js';
 
-const SAMPLE_OFFER = { price: '$49.00', period: 'month' };
-
 /** LocalStoreSheet is open while `onChoose` is set. It passes a status, or null for no change. */
 export const manageSheetStore = createStore(() => ({ onChoose: null }));
 
@@ -11,7 +9,7 @@ const setStatus = (userId, status) => controlClient.put(`/billing/${userId}`, { 
 
 /** @type {import('@ascentile/frontend/src/ports/billing.js').Billing} */
 export const localBilling = {
-  getOffer: async () => SAMPLE_OFFER,
+  getOffer: () => controlClient.get('/offer'),
 
   getStatus: async (userId) => (await controlClient.get(`/billing/${userId}`)).status,
 

@@ -24,6 +24,7 @@ export function createPhoneAdapters(apiUrl) {
     fileStore: expoFileStore,
     mediaPermissions,
     openSettings: () => Linking.openSettings(),
+    openUrl: (url) => Linking.openURL(url),
     shareFile,
     VideoPlayer: ExpoVideoPlayer,
   };

@@ -3,6 +3,7 @@
 /**
  * @typedef {object} Adapters
  * @property {string} apiUrl
+ * @property {{ terms?: string, privacy?: string }} legalUrls A link without an address is hidden.
  * @property {import('axios').AxiosAdapter} [httpAdapter] Defaults to the platform's own.
  * @property {{ now(): number, getTimeZone(): string }} clock The device's clock.
  * @property {() => string} createId Returns a random UUID.
@@ -19,6 +20,7 @@
  * @property {import('./media.js').VideoPlayer} VideoPlayer
  * @property {(file: { name: string, mimeType: string, text: string }) => Promise<void>} shareFile
  * @property {() => Promise<void>} openSettings Opens this app's page in the system settings.
+ * @property {(url: string) => Promise<void>} openUrl Opens a web page in the browser.
  */
 
 /**

@@ -5,6 +5,7 @@ import { useIdentity } from '../../../hooks/useAccount.js';
 import { formatDateKey } from '../../../utils/dates.js';
 import { formatCount } from '../../../utils/format.js';
 import { ConnectionBanner } from '../../common/ConnectionBanner.js';
+import { LegalSection } from '../../common/LegalLinks.js';
 import { NotificationsRow } from '../../common/NotificationsRow.js';
 import { ProfileRow } from '../../common/ProfileRow.js';
 import { SignOutButton } from '../../common/SignOutButton.js';
@@ -48,6 +49,7 @@ export function AccountScreen({ navigation }) {
         <SyncRow />
       </ListCard>
       <PrivacySection />
+      <LegalSection />
       <SignOutButton />
     </StackScreen>
   );

@@ -4,40 +4,37 @@ import { useIsOnline } from '../../../hooks/useAccount.js';
 const OUTCOME_MESSAGES = {
   pending:
     'Your purchase is being confirmed. Access opens as soon as it is, with nothing more to pay.',
-  missing: 'The store has no active subscription for this account.',
+  missing:
+    'The store has no active subscription for this account. If you subscribed with another e-mail address, sign in with that one.',
 };
 
-function CheckoutNotice({ error, outcome }) {
+const StatusNotice = (props) => <Notice role="status" aria-live="polite" {...props} />;
+
+function CheckoutNotice({ error, outcome, isPriceMissing }) {
   const isOnline = useIsOnline();
   if (error) return <ErrorNotice error={error} />;
-  if (outcome in OUTCOME_MESSAGES)
-    return <Notice role="status" aria-live="polite" message={OUTCOME_MESSAGES[outcome]} />;
-  if (isOnline) return null;
-  return (
-    <Notice
-      icon="cloud-offline-outline"
-      title="Needs a connection"
-      message="You can subscribe once you are back online."
-    />
-  );
+  if (outcome in OUTCOME_MESSAGES) return <StatusNotice message={OUTCOME_MESSAGES[outcome]} />;
+  if (!isOnline) {
+    return (
+      <StatusNotice
+        icon="cloud-offline-outline"
+        title="Needs a connection"
+        message="You can subscribe once you are back online."
+      />
+    );
+  }
+  return isPriceMissing && <StatusNotice message="We could not get the price from the store." />;
 }
 
 function Offer({ query, isBusy, onSubscribe }) {
   if (query.data === undefined) {
     return (
-      <>
-        {query.isError && (
-          <Text variant="small" color="muted" align="center">
-            We could not get the price from the store.
-          </Text>
-        )}
-        <Button
-          label={query.isError ? 'Try again' : 'Getting the price'}
-          variant="outline"
-          busy={query.isFetching}
-          onPress={query.refetch}
-        />
-      </>
+      <Button
+        label={query.isError ? 'Try again' : 'Getting the price'}
+        variant="outline"
+        busy={query.isFetching}
+        onPress={query.refetch}
+      />
     );
   }
 
@@ -69,7 +66,11 @@ export function Checkout({ subscription, offerQuery, activate, outcome, isPaymen
 
   return (
     <>
-      <CheckoutNotice error={activate.error} outcome={outcome} />
+      <CheckoutNotice
+        error={activate.error}
+        outcome={outcome}
+        isPriceMissing={offerQuery.isLoadingError && !isPaymentDue}
+      />
       {isPaymentDue ? (
         <Button
           label="Update payment"

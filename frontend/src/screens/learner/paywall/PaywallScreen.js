@@ -1,6 +1,7 @@
 import { Button, Card, Row, Tag, Text } from '../../../components/ui/index.js';
 import { useIdentity } from '../../../hooks/useAccount.js';
 import { usePaywall } from '../../../hooks/usePaywall.js';
+import { LegalLinks } from '../../common/LegalLinks.js';
 import { StackScreen } from '../../common/StackScreen.js';
 import { ExamFormatNotice } from '../onboarding/ExamFormatNotice.js';
 import { Benefits } from './Benefits.js';
@@ -44,6 +45,7 @@ export function PaywallScreen({ route }) {
           onPress={() => activate.run(subscription.restore)}
         />
       )}
+      <LegalLinks />
     </StackScreen>
   );
 }

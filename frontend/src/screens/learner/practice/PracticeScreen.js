@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { QueryView } from '../../../components/ui/index.js';
+import { useGatedAction } from '../../../hooks/useGatedAction.js';
 import { useRun } from '../../../hooks/useRun.js';
 import { StackScreen } from '../../common/StackScreen.js';
 import { PracticeQuestion } from './PracticeQuestion.js';
@@ -7,6 +8,8 @@ import { PracticeQuestion } from './PracticeQuestion.js';
 function RunPlayer({ run: storedRun, questions, topics, onFinish }) {
   // The stored run advances on Confirm. The one on screen waits for Next.
   const [run, setRun] = useState(storedRun);
+  // If access ends, the open question can still be answered and the results can still be read.
+  const advance = useGatedAction('study', setRun);
   const question = questions[run.current.questionId];
   // Next can be tapped before the query has read the following question.
   if (!question) return null;
@@ -19,7 +22,9 @@ function RunPlayer({ run: storedRun, questions, topics, onFinish }) {
       question={question}
       topic={topics[question.topicId]}
       isPassageNew={question.passageId !== previousQuestion?.passageId}
-      onNext={(advancedRun) => (advancedRun.current ? setRun(advancedRun) : onFinish(advancedRun))}
+      onNext={(advancedRun) =>
+        advancedRun.current ? advance.run(advancedRun) : onFinish(advancedRun)
+      }
     />
   );
 }

@@ -4,6 +4,7 @@ import { SectionTitle } from '../../../components/ui/index.js';
 import { useIdentity } from '../../../hooks/useAccount.js';
 import { formatTimeZone } from '../../../utils/bookings.js';
 import { ConnectionBanner } from '../../common/ConnectionBanner.js';
+import { LegalSection } from '../../common/LegalLinks.js';
 import { NotificationsRow } from '../../common/NotificationsRow.js';
 import { ProfileRow } from '../../common/ProfileRow.js';
 import { SignOutButton } from '../../common/SignOutButton.js';
@@ -29,6 +30,7 @@ export function TutorAccountScreen({ navigation }) {
       <ListCard>
         <NotificationsRow subtitle="Session reminders" />
       </ListCard>
+      <LegalSection />
       <SignOutButton />
     </StackScreen>
   );

@@ -2,6 +2,7 @@
 import { randomUUID } from 'expo-crypto';
 import { addNetworkStateListener } from 'expo-network';
 import { AppState } from 'react-native';
+import { shallow } from 'zustand/shallow';
 
 export const createId = () => randomUUID();
 
@@ -12,9 +13,13 @@ export const deviceClock = {
 
 export const deviceNetwork = {
   subscribe(listener) {
-    const subscription = addNetworkStateListener(({ isConnected }) =>
-      listener(Boolean(isConnected)),
-    );
+    let previousState = null;
+    const subscription = addNetworkStateListener((state) => {
+      // Android repeats the state whenever the signal's strength or speed changes.
+      if (shallow(state, previousState)) return;
+      previousState = state;
+      listener(Boolean(state.isConnected));
+    });
     return () => subscription.remove();
   },
 };

@@ -102,6 +102,14 @@ test('the warning that a pause is ending is cancelled on resume', async (testCon
   assert.ok(!scheduled.has('test-pause'));
 });
 
+test('the warning that a pause is ending needs no reply from the server', async (testContext) => {
+  const { phone, emitAppStates } = await openSitting(testContext);
+  phone.setOffline(true);
+  await emitAppStates('background');
+  const { at } = phone.adapters.notifier.scheduled.get('test-pause');
+  assert.equal(Math.round((at - server.clock.now()) / MINUTE_MS), 6);
+});
+
 test('a second leave that was never sent abandons the test after a restart', async (testContext) => {
   const { phone, taker, emitAppStates, getLiveTest, restartAfter } = await openSitting(testContext);
   await emitAppStates('background', 'active');

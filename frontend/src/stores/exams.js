@@ -1,7 +1,8 @@
 // Practice tests: their history, and the one that this phone is taking.
-import { isLive, MAX_PAUSE_MINUTES } from '@ascentile/rules/examClock';
+import { getPauseEnd, isLive, MAX_PAUSE_MINUTES } from '@ascentile/rules/examClock';
 import { MINUTE_MS, toEpochMs } from '@ascentile/rules/time';
 import { saveTestSummary, writeTestHistory } from '../offline/exams.js';
+import { catchUpOnFailure } from './background.js';
 import { createLiveTest } from './liveTest.js';
 import { createTestSync } from './testSync.js';
 
@@ -30,6 +31,15 @@ export function createExams(account) {
   }
 
   const testSync = createTestSync(account, handleStatusChange);
+
+  // The warning cannot wait for the server's reply to a leave: iOS may suspend the app before it.
+  testSync.store.subscribe(
+    catchUpOnFailure(account, async ({ test, leave }, previous) => {
+      if (!test || test.pauseUsed || !leave || previous.leave) return;
+      const pauseEndsAt = getPauseEnd({ pausedAt: toEpochMs(leave.leftAt) });
+      await updatePauseWarning({ id: test.id, pauseEndsAt });
+    }),
+  );
 
   /** Returns the new test, or the learner's live one if there is one. */
   async function startTest() {

@@ -1,12 +1,25 @@
-import { fireEvent, render, screen } from '@testing-library/react-native';
+import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { createRef } from 'react';
-import { AccessibilityInfo, Platform, TextInput } from 'react-native';
+import {
+  AccessibilityInfo,
+  DeviceEventEmitter,
+  Dimensions,
+  Platform,
+  StyleSheet,
+  TextInput,
+} from 'react-native';
+import { SafeAreaFrameContext } from 'react-native-safe-area-context';
 import { Figure } from '../../frontend/src/components/content/Figure.js';
 import { EssayText } from '../../frontend/src/components/content/EssayText.js';
 import { RichText } from '../../frontend/src/components/content/RichText.js';
 import { FieldError } from '../../frontend/src/components/forms/FieldError.js';
+import { Stepper } from '../../frontend/src/components/forms/Stepper.js';
+import { OfflineBanner } from '../../frontend/src/components/navigation/OfflineBanner.js';
+import { Screen } from '../../frontend/src/components/navigation/Screen.js';
+import { TabBar } from '../../frontend/src/components/navigation/TabBar.js';
 import { ContentScrollView } from '../../frontend/src/components/ui/ContentScrollView.js';
 import { FONTS } from '../../frontend/src/styles/tokens.js';
+import { listNativeFaults } from './support/nativeFaults.js';
 
 describe('a figure label', () => {
   const svg = '<svg viewBox="0 0 100 50"><text x="5" y="20">x &lt; 3</text></svg>';
@@ -37,7 +50,52 @@ describe('text with quotes and maths', () => {
   });
 });
 
+test('large system text widens the columns of a table', () => {
+  function measureColumn(fontScale) {
+    jest.spyOn(Dimensions, 'get').mockReturnValue({ fontScale });
+    const { root } = render(<RichText text={'| Revenue |\n| --- |\n| 12 |'} />);
+    Dimensions.get.mockRestore();
+    return StyleSheet.flatten(root.findByProps({ role: 'columnheader' }).props.style).width;
+  }
+  expect(measureColumn(1.5)).toBeGreaterThan(measureColumn(1));
+});
+
+test('a screen that starts below the top of the window clears the keyboard', async () => {
+  render(
+    <SafeAreaFrameContext value={{ y: 100 }}>
+      <Screen />
+    </SafeAreaFrameContext>,
+  );
+  fireEvent(screen.root, 'layout', {
+    persist() {},
+    nativeEvent: { layout: { y: 0, height: 700 } },
+  });
+
+  const eventName = Platform.OS === 'ios' ? 'keyboardWillShow' : 'keyboardDidShow';
+  await act(async () => DeviceEventEmitter.emit(eventName, { endCoordinates: { screenY: 500 } }));
+
+  expect(screen.root).toHaveStyle({ paddingBottom: 300 });
+});
+
+test('the offline banner is a live region that Android can read', () => {
+  expect(listNativeFaults(render(<OfflineBanner unsentAnswerCount={0} />).toJSON())).toEqual([]);
+});
+
 if (Platform.OS === 'ios') {
+  test('VoiceOver reads a tab as a button', () => {
+    render(
+      <TabBar tabs={[{ route: 'Today', label: 'Today', icon: 'today' }]} activeRoute="Today" />,
+    );
+    expect(screen.getByRole('button', { name: 'Today', selected: true })).toBeOnTheScreen();
+  });
+
+  test('VoiceOver reads the value of a stepper only when it changes', () => {
+    const announce = AccessibilityInfo.announceForAccessibilityWithOptions.mockClear();
+    render(<Stepper label="Target score" value={650} />);
+    screen.rerender(<Stepper label="Target score" value={660} />);
+    expect(announce.mock.calls).toEqual([['660', { queue: true }]]);
+  });
+
   test('VoiceOver reads a field error', () => {
     render(<FieldError message="Enter your name." />);
     expect(AccessibilityInfo.announceForAccessibilityWithOptions).toHaveBeenCalledWith(

@@ -37,6 +37,26 @@ describe.each([
   });
 });
 
+describe('a tutor who has claimed an essay', () => {
+  const phone = createSignedOutPhone();
+  afterAll(() => phone.close());
+
+  test('opens the grade form', async () => {
+    await signIn(phone, 'tutor@example.com');
+    const params = await ROUTE_CASES.tutor.GradeEssay.getParams(phone);
+    const { essays } = phone.account.api;
+    const { essay } = await essays.getEssay(params.essayId);
+    // A real claim would take the essay from the other platform's tests, which share the server.
+    jest.spyOn(essays, 'getEssay').mockResolvedValue({ essay: { ...essay, status: 'grading' } });
+    renderApp(phone);
+    tapNotice(phone, 'GradeEssay', params);
+
+    await pressText('Grade it');
+
+    await expectScreen('Put each tip on its own line.');
+  });
+});
+
 describe('a new learner', () => {
   const email = `new-${Platform.OS}@example.com`;
   const phone = createSignedOutPhone();

@@ -1,7 +1,10 @@
-import { StyleSheet, useColorScheme } from 'react-native';
-import { DARK_COLORS, LIGHT_COLORS } from './tokens.js';
+import { StyleSheet, useColorScheme, useWindowDimensions } from 'react-native';
+import { DARK_COLORS, LIGHT_COLORS, MAX_FONT_SCALE } from './tokens.js';
 
 export const useColors = () => (useColorScheme() === 'dark' ? DARK_COLORS : LIGHT_COLORS);
+
+/** Returns the factor by which the system's text size enlarges Text. */
+export const useFontScale = () => Math.min(useWindowDimensions().fontScale, MAX_FONT_SCALE);
 
 /** Returns a hook for the style sheet that `defineStyles(colors)` gives in the current scheme. */
 export function createStyles(defineStyles) {

@@ -1,7 +1,7 @@
 import { addDays } from '@ascentile/rules/time';
 import { useState } from 'react';
 import { formatDateKey } from '../../utils/dates.js';
-import { Column, IconButton, Row, Sheet, Text } from '../ui/index.js';
+import { IconButton, LiveRegion, Row, Sheet, Text } from '../ui/index.js';
 import { MonthGrid } from './MonthGrid.js';
 
 const LONGEST_MONTH_DAYS = 31;
@@ -15,6 +15,7 @@ const getMonthStart = (date) => `${date.slice(0, 7)}-01`;
 export function DateSheet({ title, value, endValue = value, minDate, onSelect, onClose, footer }) {
   const [monthStart, setMonthStart] = useState(getMonthStart(value ?? minDate));
   const moveMonth = (dayCount) => setMonthStart(getMonthStart(addDays(monthStart, dayCount)));
+  const monthName = formatDateKey(monthStart, 'MMMM yyyy');
   return (
     <Sheet title={title} onClose={onClose} footer={footer}>
       <Row justify="space-between">
@@ -24,9 +25,9 @@ export function DateSheet({ title, value, endValue = value, minDate, onSelect, o
           disabled={monthStart <= minDate}
           onPress={() => moveMonth(-1)}
         />
-        <Column accessible aria-live="polite">
-          <Text weight="semibold">{formatDateKey(monthStart, 'MMMM yyyy')}</Text>
-        </Column>
+        <LiveRegion text={monthName}>
+          <Text weight="semibold">{monthName}</Text>
+        </LiveRegion>
         <IconButton
           icon="chevron-forward"
           label="Next month"

@@ -1,6 +1,6 @@
 import { createStyles } from '../../styles/theme.js';
 import { RADIUS, SPACE } from '../../styles/tokens.js';
-import { Column, IconButton, Row, Text } from '../ui/index.js';
+import { IconButton, LiveRegion, Row, Text } from '../ui/index.js';
 
 /** Names what a chart shows or has selected, between two arrows. An arrow without a handler is disabled. */
 export function ChartPager({ noun, title, subtitle, onPrevious, onNext }) {
@@ -14,14 +14,14 @@ export function ChartPager({ noun, title, subtitle, onPrevious, onNext }) {
         disabled={!onPrevious}
         onPress={onPrevious}
       />
-      <Column fill accessible aria-live="polite">
+      <LiveRegion fill text={[title, subtitle].join('. ')}>
         <Text variant="small" weight="semibold" align="center">
           {title}
         </Text>
         <Text variant="caption" color="muted" align="center">
           {subtitle}
         </Text>
-      </Column>
+      </LiveRegion>
       <IconButton
         icon="chevron-forward"
         size={20}

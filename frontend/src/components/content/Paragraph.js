@@ -1,8 +1,8 @@
 import { convertTexToText } from '@ascentile/rules/markup';
 import { typesetSpans } from '@ascentile/rules/typography';
-import { StyleSheet, Text as NativeText, useWindowDimensions, View } from 'react-native';
-import { useColors } from '../../styles/theme.js';
-import { FONTS, MAX_FONT_SCALE, TYPE } from '../../styles/tokens.js';
+import { StyleSheet, Text as NativeText, View } from 'react-native';
+import { useColors, useFontScale } from '../../styles/theme.js';
+import { FONTS, TYPE } from '../../styles/tokens.js';
 import { Text } from '../ui/index.js';
 import { Formula } from './Formula.js';
 
@@ -81,7 +81,7 @@ function FormulaParagraph({ leaves, graphics, fontSize, color = 'text', ...textP
  * limits how much maths is kept on one line. Other props go to Text.
  */
 export function Paragraph({ spans, graphics, minWidth = DEFAULT_MIN_WIDTH, ...textProps }) {
-  const fontScale = Math.min(useWindowDimensions().fontScale, MAX_FONT_SCALE);
+  const fontScale = useFontScale();
   const fontSize = TYPE[textProps.variant].fontSize * fontScale;
   // A pack from an outside editor may hold TeX that was never typeset.
   const drawableLeaves = flattenSpans(spans).map((leaf) =>

@@ -1,7 +1,7 @@
 import { sumBy } from '@ascentile/rules/collections';
 import { listLeafSpans } from '@ascentile/rules/markup';
 import { ScrollView, View } from 'react-native';
-import { createStyles } from '../../styles/theme.js';
+import { createStyles, useFontScale } from '../../styles/theme.js';
 import { RADIUS, SPACE } from '../../styles/tokens.js';
 import { Paragraph } from './Paragraph.js';
 
@@ -18,11 +18,11 @@ function getCellText(spans) {
 }
 
 /** A column fits its longest word, and takes spare width in proportion to its longest cell. */
-function getColumnStyle(cells) {
+function getColumnStyle(cells, characterWidth) {
   const texts = cells.map(getCellText);
   const getMaxLength = (strings) => Math.max(1, ...strings.map(({ length }) => length));
   const width =
-    getMaxLength(texts.flatMap((text) => text.split(' '))) * CHARACTER_WIDTH + 2 * SPACE.sm;
+    getMaxLength(texts.flatMap((text) => text.split(' '))) * characterWidth + 2 * SPACE.sm;
   return { width, flexGrow: getMaxLength(texts) };
 }
 
@@ -38,8 +38,14 @@ function listMinTextWidths(columnStyles) {
 /** Scrolls sideways when its columns cannot fit. */
 export function Table({ header, rows, graphics }) {
   const styles = useStyles();
+  const characterWidth = CHARACTER_WIDTH * useFontScale();
   const allRows = [header, ...rows];
-  const columnStyles = header.map((_, index) => getColumnStyle(allRows.map((row) => row[index])));
+  const columnStyles = header.map((_, index) =>
+    getColumnStyle(
+      allRows.map((row) => row[index]),
+      characterWidth,
+    ),
+  );
   const minTextWidths = listMinTextWidths(columnStyles);
   return (
     <ScrollView horizontal tabIndex={0} style={styles.frame} contentContainerStyle={styles.fill}>

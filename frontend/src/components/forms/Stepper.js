@@ -1,6 +1,6 @@
 import { createStyles } from '../../styles/theme.js';
 import { RADIUS, SPACE } from '../../styles/tokens.js';
-import { Column, IconButton, Row, Text } from '../ui/index.js';
+import { Column, IconButton, LiveRegion, Row, Text } from '../ui/index.js';
 import { FieldError } from './FieldError.js';
 
 export function Stepper({ label, hint, error, value, min, max, step, onChange }) {
@@ -24,11 +24,11 @@ export function Stepper({ label, hint, error, value, min, max, step, onChange })
           onPress={() => onChange(Math.max(min, value - step))}
           {...buttonProps}
         />
-        <Column accessible aria-live="polite" style={styles.value}>
+        <LiveRegion text={String(value)} style={styles.value}>
           <Text variant="heading" align="center">
             {value}
           </Text>
-        </Column>
+        </LiveRegion>
         <IconButton
           icon="add"
           label={`Increase ${label.toLowerCase()}`}

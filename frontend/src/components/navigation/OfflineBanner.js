@@ -10,7 +10,7 @@ export function OfflineBanner({ unsentAnswerCount }) {
       ? `${formatCount(unsentAnswerCount, 'answer')} saved`
       : 'showing what is saved';
   return (
-    <Row role="status" aria-live="polite" justify="center" style={styles.banner}>
+    <Row accessible role="status" aria-live="polite" justify="center" style={styles.banner}>
       <Icon name="cloud-offline-outline" size={16} color="notice" />
       <Text
         variant="caption"

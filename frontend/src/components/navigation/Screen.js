@@ -1,5 +1,5 @@
 import { KeyboardAvoidingView, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
 import { createStyles } from '../../styles/theme.js';
 import { SIZE, SPACE } from '../../styles/tokens.js';
 import { ContentScrollView } from '../ui/ContentScrollView.js';
@@ -16,11 +16,12 @@ export const CONTENT_STYLE = { ...COLUMN_STYLE, flexGrow: 1, padding: SPACE.lg, 
 export function Screen({ header, footer, tabBar, plain, scroll = true, scrollRef, children }) {
   const styles = useStyles();
   const { bottom } = useSafeAreaInsets();
+  const { y: appTop } = useSafeAreaFrame();
   return (
     // The keyboard covers the home bar, so that inset is not needed while it is up.
     <KeyboardAvoidingView
       behavior="padding"
-      keyboardVerticalOffset={-bottom}
+      keyboardVerticalOffset={appTop - bottom}
       style={[styles.screen, plain && styles.plain]}
     >
       {header}

@@ -1,8 +1,8 @@
 import { sortBy } from '@ascentile/rules/collections';
 import { useState } from 'react';
-import { ScrollView, useWindowDimensions, View } from 'react-native';
-import { createStyles } from '../../styles/theme.js';
-import { MAX_FONT_SCALE, RADIUS, SIZE } from '../../styles/tokens.js';
+import { ScrollView, View } from 'react-native';
+import { createStyles, useFontScale } from '../../styles/theme.js';
+import { RADIUS, SIZE } from '../../styles/tokens.js';
 import { Column, Icon, Text, Touchable } from '../ui/index.js';
 import { formatExhibitValue } from './exhibitText.js';
 
@@ -56,7 +56,7 @@ function Heading({ text, direction, isNumeric, style, onPress }) {
 /** A Table Analysis exhibit. It scrolls sideways when its columns cannot fit. */
 export function SortableTable({ columns, rows }) {
   const styles = useStyles();
-  const fontScale = Math.min(useWindowDimensions().fontScale, MAX_FONT_SCALE);
+  const fontScale = useFontScale();
   const [sort, setSort] = useState({ columnIndex: null, direction: 'none' });
   const getDirection = (index) => (index === sort.columnIndex ? sort.direction : 'none');
   const isNumeric = (index) => typeof rows[0][index] === 'number';

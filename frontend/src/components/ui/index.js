@@ -11,6 +11,7 @@ export { ErrorState } from './ErrorState.js';
 export { Icon } from './Icon.js';
 export { IconButton } from './IconButton.js';
 export { IconCircle } from './IconCircle.js';
+export { LiveRegion } from './LiveRegion.js';
 export { LoadingState } from './LoadingState.js';
 export { Logo } from './Logo.js';
 export { Notice } from './Notice.js';

@@ -1,11 +1,14 @@
 import { useEffect } from 'react';
 import { AccessibilityInfo, Platform } from 'react-native';
 
-/** Has VoiceOver read each new `text`, because iOS ignores `aria-live`. A falsy `text` is skipped. */
+/** Has VoiceOver read `text`, because iOS ignores `aria-live`. A falsy `text` is skipped. */
+export function announceText(text) {
+  if (text && Platform.OS === 'ios') {
+    AccessibilityInfo.announceForAccessibilityWithOptions(text, { queue: true });
+  }
+}
+
+/** Announces `text` on mount and after each change. */
 export function useAnnouncement(text) {
-  useEffect(() => {
-    if (text && Platform.OS === 'ios') {
-      AccessibilityInfo.announceForAccessibilityWithOptions(text, { queue: true });
-    }
-  }, [text]);
+  useEffect(() => announceText(text), [text]);
 }

@@ -2,7 +2,7 @@ import { getEndTime, getStartTime } from '@ascentile/rules/bookings';
 import { SECOND_MS } from '@ascentile/rules/time';
 import { StyleSheet, View } from 'react-native';
 import { Avatar } from '../../../components/ui/Avatar.js';
-import { Card, Column, Icon, Row, Tag, Text } from '../../../components/ui/index.js';
+import { Card, Column, Icon, LiveRegion, Row, Tag, Text } from '../../../components/ui/index.js';
 import { useAccount } from '../../../hooks/useAccount.js';
 import { createStyles } from '../../../styles/theme.js';
 import { RADIUS, SPACE } from '../../../styles/tokens.js';
@@ -39,6 +39,7 @@ function SelfView({ room, isCameraOn }) {
 export function CallStage({ call: { room, peer, tracks }, booking, now }) {
   const styles = useStyles();
   const peerName = getPeerName(booking, useAccount().role);
+  const presence = peer && joinDetails(`${peerName} is here`, !peer.isMicrophoneOn && 'muted');
   return (
     <Card hero style={styles.stage}>
       {peer?.isCameraOn && (
@@ -58,14 +59,9 @@ export function CallStage({ call: { room, peer, tracks }, booking, now }) {
         )}
       </Column>
       <Row align="flex-end">
-        <Row aria-live="polite" style={styles.presence}>
-          {peer && (
-            <Tag
-              icon={peer.isMicrophoneOn ? 'mic' : 'mic-off'}
-              label={joinDetails(`${peerName} is here`, !peer.isMicrophoneOn && 'muted')}
-            />
-          )}
-        </Row>
+        <LiveRegion fill text={presence} align="flex-start">
+          {peer && <Tag icon={peer.isMicrophoneOn ? 'mic' : 'mic-off'} label={presence} />}
+        </LiveRegion>
         <SelfView room={room} isCameraOn={tracks.isCameraOn} />
       </Row>
     </Card>
@@ -75,7 +71,6 @@ export function CallStage({ call: { room, peer, tracks }, booking, now }) {
 const useStyles = createStyles((colors) => ({
   stage: { flexGrow: 1, padding: SPACE.md, overflow: 'hidden' },
   centred: { flexGrow: 1, alignItems: 'center', justifyContent: 'center' },
-  presence: { flex: 1 },
   selfView: {
     width: 78,
     height: 104,

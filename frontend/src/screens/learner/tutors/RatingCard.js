@@ -1,6 +1,14 @@
 import { MAX_RATING } from '@ascentile/rules/bookings';
 import { useState } from 'react';
-import { Card, Column, ErrorNotice, IconButton, Row, Text } from '../../../components/ui/index.js';
+import {
+  Card,
+  Column,
+  ErrorNotice,
+  IconButton,
+  LiveRegion,
+  Row,
+  Text,
+} from '../../../components/ui/index.js';
 import { useAccount } from '../../../hooks/useAccount.js';
 import { useAction } from '../../../hooks/useAction.js';
 import { formatCount } from '../../../utils/format.js';
@@ -15,14 +23,15 @@ export function RatingCard({ booking }) {
     return tutoring.rateBooking(booking.id, value);
   });
   const rating = rate.error ? booking.rating : (chosenRating ?? booking.rating);
+  const title = rating && !rate.isBusy ? 'Thanks for your rating' : 'How was your session?';
   return (
     <Card>
       <Column align="center" gap="xs">
-        <Column accessible aria-live="polite">
+        <LiveRegion text={title}>
           <Text weight="semibold" align="center">
-            {rating && !rate.isBusy ? 'Thanks for your rating' : 'How was your session?'}
+            {title}
           </Text>
-        </Column>
+        </LiveRegion>
         <Row role="radiogroup" aria-label="Rating" gap="xs">
           {RATINGS.map((value) => (
             <IconButton

@@ -4,7 +4,7 @@ import { ChipGroup } from '../../../components/forms/ChipGroup.js';
 import { FieldError } from '../../../components/forms/FieldError.js';
 import { SegmentedControl } from '../../../components/forms/SegmentedControl.js';
 import { TimeField } from '../../../components/forms/TimeField.js';
-import { Button, Column, ErrorNotice, Sheet, Text } from '../../../components/ui/index.js';
+import { Button, ErrorNotice, LiveRegion, Sheet, Text } from '../../../components/ui/index.js';
 import { useSaveAvailability } from '../../../hooks/useAvailability.js';
 import { useRangeForm } from '../../../hooks/useRangeForm.js';
 import { formatKind } from '../../../utils/bookings.js';
@@ -21,14 +21,16 @@ const WEEKDAY_OPTIONS = WEEKDAYS.map((value) => ({
 
 function Summary({ form: { values, ranges, sessionCount, error } }) {
   if (error) return <FieldError message={error} />;
+  const text =
+    ranges.length === 0
+      ? 'Choose at least one day.'
+      : `${values.start}–${values.end} · ${formatCount(sessionCount * ranges.length, 'session')} a week`;
   return (
-    <Column accessible aria-live="polite">
+    <LiveRegion text={text}>
       <Text variant="small" color="muted" align="center">
-        {ranges.length === 0
-          ? 'Choose at least one day.'
-          : `${values.start}–${values.end} · ${formatCount(sessionCount * ranges.length, 'session')} a week`}
+        {text}
       </Text>
-    </Column>
+    </LiveRegion>
   );
 }
 

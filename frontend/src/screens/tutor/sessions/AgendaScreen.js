@@ -4,7 +4,7 @@ import { addDays, getLocalDateKey } from '@ascentile/rules/time';
 import { useState } from 'react';
 import { FlatList } from 'react-native';
 import { CONTENT_STYLE } from '../../../components/navigation/Screen.js';
-import { Column, IconButton, Row, Text } from '../../../components/ui/index.js';
+import { Column, IconButton, LiveRegion, Row, Text } from '../../../components/ui/index.js';
 import { createStyles } from '../../../styles/theme.js';
 import { RADIUS, SPACE } from '../../../styles/tokens.js';
 import { formatDateKey } from '../../../utils/dates.js';
@@ -46,6 +46,7 @@ function AgendaDay({ date, bookings, now }) {
 function WeekAgenda({ bookings, now }) {
   const [dayOffset, setDayOffset] = useState(0);
   const dates = listDates(addDays(getLocalDateKey(now), dayOffset), WEEK_DAYS);
+  const title = `${formatDateKey(dates[0], 'd MMM')} – ${formatDateKey(dates.at(-1), 'd MMM')}`;
   const header = (
     <Row justify="space-between">
       <IconButton
@@ -55,11 +56,11 @@ function WeekAgenda({ bookings, now }) {
         onPress={() => setDayOffset(dayOffset - WEEK_DAYS)}
       />
       <Column fill>
-        <Column accessible aria-live="polite">
+        <LiveRegion text={title}>
           <Text weight="semibold" align="center">
-            {formatDateKey(dates[0], 'd MMM')} – {formatDateKey(dates.at(-1), 'd MMM')}
+            {title}
           </Text>
-        </Column>
+        </LiveRegion>
       </Column>
       <IconButton
         icon="chevron-forward"

@@ -4,6 +4,7 @@ import { StyleSheet } from 'react-native';
 import { Header } from '../../../../components/navigation/Header.js';
 import { Screen } from '../../../../components/navigation/Screen.js';
 import { Column, IconButton, Text } from '../../../../components/ui/index.js';
+import { useAnnouncement } from '../../../../components/ui/useAnnouncement.js';
 import { useIsOnline } from '../../../../hooks/useAccount.js';
 import { useSecondsLeft } from '../../../../hooks/useSecondsLeft.js';
 import { useColors } from '../../../../styles/theme.js';
@@ -13,6 +14,7 @@ import { PauseSheet, QuitSheet } from './LeaveSheets.js';
 
 const WARNING_SECONDS = 5 * 60;
 const CLOCK_WIDTH = 60;
+const OFFLINE_MESSAGE = 'Needs a connection. The clock is running.';
 
 function SectionClock({ endsAt }) {
   const secondsLeft = useSecondsLeft(endsAt);
@@ -41,10 +43,11 @@ function SectionClock({ endsAt }) {
 
 function OfflineStrip() {
   const backgroundColor = useColors().noticeTint;
+  useAnnouncement(OFFLINE_MESSAGE);
   return (
-    <Column role="alert" aria-live="polite" style={[styles.strip, { backgroundColor }]}>
+    <Column accessible role="alert" aria-live="polite" style={[styles.strip, { backgroundColor }]}>
       <Text variant="small" weight="semibold" color="notice" align="center">
-        Needs a connection. The clock is running.
+        {OFFLINE_MESSAGE}
       </Text>
     </Column>
   );

@@ -8,15 +8,13 @@ import { readProductionSettings } from './server/settings.js';
 
 try {
   const settings = readProductionSettings(process.env);
-  const server = await createServer({
-    settings,
-    mail: createSmtpMail(settings),
-    clock: systemClock,
-  });
+  const mail = createSmtpMail(settings);
+  const server = await createServer({ settings, mail, clock: systemClock });
   const { logger } = server.context;
   closeWithGrace({ logger }, async ({ err: error }) => {
     if (error) logger.error({ err: error }, 'uncaught error');
     await server.close();
+    await mail.waitForPendingSends();
   });
   logger.info({ host: settings.host, port: server.port }, 'listening');
 } catch (error) {

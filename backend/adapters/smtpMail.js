@@ -10,9 +10,14 @@ export function createSmtpMail({ smtpUrl, mailFrom }) {
     if (!url.searchParams.has(option)) url.searchParams.set(option, TIMEOUT_MS);
   }
   const transport = createTransport(url.href, { from: mailFrom });
+  const pendingSends = new Set();
   return {
     async send(message) {
-      await transport.sendMail(message);
+      const pendingSend = transport.sendMail(message);
+      pendingSends.add(pendingSend);
+      await pendingSend.finally(() => pendingSends.delete(pendingSend));
     },
+    /** For shutdown: booking mail is still under way after its request has been answered. */
+    waitForPendingSends: () => Promise.allSettled(pendingSends),
   };
 }

@@ -3,8 +3,8 @@ import { countCodePoints } from './text.js';
 
 export const CODE_LENGTH = 6;
 export const CODE_LIFETIME_MINUTES = 10;
-export const MAX_NAME_LENGTH = 80;
 
+const MAX_NAME_LENGTH = 80;
 const MAX_EMAIL_LENGTH = 254;
 const EMAIL_PATTERN =
   /^[\w!#$%&'*+/=?^`{|}~-]+(\.[\w!#$%&'*+/=?^`{|}~-]+)*@([a-z\d][a-z\d-]*\.)+[a-z][a-z\d-]+$/;

@@ -1,6 +1,6 @@
 // The life of a booking. Each `find…Refusal` returns a key of REFUSAL_MESSAGES, or null.
 import { sortBy } from './collections.js';
-import { countCodePoints } from './text.js';
+import { findLengthError } from './text.js';
 import { DAY_MS, getLocalDateKey, HOUR_MS, MINUTE_MS, toEpochMs } from './time.js';
 
 export const SESSION_KINDS = {
@@ -120,12 +120,6 @@ export function listReminders(bookings, now) {
     })),
   );
   return sortBy(reminders, ({ at }) => at);
-}
-
-export function findLengthError(text, maxLength) {
-  const excess = countCodePoints(text) - maxLength;
-  if (excess <= 0) return null;
-  return `Use at most ${maxLength.toLocaleString('en-US')} characters. This is ${excess.toLocaleString('en-US')} over.`;
 }
 
 export const findNoteError = (note) => findLengthError(note, MAX_NOTE_LENGTH);

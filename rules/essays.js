@@ -16,9 +16,9 @@ export const CLAIM_DURATION_MS = 48 * HOUR_MS;
 
 export const MAX_SCORE = 6;
 export const SCORE_STEP = 0.5;
-export const MAX_FEEDBACK_LENGTH = 5000;
-export const MAX_TIP_COUNT = 10;
-export const MAX_TIP_LENGTH = 500;
+const MAX_FEEDBACK_LENGTH = 5000;
+const MAX_TIP_COUNT = 10;
+const MAX_TIP_LENGTH = 500;
 
 // \s omits NEL and the zero-width space. An em dash, typed or not, and an ellipsis also end a word.
 const WORD_SEPARATOR = /[\s\u0085\u200b—…]|--/;

@@ -19,7 +19,7 @@ const MINUTES_PER_ATTEMPT = 2.5;
 
 /** The range is meant to hold the true score four times in five. */
 export const RANGE_COVERAGE = 0.8;
-const RANGE_Z_SCORE = 1.2816;
+export const RANGE_Z_SCORE = 1.2816;
 
 // Quadrature nodes for the standard normal distribution.
 const Z_SCORES = Array.from({ length: 17 }, (_, index) => (index - 8) / 2);

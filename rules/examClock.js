@@ -8,7 +8,7 @@ export const MAX_PAUSE_MINUTES = 8;
 export const MAX_PAUSE_MS = MAX_PAUSE_MINUTES * MINUTE_MS;
 
 /** A section's directions show for at most this long, so they cannot serve as another pause. */
-export const DIRECTIONS_MS = MINUTE_MS;
+const DIRECTIONS_MS = MINUTE_MS;
 
 // A leave this much older than the last action means that the test continued on another device.
 const STALE_LEAVE_MS = MINUTE_MS;

@@ -8,8 +8,8 @@ export const KNOWN_ATTEMPT_COUNT = 12;
 export const sigmoid = (x) => 1 / (1 + Math.exp(-x));
 
 export function updateTheta(theta, difficulty, correct) {
-  const surprise = Number(correct) - sigmoid(theta - difficulty);
-  return clamp(theta + LEARNING_RATE * surprise, -THETA_LIMIT, THETA_LIMIT);
+  const residual = Number(correct) - sigmoid(theta - difficulty);
+  return clamp(theta + LEARNING_RATE * residual, -THETA_LIMIT, THETA_LIMIT);
 }
 
 export const isKnown = ({ theta, attempts }) =>

@@ -1,6 +1,6 @@
 import { countCodePoints } from './text.js';
 
-export const MAX_REPORT_NOTE_LENGTH = 500;
+const MAX_REPORT_NOTE_LENGTH = 500;
 
 export const REPORT_REASONS = {
   wrong_answer: 'Wrong answer',

@@ -1,5 +1,6 @@
 // Turns a practice test's answers into scaled scores.
 import { clamp } from './collections.js';
+import { RANGE_Z_SCORE } from './estimate.js';
 import { estimateAbility } from './examAbility.js';
 import { getSection } from './examFormat.js';
 import { MAX_SCORE, MIN_SCORE, roundScore } from './projection.js';
@@ -18,9 +19,6 @@ const SCALED_KNOTS = {
 
 const TOTAL_KNOTS = [200, 400, 500, 550, 600, 650, 680, 700, 720, 760];
 const PERCENTILE_KNOTS = [1, 10, 26, 38, 55, 73, 82, 88, 94, 99];
-
-// The total's range is meant to hold the true score four times in five.
-const RANGE_Z_SCORE = 1.2816;
 
 /** Piecewise linear through ascending `inputs` and their `outputs`, and constant beyond the ends. */
 function interpolateKnots(inputs, outputs, input) {

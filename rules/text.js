@@ -18,3 +18,10 @@ export function normalizeText(text) {
 
 /** Like normalizeText, for one-line fields: each run of whitespace becomes a space. */
 export const normalizeLine = (text) => normalizeText(text).replace(/\s+/g, ' ');
+
+/** Returns a message for the user, or null when `text` has at most `maxLength` code points. */
+export function findLengthError(text, maxLength) {
+  const excess = countCodePoints(text) - maxLength;
+  if (excess <= 0) return null;
+  return `Use at most ${maxLength.toLocaleString('en-US')} characters. This is ${excess.toLocaleString('en-US')} over.`;
+}

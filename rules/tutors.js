@@ -1,6 +1,6 @@
-import { findLengthError } from './bookings.js';
 import { sortBy } from './collections.js';
 import { QUESTION_TYPES } from './questionTypes.js';
+import { findLengthError } from './text.js';
 
 export const SPECIALITIES = { ...QUESTION_TYPES, AWA: { section: 'verbal', name: 'Essays' } };
 export const MAX_YEARS_TEACHING = 60;

@@ -29,20 +29,20 @@ export const createListQuerySchema = (viewNames) =>
  * the following page or null. Other `options` go to findAll.
  */
 export async function findListPage(Model, options, { afterTime, afterId }) {
-  const { where, timeField, direction, ...findOptions } = options;
+  const { where, timeField, direction, pageSize = LIST_PAGE_SIZE, ...findOptions } = options;
   const [atOrAfter, after] = direction === 'ASC' ? [Op.gte, Op.gt] : [Op.lte, Op.lt];
   const afterLastRow = {
     [timeField]: { [atOrAfter]: afterTime },
     [Op.or]: [{ [timeField]: { [after]: afterTime } }, { id: { [after]: afterId } }],
   };
   const found = await Model.findAll({
+    raw: true,
     ...findOptions,
     where: afterId ? { [Op.and]: [where, afterLastRow] } : where,
     order: [timeField, 'id'].map((field) => [field, direction]),
-    limit: LIST_PAGE_SIZE + 1,
-    raw: true,
+    limit: pageSize + 1,
   });
-  const rows = found.slice(0, LIST_PAGE_SIZE);
+  const rows = found.slice(0, pageSize);
   if (found.length === rows.length) return { rows, next: null };
   return { rows, next: { afterTime: rows.at(-1)[timeField], afterId: rows.at(-1).id } };
 }

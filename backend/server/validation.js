@@ -14,6 +14,8 @@ export const lineSchema = z.string().transform(normalizeLine);
 
 export const textSchema = z.string().transform(normalizeText);
 
+export const requiredTextSchema = textSchema.pipe(z.string().min(1));
+
 export const instantSchema = z.iso.datetime({ offset: true }).transform(toIsoString);
 
 /** Adapts a `find…Error` function of the rules for `schema.superRefine`. */

@@ -3,9 +3,9 @@ import { execFile } from 'node:child_process';
 import { after, beforeEach, test } from 'node:test';
 import { promisify } from 'node:util';
 import { DAY_MS } from '@ascentile/rules/time';
-import { formatInZone } from '../../backend/apps/tutoring/zones.js';
+import { formatInZone } from '../../backend/server/timeZones.js';
 import { createEmail, startServer } from '../support/server.js';
-import { createAttempt, getWrongIndex, listQuestions } from '../support/study.js';
+import { createLearnerWithMiss } from '../support/study.js';
 import {
   createBookableTutor,
   createBookedPair,
@@ -175,12 +175,7 @@ test('the tutor who teaches the weakest topic of a learner is listed first', asy
   await createBookableTutor(server, { displayName: 'Aaron Bell' });
   const specialist = await createBookableTutor(server);
   await specialist.put('/tutor/profile', { ...PROFILE, specialities: ['PS'] });
-  const learner = await server.createLearner();
-  const [question] = await listQuestions(server, 'ps-rates');
-  await learner.post('/sync', {
-    attempts: [createAttempt(server, question, { chosenIndex: getWrongIndex(question) })],
-  });
-
+  const learner = await createLearnerWithMiss(server);
   const [firstTutor] = (await learner.get('/slots')).body.tutors;
   assert.deepEqual([firstTutor.id, firstTutor.weakTopicName], [specialist.id, 'Rates and work']);
 });

@@ -1,8 +1,7 @@
 import { DENIAL_MESSAGES, findAccessDenial, getEffectiveStatus } from '@ascentile/rules/access';
 import { findGoalErrors } from '@ascentile/rules/goal';
-import { tz } from '@date-fns/tz';
-import { format } from 'date-fns/format';
 import { ApiError, createInputError, createNotFoundError } from '../../server/errors.js';
+import { getDateKeyInZone } from '../../server/timeZones.js';
 
 export function serializeProfile({ clock }, profile) {
   return profile && { ...profile, subscriptionStatus: getEffectiveStatus(profile, clock.now()) };
@@ -29,8 +28,7 @@ export async function updateProfile({ models }, userId, changes, transaction) {
 }
 
 export async function updateGoal(context, user, goal) {
-  const today = format(context.clock.now(), 'yyyy-MM-dd', { in: tz(user.timezone) });
-  const errors = findGoalErrors(goal, today);
+  const errors = findGoalErrors(goal, getDateKeyInZone(context.clock.now(), user.timezone));
   if (Object.keys(errors).length > 0) throw createInputError(errors);
   await updateProfile(context, user.id, goal);
   return getProfile(context, user.id);

@@ -12,7 +12,7 @@ export { authenticate, createSession } from './sessions.js';
 export {
   deleteUser,
   findOrCreateUser,
-  listUsers,
+  getUsersById,
   saveTutorUser,
   serializeUser,
   updateUser,

@@ -50,3 +50,16 @@ export async function revokeSession({ models, realtime }, tokenHash) {
 export function deleteExpiredSessions({ models, clock }) {
   return models.Session.destroy({ where: { expiresAt: { [Op.lte]: clock.now() } } });
 }
+
+/** Covers a token that expired, or one whose revocation did not reach this process. */
+export async function disconnectEndedSessions({ models, clock, realtime }) {
+  const tokenHashes = realtime.listLocalSessions();
+  const liveSessions = await models.Session.findAll({
+    where: { tokenHash: tokenHashes, expiresAt: { [Op.gt]: clock.now() } },
+    raw: true,
+  });
+  const liveHashes = new Set(liveSessions.map(({ tokenHash }) => tokenHash));
+  for (const tokenHash of tokenHashes) {
+    if (!liveHashes.has(tokenHash)) realtime.disconnectSession(tokenHash);
+  }
+}

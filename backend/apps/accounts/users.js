@@ -1,4 +1,5 @@
 import { TRIAL_MS } from '@ascentile/rules/access';
+import { indexBy } from '@ascentile/rules/collections';
 import { selectRows } from '../../server/database.js';
 import { computeKeyedHash } from './hashing.js';
 
@@ -60,8 +61,12 @@ export async function updateUser({ models }, user, changes) {
   return { ...user, ...changes };
 }
 
-export function listUsers({ models }, userIds, transaction) {
-  return models.User.findAll({ where: { id: userIds }, raw: true, transaction });
+/** `userIds` may hold repeats and nulls. */
+export async function getUsersById({ models }, userIds, transaction) {
+  const id = [...new Set(userIds.filter(Boolean))];
+  if (id.length === 0) return new Map();
+  const users = await models.User.findAll({ where: { id }, raw: true, transaction });
+  return indexBy(users, (user) => user.id);
 }
 
 /** The delete cascades to all of the user's rows. Their trial claim stays. */

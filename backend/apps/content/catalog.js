@@ -1,7 +1,7 @@
 // Reads the course. Reserved questions leave here only through getQuestions.
 import { selectDiagnostic } from '@ascentile/rules/diagnostic';
-import { selectRows } from '../../server/database.js';
 import { Op } from 'sequelize';
+import { selectRows } from '../../server/database.js';
 import { createNotFoundError } from '../../server/errors.js';
 
 const LESSON_SUMMARY_FIELDS = ['id', 'topicId', 'title', 'order', 'level', 'estMinutes'];
@@ -71,6 +71,15 @@ export async function getQuestions(context, questionIds, transaction) {
   const rows = await Question.findAll({ where: { id: questionIds }, raw: true, transaction });
   const questions = questionIds.flatMap((id) => rows.find((row) => row.id === id) ?? []);
   return attachPassages(context, questions, transaction);
+}
+
+/** Like getQuestions, but returns the questions alone, each with its `passage` or null. */
+export async function listQuestionsWithPassages(context, questionIds, transaction) {
+  const { questions, passages } = await getQuestions(context, questionIds, transaction);
+  return questions.map((question) => ({
+    ...question,
+    passage: passages.find(({ id }) => id === question.passageId) ?? null,
+  }));
 }
 
 export async function getDiagnostic(context) {

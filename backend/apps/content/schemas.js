@@ -2,9 +2,8 @@ import { SKILLS_TOPIC_ID } from '@ascentile/rules/curriculum';
 import { QUESTION_TYPES, SECTION_NAMES } from '@ascentile/rules/questionTypes';
 import { curlQuotes } from '@ascentile/rules/typography';
 import { z } from 'zod';
-import { idSchema, textSchema } from '../../server/validation.js';
+import { idSchema, requiredTextSchema, textSchema } from '../../server/validation.js';
 
-const requiredTextSchema = textSchema.pipe(z.string().min(1));
 const typeSchema = z.enum(Object.keys(QUESTION_TYPES));
 const levelSchema = z.number().min(-3).max(3);
 

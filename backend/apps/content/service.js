@@ -7,6 +7,7 @@ export {
   getQuestions,
   getTopicContent,
   listLessonSummaries,
+  listQuestionsWithPassages,
   listTopics,
 } from './catalog.js';
 export { listDownloadedIds, recordDownload } from './downloads.js';

@@ -1,9 +1,8 @@
-import { indexBy } from '@ascentile/rules/collections';
 import { PENDING_STATUSES, settleClaim } from '@ascentile/rules/essays';
 import { Op } from 'sequelize';
 import { createNotFoundError } from '../../server/errors.js';
 import { findChangePage, findListPage } from '../../server/paging.js';
-import { listUsers } from '../accounts/service.js';
+import { getUsersById } from '../accounts/service.js';
 import { getPrompt } from './prompts.js';
 
 const SUMMARY_ATTRIBUTES = { exclude: ['prompt', 'body', 'feedback', 'tips'] };
@@ -22,9 +21,8 @@ export async function getEssay({ models, clock }, essayId, transaction) {
 }
 
 async function serializeEssays(context, rows) {
-  if (rows.length === 0) return [];
-  const userIds = rows.flatMap(({ userId, tutorId }) => [userId, tutorId]).filter(Boolean);
-  const users = indexBy(await listUsers(context, userIds), ({ id }) => id);
+  const userIds = rows.flatMap(({ userId, tutorId }) => [userId, tutorId]);
+  const users = await getUsersById(context, userIds);
   return rows.map((row) => {
     const essay = settleClaim(row, context.clock.now());
     return {

@@ -6,9 +6,7 @@ import {
 } from '@ascentile/rules/essays';
 import { z } from 'zod';
 import { createListQuerySchema } from '../../server/paging.js';
-import { checkRule, idSchema, textSchema } from '../../server/validation.js';
-
-const requiredTextSchema = textSchema.pipe(z.string().min(1));
+import { checkRule, idSchema, requiredTextSchema, textSchema } from '../../server/validation.js';
 
 export const submissionSchema = z.object({
   id: z.guid().optional(),

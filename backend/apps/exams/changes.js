@@ -15,7 +15,7 @@ import { getProfile } from '../accounts/service.js';
 import { closeTest } from './closing.js';
 import { attachQuestions, listCandidates } from './pool.js';
 import { getOwnTest, isAnswered, listItems } from './rows.js';
-import { SCORE_FIELDS, serializeTest } from './views.js';
+import { SCORE_FIELDS, serializeTest } from './serializers.js';
 
 const NO_SCORES = Object.fromEntries(SCORE_FIELDS.map((field) => [field, null]));
 

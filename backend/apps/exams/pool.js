@@ -1,7 +1,7 @@
 // The questions that only tests use.
 import { indexBy } from '@ascentile/rules/collections';
 import { selectRows } from '../../server/database.js';
-import { getQuestions } from '../content/service.js';
+import { listQuestionsWithPassages } from '../content/service.js';
 
 const POOLS = {
   adaptive: `
@@ -29,16 +29,12 @@ export function listCandidates({ database }, test, { kind, slots }, transaction)
   return selectRows(database, selectCandidates(POOLS[kind]), bind, transaction);
 }
 
-async function listQuestions(context, { kind }, questionIds, transaction) {
+function listQuestions(context, { kind }, questionIds, transaction) {
   if (kind === 'reasoning') {
     const ReasoningItem = context.models.ReasoningItem.scope('withRetired');
     return ReasoningItem.findAll({ where: { id: questionIds }, raw: true, transaction });
   }
-  const { questions, passages } = await getQuestions(context, questionIds, transaction);
-  return questions.map((question) => ({
-    ...question,
-    passage: passages.find(({ id }) => id === question.passageId) ?? null,
-  }));
+  return listQuestionsWithPassages(context, questionIds, transaction);
 }
 
 /** Returns `items` of `section`, each with its whole `question`, key included. */

@@ -7,7 +7,7 @@ import { getEssay } from '../essays/service.js';
 import { refreshTest, sweepTests } from './changes.js';
 import { attachQuestions } from './pool.js';
 import { convertDates, listItems } from './rows.js';
-import { serializeReviewItem, serializeSummary } from './views.js';
+import { serializeReviewItem, serializeSummary } from './serializers.js';
 
 const SELECT_REASONING_ANSWER = `
   SELECT question_id AS "questionId", responses, seconds_spent AS "secondsSpent"

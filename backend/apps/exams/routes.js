@@ -3,6 +3,7 @@ import { requireUser } from '../../server/guards.js';
 import { parseId, parseInput } from '../../server/validation.js';
 import { getTest, listTests, reviewTest } from './results.js';
 import { answerSchema, essaySchema, pauseSchema, sectionSchema } from './schemas.js';
+import { startTest } from './starting.js';
 import {
   answerQuestion,
   beginNextSection,
@@ -10,7 +11,6 @@ import {
   quitTest,
   reportLeave,
   saveEssay,
-  startTest,
 } from './taking.js';
 
 export function createRouter(context) {

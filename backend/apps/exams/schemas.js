@@ -2,7 +2,13 @@ import { REASONING_TYPES } from '@ascentile/rules/examFormat';
 import { findEssayDraftError } from '@ascentile/rules/examEssay';
 import { toEpochMs } from '@ascentile/rules/time';
 import { z } from 'zod';
-import { checkRule, idSchema, instantSchema, textSchema } from '../../server/validation.js';
+import {
+  checkRule,
+  idSchema,
+  instantSchema,
+  requiredTextSchema,
+  textSchema,
+} from '../../server/validation.js';
 import { graphicsSchema } from '../content/service.js';
 
 const MAX_PART_COUNT = 3;
@@ -24,7 +30,6 @@ export const essaySchema = z.object({
   isFinal: z.boolean().default(false),
 });
 
-const requiredTextSchema = textSchema.pipe(z.string().min(1));
 const ticksSchema = z.array(z.number()).min(2);
 
 const createSeriesSchema = (fields) =>

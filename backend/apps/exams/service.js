@@ -1,3 +1,4 @@
 // What other domains may use.
 export { findReasoningAnswer } from './results.js';
-export { answerQuestion, beginNextSection, saveEssay, startTest } from './taking.js';
+export { startTest } from './starting.js';
+export { answerQuestion, beginNextSection, saveEssay } from './taking.js';

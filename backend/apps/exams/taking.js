@@ -3,70 +3,21 @@ import { sumBy } from '@ascentile/rules/collections';
 import {
   abandonTest,
   beginSection,
-  createTestState,
   endSection,
   getCurrentSection,
-  getFinalDeadline,
   isLive,
   isSectionRunning,
-  LIVE_STATUSES,
   pauseTest,
   resumeTest,
 } from '@ascentile/rules/examClock';
-import { QUESTION_SECTIONS } from '@ascentile/rules/examFormat';
-import { listRemainingQuestions } from '@ascentile/rules/examSelection';
 import { SECOND_MS } from '@ascentile/rules/time';
 import { createConflictError, createInputError } from '../../server/errors.js';
-import { assertAccess, lockProfile, updateProfile } from '../accounts/service.js';
-import { pickEssayPrompt } from '../essays/service.js';
-import { changeStoredTest, changeTest, refreshTest, sweepTests } from './changes.js';
-import { attachQuestions, listCandidates, listParts } from './pool.js';
+import { changeStoredTest, changeTest } from './changes.js';
+import { attachQuestions, listParts } from './pool.js';
 import { isAnswered, listItems } from './rows.js';
 
 const createOutOfTurnError = () =>
   createConflictError('out_of_turn', 'That part of the test is not open.');
-
-const createNoContentError = () =>
-  createConflictError(
-    'no_test_content',
-    'This course does not have enough questions for a practice test.',
-  );
-
-async function assertPoolFillsTest(context, test, transaction) {
-  for (const section of QUESTION_SECTIONS) {
-    const candidates = await listCandidates(context, test, section, transaction);
-    const questionCount = listRemainingQuestions(section, candidates, []).length;
-    if (questionCount < section.slots.length) throw createNoContentError();
-  }
-}
-
-async function createTest(context, userId, transaction) {
-  const profile = await assertAccess(context, userId, 'test', transaction);
-  const essayPrompt = await pickEssayPrompt(context, userId, transaction);
-  if (!essayPrompt) throw createNoContentError();
-  const state = createTestState(context.clock.now());
-  const test = await context.models.PracticeTest.create(
-    { ...state, userId, essayPrompt, essayBody: '', finalDeadline: getFinalDeadline(state) },
-    { transaction },
-  );
-  await assertPoolFillsTest(context, test, transaction);
-  if (profile.subscriptionStatus === 'trialing') {
-    await updateProfile(context, userId, { trialTestUsed: true }, transaction);
-  }
-  return test;
-}
-
-/** Returns the learner's live test if there is one, so a repeated start is harmless. */
-export async function startTest(context, userId) {
-  await sweepTests(context, { userId });
-  const { id } = await context.database.transaction(async (transaction) => {
-    await lockProfile(context, userId, transaction);
-    const where = { userId, status: LIVE_STATUSES };
-    const liveTest = await context.models.PracticeTest.findOne({ where, transaction });
-    return liveTest ?? createTest(context, userId, transaction);
-  });
-  return refreshTest(context, userId, id);
-}
 
 function assertSectionRunning(test, sectionId, now) {
   if (!isSectionRunning(test, now) || getCurrentSection(test).id !== sectionId)

@@ -1,12 +1,6 @@
 import { defineModels } from './models.js';
 import { exportUserData } from './queries.js';
 import { createRouter } from './routes.js';
-import { createSocketHandlers, disconnectEndedSessions } from './sockets.js';
+import { createSocketHandlers } from './sockets.js';
 
-export const messaging = {
-  defineModels,
-  createRouter,
-  createSocketHandlers,
-  exportUserData,
-  sweep: disconnectEndedSessions,
-};
+export const messaging = { defineModels, createRouter, createSocketHandlers, exportUserData };

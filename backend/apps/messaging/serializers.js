@@ -1,10 +1,8 @@
-import { indexBy } from '@ascentile/rules/collections';
-import { listUsers } from '../accounts/service.js';
+import { getUsersById } from '../accounts/service.js';
 
 export async function attachNames(context, threads, transaction) {
-  if (threads.length === 0) return [];
-  const userIds = threads.flatMap(({ learnerId, tutorId }) => [learnerId, tutorId]).filter(Boolean);
-  const users = indexBy(await listUsers(context, userIds, transaction), ({ id }) => id);
+  const userIds = threads.flatMap(({ learnerId, tutorId }) => [learnerId, tutorId]);
+  const users = await getUsersById(context, userIds, transaction);
   return threads.map((thread) => ({
     ...thread,
     learnerName: users.get(thread.learnerId)?.displayName ?? null,

@@ -2,13 +2,17 @@
 import { getTypeName } from '@ascentile/rules/examFormat';
 import { getThreadTitle } from '@ascentile/rules/messages';
 import { createInputError } from '../../server/errors.js';
-import { createMediaPath, getLesson, getQuestions, listTopics } from '../content/service.js';
 import { findReasoningAnswer } from '../exams/service.js';
+import {
+  createMediaPath,
+  getLesson,
+  listQuestionsWithPassages,
+  listTopics,
+} from '../content/service.js';
 import { listAttempts } from '../study/service.js';
 
 async function getQuestion(context, questionId, transaction) {
-  const { questions, passages } = await getQuestions(context, [questionId], transaction);
-  return questions.length > 0 ? { ...questions[0], passage: passages[0] ?? null } : null;
+  return (await listQuestionsWithPassages(context, [questionId], transaction))[0] ?? null;
 }
 
 async function getLastAttempt(context, learnerId, questionId, transaction) {

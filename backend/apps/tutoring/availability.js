@@ -3,9 +3,9 @@ import { BOOKING_HORIZON_DAYS, listDates, listWallClockSlots } from '@ascentile/
 import { SESSION_KINDS } from '@ascentile/rules/bookings';
 import { DAY_MS, toIsoString } from '@ascentile/rules/time';
 import { selectRows } from '../../server/database.js';
+import { findInstant, getDateKeyInZone } from '../../server/timeZones.js';
 import { countOpenSlots, replaceSlots } from './slots.js';
 import { loadTutorProfile } from './tutorProfiles.js';
-import { findInstant, getDateKeyInZone } from './zones.js';
 
 // The margin covers the part of today that has passed and the day until the next regeneration.
 const GENERATED_DAY_COUNT = BOOKING_HORIZON_DAYS + 3;

@@ -35,7 +35,7 @@ export async function publishChange(context, row, event, transaction) {
 }
 
 /** Returns the current row of a booking, or null if its learner has been deleted. */
-export async function lockBooking(context, { id, learnerId }, transaction) {
+async function lockBooking(context, { id, learnerId }, transaction) {
   await getProfile(context, learnerId, transaction);
   return context.models.Booking.findByPk(id, { transaction });
 }

@@ -1,33 +1,23 @@
 import { Op } from 'sequelize';
+import { findListPage } from '../../server/paging.js';
 import { getSettledBooking, settleDueBookings } from './bookingChanges.js';
 import { getOwnBooking, getParticipantFilter, serializeBookings } from './bookingRecords.js';
 
 export const HISTORY_PAGE_SIZE = 50;
 
-async function getCursorFilter(context, user, cursor) {
-  const { id, startsAt } = await getOwnBooking(context, user, cursor);
-  return {
-    startsAt: { [Op.lte]: startsAt },
-    [Op.or]: [{ startsAt: { [Op.lt]: startsAt } }, { id: { [Op.lt]: id } }],
-  };
-}
-
 /** Returns a page of closed bookings, latest first. `cursor` is the previous page's `nextCursor`. */
 export async function listHistory(context, user, cursor) {
-  const rows = await context.models.Booking.findAll({
-    where: {
-      ...getParticipantFilter(user),
-      ...(cursor && (await getCursorFilter(context, user, cursor))),
-      status: { [Op.ne]: 'booked' },
-    },
-    order: [
-      ['startsAt', 'DESC'],
-      ['id', 'DESC'],
-    ],
-    limit: HISTORY_PAGE_SIZE + 1,
-  });
-  const bookings = await serializeBookings(context, rows.slice(0, HISTORY_PAGE_SIZE));
-  return { bookings, nextCursor: rows.length > HISTORY_PAGE_SIZE ? bookings.at(-1).id : null };
+  const lastRow = cursor && (await getOwnBooking(context, user, cursor));
+  const options = {
+    where: { ...getParticipantFilter(user), status: { [Op.ne]: 'booked' } },
+    timeField: 'startsAt',
+    direction: 'DESC',
+    pageSize: HISTORY_PAGE_SIZE,
+    raw: false,
+  };
+  const position = { afterTime: lastRow?.startsAt, afterId: lastRow?.id };
+  const { rows, next } = await findListPage(context.models.Booking, options, position);
+  return { bookings: await serializeBookings(context, rows), nextCursor: next?.afterId ?? null };
 }
 
 /** Returns what a phone keeps: every upcoming booking, followed by the first page of history. */

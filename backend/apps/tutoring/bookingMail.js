@@ -6,7 +6,7 @@ import {
   SESSION_KINDS,
 } from '@ascentile/rules/bookings';
 import { createEvent } from 'ics';
-import { formatInZone } from './zones.js';
+import { formatInZone } from '../../server/timeZones.js';
 
 const CANCELLATION_SENTENCES = {
   learner: ({ learnerName }) => `${learnerName} cancelled this session.`,

@@ -1,8 +1,7 @@
 // Reads bookings, and shapes them for their two participants.
 import { REFUSAL_MESSAGES } from '@ascentile/rules/bookings';
-import { indexBy } from '@ascentile/rules/collections';
 import { createConflictError, createNotFoundError } from '../../server/errors.js';
-import { listUsers } from '../accounts/service.js';
+import { getUsersById } from '../accounts/service.js';
 
 /** Returns the `where` clause that matches the bookings of `user`. */
 export const getParticipantFilter = ({ id, role }) =>
@@ -24,9 +23,9 @@ export async function getOwnBooking({ models }, user, id) {
 }
 
 /** Returns the participants of `bookings`, by user id. */
-export async function loadParticipants(context, bookings, transaction) {
-  const userIds = new Set(bookings.flatMap(({ learnerId, tutorId }) => [learnerId, tutorId]));
-  return indexBy(await listUsers(context, [...userIds], transaction), ({ id }) => id);
+export function loadParticipants(context, bookings, transaction) {
+  const userIds = bookings.flatMap(({ learnerId, tutorId }) => [learnerId, tutorId]);
+  return getUsersById(context, userIds, transaction);
 }
 
 export function serializeBooking(booking, usersById) {

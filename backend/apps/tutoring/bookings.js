@@ -7,17 +7,10 @@ import {
   getEndTime,
   MAX_UPCOMING_BOOKINGS,
 } from '@ascentile/rules/bookings';
-import { Op } from 'sequelize';
 import { ApiError } from '../../server/errors.js';
 import { runTransaction } from '../../server/transactions.js';
 import { assertAccess, lockProfile, updateProfile } from '../accounts/service.js';
-import {
-  changeBooking,
-  closeBooking,
-  lockBooking,
-  publishChange,
-  settleDueBookings,
-} from './bookingChanges.js';
+import { changeBooking, closeBooking, publishChange, settleDueBookings } from './bookingChanges.js';
 import { assertNoRefusal, createRefusalError, serializeBookings } from './bookingRecords.js';
 import { isSlotOpen } from './slots.js';
 import { loadTutorProfile } from './tutorProfiles.js';
@@ -108,17 +101,11 @@ export function rescheduleBooking(context, learner, bookingId, { slotId, note })
   });
 }
 
-/** Cancels the upcoming sessions of a user who is being deleted, so the other side is told. */
-export async function cancelUserBookings(context, userId, transaction) {
-  const upcomingBookings = await context.models.Booking.findAll({
-    where: { status: 'booked', [Op.or]: [{ learnerId: userId }, { tutorId: userId }] },
-    transaction,
-  });
-  for (const unlockedBooking of upcomingBookings) {
-    const booking = await lockBooking(context, unlockedBooking, transaction);
-    if (booking?.status !== 'booked') continue;
-    const cancelCause = booking.tutorId === userId ? 'tutor' : 'learner';
-    const fields = { status: 'cancelled', cancelCause, actorId: userId };
+/** Cancels the sessions of a locked learner who is being deleted, so their tutors are told. */
+export async function cancelLearnerBookings(context, learnerId, transaction) {
+  const where = { learnerId, status: 'booked' };
+  const fields = { status: 'cancelled', cancelCause: 'learner', actorId: learnerId };
+  for (const booking of await context.models.Booking.findAll({ where, transaction })) {
     await closeBooking(context, booking, fields, transaction);
   }
 }

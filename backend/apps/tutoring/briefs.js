@@ -5,7 +5,7 @@ import { projectScore, rankMasteries } from '@ascentile/rules/projection';
 import { Op } from 'sequelize';
 import { createNotFoundError } from '../../server/errors.js';
 import { getProfile } from '../accounts/service.js';
-import { getQuestions } from '../content/service.js';
+import { listQuestionsWithPassages } from '../content/service.js';
 import { listAttempts, listTopicMasteries } from '../study/service.js';
 import { getSettledBooking } from './bookingChanges.js';
 
@@ -18,19 +18,15 @@ async function listRecentMisses(context, learnerId, topics) {
     limit: RECENT_MISS_COUNT,
   });
   const questionIds = attempts.map(({ questionId }) => questionId);
-  const { questions, passages } = await getQuestions(context, questionIds);
-  return attempts.map(({ id, questionId, topicId, chosenIndex, secondsSpent, answeredAt }) => {
-    const question = questions.find((candidate) => candidate.id === questionId);
-    const passage = passages.find((candidate) => candidate.id === question.passageId) ?? null;
-    return {
-      id,
-      topicId,
-      chosenIndex,
-      secondsSpent,
-      answeredAt,
-      question: { ...question, passage },
-    };
-  });
+  const questions = await listQuestionsWithPassages(context, questionIds);
+  return attempts.map(({ id, questionId, topicId, chosenIndex, secondsSpent, answeredAt }) => ({
+    id,
+    topicId,
+    chosenIndex,
+    secondsSpent,
+    answeredAt,
+    question: questions.find((question) => question.id === questionId),
+  }));
 }
 
 export async function getBrief(context, tutor, bookingId) {

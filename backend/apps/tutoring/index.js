@@ -1,7 +1,7 @@
 import { regenerateStaleSlots } from './availability.js';
 import { settleDueBookings } from './bookingChanges.js';
 import { exportBookings } from './bookingLists.js';
-import { cancelUserBookings } from './bookings.js';
+import { cancelLearnerBookings } from './bookings.js';
 import { defineModels } from './models.js';
 import { createRouter } from './routes.js';
 
@@ -15,5 +15,5 @@ export const tutoring = {
   createRouter,
   sweep,
   exportUserData: exportBookings,
-  beforeUserDeletion: cancelUserBookings,
+  beforeUserDeletion: cancelLearnerBookings,
 };

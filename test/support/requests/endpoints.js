@@ -14,7 +14,7 @@ import { connectSocket } from '../sockets.js';
  * @property {object} [headers]
  */
 
-export const isRoute = (endpoint) => endpoint.includes(' /');
+const isRoute = (endpoint) => endpoint.includes(' /');
 
 function listRoutes({ stack }) {
   return stack.flatMap(({ route, handle }) => {

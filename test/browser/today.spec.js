@@ -57,8 +57,9 @@ test('a whole day can be finished offline, across a restart', async ({ device, s
 
   await device.unblockApi();
   await device.setBackground(false);
-  await expect.poll(() => server.models.Attempt.count()).toBe(answeredCount);
-  expect(await server.models.PlanTask.count({ where: { done: true } })).toBe(taskCount);
+  // A sync commits its attempts before its tasks.
+  await expect.poll(() => server.models.PlanTask.count({ where: { done: true } })).toBe(taskCount);
+  expect(await server.models.Attempt.count()).toBe(answeredCount);
   await device.checkScreen('today-done');
 });
 

@@ -1,13 +1,14 @@
 import { sortBy } from '@ascentile/rules/collections';
-import { useIsFocused, useNavigation } from '@react-navigation/native';
+import { useNavigation } from '@react-navigation/native';
 import { useQuery } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { listDrafts } from '../offline/drafts.js';
 import { listAnsweredPromptIds, listEssays } from '../offline/essays.js';
+import { LOCAL_QUERY_KEY } from '../stores/queryCache.js';
 import { useAccount } from './useAccount.js';
 import { useGatedAction } from './useGatedAction.js';
 import { useGrowingQuery } from './useGrowingQuery.js';
-import { LOCAL_QUERY_KEY } from './useQueries.js';
+import { useFocusedQuery } from './useQueries.js';
 
 /** Queries the learner's `drafts` and `essays`, newest first. */
 export function useEssayList() {
@@ -22,10 +23,9 @@ export function useEssayList() {
 /** Queries one of the learner's essays, and marks its grade as read. */
 export function useEssay(essayId) {
   const { essays } = useAccount();
-  const query = useQuery({
+  const query = useFocusedQuery({
     queryKey: [LOCAL_QUERY_KEY, 'essay', essayId],
     queryFn: () => essays.getEssay(essayId),
-    subscribed: useIsFocused(),
   });
   const isNew = query.data?.isNew;
   useEffect(() => {

@@ -1,7 +1,7 @@
 import { useQuery } from '@tanstack/react-query';
 import { readCatalog, readQuestions } from '../offline/content.js';
+import { LOCAL_QUERY_KEY } from '../stores/queryCache.js';
 import { useAccount } from './useAccount.js';
-import { LOCAL_QUERY_KEY } from './useQueries.js';
 
 async function readQuestion(sql, questionId) {
   const question = (await readQuestions(sql, [questionId])).get(questionId);

@@ -2,16 +2,13 @@ import { findAccessDenial } from '@ascentile/rules/access';
 import { getLocalDateKey, MINUTE_MS } from '@ascentile/rules/time';
 import { useEffect } from 'react';
 import { useStore } from 'zustand';
-import { readToday } from '../offline/today.js';
 import { useAccount, useIdentity, useIsOnline } from './useAccount.js';
 import { useNow } from './useNow.js';
-import { useLocalQuery } from './useQueries.js';
+import { useFocusedQuery } from './useQueries.js';
 
 function useDayQuery(date) {
   const { profile } = useIdentity();
-  return useLocalQuery(['today', date, profile.daysPerWeek], (sql) =>
-    readToday(sql, profile, date),
-  );
+  return useFocusedQuery(useAccount().plan.defineDayQuery(profile, date));
 }
 
 /** Returns today's tasks, or none while they load. It never builds a plan. */

@@ -82,3 +82,10 @@ export async function deleteAttempt(sql, attempt) {
 export function listDiagnosticAttempts(sql) {
   return sql.all(`SELECT * FROM attempts WHERE context = 'diagnostic' ORDER BY answeredAt`);
 }
+
+export async function countDiagnosticAttempts(sql) {
+  const row = await sql.get(
+    `SELECT count(*) AS attemptCount FROM attempts WHERE context = 'diagnostic'`,
+  );
+  return row.attemptCount;
+}

@@ -3,6 +3,7 @@ import { Mutex } from 'async-mutex';
 import { MIGRATIONS } from './migrations/index.js';
 
 const ROWS_PER_STATEMENT = 250;
+const CHECKPOINT_PAGE_COUNT = 100;
 
 // SQLite has no boolean type, so columns with these names are converted on reading.
 const BOOLEAN_COLUMNS = ['completed', 'correct', 'done', 'flagged', 'synced'];
@@ -81,6 +82,8 @@ export const getDatabaseName = (userId) => `ascentile-${userId}.db`;
 export async function openDatabase(connection, migrations = MIGRATIONS) {
   // A commit then appends to one file, where the default journal writes each page twice.
   await connection.execAsync('PRAGMA journal_mode = WAL');
+  // An app is killed rather than closed, so each start reads that whole file. This keeps it short.
+  await connection.execAsync(`PRAGMA wal_autocheckpoint = ${CHECKPOINT_PAGE_COUNT}`);
   await migrate(connection, migrations);
   const sql = createExecutor(connection);
   const mutex = new Mutex();

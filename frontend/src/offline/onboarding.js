@@ -1,5 +1,5 @@
 import { DIAGNOSTIC_LENGTH } from '@ascentile/rules/diagnostic';
-import { listDiagnosticAttempts } from './attempts.js';
+import { countDiagnosticAttempts } from './attempts.js';
 import { readCatalog } from './content.js';
 import { readDocument, writeDocument } from './documents.js';
 
@@ -15,6 +15,6 @@ export const writeOnboardingStage = (sql, stage) => writeDocument(sql, STAGE_KEY
 export async function inferOnboardingStage(sql) {
   if (!(await readCatalog(sql))) return 'restoring';
   const hasTasks = (await sql.get('SELECT id FROM tasks LIMIT 1')) !== null;
-  const hasDiagnostic = (await listDiagnosticAttempts(sql)).length >= DIAGNOSTIC_LENGTH;
+  const hasDiagnostic = (await countDiagnosticAttempts(sql)) >= DIAGNOSTIC_LENGTH;
   return hasTasks || hasDiagnostic ? 'done' : 'diagnostic';
 }

@@ -8,6 +8,7 @@ import { createLifecycle } from './lifecycle.js';
 import { createOnboarding } from './onboarding.js';
 import { createPlan } from './plan.js';
 import { createPractice } from './practice.js';
+import { createQueryClient } from './queryCache.js';
 import { createQueue } from './queue.js';
 import { createRealtime } from './realtime.js';
 import { createTutoring } from './tutoring.js';
@@ -52,6 +53,7 @@ export async function createAccount({
   };
 
   account.lifecycle = createLifecycle();
+  account.queryClient = createQueryClient(account);
   account.queue = createQueue(account);
   account.identity = createIdentity(account, { user, profile });
   account.course = createCourse(account);

@@ -1,6 +1,7 @@
 // Builds each day's plan, and keeps the topics of the coming days on the phone.
 import { findAccessDenial } from '@ascentile/rules/access';
 import { buildPlan } from '@ascentile/rules/plan';
+import { getLocalDateKey } from '@ascentile/rules/time';
 import { createStore } from 'zustand/vanilla';
 import { readCatalog, readTopicVersions } from '../offline/content.js';
 import { checkpointEstimate } from '../offline/estimate.js';
@@ -12,13 +13,17 @@ import {
 } from '../offline/plan.js';
 import { listReviewQuestions } from '../offline/review.js';
 import { listTasks } from '../offline/tasks.js';
+import { readToday } from '../offline/today.js';
 import { waitAtMost } from '../utils/promises.js';
+import { defineLocalQuery } from './queryCache.js';
 
 const FORECAST_DAYS = 4;
 const MIN_FORECAST_MINUTES = 180;
 const DOWNLOAD_WAIT_MS = 3000;
 
-export function createPlan({ database, clock, identity, course, createId, lifecycle }) {
+export function createPlan(account) {
+  const { database, clock, identity, course, createId, lifecycle, onboarding, queryClient } =
+    account;
   const store = createStore(() => ({ isBuilding: false, error: null }));
 
   /** Returns the ids of the topics in today's tasks and in a plan of `minutes`. */
@@ -77,7 +82,20 @@ export function createPlan({ database, clock, identity, course, createId, lifecy
     }
   }
 
+  function defineDayQuery(profile, date) {
+    return defineLocalQuery(database, ['today', date, profile.daysPerWeek], (sql) =>
+      readToday(sql, profile, date),
+    );
+  }
+
+  /** Reads Today behind the splash screen, so that its first frame has the tasks. Never rejects. */
+  async function preloadToday() {
+    if (onboarding.store.getState().stage !== 'done') return;
+    const date = getLocalDateKey(clock.now());
+    await queryClient.prefetchQuery(defineDayQuery(identity.getProfile(), date));
+  }
+
   lifecycle.onCatchUp(prefetch);
 
-  return { store, buildToday };
+  return { store, buildToday, defineDayQuery, preloadToday };
 }

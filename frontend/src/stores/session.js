@@ -66,7 +66,9 @@ export function createSession(adapters) {
       return null;
     }
     clock.setOffset(identity.clockOffsetMs);
-    return openAccount({ ...identity, database, token: credentials.token });
+    const account = await openAccount({ ...identity, database, token: credentials.token });
+    if (account.role === 'learner') await account.plan.preloadToday();
+    return account;
   }
 
   /** Reopens the last account from local data alone. */

@@ -13,7 +13,7 @@ export function ExamScreen() {
       <QueryView query={useFreshTestHistory()}>
         {(tests) => (
           <>
-            {tests.some(isLive) ? <LiveTestCard /> : <StartTestCard />}
+            {tests.some(isLive) ? <LiveTestCard test={tests.find(isLive)} /> : <StartTestCard />}
             {!tests.every(isLive) && <TestHistory />}
             <EssaysSection />
           </>

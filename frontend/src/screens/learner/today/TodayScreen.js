@@ -99,16 +99,16 @@ export function TodayScreen({ navigation }) {
   const openTask = useOpenTask();
   return (
     <TabScreen>
-      <LiveTestCard />
       <QueryView query={today.query}>
         {(day) => (
           <>
+            {day.liveTest && <LiveTestCard test={day.liveTest} />}
             <TodayHero {...today}>
               <HeroContent today={today} day={day} openTask={openTask} navigation={navigation} />
             </TodayHero>
             <ErrorNotice error={openTask.error} />
             <Plan today={today} day={day} openTask={openTask} />
-            <NextSession />
+            {day.agenda && <NextSession agenda={day.agenda} />}
             {!today.isExpired && (
               <Reminders
                 profile={today.profile}

@@ -4,7 +4,7 @@ import { useNavigation } from '@react-navigation/native';
 import { ListCard } from '../../../components/lists/ListCard.js';
 import { ListRow } from '../../../components/lists/ListRow.js';
 import { SectionTitle } from '../../../components/ui/index.js';
-import { useAgendaTime, useStoredAgenda } from '../../../hooks/useAgenda.js';
+import { useAgendaTime } from '../../../hooks/useAgenda.js';
 import { formatDayAndTime } from '../../../utils/dates.js';
 import { BookingCard } from '../../common/sessions/BookingCard.js';
 import { openTab } from '../../common/tabs.js';
@@ -14,12 +14,10 @@ const RECENT_NOTES_MS = 3 * DAY_MS;
 const hasRecentNotes = (booking, now) =>
   booking.tutorNotes !== '' && now < getEndTime(booking) + RECENT_NOTES_MS;
 
-/** The tutoring section of Today. It reads local data only, so Today never waits for the server. */
-export function NextSession() {
+/** The tutoring section of Today. */
+export function NextSession({ agenda }) {
   const navigation = useNavigation();
   const now = useAgendaTime();
-  const agenda = useStoredAgenda().data;
-  if (!agenda) return null;
   const [nextBooking] = listUpcomingBookings(agenda.bookings, now);
   const notesBooking = agenda.bookings.find((booking) => hasRecentNotes(booking, now));
   return (

@@ -23,8 +23,7 @@ jest.mock('react-native', () => {
   return Object.setPrototypeOf(plainExports, actual);
 });
 
-// For every element, React's development build reads this mocked clock and captures a stack trace.
-performance.now = Date.now;
+// React's development build captures a stack trace for every element.
 Error.stackTraceLimit = 0;
 
 const RAW_MARKUP = /\*\*|<\/?u>|\\[a-z()]|!\[|\|\s*-{3}|\^|\[object|\bNaN\b|['"]/;

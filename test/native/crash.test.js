@@ -1,5 +1,6 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import {
+  closePhone,
   createSignedInPhone,
   expectScreen,
   pressText,
@@ -19,7 +20,7 @@ beforeAll(async () => {
   // React logs the error that the boundary catches.
   jest.spyOn(console, 'error').mockImplementation(() => {});
 });
-afterAll(() => phone.close());
+afterAll(() => closePhone(phone));
 
 async function crashAndGoBack() {
   tapNotice(phone, 'Messages');

@@ -3,6 +3,7 @@ import { getLastNotificationResponse } from 'expo-notifications';
 import { DeviceEventEmitter, Platform, View } from 'react-native';
 import { createExpoNotifier } from '../../frontend/src/adapters/expoNotifier.js';
 import {
+  closePhone,
   createSignedInPhone,
   expectScreen,
   failOnConsoleOutput,
@@ -20,7 +21,7 @@ beforeAll(async () => {
     videoCall: { connect: async () => ({ LocalVideo: View, RemoteVideo: View, leave() {} }) },
   });
 });
-afterAll(() => phone.close());
+afterAll(() => closePhone(phone));
 
 async function openTest() {
   const { test } = await phone.account.api.exams.startTest();

@@ -2,6 +2,7 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 import { listRoutes } from '../../frontend/src/navigation/routes/index.js';
 import {
+  closePhone,
   controlApi,
   createSignedInPhone,
   createSignedOutPhone,
@@ -24,7 +25,7 @@ describe.each([
   beforeAll(async () => {
     phone = await createSignedInPhone(email);
   });
-  afterAll(() => phone.close());
+  afterAll(() => closePhone(phone));
 
   test.each(listRoutes(role).map(({ name }) => name))('opens %s', async (routeName) => {
     const { text, getParams } = ROUTE_CASES[role][routeName];
@@ -39,7 +40,7 @@ describe.each([
 
 describe('a tutor who has claimed an essay', () => {
   const phone = createSignedOutPhone();
-  afterAll(() => phone.close());
+  afterAll(() => closePhone(phone));
 
   test('opens the grade form', async () => {
     await signIn(phone, 'tutor@example.com');
@@ -60,7 +61,7 @@ describe('a tutor who has claimed an essay', () => {
 describe('a new learner', () => {
   const email = `new-${Platform.OS}@example.com`;
   const phone = createSignedOutPhone();
-  afterAll(() => phone.close());
+  afterAll(() => closePhone(phone));
 
   async function readMailedCode() {
     const { messages } = (await controlApi.get('/state')).data;
@@ -89,7 +90,7 @@ describe('a new learner', () => {
 
 describe('a learner on a new phone', () => {
   const phone = createSignedOutPhone();
-  afterAll(() => phone.close());
+  afterAll(() => closePhone(phone));
 
   test('waits on Restore until their history has arrived', async () => {
     await signIn(phone, 'trial@example.com');

@@ -30,6 +30,12 @@ export const controlApi = axios.create({ baseURL: process.env.CONTROL_URL, proxy
 export const createSignedOutPhone = (adapterOverrides) =>
   createPhone(SERVER, { VideoPlayer: 'VideoPlayer', ...adapterOverrides });
 
+/** Waits for background requests first: one that outlives its file keeps Jest's worker running. */
+export async function closePhone(phone) {
+  await phone.account.queue.catchUp();
+  await phone.close();
+}
+
 /** `email` is one of the test logins. */
 export async function signIn({ session }, email) {
   await session.restore();

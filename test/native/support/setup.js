@@ -24,3 +24,13 @@ jest.mock(
 
 // Misled by Jest's mock version number, the stack navigator would read this deprecated export.
 Object.defineProperty(require('react-native'), 'InteractionManager', { value: undefined });
+
+// Jest resolves a module on every read of a React Native export, so those in most use are read once.
+for (const name of ['Platform', 'Pressable', 'StyleSheet', 'Text', 'View', 'useColorScheme']) {
+  Object.defineProperty(require('react-native'), name, { value: require('react-native')[name] });
+}
+
+// For every element, React's development build reads the clock and captures a stack trace. The
+// preset's clock is a mock that records each call, and Jest's limit is 100 frames.
+performance.now = Date.now;
+Error.stackTraceLimit = 10;

@@ -58,7 +58,7 @@ test.describe('on a server without a video provider', () => {
   });
 });
 
-test('a tutor edits their profile, takes two weeks off and cancels a session in them', async ({
+test('a tutor edits their profile, adds and removes two weeks off, and cancels a session', async ({
   device,
   server,
 }) => {
@@ -82,6 +82,8 @@ test('a tutor edits their profile, takes two weeks off and cancels a session in 
   await device.getByRole('button', 'Add days off').scrollIntoViewIfNeeded();
   await device.expectText('2 Mar to 15 Mar');
   await device.checkScreen('availability-day-off');
+  await device.tap('Remove 2 Mar to 15 Mar');
+  await expect(device.getText('still booked outside your hours')).toBeHidden();
 
   await device.tap('Today', 'tab');
   await device.tap('Week');

@@ -4,6 +4,7 @@ import { SegmentedControl } from '../../../components/forms/SegmentedControl.js'
 import { CONTENT_STYLE } from '../../../components/navigation/Screen.js';
 import { QueryView } from '../../../components/ui/index.js';
 import { useAgenda, useAgendaTime } from '../../../hooks/useAgenda.js';
+import { SPACE } from '../../../styles/tokens.js';
 import { ConnectionBanner } from '../ConnectionBanner.js';
 import { StackScreen } from '../StackScreen.js';
 import { PastSessions } from './PastSessions.js';
@@ -36,4 +37,6 @@ export function SessionsFrame({ title, UpcomingSessions }) {
   );
 }
 
-const styles = StyleSheet.create({ periods: { ...CONTENT_STYLE, flexGrow: 0, paddingBottom: 0 } });
+const styles = StyleSheet.create({
+  periods: { ...CONTENT_STYLE, flexGrow: 0, paddingBottom: SPACE.sm },
+});

@@ -2,12 +2,12 @@ import { once } from 'node:events';
 import { createServer } from 'node:net';
 import { networkInterfaces } from 'node:os';
 
-export function findLanAddress() {
-  const entry = Object.values(networkInterfaces())
+/** Returns this machine's IPv4 addresses, on every interface. */
+export function listOwnAddresses() {
+  return Object.values(networkInterfaces())
     .flat()
-    .find(({ family, internal }) => family === 'IPv4' && !internal);
-  if (!entry) throw new Error('--lan needs a network connection');
-  return entry.address;
+    .filter(({ family }) => family === 'IPv4')
+    .map(({ address }) => address);
 }
 
 /** `variableName` is the environment variable that chooses another `port`. */

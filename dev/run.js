@@ -3,7 +3,7 @@ import { parseArgs } from 'node:util';
 import closeWithGrace from 'close-with-grace';
 import pg from 'pg';
 import { spawnExpo } from './expoCli.js';
-import { assertPortFree, findLanAddress } from './network.js';
+import { assertPortFree, listOwnAddresses } from './network.js';
 import { getDatabaseUrl, prepareDatabase, withAdminClient } from './postgres.js';
 import { seedSampleData, TEST_LOGINS } from './seed/index.js';
 import { createDevServer } from './server/createDevServer.js';
@@ -49,8 +49,7 @@ async function startDevelopment(options) {
   await assertPortFree(host, CONTROL_PORT, 'PORT');
   await assertPortFree(host, APP_PORT, 'APP_PORT');
 
-  const hostname = options.lan ? findLanAddress() : 'localhost';
-  const appUrl = `http://${hostname}:${APP_PORT}`;
+  const lanAddresses = options.lan ? listOwnAddresses() : [];
   const server = await createDevServer({
     environment: {
       DATABASE_URL: await setUpDatabase(options),
@@ -61,26 +60,27 @@ async function startDevelopment(options) {
       onMail: ({ to, subject, text }) => console.log(`\nMail to ${to}: ${subject}\n${text}\n`),
     }),
     controlPort: CONTROL_PORT,
-    allowedOrigins: [appUrl],
+    allowedOrigins: lanAddresses.map((address) => `http://${address}:${APP_PORT}`),
   });
   // Sample data is written in the past, where a sweep would find it overdue.
   server.sweepJob.pause();
   await seedSampleData(server.context);
   server.sweepJob.resume();
 
-  const apiUrl = `http://${hostname}:${server.port}`;
+  // dev/app/config.js replaces localhost with the host that the app was loaded from.
+  const apiUrl = `http://localhost:${server.port}`;
   const expo = spawnExpo(
     'dev',
     ['start', '--port', APP_PORT, options.lan ? '--lan' : '--localhost'],
     {
       environment: {
         EXPO_PUBLIC_API_URL: apiUrl,
-        EXPO_PUBLIC_CONTROL_URL: `http://${hostname}:${server.controlPort}`,
+        EXPO_PUBLIC_CONTROL_URL: `http://localhost:${server.controlPort}`,
       },
     },
   );
   registerShutdown(server, expo);
-  printDirections({ appUrl, apiUrl });
+  printDirections({ appUrl: `http://localhost:${APP_PORT}`, apiUrl });
 }
 
 try {

@@ -1,6 +1,8 @@
 // Fetches the course onto the phone.
+import { findAccessDenial } from '@ascentile/rules/access';
 import { chunk } from '@ascentile/rules/collections';
 import { MAX_SYNC_ROWS } from '@ascentile/rules/sync';
+import { RequestError } from '../api/client.js';
 import {
   listStorableTopics,
   readCatalog,
@@ -13,7 +15,7 @@ import {
 import { createQuestionReports } from './questionReports.js';
 
 export function createCourse(account) {
-  const { api, database, lifecycle } = account;
+  const { api, clock, database, identity, lifecycle } = account;
   const pendingDownloads = new Map();
 
   async function refreshCatalog() {
@@ -46,7 +48,10 @@ export function createCourse(account) {
     if (!(await database.read(readTopicVersions)).has(topicId)) await storeTopic(topicId);
   }
 
-  /** Fetches those of `questionIds` that are not stored. The learner must have seen them before. */
+  /**
+   * Fetches those of `questionIds` that are not stored. The server leaves out any that is not in its
+   * records of the learner or, once access has ended, that it has no record of sending.
+   */
   async function ensureSeenQuestions(questionIds) {
     const stored = await database.read((sql) => readQuestions(sql, questionIds));
     for (const ids of chunk(
@@ -58,7 +63,33 @@ export function createCourse(account) {
     }
   }
 
+  /** Returns the error that explains a question that ensureSeenQuestions could not get. */
+  function createMissingQuestionError() {
+    const message = findAccessDenial(identity.getProfile(), 'study', clock.now())
+      ? 'This question is not on this phone, and getting it again needs a subscription.'
+      : 'This phone could not get the question. Try again once your work has synced.';
+    return new RequestError({ code: 'not_found', message });
+  }
+
+  /** Resolves to `{ question, topic }` for a question that the learner has seen, on any phone. */
+  async function loadSeenQuestion(questionId) {
+    await ensureSeenQuestions([questionId]);
+    return database.read(async (sql) => {
+      const question = (await readQuestions(sql, [questionId])).get(questionId);
+      if (!question) throw createMissingQuestionError();
+      const { topics } = await readCatalog(sql);
+      return { question, topic: topics.find(({ id }) => id === question.topicId) };
+    });
+  }
+
   lifecycle.onCatchUp(refreshCatalog);
 
-  return { storeTopic, ensureTopic, ensureSeenQuestions, reports: createQuestionReports(account) };
+  return {
+    storeTopic,
+    ensureTopic,
+    ensureSeenQuestions,
+    createMissingQuestionError,
+    loadSeenQuestion,
+    reports: createQuestionReports(account),
+  };
 }

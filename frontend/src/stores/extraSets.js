@@ -26,12 +26,15 @@ async function loadRedoQuestionIds({ course, database }, topicId) {
     database.read((sql) =>
       listRedoQuestionIds(sql, { topicId, storedOnly, limit: MAX_REDO_LENGTH }),
     );
+  const mistakeIds = await listIds({ storedOnly: false });
   try {
-    await course.ensureSeenQuestions(await listIds({ storedOnly: false }));
+    await course.ensureSeenQuestions(mistakeIds);
   } catch (error) {
     if (!isOfflineError(error) || (await listIds({ storedOnly: true })).length === 0) throw error;
   }
-  return listIds({ storedOnly: true });
+  const storedIds = await listIds({ storedOnly: true });
+  if (mistakeIds.length > 0 && storedIds.length === 0) throw course.createMissingQuestionError();
+  return storedIds;
 }
 
 /** A null `topicId` takes the mistakes of every topic. */

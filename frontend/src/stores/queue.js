@@ -6,6 +6,7 @@ import { isOfflineError } from '../api/client.js';
 import { countOutbox } from '../offline/outbox.js';
 import { synchronize } from '../offline/sync.js';
 import { getRetryDelay } from '../utils/backoff.js';
+import { coalesceRuns } from './background.js';
 
 const PUSH_DELAY_MS = 1000;
 const POLL_INTERVAL_MS = 5 * MINUTE_MS;
@@ -20,22 +21,32 @@ export function createQueue(account) {
     error: null,
   }));
   const syncMutex = new Mutex();
-  const catchUpMutex = new Mutex();
-  let timer = null;
+  let catchUpTimer = null;
+  let pushTimer = null;
   let failureCount = 0;
-  let queuedCatchUp = null;
 
-  function schedule(action, delayMs) {
-    clearTimeout(timer);
-    if (lifecycle.isRunning()) timer = setTimeout(action, delayMs);
+  function scheduleCatchUp(delayMs) {
+    clearTimeout(catchUpTimer);
+    if (lifecycle.isRunning()) catchUpTimer = setTimeout(catchUp, delayMs);
+  }
+
+  function scheduleRetry(error) {
+    store.setState({ error });
+    scheduleCatchUp(getRetryDelay(failureCount++));
+  }
+
+  function schedulePush() {
+    clearTimeout(pushTimer);
+    // During an outage the pending retry will carry the unsent rows.
+    if (!lifecycle.isRunning() || failureCount > 0 || store.getState().unsentCount === 0) return;
+    pushTimer = setTimeout(() => sync().then(schedulePush, scheduleRetry), PUSH_DELAY_MS);
   }
 
   async function refreshCounts() {
     const counts = await database.read(countOutbox);
     const hasNewRows = counts.unsentCount > store.getState().unsentCount;
     store.setState(counts);
-    // During an outage the pending retry will carry the new rows.
-    if (hasNewRows && failureCount === 0) schedule(() => runJobs([sync]), PUSH_DELAY_MS);
+    if (hasNewRows) schedulePush();
   }
 
   /** Pushes and pulls the learner's rows now. Rejects on failure. */
@@ -46,7 +57,7 @@ export function createQueue(account) {
     await refreshCounts();
   }
 
-  /** Runs `jobs` in order and schedules the next run. One job's failure does not stop the rest. */
+  /** Runs `jobs` in order and returns the first error, if any. Only an outage stops the rest. */
   async function runJobs(jobs) {
     let firstError = null;
     for (const job of jobs) {
@@ -57,23 +68,18 @@ export function createQueue(account) {
         if (isOfflineError(error)) break;
       }
     }
-    store.setState({ error: firstError });
-    if (firstError) {
-      schedule(catchUp, getRetryDelay(failureCount++));
-    } else {
-      failureCount = 0;
-      schedule(catchUp, store.getState().unsentCount > 0 ? PUSH_DELAY_MS : POLL_INTERVAL_MS);
-    }
+    return firstError;
   }
 
   /** Syncs, then runs every feature's catch-up job. Never rejects: see `error` in the store. */
-  function catchUp() {
-    queuedCatchUp ??= catchUpMutex.runExclusive(() => {
-      queuedCatchUp = null;
-      return runJobs([sync, ...lifecycle.listCatchUpJobs()]);
-    });
-    return queuedCatchUp;
-  }
+  const catchUp = coalesceRuns(async () => {
+    const error = await runJobs([sync, ...lifecycle.listCatchUpJobs()]);
+    if (error) return scheduleRetry(error);
+    failureCount = 0;
+    store.setState({ error: null });
+    scheduleCatchUp(POLL_INTERVAL_MS);
+    schedulePush();
+  });
 
   lifecycle.onStart(() => {
     const { network, appState } = account.adapters;
@@ -82,7 +88,8 @@ export function createQueue(account) {
     handleWrite();
     catchUp();
     return [
-      () => clearTimeout(timer),
+      () => clearTimeout(catchUpTimer),
+      () => clearTimeout(pushTimer),
       database.subscribe(handleWrite),
       // The network listener can stick on "offline", so foregrounding always tries the server.
       appState.subscribe((state) => state === 'active' && catchUp()),
@@ -91,7 +98,7 @@ export function createQueue(account) {
       ),
       account.connection.subscribe(({ isOnline }, previous) => {
         if (isOnline !== previous.isOnline)
-          schedule(catchUp, isOnline ? 0 : getRetryDelay(failureCount));
+          scheduleCatchUp(isOnline ? 0 : getRetryDelay(failureCount));
       }),
     ];
   });

@@ -189,6 +189,28 @@ test('the draft of unsent essay text is found by its test', async (testContext) 
   assert.equal(draft.body, 'Typed with no signal.');
 });
 
+test('essay text of a test that the server has lost is drafted once across restarts', async (testContext) => {
+  const { phone, taker, getLiveTest, emitAppStates, restartAfter } = await openSitting(testContext);
+  phone.setOffline(true);
+  getLiveTest().editEssay('Typed with no signal.');
+  await emitAppStates('background');
+  await server.models.PracticeTest.destroy({ where: { id: taker.test.id } });
+  await restartAfter(MINUTE_MS);
+  await restartAfter(MINUTE_MS);
+  assert.deepEqual(await listDraftBodies(phone), ['Typed with no signal.']);
+});
+
+test('unsent essay text becomes a draft when another test is opened', async (testContext) => {
+  const { phone, getLiveTest, closeScreen } = await openSitting(testContext);
+  phone.setOffline(true);
+  getLiveTest().editEssay('Typed with no signal.');
+  closeScreen();
+  const closeOtherScreen = getLiveTest().openTest(phone.adapters.createId());
+  await getLiveTest().refreshTest();
+  closeOtherScreen();
+  assert.deepEqual(await listDraftBodies(phone), ['Typed with no signal.']);
+});
+
 test('essay text that the server received leaves no draft', async (testContext) => {
   const { phone, getLiveTest } = await openSitting(testContext);
   getLiveTest().editEssay('Sent in time.');

@@ -33,23 +33,32 @@ export function createTestSync({ api: { exams: api }, clock, createId, database 
 
   /**
    * While the test runs, the stored copy holds a leave dated now. If the app is killed without
-   * warning, the next start finds that leave and reports it. A failed write does not stop the test.
+   * warning, the next start finds that leave and reports it.
    */
-  function saveOutbox() {
-    const writeOutbox = (sql) => {
-      const { testId, leave, answer, essayBody, essayPrompt } = getState();
-      const storedLeave = isRunning() ? createLeave() : leave;
-      return writeTestOutbox(sql, { testId, leave: storedLeave, answer, essayBody, essayPrompt });
-    };
-    return database.write(writeOutbox).catch(storeError);
+  function getStorableOutbox() {
+    const { testId, leave, answer, essayBody, essayPrompt } = getState();
+    return { testId, leave: isRunning() ? createLeave() : leave, answer, essayBody, essayPrompt };
   }
+
+  /** A failed write does not stop the test. */
+  const saveOutbox = () =>
+    database.write((sql) => writeTestOutbox(sql, getStorableOutbox())).catch(storeError);
 
   /** Call it before the outbox drops essay text that the server did not accept. */
   async function keepUnsentEssay() {
     const { testId, essayBody: body, essayPrompt: prompt } = getState();
     if (!body) return;
-    const draft = { id: createId(), testId, prompt, body };
-    await database.write((sql) => appendEssayDraft(sql, draft)).catch(storeError);
+    async function moveToDrafts(sql) {
+      await appendEssayDraft(sql, { id: createId(), testId, prompt, body });
+      await writeTestOutbox(sql, { ...getStorableOutbox(), essayBody: null });
+    }
+    await database.write(moveToDrafts).catch(storeError);
+  }
+
+  async function discardOutbox() {
+    await keepUnsentEssay();
+    setState(EMPTY_OUTBOX);
+    await saveOutbox();
   }
 
   /** Stores the server's `test`. `sentField` names the outbox entry that the server has dealt with. */
@@ -75,8 +84,8 @@ export function createTestSync({ api: { exams: api }, clock, createId, database 
       return await sendRequest(testId);
     } catch (error) {
       if (error.code === 'out_of_turn') return api.getTest(testId);
-      if (error.code === 'not_found') await keepUnsentEssay();
-      setState({ error, ...(error.code === 'not_found' && EMPTY_OUTBOX) });
+      if (error.code === 'not_found') await discardOutbox();
+      setState({ error });
       throw error;
     }
   }
@@ -110,8 +119,10 @@ export function createTestSync({ api: { exams: api }, clock, createId, database 
     runAfterOutbox(async () => receiveTest(await fetchReply(sendRequest)));
 
   function selectTest(testId) {
-    return mutex.runExclusive(() => {
-      if (getState().testId !== testId) setState({ testId, test: null, ...EMPTY_OUTBOX });
+    return mutex.runExclusive(async () => {
+      if (getState().testId === testId) return;
+      await keepUnsentEssay();
+      setState({ testId, test: null, ...EMPTY_OUTBOX });
     });
   }
 

@@ -2,6 +2,7 @@ import assert from 'node:assert/strict';
 import { after, test } from 'node:test';
 import { sumBy } from '@ascentile/rules/collections';
 import { DAY_MS } from '@ascentile/rules/time';
+import { readCatalog } from '../../frontend/src/offline/content.js';
 import { readDashboard } from '../../frontend/src/offline/dashboard.js';
 import { readStudyWeek } from '../../frontend/src/offline/studyWeek.js';
 import { openPhone } from '../support/phone.js';
@@ -77,5 +78,19 @@ test('study time falls on the local date, also on the day of a clock change', as
   assert.deepEqual(
     days.map(({ minutes }) => minutes),
     [0, 0, 0, 0, 0, 0, 3],
+  );
+});
+
+test('paging through a finished lesson leaves its minutes on the day it was finished', async (testContext) => {
+  const { clock, database, lessons } = (await openLearnerPhone(testContext)).account;
+  const [{ id, estMinutes }] = (await database.read(readCatalog)).lessons;
+  await lessons.complete((await lessons.load(id)).lesson, clock.now());
+  server.clock.advance(DAY_MS);
+  await lessons.savePosition(id, 2);
+
+  const { days } = await database.read((sql) => readStudyWeek(sql, '2027-03-08'));
+  assert.deepEqual(
+    days.map(({ minutes }) => minutes),
+    [0, 0, estMinutes, 0, 0, 0, 0],
   );
 });

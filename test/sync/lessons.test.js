@@ -54,6 +54,13 @@ test('a finished lesson stays finished while it is replayed', async (t) => {
   assert.equal((await lessons.load(LESSON.id)).progress.completed, true);
 });
 
+test('a replay resumes at its own step', async (t) => {
+  const { lessons } = (await openLearnerPhone(t)).account;
+  await lessons.complete(LESSON, server.clock.now());
+  await lessons.savePosition(LESSON.id, 2);
+  assert.equal((await lessons.load(LESSON.id)).progress.stepIndex, 2);
+});
+
 test('answering a check twice makes one lesson attempt', async (t) => {
   const phone = await openLearnerPhone(t);
   await answerLastCheck(phone, LESSON.id);

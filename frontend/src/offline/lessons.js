@@ -42,8 +42,12 @@ export async function findLessonTopicId(sql, lessonId) {
   return summary && getLessonTopicId(summary);
 }
 
-export const saveLessonPosition = (sql, { lessonId, stepIndex, now }) =>
-  saveLocalRow(sql, 'progress', { lessonId, stepIndex, completed: false }, now);
+export async function saveLessonPosition(sql, { lessonId, stepIndex, now }) {
+  // A finished lesson's `updatedAt` dates its study minutes, so a replay's position leaves it alone.
+  if ((await readLessonProgress(sql, lessonId))?.completed)
+    await sql.run('UPDATE progress SET stepIndex = ? WHERE lessonId = ?', [stepIndex, lessonId]);
+  else await saveLocalRow(sql, 'progress', { lessonId, stepIndex, completed: false }, now);
+}
 
 /** Also completes the lesson's task in the plan, even if midnight has passed since `openedAt`. */
 export async function completeLesson(sql, { lesson, openedAt, now }) {

@@ -1,7 +1,7 @@
 import { fireEvent, render, screen } from '@testing-library/react-native';
 import { File } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
-import { shareFile } from '../../frontend/src/adapters/shareFile.js';
+import { removeSharedFiles, shareFile } from '../../frontend/src/adapters/sharedFiles.js';
 import { BarChart } from '../../frontend/src/components/charts/BarChart.js';
 import { Checkout } from '../../frontend/src/screens/learner/paywall/Checkout.js';
 import { createSubscription } from '../../frontend/src/stores/subscription.js';
@@ -36,4 +36,12 @@ test('a second export shares the new text', async () => {
 
   const [uri] = shareAsync.mock.lastCall;
   expect(await new File(uri).text()).toBe('"second"');
+});
+
+test('removeSharedFiles deletes an export from the cache', async () => {
+  await shareFile({ name: 'data.json', mimeType: 'application/json', text: '{}' });
+  await removeSharedFiles();
+
+  const [uri] = shareAsync.mock.lastCall;
+  expect(new File(uri).exists).toBe(false);
 });

@@ -65,6 +65,9 @@ function createNotifier() {
     async cancel(id) {
       scheduled.delete(id);
     },
+    async dismissAll() {
+      shown.length = 0;
+    },
     listScheduledIds: async () => [...scheduled.keys()],
     subscribeToTaps: taps.subscribe,
   };
@@ -76,6 +79,7 @@ function createNotifier() {
  */
 export function createNodeAdapters(server, conditions) {
   const sendRequest = axios.getAdapter('http');
+  const sharedFiles = new Map();
   return {
     apiUrl: server.url,
     async httpAdapter(config) {
@@ -98,6 +102,9 @@ export function createNodeAdapters(server, conditions) {
     notifier: createNotifier(),
     tokenStore: createTokenStore(),
     fileStore: createMemoryFileStore(conditions),
+    sharedFiles,
+    shareFile: async (file) => sharedFiles.set(file.name, file),
+    removeSharedFiles: async () => sharedFiles.clear(),
     legalUrls: {},
     billing: null,
     videoCall: null,

@@ -36,6 +36,7 @@ function createBrowserAdapters(apiUrl) {
     openSettings: async () => alert('Change this site’s permissions beside the address bar.'),
     openUrl: (url) => Linking.openURL(url),
     shareFile: downloadFile,
+    removeSharedFiles: async () => {},
     VideoPlayer: ExpoVideoPlayer,
   };
 }

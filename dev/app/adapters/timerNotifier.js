@@ -43,6 +43,7 @@ export function createTimerNotifier(clock) {
     async cancel(id) {
       scheduled.delete(id);
     },
+    dismissAll: async () => devStore.setState({ notices: [] }),
     listScheduledIds: async () => [...scheduled.keys()],
     subscribeToTaps(listener) {
       tapListeners.add(listener);

@@ -51,6 +51,7 @@ export function createExpoNotifier() {
       });
     },
     cancel: (id) => Notifications.cancelScheduledNotificationAsync(id),
+    dismissAll: () => Notifications.dismissAllNotificationsAsync(),
     async listScheduledIds() {
       return (await Notifications.getAllScheduledNotificationsAsync()).map(
         ({ identifier }) => identifier,

@@ -7,7 +7,7 @@ import { Linking } from 'react-native';
 import { expoFileStore } from './expoFileStore.js';
 import { ExpoVideoPlayer } from './ExpoVideoPlayer.js';
 import { mediaPermissions } from './mediaPermissions.js';
-import { shareFile } from './shareFile.js';
+import { removeSharedFiles, shareFile } from './sharedFiles.js';
 
 /** @returns {import('../ports/index.js').Adapters} */
 export function createPhoneAdapters(apiUrl) {
@@ -26,6 +26,7 @@ export function createPhoneAdapters(apiUrl) {
     openSettings: () => Linking.openSettings(),
     openUrl: (url) => Linking.openURL(url),
     shareFile,
+    removeSharedFiles,
     VideoPlayer: ExpoVideoPlayer,
   };
 }

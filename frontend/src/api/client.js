@@ -17,13 +17,16 @@ const createOfflineError = () =>
 
 /**
  * Returns an axios instance whose calls resolve to the response body or reject with a RequestError.
- * `onResponse(serverTime)` and `onUnreachable()` report on the connection after every call.
+ * `onReachable()` or `onUnreachable()` follows every call. `onServerTime(serverTime, sentAt)` has
+ * the request's start by `clock`, the device's own.
  */
 export function createClient({
   apiUrl,
   httpAdapter,
+  clock,
   token,
-  onResponse,
+  onServerTime,
+  onReachable,
   onUnreachable,
   onUnauthorized,
 }) {
@@ -40,11 +43,15 @@ export function createClient({
     throw createOfflineError();
   }
 
-  client.interceptors.response.use(({ status, headers, data }) => {
+  client.interceptors.request.use((config) => ({ ...config, sentAt: clock.now() }));
+
+  client.interceptors.response.use(({ status, headers, data, config }) => {
     // A Wi-Fi sign-in page or a proxy's error page answers too, but without this header.
     const serverTime = Number(headers['x-server-time']);
     if (!serverTime || data?.error?.code === 'unavailable') rejectAsOffline();
-    onResponse(serverTime);
+    // Any other reply may come from the platform's HTTP cache, with the time that it was stored.
+    if (headers['cache-control']?.includes('no-store')) onServerTime(serverTime, config.sentAt);
+    onReachable();
     if (status < 400) return data;
     if (data.error.code === 'unauthorized') onUnauthorized?.();
     throw new RequestError(data.error);

@@ -19,6 +19,7 @@
  * @property {import('./media.js').FileStore} fileStore
  * @property {import('./media.js').VideoPlayer} VideoPlayer
  * @property {(file: { name: string, mimeType: string, text: string }) => Promise<void>} shareFile
+ * @property {() => Promise<void>} removeSharedFiles Deletes the copies that `shareFile` kept.
  * @property {() => Promise<void>} openSettings Opens this app's page in the system settings.
  * @property {(url: string) => Promise<void>} openUrl Opens a web page in the browser.
  */
@@ -55,6 +56,7 @@
  * @property {(kind: string, at: number | null, notice: Notice) => Promise<void>} schedule `at` is
  *   on the device's clock; null means now. A notice with the same id is replaced.
  * @property {(id: string) => Promise<void>} cancel
+ * @property {() => Promise<void>} dismissAll Removes the notices that were already delivered.
  * @property {() => Promise<string[]>} listScheduledIds
  * @property {(listener: (target: Notice['target']) => void) => () => void} subscribeToTaps
  *

@@ -36,10 +36,8 @@ export async function createAccount({
     token,
     onUnauthorized,
     onUnreachable: () => connection.setState({ isOnline: false }),
-    onResponse(serverTime) {
-      clock.observeServerTime(serverTime);
-      connection.setState({ isOnline: true });
-    },
+    onReachable: () => connection.setState({ isOnline: true }),
+    onServerTime: clock.observeServerTime,
   });
   const account = {
     userId: user.id,

@@ -1,6 +1,6 @@
 import { createStore } from 'zustand/vanilla';
 
-// A measured offset includes the reply's latency, so smaller changes are noise.
+// Smaller corrections are not worth updating every screen that shows the time.
 const MIN_OFFSET_CHANGE_MS = 2000;
 
 /** Returns the device's clock corrected by its last measured offset from the server. */
@@ -14,9 +14,15 @@ export function createClock(deviceClock) {
     getOffset,
     setOffset,
     subscribeToOffset: store.subscribe,
-    observeServerTime(serverTime) {
-      const measuredMs = serverTime - deviceClock.now();
-      if (Math.abs(measuredMs - getOffset()) >= MIN_OFFSET_CHANGE_MS) setOffset(measuredMs);
+    /**
+     * The server read `serverTime` between `sentAt` and now, which are hours apart if the app was
+     * suspended. The offset therefore moves only as far as it must to fit that interval.
+     */
+    observeServerTime(serverTime, sentAt) {
+      const minOffsetMs = serverTime - deviceClock.now();
+      const maxOffsetMs = serverTime - sentAt;
+      const offsetMs = Math.max(minOffsetMs, Math.min(maxOffsetMs, getOffset()));
+      if (Math.abs(offsetMs - getOffset()) >= MIN_OFFSET_CHANGE_MS) setOffset(offsetMs);
     },
   };
 }

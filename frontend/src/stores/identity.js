@@ -1,11 +1,14 @@
 // The signed-in user and their profile, cached so that the app opens with no connection.
 import { createStore } from 'zustand/vanilla';
-import { readDocument, writeDocument } from '../offline/documents.js';
+import { deleteDocument, readDocument, writeDocument } from '../offline/documents.js';
 
 const IDENTITY_KEY = 'identity';
 
-/** Returns `{ user, profile, clockOffsetMs }`, or null if this phone has never stored them. */
+/** Returns `{ user, profile, clockOffsetMs }`, or null unless the user is signed in on this phone. */
 export const readIdentity = (database) => database.read((sql) => readDocument(sql, IDENTITY_KEY));
+
+export const deleteIdentity = (database) =>
+  database.write((sql) => deleteDocument(sql, IDENTITY_KEY));
 
 export function createIdentity({ api, database, clock, lifecycle }, { user, profile }) {
   const store = createStore(() => ({ user, profile }));

@@ -1,9 +1,13 @@
 // The Notifier, behind the user's own switch.
+import { Mutex } from 'async-mutex';
 import { readDocument, writeDocument } from '../offline/documents.js';
 
 const MUTED_KEY = 'notificationsMuted';
 
 export function createNotifications({ adapters: { notifier }, database, clock, queue }) {
+  // Keeps cancelAll from missing a notice that is still being scheduled.
+  const mutex = new Mutex();
+
   const isMuted = async () => Boolean(await database.read((sql) => readDocument(sql, MUTED_KEY)));
 
   /** Shows the system's prompt if it has not been answered. Call it when the benefit is plain. */
@@ -14,8 +18,10 @@ export function createNotifications({ adapters: { notifier }, database, clock, q
   }
 
   /** `at` is on the server's clock, or null for now. */
-  async function schedule(kind, at, notice) {
-    if (!(await isMuted())) await notifier.schedule(kind, at && at - clock.getOffset(), notice);
+  function schedule(kind, at, notice) {
+    return mutex.runExclusive(async () => {
+      if (!(await isMuted())) await notifier.schedule(kind, at && at - clock.getOffset(), notice);
+    });
   }
 
   async function setMuted(value) {
@@ -24,8 +30,10 @@ export function createNotifications({ adapters: { notifier }, database, clock, q
     else queue.catchUp();
   }
 
-  async function cancelAll() {
-    for (const id of await notifier.listScheduledIds()) await notifier.cancel(id);
+  function cancelAll() {
+    return mutex.runExclusive(async () => {
+      for (const id of await notifier.listScheduledIds()) await notifier.cancel(id);
+    });
   }
 
   return { isMuted, setMuted, offerPermission, schedule, cancelAll };

@@ -5,9 +5,14 @@ import { getDatabaseName, openDatabase } from '../offline/database.js';
 import { waitAtMost } from '../utils/promises.js';
 import { createAccount } from './account.js';
 import { createClock } from './clock.js';
-import { readIdentity } from './identity.js';
+import { deleteIdentity, readIdentity } from './identity.js';
 
 const REVOKE_WAIT_MS = 3000;
+
+/** Runs `steps` in order and never rejects: the session has ended, whichever of them fails. */
+async function runCleanupSteps(steps) {
+  for (const step of steps) await step().catch(() => {});
+}
 
 /** @param {import('../ports/index.js').Adapters} adapters */
 export function createSession(adapters) {
@@ -23,17 +28,24 @@ export function createSession(adapters) {
   const clock = createClock(adapters.clock);
   const { accounts } = createApi({
     ...adapters,
-    onResponse: clock.observeServerTime,
+    onServerTime: clock.observeServerTime,
+    onReachable() {},
     onUnreachable() {},
   });
 
   const openUserDatabase = async (userId) =>
     openDatabase(await databases.open(getDatabaseName(userId)));
 
-  async function closeAccount(account) {
-    await tokenStore.clear();
-    await account.database.close();
-    await account.notifications.cancelAll();
+  function closeAccount({ database, notifications }) {
+    return runCleanupSteps([
+      tokenStore.clear,
+      // Without the identity, a token that could not be cleared does not reopen the account.
+      () => deleteIdentity(database),
+      database.close,
+      notifications.cancelAll,
+      adapters.notifier.dismissAll,
+      adapters.removeSharedFiles,
+    ]);
   }
 
   /**
@@ -110,8 +122,10 @@ export function createSession(adapters) {
     await account.api.accounts.deleteMe();
     // A background call may have met a 401 and ended the session already.
     await endSession(account, { wasRevoked: false });
-    await databases.remove(getDatabaseName(account.userId));
-    await account.downloads.removeAllFiles();
+    await runCleanupSteps([
+      () => databases.remove(getDatabaseName(account.userId)),
+      account.downloads.removeAllFiles,
+    ]);
     store.setState({ wasRevoked: false, wasDeleted: true });
   }
 

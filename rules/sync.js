@@ -54,12 +54,14 @@ const mirrorTimes = (times) => times.map((time) => -time).reverse();
 /** Moves each `answeredAt` into [`earliest`, `latest`] and keeps the attempts' order. */
 export function clampAttemptTimes(attempts, earliest, latest) {
   const sorted = sortAttempts(attempts);
-  const raised = raiseTimes(
-    sorted.map(({ answeredAt }) => toEpochMs(answeredAt)),
-    earliest,
-  );
+  const sentTimes = sorted.map(({ answeredAt }) => toEpochMs(answeredAt));
+  const raised = raiseTimes(sentTimes, earliest);
   const times = mirrorTimes(raiseTimes(mirrorTimes(raised), -latest));
-  return sorted.map((attempt, index) => ({ ...attempt, answeredAt: toIsoString(times[index]) }));
+  return sorted.map((attempt, index) =>
+    times[index] === sentTimes[index]
+      ? attempt
+      : { ...attempt, answeredAt: toIsoString(times[index]) },
+  );
 }
 
 /** Returns `now` as an ISO string, or 1 ms after `previous` if the clock has gone backward. */

@@ -11,10 +11,13 @@ export const formatDateKey = (dateKey, pattern = 'd MMMM yyyy') =>
 
 export const formatTime = (instant) => format(instant, 'HH:mm');
 
-/** Gives "Today", "Tomorrow", "Yesterday" or "Sun 14 Mar". */
+/** Gives "Today", "Tomorrow", "Yesterday", "Sun 14 Mar" or, in an earlier year, "14 Mar 2026". */
 export function formatDay(instant, now) {
   const dayCount = countDaysBetween(getLocalDateKey(now), getLocalDateKey(instant));
-  return RELATIVE_DAY_NAMES[dayCount] ?? format(instant, 'EEE d MMM');
+  const isEarlierYear = new Date(instant).getFullYear() < new Date(now).getFullYear();
+  return (
+    RELATIVE_DAY_NAMES[dayCount] ?? format(instant, isEarlierYear ? 'd MMM yyyy' : 'EEE d MMM')
+  );
 }
 
 export const formatDayAndTime = (instant, now) =>

@@ -15,6 +15,7 @@ const session = createSession({
   billing: null,
   videoCall: null,
 });
+session.restore();
 
 registerRootComponent(function Root() {
   return <App session={session} />;

@@ -29,7 +29,9 @@ export function DevShell() {
   useEffect(() => {
     async function startSession() {
       if (Platform.OS === 'web') await acquireTabLock(() => setIsBlocked(true));
-      setSession(createSession(await createDevAdapters()));
+      const newSession = createSession(await createDevAdapters());
+      newSession.restore();
+      setSession(newSession);
     }
     startSession();
   }, []);

@@ -44,28 +44,23 @@ function Content({ session, linking }) {
   );
 }
 
-/** `session` comes from createSession, to which the entry point hands its adapters. */
+/** The entry point creates `session` from its adapters, and begins restoring it. */
 export function App({ session, linking }) {
   const [hasFonts, fontError] = useFonts(FONT_ASSETS);
   const isRestored = useStore(session.store, (state) => state.isRestored);
   const isReady = isRestored && (hasFonts || Boolean(fontError));
 
   useEffect(() => {
-    if (!isRestored) session.restore();
-  }, [session, isRestored]);
-
-  useEffect(() => {
     if (isReady) SplashScreen.hide();
   }, [isReady]);
 
-  if (!isReady) return null;
   return (
     <GestureHandlerRootView>
       <SafeAreaProvider initialMetrics={initialWindowMetrics}>
         <StatusBar style="auto" />
         <SessionContext value={session}>
           <CrashBoundary>
-            <Content session={session} linking={linking} />
+            {isReady && <Content session={session} linking={linking} />}
           </CrashBoundary>
         </SessionContext>
       </SafeAreaProvider>

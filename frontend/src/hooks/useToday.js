@@ -2,9 +2,10 @@ import { findAccessDenial } from '@ascentile/rules/access';
 import { getLocalDateKey, MINUTE_MS } from '@ascentile/rules/time';
 import { useEffect } from 'react';
 import { useStore } from 'zustand';
+import { attachTaskReasons } from '../offline/today.js';
 import { useAccount, useIdentity, useIsOnline } from './useAccount.js';
 import { useNow } from './useNow.js';
-import { useFocusedQuery } from './useQueries.js';
+import { useFocusedQuery, useLocalQuery } from './useQueries.js';
 
 function useDayQuery(date) {
   const { profile } = useIdentity();
@@ -16,6 +17,9 @@ export function useTodayTasks() {
   const date = getLocalDateKey(useNow(MINUTE_MS));
   return useDayQuery(date).data?.tasks ?? [];
 }
+
+export const useTaskReasons = (tasks) =>
+  useLocalQuery(['taskReasons', tasks.map(({ id }) => id)], (sql) => attachTaskReasons(sql, tasks));
 
 /** Reads today's plan, and builds it when a study day has none yet. */
 export function useToday() {

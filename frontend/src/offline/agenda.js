@@ -3,7 +3,7 @@ import { findFocusBooking } from '@ascentile/rules/bookings';
 import { readDocument, writeDocument } from './documents.js';
 import { writeFocusTopics } from './plan.js';
 
-const AGENDA_KEY = 'agenda';
+export const AGENDA_KEY = 'agenda';
 
 /** Returns `{ bookings, nextCursor, hasVideo }`, or null before the first fetch. */
 export const readAgenda = (sql) => readDocument(sql, AGENDA_KEY);

@@ -4,10 +4,12 @@ import { SKILLS_TOPIC_ID } from '@ascentile/rules/curriculum';
 import { formatPlaceholders } from './database.js';
 import { readDocument, writeDocument } from './documents.js';
 
-/** Returns `{ topics, lessons }`, where lessons are summaries, or null before the first fetch. */
-export const readCatalog = (sql) => readDocument(sql, 'catalog');
+export const CATALOG_KEY = 'catalog';
 
-export const writeCatalog = (sql, catalog) => writeDocument(sql, 'catalog', catalog);
+/** Returns `{ topics, lessons }`, where lessons are summaries, or null before the first fetch. */
+export const readCatalog = (sql) => readDocument(sql, CATALOG_KEY);
+
+export const writeCatalog = (sql, catalog) => writeDocument(sql, CATALOG_KEY, catalog);
 
 /** Returns the catalog's topics followed by the exam-skills lessons, which are stored like one. */
 export function listStorableTopics({ topics, skills }) {

@@ -81,9 +81,10 @@ export const getDatabaseName = (userId) => `ascentile-${userId}.db`;
  */
 export async function openDatabase(connection, migrations = MIGRATIONS) {
   // A commit then appends to one file, where the default journal writes each page twice.
-  await connection.execAsync('PRAGMA journal_mode = WAL');
-  // An app is killed rather than closed, so each start reads that whole file. This keeps it short.
-  await connection.execAsync(`PRAGMA wal_autocheckpoint = ${CHECKPOINT_PAGE_COUNT}`);
+  // An app is killed rather than closed, so each start reads that file: checkpoints keep it short.
+  await connection.execAsync(
+    `PRAGMA journal_mode = WAL; PRAGMA wal_autocheckpoint = ${CHECKPOINT_PAGE_COUNT}`,
+  );
   await migrate(connection, migrations);
   const sql = createExecutor(connection);
   const mutex = new Mutex();

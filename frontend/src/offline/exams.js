@@ -3,10 +3,12 @@ import { sortBy } from '@ascentile/rules/collections';
 import { readDocument, writeDocument } from './documents.js';
 import { listDrafts, readDraft, writeDraft } from './drafts.js';
 
-/** Returns the learner's tests, newest first. */
-export const readTestHistory = async (sql) => (await readDocument(sql, 'testHistory')) ?? [];
+export const TEST_HISTORY_KEY = 'testHistory';
 
-export const writeTestHistory = (sql, tests) => writeDocument(sql, 'testHistory', tests);
+/** Returns the learner's tests, newest first. */
+export const readTestHistory = async (sql) => (await readDocument(sql, TEST_HISTORY_KEY)) ?? [];
+
+export const writeTestHistory = (sql, tests) => writeDocument(sql, TEST_HISTORY_KEY, tests);
 
 export async function saveTestSummary(sql, { question, essayDraft, ...summary }) {
   const others = (await readTestHistory(sql)).filter(({ id }) => id !== summary.id);

@@ -16,15 +16,14 @@ import { countPlanDaysBefore, listTasks } from './tasks.js';
 export const MAX_REVIEW_QUESTIONS = 200;
 
 const FOCUS_KEY = 'focusTopics';
-const PARTIAL_PLAN_KEY = 'partialPlanId';
+
+/** Holds the id of the last plan that had to do without a topic that was not stored. */
+export const PARTIAL_PLAN_KEY = 'partialPlanId';
 
 /** Returns the topics that a tutor assigned, as `{ topicId, tutorName }`. */
 export const readFocusTopics = async (sql) => (await readDocument(sql, FOCUS_KEY)) ?? [];
 
 export const writeFocusTopics = (sql, focusTopics) => writeDocument(sql, FOCUS_KEY, focusTopics);
-
-/** Returns the id of the last plan that had to do without a topic that was not stored. */
-export const readPartialPlanId = (sql) => readDocument(sql, PARTIAL_PLAN_KEY);
 
 /** Returns the goal's topics as the planner's PlanTopic objects. */
 export async function listPlanTopics(sql, profile, now) {

@@ -25,10 +25,12 @@ const RETENTION_MS = 14 * DAY_MS;
  *   unanswered question; null once the run is finished.
  */
 
-export const readRun = (sql, runId) => readDocument(sql, `run:${runId}`);
+export const getRunKey = (runId) => `run:${runId}`;
+
+export const readRun = (sql, runId) => readDocument(sql, getRunKey(runId));
 
 async function writeRun(sql, run) {
-  await writeDocument(sql, `run:${run.id}`, run);
+  await writeDocument(sql, getRunKey(run.id), run);
   return run;
 }
 

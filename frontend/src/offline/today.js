@@ -1,65 +1,67 @@
-// Everything that the Today screen shows, read from local data.
+// Everything that the Today screen shows, read from local data. The app's start waits for it, so
+// it takes few statements and runs them together.
 import { DIAGNOSTIC_LENGTH } from '@ascentile/rules/diagnostic';
 import { isLive } from '@ascentile/rules/examClock';
 import { isRestDay } from '@ascentile/rules/planDays';
 import { getWeekStart } from '@ascentile/rules/time';
-import { readAgenda } from './agenda.js';
+import { AGENDA_KEY } from './agenda.js';
 import { countDiagnosticAttempts } from './attempts.js';
-import { readCatalog, readTopicVersions } from './content.js';
-import { readTestHistory } from './exams.js';
+import { CATALOG_KEY, readTopicVersions } from './content.js';
+import { readDocuments } from './documents.js';
+import { TEST_HISTORY_KEY } from './exams.js';
 import { readLessonProgress } from './lessons.js';
-import { attachMastery } from './mastery.js';
-import { findTaskTopic, readFocusTopics, readPartialPlanId } from './plan.js';
-import { readRun } from './runs.js';
+import { readMastery } from './mastery.js';
+import { findTaskTopic, PARTIAL_PLAN_KEY, readFocusTopics } from './plan.js';
+import { getRunKey } from './runs.js';
 import { listTasks } from './tasks.js';
 
-async function attachProgress(sql, task) {
-  if (task.kind === 'lesson')
-    return { ...task, answers: [], lessonProgress: await readLessonProgress(sql, task.refId) };
-  return { ...task, answers: (await readRun(sql, task.id))?.answers ?? [], lessonProgress: null };
-}
-
-async function describeTasks(sql, storedTasks) {
-  const [{ topics, lessons }, focusTopics, versions, tasks] = await Promise.all([
-    readCatalog(sql),
-    readFocusTopics(sql),
+async function describeTasks(sql, tasks, catalog) {
+  const runKeys = tasks.map(({ id }) => getRunKey(id));
+  const [versions, runs, ...lessonProgresses] = await Promise.all([
     readTopicVersions(sql),
-    Promise.all(storedTasks.map((task) => attachProgress(sql, task))),
+    readDocuments(sql, runKeys),
+    ...tasks.map(({ kind, refId }) => (kind === 'lesson' ? readLessonProgress(sql, refId) : null)),
   ]);
-  const catalog = { topics: await attachMastery(sql, topics), lessons };
-  return tasks.map((task) => {
+  return tasks.map((task, index) => {
     const topic = findTaskTopic(catalog, task);
     return {
       ...task,
       topic,
-      lesson: lessons.find(({ id }) => id === task.refId),
-      tutorName: focusTopics.find(({ topicId }) => topicId === topic?.id)?.tutorName,
+      lesson: catalog.lessons.find(({ id }) => id === task.refId),
+      lessonProgress: lessonProgresses[index],
+      answers: runs[index]?.answers ?? [],
       isStored: !topic || versions.has(topic.id),
     };
   });
 }
 
-/** The app's start waits for this, so independent reads run together. */
 export async function readToday(sql, profile, date) {
-  const [weekTasks, partialPlanId, diagnosticCount, agenda, tests] = await Promise.all([
+  const [weekTasks, diagnosticCount, [catalog, partialPlanId, agenda, tests]] = await Promise.all([
     listTasks(sql, getWeekStart(date), date),
-    readPartialPlanId(sql),
     countDiagnosticAttempts(sql),
-    readAgenda(sql),
-    readTestHistory(sql),
+    readDocuments(sql, [CATALOG_KEY, PARTIAL_PLAN_KEY, AGENDA_KEY, TEST_HISTORY_KEY]),
   ]);
   const planDates = [...new Set(weekTasks.filter(({ done }) => done).map((task) => task.date))];
-  const tasks = await describeTasks(
-    sql,
-    weekTasks.filter((task) => task.date === date),
-  );
+  const tasks = weekTasks.filter((task) => task.date === date);
   return {
-    tasks,
+    tasks: await describeTasks(sql, tasks, catalog),
     planDates,
     agenda,
-    liveTest: tests.find(isLive),
+    liveTest: tests?.find(isLive),
     isRestDay: tasks.length === 0 && isRestDay(profile, planDates, date),
     isPartialPlan: tasks.some(({ planId }) => planId === partialPlanId),
     diagnosticQuestionsLeft: Math.max(0, DIAGNOSTIC_LENGTH - diagnosticCount),
   };
+}
+
+/** Adds to each of readToday's `tasks` its topic's `mastery`, and the `tutorName` that assigned it. */
+export async function attachTaskReasons(sql, tasks) {
+  const focusTopics = await readFocusTopics(sql);
+  return Promise.all(
+    tasks.map(async (task) => ({
+      ...task,
+      mastery: task.topic && (await readMastery(sql, task.topic.id)),
+      tutorName: focusTopics.find(({ topicId }) => topicId === task.topic?.id)?.tutorName,
+    })),
+  );
 }

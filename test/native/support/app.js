@@ -50,7 +50,10 @@ export async function createSignedInPhone(email, adapterOverrides) {
   return phone;
 }
 
-export const renderApp = (phone) => render(<App session={phone.session} />);
+export function renderApp({ session }) {
+  if (!session.store.getState().isRestored) session.restore();
+  render(<App session={session} />);
+}
 
 export function tapNotice(phone, routeName, params) {
   act(() => phone.adapters.notifier.tap({ screen: routeName, params }));

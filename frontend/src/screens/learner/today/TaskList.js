@@ -1,7 +1,15 @@
 import { useState } from 'react';
 import { ListCard } from '../../../components/lists/ListCard.js';
 import { ListRow } from '../../../components/lists/ListRow.js';
-import { Column, Icon, SectionTitle, Sheet, Text } from '../../../components/ui/index.js';
+import {
+  Column,
+  Icon,
+  QueryView,
+  SectionTitle,
+  Sheet,
+  Text,
+} from '../../../components/ui/index.js';
+import { useTaskReasons } from '../../../hooks/useToday.js';
 import { describeTask, explainTask, getTaskLook, getTaskTitle } from './taskText.js';
 
 function ReasonsSheet({ tasks, onClose }) {
@@ -11,16 +19,20 @@ function ReasonsSheet({ tasks, onClose }) {
         About 70% of your time goes to your weakest topics, with questions just above your level.
         Topics you know are skipped.
       </Text>
-      <Column>
-        {tasks.map((task) => (
-          <ListRow
-            key={task.id}
-            {...getTaskLook(task)}
-            title={getTaskTitle(task)}
-            subtitle={explainTask(task)}
-          />
-        ))}
-      </Column>
+      <QueryView query={useTaskReasons(tasks)}>
+        {(explainedTasks) => (
+          <Column>
+            {explainedTasks.map((task) => (
+              <ListRow
+                key={task.id}
+                {...getTaskLook(task)}
+                title={getTaskTitle(task)}
+                subtitle={explainTask(task)}
+              />
+            ))}
+          </Column>
+        )}
+      </QueryView>
     </Sheet>
   );
 }

@@ -23,17 +23,17 @@ function describeContent({ kind, done, answers, questionCount, lessonProgress })
 export const describeTask = (task) =>
   joinDetails(describeContent(task), `${task.minutes} min`, REASON_LABELS[task.reason]);
 
-export function explainTask({ kind, reason, topic, tutorName = 'Your tutor' }) {
+export function explainTask({ kind, reason, topic, mastery, tutorName = 'Your tutor' }) {
   if (!topic) return 'Every seventh study day revisits what you flagged or got wrong.';
   if (reason === 'tutor') return `${tutorName} asked you to focus on this topic.`;
   if (reason === 'sharp')
     return 'You have covered everything else for now, so this keeps the topic fresh.';
   if (kind === 'lesson')
     return `Your next lesson in ${topic.name}. It comes before you practise the topic.`;
-  if (topic.attempts === 0)
+  if (mastery.attempts === 0)
     return 'You have not tried this topic yet, so the plan needs to see where you stand.';
-  const mastery = `Your mastery is ${formatPercent(getMasteryShare(topic))}.`;
+  const masteryText = `Your mastery is ${formatPercent(getMasteryShare(mastery))}.`;
   return reason === 'weak'
-    ? `One of your weakest topics when the day began. ${mastery}`
-    : `A topic where study should raise your score quickly. ${mastery}`;
+    ? `One of your weakest topics when the day began. ${masteryText}`
+    : `A topic where study should raise your score quickly. ${masteryText}`;
 }

@@ -105,11 +105,11 @@ test('acceptance 11, cancellation refund: a strategy session can be booked again
   await device.expectText('You are booked');
 
   await test.step('the cancellation moves the oldest session to an earlier page', async () => {
-    const oldestSession = device.getByRole('button', /^Tue 17 Mar/);
+    const oldestSession = device.getByRole('button', /^17 Mar 2026/);
     await device.tap('Done');
     await device.tap('My sessions');
     await device.tap('Past', 'tab');
-    await scrollToRow(device, device.getByRole('button', /^Tue 24 Mar/));
+    await scrollToRow(device, device.getByRole('button', /^24 Mar 2026/));
     await expect(oldestSession).toBeHidden();
     await device.getByRole('button', 'Show earlier sessions').scrollIntoViewIfNeeded();
     await device.checkScreen('sessions-past');

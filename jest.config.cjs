@@ -1,4 +1,5 @@
 // Jest runs the app's components as iOS and as Android would. The other tests use node:test.
+const { availableParallelism } = require('node:os');
 
 const TRANSFORMED_PACKAGES = [
   '@?react-native',
@@ -29,6 +30,8 @@ module.exports = {
   globalSetup: './test/native/support/startSeededServer.cjs',
   globalTeardown: './test/native/support/stopSeededServer.cjs',
   testTimeout: 120_000,
+  // The default leaves one core idle, which is half of a small machine.
+  maxWorkers: Math.min(4, availableParallelism()),
   // Course text renders alike on both platforms, so it is checked on one.
   projects: [
     createProject('ios', ['**/*.test.js']),

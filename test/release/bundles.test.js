@@ -12,10 +12,10 @@ const SETTINGS = {
   EXPO_PUBLIC_PRIVACY_URL: 'https://example.com/privacy',
 };
 
-// Without bytecode the bundles can be searched as text.
+// Without bytecode the bundles can be searched as text. A release is not minified either.
 const build = await exportApp(
   'frontend',
-  [...PLATFORMS.flatMap((platform) => ['--platform', platform]), '--source-maps', '--no-bytecode'],
+  [...PLATFORMS.flatMap((platform) => ['--platform', platform]), '--source-maps', '--no-bytecode', '--no-minify'],
   SETTINGS,
 );
 after(build.remove);

@@ -1,7 +1,6 @@
 import { userInfo } from 'node:os';
 import pg from 'pg';
 import { ConnectionError, DatabaseError, QueryTypes, Sequelize } from 'sequelize';
-import { driver } from './driver.js';
 
 export const CONNECTION_TIMEOUT_MS = 5000;
 export const DEFAULT_POOL_SIZE = 10;
@@ -21,7 +20,6 @@ export function resolveDatabaseUrl(databaseUrl) {
 
 export function openDatabase({ databaseUrl, databasePoolSize = DEFAULT_POOL_SIZE }) {
   return new Sequelize(resolveDatabaseUrl(databaseUrl), {
-    dialectModule: driver,
     logging: false,
     define: { underscored: true, timestamps: false },
     pool: { max: databasePoolSize, acquire: 15_000 },

@@ -1,18 +1,20 @@
 import { createHash, randomBytes } from 'node:crypto';
 import { DAY_MS } from '@ascentile/rules/time';
 import { Op } from 'sequelize';
-import { selectRows } from '../../server/database.js';
-import { markPrepared } from '../../server/driver.js';
 import { ApiError } from '../../server/errors.js';
+import { defineStatement, runStatement } from '../../server/preparedStatement.js';
 
 const LIFETIME_MS = 90 * DAY_MS;
 
 // Raw SQL because it runs on every request.
-const SELECT_SESSION = markPrepared(`
+const SELECT_SESSION = defineStatement(
+  'select_session',
+  `
   SELECT id, email, role, display_name AS "displayName", timezone, created_at AS "createdAt",
     expires_at AS "expiresAt"
   FROM sessions JOIN users ON users.id = sessions.user_id
-  WHERE token_hash = $tokenHash`);
+  WHERE token_hash = $tokenHash`,
+);
 
 const hashToken = (token) => createHash('sha256').update(token).digest('base64url');
 
@@ -30,7 +32,7 @@ export async function createSession({ models, clock }, userId) {
 /** Returns the caller, `{ user, tokenHash }`, for an Authorization header, or throws a 401. */
 export async function authenticate({ database, models, clock }, authorization = '') {
   const tokenHash = hashToken(/^Bearer +(\S+)$/i.exec(authorization)?.[1] ?? '');
-  const [session] = await selectRows(database, SELECT_SESSION, { tokenHash });
+  const [session] = await runStatement(database, SELECT_SESSION, { tokenHash });
   const now = clock.now();
   if (!session || session.expiresAt <= now)
     throw new ApiError(401, 'unauthorized', 'Sign in to continue.');

@@ -1,13 +1,14 @@
 // Appends attempts. This is the busiest write, so it is one read and one atomic statement.
 import { indexBy } from '@ascentile/rules/collections';
-import { selectRows } from '../../server/database.js';
-import { markPrepared } from '../../server/driver.js';
 import { createNotFoundError } from '../../server/errors.js';
+import { defineStatement, runStatement } from '../../server/preparedStatement.js';
 import { aggregateJson, ATTEMPT_COUNT, MASTERY_COLUMNS } from './columns.js';
 import { deriveMastery } from './mastery.js';
 
 // LIMIT keeps each lookup on its index, whatever PostgreSQL estimates for the input.
-const SELECT_SNAPSHOT = markPrepared(`
+const SELECT_SNAPSHOT = defineStatement(
+  'select_snapshot',
+  `
   WITH answered AS (
     SELECT id, topic_id AS "topicId", family_id AS "familyId", difficulty,
       correct_index AS "correctIndex", reserved
@@ -22,10 +23,13 @@ const SELECT_SNAPSHOT = markPrepared(`
   SELECT change_counter AS "changeCounter", ${ATTEMPT_COUNT} AS "attemptCount",
     ${aggregateJson('TABLE answered')} AS questions, ${aggregateJson('TABLE touched')} AS masteries,
     ARRAY(TABLE stored) AS "storedIds"
-  FROM learner_profiles WHERE user_id = $userId`);
+  FROM learner_profiles WHERE user_id = $userId`,
+);
 
 // Writes nothing if the counter has moved since SELECT_SNAPSHOT read it.
-const STORE_ATTEMPTS = markPrepared(`
+const STORE_ATTEMPTS = defineStatement(
+  'store_attempts',
+  `
   WITH change AS (
     UPDATE learner_profiles SET change_counter = change_counter + 1
     WHERE user_id = $userId AND change_counter = $changeCounter
@@ -47,7 +51,8 @@ const STORE_ATTEMPTS = markPrepared(`
       seconds_spent = excluded.seconds_spent, updated_at = excluded.updated_at,
       last_attempt_id = excluded.last_attempt_id
   )
-  SELECT change_counter AS "changeId" FROM change`);
+  SELECT change_counter AS "changeId" FROM change`,
+);
 
 function markNewAttempts(inputs, { questions, storedIds }) {
   const questionsById = indexBy(questions, ({ id }) => id);
@@ -87,7 +92,8 @@ function markNewAttempts(inputs, { questions, storedIds }) {
  * its `changeId`, its `attempts` and `mastery` rows, and the learner's new `attemptCount`.
  */
 export async function appendAttempts(context, userId, inputs, transaction) {
-  const query = (sql, bind) => selectRows(context.database, sql, { userId, ...bind }, transaction);
+  const query = (statement, bind) =>
+    runStatement(context.database, statement, { userId, ...bind }, transaction);
   const [snapshot] = await query(SELECT_SNAPSHOT, {
     attemptIds: inputs.map(({ id }) => id),
     questionIds: inputs.map(({ questionId }) => questionId),

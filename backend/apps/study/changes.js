@@ -1,7 +1,7 @@
 // A learner's change counter, and the rows written after a given value of it.
 import { selectRows } from '../../server/database.js';
-import { markPrepared } from '../../server/driver.js';
 import { createNotFoundError } from '../../server/errors.js';
+import { defineStatement, runStatement } from '../../server/preparedStatement.js';
 import {
   aggregateJson,
   ATTEMPT_COLUMNS,
@@ -14,9 +14,9 @@ import {
 
 const PAGE_ROW_COUNT = 500;
 
-const RAISE_COUNTER = markPrepared(`
+const RAISE_COUNTER = `
   UPDATE learner_profiles SET change_counter = change_counter + 1 WHERE user_id = $userId
-  RETURNING change_counter AS "changeId"`);
+  RETURNING change_counter AS "changeId"`;
 
 /**
  * Must precede every write to flags, progress or tasks. The row lock lasts until the commit, so
@@ -39,7 +39,9 @@ const selectPageRows = (table, columns) =>
     WHERE user_id = $userId AND change_id > $cursor::bigint AND change_id <= page.last_change_id`);
 
 // One statement, so that the rows, the cursor and the count come from one snapshot.
-const SELECT_PAGE = markPrepared(`
+const SELECT_PAGE = defineStatement(
+  'select_page',
+  `
   WITH page AS MATERIALIZED (
     SELECT change_counter,
       least(change_counter, ${selectPageEnd('attempts')}, ${selectPageEnd('plan_tasks')}) AS last_change_id
@@ -52,11 +54,12 @@ const SELECT_PAGE = markPrepared(`
     ${selectPageRows('lesson_progress', PROGRESS_COLUMNS)} AS progress,
     ${selectPageRows('flags', FLAG_COLUMNS)} AS flags,
     ${selectPageRows('plan_tasks', TASK_COLUMNS)} AS tasks
-  FROM page`);
+  FROM page`,
+);
 
 /** `reset` means that `cursor` is ahead of this database, which must have been restored. */
 export async function listChanges({ database }, userId, cursor) {
-  const [page] = await selectRows(database, SELECT_PAGE, { userId, cursor });
+  const [page] = await runStatement(database, SELECT_PAGE, { userId, cursor });
   if (!page) throw createNotFoundError('account');
   const { changeCounter, lastChangeId, attemptCount, ...changes } = page;
   return {

@@ -81,12 +81,14 @@ test('study time falls on the local date, also on the day of a clock change', as
   );
 });
 
-test('paging through a finished lesson leaves its minutes on the day it was finished', async (testContext) => {
+test('replaying a lesson leaves its minutes on the day it was first finished', async (testContext) => {
   const { clock, database, lessons } = (await openLearnerPhone(testContext)).account;
   const [{ id, estMinutes }] = (await database.read(readCatalog)).lessons;
-  await lessons.complete((await lessons.load(id)).lesson, clock.now());
+  const { lesson } = await lessons.load(id);
+  await lessons.complete(lesson, clock.now());
   server.clock.advance(DAY_MS);
   await lessons.savePosition(id, 2);
+  await lessons.complete(lesson, clock.now());
 
   const { days } = await database.read((sql) => readStudyWeek(sql, '2027-03-08'));
   assert.deepEqual(

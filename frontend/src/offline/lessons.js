@@ -42,17 +42,21 @@ export async function findLessonTopicId(sql, lessonId) {
   return summary && getLessonTopicId(summary);
 }
 
-export async function saveLessonPosition(sql, { lessonId, stepIndex, now }) {
-  // A finished lesson's `updatedAt` dates its study minutes, so a replay's position leaves it alone.
+async function saveProgress(sql, progress, now) {
+  const { lessonId, stepIndex } = progress;
+  // A finished lesson's `updatedAt` dates its study minutes, so a replay leaves it alone.
   if ((await readLessonProgress(sql, lessonId))?.completed)
     await sql.run('UPDATE progress SET stepIndex = ? WHERE lessonId = ?', [stepIndex, lessonId]);
-  else await saveLocalRow(sql, 'progress', { lessonId, stepIndex, completed: false }, now);
+  else await saveLocalRow(sql, 'progress', progress, now);
 }
+
+export const saveLessonPosition = (sql, { lessonId, stepIndex, now }) =>
+  saveProgress(sql, { lessonId, stepIndex, completed: false }, now);
 
 /** Also completes the lesson's task in the plan, even if midnight has passed since `openedAt`. */
 export async function completeLesson(sql, { lesson, openedAt, now }) {
   const progress = { lessonId: lesson.id, stepIndex: lesson.steps.length, completed: true };
-  await saveLocalRow(sql, 'progress', progress, now);
+  await saveProgress(sql, progress, now);
   for (const task of await listTasks(sql, getLocalDateKey(openedAt), getLocalDateKey(now))) {
     if (task.kind === 'lesson' && task.refId === lesson.id) await completeTask(sql, task, now);
   }

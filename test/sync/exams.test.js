@@ -211,6 +211,66 @@ test('unsent essay text becomes a draft when another test is opened', async (tes
   assert.deepEqual(await listDraftBodies(phone), ['Typed with no signal.']);
 });
 
+/** Makes every write of a draft fail. Returns the function that undoes this. */
+async function failDraftWrites(phone) {
+  const runStatement = (statement) => phone.account.database.write((sql) => sql.run(statement));
+  await runStatement(`
+    CREATE TRIGGER full_disk BEFORE INSERT ON drafts
+    BEGIN SELECT RAISE(ROLLBACK, 'database or disk is full'); END`);
+  return () => runStatement('DROP TRIGGER full_disk');
+}
+
+test('refused essay text becomes a draft once a full disk has space', async (testContext) => {
+  const { phone, taker, getLiveTest, closeScreen } = await openSitting(testContext);
+  const multiPageBody = 'Typed on a full disk. '.repeat(800);
+  await taker.callRoute('post', '/quit');
+  await phone.query('PRAGMA max_page_count = 1');
+  getLiveTest().editEssay(multiPageBody);
+  await getLiveTest().refreshTest();
+  closeScreen();
+  await phone.account.queue.catchUp();
+  assert.deepEqual(await listDraftBodies(phone), []);
+
+  await phone.query('PRAGMA max_page_count = 1000000');
+  await phone.account.queue.catchUp();
+  assert.deepEqual(await listDraftBodies(phone), [multiPageBody]);
+});
+
+test('refused essay text whose draft write failed survives a restart', async (testContext) => {
+  const { phone, taker, getLiveTest, restartAfter } = await openSitting(testContext);
+  const restoreDraftWrites = await failDraftWrites(phone);
+  await taker.callRoute('post', '/quit');
+  getLiveTest().editEssay('Typed on a full disk.');
+  await getLiveTest().leaveTest();
+  await restartAfter(MINUTE_MS);
+  await restoreDraftWrites();
+  await phone.account.queue.catchUp();
+  assert.deepEqual(await listDraftBodies(phone), ['Typed on a full disk.']);
+});
+
+test('concurrent retries of a failed draft write store the text once', async (testContext) => {
+  const { phone, taker, getLiveTest } = await openSitting(testContext);
+  const restoreDraftWrites = await failDraftWrites(phone);
+  await taker.callRoute('put', '/essay', { body: 'Sent.', isFinal: true });
+  getLiveTest().editEssay('Typed on a full disk.');
+  await getLiveTest().refreshTest();
+  await restoreDraftWrites();
+  await Promise.all([
+    getLiveTest().submitAnswer({ sectionId: 'ir', number: 1, responses: [0, 0] }),
+    getLiveTest().leaveTest(),
+  ]);
+  assert.deepEqual(await listDraftBodies(phone), ['Typed on a full disk.']);
+});
+
+test('a failed draft write does not stop the test', async (testContext) => {
+  const { phone, taker, getLiveTest } = await openSitting(testContext);
+  await failDraftWrites(phone);
+  await taker.callRoute('put', '/essay', { body: 'Sent.', isFinal: true });
+  getLiveTest().editEssay('Typed on a full disk.');
+  await getLiveTest().beginSection('ir');
+  assert.equal(getLiveTest().store.getState().test.question.number, 1);
+});
+
 test('essay text that the server received leaves no draft', async (testContext) => {
   const { phone, getLiveTest } = await openSitting(testContext);
   getLiveTest().editEssay('Sent in time.');

@@ -58,6 +58,7 @@ export function createExams(account) {
   }
 
   lifecycle.onCatchUp(refreshHistory);
+  lifecycle.onCatchUp(testSync.savePendingDrafts);
 
   return { startTest, refreshHistory, liveTest: createLiveTest(account, testSync) };
 }

@@ -5,6 +5,7 @@ import { toIsoString } from '@ascentile/rules/time';
 import { Mutex } from 'async-mutex';
 import { createStore } from 'zustand/vanilla';
 import { appendEssayDraft, readTestOutbox, writeTestOutbox } from '../offline/exams.js';
+import { coalesceRuns } from './background.js';
 
 const EMPTY_OUTBOX = { leave: null, answer: null, essayBody: null };
 
@@ -20,6 +21,8 @@ export function createTestSync({ api: { exams: api }, clock, createId, database 
   }));
   const { getState, setState } = store;
   const mutex = new Mutex();
+  // Essay text that has left the outbox and is not yet stored as a draft.
+  const pendingDrafts = [];
   const storeError = (error) => setState({ error });
 
   const isInProgress = () => getState().test?.status === 'in_progress';
@@ -40,23 +43,32 @@ export function createTestSync({ api: { exams: api }, clock, createId, database 
     return { testId, leave: isRunning() ? createLeave() : leave, answer, essayBody, essayPrompt };
   }
 
+  /** One transaction, so that the stored outbox keeps its essay text until that text is a draft. */
+  const writeOutboxAndDrafts = coalesceRuns(async () => {
+    const drafts = [...pendingDrafts];
+    const outbox = getStorableOutbox();
+    await database.write(async (sql) => {
+      for (const draft of drafts) await appendEssayDraft(sql, draft);
+      await writeTestOutbox(sql, outbox);
+    });
+    pendingDrafts.splice(0, drafts.length);
+  });
+
   /** A failed write does not stop the test. */
-  const saveOutbox = () =>
-    database.write((sql) => writeTestOutbox(sql, getStorableOutbox())).catch(storeError);
+  const saveOutbox = () => writeOutboxAndDrafts().catch(storeError);
+
+  async function savePendingDrafts() {
+    if (pendingDrafts.length > 0) await writeOutboxAndDrafts();
+  }
 
   /** Call it before the outbox drops essay text that the server did not accept. */
-  async function keepUnsentEssay() {
+  function queueEssayDraft() {
     const { testId, essayBody: body, essayPrompt: prompt } = getState();
-    if (!body) return;
-    async function moveToDrafts(sql) {
-      await appendEssayDraft(sql, { id: createId(), testId, prompt, body });
-      await writeTestOutbox(sql, { ...getStorableOutbox(), essayBody: null });
-    }
-    await database.write(moveToDrafts).catch(storeError);
+    if (body) pendingDrafts.push({ id: createId(), testId, prompt, body });
   }
 
   async function discardOutbox() {
-    await keepUnsentEssay();
+    queueEssayDraft();
     setState(EMPTY_OUTBOX);
     await saveOutbox();
   }
@@ -65,7 +77,7 @@ export function createTestSync({ api: { exams: api }, clock, createId, database 
   async function receiveTest({ test }, sentField) {
     const previousStatus = getState().test?.status;
     const isEssayRefused = sentField === 'essayBody' && !test.essayDraft;
-    if (isEssayRefused || !isLive(test)) await keepUnsentEssay();
+    if (isEssayRefused || !isLive(test)) queueEssayDraft();
     setState({
       test,
       error: null,
@@ -121,8 +133,9 @@ export function createTestSync({ api: { exams: api }, clock, createId, database 
   function selectTest(testId) {
     return mutex.runExclusive(async () => {
       if (getState().testId === testId) return;
-      await keepUnsentEssay();
+      queueEssayDraft();
       setState({ testId, test: null, ...EMPTY_OUTBOX });
+      await savePendingDrafts().catch(storeError);
     });
   }
 
@@ -138,6 +151,7 @@ export function createTestSync({ api: { exams: api }, clock, createId, database 
     isSending: () => mutex.isLocked(),
     runAfterOutbox,
     saveOutbox,
+    savePendingDrafts,
     selectTest,
     /** These two never reject: see `error` in the store. */
     flushOutbox: () => mutex.runExclusive(sendOutbox).catch(storeError),

@@ -22,7 +22,7 @@ async function openLearn(device, learner) {
   await device.tap('Learn', 'tab');
 }
 
-test('the curriculum suggests skipping a known topic, and offers Test out for another', async ({
+test('the curriculum suggests skipping a known topic, and offers Test out for others', async ({
   device,
   server,
 }) => {
@@ -39,6 +39,13 @@ test('the curriculum suggests skipping a known topic, and offers Test out for an
   await tapRow(device, 'Test out');
   await device.expectText('Question 1 of 16');
   await device.checkScreen('practice-sentence');
+  await device.tap('Close');
+  await device.tap('Back');
+
+  await openTopic(device, (await findLesson(server, 'DS')).topic);
+  await tapRow(device, 'Test out');
+  await device.expectText('How Data Sufficiency works');
+  await device.checkScreen('practice-sufficiency');
 });
 
 test('offline, a topic that is not stored says so before a lesson is opened', async ({
@@ -50,6 +57,7 @@ test('offline, a topic that is not stored says so before a lesson is opened', as
   await device.page.route(`**/${topic.id}/content`, (route) => route.abort());
   await openLearn(device, await server.createLearner());
   await device.setOffline(true);
+  await device.checkScreen('learn-offline');
 
   await openTopic(device, topic);
   await device.expectText('This topic is not on your phone');
@@ -79,6 +87,7 @@ test('a failed download leaves the toggle off, and a finished one can be removed
   await tapRow(device, 'Storage');
   await device.checkScreen('storage');
   await device.tap(`Remove ${topic.name}`);
+  await device.checkScreen('storage-remove');
   await device.tap('Remove');
   await device.expectText('No downloads');
   await device.checkScreen('storage-empty');

@@ -36,7 +36,7 @@ test('acceptance 1, trial start: a new address finishes onboarding and Home list
 
   await device.expectText('Trial: 7 days left');
   await device.expectText('45 minutes to go');
-  await expect(device.getByRole('button', /\d+ min · weakest/).first()).toBeVisible();
+  await expect(device.getByRole('button', /\d+ min · priority/).first()).toBeVisible();
   await device.checkScreen('today');
   const profile = await server.models.LearnerProfile.findOne();
   expect(profile).toMatchObject({ subscriptionStatus: 'trialing', targetScore: 660 });
@@ -61,7 +61,8 @@ test('a wrong code can be retried, and a pasted one with a space works', async (
 test('a new code can be requested after a short wait', async ({ device, server }) => {
   await device.page.clock.install();
   await requestCode(device);
-  await expect(device.getByRole('button', /^Send a new code in/)).toBeDisabled();
+  await device.expectText('Ask for a new code in');
+  await expect(device.getByRole('button', 'Send a new code')).toBeHidden();
   await device.page.clock.fastForward('00:31');
   await device.tap('Send a new code');
   await device.expectText('A new code is on its way');
@@ -82,14 +83,24 @@ test('the goal form asks for a missing name', async ({ device }) => {
   await device.expectText('Enter your name.');
 });
 
-test('the diagnostic resumes after a restart with no connection', async ({ device, server }) => {
+test('onboarding resumes after a failed sync and an offline restart', async ({
+  device,
+  server,
+}) => {
+  await device.page.route('**/sync', (route) => route.abort());
   await device.signIn((await server.createLearner()).email);
+  await device.expectText('Needs a connection');
+  await device.checkScreen('restore-offline');
+  await device.page.unroute('**/sync');
+  await device.setBackground(false);
+
   await device.tap('Start');
   await answerQuestions(device, 3);
   await device.blockApi();
   await device.restart();
 
   await device.expectText('3 of 20 answered');
+  await device.checkScreen('diagnostic-offline');
   await device.tap('Resume');
   await device.expectText('Question 4 of 20');
 });

@@ -48,7 +48,7 @@ test('every topic of the chart can be identified', async ({ device, server }) =>
   await device.checkScreen('progress-early');
 
   await device.tap('Details');
-  await expect(device.getByRole('button', /: (\d+%|Not tried yet)/)).toHaveCount(topics.length);
+  await expect(device.getByRole('button', /: (\d+%|New)/)).toHaveCount(topics.length);
   await device.checkScreen('progress-mastery');
 });
 

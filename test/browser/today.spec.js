@@ -111,6 +111,8 @@ test('a finished task leads to the next one, which closes to Today', async ({ de
 
   await device.tap('Next task');
   await device.expectText(/Question 1 of/);
+  await device.expectText('Hide the passage');
+  await device.checkScreen('practice-passage');
   await device.tap('Close');
   await expect(device.getByRole('button', /, done$/)).toHaveCount(1);
 });

@@ -5,6 +5,9 @@ export function formatCount(count, singular, plural = `${singular}s`) {
 
 export const formatPercent = (share) => `${Math.round(100 * share)}%`;
 
+/** 225 gives "3.8". */
+export const formatHours = (minutes) => String(Math.round(minutes / 6) / 10);
+
 /** 84 gives "1:24". */
 export function formatSeconds(seconds) {
   const wholeSeconds = Math.round(seconds);

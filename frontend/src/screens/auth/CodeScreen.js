@@ -68,8 +68,8 @@ export function CodeScreen({ route }) {
       <Column gap="sm" align="center">
         <IconCircle icon="mail-open-outline" size={56} />
         <Text color="muted" align="center" style={styles.intro}>
-          We sent a {CODE_LENGTH}-digit code to <Text weight="semibold">{email}</Text>. It works for{' '}
-          {CODE_LIFETIME_MINUTES} minutes.
+          We sent a {CODE_LENGTH}-digit code to <Text weight="semibold">{email}</Text>.{'\n'}It
+          works for {CODE_LIFETIME_MINUTES} minutes.
         </Text>
       </Column>
       <TextField
@@ -92,19 +92,20 @@ export function CodeScreen({ route }) {
           message="A new code is on its way. The old one no longer works."
         />
       )}
-      <Button
-        label={secondsToResend > 0 ? `Send a new code in ${secondsToResend} s` : 'Send a new code'}
-        variant="quiet"
-        disabled={secondsToResend > 0}
-        onPress={resend.run}
-        busy={resend.isBusy}
-      />
+      {secondsToResend > 0 ? (
+        <Text color="muted" align="center" style={styles.countdown}>
+          Ask for a new code in {secondsToResend}&nbsp;s
+        </Text>
+      ) : (
+        <Button label="Send a new code" variant="quiet" onPress={resend.run} busy={resend.isBusy} />
+      )}
     </StackScreen>
   );
 }
 
 const styles = StyleSheet.create({
   intro: { alignSelf: 'stretch' },
+  countdown: { paddingVertical: SPACE.md },
   code: {
     fontFamily: TYPE.title.fontFamily,
     fontSize: TYPE.title.fontSize,

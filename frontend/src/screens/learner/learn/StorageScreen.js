@@ -84,7 +84,7 @@ function Storage({ topics, onRemove }) {
       {textOnlyCount > 0 && (
         <Notice
           tone="brand"
-          message={`This phone also keeps the text and figures of ${formatCount(textOnlyCount, 'topic')}, without video, so that your plan opens offline.`}
+          message={`The text and figures of ${formatCount(textOnlyCount, 'topic')} are saved automatically, without video, so that your plan opens offline.`}
         />
       )}
     </>

@@ -2,7 +2,7 @@ import { GOAL_RANGES } from '@ascentile/rules/goal';
 import { Stepper } from '../../../components/forms/Stepper.js';
 import { TextField } from '../../../components/forms/TextField.js';
 import { ListCard } from '../../../components/lists/ListCard.js';
-import { formatCount } from '../../../utils/format.js';
+import { formatHours } from '../../../utils/format.js';
 import { TestDateRow } from './TestDateRow.js';
 
 const MINUTES_STEP = 15;
@@ -16,7 +16,6 @@ export function GoalFields({ form }) {
     error: errors[field],
     onChange: (value) => setValue(field, value),
   });
-  const weeklyHours = Math.round((values.daysPerWeek * values.minutesPerDay) / 6) / 10;
   return (
     <>
       <TextField
@@ -31,10 +30,10 @@ export function GoalFields({ form }) {
       <ListCard>
         <Stepper label="Target score" hint="200 to 800" {...bindField('targetScore')} />
         <TestDateRow today={today} {...bindField('testDate')} />
-        <Stepper label="Days a week" hint="Any days you like" {...bindField('daysPerWeek')} />
+        <Stepper label="Days a week" hint="Any days" {...bindField('daysPerWeek')} />
         <Stepper
           label="Minutes a day"
-          hint={`${formatCount(weeklyHours, 'hour')} a week`}
+          hint={`${formatHours(values.daysPerWeek * values.minutesPerDay)} h a week`}
           {...bindField('minutesPerDay')}
           step={MINUTES_STEP}
         />

@@ -4,8 +4,7 @@ import { ChartPager } from '../../../components/charts/ChartPager.js';
 import { Card, Column, QueryView, SectionTitle, Text } from '../../../components/ui/index.js';
 import { useStudyWeek } from '../../../hooks/useStudyWeek.js';
 import { formatDateKey } from '../../../utils/dates.js';
-import { formatCount } from '../../../utils/format.js';
-import { formatHours } from './progressText.js';
+import { formatCount, formatHours } from '../../../utils/format.js';
 
 const CHART_HEIGHT = 80;
 // Keeps the plan's line below the top of the chart.

@@ -1,6 +1,5 @@
 import { Row, StatTile } from '../../../components/ui/index.js';
-import { formatPercent, formatSeconds } from '../../../utils/format.js';
-import { formatHours } from './progressText.js';
+import { formatHours, formatPercent, formatSeconds } from '../../../utils/format.js';
 
 export function StatTiles({ totals, weekMinutes, profile }) {
   const plannedMinutes = profile.daysPerWeek * profile.minutesPerDay;

@@ -1,14 +1,10 @@
 import { formatCount, joinDetails } from '../../../utils/format.js';
 import { getTopicLook } from '../../../utils/topics.js';
+import { describeDiagnostic } from '../onboarding/diagnosticText.js';
 import { formatMastery } from './progressText.js';
 
 const STEP_DESCRIBERS = {
-  diagnostic: ({ questionCount }) => ({
-    icon: 'compass-outline',
-    tone: 'notice',
-    title: 'Finish your diagnostic',
-    subtitle: `${formatCount(questionCount, 'question')} left`,
-  }),
+  diagnostic: ({ questionCount }) => describeDiagnostic(questionCount),
   practice: ({ topic }) => ({
     ...getTopicLook(topic),
     title: topic.attempts > 0 ? 'Practise your weakest topic' : 'Practise a new topic',

@@ -1,7 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import { ListCard } from '../../../components/lists/ListCard.js';
 import { ListRow } from '../../../components/lists/ListRow.js';
-import { formatCount } from '../../../utils/format.js';
+import { SectionTitle } from '../../../components/ui/index.js';
+import { describeDiagnostic } from '../onboarding/diagnosticText.js';
 
 /** What the plan still needs from the learner. */
 export function Reminders({ profile: { testDate }, date, diagnosticQuestionsLeft }) {
@@ -9,25 +10,25 @@ export function Reminders({ profile: { testDate }, date, diagnosticQuestionsLeft
   const hasTestDatePassed = testDate !== null && testDate < date;
   if (!hasTestDatePassed && diagnosticQuestionsLeft === 0) return null;
   return (
-    <ListCard>
-      {hasTestDatePassed && (
-        <ListRow
-          icon="calendar-outline"
-          tone="notice"
-          title="Set a new test date"
-          subtitle="The one you gave has passed"
-          onPress={() => navigation.navigate('EditGoal')}
-        />
-      )}
-      {diagnosticQuestionsLeft > 0 && (
-        <ListRow
-          icon="compass-outline"
-          tone="notice"
-          title="Finish your diagnostic"
-          subtitle={`${formatCount(diagnosticQuestionsLeft, 'question')} left · sharpens your plan`}
-          onPress={() => navigation.navigate('Diagnostic')}
-        />
-      )}
-    </ListCard>
+    <>
+      <SectionTitle title="Sharpen your plan" />
+      <ListCard>
+        {hasTestDatePassed && (
+          <ListRow
+            icon="calendar-outline"
+            tone="notice"
+            title="Set a new test date"
+            subtitle="The one you gave has passed"
+            onPress={() => navigation.navigate('EditGoal')}
+          />
+        )}
+        {diagnosticQuestionsLeft > 0 && (
+          <ListRow
+            {...describeDiagnostic(diagnosticQuestionsLeft)}
+            onPress={() => navigation.navigate('Diagnostic')}
+          />
+        )}
+      </ListCard>
+    </>
   );
 }

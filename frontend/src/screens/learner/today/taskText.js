@@ -2,7 +2,8 @@ import { getMasteryShare } from '@ascentile/rules/mastery';
 import { formatCount, formatPercent, joinDetails } from '../../../utils/format.js';
 import { getTopicLook } from '../../../utils/topics.js';
 
-const REASON_LABELS = { weak: 'weakest', tutor: 'from your tutor', sharp: 'Keep sharp' };
+// The reason `weak` also covers untried topics, so its label makes no claim about ability.
+const REASON_LABELS = { weak: 'priority', tutor: 'from your tutor', sharp: 'Keep sharp' };
 
 export const getTaskTitle = ({ lesson, topic }) =>
   lesson?.title ?? topic?.name ?? 'Review your mistakes';
@@ -21,7 +22,11 @@ function describeContent({ kind, done, answers, questionCount, lessonProgress })
 }
 
 export const describeTask = (task) =>
-  joinDetails(describeContent(task), `${task.minutes} min`, REASON_LABELS[task.reason]);
+  joinDetails(
+    describeContent(task),
+    `${task.minutes} min`,
+    !task.done && REASON_LABELS[task.reason],
+  );
 
 export function explainTask({ kind, reason, topic, mastery, tutorName = 'Your tutor' }) {
   if (!topic) return 'Every seventh study day revisits what you flagged or got wrong.';

@@ -34,7 +34,7 @@ export function NextSession({ agenda }) {
           <ListRow
             icon="videocam-outline"
             title="Book a tutor"
-            subtitle="One to one, by video"
+            subtitle="One-on-one, by video"
             onPress={() => openTab(navigation, 'Tutors')}
           />
         </ListCard>

@@ -100,6 +100,10 @@ test('acceptance 11, cancellation refund: a strategy session can be booked again
 
   await device.tap('Back');
   await device.tap(/^Book a tutor/);
+  await device.tap('My sessions');
+  await device.expectText('Nothing booked');
+  await device.checkScreen('sessions-upcoming-empty');
+  await device.tap('Find a tutor');
   await device.tap('15:00 with Sam Carter');
   await device.tap('Book session');
   await device.expectText('You are booked');
@@ -166,8 +170,9 @@ test('offline, booking needs a connection and booked sessions stay readable', as
   await device.tap('My sessions');
   await device.tap('Past', 'tab');
   await device.checkScreen('sessions-empty');
-  await device.tap('See upcoming sessions');
+  await device.tap('See upcoming');
   await device.checkScreen('sessions-offline');
   await device.tap(/^Tomorrow, 05:00/);
   await device.expectText('Pacing in Quant');
+  await device.checkScreen('session-offline');
 });

@@ -110,6 +110,7 @@ test('messages written offline survive a restart and are sent in order', async (
   await device.setOffline(false);
   await device.restart();
   await device.tap('Messages');
+  await device.checkScreen('messages-offline');
   await device.tap(/Waiting to send/);
   await expect(device.getByRole('textbox', 'Message')).toHaveValue('A half-written thought');
 

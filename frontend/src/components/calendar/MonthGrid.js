@@ -1,7 +1,7 @@
 import { addDays, getWeekStart } from '@ascentile/rules/time';
 import { View } from 'react-native';
 import { createStyles } from '../../styles/theme.js';
-import { RADIUS, SIZE } from '../../styles/tokens.js';
+import { RADIUS, SIZE, SPACE } from '../../styles/tokens.js';
 import { formatDateKey } from '../../utils/dates.js';
 import { Text, Touchable } from '../ui/index.js';
 import { WeekdayLabels } from './WeekdayLabels.js';
@@ -17,8 +17,9 @@ function listWeeks(monthStart) {
   );
 }
 
-function Day({ date, isSelected, isEndpoint, isDisabled, onSelect }) {
+function Day({ date, isSelected, isStart, isEnd, isDisabled, onSelect }) {
   const styles = useStyles();
+  const isEndpoint = isStart || isEnd;
   return (
     <Touchable
       aria-label={`${formatDateKey(date)}${isSelected ? ', selected' : ''}`}
@@ -27,13 +28,16 @@ function Day({ date, isSelected, isEndpoint, isDisabled, onSelect }) {
       style={[
         styles.day,
         isSelected && styles.selected,
-        isEndpoint && styles.endpoint,
+        isStart && styles.rangeStart,
+        isEnd && styles.rangeEnd,
         isDisabled && styles.disabled,
       ]}
     >
-      <Text color={isEndpoint ? 'onBrand' : 'text'} maxFontSizeMultiplier={1.3}>
-        {formatDateKey(date, 'd')}
-      </Text>
+      <View style={[styles.label, isEndpoint && styles.endpoint]}>
+        <Text color={isEndpoint ? 'onBrand' : 'text'} maxFontSizeMultiplier={1.3}>
+          {formatDateKey(date, 'd')}
+        </Text>
+      </View>
     </Touchable>
   );
 }
@@ -43,7 +47,7 @@ export function MonthGrid({ monthStart, value, endValue, minDate, onSelect }) {
   const weeks = listWeeks(monthStart);
   const isInMonth = (date) => date.slice(0, 7) === monthStart.slice(0, 7);
   return (
-    <View>
+    <View style={styles.grid}>
       <WeekdayLabels dates={weeks[0]} />
       {weeks.map((dates) => (
         <View key={dates[0]} style={styles.week}>
@@ -53,7 +57,8 @@ export function MonthGrid({ monthStart, value, endValue, minDate, onSelect }) {
                 key={date}
                 date={date}
                 isSelected={Boolean(value) && date >= value && date <= endValue}
-                isEndpoint={date === value || date === endValue}
+                isStart={date === value}
+                isEnd={date === endValue}
                 isDisabled={date < minDate}
                 onSelect={onSelect}
               />
@@ -68,15 +73,13 @@ export function MonthGrid({ monthStart, value, endValue, minDate, onSelect }) {
 }
 
 const useStyles = createStyles((colors) => ({
+  grid: { gap: SPACE.xs },
   week: { flexDirection: 'row' },
-  day: {
-    flex: 1,
-    height: SIZE.touch,
-    alignItems: 'center',
-    justifyContent: 'center',
-    borderRadius: RADIUS.pill,
-  },
+  day: { flex: 1, height: SIZE.touch },
+  label: { flex: 1, alignItems: 'center', justifyContent: 'center', borderRadius: RADIUS.card },
   selected: { backgroundColor: colors.brandTint },
+  rangeStart: { borderTopLeftRadius: RADIUS.card, borderBottomLeftRadius: RADIUS.card },
+  rangeEnd: { borderTopRightRadius: RADIUS.card, borderBottomRightRadius: RADIUS.card },
   endpoint: { backgroundColor: colors.brand },
   disabled: { opacity: 0.3 },
 }));

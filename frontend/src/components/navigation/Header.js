@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { createStyles } from '../../styles/theme.js';
@@ -6,22 +7,31 @@ import { Row, Text } from '../ui/index.js';
 
 export function Header({ title, left, right }) {
   const styles = useStyles();
+  // A right side wider than an icon is offset by a spacer, which shrinks before the title wraps.
+  const [spacerWidth, setSpacerWidth] = useState(0);
+  const measureRight = ({ nativeEvent: { layout } }) =>
+    setSpacerWidth(Math.max(0, Math.round(layout.width) - SIZE.touch));
   return (
     <View style={[styles.header, { paddingTop: useSafeAreaInsets().top }]}>
       <Row gap="xs" style={styles.row}>
         <View style={styles.side}>{left}</View>
-        <Text
-          role="heading"
-          aria-level={1}
-          variant="heading"
-          align="center"
-          numberOfLines={2}
-          maxFontSizeMultiplier={1.3}
-          style={styles.title}
-        >
-          {title}
-        </Text>
-        <View style={styles.side}>{right}</View>
+        <View style={styles.middle}>
+          <View style={[styles.spacer, { width: spacerWidth }]} />
+          <Text
+            role="heading"
+            aria-level={1}
+            variant="heading"
+            align="center"
+            numberOfLines={2}
+            maxFontSizeMultiplier={1.3}
+            style={styles.title}
+          >
+            {title}
+          </Text>
+        </View>
+        <View style={styles.side} onLayout={measureRight}>
+          {right}
+        </View>
       </Row>
     </View>
   );
@@ -41,5 +51,7 @@ const useStyles = createStyles((colors) => ({
     paddingHorizontal: SPACE.sm,
   },
   side: { minWidth: SIZE.touch },
-  title: { flex: 1, minWidth: 0 },
+  middle: { flex: 1, flexDirection: 'row' },
+  spacer: { flexShrink: 1 },
+  title: { flexGrow: 1, flexShrink: 0, maxWidth: '100%' },
 }));

@@ -4,14 +4,14 @@ import { StackScreen } from '../StackScreen.js';
 
 const NO_MICROPHONE = {
   icon: 'mic-off-outline',
-  title: 'The microphone is not allowed',
+  title: 'Microphone access is off',
   message: 'You can listen, but you will not be heard. To talk, allow the microphone in settings.',
   joinLabel: 'Join and listen only',
 };
 
 const NO_CAMERA = {
   icon: 'videocam-off-outline',
-  title: 'The camera is not allowed',
+  title: 'Camera access is off',
   message: 'You can still talk and listen. To be seen, allow the camera in settings.',
   joinLabel: 'Join with audio only',
 };

@@ -19,7 +19,7 @@ export function PastSessions({ agenda, now, onShowUpcoming }) {
       icon="time-outline"
       title="No past sessions"
       message="Once a session is over, you will find it here with its notes."
-      actionLabel="See upcoming sessions"
+      actionLabel="See upcoming"
       onAction={onShowUpcoming}
     />
   );

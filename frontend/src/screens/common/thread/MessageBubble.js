@@ -29,10 +29,10 @@ export const MessageBubble = memo(function MessageBubble({ message, isOwn }) {
         </Text>
       </View>
       <Row gap="xs" style={styles.delivery}>
-        {icon && <Icon name={icon} size={14} color={color} />}
-        <Text variant="caption" color={color} style={styles.deliveryText}>
+        <Text variant="caption" color={color} align="right" style={styles.deliveryText}>
           {text}
         </Text>
+        {icon && <Icon name={icon} size={14} color={color} />}
       </Row>
       {message.state === 'failed' && <FailureActions clientId={message.clientId} />}
     </Column>

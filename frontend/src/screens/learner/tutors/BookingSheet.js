@@ -1,4 +1,5 @@
 import { getEffectiveStatus } from '@ascentile/rules/access';
+import { SESSION_KINDS } from '@ascentile/rules/bookings';
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet } from 'react-native';
 import { TextField } from '../../../components/forms/TextField.js';
@@ -17,7 +18,7 @@ import { useAccount, useIdentity } from '../../../hooks/useAccount.js';
 import { useAgendaTime } from '../../../hooks/useAgenda.js';
 import { useBookingForm } from '../../../hooks/useBookingForm.js';
 import { SIZE } from '../../../styles/tokens.js';
-import { formatTimeRange, getSessionTitle } from '../../../utils/bookings.js';
+import { formatTimeRange } from '../../../utils/bookings.js';
 import { formatDay } from '../../../utils/dates.js';
 import { DetailLine } from './DetailLine.js';
 import { SessionRules } from './SessionRules.js';
@@ -57,9 +58,7 @@ function BookingFields({ form, slot, hasVideo, now }) {
         />
       )}
       <SessionRules session={slot} now={now}>
-        {isTrial && (
-          <DetailLine icon="gift-outline" text="This is the session included in your trial." />
-        )}
+        {isTrial && <DetailLine icon="gift-outline" text="This is your trial session." />}
       </SessionRules>
     </>
   );
@@ -119,7 +118,7 @@ export function BookingSheet(props) {
             {formatDay(slot.startsAt, now)}, {formatTimeRange(slot)}
           </Text>
           <Text variant="small" color="muted">
-            {getSessionTitle(slot)} with {tutor.displayName}
+            {SESSION_KINDS[slot.kind].name} · {tutor.displayName}
           </Text>
         </Column>
       </Row>

@@ -9,7 +9,7 @@ export function DirectoryView({ directory, children }) {
       icon="cloud-offline-outline"
       tone="notice"
       title="Needs a connection"
-      message="Go online to see open times. You can still read the sessions you have booked."
+      message="Go online to see open times."
       actionLabel="Try again"
       onAction={directory.refetch}
       busy={directory.isFetching}

@@ -44,7 +44,8 @@ function Details({ booking, now }) {
       <FocusTopics
         booking={booking}
         subtitle={
-          isFocusInForce && `In your plans until ${format(getFollowUpDeadline(booking), 'd MMMM')}`
+          isFocusInForce &&
+          `In your plans until ${format(getFollowUpDeadline(booking), 'd\u00a0MMM')}`
         }
         onOpen={(topicId) => navigation.navigate('Topic', { topicId })}
       />

@@ -6,18 +6,21 @@ import { describeExperience, formatSpecialities } from './tutorText.js';
 
 function AverageRating({ tutor: { rating, ratingCount } }) {
   if (ratingCount === 0) return <Tag label="New" tone="muted" />;
+  const average = rating.toFixed(1);
   return (
-    <Column align="flex-end">
-      <Row gap="xs">
-        <Icon name="star" size={16} color="accent" />
-        <Text variant="small" weight="semibold">
-          {rating.toFixed(1)}
-        </Text>
-      </Row>
-      <Text variant="caption" color="muted">
-        {formatCount(ratingCount, 'rating')}
+    <Row
+      gap="xs"
+      role="img"
+      aria-label={`${average} stars from ${formatCount(ratingCount, 'rating')}`}
+    >
+      <Icon name="star" size={16} color="accent" />
+      <Text variant="small" weight="semibold">
+        {average}
       </Text>
-    </Column>
+      <Text variant="caption" color="muted">
+        ({ratingCount})
+      </Text>
+    </Row>
   );
 }
 
@@ -27,12 +30,16 @@ export function TutorSummary({ tutor }) {
       <Row gap="md">
         <Avatar name={tutor.displayName} size={48} />
         <Column fill>
-          <Text weight="semibold">{tutor.displayName}</Text>
+          <Row>
+            <Column fill>
+              <Text weight="semibold">{tutor.displayName}</Text>
+            </Column>
+            <AverageRating tutor={tutor} />
+          </Row>
           <Text variant="small" color="muted">
             {describeExperience(tutor) || 'GMAT tutor'}
           </Text>
         </Column>
-        <AverageRating tutor={tutor} />
       </Row>
       <Column gap="xs">
         <DetailLine icon="ribbon-outline" text={tutor.credentials} />

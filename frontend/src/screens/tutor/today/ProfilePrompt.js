@@ -16,7 +16,7 @@ export function ProfilePrompt() {
         icon="person-outline"
         tone="notice"
         title="Complete your profile"
-        subtitle="Add your credentials and specialities, so that the right learners find you"
+        subtitle="Help the right learners find you"
         onPress={() => navigation.navigate('TutorProfile')}
       />
     </ListCard>

@@ -94,7 +94,7 @@ test('acceptance 7, essay grading: a score of 4.5 reaches the learner with a not
   await device.expectText('Returned · new feedback');
   await expect(device.getByRole('button', /Draft$/)).toHaveCount(0);
   await device.checkScreen('essays');
-  await device.tap(/^Your essay has been graded.*4\.5 out of 6/);
+  await device.tap(/^Essay graded.*4\.5 out of 6/);
   for (const text of ['4.5', GRADE.feedback, ...GRADE.tips]) await device.expectText(text);
   await device.checkScreen('essay-returned');
 });

@@ -122,6 +122,7 @@ test('acceptance 4, trial test limit: a second test opens the paywall', async ({
   await device.tap('Take a practice test');
 
   await expect(device.getByRole('heading', 'Subscription')).toBeVisible();
+  await device.checkScreen('paywall-trial-test');
   expect(await server.models.PracticeTest.count()).toBe(1);
 });
 
@@ -131,6 +132,9 @@ test('acceptance 9, pause limit: leaving a second time abandons the test', async
 }) => {
   await openExamTab(device, server);
   await startTest(device);
+  await device.tap('Pause');
+  await device.checkScreen('test-pause-confirm');
+  await device.tap('Keep going');
   await leaveAndReturn(device);
   await device.expectText('This is your only pause');
   await device.checkScreen('test-paused');
@@ -164,6 +168,18 @@ test('essay text that misses its deadline offline is kept, and the test says whe
   await leaveAndReturn(device);
   await device.expectText('This test was abandoned');
   await device.checkScreen('test-result-essay-unsent');
+
+  await test.step('the review needs a connection, and has no questions', async () => {
+    await device.setOffline(true);
+    await device.tap('Review');
+    await device.getByRole('heading', 'Needs a connection').waitFor();
+    await device.checkScreen('test-review-offline');
+    await device.setOffline(false);
+    await device.expectText('Nothing to review');
+    await device.checkScreen('test-review-empty');
+    await device.tap('Back to the result');
+  });
+
   await device.tap(/words so far/);
   await expect(device.getByRole('textbox', 'Your essay')).toHaveValue(GRADABLE_ESSAY);
 });
@@ -218,6 +234,7 @@ test('“See all” lists the tests that the Exam tab has no room for', async ({
 test('the Exam tab says that a test needs a connection', async ({ device, server }) => {
   await openExamTab(device, server);
   await device.setOffline(true);
-  await expect(device.getByRole('button', 'Needs a connection')).toBeDisabled();
+  await device.expectText('Needs a connection');
+  await expect(device.getByRole('button', 'Take a practice test')).toBeHidden();
   await device.checkScreen('exam-offline');
 });

@@ -126,7 +126,7 @@ describe('a returned essay', () => {
     const { body, target } = await waitForNotice(phone);
     assert.deepEqual(
       [body, target],
-      ['City bus fares: 4.5 out of 6', { screen: 'Essay', params: { essayId } }],
+      ['4.5 out of 6 for “City bus fares”', { screen: 'Essay', params: { essayId } }],
     );
   });
 

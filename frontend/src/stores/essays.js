@@ -15,8 +15,8 @@ import { catchUpOnFailure, coalesceRuns } from './background.js';
 
 const composeNotice = ({ id, title, score }) => ({
   id: `essay:${id}`,
-  title: 'Your essay has been graded',
-  body: `${title}: ${score} out of ${MAX_SCORE}`,
+  title: 'Essay graded',
+  body: `${score} out of ${MAX_SCORE} for “${title}”`,
   target: { screen: 'Essay', params: { essayId: id } },
 });
 

@@ -3,8 +3,8 @@ import { createStyles } from '../../styles/theme.js';
 import { RADIUS, SIZE, SPACE } from '../../styles/tokens.js';
 import { Icon, Text, Touchable } from '../ui/index.js';
 
-/** `options` are `{ value, label, icon? }`. */
-export function SegmentedControl({ label, options, value, onChange }) {
+/** `options` are `{ value, label, icon? }`. With `fitLabels`, a longer label gets a wider segment. */
+export function SegmentedControl({ label, options, value, onChange, fitLabels }) {
   const styles = useStyles();
   return (
     <View role="tablist" aria-label={label} style={styles.track}>
@@ -17,7 +17,11 @@ export function SegmentedControl({ label, options, value, onChange }) {
             role="tab"
             aria-selected={isSelected}
             onPress={() => onChange(option.value)}
-            style={[styles.segment, isSelected && styles.selected]}
+            style={[
+              styles.segment,
+              fitLabels ? styles.fitted : styles.equal,
+              isSelected && styles.selected,
+            ]}
           >
             {option.icon && <Icon name={option.icon} size={14} color={color} />}
             <Text
@@ -39,7 +43,6 @@ export function SegmentedControl({ label, options, value, onChange }) {
 const useStyles = createStyles((colors) => ({
   track: { flexDirection: 'row', borderRadius: RADIUS.card, backgroundColor: colors.line },
   segment: {
-    flex: 1,
     minHeight: SIZE.touch,
     flexDirection: 'row',
     alignItems: 'center',
@@ -50,6 +53,8 @@ const useStyles = createStyles((colors) => ({
     borderColor: colors.line,
     borderRadius: RADIUS.card,
   },
+  equal: { flex: 1 },
+  fitted: { flexGrow: 1, flexShrink: 1 },
   selected: { backgroundColor: colors.card },
   label: { flexShrink: 1 },
 }));

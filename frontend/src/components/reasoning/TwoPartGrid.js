@@ -46,7 +46,13 @@ export function TwoPartGrid({ parts, responses, isMarked, onChoose }) {
 
 const useStyles = createStyles((colors) => ({
   grid: { overflow: 'hidden', borderWidth: 1, borderColor: colors.line, borderRadius: RADIUS.card },
-  header: { flexDirection: 'row', gap: SPACE.sm, padding: SPACE.md, backgroundColor: colors.page },
+  header: {
+    flexDirection: 'row',
+    gap: SPACE.sm,
+    paddingVertical: SPACE.md,
+    paddingHorizontal: SPACE.xl,
+    backgroundColor: colors.page,
+  },
   heading: { flex: 1 },
   row: { flexDirection: 'row', borderTopWidth: 1, borderTopColor: colors.line },
   buttonCell: { width: 52, backgroundColor: colors.page },

@@ -45,7 +45,7 @@ export function PrivacySection() {
         <ListRow
           icon="share-outline"
           title="Export my data"
-          subtitle="All your records in one file"
+          subtitle="Everything in one file"
           trailing={dataExport.isBusy ? <Spinner /> : undefined}
           onPress={dataExport.run}
         />
@@ -53,7 +53,7 @@ export function PrivacySection() {
           icon="trash-outline"
           tone="wrong"
           title="Delete account"
-          subtitle="Erase your records for good"
+          subtitle="Erase it all for good"
           onPress={() => setIsConfirming(true)}
         />
       </ListCard>

@@ -32,7 +32,9 @@ function StatusCard({ essay, now }) {
       <Text variant="title" color="onHero">
         {STATUS_TITLES[essay.status]}
       </Text>
-      <Text color="heroMuted">{describeStatus(essay, now)}</Text>
+      <Text variant="small" color="heroMuted">
+        {describeStatus(essay, now)}
+      </Text>
     </Card>
   );
 }

@@ -8,7 +8,7 @@ export function NoEssays() {
       icon="document-text-outline"
       tone="notice"
       title="No essays yet"
-      message="Critique an argument in 30 minutes, and a tutor will return it with a score and tips."
+      message="Critique an argument in 30 minutes, and get a tutor’s score and tips."
       actionLabel="Write an essay"
       onAction={start.run}
     />

@@ -13,8 +13,8 @@ export function UnsentEssayNotice({ test }) {
         role="status"
         aria-live="polite"
         icon="cloud-offline-outline"
-        title="Your latest writing was not sent in time"
-        message="It does not count in this test. Your whole essay is safe on this phone, as a draft under Essays in the Exam tab."
+        title="Some writing was not sent"
+        message="It does not count in this test. Your whole essay is safe on this phone, as a draft under Essays."
       />
       {!isLive(test) && <DraftCard draft={draft} />}
     </>

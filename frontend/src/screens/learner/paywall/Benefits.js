@@ -28,13 +28,13 @@ export function Benefits() {
         icon="videocam-outline"
         tone="notice"
         title="One-on-one tutors"
-        subtitle="Strategy and academic sessions"
+        subtitle="Strategy and topic help"
       />
       <ListRow
         icon="chatbubbles-outline"
         tone="right"
         title="Personal feedback"
-        subtitle="Graded essays and tutor replies"
+        subtitle="On essays and questions"
       />
     </ListCard>
   );

@@ -45,7 +45,7 @@ function Offer({ query, isBusy, onSubscribe }) {
           <Text variant="heading">{query.data.price}</Text> every {query.data.period}
         </Text>
         <Text variant="caption" color="muted" align="center">
-          Renews until you cancel. Cancel at any time.
+          Renews automatically. Cancel at any time.
         </Text>
       </Column>
       <Button label="Subscribe" busy={isBusy} onPress={onSubscribe} />

@@ -1,4 +1,5 @@
-import { Button, Card, Row, Tag, Text } from '../../../components/ui/index.js';
+import { StyleSheet } from 'react-native';
+import { Button, Card, Column, Row, Tag, Text } from '../../../components/ui/index.js';
 import { useIdentity } from '../../../hooks/useAccount.js';
 import { usePaywall } from '../../../hooks/usePaywall.js';
 import { LegalLinks } from '../../common/LegalLinks.js';
@@ -11,12 +12,12 @@ import { explainPaywall } from './paywallText.js';
 function PaywallHero({ tag, title, message }) {
   return (
     <Card hero>
-      <Row>
+      <Row justify="space-between" style={styles.heading}>
+        <Text role="heading" aria-level={2} variant="title" color="onHero">
+          {title}
+        </Text>
         <Tag tone="accent" label={tag} />
       </Row>
-      <Text role="heading" aria-level={2} variant="title" color="onHero">
-        {title}
-      </Text>
       <Text color="heroMuted">{message}</Text>
     </Card>
   );
@@ -37,15 +38,22 @@ export function PaywallScreen({ route }) {
       <PaywallHero {...explainPaywall(route.params?.reason, profile)} />
       <Benefits />
       <ExamFormatNotice />
-      {subscription.isAvailable && (
-        <Button
-          label="Restore a purchase"
-          variant="quiet"
-          disabled={activate.isBusy}
-          onPress={() => activate.run(subscription.restore)}
-        />
-      )}
-      <LegalLinks />
+      <Column>
+        {subscription.isAvailable && (
+          <Button
+            label="Restore a purchase"
+            variant="quiet"
+            disabled={activate.isBusy}
+            onPress={() => activate.run(subscription.restore)}
+          />
+        )}
+        <LegalLinks />
+      </Column>
     </StackScreen>
   );
 }
+
+const styles = StyleSheet.create({
+  // A tag that does not fit beside the title goes above it.
+  heading: { flexWrap: 'wrap-reverse' },
+});

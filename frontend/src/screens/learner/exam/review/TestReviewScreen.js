@@ -19,6 +19,7 @@ function Review({ test, items }) {
         options={options}
         value={sectionId}
         onChange={setSectionId}
+        fitLabels
       />
       <SectionReview
         key={sectionId}

@@ -46,7 +46,9 @@ export function createBookingNotices({
     for (const id of await notifier.listScheduledIds()) {
       if (id.startsWith(REMINDER_ID_PREFIX) && !expectedIds.has(id)) await notifier.cancel(id);
     }
-    for (const reminder of reminders.filter(({ at }) => at > now)) {
+    for (const reminder of reminders) {
+      // The app may have been suspended since `now`, and a past time would show the reminder again.
+      if (reminder.at <= clock.now()) continue;
       await notifications.schedule('session_reminder', reminder.at, {
         id: getReminderId(reminder),
         title: REMINDER_TITLES[reminder.leadTime],

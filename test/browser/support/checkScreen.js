@@ -1,5 +1,6 @@
 import AxeBuilder from '@axe-core/playwright';
 import { expect, test } from '@playwright/test';
+import { DARK_COLORS } from '../../../frontend/src/styles/tokens.js';
 
 const VIEWPORTS = [
   { width: 320, height: 640 },
@@ -8,6 +9,7 @@ const VIEWPORTS = [
 
 // Sheets fade in and explanations scroll into view.
 const ANIMATION_MS = 400;
+const RENDER_MS = 50;
 
 // Runs in the page. A change of scheme or size arrives with a frame, and React renders after it.
 const waitForRender = (delayMs) =>
@@ -21,6 +23,27 @@ async function expectAccessible(page, label) {
   expect(findings, `axe findings on ${label}`).toEqual([]);
 }
 
+/** Runs in the page. Whether any view has one of the CSS `colors` as its background. */
+function hasBackground(colors) {
+  const { style } = document.createElement('div');
+  const values = colors.map((color) => Object.assign(style, { color }).color);
+  return [...document.querySelectorAll('#root div')].some((view) =>
+    values.includes(getComputedStyle(view).backgroundColor),
+  );
+}
+
+// Chromium drops the change event if a render reads the media query first, so this retries.
+async function switchScheme(page, colorScheme) {
+  const isDark = colorScheme === 'dark';
+  await expect(async () => {
+    for (const scheme of [isDark ? 'light' : 'dark', colorScheme]) {
+      await page.emulateMedia({ colorScheme: scheme });
+      await page.evaluate(waitForRender, RENDER_MS);
+    }
+    expect(await page.evaluate(hasBackground, [DARK_COLORS.page, DARK_COLORS.card])).toBe(isDark);
+  }).toPass();
+}
+
 /** Checks the screen with axe. Under `npm run screenshots`, also saves it in each size and scheme. */
 export async function checkScreen(page, name) {
   await page.waitForTimeout(ANIMATION_MS);
@@ -29,7 +52,7 @@ export async function checkScreen(page, name) {
 
   const originalViewport = page.viewportSize();
   for (const colorScheme of ['dark', 'light']) {
-    await page.emulateMedia({ colorScheme });
+    await switchScheme(page, colorScheme);
     for (const viewport of VIEWPORTS) {
       await page.setViewportSize(viewport);
       await page.evaluate(waitForRender, ANIMATION_MS / 2);

@@ -1,7 +1,7 @@
 import { useFonts } from 'expo-font';
 import * as SplashScreen from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
-import { useEffect } from 'react';
+import { useDeferredValue, useEffect } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
@@ -48,7 +48,8 @@ function Content({ session, linking }) {
 export function App({ session, linking }) {
   const [hasFonts, fontError] = useFonts(FONT_ASSETS);
   const isRestored = useStore(session.store, (state) => state.isRestored);
-  const isReady = isRestored && (hasFonts || Boolean(fontError));
+  // A store's update renders synchronously, which would run every effect before the first frame.
+  const isReady = useDeferredValue(isRestored) && (hasFonts || Boolean(fontError));
 
   useEffect(() => {
     if (isReady) SplashScreen.hide();

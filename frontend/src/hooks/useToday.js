@@ -9,7 +9,9 @@ import { useFocusedQuery, useLocalQuery } from './useQueries.js';
 
 function useDayQuery(date) {
   const { profile } = useIdentity();
-  return useFocusedQuery(useAccount().plan.defineDayQuery(profile, date));
+  const { plan } = useAccount();
+  // Only a write changes the day, so the copy that the start has read is not read again.
+  return useFocusedQuery({ ...plan.defineDayQuery(profile, date), staleTime: Infinity });
 }
 
 /** Returns today's tasks, or none while they load. It never builds a plan. */

@@ -14,3 +14,7 @@ export function createStyles(defineStyles) {
     return useColorScheme() === 'dark' ? dark : light;
   };
 }
+
+/** Returns, for each name in `tokens`, a style that sets `property` to that token. */
+export const mapTokenStyles = (tokens, property) =>
+  Object.fromEntries(Object.entries(tokens).map(([name, value]) => [name, { [property]: value }]));

@@ -1,3 +1,4 @@
+import { useDeferredValue } from 'react';
 import {
   Button,
   Column,
@@ -94,6 +95,24 @@ function Plan({ today, day, openTask }) {
   return day.isRestDay ? <MistakesLink /> : <LoadingState />;
 }
 
+/** What follows the plan. It renders a moment later, so that the tasks appear sooner. */
+function LowerSections({ today, day }) {
+  const isMounted = useDeferredValue(true, false);
+  if (!isMounted) return null;
+  return (
+    <>
+      {day.agenda && <NextSession agenda={day.agenda} />}
+      {!today.isExpired && (
+        <Reminders
+          profile={today.profile}
+          date={today.date}
+          diagnosticQuestionsLeft={day.diagnosticQuestionsLeft}
+        />
+      )}
+    </>
+  );
+}
+
 export function TodayScreen({ navigation }) {
   const today = useToday();
   const openTask = useOpenTask();
@@ -108,14 +127,7 @@ export function TodayScreen({ navigation }) {
             </TodayHero>
             <ErrorNotice error={openTask.error} />
             <Plan today={today} day={day} openTask={openTask} />
-            {day.agenda && <NextSession agenda={day.agenda} />}
-            {!today.isExpired && (
-              <Reminders
-                profile={today.profile}
-                date={today.date}
-                diagnosticQuestionsLeft={day.diagnosticQuestionsLeft}
-              />
-            )}
+            <LowerSections today={today} day={day} />
           </>
         )}
       </QueryView>

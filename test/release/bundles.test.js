@@ -15,7 +15,12 @@ const SETTINGS = {
 // Without bytecode the bundles can be searched as text. A release is not minified either.
 const build = await exportApp(
   'frontend',
-  [...PLATFORMS.flatMap((platform) => ['--platform', platform]), '--source-maps', '--no-bytecode', '--no-minify'],
+  [
+    ...PLATFORMS.flatMap((platform) => ['--platform', platform]),
+    '--source-maps',
+    '--no-bytecode',
+    '--no-minify',
+  ],
   SETTINGS,
 );
 after(build.remove);

@@ -42,14 +42,17 @@ export async function assertMigrated(database) {
   }
 }
 
-/** Applies all pending migrations or none, and returns their names. Safe to run concurrently. */
-export function applyMigrations(database) {
+/**
+ * Applies all pending migrations or none, and returns their names. Safe to run concurrently.
+ * `to`, if given, names the last migration to apply.
+ */
+export function applyMigrations(database, { to } = {}) {
   return database.transaction(async (transaction) => {
     await database.query(
       `SELECT pg_advisory_xact_lock(hashtext('schema_migrations'));
        CREATE TABLE IF NOT EXISTS schema_migrations (name text PRIMARY KEY)`,
       { transaction },
     );
-    return (await createMigrator(database, transaction).up()).map(({ name }) => name);
+    return (await createMigrator(database, transaction).up({ to })).map(({ name }) => name);
   });
 }

@@ -67,6 +67,17 @@ test('the export holds the records of every domain', async (testContext) => {
   );
 });
 
+test('the export lists the questions that the learner downloaded', async () => {
+  const learner = await server.createLearner();
+  await (await server.createLearner()).get('/diagnostic');
+  const { questions } = (await learner.get('/topics/ps-fractions/content')).body;
+  const { questionDownloads } = (await learner.get('/me/export')).body;
+  assert.deepEqual(
+    questionDownloads.flatMap(({ questionIds }) => questionIds).sort(),
+    questions.map(({ id }) => id).sort(),
+  );
+});
+
 test('the export holds nothing of another learner', async (testContext) => {
   const other = await createLearnerWithRecords(testContext, 'theirs');
   assert.doesNotMatch(

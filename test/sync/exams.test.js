@@ -110,6 +110,21 @@ test('the warning that a pause is ending needs no reply from the server', async 
   assert.equal(Math.round((at - server.clock.now()) / MINUTE_MS), 6);
 });
 
+test('the warning that a pause is ending is cancelled when the leave is stale', async (testContext) => {
+  const { phone, taker, emitAppStates, getLiveTest } = await openSitting(testContext);
+  const { scheduled } = phone.adapters.notifier;
+  phone.setOffline(true);
+  await emitAppStates('background', 'active');
+  assert.ok(scheduled.has('test-pause'));
+
+  server.clock.advance(2 * MINUTE_MS);
+  await taker.callRoute('put', '/essay', { body: 'Continued on another device.' });
+  phone.setOffline(false);
+  await getLiveTest().refreshTest();
+  assert.deepEqual(await readPauseState(taker), { status: 'in_progress', pauseUsed: false });
+  assert.ok(!scheduled.has('test-pause'));
+});
+
 test('a second leave that was never sent abandons the test after a restart', async (testContext) => {
   const { phone, taker, emitAppStates, getLiveTest, restartAfter } = await openSitting(testContext);
   await emitAppStates('background', 'active');
@@ -245,6 +260,23 @@ test('refused essay text whose draft write failed survives a restart', async (te
   await restartAfter(MINUTE_MS);
   await restoreDraftWrites();
   await phone.account.queue.catchUp();
+  assert.deepEqual(await listDraftBodies(phone), ['Typed on a full disk.']);
+});
+
+test('a failed draft write is retried on foreground while offline', async (testContext) => {
+  const { phone, taker, getLiveTest, closeScreen } = await openSitting(testContext);
+  const restoreDraftWrites = await failDraftWrites(phone);
+  await taker.callRoute('post', '/quit');
+  getLiveTest().editEssay('Typed on a full disk.');
+  await getLiveTest().refreshTest();
+  closeScreen();
+  phone.setOffline(true);
+  phone.account.lifecycle.start();
+  await phone.account.queue.catchUp();
+  await restoreDraftWrites();
+
+  phone.adapters.appState.emit('active');
+  await waitUntil(async () => (await listDraftBodies(phone)).length > 0);
   assert.deepEqual(await listDraftBodies(phone), ['Typed on a full disk.']);
 });
 

@@ -87,3 +87,23 @@ test('deletion removes the media even if the database cannot be removed', async 
   await phone.session.deleteAccount();
   assert.equal(phone.adapters.fileStore.files.size, 0);
 });
+
+test('deletion reports that the local data was erased', async (t) => {
+  const phone = await openPhoneWithPersonalData(t);
+  await phone.session.deleteAccount();
+  assert.equal(phone.session.store.getState().wasErasedLocally, true);
+});
+
+for (const [label, injectFailure] of [
+  ['database', ({ adapters }) => (adapters.databases.remove = rejectCall)],
+  ['media', ({ account }) => (account.downloads.removeAllFiles = rejectCall)],
+  ['export file', ({ adapters }) => (adapters.removeSharedFiles = rejectCall)],
+]) {
+  test(`deletion reports a failure to remove the ${label}`, async (t) => {
+    const phone = await openPhoneWithPersonalData(t);
+    injectFailure(phone);
+    await phone.session.deleteAccount();
+    const { wasDeleted, wasErasedLocally } = phone.session.store.getState();
+    assert.deepEqual([wasDeleted, wasErasedLocally], [true, false]);
+  });
+}

@@ -14,6 +14,10 @@ const SELECT_DOWNLOADED_IDS = `
   SELECT id FROM questions JOIN question_downloads USING (topic_id)
   WHERE user_id = $userId AND id = ANY($questionIds) AND id = ANY(question_ids)`;
 
+const SELECT_DOWNLOADS = `
+  SELECT topic_id AS "topicId", question_ids AS "questionIds" FROM question_downloads
+  WHERE user_id = $userId ORDER BY topic_id`;
+
 export async function recordDownload({ database }, userId, questions) {
   const questionIds = questions.map(({ id }) => id);
   await database.query(UPSERT_DOWNLOADS, { bind: { userId, questionIds } });
@@ -23,4 +27,8 @@ export async function recordDownload({ database }, userId, questions) {
 export async function listDownloadedIds({ database }, userId, questionIds) {
   const rows = await selectRows(database, SELECT_DOWNLOADED_IDS, { userId, questionIds });
   return rows.map(({ id }) => id);
+}
+
+export async function exportDownloads({ database }, userId) {
+  return { questionDownloads: await selectRows(database, SELECT_DOWNLOADS, { userId }) };
 }

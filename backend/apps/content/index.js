@@ -1,6 +1,11 @@
+import { exportDownloads } from './downloads.js';
 import { defineModels } from './models.js';
 import { exportReports } from './reports.js';
 import { createRouter } from './routes.js';
 import { packTables } from './schemas.js';
 
-export const content = { defineModels, createRouter, packTables, exportUserData: exportReports };
+async function exportUserData(context, userId) {
+  return { ...(await exportReports(context, userId)), ...(await exportDownloads(context, userId)) };
+}
+
+export const content = { defineModels, createRouter, packTables, exportUserData };

@@ -11,7 +11,7 @@ import {
 } from '@ascentile/rules/progress';
 import { projectScore, rankMasteries } from '@ascentile/rules/projection';
 import { DAY_MS, getLocalDateKey, getWeekStart, toIsoString } from '@ascentile/rules/time';
-import { listDiagnosticAttempts } from './attempts.js';
+import { countDiagnosticAttempts } from './attempts.js';
 import { readCatalog } from './content.js';
 import { readEstimate } from './estimate.js';
 import { listPlanTopics } from './plan.js';
@@ -52,7 +52,7 @@ async function readNextSteps(sql, topics, now) {
     topics,
     recentWrongCount,
     hasRecentTest: recentTestAttempt !== null,
-    diagnosticQuestionsLeft: DIAGNOSTIC_LENGTH - (await listDiagnosticAttempts(sql)).length,
+    diagnosticQuestionsLeft: DIAGNOSTIC_LENGTH - (await countDiagnosticAttempts(sql)),
   });
 }
 

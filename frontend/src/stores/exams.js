@@ -10,11 +10,13 @@ const PAUSE_WARNING_ID = 'test-pause';
 const PAUSE_WARNING_MINUTES = 2;
 
 export function createExams(account) {
-  const { api, clock, database, lifecycle, notifications, queue } = account;
+  const { adapters, api, clock, database, lifecycle, notifications, queue } = account;
+
+  const cancelPauseWarning = () => adapters.notifier.cancel(PAUSE_WARNING_ID);
 
   function updatePauseWarning({ id, pauseEndsAt }) {
     const warnAt = pauseEndsAt && toEpochMs(pauseEndsAt) - PAUSE_WARNING_MINUTES * MINUTE_MS;
-    if (!warnAt || warnAt <= clock.now()) return account.adapters.notifier.cancel(PAUSE_WARNING_ID);
+    if (!warnAt || warnAt <= clock.now()) return cancelPauseWarning();
     return notifications.schedule('test_pause', warnAt, {
       id: PAUSE_WARNING_ID,
       title: `${PAUSE_WARNING_MINUTES} minutes left to resume your test`,
@@ -41,6 +43,13 @@ export function createExams(account) {
     }),
   );
 
+  // A leave that the server ignores as stale starts no pause and changes no status.
+  testSync.store.subscribe(
+    catchUpOnFailure(account, async ({ test, leave }, previous) => {
+      if (previous.leave && !leave && !test?.pauseEndsAt) await cancelPauseWarning();
+    }),
+  );
+
   /** Returns the new test, or the learner's live one if there is one. */
   async function startTest() {
     const { test } = await testSync.runAfterOutbox(api.exams.startTest);
@@ -59,6 +68,12 @@ export function createExams(account) {
 
   lifecycle.onCatchUp(refreshHistory);
   lifecycle.onCatchUp(testSync.savePendingDrafts);
+
+  // Catch-up jobs do not run offline, and saving a draft needs no connection.
+  const retryPendingDrafts = catchUpOnFailure(account, testSync.savePendingDrafts);
+  lifecycle.onStart(() => [
+    adapters.appState.subscribe((state) => state === 'active' && retryPendingDrafts()),
+  ]);
 
   return { startTest, refreshHistory, liveTest: createLiveTest(account, testSync) };
 }

@@ -9,9 +9,17 @@ import { deleteIdentity, readIdentity } from './identity.js';
 
 const REVOKE_WAIT_MS = 3000;
 
-/** Runs `steps` in order and never rejects: the session has ended, whichever of them fails. */
+/** Runs all `steps` in order, even after a failure, and returns whether every one succeeded. */
 async function runCleanupSteps(steps) {
-  for (const step of steps) await step().catch(() => {});
+  let isComplete = true;
+  for (const step of steps) {
+    try {
+      await step();
+    } catch {
+      isComplete = false;
+    }
+  }
+  return isComplete;
 }
 
 /** @param {import('../ports/index.js').Adapters} adapters */
@@ -23,6 +31,7 @@ export function createSession(adapters) {
     account: null,
     wasRevoked: false,
     wasDeleted: false,
+    wasErasedLocally: false,
   }));
   let closePromise = null;
   const clock = createClock(adapters.clock);
@@ -121,12 +130,12 @@ export function createSession(adapters) {
     const { account } = store.getState();
     await account.api.accounts.deleteMe();
     // A background call may have met a 401 and ended the session already.
-    await endSession(account, { wasRevoked: false });
-    await runCleanupSteps([
+    const isClosed = await endSession(account, { wasRevoked: false });
+    const isErased = await runCleanupSteps([
       () => databases.remove(getDatabaseName(account.userId)),
       account.downloads.removeAllFiles,
     ]);
-    store.setState({ wasRevoked: false, wasDeleted: true });
+    store.setState({ wasRevoked: false, wasDeleted: true, wasErasedLocally: isClosed && isErased });
   }
 
   return {

@@ -15,7 +15,7 @@ import { WelcomeHero } from './WelcomeHero.js';
 
 export function WelcomeScreen({ navigation }) {
   const session = useSession();
-  const { wasDeleted, wasRevoked } = useStore(session.store);
+  const { wasDeleted, wasErasedLocally, wasRevoked } = useStore(session.store);
   const [typedEmail, setTypedEmail] = useState('');
   const [emailError, setEmailError] = useState(null);
 
@@ -60,11 +60,17 @@ export function WelcomeScreen({ navigation }) {
   return (
     <Screen header={statusBarBackground} footer={footer}>
       <WelcomeHero />
-      {wasDeleted && (
+      {wasDeleted && wasErasedLocally && (
         <Notice
           tone="right"
           icon="checkmark-circle-outline"
           message="Your account and its records have been deleted."
+        />
+      )}
+      {wasDeleted && !wasErasedLocally && (
+        <Notice
+          title="Your account has been deleted"
+          message="Some of its data may still be on this phone. Deleting the app removes it."
         />
       )}
       {wasRevoked && (

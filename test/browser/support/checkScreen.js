@@ -16,7 +16,10 @@ const waitForRender = (delayMs) =>
   new Promise((resolve) => requestAnimationFrame(() => setTimeout(resolve, delayMs)));
 
 async function expectAccessible(page, label) {
-  const { violations } = await new AxeBuilder({ page }).setLegacyMode().analyze();
+  const { violations } = await new AxeBuilder({ page })
+    .options({ resultTypes: ['violations'] })
+    .setLegacyMode()
+    .analyze();
   const findings = violations
     .filter(({ impact }) => impact === 'serious' || impact === 'critical')
     .map(({ id, nodes }) => `${id}: ${nodes[0].failureSummary} ${nodes[0].html.slice(0, 200)}`);

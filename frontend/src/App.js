@@ -1,7 +1,7 @@
 import { useFonts } from 'expo-font';
 import * as SplashScreen from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
-import { useDeferredValue, useEffect } from 'react';
+import { useEffect, useState } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
@@ -44,12 +44,21 @@ function Content({ session, linking }) {
   );
 }
 
+// With useStore, React would run every effect of the first screen before it is drawn.
+function useIsRestored({ store }) {
+  const [isRestored, setIsRestored] = useState(false);
+  useEffect(() => {
+    const update = () => setIsRestored(store.getState().isRestored);
+    update();
+    return store.subscribe(update);
+  }, [store]);
+  return isRestored;
+}
+
 /** The entry point creates `session` from its adapters, and begins restoring it. */
 export function App({ session, linking }) {
   const [hasFonts, fontError] = useFonts(FONT_ASSETS);
-  const isRestored = useStore(session.store, (state) => state.isRestored);
-  // A store's update renders synchronously, which would run every effect before the first frame.
-  const isReady = useDeferredValue(isRestored) && (hasFonts || Boolean(fontError));
+  const isReady = useIsRestored(session) && (hasFonts || Boolean(fontError));
 
   useEffect(() => {
     if (isReady) SplashScreen.hide();

@@ -1,5 +1,6 @@
 // Stand-ins for the storage that a browser lacks or limits.
 import { sqliteDatabases } from '@ascentile/frontend/src/adapters/sqliteDatabases.js';
+import { getDatabaseName } from '@ascentile/frontend/src/offline/database.js';
 
 const TOKEN_KEY = 'ascentile.session';
 const DATABASE_NAMES_KEY = 'ascentile.databases';
@@ -40,11 +41,23 @@ async function waitUntilFilesUnlocked() {
   }
 }
 
-/** A phone has SQLite built in. A browser must fetch it, which would hang once offline. */
+// By name, the connections that are open before the app has asked for them.
+const earlyConnections = new Map();
+
+/**
+ * A phone has SQLite built in. A browser fetches it at the first open, which would hang once
+ * offline. This opens the signed-in account's database, or else an empty one.
+ */
 export async function loadSqliteEngine() {
   const start = performance.now();
   await waitUntilFilesUnlocked();
-  await (await sqliteDatabases.open(':memory:')).closeAsync();
+  const credentials = JSON.parse(await browserTokenStore.read());
+  if (credentials) {
+    const name = getDatabaseName(credentials.userId);
+    earlyConnections.set(name, await sqliteDatabases.open(name));
+  } else {
+    await (await sqliteDatabases.open(':memory:')).closeAsync();
+  }
   performance.measure('sqlite-engine', { start });
 }
 
@@ -54,11 +67,11 @@ export const browserDatabases = {
     for (const staleName of listOtherDatabases(name).slice(MAX_DATABASE_COUNT - 1))
       await browserDatabases.remove(staleName);
     saveDatabaseNames([name, ...listOtherDatabases(name)]);
-    const connection = await sqliteDatabases.open(name);
-    // A browser has no shared memory, so WAL needs this. The tab lock makes it safe.
-    await connection.execAsync('PRAGMA locking_mode = EXCLUSIVE');
-    // Each page is a separate write, and a private window makes every write slow.
-    await connection.execAsync('PRAGMA page_size = 32768');
+    const connection = earlyConnections.get(name) ?? (await sqliteDatabases.open(name));
+    earlyConnections.delete(name);
+    // A browser has no shared memory, so WAL needs an exclusive lock, which the tab lock makes safe.
+    // Pages are large because each is a separate write, and a private window makes writes slow.
+    await connection.execAsync('PRAGMA locking_mode = EXCLUSIVE; PRAGMA page_size = 32768');
     return connection;
   },
   async remove(name) {

@@ -65,6 +65,7 @@ export async function createAccount({
     account.onboarding = await createOnboarding(account);
     account.practice = createPractice(account);
     account.plan = createPlan(account);
+    await account.plan.preloadToday();
     account.exams = createExams(account);
     account.lessons = createLessons(account);
     account.downloads = createDownloads(account);

@@ -87,9 +87,7 @@ export function createSession(adapters) {
       return null;
     }
     clock.setOffset(identity.clockOffsetMs);
-    const account = await openAccount({ ...identity, database, token: credentials.token });
-    if (account.role === 'learner') await account.plan.preloadToday();
-    return account;
+    return openAccount({ ...identity, database, token: credentials.token });
   }
 
   /** Reopens the last account from local data alone. */

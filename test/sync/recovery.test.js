@@ -119,3 +119,14 @@ test('on a full disk an answer fails with a message and is not half saved', asyn
   const [{ attempts }] = await phone.query('SELECT attempts FROM mastery');
   assert.equal((await phone.query('SELECT id FROM attempts')).length, attempts);
 });
+
+test('a catch-up makes no further call once the account has stopped', async (t) => {
+  const { phone } = await openPhoneWithAnswers(t, 1);
+  const { lifecycle, queue } = phone.account;
+  const laterJob = t.mock.fn();
+  lifecycle.onCatchUp(lifecycle.stop);
+  lifecycle.onCatchUp(laterJob);
+  lifecycle.start();
+  await queue.catchUp();
+  assert.deepEqual([lifecycle.isRunning(), laterJob.mock.callCount()], [false, 0]);
+});

@@ -1,7 +1,9 @@
 import { findAccessDenial } from '@ascentile/rules/access';
+import { DIAGNOSTIC_LENGTH } from '@ascentile/rules/diagnostic';
 import { getLocalDateKey, MINUTE_MS } from '@ascentile/rules/time';
 import { useEffect } from 'react';
 import { useStore } from 'zustand';
+import { countDiagnosticAttempts } from '../offline/attempts.js';
 import { attachTaskReasons } from '../offline/today.js';
 import { useAccount, useIdentity, useIsOnline } from './useAccount.js';
 import { useNow } from './useNow.js';
@@ -18,6 +20,15 @@ function useDayQuery(date) {
 export function useTodayTasks() {
   const date = getLocalDateKey(useNow(MINUTE_MS));
   return useDayQuery(date).data?.tasks ?? [];
+}
+
+/** Returns 0 until the count has loaded. */
+export function useDiagnosticQuestionsLeft() {
+  const { data: answeredCount = DIAGNOSTIC_LENGTH } = useLocalQuery(
+    ['diagnosticCount'],
+    countDiagnosticAttempts,
+  );
+  return Math.max(0, DIAGNOSTIC_LENGTH - answeredCount);
 }
 
 export const useTaskReasons = (tasks) =>

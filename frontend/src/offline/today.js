@@ -1,11 +1,9 @@
-// Everything that the Today screen shows, read from local data. The app's start waits for it, so
+// What the Today screen shows, read from local data. The app's start waits for it, so
 // it takes few statements and runs them together.
-import { DIAGNOSTIC_LENGTH } from '@ascentile/rules/diagnostic';
 import { isLive } from '@ascentile/rules/examClock';
 import { isRestDay } from '@ascentile/rules/planDays';
 import { getWeekStart } from '@ascentile/rules/time';
 import { AGENDA_KEY } from './agenda.js';
-import { countDiagnosticAttempts } from './attempts.js';
 import { CATALOG_KEY, readTopicVersions } from './content.js';
 import { readDocuments } from './documents.js';
 import { TEST_HISTORY_KEY } from './exams.js';
@@ -36,9 +34,8 @@ async function describeTasks(sql, tasks, catalog) {
 }
 
 export async function readToday(sql, profile, date) {
-  const [weekTasks, diagnosticCount, [catalog, partialPlanId, agenda, tests]] = await Promise.all([
+  const [weekTasks, [catalog, partialPlanId, agenda, tests]] = await Promise.all([
     listTasks(sql, getWeekStart(date), date),
-    countDiagnosticAttempts(sql),
     readDocuments(sql, [CATALOG_KEY, PARTIAL_PLAN_KEY, AGENDA_KEY, TEST_HISTORY_KEY]),
   ]);
   const planDates = [...new Set(weekTasks.filter(({ done }) => done).map((task) => task.date))];
@@ -50,7 +47,6 @@ export async function readToday(sql, profile, date) {
     liveTest: tests?.find(isLive),
     isRestDay: tasks.length === 0 && isRestDay(profile, planDates, date),
     isPartialPlan: tasks.some(({ planId }) => planId === partialPlanId),
-    diagnosticQuestionsLeft: Math.max(0, DIAGNOSTIC_LENGTH - diagnosticCount),
   };
 }
 

@@ -57,10 +57,12 @@ export function createQueue(account) {
     await refreshCounts();
   }
 
-  /** Runs `jobs` in order and returns the first error, if any. Only an outage stops the rest. */
+  /** Runs `jobs` in order and returns any first error. An outage or a sign-out stops the rest. */
   async function runJobs(jobs) {
+    const wasRunning = lifecycle.isRunning();
     let firstError = null;
     for (const job of jobs) {
+      if (wasRunning && !lifecycle.isRunning()) break;
       try {
         await job();
       } catch (error) {

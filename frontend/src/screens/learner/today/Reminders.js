@@ -2,10 +2,12 @@ import { useNavigation } from '@react-navigation/native';
 import { ListCard } from '../../../components/lists/ListCard.js';
 import { ListRow } from '../../../components/lists/ListRow.js';
 import { SectionTitle } from '../../../components/ui/index.js';
+import { useDiagnosticQuestionsLeft } from '../../../hooks/useToday.js';
 import { describeDiagnostic } from '../onboarding/diagnosticText.js';
 
 /** What the plan still needs from the learner. */
-export function Reminders({ profile: { testDate }, date, diagnosticQuestionsLeft }) {
+export function Reminders({ profile: { testDate }, date }) {
+  const diagnosticQuestionsLeft = useDiagnosticQuestionsLeft();
   const navigation = useNavigation();
   const hasTestDatePassed = testDate !== null && testDate < date;
   if (!hasTestDatePassed && diagnosticQuestionsLeft === 0) return null;

@@ -102,13 +102,7 @@ function LowerSections({ today, day }) {
   return (
     <>
       {day.agenda && <NextSession agenda={day.agenda} />}
-      {!today.isExpired && (
-        <Reminders
-          profile={today.profile}
-          date={today.date}
-          diagnosticQuestionsLeft={day.diagnosticQuestionsLeft}
-        />
-      )}
+      {!today.isExpired && <Reminders profile={today.profile} date={today.date} />}
     </>
   );
 }
